@@ -1,0 +1,123 @@
+import {z} from 'zod';
+import {labelFieldNameSchema} from '../labels/labelFields';
+import {confidenceSchema, documentSchema, timeSchema} from '../shared/fields';
+import {itemStatusSchema} from './status';
+
+export const directionSchema = z.enum(['inbound', 'outbound']);
+export type Direction = z.infer<typeof directionSchema>;
+
+export const suggestionSchema = z.object({recipientId: z.string(), score: confidenceSchema});
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+/** Why the last e-mail about an item was not delivered. */
+export const emailFailureSchema = z.object({
+  /** `rejected` is a 5xx reply, `deferred` a 4xx reply, and `unreachable` a connection error. */
+  reason: z.enum(['rejected', 'deferred', 'unreachable']),
+  serverReply: z.string().nullable(),
+  willRetry: z.boolean(),
+  at: timeSchema,
+});
+
+export type EmailFailure = z.infer<typeof emailFailureSchema>;
+
+export const itemSchema = documentSchema.extend({
+  direction: directionSchema,
+  status: itemStatusSchema,
+  /** `null` for an item added by hand, and after its photo's retention period. */
+  photoKey: z.string().nullable(),
+
+  carrier: z.string().nullable(),
+  trackingNumber: z.string().nullable(),
+  retailer: z.string().nullable(),
+  senderName: z.string().nullable(),
+  senderAddress: z.string().nullable(),
+  recipientNameRaw: z.string().nullable(),
+  unitRaw: z.string().nullable(),
+  businessNameRaw: z.string().nullable(),
+  destinationAddress: z.string().nullable(),
+  /** Holds only the fields that were read from the label and that staff have not confirmed. */
+  fieldConfidence: z.partialRecord(labelFieldNameSchema, confidenceSchema),
+  /** `manual` once staff have entered the details; a reading is applied only while `pending`. */
+  extractionStatus: z.enum(['pending', 'done', 'failed', 'manual']),
+
+  /** The addressee of an inbound item, or the sender of an outbound one. */
+  recipientId: z.string().nullable(),
+  /** The match score, or 1 when staff chose the recipient. */
+  matchConfidence: confidenceSchema,
+  suggestions: z.array(suggestionSchema),
+  /** Increases with each change of recipient, which invalidates the links in earlier e-mails. */
+  recipientVersion: z.number(),
+
+  location: z.string().nullable(),
+  notes: z.string().nullable(),
+  perishable: z.boolean(),
+  batchId: z.string().nullable(),
+  /** True while the item's batch is still being scanned or reviewed. */
+  inReview: z.boolean(),
+  /** An item that was already open with the same tracking number when this one was logged. */
+  duplicateOfItemId: z.string().nullable(),
+  /** The closed item that "Log again" created this one from. */
+  previousItemId: z.string().nullable(),
+
+  /** The outbox entry that is announcing the item; it keeps a second "Notify all" from sending again. */
+  pendingEmailId: z.string().nullable(),
+  emailFailure: emailFailureSchema.nullable(),
+  openRequestId: z.string().nullable(),
+  holdUntil: timeSchema.nullable(),
+  forwardAddress: z.string().nullable(),
+  pickupProofId: z.string().nullable(),
+  /** From `receivedAt` to the pickup; stored so that an aggregation query can average it. */
+  pickupDurationMs: z.number().nullable(),
+
+  createdBy: z.string(),
+  receivedAt: timeSchema,
+  notifiedAt: timeSchema.nullable(),
+  remindedAt: timeSchema.nullable(),
+  closedAt: timeSchema.nullable(),
+  closedByName: z.string().nullable(),
+});
+
+export type Item = z.infer<typeof itemSchema>;
+
+type ItemInput = Pick<Item, 'id' | 'orgId' | 'direction' | 'createdBy' | 'receivedAt'> & Partial<Item>;
+
+export function buildItem(input: ItemInput): Item {
+  return {
+    status: input.direction === 'inbound' ? 'unmatched' : 'draft',
+    photoKey: null,
+    carrier: null,
+    trackingNumber: null,
+    retailer: null,
+    senderName: null,
+    senderAddress: null,
+    recipientNameRaw: null,
+    unitRaw: null,
+    businessNameRaw: null,
+    destinationAddress: null,
+    fieldConfidence: {},
+    extractionStatus: 'manual',
+    recipientId: null,
+    matchConfidence: 0,
+    suggestions: [],
+    recipientVersion: 0,
+    location: null,
+    notes: null,
+    perishable: false,
+    batchId: null,
+    inReview: false,
+    duplicateOfItemId: null,
+    previousItemId: null,
+    pendingEmailId: null,
+    emailFailure: null,
+    openRequestId: null,
+    holdUntil: null,
+    forwardAddress: null,
+    pickupProofId: null,
+    pickupDurationMs: null,
+    notifiedAt: null,
+    remindedAt: null,
+    closedAt: null,
+    closedByName: null,
+    ...input,
+  };
+}

@@ -1,0 +1,76 @@
+import {AppError} from '../shared/errors';
+import type {Item} from './item';
+import type {Actor, ItemEventKind} from './itemEvent';
+import {ITEM_ACTIONS, getTargetStatus, isActionAllowed, isClosedStatus, type ItemAction} from './status';
+
+/** One entry of an item's history, and the fields that change with it. */
+export interface ItemChange {
+  kind: ItemEventKind;
+  actor: Actor;
+  fields?: Partial<Omit<Item, 'id' | 'orgId' | 'direction' | 'status' | 'closedAt'>>;
+  detail?: string | null;
+}
+
+function isItemAction(kind: ItemEventKind): kind is ItemAction {
+  return ITEM_ACTIONS.some(action => action === kind);
+}
+
+export function assertItemOpen(item: Item): void {
+  if (isClosedStatus(item.status)) {
+    throw new AppError('item_closed', `Item ${item.id} is closed with status ${item.status}`, {
+      status: item.status,
+      name: item.closedByName ?? '',
+    });
+  }
+}
+
+function getActionFields(item: Item, action: ItemAction, now: number): Partial<Item> {
+  switch (action) {
+    case 'set_recipient':
+    case 'change_recipient':
+      return {
+        recipientVersion: item.recipientVersion + 1,
+        suggestions: [],
+        notifiedAt: null,
+        remindedAt: null,
+        holdUntil: null,
+        pendingEmailId: null,
+        emailFailure: null,
+        openRequestId: null,
+      };
+    case 'notify':
+    case 'tell_in_person':
+      return {notifiedAt: now, pendingEmailId: null, emailFailure: null, inReview: false};
+    case 'release':
+      return {holdUntil: null};
+    case 'pick_up':
+      return {pickupDurationMs: now - item.receivedAt};
+    default:
+      return {};
+  }
+}
+
+function getClosingFields(actor: Actor, now: number): Partial<Item> {
+  return {
+    closedAt: now,
+    closedByName: actor.name,
+    holdUntil: null,
+    pendingEmailId: null,
+    emailFailure: null,
+    openRequestId: null,
+    inReview: false,
+  };
+}
+
+/** Returns `item` after `change`. Throws when the item is closed, or when its status does not allow the action. */
+export function applyItemChange(item: Item, {kind, actor, fields}: ItemChange, now: number): Item {
+  assertItemOpen(item);
+  if (!isItemAction(kind)) return {...item, ...fields};
+
+  if (!isActionAllowed(item.status, kind)) {
+    throw new AppError('status_conflict', `Action ${kind} is not allowed for item ${item.id} in status ${item.status}`);
+  }
+  const status = getTargetStatus(kind);
+  const closingFields = isClosedStatus(status) ? getClosingFields(actor, now) : {};
+  return {...item, ...getActionFields(item, kind, now), ...fields, ...closingFields, status};
+}

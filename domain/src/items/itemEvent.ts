@@ -1,0 +1,46 @@
+import {z} from 'zod';
+import {documentSchema, timeSchema} from '../shared/fields';
+import {ITEM_ACTIONS} from './status';
+
+/** Events that leave the status as it is. Each status change is an event of its action's kind. */
+const ANNOTATION_KINDS = [
+  'scanned',
+  'added_by_hand',
+  'logged_again',
+  'label_read',
+  'label_unreadable',
+  'edited',
+  'moved',
+  'email_resent',
+  'email_failed',
+  'reminder_sent',
+  'request_opened',
+  'request_accepted',
+  'request_completed',
+  'request_declined',
+] as const;
+
+export const itemEventKindSchema = z.enum([...ITEM_ACTIONS, ...ANNOTATION_KINDS]);
+export type ItemEventKind = z.infer<typeof itemEventKindSchema>;
+
+export const itemEventSchema = documentSchema.extend({
+  itemId: z.string(),
+  kind: itemEventKindSchema,
+  actorId: z.string(),
+  actorName: z.string(),
+  at: timeSchema,
+  /** Orders the events that one transaction writes for an item, which share `at`. */
+  sequence: z.number(),
+  /** Text to show under the event, such as a recipient's name, a shelf or a reason. */
+  detail: z.string().nullable(),
+});
+
+export type ItemEvent = z.infer<typeof itemEventSchema>;
+
+/** A staff member, a recipient or the server. */
+export interface Actor {
+  id: string;
+  name: string;
+}
+
+export const SYSTEM_ACTOR: Actor = {id: 'system', name: 'Postnook'};

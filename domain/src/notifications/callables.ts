@@ -1,0 +1,32 @@
+import {z} from 'zod';
+import {defineCallable} from '../shared/callable';
+import {createIdListSchema, idSchema} from '../shared/fields';
+
+export const MAX_NOTIFY_ITEM_COUNT = 200;
+
+/** Counts of e-mails, one per recipient. */
+const deliverySummarySchema = z.object({sentCount: z.number(), failedCount: z.number()});
+
+export const notifyAllCallable = defineCallable({
+  name: 'notifyAll',
+  access: 'staff',
+  request: z.discriminatedUnion('scope', [
+    /** The batch's matched items. Also finishes the batch's review. */
+    z.object({scope: z.literal('batch'), batchId: idSchema}),
+    /** The items that await notification and are not in review. */
+    z.object({scope: z.literal('ready')}),
+    z.object({scope: z.literal('items'), itemIds: createIdListSchema(MAX_NOTIFY_ITEM_COUNT)}),
+  ]),
+  /** `hasMore` is true when scope `ready` stopped at MAX_NOTIFY_ITEM_COUNT items. */
+  response: deliverySummarySchema.extend({hasMore: z.boolean()}),
+  timeoutMs: 60_000,
+});
+
+/** Sends an item's arrival e-mail again, after a failure or to a recipient who lost it. */
+export const resendNotificationCallable = defineCallable({
+  name: 'resendNotification',
+  access: 'staff',
+  request: z.object({emailId: idSchema, itemId: idSchema}),
+  response: deliverySummarySchema,
+  timeoutMs: 60_000,
+});

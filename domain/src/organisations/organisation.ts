@@ -1,0 +1,38 @@
+import {z} from 'zod';
+import {documentSchema, timeSchema} from '../shared/fields';
+
+export const organisationSchema = documentSchema.extend({
+  name: z.string(),
+  /** A PNG as a `data:` URL. */
+  logoUrl: z.string().nullable(),
+  brandColor: z.string(),
+  senderName: z.string(),
+  /** The mailroom's own address, used as Reply-To. */
+  replyToEmail: z.string(),
+  /** The opening text of the arrival e-mail, with placeholders. */
+  templateText: z.string(),
+  staleDays: z.number(),
+  timeZone: z.string(),
+  shelves: z.array(z.string()),
+  /** Days to keep the photos of closed items; `null` keeps them. */
+  photoRetentionDays: z.number().nullable(),
+  createdAt: timeSchema,
+});
+
+export type Organisation = z.infer<typeof organisationSchema>;
+
+type OrganisationInput = Pick<Organisation, 'id' | 'name' | 'replyToEmail' | 'timeZone' | 'createdAt'>;
+
+export function buildOrganisation(input: OrganisationInput): Organisation {
+  return {
+    orgId: input.id,
+    logoUrl: null,
+    brandColor: '#1A2B4A',
+    senderName: input.name,
+    templateText: 'Hi {firstName}, you have {packages} ready to collect at {organisation}.',
+    staleDays: 7,
+    shelves: [],
+    photoRetentionDays: null,
+    ...input,
+  };
+}

@@ -1,0 +1,21 @@
+export const COLLECTION_NAMES = [
+  'organisations',
+  'staffUsers',
+  'recipients',
+  'items',
+  'itemEvents',
+  'batches',
+  'pickupProofs',
+  'actionRequests',
+  'media',
+  'staffAlerts',
+  'pickupCodes',
+  'pickupLocks',
+  'outbox',
+  'signInCodes',
+  'spentTokens',
+  'rateLimits',
+  'supportRequests',
+] as const;
+
+export type CollectionName = (typeof COLLECTION_NAMES)[number];

@@ -1,0 +1,68 @@
+import {z} from 'zod';
+
+export const errorCodeSchema = z.enum([
+  // Transport
+  'offline',
+  'timeout',
+  'unknown',
+  // Access and input
+  'unauthenticated',
+  'permission_denied',
+  'invalid_request',
+  'not_found',
+  'rate_limited',
+  // Sign-in and staff
+  'wrong_credentials',
+  'wrong_sign_in_code',
+  'account_in_use',
+  'last_admin',
+  // Media
+  'not_an_image',
+  'image_too_large',
+  'storage_full',
+  // Items
+  'batch_full',
+  'item_closed',
+  'status_conflict',
+  'recipient_archived',
+  'recipient_required',
+  // Pickup
+  'collector_not_allowed',
+  'wrong_pickup_code',
+  'pickup_code_expired',
+  'pickup_code_locked',
+  // Requests
+  'request_resolved',
+  // Recipients
+  'email_in_use',
+  'invalid_roster',
+  // Analytics
+  'export_too_large',
+]);
+
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** The form in which an `AppError` travels in a callable's error details. */
+export const errorDetailsSchema = z.object({
+  code: errorCodeSchema,
+  parameters: z.record(z.string(), z.union([z.string(), z.number()])),
+});
+
+export type ErrorParameters = z.infer<typeof errorDetailsSchema>['parameters'];
+
+/** An expected failure. `message` is for developers; the app translates `code` with `parameters` for its users. */
+export class AppError extends Error {
+  override readonly name = 'AppError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly parameters: ErrorParameters = {},
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is AppError {
+  return error instanceof AppError && codes.includes(error.code);
+}

@@ -1,0 +1,47 @@
+import {z} from 'zod';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_ADDRESS_LENGTH = 300;
+export const MAX_NOTES_LENGTH = 1000;
+export const MAX_SHORT_TEXT_LENGTH = 40;
+
+/** A document id or media key. The character set keeps it to one Firestore path segment. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/, 'Use 1 to 128 letters, digits or hyphens');
+
+/** Every stored time is a count of milliseconds since the Unix epoch. */
+export const timeSchema = z.number().int().nonnegative();
+
+export const confidenceSchema = z.number().min(0).max(1);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use 254 characters or fewer')
+  .pipe(z.email('Enter a valid e-mail address'));
+
+function createTextSchema(maxLength: number) {
+  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
+}
+
+export function createRequiredTextSchema(maxLength: number, emptyMessage = 'Fill this in') {
+  return createTextSchema(maxLength).min(1, emptyMessage);
+}
+
+/** Parses a blank string as `null`, so that "no value" has one stored form. */
+export function createOptionalTextSchema(maxLength: number) {
+  return createTextSchema(maxLength)
+    .nullable()
+    .transform(text => text || null);
+}
+
+export function createIdListSchema(maxCount: number) {
+  return z
+    .array(idSchema)
+    .min(1, 'Choose at least one')
+    .max(maxCount, `Choose ${maxCount} or fewer`)
+    .transform(ids => [...new Set(ids)]);
+}
+
+/** The fields of every document that belongs to an organisation. */
+export const documentSchema = z.object({id: z.string(), orgId: z.string()});

@@ -1,0 +1,31 @@
+import {addDays, format, parseISO} from 'date-fns';
+import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
+
+/** Returns the `yyyy-MM-dd` date that `time` falls on in `timeZone`. */
+export function getCalendarDate(time: number, timeZone: string): string {
+  return formatInTimeZone(time, timeZone, CALENDAR_DATE_FORMAT);
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return format(addDays(parseISO(calendarDate), dayCount), CALENDAR_DATE_FORMAT);
+}
+
+export interface TimeRange {
+  /** Inclusive. */
+  start: number;
+  /** Exclusive. */
+  end: number;
+}
+
+/** Returns the times that `calendarDate` spans in `timeZone`: 23 or 25 hours at a daylight-saving change. */
+export function getDayRange(calendarDate: string, timeZone: string): TimeRange {
+  const getStartOfDay = (date: string) => fromZonedTime(`${date}T00:00:00`, timeZone).getTime();
+  return {start: getStartOfDay(calendarDate), end: getStartOfDay(addCalendarDays(calendarDate, 1))};
+}

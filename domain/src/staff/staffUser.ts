@@ -1,0 +1,29 @@
+import {z} from 'zod';
+import {documentSchema, timeSchema} from '../shared/fields';
+
+export const roleSchema = z.enum(['admin', 'staff']);
+export type Role = z.infer<typeof roleSchema>;
+
+/** `id` is the Firebase Authentication uid. */
+export const staffUserSchema = documentSchema.extend({
+  email: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  active: z.boolean(),
+  biometricEnabled: z.boolean(),
+  alertsReadAt: timeSchema,
+  createdAt: timeSchema,
+  /** When the invitation was accepted; `null` until the first sign-in. */
+  joinedAt: timeSchema.nullable(),
+});
+
+export type StaffUser = z.infer<typeof staffUserSchema>;
+
+/** The only fields that a staff member may write, and only on their own document. */
+export type StaffPreferences = Pick<StaffUser, 'biometricEnabled' | 'displayName' | 'alertsReadAt'>;
+
+type StaffUserInput = Pick<StaffUser, 'id' | 'orgId' | 'email' | 'displayName' | 'role' | 'createdAt'>;
+
+export function buildStaffUser(input: StaffUserInput): StaffUser {
+  return {active: true, biometricEnabled: false, alertsReadAt: input.createdAt, joinedAt: null, ...input};
+}
