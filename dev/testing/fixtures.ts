@@ -1,0 +1,82 @@
+import {randomUUID} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+import {buildItem, type Item} from '@postnook/domain/items/item';
+import {buildOrganisation, type Organisation} from '@postnook/domain/organisations/organisation';
+import {buildRecipient, type Recipient} from '@postnook/domain/recipients/recipient';
+import {buildStaffUser, type StaffUser} from '@postnook/domain/staff/staffUser';
+import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
+import {prepareUpload} from '@postnook/functions/media/image';
+import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
+import type {Dependencies} from '@postnook/functions/shared/dependencies';
+
+export const TEST_PASSWORD = 'correct-horse-42';
+
+/** Reads a file of dev/fixtures. npm runs every script from the repository's root. */
+export function readFixture(relativePath: string): Promise<Buffer> {
+  return readFile(path.resolve('dev/fixtures', relativePath));
+}
+
+/** Returns functions that store documents for the organisation `orgId`, with a default for every field. */
+export function createFixtures({database, auth, mediaStore, getTime}: Dependencies, orgId: string) {
+  return {
+    async addOrganisation(fields: Partial<Organisation> = {}): Promise<Organisation> {
+      const defaults = {name: 'Harlow Commons', replyToEmail: 'desk@harlow.example', timeZone: 'America/New_York'};
+      const organisation = {...buildOrganisation({id: orgId, createdAt: getTime(), ...defaults}), ...fields};
+      await database.organisations.doc(orgId).set(organisation);
+      return organisation;
+    },
+
+    /** Also creates the account, with TEST_PASSWORD. */
+    async addStaffUser(fields: Partial<StaffUser> = {}): Promise<StaffUser> {
+      const id = randomUUID();
+      const now = getTime();
+      const defaults = {email: `${id}@example.com`, displayName: 'Jo Marsh', role: 'staff'} as const;
+      const staffUser = {...buildStaffUser({id, orgId, createdAt: now, ...defaults}), joinedAt: now, ...fields};
+      await auth.createUser({uid: staffUser.id, email: staffUser.email, password: TEST_PASSWORD});
+      await auth.setCustomUserClaims(staffUser.id, {orgId, role: staffUser.role});
+      await database.staffUsers.doc(staffUser.id).set(staffUser);
+      return staffUser;
+    },
+
+    async addRecipient(fields: Partial<Recipient> = {}): Promise<Recipient> {
+      const id = randomUUID();
+      const defaults = {name: 'Ana Ruiz', email: `${id}@example.com`, updatedAt: getTime()};
+      const recipient = buildRecipient({id, orgId, ...defaults, ...fields});
+      await database.recipients.doc(recipient.id).set(addRecipientIndexFields(recipient));
+      return recipient;
+    },
+
+    async addItem(fields: Partial<Item> = {}): Promise<Item> {
+      const defaults = {direction: 'inbound', createdBy: 'fixture', receivedAt: getTime()} as const;
+      const item = buildItem({id: randomUUID(), orgId, ...defaults, ...fields});
+      await database.items.doc(item.id).set(addItemIndexFields(item));
+      return item;
+    },
+
+    /** Stores a photo of dev/fixtures/labels and returns its key. */
+    async addPhoto(fileName = '001.jpg'): Promise<string> {
+      const key = randomUUID();
+      const {media, thumbnail} = await prepareUpload(await readFixture(`labels/${fileName}`));
+      await mediaStore.putMedia(orgId, key, media, thumbnail);
+      return key;
+    },
+
+    async getItem(itemId: string): Promise<Item | undefined> {
+      return (await database.items.doc(itemId).get()).data();
+    },
+
+    /** Returns the organisation's documents in a collection. */
+    async listDocuments(collectionName: string) {
+      const {docs} = await database.firestore.collection(collectionName).where('orgId', '==', orgId).get();
+      return docs.map(snapshot => snapshot.data());
+    },
+
+    /** Creates the document at `documentPath`, or merges `fields` into it. */
+    async setDocument(documentPath: string, fields: object): Promise<void> {
+      await database.firestore.doc(documentPath).set(fields, {merge: true});
+    },
+  };
+}
+
+export type Fixtures = ReturnType<typeof createFixtures>;

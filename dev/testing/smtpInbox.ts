@@ -1,0 +1,50 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {simpleParser, type ParsedMail} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import {LOOPBACK_HOST} from '../config';
+
+export interface ReceivedEmail extends ParsedMail {
+  /** The envelope recipient. */
+  address: string;
+}
+
+/** Returns the SMTP reply code for a message to `address`; 250 accepts it. It may delay, to act as a slow server. */
+export type ReplyPolicy = (address: string) => number | Promise<number>;
+
+const ACCEPTED_REPLY_CODE = 250;
+
+/** Starts a real SMTP server on a free loopback port, which keeps the messages that it accepts. */
+export async function startSmtpInbox() {
+  const emails: ReceivedEmail[] = [];
+  let getReplyCode: ReplyPolicy = () => ACCEPTED_REPLY_CODE;
+
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, session, reply) {
+      const address = session.envelope.rcptTo[0]?.address ?? '';
+      Promise.all([simpleParser(stream, {keepCidLinks: true}), getReplyCode(address)]).then(([email, responseCode]) => {
+        if (responseCode !== ACCEPTED_REPLY_CODE) return reply(Object.assign(new Error('Refused'), {responseCode}));
+        emails.push({...email, address});
+        reply();
+      }, reply);
+    },
+  });
+  const listener = server.listen(0, LOOPBACK_HOST);
+  await once(listener, 'listening');
+
+  return {
+    url: `smtp://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`,
+    emails,
+    getEmailsTo: (address: string) => emails.filter(email => email.address === address),
+    setReplyPolicy(policy: ReplyPolicy) {
+      getReplyCode = policy;
+    },
+    stop: () => new Promise<void>(resolve => server.close(resolve)),
+  };
+}
+
+export type SmtpInbox = Awaited<ReturnType<typeof startSmtpInbox>>;

@@ -1,0 +1,35 @@
+import {randomUUID} from 'node:crypto';
+import type {Organisation} from '@postnook/domain/organisations/organisation';
+import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
+import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import type {CallableHandler} from '@postnook/functions/shared/handler';
+import {onTestFinished} from 'vitest';
+import {createFixtures} from './fixtures';
+import {startTestServer} from './testServer';
+
+/** Creates an organisation of its own for the current test, with an admin and a staff member. */
+export async function createTestMailroom(organisationFields: Partial<Organisation> = {}) {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+
+  const orgId = randomUUID();
+  const fixtures = createFixtures(server.dependencies, orgId);
+  const [organisation, admin, staff] = await Promise.all([
+    fixtures.addOrganisation(organisationFields),
+    fixtures.addStaffUser({role: 'admin', displayName: 'Alex Moreno'}),
+    fixtures.addStaffUser({role: 'staff', displayName: 'Jo Marsh'}),
+  ]);
+
+  /** Runs a handler in this process, with its guard and validation, as `caller`. */
+  function call<Contract extends Callable>(
+    handler: CallableHandler<Contract>,
+    request: CallableRequest<Contract>,
+    caller: StaffUser = staff,
+  ) {
+    return handler.run(server.dependencies, {uid: caller.id, email: caller.email, orgId: caller.orgId}, request);
+  }
+
+  return {...server, ...fixtures, orgId, organisation, admin, staff, call};
+}
+
+export type TestMailroom = Awaited<ReturnType<typeof createTestMailroom>>;

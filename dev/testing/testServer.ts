@@ -1,0 +1,53 @@
+import {createDependencies} from '@postnook/functions/createDependencies';
+import {parseConfig} from '@postnook/functions/shared/config';
+import type {Dependencies} from '@postnook/functions/shared/dependencies';
+import {FakeLabelExtractor} from '../FakeLabelExtractor';
+import {FakePush} from '../FakePush';
+import {getEmulatorApp} from '../functions/emulatorApp';
+import {getLocalSettings} from '../functions/environment';
+import {startSmtpInbox} from './smtpInbox';
+
+/** Follows the real time until a test sets or advances it. */
+function createTestClock() {
+  let offsetMs = 0;
+  let fixedTime: number | undefined;
+  return {
+    getTime: () => (fixedTime ?? Date.now()) + offsetMs,
+    setTime(time: number) {
+      fixedTime = time;
+      offsetMs = 0;
+    },
+    advance(durationMs: number) {
+      offsetMs += durationMs;
+    },
+  };
+}
+
+/** Builds the production dependencies on the emulators, with a private inbox, clock, push recorder and log. */
+export async function startTestServer(settings: Partial<ReturnType<typeof getLocalSettings>> = {}) {
+  const inbox = await startSmtpInbox();
+  const config = parseConfig({...getLocalSettings(), SMTP_URL: inbox.url, ...settings});
+  const production = createDependencies(getEmulatorApp(), config);
+  const clock = createTestClock();
+  const push = new FakePush();
+  const extractor = new FakeLabelExtractor(production.labelExtractor);
+  const logs: string[] = [];
+  const recordLog = (message: string, fields?: object) => void logs.push(`${message} ${JSON.stringify(fields ?? {})}`);
+
+  const dependencies: Dependencies = {
+    ...production,
+    labelExtractor: extractor,
+    pushGateway: push,
+    logger: {info: recordLog, warn: recordLog, error: recordLog},
+    getTime: clock.getTime,
+  };
+
+  async function stop() {
+    dependencies.mailer.close();
+    await inbox.stop();
+  }
+
+  return {dependencies, production, inbox, clock, push, extractor, logs, stop};
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,0 +1,63 @@
+rules_version = '2';
+
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getOwnStaffUser() {
+      return get(/databases/$(database)/documents/staffUsers/$(request.auth.uid)).data;
+    }
+
+    // A revoked token stays valid for up to an hour, so `active` and `role` come from the staff document.
+    function isMemberOf(orgId) {
+      return request.auth != null
+        && request.auth.token.orgId == orgId
+        && getOwnStaffUser().orgId == orgId
+        && getOwnStaffUser().active == true;
+    }
+
+    function isAdminOf(orgId) {
+      return isMemberOf(orgId) && getOwnStaffUser().role == 'admin';
+    }
+
+    // The app signs out on a refusal, so a member's read of a missing document returns nothing instead of failing.
+    function canGet() {
+      return resource == null ? isMemberOf(request.auth.token.orgId) : isMemberOf(resource.data.orgId);
+    }
+
+    function changesOnlyValidPreferences() {
+      let updated = request.resource.data;
+      return updated.diff(resource.data).affectedKeys().hasOnly(['biometricEnabled', 'displayName', 'alertsReadAt'])
+        && updated.biometricEnabled is bool
+        && updated.alertsReadAt is int
+        && updated.alertsReadAt >= 0
+        && updated.displayName is string
+        && updated.displayName.trim().size() > 0
+        && updated.displayName.size() <= 120;
+    }
+
+    // The organisation's shared records, which only the server writes.
+    match /{collection}/{id} {
+      function isSharedCollection() {
+        return collection in ['organisations', 'recipients', 'items', 'itemEvents', 'batches', 'pickupProofs', 'actionRequests'];
+      }
+
+      allow get: if isSharedCollection() && canGet();
+      allow list: if isSharedCollection() && isMemberOf(resource.data.orgId);
+    }
+
+    match /media/{key} {
+      allow get: if canGet();
+    }
+
+    match /staffAlerts/{id} {
+      allow read: if isMemberOf(resource.data.orgId) && resource.data.staffId == request.auth.uid;
+    }
+
+    match /staffUsers/{uid} {
+      allow get: if isMemberOf(resource.data.orgId) && request.auth.uid == uid;
+      allow read: if isAdminOf(resource.data.orgId);
+      allow update: if isMemberOf(resource.data.orgId) && request.auth.uid == uid && changesOnlyValidPreferences();
+    }
+
+    // Everything else is denied, including codes, locks, the outbox, spent tokens, rate limits and support requests.
+  }
+}

@@ -1,0 +1,25 @@
+import type {Dependencies} from '../shared/dependencies';
+
+export interface Alert {
+  title: string;
+  body: string;
+  itemId?: string;
+}
+
+const MAX_SEND_ATTEMPTS = 2;
+
+async function sendWithRetry({pushGateway, logger}: Dependencies, staffId: string, alert: Alert): Promise<void> {
+  for (let attempt = 1; attempt <= MAX_SEND_ATTEMPTS; attempt++) {
+    try {
+      return await pushGateway.send(staffId, alert.title, alert.body, alert.itemId);
+    } catch (error) {
+      logger.error('Push gateway is unreachable', {staffId, attempt, error: String(error)});
+    }
+  }
+}
+
+/** Alerts every active staff member of the organisation. An unreachable gateway does not fail the caller's work. */
+export async function alertStaff(dependencies: Dependencies, orgId: string, alert: Alert): Promise<void> {
+  const {docs} = await dependencies.database.staffUsers.where('orgId', '==', orgId).where('active', '==', true).get();
+  await Promise.all(docs.map(({id}) => sendWithRetry(dependencies, id, alert)));
+}

@@ -1,0 +1,31 @@
+import {SECOND_MS} from '@postnook/domain/shared/time';
+import type {App} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import {createFirestorePushGateway} from './alerts/firestorePushGateway';
+import {createOcrLabelExtractor} from './extraction/ocrLabelExtractor';
+import {createSmtpMailer} from './mail/smtpMailer';
+import {createFirestoreMediaStore} from './media/firestoreMediaStore';
+import type {Config} from './shared/config';
+import {createDatabase} from './shared/database';
+import type {Dependencies} from './shared/dependencies';
+
+const EXTRACTION_TIMEOUT_MS = 20 * SECOND_MS;
+
+/** Builds the production implementation of every dependency. */
+export function createDependencies(app: App, config: Config): Dependencies {
+  const database = createDatabase(getFirestore(app));
+  return {
+    config,
+    database,
+    auth: getAuth(app),
+    mediaStore: createFirestoreMediaStore(database.firestore),
+    labelExtractor: createOcrLabelExtractor(),
+    mailer: createSmtpMailer(config.smtpUrl),
+    pushGateway: createFirestorePushGateway(database, Date.now),
+    logger,
+    getTime: Date.now,
+    extractionTimeoutMs: EXTRACTION_TIMEOUT_MS,
+  };
+}

@@ -1,0 +1,48 @@
+import {AppError} from '@postnook/domain/shared/errors';
+import {onInit} from 'firebase-functions/core';
+import {onCall, onRequest} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
+import {CALLABLE_HANDLERS, HTTP_HANDLERS, SCHEDULED_JOBS} from './features';
+import {SECRET_NAMES} from './shared/config';
+import type {Dependencies} from './shared/dependencies';
+import {convertToHttpsError} from './shared/httpsError';
+
+const COMMON_OPTIONS = {secrets: SECRET_NAMES, memory: '512MiB', maxInstances: 20} as const;
+const JOB_TIMEOUT_SECONDS = 540;
+
+/**
+ * Returns every Cloud Function by its name. `createDependencies` runs when an instance starts and not on import,
+ * because a deployment imports this module without the secrets.
+ */
+export function createFunctions(createDependencies: () => Dependencies) {
+  let dependencies: Dependencies;
+  onInit(() => {
+    dependencies = createDependencies();
+  });
+
+  const callables = CALLABLE_HANDLERS.map(handler => {
+    const cloudFunction = onCall({...COMMON_OPTIONS, ...handler.options}, async ({auth, data}) => {
+      try {
+        return await handler.run(dependencies, auth && {...auth.token, uid: auth.uid}, data);
+      } catch (error) {
+        throw error instanceof AppError ? convertToHttpsError(error) : error;
+      }
+    });
+    return [handler.contract.name, cloudFunction] as const;
+  });
+
+  const httpFunctions = HTTP_HANDLERS.map(handler => {
+    const cloudFunction = onRequest(COMMON_OPTIONS, (request, response) =>
+      handler.run(dependencies, request, response),
+    );
+    return [handler.name, cloudFunction] as const;
+  });
+
+  const scheduledFunctions = SCHEDULED_JOBS.map(job => {
+    const schedule = `every ${job.intervalMinutes} minutes`;
+    const options = {...COMMON_OPTIONS, schedule, timeoutSeconds: JOB_TIMEOUT_SECONDS};
+    return [job.name, onSchedule(options, () => job.run(dependencies))] as const;
+  });
+
+  return Object.fromEntries([...callables, ...httpFunctions, ...scheduledFunctions]);
+}

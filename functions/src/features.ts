@@ -1,0 +1,34 @@
+import {analyticsFeature} from './analytics';
+import {authFeature} from './auth';
+import {intakeFeature} from './intake';
+import {itemsFeature} from './items';
+import {mediaFeature} from './media';
+import {notificationsFeature} from './notifications';
+import {organisationsFeature} from './organisations';
+import {pagesFeature} from './pages';
+import {pickupsFeature} from './pickups';
+import {recipientsFeature} from './recipients';
+import {requestsFeature} from './requests';
+import type {Feature} from './shared/handler';
+import {staffFeature} from './staff';
+import {supportFeature} from './support';
+
+const FEATURES: Feature[] = [
+  analyticsFeature,
+  authFeature,
+  intakeFeature,
+  itemsFeature,
+  mediaFeature,
+  notificationsFeature,
+  organisationsFeature,
+  pagesFeature,
+  pickupsFeature,
+  recipientsFeature,
+  requestsFeature,
+  staffFeature,
+  supportFeature,
+];
+
+export const CALLABLE_HANDLERS = FEATURES.flatMap(feature => feature.callables ?? []);
+export const HTTP_HANDLERS = FEATURES.flatMap(feature => feature.httpHandlers ?? []);
+export const SCHEDULED_JOBS = FEATURES.flatMap(feature => feature.scheduledJobs ?? []);

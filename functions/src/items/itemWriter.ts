@@ -1,0 +1,67 @@
+import type {Item} from '@postnook/domain/items/item';
+import {applyItemChange, type ItemChange} from '@postnook/domain/items/itemChange';
+import {getSearchTokens} from '@postnook/domain/items/searchTokens';
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {getOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+
+/** Returns the stored form of `item`, with the index fields that derive from it. */
+export function addItemIndexFields(item: Item) {
+  return {...item, searchTokens: getSearchTokens(item)};
+}
+
+export async function readItem({database}: Dependencies, transaction: Transaction, orgId: string, itemId: string) {
+  return getOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
+}
+
+export async function readItems(
+  {database}: Dependencies,
+  transaction: Transaction,
+  orgId: string,
+  itemIds: string[],
+): Promise<Item[]> {
+  const snapshots = await transaction.getAll(...itemIds.map(itemId => database.items.doc(itemId)));
+  return snapshots.map(snapshot => getOwnedDocument(snapshot, orgId));
+}
+
+/**
+ * Applies `changes` in order and writes the item with one event for each. It is the only way that an item's status
+ * changes. `item` is a new item, or one that `transaction` has read. Returns the changed item.
+ *
+ * A request that the changes end is marked `cancelled`, unless a change sets `openRequestId` itself, which means that
+ * the caller is resolving the request.
+ */
+export function writeItemChanges(
+  {database, getTime}: Dependencies,
+  transaction: Transaction,
+  item: Item,
+  ...changes: ItemChange[]
+): Item {
+  const now = getTime();
+  const changedItem = changes.reduce((current, change) => applyItemChange(current, change, now), item);
+  transaction.set(database.items.doc(item.id), addItemIndexFields(changedItem));
+
+  changes.forEach(({kind, actor, detail = null}, sequence) => {
+    const reference = database.itemEvents.doc();
+    transaction.create(reference, {
+      id: reference.id,
+      orgId: item.orgId,
+      itemId: item.id,
+      kind,
+      actorId: actor.id,
+      actorName: actor.name,
+      at: now,
+      sequence,
+      detail,
+    });
+  });
+
+  const isResolvedByCaller = changes.some(({fields}) => fields?.openRequestId !== undefined);
+  if (item.openRequestId && !changedItem.openRequestId && !isResolvedByCaller) {
+    transaction.update(database.actionRequests.doc(item.openRequestId), {status: 'cancelled', resolvedAt: now});
+  }
+  if (item.batchId && changedItem.status === 'voided') {
+    transaction.update(database.batches.doc(item.batchId), {itemCount: FieldValue.increment(-1)});
+  }
+  return changedItem;
+}

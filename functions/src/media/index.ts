@@ -1,0 +1,4 @@
+import type {Feature} from '../shared/handler';
+import {putMedia} from './putMedia';
+
+export const mediaFeature: Feature = {callables: [putMedia]};

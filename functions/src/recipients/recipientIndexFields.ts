@@ -1,0 +1,6 @@
+import {getBusinessKey, type Recipient} from '@postnook/domain/recipients/recipient';
+
+/** Returns the stored form of `recipient`, with the index fields that derive from it. */
+export function addRecipientIndexFields(recipient: Recipient) {
+  return {...recipient, businessKey: getBusinessKey(recipient.businessName)};
+}

@@ -1,0 +1,27 @@
+import type {PushGateway} from '@postnook/domain/alerts/pushGateway';
+import type {Auth} from 'firebase-admin/auth';
+import type {LabelExtractor} from '../extraction/labelExtractor';
+import type {Mailer} from '../mail/mailer';
+import type {ServerMediaStore} from '../media/serverMediaStore';
+import type {Config} from './config';
+import type {Database} from './database';
+
+export interface Logger {
+  info(message: string, fields?: object): void;
+  warn(message: string, fields?: object): void;
+  error(message: string, fields?: object): void;
+}
+
+/** Everything that a handler needs from outside. An entry point or a test builds it. */
+export interface Dependencies {
+  config: Config;
+  database: Database;
+  auth: Auth;
+  mediaStore: ServerMediaStore;
+  labelExtractor: LabelExtractor;
+  mailer: Mailer;
+  pushGateway: Pick<PushGateway, 'send'>;
+  logger: Logger;
+  getTime: () => number;
+  extractionTimeoutMs: number;
+}

@@ -1,0 +1,37 @@
+import {AppError} from '@postnook/domain/shared/errors';
+import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {computeHmac} from './codes';
+import {getCollection} from './database';
+import type {Dependencies} from './dependencies';
+
+interface RateLimitWindow {
+  count: number;
+  endsAt: number;
+  /** Read by the collection's TTL policy. */
+  deleteAt: Date;
+}
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMs: number;
+}
+
+/** Counts one use of `limit` by `subject`, and throws `rate_limited` past the limit. The subject is stored hashed. */
+export async function consumeRateLimit(dependencies: Dependencies, limit: RateLimit, subject: string): Promise<void> {
+  const {database, config, getTime} = dependencies;
+  const windows = getCollection<RateLimitWindow>(database.firestore, 'rateLimits');
+  const reference = windows.doc(computeHmac(config, limit.name, subject));
+
+  await database.firestore.runTransaction(async transaction => {
+    const now = getTime();
+    const stored = (await transaction.get(reference)).data();
+    const {count, endsAt} = stored && stored.endsAt > now ? stored : {count: 0, endsAt: now + limit.windowMs};
+    if (count >= limit.maxCount) {
+      throw new AppError('rate_limited', `Rate limit ${limit.name} allows ${limit.maxCount} uses per window`, {
+        count: Math.ceil((endsAt - now) / MINUTE_MS),
+      });
+    }
+    transaction.set(reference, {count: count + 1, endsAt, deleteAt: new Date(endsAt)});
+  });
+}

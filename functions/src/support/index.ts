@@ -1,0 +1,3 @@
+import type {Feature} from '../shared/handler';
+
+export const supportFeature: Feature = {};
