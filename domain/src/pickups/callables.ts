@@ -1,0 +1,63 @@
+import {z} from 'zod';
+import {defineCallable} from '../shared/callable';
+import {createIdListSchema, idSchema} from '../shared/fields';
+import {codeLockStateSchema} from './codeLock';
+import {pickupCodeSchema} from './pickupCode';
+
+export const MAX_PICKUP_ITEM_COUNT = 200;
+
+/** `recipientId` is the person whose pickup is open, and `collectorId` the person at the desk. */
+const pickupPartiesSchema = z.object({recipientId: idSchema, collectorId: idSchema});
+export type PickupPartyIds = z.infer<typeof pickupPartiesSchema>;
+
+export const getPickupCodeLockCallable = defineCallable({
+  name: 'getPickupCodeLock',
+  access: 'staff',
+  request: pickupPartiesSchema,
+  response: codeLockStateSchema,
+});
+
+const codeCheckSchema = z.discriminatedUnion('result', [
+  /** `holderId` is the recipient that the code was mailed to. */
+  z.object({result: z.enum(['accepted', 'expired', 'spent']), holderId: z.string(), lock: codeLockStateSchema}),
+  z.object({result: z.enum(['wrong', 'locked']), lock: codeLockStateSchema}),
+]);
+
+export type CodeCheck = z.infer<typeof codeCheckSchema>;
+
+/** Checks a code without spending it. A wrong code counts towards the lock. */
+export const verifyPickupCodeCallable = defineCallable({
+  name: 'verifyPickupCode',
+  access: 'staff',
+  request: pickupPartiesSchema.extend({code: pickupCodeSchema}),
+  response: codeCheckSchema,
+});
+
+export const sendPickupCodeCallable = defineCallable({
+  name: 'sendPickupCode',
+  access: 'staff',
+  request: z.object({emailId: idSchema, recipientId: idSchema}),
+  response: z.object({sentCount: z.number(), failedCount: z.number()}),
+  timeoutMs: 60_000,
+});
+
+const proofInputSchema = z.discriminatedUnion('method', [
+  z.object({method: z.literal('code'), code: pickupCodeSchema}),
+  z.object({method: z.enum(['photo', 'signature']), evidenceKey: idSchema}),
+  z.object({method: z.literal('attestation')}),
+]);
+
+export type ProofInput = z.infer<typeof proofInputSchema>;
+
+export const recordPickupCallable = defineCallable({
+  name: 'recordPickup',
+  access: 'staff',
+  request: pickupPartiesSchema.extend({
+    proofId: idSchema,
+    itemIds: createIdListSchema(MAX_PICKUP_ITEM_COUNT),
+    proof: proofInputSchema,
+  }),
+  /** The count of items that the proof closed. */
+  response: z.object({itemCount: z.number()}),
+  timeoutMs: 60_000,
+});

@@ -1,0 +1,77 @@
+import type {Item} from '../items/item';
+import {getBusinessKey, type Recipient} from '../recipients/recipient';
+
+/** The statuses that a pickup can close. An item that awaits notification is first marked "Told in person". */
+export const COLLECTABLE_STATUSES = ['awaiting_pickup', 'held', 'awaiting_notification'] as const;
+
+/** Why a person may collect an addressee's items. */
+export type CollectorRole = 'recipient' | 'designated' | 'business';
+
+export interface Collector {
+  person: Recipient;
+  /** The recipients whose designated pickup person is `person`. */
+  designators: Recipient[];
+}
+
+export function isSameBusiness(first: Recipient, second: Recipient): boolean {
+  const businessKey = getBusinessKey(first.businessName);
+  return businessKey !== null && businessKey === getBusinessKey(second.businessName);
+}
+
+export function buildCollector(person: Recipient, roster: Recipient[]): Collector {
+  return {person, designators: roster.filter(recipient => recipient.designatedPickupId === person.id)};
+}
+
+/** Returns the designators through whom `collector` may collect for the whole of `addressee`'s business. */
+function getBusinessDesignators({person, designators}: Collector, addressee: Recipient): Recipient[] {
+  if (person.archived) return [];
+  return designators.filter(designator => !designator.archived && isSameBusiness(designator, addressee));
+}
+
+export function canCollectForBusiness(collector: Collector, addressee: Recipient): boolean {
+  return getBusinessDesignators(collector, addressee).length > 0;
+}
+
+/** Returns `null` when `collector` may not collect for `addressee`. An archived person collects only their own items. */
+export function getCollectorRole(collector: Collector, addressee: Recipient): CollectorRole | null {
+  const {person} = collector;
+  if (person.id === addressee.id) return 'recipient';
+  if (person.id === addressee.designatedPickupId && !person.archived) return 'designated';
+  return canCollectForBusiness(collector, addressee) ? 'business' : null;
+}
+
+/** Returns everyone in `roster` who may collect for `addressee`: the addressee first, then their designated person. */
+export function listCollectors(addressee: Recipient, roster: Recipient[]): (Collector & {role: CollectorRole})[] {
+  const colleagues = roster.filter(recipient => recipient.designatedPickupId && isSameBusiness(recipient, addressee));
+  const candidateIds = new Set([
+    addressee.id,
+    addressee.designatedPickupId,
+    ...colleagues.map(colleague => colleague.designatedPickupId),
+  ]);
+  return [...candidateIds].flatMap(candidateId => {
+    const person = roster.find(recipient => recipient.id === candidateId);
+    if (!person) return [];
+    const collector = buildCollector(person, roster);
+    const role = getCollectorRole(collector, addressee);
+    return role ? [{...collector, role}] : [];
+  });
+}
+
+/**
+ * Returns the ids of the recipients whose code releases `addressee`'s items to `collector`: the addressee, and for a
+ * business pickup also the collector and the members of the business who designated them.
+ */
+export function getCodeHolderIds(collector: Collector, addressee: Recipient): string[] {
+  const designators = getBusinessDesignators(collector, addressee);
+  const businessHolders = designators.length > 0 ? [collector.person, ...designators] : [];
+  return [...new Set([addressee, ...businessHolders].map(holder => holder.id))];
+}
+
+export function doesCodeCover(codeHolderId: string, collector: Collector, addressees: Recipient[]): boolean {
+  return addressees.every(addressee => getCodeHolderIds(collector, addressee).includes(codeHolderId));
+}
+
+/** A colleague's held item stays held, and an item that nobody has been told of is included only on request. */
+export function isSelectedByDefault(item: Item, collectorId: string): boolean {
+  return item.status === 'awaiting_pickup' || (item.status === 'held' && item.recipientId === collectorId);
+}

@@ -1,0 +1,45 @@
+import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {DAY_MS} from '@postnook/domain/shared/time';
+import {computeHmac, generateSixDigitCode} from '../shared/codes';
+import {getCollection} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+
+/** A code is kept this long after it expires, so that entering it is reported as expired instead of wrong. */
+const EXPIRED_CODE_RETENTION_MS = 30 * DAY_MS;
+
+interface StoredPickupCode {
+  orgId: string;
+  recipientId: string;
+  /** The items that the code's e-mail listed. The code covers all of the recipient's open items. */
+  itemIds: string[];
+  expiresAt: number;
+  spentAt: number | null;
+  /** Read by the collection's TTL policy. */
+  deleteAt: Date;
+}
+
+/** The document id is the HMAC of the recipient's id and the code; the code itself is not stored. */
+export function getPickupCodeReference({database, config}: Dependencies, recipientId: string, code: string) {
+  const codes = getCollection<StoredPickupCode>(database.firestore, 'pickupCodes');
+  return codes.doc(computeHmac(config, 'pickup_code', recipientId, code));
+}
+
+/** Creates a code for an e-mail to `recipient`. Their earlier codes and their lock stay as they are. */
+export async function issuePickupCode(
+  dependencies: Dependencies,
+  recipient: Recipient,
+  itemIds: string[],
+): Promise<{code: string; expiresAt: number}> {
+  const code = generateSixDigitCode();
+  const expiresAt = dependencies.getTime() + PICKUP_CODE_LIFETIME_MS;
+  await getPickupCodeReference(dependencies, recipient.id, code).set({
+    orgId: recipient.orgId,
+    recipientId: recipient.id,
+    itemIds,
+    expiresAt,
+    spentAt: null,
+    deleteAt: new Date(expiresAt + EXPIRED_CODE_RETENTION_MS),
+  });
+  return {code, expiresAt};
+}
