@@ -1,0 +1,72 @@
+import type {CodeCheck} from '@postnook/domain/pickups/callables';
+import {addWrongEntry, getCodeLockState, type CodeLock} from '@postnook/domain/pickups/codeLock';
+import {getCodeHolderIds} from '@postnook/domain/pickups/eligibility';
+import type {Transaction} from 'firebase-admin/firestore';
+import {getCollection} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {getPickupCodeReference} from './pickupCodes';
+import type {PickupParties} from './pickupParties';
+
+interface StoredCodeLock extends CodeLock {
+  orgId: string;
+  /** Read by the collection's TTL policy. */
+  deleteAt: Date;
+}
+
+function getLockReference({database}: Dependencies, recipientId: string) {
+  return getCollection<StoredCodeLock>(database.firestore, 'pickupLocks').doc(recipientId);
+}
+
+/** Reads the lock of each recipient whose code could release this pickup. */
+export async function readCodeLocks(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  {recipient, collector}: PickupParties,
+): Promise<{holderId: string; lock: CodeLock | undefined}[]> {
+  const references = getCodeHolderIds(collector, recipient).map(holderId => getLockReference(dependencies, holderId));
+  const snapshots = await transaction.getAll(...references);
+  return snapshots.map(snapshot => ({holderId: snapshot.id, lock: snapshot.data()}));
+}
+
+/**
+ * Compares `code` with the codes of every possible holder. A wrong code was an attempt on each of them, so it counts
+ * against each. The count is a write: the caller must commit `transaction` before it reports the failure.
+ */
+export async function checkPickupCode(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  parties: PickupParties,
+  code: string,
+): Promise<CodeCheck> {
+  const holders = await readCodeLocks(dependencies, transaction, parties);
+  const now = dependencies.getTime();
+  const lock = getCodeLockState(
+    holders.map(holder => holder.lock),
+    now,
+  );
+  if (lock.remainingLockMs > 0) return {result: 'locked', lock};
+
+  const references = holders.map(({holderId}) => getPickupCodeReference(dependencies, holderId, code));
+  const storedCode = (await transaction.getAll(...references)).find(snapshot => snapshot.exists)?.data();
+  if (storedCode) {
+    const holderId = storedCode.recipientId;
+    if (storedCode.spentAt !== null) return {result: 'spent', holderId, lock};
+    return {result: now < storedCode.expiresAt ? 'accepted' : 'expired', holderId, lock};
+  }
+
+  const {orgId} = parties.recipient;
+  const updatedLocks: CodeLock[] = [];
+  for (const holder of holders) {
+    const updatedLock = addWrongEntry(holder.lock, now);
+    const deleteAt = new Date(updatedLock.resetsAt);
+    transaction.set(getLockReference(dependencies, holder.holderId), {...updatedLock, orgId, deleteAt});
+    updatedLocks.push(updatedLock);
+  }
+  return {result: 'wrong', lock: getCodeLockState(updatedLocks, now)};
+}
+
+/** Marks an accepted code as used, and clears its holder's wrong entries. */
+export function spendPickupCode(dependencies: Dependencies, transaction: Transaction, holderId: string, code: string) {
+  transaction.update(getPickupCodeReference(dependencies, holderId, code), {spentAt: dependencies.getTime()});
+  transaction.delete(getLockReference(dependencies, holderId));
+}

@@ -1,0 +1,43 @@
+import type {PickupPartyIds} from '@postnook/domain/pickups/callables';
+import {getCollectorRole, type Collector} from '@postnook/domain/pickups/eligibility';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {AppError} from '@postnook/domain/shared/errors';
+import type {Transaction} from 'firebase-admin/firestore';
+import {getOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+
+/** Bounds the read of the recipients who designated one person. It applies to business pickups only. */
+const MAX_DESIGNATOR_COUNT = 200;
+
+export interface PickupParties {
+  recipient: Recipient;
+  collector: Collector;
+}
+
+export function assertCanCollect(collector: Collector, addressee: Recipient): void {
+  if (getCollectorRole(collector, addressee)) return;
+  throw new AppError(
+    'collector_not_allowed',
+    `Recipient ${collector.person.id} may not collect for recipient ${addressee.id}`,
+  );
+}
+
+/** Throws unless both people belong to the organisation and the collector may collect for the recipient. */
+export async function readPickupParties(
+  {database}: Dependencies,
+  transaction: Transaction,
+  orgId: string,
+  {recipientId, collectorId}: PickupPartyIds,
+): Promise<PickupParties> {
+  const designatorQuery = database.recipients
+    .where('orgId', '==', orgId)
+    .where('designatedPickupId', '==', collectorId)
+    .limit(MAX_DESIGNATOR_COUNT);
+  const recipient = getOwnedDocument(await transaction.get(database.recipients.doc(recipientId)), orgId);
+  const person = getOwnedDocument(await transaction.get(database.recipients.doc(collectorId)), orgId);
+  const designators = (await transaction.get(designatorQuery)).docs.map(snapshot => snapshot.data());
+
+  const collector = {person, designators};
+  assertCanCollect(collector, recipient);
+  return {recipient, collector};
+}

@@ -1,0 +1,41 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {ItemChange} from '@postnook/domain/items/itemChange';
+import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import type {Transaction} from 'firebase-admin/firestore';
+import {writeItemChanges} from '../items/itemWriter';
+import {enqueueEmail} from '../mail/outbox';
+import type {Dependencies} from '../shared/dependencies';
+
+interface Pickup {
+  proof: PickupProof;
+  items: Item[];
+  addressees: Recipient[];
+}
+
+/** Writes the proof, closes its items, and enqueues a receipt for each absent addressee. Returns the e-mails' ids. */
+export function writePickup(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  {proof, items, addressees}: Pickup,
+): string[] {
+  transaction.create(dependencies.database.pickupProofs.doc(proof.id), proof);
+
+  const actor = {id: proof.staffId, name: proof.staffName};
+  const pickUp: ItemChange = {kind: 'pick_up', actor, fields: {pickupProofId: proof.id}, detail: proof.collectedByName};
+  const tellInPerson: ItemChange = {kind: 'tell_in_person', actor};
+  for (const item of items) {
+    const changes = item.status === 'awaiting_notification' ? [tellInPerson, pickUp] : [pickUp];
+    writeItemChanges(dependencies, transaction, item, ...changes);
+  }
+
+  return addressees
+    .filter(addressee => addressee.id !== proof.collectedById)
+    .map(addressee =>
+      enqueueEmail(dependencies, transaction, {
+        id: `receipt-${proof.id}-${addressee.id}`,
+        orgId: proof.orgId,
+        content: {kind: 'pickup_receipt', recipientId: addressee.id, proofId: proof.id},
+      }),
+    );
+}

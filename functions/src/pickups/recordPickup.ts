@@ -1,0 +1,131 @@
+import type {Item} from '@postnook/domain/items/item';
+import {assertItemOpen} from '@postnook/domain/items/itemChange';
+import {recordPickupCallable, type CodeCheck} from '@postnook/domain/pickups/callables';
+import {doesCodeCover} from '@postnook/domain/pickups/eligibility';
+import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {AppError} from '@postnook/domain/shared/errors';
+import {MINUTE_MS} from '@postnook/domain/shared/time';
+import type {Transaction} from 'firebase-admin/firestore';
+import type {z} from 'zod';
+import {readItems} from '../items/itemWriter';
+import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import {requireMedia} from '../media/requireMedia';
+import type {StaffCaller} from '../shared/caller';
+import {findOwnedDocument, getOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {defineHandler} from '../shared/handler';
+import {checkPickupCode, spendPickupCode} from './codeCheck';
+import {assertCanCollect, readPickupParties} from './pickupParties';
+import {writePickup} from './pickupWriter';
+
+type PickupRequest = z.output<typeof recordPickupCallable.request>;
+
+/** A refused code is a result and not an exception, because the transaction must commit its count of wrong entries. */
+type PickupResult = {itemCount: number; emailIds: string[]} | {refusedCode: CodeCheck};
+
+function getAddresseeId(item: Item): string {
+  if (item.direction === 'inbound' && item.recipientId) return item.recipientId;
+  throw new AppError('status_conflict', `Item ${item.id} in status ${item.status} has no addressee`);
+}
+
+async function readAddressees(
+  {database}: Dependencies,
+  transaction: Transaction,
+  orgId: string,
+  items: Item[],
+): Promise<Recipient[]> {
+  const references = [...new Set(items.map(getAddresseeId))].map(id => database.recipients.doc(id));
+  return (await transaction.getAll(...references)).map(snapshot => getOwnedDocument(snapshot, orgId));
+}
+
+/** Returns whether `recipientId` has a notified item that is not among `itemIds`. */
+async function hasRemainingItems(
+  {database}: Dependencies,
+  transaction: Transaction,
+  orgId: string,
+  recipientId: string,
+  itemIds: string[],
+): Promise<boolean> {
+  const query = database.items
+    .where('orgId', '==', orgId)
+    .where('recipientId', '==', recipientId)
+    .where('status', 'in', ['awaiting_pickup', 'held'])
+    .limit(itemIds.length + 1);
+  return (await transaction.get(query)).docs.some(snapshot => !itemIds.includes(snapshot.id));
+}
+
+async function applyPickup(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  caller: StaffCaller,
+  {proofId, itemIds, proof: proofInput, ...partyIds}: PickupRequest,
+): Promise<PickupResult> {
+  const {orgId} = caller;
+  const storedProof = findOwnedDocument(await transaction.get(dependencies.database.pickupProofs.doc(proofId)), orgId);
+  if (storedProof) return {itemCount: storedProof.itemIds.length, emailIds: []};
+
+  // Items are checked before the code, so that the loser of a race learns who won and not that the code is spent.
+  const items = await readItems(dependencies, transaction, orgId, itemIds);
+  items.forEach(assertItemOpen);
+  const parties = await readPickupParties(dependencies, transaction, orgId, partyIds);
+  const addressees = await readAddressees(dependencies, transaction, orgId, items);
+  addressees.forEach(addressee => assertCanCollect(parties.collector, addressee));
+
+  const emailIds: string[] = [];
+  if (proofInput.method === 'code') {
+    const check = await checkPickupCode(dependencies, transaction, parties, proofInput.code);
+    if (check.result !== 'accepted') return {refusedCode: check};
+    const {holderId} = check;
+    if (!doesCodeCover(holderId, parties.collector, addressees)) {
+      throw new AppError('collector_not_allowed', `The code of recipient ${holderId} does not cover every item`);
+    }
+    if (await hasRemainingItems(dependencies, transaction, orgId, holderId, itemIds)) {
+      const content = {kind: 'new_code', recipientId: holderId} as const;
+      emailIds.push(enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content}));
+    }
+    spendPickupCode(dependencies, transaction, holderId, proofInput.code);
+  }
+
+  const proof: PickupProof = {
+    id: proofId,
+    orgId,
+    itemIds,
+    collectedById: parties.collector.person.id,
+    collectedByName: parties.collector.person.name,
+    method: proofInput.method,
+    evidenceKey: 'evidenceKey' in proofInput ? proofInput.evidenceKey : null,
+    staffId: caller.id,
+    staffName: caller.name,
+    at: dependencies.getTime(),
+  };
+  emailIds.push(...writePickup(dependencies, transaction, {proof, items, addressees}));
+  return {itemCount: items.length, emailIds};
+}
+
+function createCodeError({result, lock}: CodeCheck): AppError {
+  if (lock.remainingLockMs > 0) {
+    return new AppError('pickup_code_locked', `Code entry is locked for another ${lock.remainingLockMs} ms`, {
+      count: Math.ceil(lock.remainingLockMs / MINUTE_MS),
+    });
+  }
+  if (result === 'wrong') {
+    return new AppError('wrong_pickup_code', `The code is wrong; ${lock.remainingAttemptCount} attempts remain`, {
+      count: lock.remainingAttemptCount,
+    });
+  }
+  return new AppError('pickup_code_expired', `The code is ${result}`);
+}
+
+export const recordPickup = defineHandler(recordPickupCallable, async (dependencies, caller, request) => {
+  if ('evidenceKey' in request.proof) {
+    await requireMedia(dependencies.mediaStore, caller.orgId, request.proof.evidenceKey);
+  }
+  const result = await dependencies.database.firestore.runTransaction(transaction =>
+    applyPickup(dependencies, transaction, caller, request),
+  );
+  if ('refusedCode' in result) throw createCodeError(result.refusedCode);
+
+  await deliverEmails(dependencies, result.emailIds);
+  return {itemCount: result.itemCount};
+});
