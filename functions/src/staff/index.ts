@@ -1,3 +1,7 @@
 import type {Feature} from '../shared/handler';
+import {createOrganisation} from './createOrganisation';
+import {inviteStaff} from './inviteStaff';
+import {resendInvitation} from './resendInvitation';
+import {updateStaff} from './updateStaff';
 
-export const staffFeature: Feature = {};
+export const staffFeature: Feature = {callables: [createOrganisation, inviteStaff, resendInvitation, updateStaff]};

@@ -1,3 +1,4 @@
 import type {Feature} from '../shared/handler';
+import {createSupportRequest} from './createSupportRequest';
 
-export const supportFeature: Feature = {};
+export const supportFeature: Feature = {callables: [createSupportRequest]};

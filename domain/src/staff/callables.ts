@@ -1,0 +1,51 @@
+import {z} from 'zod';
+import {timeZoneSchema} from '../organisations/timeZone';
+import {defineCallable, emptyResponseSchema} from '../shared/callable';
+import {MAX_NAME_LENGTH, createRequiredTextSchema, emailSchema, idSchema} from '../shared/fields';
+import {roleSchema} from './staffUser';
+
+const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a name');
+
+/** `isEmailSent` is false when the SMTP server did not accept the invitation at the first attempt. */
+const invitationResultSchema = z.object({staffId: z.string(), isEmailSent: z.boolean()});
+
+export const invitationFormSchema = z.object({displayName: nameSchema, email: emailSchema, role: roleSchema});
+export type InvitationForm = z.infer<typeof invitationFormSchema>;
+
+export const createOrganisationCallable = defineCallable({
+  name: 'createOrganisation',
+  access: 'support',
+  request: z.object({
+    organisationId: idSchema,
+    name: nameSchema,
+    timeZone: timeZoneSchema,
+    adminName: nameSchema,
+    adminEmail: emailSchema,
+  }),
+  response: invitationResultSchema,
+  timeoutMs: 60_000,
+});
+
+export const inviteStaffCallable = defineCallable({
+  name: 'inviteStaff',
+  access: 'admin',
+  request: invitationFormSchema.extend({emailId: idSchema}),
+  response: invitationResultSchema,
+  timeoutMs: 60_000,
+});
+
+export const resendInvitationCallable = defineCallable({
+  name: 'resendInvitation',
+  access: 'admin',
+  request: z.object({emailId: idSchema, staffId: idSchema}),
+  response: invitationResultSchema,
+  timeoutMs: 60_000,
+});
+
+/** Changes a staff member's role, or deactivates or reactivates them. An absent field keeps its value. */
+export const updateStaffCallable = defineCallable({
+  name: 'updateStaff',
+  access: 'admin',
+  request: z.object({staffId: idSchema, role: roleSchema.optional(), active: z.boolean().optional()}),
+  response: emptyResponseSchema,
+});

@@ -1,0 +1,198 @@
+import {createUniqueEmail, getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
+import {TEST_PASSWORD} from '@postnook/dev/testing/fixtures';
+import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {decodeJwt} from 'jose';
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {grantSupport} from './grantSupport';
+import {requestSignInCode} from './requestSignInCode';
+import {verifySignInCode} from './verifySignInCode';
+
+const WRONG_CODE_ERROR = {code: 'wrong_sign_in_code'};
+
+async function setUpSignIn() {
+  const mailroom = await createTestMailroom();
+  const {dependencies, inbox} = mailroom;
+  const requestCode = (email, emailId = randomUUID()) =>
+    requestSignInCode.run(dependencies, undefined, {emailId, email});
+  const verifyCode = (email, code) => verifySignInCode.run(dependencies, undefined, {email, code});
+  async function receiveCode(email) {
+    await requestCode(email);
+    return getSignInCode(inbox, email);
+  }
+  function enterWrongCodes(email, code, attemptCount) {
+    const wrongCode = code === '000000' ? '000001' : '000000';
+    return Promise.allSettled(Array.from({length: attemptCount}, () => verifyCode(email, wrongCode)));
+  }
+  return {...mailroom, requestCode, verifyCode, receiveCode, enterWrongCodes};
+}
+
+test('exchanges the e-mailed code for a custom token of that account', async () => {
+  const {staff, receiveCode, verifyCode} = await setUpSignIn();
+
+  const {customToken, isFirstSignIn} = await verifyCode(staff.email, await receiveCode(staff.email));
+
+  expect(decodeJwt(customToken).uid).toBe(staff.id);
+  expect(isFirstSignIn).toBe(false);
+});
+
+test('keeps the password of a member who signs in with a code', async () => {
+  const {staff, receiveCode, verifyCode} = await setUpSignIn();
+
+  await verifyCode(staff.email, await receiveCode(staff.email));
+
+  expect(await isPasswordAccepted(staff.email, TEST_PASSWORD)).toBe(true);
+});
+
+test('records the first sign-in as joinedAt', async () => {
+  const {addStaffUser, clock, dependencies, receiveCode, verifyCode} = await setUpSignIn();
+  const invitee = await addStaffUser({joinedAt: null});
+  clock.setTime(1_800_000_000_000);
+
+  const {isFirstSignIn} = await verifyCode(invitee.email, await receiveCode(invitee.email));
+
+  expect(isFirstSignIn).toBe(true);
+  expect((await dependencies.database.staffUsers.doc(invitee.id).get()).data().joinedAt).toBe(1_800_000_000_000);
+});
+
+test('ignores letter case and surrounding spaces in the address', async () => {
+  const {staff, inbox, requestCode} = await setUpSignIn();
+
+  await requestCode(` ${staff.email.toUpperCase()} `);
+
+  expect(inbox.getEmailsTo(staff.email)).toHaveLength(1);
+});
+
+test('accepts a code once when it is submitted twice in parallel', async () => {
+  const {staff, receiveCode, verifyCode} = await setUpSignIn();
+  const code = await receiveCode(staff.email);
+
+  const results = await Promise.allSettled([verifyCode(staff.email, code), verifyCode(staff.email, code)]);
+
+  expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('refuses a code after 10 minutes', async () => {
+  const {staff, clock, receiveCode, verifyCode} = await setUpSignIn();
+  const code = await receiveCode(staff.email);
+
+  clock.advance(10 * MINUTE_MS);
+
+  await expect(verifyCode(staff.email, code)).rejects.toMatchObject(WRONG_CODE_ERROR);
+});
+
+test('accepts the code at the fifth attempt', async () => {
+  const {staff, receiveCode, verifyCode, enterWrongCodes} = await setUpSignIn();
+  const code = await receiveCode(staff.email);
+
+  await enterWrongCodes(staff.email, code, 4);
+
+  await expect(verifyCode(staff.email, code)).resolves.toMatchObject({isFirstSignIn: false});
+});
+
+test('refuses the code after five parallel wrong attempts', async () => {
+  const {staff, receiveCode, verifyCode, enterWrongCodes} = await setUpSignIn();
+  const code = await receiveCode(staff.email);
+
+  await enterWrongCodes(staff.email, code, 5);
+
+  await expect(verifyCode(staff.email, code)).rejects.toMatchObject(WRONG_CODE_ERROR);
+});
+
+test('refuses a code that a newer one replaced', async () => {
+  const {staff, receiveCode, verifyCode} = await setUpSignIn();
+  const firstCode = await receiveCode(staff.email);
+
+  await receiveCode(staff.email);
+
+  await expect(verifyCode(staff.email, firstCode)).rejects.toMatchObject(WRONG_CODE_ERROR);
+});
+
+test("refuses one account's code for another account", async () => {
+  const {staff, admin, receiveCode, verifyCode} = await setUpSignIn();
+  await receiveCode(admin.email);
+
+  await expect(verifyCode(admin.email, await receiveCode(staff.email))).rejects.toMatchObject(WRONG_CODE_ERROR);
+});
+
+test('refuses the code of a member who was deactivated after it was sent', async () => {
+  const {staff, setDocument, receiveCode, verifyCode} = await setUpSignIn();
+  const code = await receiveCode(staff.email);
+
+  await setDocument(`staffUsers/${staff.id}`, {active: false});
+
+  await expect(verifyCode(staff.email, code)).rejects.toMatchObject(WRONG_CODE_ERROR);
+});
+
+test('gives an unknown address the usual replies and no e-mail', async () => {
+  const {inbox, requestCode, verifyCode} = await setUpSignIn();
+  const email = createUniqueEmail();
+
+  await expect(requestCode(email)).resolves.toEqual({});
+  await expect(verifyCode(email, '123456')).rejects.toMatchObject(WRONG_CODE_ERROR);
+  expect(inbox.emails).toEqual([]);
+});
+
+test('sends no code to an address that a member gave their account without the server', async () => {
+  const {staff, dependencies, inbox, requestCode} = await setUpSignIn();
+  const email = createUniqueEmail();
+  await dependencies.auth.updateUser(staff.id, {email});
+
+  await requestCode(email);
+
+  expect(inbox.emails).toEqual([]);
+});
+
+test('sends one e-mail when a request is repeated', async () => {
+  const {staff, inbox, requestCode} = await setUpSignIn();
+  const emailId = randomUUID();
+
+  await requestCode(staff.email, emailId);
+  await requestCode(staff.email, emailId);
+
+  expect(inbox.emails).toHaveLength(1);
+});
+
+test.each([
+  ['a member', ({staff}) => staff.email],
+  ['an unknown address', createUniqueEmail],
+])('refuses the fifth code within 15 minutes for %s', async (_description, getEmail) => {
+  const signIn = await setUpSignIn();
+  const email = getEmail(signIn);
+  for (let index = 0; index < 4; index++) await signIn.requestCode(email);
+
+  await expect(signIn.requestCode(email)).rejects.toMatchObject({code: 'rate_limited'});
+});
+
+test('refuses the thirteenth code within a day', async () => {
+  const {clock, requestCode} = await setUpSignIn();
+  const email = createUniqueEmail();
+  for (let index = 0; index < 12; index++) {
+    await requestCode(email);
+    clock.advance(20 * MINUTE_MS);
+  }
+
+  await expect(requestCode(email)).rejects.toMatchObject({code: 'rate_limited'});
+});
+
+test('stores and logs no readable code', async () => {
+  const {staff, dependencies, logs, receiveCode} = await setUpSignIn();
+
+  const code = await receiveCode(staff.email);
+
+  const stored = await dependencies.database.firestore.doc(`signInCodes/${staff.id}`).get();
+  expect(stored.get('codeHash')).toMatch(/^[0-9a-f]{64}$/);
+  expect(JSON.stringify([stored.data(), logs])).not.toMatch(new RegExp(`\\b${code}\\b`));
+});
+
+test('signs in a support account with a code', async () => {
+  const {dependencies, receiveCode, verifyCode} = await setUpSignIn();
+  const email = createUniqueEmail();
+  await grantSupport(dependencies, email);
+
+  const {customToken} = await verifyCode(email, await receiveCode(email));
+
+  const account = await dependencies.auth.getUser(decodeJwt(customToken).uid);
+  expect(account).toMatchObject({email, customClaims: {support: true}});
+});

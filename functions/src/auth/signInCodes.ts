@@ -1,0 +1,51 @@
+import {MAX_SIGN_IN_CODE_ATTEMPTS, SIGN_IN_CODE_LIFETIME_MS} from '@postnook/domain/auth/credentials';
+import {computeHmac, generateSixDigitCode} from '../shared/codes';
+import {getCollection} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+
+interface SignInCode {
+  codeHash: string;
+  wrongAttemptCount: number;
+  expiresAt: number;
+  /** Read by the collection's TTL policy. */
+  deleteAt: Date;
+}
+
+function getCodeReference({database}: Dependencies, uid: string) {
+  return getCollection<SignInCode>(database.firestore, 'signInCodes').doc(uid);
+}
+
+function hashCode({config}: Dependencies, uid: string, code: string): string {
+  return computeHmac(config, 'signInCode', uid, code);
+}
+
+/** Creates a code for the account `uid`, which replaces its earlier one. */
+export async function issueSignInCode(
+  dependencies: Dependencies,
+  uid: string,
+): Promise<{code: string; expiresAt: number}> {
+  const code = generateSixDigitCode();
+  const expiresAt = dependencies.getTime() + SIGN_IN_CODE_LIFETIME_MS;
+  await getCodeReference(dependencies, uid).set({
+    codeHash: hashCode(dependencies, uid, code),
+    wrongAttemptCount: 0,
+    expiresAt,
+    deleteAt: new Date(expiresAt),
+  });
+  return {code, expiresAt};
+}
+
+/** Deletes the account's code and returns true when `code` matches it. Otherwise counts one wrong attempt. */
+export function redeemSignInCode(dependencies: Dependencies, uid: string, code: string): Promise<boolean> {
+  const reference = getCodeReference(dependencies, uid);
+  return dependencies.database.firestore.runTransaction(async transaction => {
+    const stored = (await transaction.get(reference)).data();
+    if (!stored || stored.expiresAt <= dependencies.getTime()) return false;
+    if (stored.wrongAttemptCount >= MAX_SIGN_IN_CODE_ATTEMPTS) return false;
+
+    const isMatch = stored.codeHash === hashCode(dependencies, uid, code);
+    if (isMatch) transaction.delete(reference);
+    else transaction.update(reference, {wrongAttemptCount: stored.wrongAttemptCount + 1});
+    return isMatch;
+  });
+}

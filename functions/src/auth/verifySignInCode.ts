@@ -1,0 +1,22 @@
+import {verifySignInCodeCallable} from '@postnook/domain/auth/callables';
+import {AppError} from '@postnook/domain/shared/errors';
+import {defineHandler} from '../shared/handler';
+import {findCodeSignInAccount} from './findCodeSignInAccount';
+import {redeemSignInCode} from './signInCodes';
+import {syncStaffClaims} from './staffClaims';
+
+export const verifySignInCode = defineHandler(verifySignInCodeCallable, async (dependencies, _caller, request) => {
+  const {auth, database, getTime} = dependencies;
+  const account = await findCodeSignInAccount(dependencies, request.email);
+  if (!account || !(await redeemSignInCode(dependencies, account.uid, request.code))) {
+    throw new AppError('wrong_sign_in_code', 'The code is wrong, expired, spent or out of attempts');
+  }
+
+  // Completes an invitation or a staff change that was interrupted between Firestore and Authentication.
+  if (account.staffUser) await syncStaffClaims(dependencies, account.uid);
+
+  const customToken = await auth.createCustomToken(account.uid);
+  const isFirstSignIn = account.staffUser?.joinedAt === null;
+  if (isFirstSignIn) await database.staffUsers.doc(account.uid).update({joinedAt: getTime()});
+  return {customToken, isFirstSignIn};
+});

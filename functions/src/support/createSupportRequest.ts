@@ -1,0 +1,63 @@
+import {AppError} from '@postnook/domain/shared/errors';
+import {HOUR_MS} from '@postnook/domain/shared/time';
+import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import {createSupportRequestCallable} from '@postnook/domain/support/callables';
+import type {SupportRequest} from '@postnook/domain/support/supportRequest';
+import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import type {Identity} from '../shared/caller';
+import {computeHmac} from '../shared/codes';
+import {getCollection} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {defineHandler} from '../shared/handler';
+import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
+
+const STAFF_LIMIT: RateLimit = {name: 'supportRequestsByStaff', maxCount: 5, windowMs: HOUR_MS};
+const ADDRESS_LIMIT: RateLimit = {name: 'supportRequestsByAddress', maxCount: 5, windowMs: HOUR_MS};
+/** Anyone can type a new address for each request, so all senders without an organisation also share one limit. */
+const UNVERIFIED_LIMIT: RateLimit = {name: 'supportRequestsUnverified', maxCount: 200, windowMs: HOUR_MS};
+
+const REFERENCE_LENGTH = 8;
+
+async function findActiveStaffUser({database}: Dependencies, identity: Identity | undefined) {
+  if (!identity) return undefined;
+  const staffUser = (await database.staffUsers.doc(identity.uid).get()).data();
+  return staffUser?.active && staffUser.orgId === identity.orgId ? staffUser : undefined;
+}
+
+async function consumeRateLimits(dependencies: Dependencies, staffUser: StaffUser | undefined, email: string) {
+  if (staffUser) return consumeRateLimit(dependencies, STAFF_LIMIT, staffUser.id);
+  await consumeRateLimit(dependencies, ADDRESS_LIMIT, email);
+  await consumeRateLimit(dependencies, UNVERIFIED_LIMIT, 'all');
+}
+
+export const createSupportRequest = defineHandler(
+  createSupportRequestCallable,
+  async (dependencies, identity, {supportRequestId: id, ...form}) => {
+    const {database, config, getTime} = dependencies;
+    const staffUser = await findActiveStaffUser(dependencies, identity);
+    const supportRequest: SupportRequest = {
+      ...form,
+      id,
+      orgId: staffUser?.orgId ?? null,
+      email: staffUser?.email ?? form.email,
+      reference: `PN-${computeHmac(config, 'supportReference', id).slice(0, REFERENCE_LENGTH).toUpperCase()}`,
+      createdAt: getTime(),
+    };
+    await consumeRateLimits(dependencies, staffUser, supportRequest.email);
+
+    const documentReference = getCollection<SupportRequest>(database.firestore, 'supportRequests').doc(id);
+    const emailIds = await database.firestore.runTransaction(async transaction => {
+      const existing = (await transaction.get(documentReference)).data();
+      if (existing) {
+        if (existing.email === supportRequest.email) return [];
+        throw new AppError('not_found', `Support request ${id} belongs to another sender`);
+      }
+      transaction.create(documentReference, supportRequest);
+      const content = {kind: 'support_request', supportRequestId: id} as const;
+      return [enqueueEmail(dependencies, transaction, {id: `support-${id}`, orgId: supportRequest.orgId, content})];
+    });
+
+    await deliverEmails(dependencies, emailIds);
+    return {reference: supportRequest.reference};
+  },
+);
