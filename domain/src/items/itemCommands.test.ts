@@ -1,0 +1,21 @@
+import {expect, test} from 'vitest';
+import {getItemCommands} from './itemCommands';
+
+test.each([
+  ['unmatched', ['set_recipient', 'move', 'forward', 'return_to_sender', 'discard', 'remove']],
+  ['awaiting_notification', ['notify', 'tell_in_person', 'move', 'change_recipient', 'return_to_sender', 'remove']],
+  [
+    'awaiting_pickup',
+    ['pick_up', 'resend', 'hold', 'move', 'change_recipient', 'forward', 'return_to_sender', 'discard'],
+  ],
+  ['held', ['pick_up', 'release', 'resend', 'move', 'change_recipient', 'forward', 'return_to_sender', 'discard']],
+  ['draft', ['mark_sent', 'move', 'remove']],
+  ['picked_up', ['log_again']],
+  ['voided', ['log_again']],
+])('status %s offers its commands, the main one first', (status, expectedCommands) => {
+  expect(getItemCommands({status, emailFailure: null})).toEqual(expectedCommands);
+});
+
+test('an item that awaits notification offers Resend after a failed e-mail', () => {
+  expect(getItemCommands({status: 'awaiting_notification', emailFailure: {reason: 'rejected'}})).toContain('resend');
+});

@@ -1,0 +1,43 @@
+import type {Item} from './item';
+import {isActionAllowed, isClosedStatus, type ItemAction} from './status';
+
+/** What staff can do to an item: a status action, or one of the commands that leave the status as it is. */
+export type ItemCommand = ItemAction | 'resend' | 'move' | 'log_again';
+
+/** In the order of Item detail's buttons: the first command that an item allows is its main one. */
+const COMMANDS: ItemCommand[] = [
+  'set_recipient',
+  'notify',
+  'pick_up',
+  'mark_sent',
+  'log_again',
+  'tell_in_person',
+  'release',
+  'resend',
+  'hold',
+  'move',
+  'change_recipient',
+  'forward',
+  'return_to_sender',
+  'discard',
+  'remove',
+];
+
+export function isCommandAllowed({status, emailFailure}: Item, command: ItemCommand): boolean {
+  switch (command) {
+    case 'resend':
+      return (
+        status === 'awaiting_pickup' || status === 'held' || (status === 'awaiting_notification' && !!emailFailure)
+      );
+    case 'move':
+      return !isClosedStatus(status);
+    case 'log_again':
+      return isClosedStatus(status);
+    default:
+      return isActionAllowed(status, command);
+  }
+}
+
+export function getItemCommands(item: Item): ItemCommand[] {
+  return COMMANDS.filter(command => isCommandAllowed(item, command));
+}

@@ -1,0 +1,213 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {buildItem} from '../items/item';
+import {compareNewestFirst, mergeItems} from '../items/itemOrder';
+import {getSearchTokens} from '../items/searchTokens';
+import {buildRecipient} from '../recipients/recipient';
+import {filterSearchResults, getSearchedBackTo, searchItems} from './searchItems';
+import {SEARCH_MODES} from './searchQuery';
+
+/** An in-memory index that counts reads as Firestore bills them: one at least, and one for the rules' lookup. */
+function createMailroom(itemFields, recipientFields = []) {
+  const items = itemFields
+    .map((fields, index) => buildItem({id: `item-${index}`, direction: 'inbound', receivedAt: index, ...fields}))
+    .sort(compareNewestFirst);
+  const tokensByItem = new Map(items.map(item => [item, new Set(getSearchTokens(item))]));
+  const recipientsById = new Map(recipientFields.map(fields => [fields.id, buildRecipient(fields)]));
+  const selectItems = tokens => items.filter(item => tokens.some(token => tokensByItem.get(item).has(token)));
+  const billing = {readCount: 0};
+
+  const index = {
+    async findItems(tokens, cursor, limit) {
+      expect(tokens.length).toBeLessThanOrEqual(30);
+      const page = selectItems(tokens)
+        .filter(item => !cursor || compareNewestFirst(item, cursor) > 0)
+        .slice(0, limit);
+      billing.readCount += Math.max(page.length, 1) + 1;
+      return page;
+    },
+    async countItems(tokens, limit) {
+      billing.readCount += 2;
+      return Math.min(selectItems(tokens).length, limit);
+    },
+  };
+  const search = (query, progress) =>
+    searchItems(index, recipientsById, {mode: 'all', includeVoided: false, ...query}, progress);
+  return {items, recipientsById, billing, search};
+}
+
+function createList(length, createEntry) {
+  return Array.from({length}, (_, index) => createEntry(index));
+}
+
+const getIds = page => page.items.map(item => item.id);
+
+const LABEL = {
+  carrier: 'Canada Post',
+  trackingNumber: '1Z999AA10123456784',
+  retailer: 'Staples',
+  senderName: 'Müller International',
+  senderAddress: '550 Pendant Drive',
+  recipientNameRaw: 'C. O’Keefe',
+  unitRaw: '4-B',
+  recipientId: 'conor',
+};
+const CONOR = {id: 'conor', name: "Conor O'Keefe", unit: '12C', businessName: 'Northwind', aliases: ['Con Keefe']};
+
+test.each([
+  ['carrier', 'post can'],
+  ['retailer', 'STAP'],
+  ['sender', 'muller'],
+  ['sender', 'international'],
+  ['senderAddress', '550 pend'],
+  ['recipient', 'okeefe'],
+  ['recipient', 'conor'],
+  ['recipient', 'keefe'],
+  ['recipient', 'northwind'],
+  ['unit', '4b'],
+  ['unit', '12-c'],
+  ['trackingNumber', '6784'],
+  ['trackingNumber', '1z 999 aa1 01 2345 6784'],
+  ['all', '1Z 999 AA1 01 2345 6784'],
+  ['all', 'staples 6784'],
+  ['all', 'conor canada'],
+  ['all', '12c'],
+])('mode %s finds the item by "%s"', async (mode, text) => {
+  const {search} = createMailroom([LABEL], [CONOR]);
+
+  expect(getIds(await search({mode, text}))).toEqual(['item-0']);
+});
+
+test.each([
+  ['carrier', 'staples'],
+  ['carrier', 'anada'],
+  ['sender', 'internationale'],
+  ['sender', 'conor'],
+  ['trackingNumber', '784'],
+  ['trackingNumber', '1Z888AA10123456784'],
+  ['all', 'conor fedex'],
+  ['all', ' -- '],
+])('mode %s does not find the item by "%s"', async (mode, text) => {
+  const {search} = createMailroom([LABEL], [CONOR]);
+
+  expect(getIds(await search({mode, text}))).toEqual([]);
+});
+
+test('finds a renamed recipient’s items under the new name', async () => {
+  const {search} = createMailroom(
+    [{recipientNameRaw: 'Ana Ruiz', recipientId: 'ana'}],
+    [{id: 'ana', name: 'Ana Novak'}],
+  );
+
+  expect(getIds(await search({mode: 'recipient', text: 'ana novak'}))).toEqual(['item-0']);
+});
+
+test('sender mode finds the outbound items of a person on the roster', async () => {
+  const {search} = createMailroom([{recipientId: 'conor'}, {recipientId: 'conor', direction: 'outbound'}], [CONOR]);
+
+  expect(getIds(await search({mode: 'sender', text: 'conor'}))).toEqual(['item-1']);
+});
+
+test.each([
+  [false, []],
+  [true, ['item-0']],
+])('with includeVoided %s a voided item gives %j', async (includeVoided, expectedIds) => {
+  const {search} = createMailroom([{carrier: 'UPS', status: 'voided'}]);
+
+  expect(getIds(await search({text: 'ups', includeVoided}))).toEqual(expectedIds);
+});
+
+test('looks up the rarest of several words', async () => {
+  const {search} = createMailroom([
+    {retailer: 'Amazon', recipientNameRaw: 'Li Wu'},
+    ...createList(500, () => ({retailer: 'Amazon'})),
+  ]);
+
+  expect(getIds(await search({text: 'amazon wu'}))).toEqual(['item-0']);
+});
+
+test('finds one person’s old item among many people with the same names', async () => {
+  const namesakes = createList(600, index => ({id: `person-${index}`, name: index % 2 ? 'Ana Diaz' : 'Leo Ruiz'}));
+  const {search} = createMailroom(
+    [{recipientId: 'ana'}, ...namesakes.map(({id, name}) => ({recipientId: id, recipientNameRaw: name}))],
+    [...namesakes, {id: 'ana', name: 'Ana Ruiz'}],
+  );
+
+  expect(getIds(await search({text: 'ana ruiz'}))).toEqual(['item-0']);
+});
+
+function createSparseMailroom() {
+  return createMailroom([
+    {carrier: 'UPS', retailer: 'Amazon'},
+    ...createList(600, index => (index % 2 ? {carrier: 'UPS'} : {retailer: 'Amazon'})),
+  ]);
+}
+
+test('stops after 200 documents and reports how far back it searched', async () => {
+  const page = await createSparseMailroom().search({text: 'amazon ups'});
+
+  expect([getIds(page), getSearchedBackTo(page)]).toEqual([[], 201]);
+});
+
+test('continues with older items from where it stopped', async () => {
+  const {search} = createSparseMailroom();
+
+  const page = await search({text: 'amazon ups'}, await search({text: 'amazon ups'}));
+
+  expect([getIds(page), getSearchedBackTo(page)]).toEqual([['item-0'], null]);
+});
+
+test.each([0, 1, 30, 100, 210, 1000])('a word that %i people share costs at most 100 reads', async personCount => {
+  const people = createList(personCount, index => ({id: `person-${index}`, name: 'Sam Smith'}));
+  const {search, billing} = createMailroom(
+    createList(1000, index => ({recipientNameRaw: 'Sam Smith', recipientId: `person-${index % 300}`})),
+    people,
+  );
+
+  await search({text: 'smith'});
+
+  expect(billing.readCount).toBeLessThanOrEqual(100);
+});
+
+test('reports that it skipped the roster when more than 210 people match', async () => {
+  const {search} = createMailroom(
+    [],
+    createList(211, index => ({id: `person-${index}`, name: 'Sam Smith'})),
+  );
+
+  expect(await search({text: 'smith'})).toMatchObject({isRosterSkipped: true});
+});
+
+test('paging to the end finds exactly the items that match', async () => {
+  const wordArbitrary = fc.constantFrom('an', 'Ana', 'Anaïs', 'ruiz', '4-B', '4b', '1234', '00991234', 'international');
+  const textArbitrary = fc.array(wordArbitrary, {minLength: 1, maxLength: 2}).map(words => words.join(' '));
+  const itemArbitrary = fc.record({
+    direction: fc.constantFrom('inbound', 'outbound'),
+    receivedAt: fc.nat(20),
+    carrier: textArbitrary,
+    senderName: textArbitrary,
+    recipientNameRaw: textArbitrary,
+    unitRaw: wordArbitrary,
+    trackingNumber: textArbitrary,
+    recipientId: fc.nat(50).map(index => `person-${index}`),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(itemArbitrary, {maxLength: 120, size: 'max'}),
+      fc.array(fc.record({name: textArbitrary, unit: wordArbitrary}), {maxLength: 50, size: 'max'}),
+      fc.record({text: textArbitrary, mode: fc.constantFrom(...SEARCH_MODES)}),
+      async (itemFields, people, query) => {
+        const recipientFields = people.map((person, index) => ({id: `person-${index}`, ...person}));
+        const {items, recipientsById, search} = createMailroom(itemFields, recipientFields);
+
+        const pages = [await search(query)];
+        while (pages.at(-1).scans.length > 0) pages.push(await search(query, pages.at(-1)));
+
+        const expectedItems = filterSearchResults(items, recipientsById, query);
+        expect(mergeItems(pages.flatMap(page => page.items))).toEqual(expectedItems);
+      },
+    ),
+    {seed: 4, numRuns: 100},
+  );
+});

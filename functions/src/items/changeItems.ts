@@ -1,0 +1,83 @@
+import {MAX_HOLD_DAYS, changeItemsCallable, type StaffChange} from '@postnook/domain/items/callables';
+import type {Item} from '@postnook/domain/items/item';
+import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
+import {AppError} from '@postnook/domain/shared/errors';
+import {DAY_MS} from '@postnook/domain/shared/time';
+import {formatInTimeZone} from 'date-fns-tz';
+import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import type {StaffCaller} from '../shared/caller';
+import {getCollection, getOrganisation} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {defineHandler} from '../shared/handler';
+import {readItems, writeItemChanges} from './itemWriter';
+
+/** Records that a `changeId` has been applied, so that a late repeat cannot undo a newer change. */
+interface AppliedChange {
+  orgId: string;
+  /** Read by the collection's TTL policy. */
+  deleteAt: Date;
+}
+
+const APPLIED_CHANGE_LIFETIME_MS = 7 * DAY_MS;
+
+async function describeHold({database, getTime}: Dependencies, orgId: string, holdUntil: number): Promise<string> {
+  if (holdUntil <= getTime() || holdUntil > getTime() + (MAX_HOLD_DAYS + 1) * DAY_MS) {
+    throw new AppError('invalid_request', `holdUntil ${holdUntil} is not within the next ${MAX_HOLD_DAYS} days`, {
+      problem: `Choose a date within the next ${MAX_HOLD_DAYS} days`,
+    });
+  }
+  const {timeZone} = await getOrganisation(database, orgId);
+  return `Until ${formatInTimeZone(holdUntil, timeZone, 'd MMM yyyy')}`;
+}
+
+async function buildItemChange(
+  dependencies: Dependencies,
+  actor: StaffCaller,
+  change: StaffChange,
+): Promise<ItemChange> {
+  switch (change.action) {
+    case 'hold': {
+      const {holdUntil} = change;
+      const detail = holdUntil === null ? null : await describeHold(dependencies, actor.orgId, holdUntil);
+      return {kind: 'hold', actor, fields: {holdUntil}, detail};
+    }
+    case 'forward':
+      return {kind: 'forward', actor, fields: {forwardAddress: change.forwardAddress}, detail: change.forwardAddress};
+    case 'move':
+      return {kind: 'moved', actor, fields: {location: change.location}, detail: change.location};
+    default:
+      return {kind: change.action, actor};
+  }
+}
+
+function assertSenderChosen(item: Item): void {
+  assertItemOpen(item);
+  if (item.direction === 'outbound' && !item.recipientId) {
+    throw new AppError('recipient_required', `Outbound item ${item.id} has no recipientId to be marked sent for`);
+  }
+}
+
+export const changeItems = defineHandler(changeItemsCallable, async (dependencies, caller, request) => {
+  const {database, getTime} = dependencies;
+  const {orgId} = caller;
+  const {changeId, itemIds, change} = request;
+  const appliedChanges = getCollection<AppliedChange>(database.firestore, 'appliedChanges');
+  const appliedChangeReference = appliedChanges.doc(`${orgId}_${changeId}`);
+  const itemChange = await buildItemChange(dependencies, caller, change);
+
+  const emailIds = await database.firestore.runTransaction(async transaction => {
+    if ((await transaction.get(appliedChangeReference)).exists) return [];
+    const items = await readItems(dependencies, transaction, orgId, itemIds);
+    const sentItems = change.action === 'mark_sent' ? items : [];
+    sentItems.forEach(assertSenderChosen);
+
+    for (const item of items) writeItemChanges(dependencies, transaction, item, itemChange);
+    transaction.create(appliedChangeReference, {orgId, deleteAt: new Date(getTime() + APPLIED_CHANGE_LIFETIME_MS)});
+    return sentItems.map(({id: itemId}) =>
+      enqueueEmail(dependencies, transaction, {id: `sent-${itemId}`, orgId, content: {kind: 'outbound_sent', itemId}}),
+    );
+  });
+
+  await deliverEmails(dependencies, emailIds);
+  return {};
+});

@@ -1,0 +1,101 @@
+import {logItemAgainCallable} from '@postnook/domain/items/callables';
+import {buildItem, type Item} from '@postnook/domain/items/item';
+import type {ItemChange} from '@postnook/domain/items/itemChange';
+import {OPEN_STATUSES, isClosedStatus} from '@postnook/domain/items/status';
+import {getThumbnailKey} from '@postnook/domain/media/mediaStore';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {AppError} from '@postnook/domain/shared/errors';
+import type {Transaction} from 'firebase-admin/firestore';
+import type {StaffCaller} from '../shared/caller';
+import {findOwnedDocument, getOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {defineHandler} from '../shared/handler';
+import {writeItemChanges} from './itemWriter';
+
+/** Retention deletes a closed item's photo, so the new item cannot share it. Returns `null` when there is none. */
+async function copyPhoto({mediaStore}: Dependencies, {orgId, photoKey}: Item, copyKey: string): Promise<string | null> {
+  if (!photoKey) return null;
+  const [photo, thumbnail] = await Promise.all([
+    mediaStore.getMedia(orgId, photoKey),
+    mediaStore.getMedia(orgId, getThumbnailKey(photoKey)),
+  ]);
+  if (!photo || !thumbnail) return null;
+  await mediaStore.putMedia(orgId, copyKey, photo, thumbnail);
+  return copyKey;
+}
+
+/** Returns the id of the item that this request, or a colleague's, has already created from `closedItem`. */
+async function findExistingCopyId(
+  {database}: Dependencies,
+  transaction: Transaction,
+  closedItem: Item,
+  itemId: string,
+) {
+  if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), closedItem.orgId)) return itemId;
+  const openCopies = await transaction.get(
+    database.items
+      .where('orgId', '==', closedItem.orgId)
+      .where('previousItemId', '==', closedItem.id)
+      .where('status', 'in', OPEN_STATUSES)
+      .limit(1),
+  );
+  return openCopies.docs[0]?.id;
+}
+
+async function findActiveRecipient({database}: Dependencies, transaction: Transaction, {orgId, recipientId}: Item) {
+  if (!recipientId) return undefined;
+  const recipient = findOwnedDocument(await transaction.get(database.recipients.doc(recipientId)), orgId);
+  return recipient?.archived ? undefined : recipient;
+}
+
+function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'createdBy' | 'receivedAt'>): Item {
+  return buildItem({
+    ...fields,
+    orgId: closedItem.orgId,
+    direction: closedItem.direction,
+    previousItemId: closedItem.id,
+    carrier: closedItem.carrier,
+    trackingNumber: closedItem.trackingNumber,
+    retailer: closedItem.retailer,
+    senderName: closedItem.senderName,
+    senderAddress: closedItem.senderAddress,
+    recipientNameRaw: closedItem.recipientNameRaw,
+    unitRaw: closedItem.unitRaw,
+    businessNameRaw: closedItem.businessNameRaw,
+    destinationAddress: closedItem.destinationAddress,
+    fieldConfidence: closedItem.fieldConfidence,
+    location: closedItem.location,
+    notes: closedItem.notes,
+    perishable: closedItem.perishable,
+  });
+}
+
+function buildChanges({direction}: Item, recipient: Recipient | undefined, actor: StaffCaller): ItemChange[] {
+  const loggedAgain: ItemChange = {kind: 'logged_again', actor};
+  if (!recipient) return [loggedAgain];
+  const fields = {recipientId: recipient.id, matchConfidence: 1};
+  return direction === 'outbound'
+    ? [{...loggedAgain, fields}]
+    : [loggedAgain, {kind: 'set_recipient', actor, fields, detail: recipient.name}];
+}
+
+export const logItemAgain = defineHandler(logItemAgainCallable, async (dependencies, caller, request) => {
+  const {database, mediaStore, getTime} = dependencies;
+  // A closed item never changes status, so it needs no lock.
+  const closedItem = getOwnedDocument(await database.items.doc(request.closedItemId).get(), caller.orgId);
+  if (!isClosedStatus(closedItem.status)) {
+    throw new AppError('status_conflict', `Item ${closedItem.id} is still open with status ${closedItem.status}`);
+  }
+  const photoKey = await copyPhoto(dependencies, closedItem, `${request.itemId}-photo`);
+
+  const itemId = await database.firestore.runTransaction(async transaction => {
+    const existingCopyId = await findExistingCopyId(dependencies, transaction, closedItem, request.itemId);
+    if (existingCopyId) return existingCopyId;
+    const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
+    const item = buildCopy(closedItem, {id: request.itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
+    return writeItemChanges(dependencies, transaction, item, ...buildChanges(item, recipient, caller)).id;
+  });
+
+  if (photoKey && itemId !== request.itemId) await mediaStore.deleteMedia(caller.orgId, photoKey);
+  return {itemId};
+});
