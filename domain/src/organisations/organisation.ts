@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {documentSchema, timeSchema} from '../shared/fields';
 
+export const DEFAULT_BRAND_COLOR = '#1A2B4A';
+
 export const organisationSchema = documentSchema.extend({
   name: z.string(),
   /** A PNG as a `data:` URL. */
@@ -16,6 +18,8 @@ export const organisationSchema = documentSchema.extend({
   shelves: z.array(z.string()),
   /** Days to keep the photos of closed items; `null` keeps them. */
   photoRetentionDays: z.number().nullable(),
+  /** The retention job has finished every item that closed before this time. */
+  photosDeletedUntil: timeSchema,
   createdAt: timeSchema,
 });
 
@@ -27,12 +31,13 @@ export function buildOrganisation(input: OrganisationInput): Organisation {
   return {
     orgId: input.id,
     logoUrl: null,
-    brandColor: '#1A2B4A',
+    brandColor: DEFAULT_BRAND_COLOR,
     senderName: input.name,
     templateText: 'Hi {firstName}, you have {packages} ready to collect at {organisation}.',
     staleDays: 7,
     shelves: [],
     photoRetentionDays: null,
+    photosDeletedUntil: 0,
     ...input,
   };
 }

@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {defineCallable, emptyResponseSchema} from '../shared/callable';
+import {idSchema} from '../shared/fields';
+import {brandingSchema} from './branding';
+import {mailroomSettingsSchema} from './mailroomSettings';
+
+export const updateBrandingCallable = defineCallable({
+  name: 'updateBranding',
+  access: 'admin',
+  request: brandingSchema,
+  response: emptyResponseSchema,
+});
+
+export const updateLogoCallable = defineCallable({
+  name: 'updateLogo',
+  access: 'admin',
+  // `null` removes the logo. The handler limits the size to MAX_LOGO_UPLOAD_BYTES, with its own error code.
+  request: z.object({base64: z.string().nullable()}),
+  response: emptyResponseSchema,
+  timeoutMs: 60_000,
+});
+
+/** Sends a sample arrival e-mail with the saved branding to the caller. */
+export const sendBrandingTestCallable = defineCallable({
+  name: 'sendBrandingTest',
+  access: 'admin',
+  request: z.object({emailId: idSchema}),
+  response: z.object({hasFailed: z.boolean()}),
+  timeoutMs: 60_000,
+});
+
+export const updateMailroomSettingsCallable = defineCallable({
+  name: 'updateMailroomSettings',
+  access: 'admin',
+  request: mailroomSettingsSchema,
+  response: emptyResponseSchema,
+});

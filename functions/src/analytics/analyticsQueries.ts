@@ -1,0 +1,58 @@
+import {mergeCarrierSpellings, type CarrierCount} from '@postnook/domain/analytics/carriers';
+import {getMonthIndex} from '@postnook/domain/analytics/indexFields';
+import type {Item} from '@postnook/domain/items/item';
+import type {TimeRange} from '@postnook/domain/shared/time';
+import {AggregateField, type Query} from 'firebase-admin/firestore';
+
+/** A query that is already limited to one organisation. */
+type ItemQuery = Query<Item, Item>;
+
+function filterByRange(items: ItemQuery, field: 'receivedAt' | 'closedAt', {start, end}: TimeRange): ItemQuery {
+  return items.where(field, '>=', start).where(field, '<', end);
+}
+
+async function countItems(items: ItemQuery): Promise<number> {
+  return (await items.count().get()).data().count;
+}
+
+export function countReceivedItems(items: ItemQuery, range: TimeRange): Promise<number> {
+  return countItems(filterByRange(items.where('isReceived', '==', true), 'receivedAt', range));
+}
+
+export function countStaleItems(items: ItemQuery, receivedBefore: number): Promise<number> {
+  const staleItems = items.where('status', '==', 'awaiting_pickup').where('receivedAt', '<', receivedBefore);
+  // The order selects the index that the package list already has.
+  return countItems(staleItems.orderBy('receivedAt', 'desc'));
+}
+
+export async function getAveragePickupMs(items: ItemQuery, range: TimeRange): Promise<number | null> {
+  const pickedUpItems = filterByRange(items.where('status', '==', 'picked_up'), 'closedAt', range);
+  const snapshot = await pickedUpItems.aggregate({averageMs: AggregateField.average('pickupDurationMs')}).get();
+  return snapshot.data().averageMs;
+}
+
+/**
+ * Returns each distinct `carrier` value in the months that `range` touches. Firestore has no GROUP BY, so this reads
+ * one document for each value, by seeking past the previous value in the index.
+ */
+async function listCarrierSpellings(items: ItemQuery, range: TimeRange): Promise<string[]> {
+  const firstMonth = getMonthIndex(range.start);
+  const months = Array.from({length: getMonthIndex(range.end - 1) - firstMonth + 1}, (_, index) => firstMonth + index);
+  const query = items.where('receivedMonth', 'in', months).orderBy('carrier').limit(1);
+
+  const spellings: string[] = [];
+  for (;;) {
+    const {docs} = await query.where('carrier', '>', spellings.at(-1) ?? '').get();
+    const carrier = docs[0]?.data().carrier;
+    if (!carrier) return spellings;
+    spellings.push(carrier);
+  }
+}
+
+export async function countItemsByCarrier(items: ItemQuery, range: TimeRange): Promise<CarrierCount[]> {
+  const spellings = await listCarrierSpellings(items, range);
+  const counts = await Promise.all(
+    spellings.map(async name => ({name, count: await countReceivedItems(items.where('carrier', '==', name), range)})),
+  );
+  return mergeCarrierSpellings(counts);
+}

@@ -1,0 +1,41 @@
+import {getAnalyticsCallable} from '@postnook/domain/analytics/callables';
+import {getPeriod} from '@postnook/domain/analytics/period';
+import {DAY_MS, getDayRange} from '@postnook/domain/shared/time';
+import pMap from 'p-map';
+import {getOrganisation} from '../shared/database';
+import {defineHandler} from '../shared/handler';
+import {countItemsByCarrier, countReceivedItems, countStaleItems, getAveragePickupMs} from './analyticsQueries';
+
+const DAY_QUERY_CONCURRENCY = 30;
+
+export const getAnalytics = defineHandler(getAnalyticsCallable, async ({database, getTime}, {orgId}, {dayCount}) => {
+  const {timeZone, staleDays} = await getOrganisation(database, orgId);
+  const now = getTime();
+  const {dates, range, previousRange} = getPeriod(dayCount, now, timeZone);
+  const items = database.items.where('orgId', '==', orgId);
+  const countDay = async (date: string) => ({
+    date,
+    count: await countReceivedItems(items, getDayRange(date, timeZone)),
+  });
+
+  const [days, previousReceivedCount, averagePickupMs, previousAveragePickupMs, staleCount, carriers] =
+    await Promise.all([
+      pMap(dates, countDay, {concurrency: DAY_QUERY_CONCURRENCY}),
+      countReceivedItems(items, previousRange),
+      getAveragePickupMs(items, range),
+      getAveragePickupMs(items, previousRange),
+      countStaleItems(items, now - staleDays * DAY_MS),
+      countItemsByCarrier(items, range),
+    ]);
+
+  return {
+    days,
+    receivedCount: days.reduce((sum, day) => sum + day.count, 0),
+    previousReceivedCount,
+    averagePickupMs,
+    previousAveragePickupMs,
+    staleCount,
+    staleDays,
+    carriers,
+  };
+});

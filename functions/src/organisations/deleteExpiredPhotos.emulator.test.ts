@@ -1,0 +1,131 @@
+import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {DAY_MS} from '@postnook/domain/shared/time';
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {getOrganisation} from '../shared/database';
+import {deleteExpiredPhotos} from './deleteExpiredPhotos';
+
+const NOW = Date.parse('2026-06-01T12:00:00Z');
+
+async function createMailroom(photoRetentionDays = 30) {
+  const mailroom = await createTestMailroom({photoRetentionDays});
+  const {dependencies, orgId} = mailroom;
+  mailroom.clock.setTime(NOW);
+  return {
+    ...mailroom,
+    addClosedItem: (ageDays, fields) =>
+      mailroom.addItem({status: 'picked_up', closedAt: NOW - ageDays * DAY_MS, ...fields}),
+    hasPhoto: async key => (await dependencies.mediaStore.getMedia(orgId, key)) !== null,
+    runJob: async limits =>
+      deleteExpiredPhotos(dependencies, await getOrganisation(dependencies.database, orgId), limits),
+  };
+}
+
+test('deletes the photo and thumbnail of an item closed before the retention period', async () => {
+  const {addClosedItem, addPhoto, getItem, listDocuments, runJob} = await createMailroom();
+  const item = await addClosedItem(31, {photoKey: await addPhoto()});
+
+  await runJob();
+
+  expect(await listDocuments('media')).toEqual([]);
+  expect(await getItem(item.id)).toMatchObject({status: 'picked_up', photoKey: null});
+});
+
+test('keeps the photos of an open item and of a recently closed one', async () => {
+  const {addClosedItem, addItem, addPhoto, hasPhoto, runJob} = await createMailroom();
+  const open = await addItem({receivedAt: NOW - 400 * DAY_MS, photoKey: await addPhoto()});
+  const closed = await addClosedItem(30, {photoKey: await addPhoto()});
+
+  await runJob();
+
+  expect([await hasPhoto(open.photoKey), await hasPhoto(closed.photoKey)]).toEqual([true, true]);
+});
+
+test('keeps every photo until an admin sets a retention period', async () => {
+  const {addClosedItem, addPhoto, hasPhoto, runJob} = await createMailroom(null);
+  const item = await addClosedItem(4000, {photoKey: await addPhoto()});
+
+  await runJob();
+
+  expect(await hasPhoto(item.photoKey)).toBe(true);
+});
+
+test('keeps a photo that an open item shares', async () => {
+  const {addClosedItem, addItem, addPhoto, hasPhoto, runJob} = await createMailroom();
+  const {photoKey} = await addClosedItem(31, {photoKey: await addPhoto()});
+  await addItem({photoKey});
+
+  await runJob();
+
+  expect(await hasPhoto(photoKey)).toBe(true);
+});
+
+test('deletes a photo that two expired items share', async () => {
+  const {addClosedItem, addPhoto, hasPhoto, runJob} = await createMailroom();
+  const {photoKey} = await addClosedItem(32, {photoKey: await addPhoto()});
+  await addClosedItem(31, {photoKey});
+
+  await runJob();
+
+  expect(await hasPhoto(photoKey)).toBe(false);
+});
+
+test.each([
+  ['deletes a pickup photo', 'photo', false],
+  ['keeps a signature', 'signature', true],
+])('%s', async (_description, method, expected) => {
+  const {addClosedItem, addPhoto, hasPhoto, orgId, runJob, setDocument} = await createMailroom();
+  const evidenceKey = await addPhoto();
+  const {pickupProofId} = await addClosedItem(31, {pickupProofId: randomUUID()});
+  await setDocument(`pickupProofs/${pickupProofId}`, {orgId, method, evidenceKey});
+
+  await runJob();
+
+  expect(await hasPhoto(evidenceKey)).toBe(expected);
+});
+
+test('deletes the photo of a snap and send request', async () => {
+  const {addClosedItem, addPhoto, hasPhoto, orgId, runJob, setDocument} = await createMailroom();
+  const resultPhotoKey = await addPhoto();
+  const item = await addClosedItem(31);
+  await setDocument(`actionRequests/${randomUUID()}`, {orgId, itemId: item.id, resultPhotoKey});
+
+  await runJob();
+
+  expect(await hasPhoto(resultPhotoKey)).toBe(false);
+});
+
+test('continues on the next run after it stops among items closed at the same time', async () => {
+  const {addClosedItem, addPhoto, listDocuments, runJob} = await createMailroom();
+  for (const ageDays of [40, 35, 35]) await addClosedItem(ageDays, {photoKey: await addPhoto()});
+  await runJob({pageSize: 2, maxPageCount: 1});
+  expect(await listDocuments('media')).toHaveLength(2);
+
+  await runJob();
+
+  expect(await listDocuments('media')).toEqual([]);
+});
+
+test('deletes a photo on the next run after the media store failed', async () => {
+  const {addClosedItem, addPhoto, dependencies, hasPhoto, organisation, runJob} = await createMailroom();
+  const item = await addClosedItem(31, {photoKey: await addPhoto()});
+  const mediaStore = {...dependencies.mediaStore, deleteMedia: () => Promise.reject(new Error('Unavailable'))};
+  await expect(deleteExpiredPhotos({...dependencies, mediaStore}, organisation)).rejects.toThrow('Unavailable');
+
+  await runJob();
+
+  expect(await hasPhoto(item.photoKey)).toBe(false);
+});
+
+test('does not read an item again once it is finished', async () => {
+  const {addClosedItem, addPhoto, hasPhoto, runJob, setDocument} = await createMailroom();
+  const item = await addClosedItem(31);
+  await runJob();
+  // A second read of the item would delete this photo.
+  const photoKey = await addPhoto();
+  await setDocument(`items/${item.id}`, {photoKey});
+
+  await runJob();
+
+  expect(await hasPhoto(photoKey)).toBe(true);
+});

@@ -1,0 +1,83 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {Organisation} from '@postnook/domain/organisations/organisation';
+import {DAY_MS} from '@postnook/domain/shared/time';
+import pMap from 'p-map';
+import type {Dependencies} from '../shared/dependencies';
+import type {ScheduledJob} from '../shared/handler';
+import {readPages} from '../shared/paging';
+import {forEachOrganisation} from './forEachOrganisation';
+
+const ITEM_CONCURRENCY = 10;
+
+/** `maxPageCount` keeps one organisation's backlog from using the whole run; the next run continues it. */
+const DEFAULT_LIMITS = {pageSize: 200, maxPageCount: 10};
+
+// Each function deletes the image before the reference to it, so an interrupted run leaves nothing unreferenced.
+
+/** "Log again" shares a photo between items, so the image stays until the last of them expires. */
+async function deleteLabelPhoto({database, mediaStore}: Dependencies, {id, orgId, photoKey}: Item, cutoff: number) {
+  if (!photoKey) return;
+  const {docs} = await database.items.where('orgId', '==', orgId).where('photoKey', '==', photoKey).get();
+  const isStillInUse = docs.some(snapshot => (snapshot.data().closedAt ?? Infinity) >= cutoff);
+  if (!isStillInUse) await mediaStore.deleteMedia(orgId, photoKey);
+  await database.items.doc(id).update({photoKey: null});
+}
+
+/** A signature is not a photo, and stays as the proof. */
+async function deletePickupPhoto({database, mediaStore}: Dependencies, {orgId, pickupProofId}: Item) {
+  if (!pickupProofId) return;
+  const reference = database.pickupProofs.doc(pickupProofId);
+  const proof = (await reference.get()).data();
+  if (proof?.method !== 'photo' || !proof.evidenceKey) return;
+  await mediaStore.deleteMedia(orgId, proof.evidenceKey);
+  await reference.update({evidenceKey: null});
+}
+
+async function deleteRequestPhotos({database, mediaStore}: Dependencies, {id, orgId}: Item) {
+  const {docs} = await database.actionRequests.where('orgId', '==', orgId).where('itemId', '==', id).get();
+  for (const snapshot of docs) {
+    const {resultPhotoKey} = snapshot.data();
+    if (!resultPhotoKey) continue;
+    await mediaStore.deleteMedia(orgId, resultPhotoKey);
+    await snapshot.ref.update({resultPhotoKey: null});
+  }
+}
+
+/** Deletes the photos of the items that closed more than `photoRetentionDays` ago, from `photosDeletedUntil` on. */
+export async function deleteExpiredPhotos(
+  dependencies: Dependencies,
+  {id: orgId, photoRetentionDays, photosDeletedUntil}: Organisation,
+  {pageSize, maxPageCount} = DEFAULT_LIMITS,
+): Promise<void> {
+  if (photoRetentionDays === null) return;
+  const {database, getTime} = dependencies;
+  const cutoff = getTime() - photoRetentionDays * DAY_MS;
+  const expiredItems = database.items
+    .where('orgId', '==', orgId)
+    .where('closedAt', '>=', photosDeletedUntil)
+    .where('closedAt', '<', cutoff)
+    .orderBy('closedAt');
+  const saveProgress = (time: number) => database.organisations.doc(orgId).update({photosDeletedUntil: time});
+
+  async function deleteItemPhotos(item: Item) {
+    await deleteLabelPhoto(dependencies, item, cutoff);
+    await deletePickupPhoto(dependencies, item);
+    await deleteRequestPhotos(dependencies, item);
+  }
+
+  let pageCount = 0;
+  for await (const items of readPages(expiredItems, pageSize)) {
+    await pMap(items, deleteItemPhotos, {concurrency: ITEM_CONCURRENCY});
+    await saveProgress(items.at(-1)?.closedAt ?? photosDeletedUntil);
+    pageCount += 1;
+    if (pageCount === maxPageCount) return;
+  }
+  if (pageCount > 0) await saveProgress(cutoff);
+}
+
+export const deleteExpiredPhotosJob: ScheduledJob = {
+  name: 'deleteExpiredPhotos',
+  intervalMinutes: 60,
+  run: dependencies =>
+    forEachOrganisation(dependencies, organisation => deleteExpiredPhotos(dependencies, organisation)),
+};

@@ -1,0 +1,10 @@
+import {updateMailroomSettingsCallable} from '@postnook/domain/organisations/callables';
+import {defineHandler} from '../shared/handler';
+
+export const updateMailroomSettings = defineHandler(
+  updateMailroomSettingsCallable,
+  async ({database}, {orgId}, settings) => {
+    await database.organisations.doc(orgId).update(settings);
+    return {};
+  },
+);
