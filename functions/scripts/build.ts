@@ -1,0 +1,50 @@
+import {copyFile, readdir, readFile, rm} from 'node:fs/promises';
+import path from 'node:path';
+import {z} from 'zod';
+import {EXTERNAL_PACKAGES, bundleFunctions} from './bundle';
+
+// npm runs every script from the repository's root.
+const FUNCTIONS_DIRECTORY = 'functions';
+const OUTPUT_DIRECTORY = path.join(FUNCTIONS_DIRECTORY, 'dist');
+const NODE_RUNTIME_VERSION = '22';
+
+const lockFileSchema = z.object({packages: z.record(z.string(), z.object({version: z.string().optional()}))});
+
+/** Returns the version of each external package that the workspace installs and is tested with. */
+async function readLockedVersions(): Promise<Record<string, string>> {
+  const {packages} = lockFileSchema.parse(JSON.parse(await readFile('package-lock.json', 'utf8')));
+  const entries = EXTERNAL_PACKAGES.map(name => {
+    const entry = packages[`${FUNCTIONS_DIRECTORY}/node_modules/${name}`] ?? packages[`node_modules/${name}`];
+    if (!entry?.version) throw new Error(`External package ${name} is not in package-lock.json`);
+    return [name, entry.version] as const;
+  });
+  return Object.fromEntries(entries);
+}
+
+/** The Firebase CLI reads `.env` and `.env.<project id>` from the directory that it deploys. */
+async function copyEnvironmentFiles(): Promise<void> {
+  const fileNames = (await readdir(FUNCTIONS_DIRECTORY)).filter(
+    fileName => fileName.startsWith('.env') && fileName !== '.env.example',
+  );
+  for (const fileName of fileNames) {
+    await copyFile(path.join(FUNCTIONS_DIRECTORY, fileName), path.join(OUTPUT_DIRECTORY, fileName));
+  }
+}
+
+async function buildFunctions(): Promise<void> {
+  await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
+  await bundleFunctions(path.resolve(FUNCTIONS_DIRECTORY, 'src/index.ts'), OUTPUT_DIRECTORY, {
+    engines: {node: NODE_RUNTIME_VERSION},
+    dependencies: await readLockedVersions(),
+    // This and .npmrc each stop onnxruntime's download of CUDA libraries; newer npm versions read only this.
+    allowScripts: {'onnxruntime-node': false},
+  });
+  await copyFile('.npmrc', path.join(OUTPUT_DIRECTORY, '.npmrc'));
+  await copyEnvironmentFiles();
+  console.log(`Built ${OUTPUT_DIRECTORY}`);
+}
+
+buildFunctions().catch(error => {
+  console.error(error);
+  process.exitCode = 1;
+});
