@@ -4,6 +4,14 @@ import {documentSchema, timeSchema} from '../shared/fields';
 export const requestTypeSchema = z.enum(['hold', 'forward', 'snap_send', 'discard']);
 export type RequestType = z.infer<typeof requestTypeSchema>;
 
+/** The names that recipients and staff see, as on the e-mail's buttons. */
+export const REQUEST_TYPE_LABELS: Record<RequestType, string> = {
+  hold: 'Hold',
+  forward: 'Forward',
+  snap_send: 'Snap and send',
+  discard: 'Discard',
+};
+
 /** The statuses in which a request still needs staff. */
 export const UNRESOLVED_REQUEST_STATUSES = ['open', 'accepted'] as const;
 
@@ -23,3 +31,23 @@ export const actionRequestSchema = documentSchema.extend({
 });
 
 export type ActionRequest = z.infer<typeof actionRequestSchema>;
+
+type ActionRequestInput = Pick<ActionRequest, 'id' | 'orgId' | 'itemId' | 'recipientId' | 'type' | 'createdAt'> &
+  Partial<ActionRequest>;
+
+export function buildActionRequest(input: ActionRequestInput): ActionRequest {
+  return {
+    status: 'open',
+    forwardAddress: null,
+    holdUntil: null,
+    reason: null,
+    resultPhotoKey: null,
+    resolvedAt: null,
+    resolvedByName: null,
+    ...input,
+  };
+}
+
+export function isRequestUnresolved({status}: ActionRequest): boolean {
+  return UNRESOLVED_REQUEST_STATUSES.some(unresolvedStatus => unresolvedStatus === status);
+}

@@ -1,3 +1,4 @@
 import type {Feature} from '../shared/handler';
+import {resolveRequest} from './resolveRequest';
 
-export const requestsFeature: Feature = {};
+export const requestsFeature: Feature = {callables: [resolveRequest]};

@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {buildItem} from '../items/item';
+import {applyItemChange} from '../items/itemChange';
+import {AppError} from '../shared/errors';
+import {buildActionRequest, isRequestUnresolved, requestTypeSchema} from './actionRequest';
+import {applyResolution, getResolutionChanges, isResolutionApplied} from './resolution';
+
+const NOW = 1000;
+const ACTOR = {id: 'jo', name: 'Jo Marsh'};
+const ACCEPT = {action: 'accept'};
+const COMPLETE = {action: 'complete', resultPhotoKey: 'photo'};
+const DECLINE = {action: 'decline', reason: 'No room'};
+
+function buildState(type, status, requestFields = {}, itemFields = {}) {
+  const common = {orgId: 'org', recipientId: 'ana'};
+  const itemDefaults = {id: 'item', direction: 'inbound', createdBy: 'jo', receivedAt: 0, openRequestId: 'request'};
+  return {
+    request: buildActionRequest({...common, id: 'request', itemId: 'item', type, createdAt: 0, ...requestFields}),
+    item: buildItem({...common, ...itemDefaults, status, ...itemFields}),
+  };
+}
+
+function resolveState(state, resolution) {
+  const request = applyResolution(state.request, resolution, ACTOR, NOW);
+  const changes = getResolutionChanges(request, state.item, ACTOR);
+  return {request, item: changes.reduce((item, change) => applyItemChange(item, change, NOW), state.item)};
+}
+
+test.each([
+  ['accept', 'hold', 'awaiting_pickup', 'completed', 'held'],
+  ['accept', 'hold', 'held', 'completed', 'held'],
+  ['accept', 'forward', 'awaiting_pickup', 'accepted', 'awaiting_pickup'],
+  ['accept', 'discard', 'held', 'accepted', 'held'],
+  ['accept', 'snap_send', 'held', 'accepted', 'held'],
+  ['complete', 'hold', 'awaiting_pickup', 'completed', 'held'],
+  ['complete', 'forward', 'awaiting_pickup', 'completed', 'forwarded'],
+  ['complete', 'forward', 'held', 'completed', 'forwarded'],
+  ['complete', 'discard', 'awaiting_pickup', 'completed', 'discarded'],
+  ['complete', 'discard', 'held', 'completed', 'discarded'],
+  ['complete', 'snap_send', 'awaiting_pickup', 'completed', 'awaiting_pickup'],
+  ['complete', 'snap_send', 'held', 'completed', 'held'],
+  ['decline', 'hold', 'held', 'declined', 'held'],
+  ['decline', 'discard', 'awaiting_pickup', 'declined', 'awaiting_pickup'],
+])('%s of %s on an item in %s leaves the request %s and the item %s', (action, type, status, ...expectedStatuses) => {
+  const resolution = {accept: ACCEPT, complete: COMPLETE, decline: DECLINE}[action];
+
+  const {request, item} = resolveState(buildState(type, status), resolution);
+
+  expect([request.status, item.status]).toEqual(expectedStatuses);
+});
+
+test('a hold on a held item replaces its end date', () => {
+  const state = buildState('hold', 'held', {holdUntil: 9000}, {holdUntil: 5000});
+
+  expect(resolveState(state, ACCEPT).item.holdUntil).toBe(9000);
+});
+
+test('snap and send keeps the end date of a held item', () => {
+  const state = buildState('snap_send', 'held', {}, {holdUntil: 5000});
+
+  expect(resolveState(state, COMPLETE).item.holdUntil).toBe(5000);
+});
+
+test('a hold whose date has passed cannot be accepted', () => {
+  const state = buildState('hold', 'awaiting_pickup', {holdUntil: 999});
+
+  expect(() => resolveState(state, ACCEPT)).toThrow(expect.objectContaining({code: 'hold_date_passed'}));
+});
+
+test('a hold whose date has passed can be declined', () => {
+  const state = buildState('hold', 'awaiting_pickup', {holdUntil: 999});
+
+  expect(resolveState(state, DECLINE).request.status).toBe('declined');
+});
+
+test('a completion with another photo is not a repeat', () => {
+  const {request} = resolveState(buildState('snap_send', 'held'), COMPLETE);
+
+  expect(isResolutionApplied(request, {action: 'complete', resultPhotoKey: 'other-photo'})).toBe(false);
+});
+
+test('an item names its request exactly while the request is unresolved, after any resolutions', () => {
+  const types = fc.constantFrom(...requestTypeSchema.options);
+  const statuses = fc.constantFrom('awaiting_pickup', 'held');
+  const resolutionLists = fc.array(fc.constantFrom(ACCEPT, COMPLETE, DECLINE), {maxLength: 4});
+
+  const property = fc.property(types, statuses, resolutionLists, (type, status, resolutions) => {
+    let state = buildState(type, status);
+    for (const resolution of resolutions) {
+      if (isRequestUnresolved(state.request)) state = resolveState(state, resolution);
+      else expect(() => resolveState(state, resolution)).toThrow(AppError);
+      expect(state.item.openRequestId !== null).toBe(isRequestUnresolved(state.request));
+    }
+  });
+
+  fc.assert(property, {seed: 1});
+});

@@ -1,0 +1,80 @@
+import type {Item} from '../items/item';
+import type {ItemChange} from '../items/itemChange';
+import type {Actor} from '../items/itemEvent';
+import {AppError} from '../shared/errors';
+import {REQUEST_TYPE_LABELS, isRequestUnresolved, type ActionRequest} from './actionRequest';
+import type {Resolution} from './callables';
+
+type Outcome = Pick<ActionRequest, 'status' | 'reason' | 'resultPhotoKey'>;
+
+export function hasHoldDatePassed({holdUntil}: ActionRequest, now: number): boolean {
+  return holdUntil !== null && holdUntil <= now;
+}
+
+function getOutcome({id, type}: ActionRequest, resolution: Resolution): Outcome {
+  if (resolution.action === 'decline') return {status: 'declined', reason: resolution.reason, resultPhotoKey: null};
+  // A hold needs no further work, so accepting one completes it, and the recipient can then make another request.
+  if (type === 'hold') return {status: 'completed', reason: null, resultPhotoKey: null};
+  if (resolution.action === 'accept') return {status: 'accepted', reason: null, resultPhotoKey: null};
+  if (type !== 'snap_send') return {status: 'completed', reason: null, resultPhotoKey: null};
+  if (!resolution.resultPhotoKey) {
+    throw new AppError('photo_required', `Completing snap_send request ${id} requires resultPhotoKey`);
+  }
+  return {status: 'completed', reason: null, resultPhotoKey: resolution.resultPhotoKey};
+}
+
+/** Returns true when `request` already has the outcome of `resolution`, as it does when a call is repeated. */
+export function isResolutionApplied(request: ActionRequest, resolution: Resolution): boolean {
+  const {status, reason, resultPhotoKey} = getOutcome(request, resolution);
+  return request.status === status && request.reason === reason && request.resultPhotoKey === resultPhotoKey;
+}
+
+/** Returns `request` after `resolution`. Throws when the request has ended, or cannot be resolved that way. */
+export function applyResolution(
+  request: ActionRequest,
+  resolution: Resolution,
+  actor: Actor,
+  now: number,
+): ActionRequest {
+  if (!isRequestUnresolved(request)) {
+    throw new AppError('request_resolved', `Request ${request.id} already has status ${request.status}`);
+  }
+  const outcome = getOutcome(request, resolution);
+  if (outcome.status === 'accepted') return {...request, ...outcome};
+  if (outcome.status === 'completed' && hasHoldDatePassed(request, now)) {
+    throw new AppError('hold_date_passed', `Request ${request.id} has holdUntil ${request.holdUntil} in the past`);
+  }
+  return {...request, ...outcome, resolvedAt: now, resolvedByName: actor.name};
+}
+
+function getCompletionChanges(request: ActionRequest, item: Item, actor: Actor): ItemChange[] {
+  const {type, holdUntil, forwardAddress} = request;
+  const completion: ItemChange = {
+    kind: 'request_completed',
+    actor,
+    fields: {openRequestId: null},
+    detail: REQUEST_TYPE_LABELS[type],
+  };
+  switch (type) {
+    case 'hold':
+      // An item that is already held keeps its status and takes the new end date.
+      return item.status === 'held'
+        ? [{...completion, fields: {openRequestId: null, holdUntil}}]
+        : [completion, {kind: 'hold', actor, fields: {holdUntil}}];
+    case 'forward':
+      return [completion, {kind: 'forward', actor, fields: {forwardAddress}, detail: forwardAddress}];
+    case 'discard':
+      return [completion, {kind: 'discard', actor}];
+    case 'snap_send':
+      return [completion];
+  }
+}
+
+/** Returns the changes to `item` that follow from `request`, which is a result of `applyResolution`. */
+export function getResolutionChanges(request: ActionRequest, item: Item, actor: Actor): ItemChange[] {
+  if (request.status === 'completed') return getCompletionChanges(request, item, actor);
+  if (request.status === 'declined') {
+    return [{kind: 'request_declined', actor, fields: {openRequestId: null}, detail: request.reason}];
+  }
+  return [{kind: 'request_accepted', actor, detail: REQUEST_TYPE_LABELS[request.type]}];
+}

@@ -1,0 +1,135 @@
+import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {changeItems} from '../items/changeItems';
+import {resolveRequest} from './resolveRequest';
+
+async function createOpenRequest(type, requestFields = {}) {
+  const mailroom = await createTestMailroom();
+  const {orgId, addRecipient, addItem, setDocument, listDocuments, call} = mailroom;
+  const id = randomUUID();
+  const recipient = await addRecipient();
+  const item = await addItem({status: 'awaiting_pickup', recipientId: recipient.id, openRequestId: id});
+  const ids = {id, orgId, itemId: item.id, recipientId: recipient.id};
+  await setDocument(`actionRequests/${id}`, buildActionRequest({...ids, type, createdAt: 1, ...requestFields}));
+
+  return {
+    ...mailroom,
+    recipient,
+    item,
+    requestId: id,
+    resolve: resolution => call(resolveRequest, {requestId: id, resolution}),
+    getRequest: async () => (await listDocuments('actionRequests'))[0],
+  };
+}
+
+test('accepting a hold holds the item until the requested date and completes the request', async () => {
+  const holdUntil = Date.parse('2099-01-01');
+  const {resolve, getItem, getRequest, item} = await createOpenRequest('hold', {holdUntil});
+
+  await resolve({action: 'accept'});
+
+  expect(await getItem(item.id)).toMatchObject({status: 'held', holdUntil, openRequestId: null});
+  expect(await getRequest()).toMatchObject({status: 'completed', resolvedByName: 'Jo Marsh'});
+});
+
+test('accepting a forward keeps the request on the item and sends no e-mail', async () => {
+  const {resolve, getItem, inbox, item, requestId} = await createOpenRequest('forward', {forwardAddress: '1 Elm Road'});
+
+  await resolve({action: 'accept'});
+
+  expect(await getItem(item.id)).toMatchObject({status: 'awaiting_pickup', openRequestId: requestId});
+  expect(inbox.emails).toEqual([]);
+});
+
+test('completing a forward closes the item with the address', async () => {
+  const {resolve, getItem, getRequest, item} = await createOpenRequest('forward', {forwardAddress: '1 Elm Road'});
+
+  await resolve({action: 'complete'});
+
+  expect(await getItem(item.id)).toMatchObject({status: 'forwarded', forwardAddress: '1 Elm Road'});
+  expect((await getRequest()).status).toBe('completed');
+});
+
+test('completing snap and send mails the photo', async () => {
+  const {resolve, addPhoto, inbox, recipient} = await createOpenRequest('snap_send');
+
+  await resolve({action: 'complete', resultPhotoKey: await addPhoto()});
+
+  expect(inbox.emails).toMatchObject([{address: recipient.email, attachments: [{contentType: 'image/jpeg'}]}]);
+});
+
+test('refuses to complete snap and send without a photo', async () => {
+  const {resolve} = await createOpenRequest('snap_send');
+
+  await expect(resolve({action: 'complete'})).rejects.toMatchObject({code: 'photo_required'});
+});
+
+test('refuses the photo of another organisation', async () => {
+  const {resolve} = await createOpenRequest('snap_send');
+  const resultPhotoKey = await (await createTestMailroom()).addPhoto();
+
+  await expect(resolve({action: 'complete', resultPhotoKey})).rejects.toMatchObject({code: 'not_found'});
+});
+
+test('declining mails the reason', async () => {
+  const {resolve, inbox} = await createOpenRequest('hold');
+
+  await resolve({action: 'decline', reason: 'It is perishable'});
+
+  expect(inbox.emails).toMatchObject([{text: expect.stringContaining('It is perishable')}]);
+});
+
+test.each([
+  ['a blank reason', '  '],
+  ['a reason over 300 characters', 'a'.repeat(301)],
+])('refuses to decline with %s', async (_description, reason) => {
+  const {resolve} = await createOpenRequest('hold');
+
+  await expect(resolve({action: 'decline', reason})).rejects.toMatchObject({code: 'invalid_request'});
+});
+
+test('a repeated call adds no event and no e-mail', async () => {
+  const {resolve, listDocuments, inbox} = await createOpenRequest('discard');
+  await resolve({action: 'complete'});
+
+  await resolve({action: 'complete'});
+
+  expect((await listDocuments('itemEvents')).map(event => event.kind).sort()).toEqual(['discard', 'request_completed']);
+  expect(inbox.emails).toHaveLength(1);
+});
+
+test('one of two conflicting parallel resolutions is refused', async () => {
+  const {resolve} = await createOpenRequest('discard');
+
+  const results = await Promise.allSettled([resolve({action: 'complete'}), resolve({action: 'decline', reason: 'No'})]);
+
+  expect(results.flatMap(result => result.reason?.code ?? [])).toEqual(['request_resolved']);
+});
+
+test('a request cannot be resolved after staff close its item', async () => {
+  const {resolve, call, item} = await createOpenRequest('discard');
+  await call(changeItems, {changeId: randomUUID(), itemIds: [item.id], change: {action: 'return_to_sender'}});
+
+  await expect(resolve({action: 'complete'})).rejects.toMatchObject({code: 'request_resolved'});
+});
+
+test('refuses the request of another organisation', async () => {
+  const {requestId} = await createOpenRequest('discard');
+  const {call} = await createTestMailroom();
+
+  await expect(call(resolveRequest, {requestId, resolution: {action: 'complete'}})).rejects.toMatchObject({
+    code: 'not_found',
+  });
+});
+
+test('resolves the request and reports it when the e-mail is refused', async () => {
+  const {resolve, getRequest, inbox} = await createOpenRequest('hold');
+  inbox.setReplyPolicy(() => 550);
+
+  const response = await resolve({action: 'accept'});
+
+  expect(response).toEqual({hasEmailFailed: true});
+  expect((await getRequest()).status).toBe('completed');
+});
