@@ -1,0 +1,28 @@
+import {LOW_CONFIDENCE_THRESHOLD, type LabelField} from '../labels/labelFields';
+import {normalizeBusinessName} from './businessName';
+import {parsePersonName, type PersonName} from './personName';
+
+/** The addressee block of a label. */
+export interface Addressee {
+  name?: LabelField;
+  unit?: LabelField;
+  businessName?: LabelField;
+}
+
+export interface ParsedAddressee {
+  name: PersonName;
+  unit: string;
+  isUnitConfident: boolean;
+  /** Normalized, and empty when the label names a person. */
+  businessName: string;
+}
+
+export function parseAddressee({name, unit, businessName}: Addressee): ParsedAddressee {
+  const personName = parsePersonName(name?.value ?? '');
+  return {
+    name: personName,
+    unit: unit?.value ?? '',
+    isUnitConfident: (unit?.confidence ?? 0) >= LOW_CONFIDENCE_THRESHOLD,
+    businessName: personName.words.length === 0 ? normalizeBusinessName(businessName?.value) : '',
+  };
+}

@@ -1,0 +1,201 @@
+import {describe, expect, test} from 'vitest';
+import {buildRecipient} from '../recipients/recipient';
+import {CANDIDATE_QUERY_LIMIT, matchAddressee} from './matchAddressee';
+import {createMemoryCandidateFinder} from './memoryCandidates';
+
+/** Matches against a roster whose ids are its indexes. A label field given as a string is read confidently. */
+function matchLabel(label, roster) {
+  const recipients = roster.map((fields, index) =>
+    buildRecipient({id: String(index), orgId: 'org', email: `${index}@example.com`, updatedAt: 0, ...fields}),
+  );
+  const fields = Object.entries(label).map(([key, value]) => [
+    key,
+    typeof value === 'string' ? {value, confidence: 0.95} : value,
+  ]);
+  return matchAddressee(Object.fromEntries(fields), createMemoryCandidateFinder(recipients));
+}
+
+describe('without a unit', () => {
+  test.each([
+    ['ANA RUIZ', 'Ana Ruiz', 1],
+    ['Ruiz, Ana', 'Ana Ruiz', 1],
+    ['RUIZ ANA MARIA', 'Ana Ruiz', 1],
+    ['Ana M. Ruiz', 'Ana Ruiz', 1],
+    ['Ana Ruiz', 'Ana María Ruiz', 1],
+    ['ANARUIZ', 'Ana Ruiz', 1],
+    ['Dr. Ana Ruiz, Ph.D.', 'Ana Ruiz', 1],
+    ['ATTN: Ana Ruiz', 'Ana Ruiz', 1],
+    ['C/O Ana Ruiz', 'Ana Ruiz', 1],
+    ['Ana Ruiz c/o Leo Park', 'Ana Ruiz', 1],
+    ['ANA RUIZ OR CURRENT RESIDENT', 'Ana Ruiz', 1],
+    ['LUKASZ SORENSEN-STRAUSS', 'Łukasz Sørensen-Strauß', 1],
+    ['CONOR O KEEFE', "Conor O'Keefe", 1],
+    ['MIN JUN LEE', 'Min-jun Lee', 1],
+    ['MARIA DELACRUZ', 'Maria de la Cruz', 1],
+    ['John Smith', 'John Smith Jr.', 1],
+    ['王伟', '王伟', 1],
+    ['ANA RU1Z', 'Ana Ruiz', 0.95],
+    ['Kenji Yarnada', 'Kenji Yamada', 0.95],
+    ['Bill Ortega', 'William Ortega', 0.9],
+    ['William Ortega', 'Bill Ortega', 0.9],
+    ['Ana Lopez', 'Ana Ruiz-Lopez', 0.9],
+    ['Ana Featherston', 'Ana Featherstonehaugh', 0.9],
+  ])('matches "%s" to %s with score %d', async (labelName, name, score) => {
+    expect(await matchLabel({name: labelName}, [{name}])).toEqual({recipientId: '0', score, suggestions: []});
+  });
+
+  test('suggests, and does not match, an initial', async () => {
+    expect(await matchLabel({name: 'A. Ruiz'}, [{name: 'Ana Ruiz', unit: '4B'}])).toEqual({
+      recipientId: null,
+      score: 0.8,
+      suggestions: [{recipientId: '0', score: 0.8}],
+    });
+  });
+
+  test.each([
+    ['Ana Martin', 'Ana Martinez'],
+    ['John Smyth', 'John Smith'],
+    ['Ian Nguyen', 'Lan Nguyen'],
+    ['Ruiz', 'Ana Ruiz'],
+  ])('suggests, and does not match, "%s" for %s', async (labelName, name) => {
+    const result = await matchLabel({name: labelName}, [{name}]);
+
+    expect(result).toMatchObject({recipientId: null, suggestions: [{recipientId: '0'}]});
+  });
+
+  test('matches an alias', async () => {
+    const result = await matchLabel({name: 'Grace Chen'}, [{name: 'Xiaoyu Chen', aliases: ['Grace Chen']}]);
+
+    expect(result.recipientId).toBe('0');
+  });
+});
+
+describe('in the same unit', () => {
+  test.each([
+    ['A. Ruiz', 'Ana Ruiz'],
+    ['RUIZ A', 'Ana Ruiz'],
+    ['Ana R.', 'Ana Ruiz'],
+    ['ARUIZ', 'Ana Ruiz'],
+    ['Ana Ruiz', 'Ana Ruiz Lopez'],
+    ['Ana Hernan', 'Ana Hernandez'],
+    ['Ana Hermandez', 'Ana Hernaandez'],
+    ['RUIZ, CHRISTOP', 'Christopher Ruiz'],
+    ['Jenifer Ruiz', 'Jennifer Ruiz'],
+  ])('matches "%s" to %s with score 0.9', async (labelName, name) => {
+    const result = await matchLabel({name: labelName, unit: '4B'}, [{name, unit: '4B'}]);
+
+    expect(result).toEqual({recipientId: '0', score: 0.9, suggestions: []});
+  });
+
+  test.each([
+    ['Paula Ruiz', 'Paul Ruiz'],
+    ['Paul Ruiz', 'Paula Ruiz'],
+    ['PAULARUIZ', 'Paul Ruiz'],
+    ['Mario Ruiz', 'Maria Ruiz'],
+    ['Jason Ruiz', 'Mason Ruiz'],
+    ['Julian Ruiz', 'Julianne Ruiz'],
+    ['Christine Ruiz', 'Christopher Ruiz'],
+    ['Min-seo Lee', 'Min-jun Lee'],
+    ['Min Seo Lee', 'Min Jun Lee'],
+    ['John Smith Sr', 'John Smith Jr'],
+    ['Paul Smith', 'John Paul Smith'],
+    ['John Paul Smith', 'Paul Smith'],
+    ['J. Martin', 'Martin Jones'],
+    ['Leo Park c/o Ana Ruiz', 'Ana Ruiz'],
+    ['Ruiz', 'Ana Ruiz'],
+  ])('does not match "%s" to %s', async (labelName, name) => {
+    expect((await matchLabel({name: labelName, unit: '4B'}, [{name, unit: '4B'}])).recipientId).toBeNull();
+  });
+
+  test.each([
+    ['4B', 'Apt 4-b'],
+    ['12', '012'],
+    ['#2382', 'Box 2382'],
+  ])('takes unit "%s" for "%s"', async (labelUnit, unit) => {
+    expect((await matchLabel({name: 'A. Ruiz', unit: labelUnit}, [{name: 'Ana Ruiz', unit}])).score).toBe(0.9);
+  });
+
+  test('suggests the occupant when no name was read', async () => {
+    const result = await matchLabel({unit: '4B'}, [{name: 'Ana Ruiz', unit: '4B'}]);
+
+    expect(result.suggestions).toEqual([{recipientId: '0', score: 0.1}]);
+  });
+});
+
+describe('in another unit', () => {
+  const roster = [{name: 'Ana Ruiz', unit: '4B'}];
+
+  test('does not match when the unit was read confidently', async () => {
+    expect((await matchLabel({name: 'Ana Ruiz', unit: '9D'}, roster)).recipientId).toBeNull();
+  });
+
+  test('matches when the unit was read with low confidence', async () => {
+    expect((await matchLabel({name: 'Ana Ruiz', unit: {value: '9D', confidence: 0.5}}, roster)).recipientId).toBe('0');
+  });
+
+  test.each(['48', '4', 'North 4B'])('matches when the unit "%s" could be the same one', async unit => {
+    expect((await matchLabel({name: 'Ana Ruiz', unit}, roster)).recipientId).toBe('0');
+  });
+});
+
+describe('with several candidates', () => {
+  test("leaves namesakes unmatched and suggests the one in the label's unit first", async () => {
+    const roster = [
+      {name: 'Ana Ruiz', unit: '9D'},
+      {name: 'Ana Ruiz', unit: '4B'},
+    ];
+
+    expect(await matchLabel({name: 'Ana Ruiz', unit: '4B'}, roster)).toMatchObject({
+      recipientId: null,
+      suggestions: [{recipientId: '1'}, {recipientId: '0'}],
+    });
+  });
+
+  test('suggests three people at most', async () => {
+    const result = await matchLabel({name: 'Ana Ruiz'}, Array(5).fill({name: 'Ana Ruiz'}));
+
+    expect(result.suggestions).toHaveLength(3);
+  });
+
+  test('does not match when an archived person fits as well', async () => {
+    const result = await matchLabel({name: 'Ana Ruiz'}, [{name: 'Ana Ruiz', archived: true}, {name: 'Ana Ruiz'}]);
+
+    expect(result).toMatchObject({recipientId: null, suggestions: [{recipientId: '1'}, {recipientId: '0'}]});
+  });
+
+  test('suggests, and does not match, an archived person', async () => {
+    expect(await matchLabel({name: 'Ana Ruiz'}, [{name: 'Ana Ruiz', archived: true}])).toEqual({
+      recipientId: null,
+      score: 0,
+      suggestions: [{recipientId: '0', score: 1}],
+    });
+  });
+
+  test('does not match when a candidate query reaches its limit', async () => {
+    const roster = [{name: 'Maria Martin'}, ...Array(CANDIDATE_QUERY_LIMIT).fill({name: 'Mark Marsh'})];
+
+    expect((await matchLabel({name: 'Maria Martin'}, roster)).recipientId).toBeNull();
+  });
+
+  test('matches among 500 people who share the surname and the unit', async () => {
+    const roster = [...Array(500).fill({name: 'Yan Wang', unit: 'North Hall'}), {name: 'Yu Wang', unit: 'North Hall'}];
+
+    expect((await matchLabel({name: 'Yu Wang'}, roster)).recipientId).toBe('500');
+  });
+});
+
+describe('a business name', () => {
+  const roster = [{name: 'Ana Ruiz', businessName: 'Lumen Labs, Inc.'}];
+
+  test("matches the business's only recipient", async () => {
+    expect((await matchLabel({businessName: 'LUMEN LABS'}, roster)).recipientId).toBe('0');
+  });
+
+  test('does not score when the label names a person', async () => {
+    expect((await matchLabel({name: 'Leo Park', businessName: 'LUMEN LABS'}, roster)).score).toBe(0);
+  });
+});
+
+test('returns no suggestions for an empty label', async () => {
+  expect(await matchLabel({}, [{name: 'Ana Ruiz'}])).toEqual({recipientId: null, score: 0, suggestions: []});
+});

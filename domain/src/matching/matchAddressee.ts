@@ -1,0 +1,73 @@
+import type {Suggestion} from '../items/item';
+import type {Recipient} from '../recipients/recipient';
+import {parseAddressee, type Addressee, type ParsedAddressee} from './addressee';
+import {getDecisiveKeys, getSuggestionKeys} from './matchKeys';
+import {scoreRecipient, type ScoredRecipient} from './scoreRecipient';
+
+export const AUTO_MATCH_THRESHOLD = 0.85;
+export const CANDIDATE_QUERY_LIMIT = 60;
+const SUGGESTION_QUERY_LIMIT = 15;
+const MAX_SUGGESTION_COUNT = 3;
+const HALF_NAME_SCORE = 0.5;
+const MIN_SUGGESTION_SIMILARITY = 0.65;
+
+/** Returns up to `limit` recipients, archived ones included, whose match keys contain `matchKey`. */
+export type CandidateFinder = (matchKey: string, limit: number) => Promise<Recipient[]>;
+
+export interface MatchResult {
+  /** `null` unless the match is automatic. */
+  recipientId: string | null;
+  /** The best score of a recipient who is not archived. */
+  score: number;
+  /** Empty for an automatic match. */
+  suggestions: Suggestion[];
+}
+
+function scoreCandidates(addressee: ParsedAddressee, candidates: Recipient[]): ScoredRecipient[] {
+  const candidatesById = new Map(candidates.map(candidate => [candidate.id, candidate]));
+  return [...candidatesById.values()].map(candidate => scoreRecipient(addressee, candidate));
+}
+
+function findAutomaticMatch(addressee: ParsedAddressee, candidates: ScoredRecipient[]): ScoredRecipient | undefined {
+  const [match, ...rivals] = candidates.filter(({score}) => score >= AUTO_MATCH_THRESHOLD);
+  if (!match || rivals.length > 0 || match.recipient.archived) return undefined;
+  return addressee.isUnitConfident && match.unitComparison === 'different' ? undefined : match;
+}
+
+/** Half a name is not worth a suggestion, unless it is all that the label has or the unit agrees. */
+function isPlausible(addressee: ParsedAddressee, {nameScore, unitComparison, similarity}: ScoredRecipient): boolean {
+  if (nameScore > HALF_NAME_SCORE || unitComparison === 'equal' || similarity >= MIN_SUGGESTION_SIMILARITY) return true;
+  return addressee.name.words.length === 1 && nameScore === HALF_NAME_SCORE;
+}
+
+function compareCandidates(left: ScoredRecipient, right: ScoredRecipient): number {
+  return (
+    right.score - left.score ||
+    Number(right.unitComparison === 'equal') - Number(left.unitComparison === 'equal') ||
+    Number(left.recipient.archived) - Number(right.recipient.archived) ||
+    right.similarity - left.similarity
+  );
+}
+
+/** Finds the one recipient whom a label addresses, or else the likeliest few. */
+export async function matchAddressee(label: Addressee, findCandidates: CandidateFinder): Promise<MatchResult> {
+  const addressee = parseAddressee(label);
+  const queryKeys = (keys: string[], limit: number) => Promise.all(keys.map(key => findCandidates(key, limit)));
+
+  const decisiveResults = await queryKeys(getDecisiveKeys(addressee), CANDIDATE_QUERY_LIMIT);
+  const couldHideNamesake = decisiveResults.some(candidates => candidates.length >= CANDIDATE_QUERY_LIMIT);
+  const match = findAutomaticMatch(addressee, scoreCandidates(addressee, decisiveResults.flat()));
+  if (match && !couldHideNamesake) return {recipientId: match.recipient.id, score: match.score, suggestions: []};
+
+  const suggestionResults = await queryKeys(getSuggestionKeys(addressee), SUGGESTION_QUERY_LIMIT);
+  const candidates = scoreCandidates(addressee, [...decisiveResults, ...suggestionResults].flat())
+    .filter(candidate => isPlausible(addressee, candidate))
+    .sort(compareCandidates);
+  return {
+    recipientId: null,
+    score: candidates.find(({recipient}) => !recipient.archived)?.score ?? 0,
+    suggestions: candidates
+      .slice(0, MAX_SUGGESTION_COUNT)
+      .map(({recipient, score}) => ({recipientId: recipient.id, score})),
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  verifyFedExExpress,
+  verifyGs1,
+  verifyIso7064,
+  verifyLuhn,
+  verifyModulo7,
+  verifyS10,
+  verifyUps,
+} from './checkDigits';
+
+/** How unlikely it is that another number on a label fits a format by chance. */
+export const SPECIFICITY = {
+  /** Fits so many order and sorting numbers that it counts only when the label names the carrier. */
+  needsCarrierHint: 0,
+  /** Plain digits: one unrelated number in ten passes the check digit. */
+  low: 1,
+  medium: 2,
+  high: 3,
+} as const;
+
+export interface TrackingFormat {
+  /** `null` for a postal operator that has no entry of its own. */
+  carrier: string | null;
+  /** The first group, where there is one, is the tracking number inside a longer barcode payload. */
+  pattern: RegExp;
+  specificity: number;
+  verifyCheckDigit?: (trackingNumber: string, payload: string) => boolean;
+}
+
+const {needsCarrierHint, low, medium, high} = SPECIFICITY;
+
+const POSTAL_OPERATORS = {
+  AU: 'Australia Post',
+  CA: 'Canada Post',
+  CH: 'Swiss Post',
+  CN: 'China Post',
+  DE: 'Deutsche Post',
+  ES: 'Correos',
+  FR: 'La Poste',
+  GB: 'Royal Mail',
+  HK: 'Hongkong Post',
+  IE: 'An Post',
+  IN: 'India Post',
+  IT: 'Poste Italiane',
+  JP: 'Japan Post',
+  KR: 'Korea Post',
+  NL: 'PostNL',
+  NZ: 'NZ Post',
+  SG: 'Singapore Post',
+  US: 'USPS',
+};
+
+function defineFormat(
+  carrier: string | null,
+  pattern: RegExp,
+  specificity: number,
+  verifyCheckDigit?: TrackingFormat['verifyCheckDigit'],
+): TrackingFormat {
+  return {carrier, pattern, specificity, verifyCheckDigit};
+}
+
+/** Of two formats that fit equally well, the earlier one is used. */
+export const TRACKING_FORMATS: TrackingFormat[] = [
+  defineFormat('UPS', /^1Z[A-Z\d]{15}\d$/, high, number => verifyUps(number.slice(2))),
+  defineFormat('UPS', /^[AHJKTV]\d{10}$/, low, number => verifyUps(number.slice(1))),
+
+  // A USPS barcode starts with 420 and the ZIP code, which has 5 or 9 digits.
+  defineFormat('USPS', /^(?:420\d{5})?(9[1-5]\d{20}(?:\d{4}){0,2})$/, high, verifyGs1),
+  defineFormat('USPS', /^420\d{9}(9[1-5]\d{20})$/, high, verifyGs1),
+  defineFormat('USPS', /^(?:420\d{5}(?:\d{4})?)?(\d{20})$/, low, number => [number, `91${number}`].some(verifyGs1)),
+
+  defineFormat('FedEx', /^(?!420)\d{20}00(\d{12})$/, high, verifyFedExExpress),
+  defineFormat('FedEx', /^96\d{5}(\d{15})$/, high, verifyGs1),
+  defineFormat('FedEx', /^3\d{15}(\d{12})\d{4}$/, medium, verifyFedExExpress),
+  defineFormat('FedEx', /^\d{12}$/, low, verifyFedExExpress),
+  defineFormat('FedEx', /^\d{15}$/, low, verifyGs1),
+  defineFormat('FedEx', /^\d{18}$/, needsCarrierHint, number => verifyGs1(number.slice(2))),
+
+  defineFormat('Amazon', /^TB[ACM]\d{12}$/, high),
+  defineFormat('Amazon', /^[ACF]\d{10}$/, needsCarrierHint),
+
+  defineFormat('DHL', /^\d{10,11}$/, low, verifyModulo7),
+  defineFormat('DHL', /^GM\d[A-Z\d]{15,19}$/, medium),
+  defineFormat('Yodel', /^J?JD0002\d{12}$/, medium),
+  // A piece id, printed beside the waybill number that customers track with.
+  defineFormat('DHL', /^J(?:J?D|VGL)\d{9,20}$/, low),
+  defineFormat('DHL', /^\d{14}$/, needsCarrierHint),
+
+  // OnTrac's check digit counts the leading C as 4 and D as 5, as UPS's does.
+  defineFormat('OnTrac', /^[CD]\d{14}$/, high, verifyUps),
+  defineFormat('LaserShip', /^1LS(?:7[12]\d{10,13}|CX[A-Z\d]{10})$/, high),
+  defineFormat('LaserShip', /^L[AEHINX][1-3]\d{7}$/, medium),
+
+  ...Object.entries(POSTAL_OPERATORS).map(([countryCode, carrier]) =>
+    defineFormat(carrier, new RegExp(`^[A-Z]{2}\\d{9}${countryCode}$`), high, verifyS10),
+  ),
+  // No country code starts with X.
+  defineFormat(null, /^[A-Z]{2}\d{9}[A-WYZ][A-Z]$/, high, verifyS10),
+
+  // The barcode holds a service character and the postal code before the number, and option digits after it.
+  defineFormat('Canada Post', /^[A-Z\d](?:[A-Z]\d){3}(\d{16})\d{5}$/, high, verifyGs1),
+  defineFormat('Canada Post', /^\d{16}$/, low, verifyGs1),
+  defineFormat('Purolator', /^[0-5]\d{11}$/, low, verifyLuhn),
+  defineFormat('Purolator', /^(?!TB[ACM])[A-Z]{3}\d{9}$/, needsCarrierHint),
+  defineFormat('Canpar', /^[CDKLSUXZ]\d{21}$/, medium),
+
+  // DPD prints the postcode, number, service, country and a check character; its barcode omits the last.
+  defineFormat('DPD', /^[A-Z\d]{7}(\d{14})\d{6}[A-Z\d]$/, medium, (_number, payload) => verifyIso7064(payload)),
+  defineFormat('DPD', /^(\d{14})[A-Z\d]$/, low, (_number, payload) => verifyIso7064(payload)),
+  defineFormat('DPD', /^[A-Z\d]{7}(\d{14})\d{6}$/, needsCarrierHint),
+  defineFormat('DPD', /^\d{14}$/, needsCarrierHint),
+
+  defineFormat('GOFO', /^GF(?:US\d{14}|\d{13})$/, high),
+  defineFormat('SpeedX', /^SPX[A-Z]{2,3}\d{12,18}$/, high),
+  defineFormat('UniUni', /^UUS[A-Z\d]{13,23}$/, medium),
+  defineFormat('Spee-Dee', /^SP\d{18}$/, medium),
+  defineFormat('YunExpress', /^YT\d{16}$/, medium),
+  defineFormat('Landmark Global', /^LTN\d{8}N1$/, high),
+  defineFormat('Old Dominion', /^(?:77[78]|072|780|80\d)\d{8}$/, low, verifyLuhn),
+];

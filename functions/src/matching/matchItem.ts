@@ -1,0 +1,35 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {LabelField, LabelFieldName} from '@postnook/domain/labels/labelFields';
+import {matchAddressee, type CandidateFinder, type MatchResult} from '@postnook/domain/matching/matchAddressee';
+import type {Dependencies} from '../shared/dependencies';
+
+function createCandidateFinder({database}: Dependencies, orgId: string): CandidateFinder {
+  return async (matchKey, limit) => {
+    const query = database.recipients.where('orgId', '==', orgId).where('matchKeys', 'array-contains', matchKey);
+    const {docs} = await query.limit(limit).get();
+    return docs.map(snapshot => snapshot.data());
+  };
+}
+
+/** A field without a confidence was typed or confirmed by staff. */
+function getLabelField(item: Item, fieldName: LabelFieldName): LabelField | undefined {
+  const value = item[fieldName];
+  return value ? {value, confidence: item.fieldConfidence[fieldName] ?? 1} : undefined;
+}
+
+/** Matches an inbound item's addressee. For an outbound item it only suggests senders, whom staff confirm. */
+export async function matchItem(dependencies: Dependencies, item: Item): Promise<MatchResult> {
+  const findCandidates = createCandidateFinder(dependencies, item.orgId);
+  if (item.direction === 'inbound') {
+    const addressee = {
+      name: getLabelField(item, 'recipientNameRaw'),
+      unit: getLabelField(item, 'unitRaw'),
+      businessName: getLabelField(item, 'businessNameRaw'),
+    };
+    return matchAddressee(addressee, findCandidates);
+  }
+
+  const sender = {name: getLabelField(item, 'senderName')};
+  const {recipientId, score, suggestions} = await matchAddressee(sender, findCandidates);
+  return {recipientId: null, score, suggestions: recipientId ? [{recipientId, score}] : suggestions};
+}
