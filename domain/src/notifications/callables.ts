@@ -4,7 +4,10 @@ import {createIdListSchema, idSchema} from '../shared/fields';
 
 export const MAX_NOTIFY_ITEM_COUNT = 200;
 
-/** Counts of e-mails, one per recipient. */
+/**
+ * Counts of e-mails, one per recipient. Neither includes an e-mail that another call sent, or that a slow mail server
+ * left to the retry job.
+ */
 const deliverySummarySchema = z.object({sentCount: z.number(), failedCount: z.number()});
 
 export const notifyAllCallable = defineCallable({
@@ -22,7 +25,7 @@ export const notifyAllCallable = defineCallable({
   timeoutMs: 60_000,
 });
 
-/** Sends an item's arrival e-mail again, after a failure or to a recipient who lost it. */
+/** Repeats the e-mail whose failure an item shows, or sends its arrival e-mail again to a recipient who lost it. */
 export const resendNotificationCallable = defineCallable({
   name: 'resendNotification',
   access: 'staff',

@@ -1,0 +1,29 @@
+/** The names that an organisation's template text may hold in braces, as in `Hi {firstName}`. */
+export const TEMPLATE_PLACEHOLDERS = ['firstName', 'name', 'packages', 'organisation'] as const;
+
+export type TemplatePlaceholder = (typeof TEMPLATE_PLACEHOLDERS)[number];
+export type TemplateValues = Record<TemplatePlaceholder, string>;
+
+const PLACEHOLDER_PATTERN = new RegExp(`\\{(${TEMPLATE_PLACEHOLDERS.join('|')})\\}`, 'g');
+
+/** Replaces the placeholders in one pass, so that braces inside a value stay text. Unknown names are left as typed. */
+export function fillTemplate(text: string, values: TemplateValues): string {
+  return text.replace(PLACEHOLDER_PATTERN, (_match, placeholder: TemplatePlaceholder) => values[placeholder]);
+}
+
+export function formatPackageCount(count: number): string {
+  return count === 1 ? '1 package' : `${count} packages`;
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? name;
+}
+
+export function getTemplateValues(recipientName: string, itemCount: number, organisationName: string): TemplateValues {
+  return {
+    firstName: getFirstName(recipientName),
+    name: recipientName,
+    packages: formatPackageCount(itemCount),
+    organisation: organisationName,
+  };
+}

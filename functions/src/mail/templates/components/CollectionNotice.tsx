@@ -1,0 +1,90 @@
+import {REQUEST_TYPE_LABELS, type RequestType} from '@postnook/domain/requests/actionRequest';
+import {Fragment} from 'react';
+import {Column, Img, Row, Section, Text} from 'react-email';
+import {formatCode} from '../format';
+import {getImageSource, type InlineImage} from '../images';
+import {Caption, Divider, MultilineText, OutlineButton, Panel, Paragraph, PrimaryButton, TextLink} from './elements';
+import {ItemSummary, type ItemSummaryData} from './ItemSummary';
+import {TEXT_STYLES} from './theme';
+
+const QR_CODE_SIZE = 120;
+
+export interface ListedItem {
+  summary: ItemSummaryData;
+  actions: {type: RequestType; url?: string}[];
+}
+
+interface CollectionNoticeProps {
+  openingText: string;
+  code: string;
+  qrCode: InlineImage;
+  validUntil: string;
+  listedItems: ListedItem[];
+  itemCount: number;
+  /** The name of the recipient's designated pickup person. */
+  pickupPersonName?: string;
+  urls: {newCode?: string; allItems?: string; pickupPerson?: string};
+}
+
+function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
+  return (
+    <Row style={{marginTop: 12}}>
+      {actions.map(({type, url}, index) => (
+        <Column key={type} style={{paddingLeft: index === 0 ? 0 : 6}}>
+          <OutlineButton href={url}>{REQUEST_TYPE_LABELS[type]}</OutlineButton>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+/** The body of every e-mail that carries a pickup code. */
+export function CollectionNotice(props: CollectionNoticeProps) {
+  const {openingText, code, qrCode, validUntil, listedItems, itemCount, pickupPersonName, urls} = props;
+  return (
+    <>
+      <Paragraph>
+        <MultilineText text={openingText} />
+      </Paragraph>
+      <Panel>
+        <Row>
+          <Column style={{width: QR_CODE_SIZE, paddingRight: 12}}>
+            <Img
+              src={getImageSource(qrCode)}
+              alt="QR code for pickup"
+              width={QR_CODE_SIZE}
+              height={QR_CODE_SIZE}
+              style={{borderRadius: 8}}
+            />
+          </Column>
+          <Column>
+            <Caption>Show this at the desk</Caption>
+            <Text style={TEXT_STYLES.code}>{formatCode(code)}</Text>
+            <Caption>{`Valid until ${validUntil}`}</Caption>
+            <Caption>
+              <TextLink href={urls.newCode}>Get a new code</TextLink>
+            </Caption>
+          </Column>
+        </Row>
+      </Panel>
+      {listedItems.map(({summary, actions}, index) => (
+        <Fragment key={index}>
+          <ItemSummary summary={summary} />
+          <ItemActions actions={actions} />
+          <Divider />
+        </Fragment>
+      ))}
+      {itemCount > listedItems.length && (
+        <Section style={{marginBottom: 14}}>
+          <PrimaryButton href={urls.allItems}>{`See all ${itemCount} packages`}</PrimaryButton>
+        </Section>
+      )}
+      <Caption>
+        {pickupPersonName ? `${pickupPersonName} can collect for you with this code. ` : 'Can’t come yourself? '}
+        <TextLink href={urls.pickupPerson}>
+          {pickupPersonName ? 'Change your pickup person' : 'Name a pickup person'}
+        </TextLink>
+      </Caption>
+    </>
+  );
+}

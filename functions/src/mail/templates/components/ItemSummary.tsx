@@ -1,0 +1,54 @@
+import type {Item} from '@postnook/domain/items/item';
+import {Column, Img, Row, Text} from 'react-email';
+import type {DraftContext} from '../draft';
+import {formatItemDetail, formatItemTitle} from '../format';
+import {findThumbnail, getImageSource, type InlineImage} from '../images';
+import {Caption} from './elements';
+import {TEXT_STYLES} from './theme';
+
+const THUMBNAIL_SIZE = 52;
+
+/** An e-mail lists at most this many items, which keeps its HTML under the 100 KB at which Gmail clips it. */
+export const MAX_LISTED_ITEM_COUNT = 10;
+
+export interface ItemSummaryData {
+  title: string;
+  detail: string;
+  thumbnail: InlineImage | null;
+  isPerishable?: boolean;
+}
+
+export async function loadItemSummary(context: DraftContext, item: Item): Promise<ItemSummaryData> {
+  return {
+    title: formatItemTitle(item),
+    detail: formatItemDetail(item, context.organisation.timeZone),
+    thumbnail: await findThumbnail(context, item),
+  };
+}
+
+export function ItemSummary({summary: {title, detail, thumbnail, isPerishable}}: {summary: ItemSummaryData}) {
+  return (
+    <Row>
+      {thumbnail && (
+        <Column style={{width: THUMBNAIL_SIZE, paddingRight: 12}}>
+          <Img
+            src={getImageSource(thumbnail)}
+            alt="Label"
+            width={THUMBNAIL_SIZE}
+            height={THUMBNAIL_SIZE}
+            style={{borderRadius: 12}}
+          />
+        </Column>
+      )}
+      <Column>
+        <Text style={TEXT_STYLES.title}>{title}</Text>
+        <Caption>{detail}</Caption>
+        {isPerishable && (
+          <Caption>
+            <strong>Perishable: please collect it today</strong>
+          </Caption>
+        )}
+      </Column>
+    </Row>
+  );
+}

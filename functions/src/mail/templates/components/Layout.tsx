@@ -1,0 +1,69 @@
+import type {ReactNode} from 'react';
+import {Body, Column, Container, Head, Html, Img, Preview, Row, Section, Text} from 'react-email';
+import {getImageSource, type Logo} from '../images';
+import {BrandPaletteContext, COLORS, FONT_FAMILY, TEXT_STYLES, getBrandPalette} from './theme';
+
+const LOGO_PADDING = 4;
+
+interface LayoutProps {
+  name: string;
+  brandColor: string;
+  logo: Logo | null;
+  preview: string;
+  children: ReactNode;
+}
+
+/** The logo sits on white, because it often has the colour of the band behind it. */
+function LogoColumn({logo: {image, width, height}}: {logo: Logo}) {
+  return (
+    <Column style={{width: width + 2 * LOGO_PADDING, paddingRight: 12}}>
+      <Img
+        src={getImageSource(image)}
+        width={width}
+        height={height}
+        style={{padding: LOGO_PADDING, borderRadius: 8, backgroundColor: COLORS.card}}
+      />
+    </Column>
+  );
+}
+
+export function Layout({name, brandColor, logo, preview, children}: LayoutProps) {
+  const palette = getBrandPalette(brandColor);
+  return (
+    <Html lang="en">
+      <Head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light only" />
+        <meta name="format-detection" content="telephone=no, date=no, address=no" />
+      </Head>
+      <Body
+        style={{
+          margin: 0,
+          padding: '12px 10px 24px',
+          backgroundColor: COLORS.page,
+          color: COLORS.text,
+          fontFamily: FONT_FAMILY,
+          wordBreak: 'break-word',
+        }}
+      >
+        <Preview>{preview}</Preview>
+        <Container style={{maxWidth: 520}}>
+          <Section style={{padding: '14px 16px', borderRadius: '16px 16px 0 0', backgroundColor: palette.fill}}>
+            <Row>
+              {logo && <LogoColumn logo={logo} />}
+              <Column>
+                <Text style={{...TEXT_STYLES.title, fontSize: 18, lineHeight: '24px', color: palette.textOnFill}}>
+                  {name}
+                </Text>
+              </Column>
+            </Row>
+          </Section>
+          <Section style={{padding: '18px 16px', borderRadius: '0 0 16px 16px', backgroundColor: COLORS.card}}>
+            <BrandPaletteContext value={palette}>{children}</BrandPaletteContext>
+          </Section>
+          <Text style={{...TEXT_STYLES.caption, margin: '14px 0 0', textAlign: 'center'}}>Sent with Postnook</Text>
+        </Container>
+      </Body>
+    </Html>
+  );
+}

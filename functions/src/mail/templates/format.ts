@@ -1,0 +1,26 @@
+import type {Item} from '@postnook/domain/items/item';
+import {formatInTimeZone} from 'date-fns-tz';
+
+const TRACKING_SUFFIX_LENGTH = 4;
+
+export function formatDate(time: number, timeZone: string): string {
+  return formatInTimeZone(time, timeZone, 'EEE d MMM');
+}
+
+/** Names the day instead of "tomorrow", because an e-mail may be read days later. */
+export function formatDateTime(time: number, timeZone: string): string {
+  return formatInTimeZone(time, timeZone, 'EEE d MMM, H:mm');
+}
+
+export function formatCode(code: string): string {
+  return `${code.slice(0, 3)} ${code.slice(3)}`;
+}
+
+export function formatItemTitle({carrier, retailer, senderName}: Item): string {
+  return [carrier, retailer ?? senderName].filter(Boolean).join(' · ') || 'Package';
+}
+
+export function formatItemDetail({trackingNumber, receivedAt}: Item, timeZone: string): string {
+  const tracking = trackingNumber && `Tracking …${trackingNumber.slice(-TRACKING_SUFFIX_LENGTH)}`;
+  return [tracking, `Arrived ${formatDate(receivedAt, timeZone)}`].filter(Boolean).join(' · ');
+}
