@@ -1,0 +1,34 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {Organisation} from '@postnook/domain/organisations/organisation';
+import type {RequestType} from '@postnook/domain/requests/actionRequest';
+import {createPageUrl} from '@postnook/functions/pages/links';
+import {onTestFinished} from 'vitest';
+import {startPagesServer} from './pageClient';
+import {createTestMailroom} from './testMailroom';
+
+/** Creates a mailroom that serves its pages, on Monday 11 January 2027, with one item waiting for Ana Ruiz. */
+export async function createPagesMailroom(
+  itemFields: Partial<Item> = {},
+  organisationFields: Partial<Organisation> = {},
+) {
+  const mailroom = await createTestMailroom(organisationFields);
+  const {dependencies, orgId} = mailroom;
+  onTestFinished((await startPagesServer(dependencies)).stop);
+  mailroom.clock.setTime(Date.parse('2027-01-11T15:00:00Z'));
+
+  const recipient = await mailroom.addRecipient();
+  const recipientId = recipient.id;
+  const item = await mailroom.addItem({status: 'awaiting_pickup', recipientId, carrier: 'UPS', ...itemFields});
+
+  return {
+    ...mailroom,
+    recipient,
+    item,
+    createRequestUrl: (type: RequestType) =>
+      createPageUrl(dependencies, {page: 'request', orgId, recipientId, itemId: item.id, recipientVersion: 0, type}),
+    createRecipientUrl: (page: 'items' | 'new_code' | 'pickup_person') =>
+      createPageUrl(dependencies, {page, orgId, recipientId}),
+    createConfirmationUrl: (pickupPersonId: string | null) =>
+      createPageUrl(dependencies, {page: 'confirm_pickup_person', orgId, recipientId, pickupPersonId}),
+  };
+}

@@ -1,0 +1,90 @@
+import type {Item} from '@postnook/domain/items/item';
+import {formatPackageCount} from '@postnook/domain/notifications/template';
+import {REQUEST_TYPE_LABELS, requestTypeSchema} from '@postnook/domain/requests/actionRequest';
+import {Boxes, Inbox} from 'lucide-react';
+import type {Dependencies} from '../../shared/dependencies';
+import {ItemSummary} from '../components/ItemSummary';
+import {createPageUrl} from '../links';
+import {NO_ITEMS_PAGE} from '../noticePages';
+import type {Page, PageRequest} from '../page';
+import {readThumbnailUrl} from './readThumbnailUrl';
+import {buildWaitingItemsQuery} from './waitingItems';
+
+const PAGE_SIZE = 50;
+
+/** The links on this page expire with the page's own, so that opening it does not extend a link's lifetime. */
+async function renderItemActions(dependencies: Dependencies, {token, recipient}: PageRequest, item: Item) {
+  const {orgId, id: itemId, recipientVersion, openRequestId} = item;
+  const openRequest = openRequestId && (await dependencies.database.actionRequests.doc(openRequestId).get()).data();
+  if (openRequest) {
+    return (
+      <p className="note">
+        <Inbox />
+        {REQUEST_TYPE_LABELS[openRequest.type]} requested
+      </p>
+    );
+  }
+
+  const buttons = requestTypeSchema.options.map(async type => {
+    const link = {page: 'request', orgId, recipientId: recipient.id, itemId, recipientVersion, type} as const;
+    return (
+      <a key={type} className="button secondary" href={await createPageUrl(dependencies, link, token.expiresAt)}>
+        {REQUEST_TYPE_LABELS[type]}
+      </a>
+    );
+  });
+  return <div className="actions">{await Promise.all(buttons)}</div>;
+}
+
+async function renderItem(dependencies: Dependencies, pageRequest: PageRequest, item: Item) {
+  const [thumbnailUrl, actions] = await Promise.all([
+    readThumbnailUrl(dependencies, item),
+    renderItemActions(dependencies, pageRequest, item),
+  ]);
+  return (
+    <li key={item.id}>
+      <ItemSummary item={item} thumbnailUrl={thumbnailUrl} timeZone={pageRequest.organisation.timeZone} />
+      {actions}
+    </li>
+  );
+}
+
+async function createNextPageUrl(dependencies: Dependencies, {token}: PageRequest, lastItem: Item): Promise<string> {
+  const url = new URL(await createPageUrl(dependencies, token.link, token.expiresAt));
+  url.searchParams.set('after', lastItem.id);
+  return url.href;
+}
+
+export async function handleItemsLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
+  const {database} = dependencies;
+  const {token, recipient, cursor} = pageRequest;
+  const query = buildWaitingItemsQuery(database, recipient);
+  const cursorSnapshot = cursor ? await database.items.doc(cursor).get() : undefined;
+  const pageQuery = cursorSnapshot?.data()?.recipientId === recipient.id ? query.startAfter(cursorSnapshot) : query;
+
+  const [countSnapshot, {docs}] = await Promise.all([query.count().get(), pageQuery.limit(PAGE_SIZE + 1).get()]);
+  const itemCount = countSnapshot.data().count;
+  if (itemCount === 0) return NO_ITEMS_PAGE;
+
+  const items = docs.slice(0, PAGE_SIZE).map(snapshot => snapshot.data());
+  const lastItem = docs.length > PAGE_SIZE ? items.at(-1) : undefined;
+  const newCodeLink = {page: 'new_code', orgId: recipient.orgId, recipientId: recipient.id} as const;
+  const newCodeUrl = await createPageUrl(dependencies, newCodeLink, token.expiresAt);
+  return {
+    title: `You have ${formatPackageCount(itemCount)} waiting`,
+    icon: Boxes,
+    content: (
+      <>
+        <p>
+          Show the pickup code from your e-mail at the desk, or <a href={newCodeUrl}>get a new code</a>.
+        </p>
+        <ul>{await Promise.all(items.map(item => renderItem(dependencies, pageRequest, item)))}</ul>
+        {lastItem && (
+          <a className="button primary" href={await createNextPageUrl(dependencies, pageRequest, lastItem)}>
+            Show older packages
+          </a>
+        )}
+      </>
+    ),
+  };
+}

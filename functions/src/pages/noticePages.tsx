@@ -1,0 +1,69 @@
+import {CircleCheckBig, Clock, CloudAlert, Link2Off, PackageOpen, Timer, UserRoundX} from 'lucide-react';
+import {LINK_LIFETIME_DAYS} from './links';
+import type {Page} from './page';
+
+export const INVALID_LINK_PAGE: Page = {
+  status: 400,
+  title: 'This link isn’t valid',
+  icon: Link2Off,
+  tone: 'danger',
+  content: (
+    <p>
+      Part of it may have been cut off or changed. Go back to the e-mail and tap the button again, or reply to the
+      e-mail to reach your mailroom.
+    </p>
+  ),
+};
+
+export const EXPIRED_LINK_PAGE: Page = {
+  status: 410,
+  title: 'This link has expired',
+  icon: Clock,
+  tone: 'warning',
+  content: <p>Links work for {LINK_LIFETIME_DAYS} days. Use a newer e-mail, or ask the mailroom to send it again.</p>,
+};
+
+export const SPENT_LINK_PAGE: Page = {
+  status: 410,
+  title: 'This link has been used',
+  icon: CircleCheckBig,
+  content: <p>It works only once, and we have e-mailed you the result. To ask again, contact the mailroom.</p>,
+};
+
+export const ARCHIVED_RECIPIENT_PAGE: Page = {
+  status: 410,
+  title: 'You’re no longer listed here',
+  icon: UserRoundX,
+  tone: 'warning',
+  content: <p>Our records say that you have moved out. If that’s wrong, contact the mailroom.</p>,
+};
+
+export const NO_ITEMS_PAGE: Page = {
+  title: 'Nothing is waiting for you',
+  icon: PackageOpen,
+  tone: 'success',
+  content: <p>We’ll e-mail you when your next package arrives.</p>,
+};
+
+export const SERVER_ERROR_PAGE: Page = {
+  status: 500,
+  title: 'Something went wrong',
+  icon: CloudAlert,
+  tone: 'danger',
+  content: <p>The problem is on our side. Reload this page in a minute to try again.</p>,
+};
+
+export function buildRateLimitPage(minuteCount: number): Page {
+  return {
+    status: 429,
+    title: 'Please try again later',
+    icon: Timer,
+    tone: 'warning',
+    content: (
+      <p>
+        You’ve asked several times already, so check your inbox and your spam folder first. You can ask again{' '}
+        {new Intl.RelativeTimeFormat('en-GB').format(minuteCount, 'minute')}.
+      </p>
+    ),
+  };
+}

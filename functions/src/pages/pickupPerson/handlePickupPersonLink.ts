@@ -1,0 +1,68 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {emailSchema} from '@postnook/domain/shared/fields';
+import {HOUR_MS, SECOND_MS} from '@postnook/domain/shared/time';
+import {sendEmail} from '../../mail/outbox';
+import {getOwnedDocument, type Database} from '../../shared/database';
+import type {Dependencies} from '../../shared/dependencies';
+import type {RateLimit} from '../../shared/rateLimit';
+import type {Page, PageRequest} from '../page';
+import {getSubmissionEmailId} from '../submission';
+import {withRateLimit} from '../withRateLimit';
+import {
+  CHECK_INBOX_FOR_REMOVAL_PAGE,
+  CHECK_INBOX_PAGE,
+  NO_PERSON_PAGE,
+  buildPickupPersonFormPage,
+} from './pickupPersonPages';
+
+const PICKUP_PERSON_LIMIT: RateLimit = {name: 'pickup-person', maxCount: 5, windowMs: HOUR_MS};
+
+/** Longer than a typical SMTP delivery, so that the response time does not tell a known address from an unknown one. */
+const MIN_RESPONSE_TIME_MS = 2 * SECOND_MS;
+
+async function readCurrentPerson(database: Database, {orgId, designatedPickupId}: Recipient) {
+  return designatedPickupId ? getOwnedDocument(await database.recipients.doc(designatedPickupId).get(), orgId) : null;
+}
+
+async function findActiveRecipient(database: Database, orgId: string, email: string): Promise<Recipient | undefined> {
+  const query = database.recipients.where('orgId', '==', orgId).where('email', '==', email);
+  const {docs} = await query.where('archived', '==', false).limit(1).get();
+  return docs[0]?.data();
+}
+
+/** Only mails a confirmation link to the recipient, because anyone with a forwarded e-mail can open this page. */
+export async function handlePickupPersonLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
+  const {database} = dependencies;
+  const {token, recipient, form} = pageRequest;
+  const currentPerson = await readCurrentPerson(database, recipient);
+  if (!form) return buildPickupPersonFormPage({recipient, currentPerson});
+
+  const sendConfirmation = (pickupPersonId: string | null) =>
+    sendEmail(dependencies, {
+      id: getSubmissionEmailId(dependencies, token, form),
+      orgId: recipient.orgId,
+      content: {kind: 'pickup_person_confirmation', recipientId: recipient.id, pickupPersonId},
+    });
+
+  if (form.intent === 'remove') {
+    if (!currentPerson) return NO_PERSON_PAGE;
+    return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, recipient.id, async () => {
+      await sendConfirmation(null);
+      return CHECK_INBOX_FOR_REMOVAL_PAGE;
+    });
+  }
+
+  const {data: email, error} = emailSchema
+    .refine(address => address !== recipient.email, 'That’s your own address. Enter someone else’s.')
+    .safeParse(form.email ?? '');
+  if (error) {
+    return buildPickupPersonFormPage({recipient, currentPerson, email: form.email, error: error.issues[0]?.message});
+  }
+
+  return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, recipient.id, async () => {
+    const person = await findActiveRecipient(database, recipient.orgId, email);
+    await Promise.all([person && sendConfirmation(person.id), delay(MIN_RESPONSE_TIME_MS)]);
+    return CHECK_INBOX_PAGE;
+  });
+}

@@ -1,0 +1,57 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {Dependencies} from '../../shared/dependencies';
+import {readThumbnailUrl} from '../items/readThumbnailUrl';
+import type {LinkTo} from '../links';
+import {EXPIRED_LINK_PAGE, SPENT_LINK_PAGE} from '../noticePages';
+import type {Page, PageRequest} from '../page';
+import {openRequest, readRequestLinkState} from './openRequest';
+import {createRequestFormSchema} from './requestForm';
+import {buildRequestFormPage} from './requestFormPage';
+import {
+  CLOSED_ITEM_PAGE,
+  REASSIGNED_ITEM_PAGE,
+  buildAlreadyRequestedPage,
+  buildRequestSentPage,
+} from './requestStatusPages';
+
+export async function handleRequestLink(
+  dependencies: Dependencies,
+  pageRequest: PageRequest,
+  link: LinkTo<'request'>,
+): Promise<Page> {
+  const {token, organisation, form} = pageRequest;
+  const {timeZone} = organisation;
+  const now = dependencies.getTime();
+  const readSummary = async (item: Item) => ({
+    item,
+    timeZone,
+    thumbnailUrl: await readThumbnailUrl(dependencies, item),
+  });
+
+  const submission = form && createRequestFormSchema(link.type, now, timeZone).safeParse(form);
+  const state = submission?.success
+    ? await openRequest(dependencies, pageRequest, link, submission.data)
+    : await dependencies.database.firestore.runTransaction(
+        transaction => readRequestLinkState(dependencies, transaction, token, link),
+        {readOnly: true},
+      );
+
+  switch (state.kind) {
+    case 'closed':
+      return CLOSED_ITEM_PAGE;
+    case 'reassigned':
+      return REASSIGNED_ITEM_PAGE;
+    case 'expired':
+      return EXPIRED_LINK_PAGE;
+    case 'spent':
+      return SPENT_LINK_PAGE;
+    case 'requested':
+      return buildAlreadyRequestedPage(state.request, await readSummary(state.item));
+    case 'opened':
+      return buildRequestSentPage(state.request, await readSummary(state.item));
+    case 'usable': {
+      const error = submission?.error?.issues[0]?.message;
+      return buildRequestFormPage(link.type, {summary: await readSummary(state.item), form, error, now});
+    }
+  }
+}

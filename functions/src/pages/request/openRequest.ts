@@ -1,0 +1,89 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {ItemChange} from '@postnook/domain/items/itemChange';
+import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {REQUEST_TYPE_LABELS, buildActionRequest, type ActionRequest} from '@postnook/domain/requests/actionRequest';
+import type {Transaction} from 'firebase-admin/firestore';
+import {alertStaff} from '../../alerts/alertStaff';
+import {readItem, writeItemChanges} from '../../items/itemWriter';
+import {formatItemTitle} from '../../mail/templates/format';
+import {getOwnedDocument} from '../../shared/database';
+import type {Dependencies} from '../../shared/dependencies';
+import type {LinkTo, PageToken} from '../links';
+import type {PageRequest} from '../page';
+import {readTokenState, spendToken} from '../spentTokens';
+import type {RequestDetails} from './requestForm';
+
+export type RequestLinkState =
+  | {kind: 'closed' | 'reassigned' | 'expired' | 'spent'}
+  | {kind: 'usable'; item: Item}
+  | {kind: 'requested' | 'opened'; item: Item; request: ActionRequest};
+
+export async function readRequestLinkState(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  token: PageToken,
+  link: LinkTo<'request'>,
+): Promise<RequestLinkState> {
+  const item = await readItem(dependencies, transaction, link.orgId, link.itemId);
+  if (isClosedStatus(item.status)) return {kind: 'closed'};
+  // This precedes the open request, which belongs to the new recipient and may hold their address.
+  if (item.recipientId !== link.recipientId || item.recipientVersion !== link.recipientVersion) {
+    return {kind: 'reassigned'};
+  }
+  if (item.openRequestId) {
+    const snapshot = await transaction.get(dependencies.database.actionRequests.doc(item.openRequestId));
+    return {kind: 'requested', item, request: getOwnedDocument(snapshot, link.orgId)};
+  }
+  const tokenState = await readTokenState(dependencies, transaction, token);
+  return tokenState === 'usable' ? {kind: 'usable', item} : {kind: tokenState};
+}
+
+function getOpeningChanges(item: Item, request: ActionRequest, recipient: Recipient): ItemChange[] {
+  const opening: ItemChange = {
+    kind: 'request_opened',
+    actor: {id: recipient.id, name: recipient.name},
+    fields: {openRequestId: request.id},
+    detail: REQUEST_TYPE_LABELS[request.type],
+  };
+  // The link proves that the e-mail arrived, even if the mail server's reply to it was lost.
+  return item.status === 'awaiting_notification' ? [{kind: 'notify', actor: SYSTEM_ACTOR}, opening] : [opening];
+}
+
+/** Opens the request that `link` names and alerts staff. When the link is not usable it only returns the reason. */
+export async function openRequest(
+  dependencies: Dependencies,
+  {token, recipient}: PageRequest,
+  link: LinkTo<'request'>,
+  details: RequestDetails,
+): Promise<RequestLinkState> {
+  const {database, getTime} = dependencies;
+  const {orgId, itemId, recipientId, type} = link;
+
+  const state = await database.firestore.runTransaction(async (transaction): Promise<RequestLinkState> => {
+    const storedState = await readRequestLinkState(dependencies, transaction, token, link);
+    if (storedState.kind !== 'usable') return storedState;
+
+    const {item} = storedState;
+    const request = buildActionRequest({
+      id: token.id,
+      orgId,
+      itemId,
+      recipientId,
+      type,
+      createdAt: getTime(),
+      ...details,
+    });
+    transaction.create(database.actionRequests.doc(request.id), request);
+    writeItemChanges(dependencies, transaction, item, ...getOpeningChanges(item, request, recipient));
+    spendToken(dependencies, transaction, token);
+    return {kind: 'opened', item, request};
+  });
+
+  if (state.kind === 'opened') {
+    const body = `${recipient.name} · ${formatItemTitle(state.item)}`;
+    await alertStaff(dependencies, orgId, {title: `New request: ${REQUEST_TYPE_LABELS[type]}`, body, itemId});
+  }
+  return state;
+}

@@ -1,0 +1,77 @@
+import {idSchema} from '@postnook/domain/shared/fields';
+import type {Request} from 'firebase-functions/https';
+import {z} from 'zod';
+import {getOrganisation, getOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import type {HttpHandler} from '../shared/handler';
+import {handleItemsLink} from './items/handleItemsLink';
+import {verifyPageToken} from './links';
+import {handleNewCodeLink} from './newCode/handleNewCodeLink';
+import {ARCHIVED_RECIPIENT_PAGE, EXPIRED_LINK_PAGE, INVALID_LINK_PAGE, SERVER_ERROR_PAGE} from './noticePages';
+import type {Page, PageRequest} from './page';
+import {handleConfirmationLink} from './pickupPerson/handleConfirmationLink';
+import {handlePickupPersonLink} from './pickupPerson/handlePickupPersonLink';
+import {handleRequestLink} from './request/handleRequestLink';
+import {sendPage} from './sendPage';
+import {isTokenExpired} from './spentTokens';
+
+const ALLOWED_METHODS = ['GET', 'HEAD', 'POST'];
+const MAX_TOKEN_LENGTH = 2000;
+const MAX_FIELD_LENGTH = 2000;
+
+const querySchema = z.object({token: z.string().max(MAX_TOKEN_LENGTH), after: idSchema.optional()});
+const formSchema = z.record(z.string(), z.string().max(MAX_FIELD_LENGTH)).default({});
+
+/** Returns `null` unless the request has a token that this server signed, and a body that a page's form could send. */
+async function readPageRequest({config, database}: Dependencies, request: Request): Promise<PageRequest | null> {
+  const query = querySchema.safeParse(request.query).data;
+  const form = request.method === 'POST' ? formSchema.safeParse(request.body).data : null;
+  if (!query || form === undefined) return null;
+  const token = await verifyPageToken(config, query.token);
+  if (!token) return null;
+
+  const {orgId, recipientId} = token.link;
+  const [organisation, recipientSnapshot] = await Promise.all([
+    getOrganisation(database, orgId),
+    database.recipients.doc(recipientId).get(),
+  ]);
+  return {token, organisation, recipient: getOwnedDocument(recipientSnapshot, orgId), form, cursor: query.after};
+}
+
+async function routePageRequest(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
+  const {token, recipient} = pageRequest;
+  const {link} = token;
+  // A request link reports a closed item or an open request before it reports its own expiry.
+  if (link.page === 'request') return handleRequestLink(dependencies, pageRequest, link);
+  if (isTokenExpired(dependencies, token)) return EXPIRED_LINK_PAGE;
+  // Someone who has moved out cannot collect, but can still ask for what remains to be forwarded.
+  if (link.page === 'items') return handleItemsLink(dependencies, pageRequest);
+  if (recipient.archived) return ARCHIVED_RECIPIENT_PAGE;
+
+  switch (link.page) {
+    case 'new_code':
+      return handleNewCodeLink(dependencies, pageRequest);
+    case 'pickup_person':
+      return handlePickupPersonLink(dependencies, pageRequest);
+    case 'confirm_pickup_person':
+      return handleConfirmationLink(dependencies, pageRequest, link);
+  }
+}
+
+export const servePages: HttpHandler = {
+  name: 'pages',
+  async run(dependencies, request, response) {
+    if (!ALLOWED_METHODS.includes(request.method)) {
+      response.set('Allow', ALLOWED_METHODS.join(', ')).sendStatus(405);
+      return;
+    }
+    try {
+      const pageRequest = await readPageRequest(dependencies, request);
+      if (!pageRequest) return sendPage(response, INVALID_LINK_PAGE);
+      sendPage(response, await routePageRequest(dependencies, pageRequest), pageRequest.organisation);
+    } catch (error) {
+      dependencies.logger.error('A recipient page failed', {method: request.method, error: String(error)});
+      sendPage(response, SERVER_ERROR_PAGE);
+    }
+  },
+};

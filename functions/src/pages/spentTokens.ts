@@ -1,0 +1,33 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {getCollection} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import type {PageToken} from './links';
+
+interface SpentToken {
+  orgId: string;
+  /** Read by the collection's TTL policy. An expired token is refused without this document. */
+  deleteAt: Date;
+}
+
+export type TokenState = 'usable' | 'spent' | 'expired';
+
+function getReference({database}: Dependencies, token: PageToken) {
+  return getCollection<SpentToken>(database.firestore, 'spentTokens').doc(token.id);
+}
+
+export function isTokenExpired({getTime}: Dependencies, token: PageToken): boolean {
+  return token.expiresAt <= getTime();
+}
+
+export async function readTokenState(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  token: PageToken,
+): Promise<TokenState> {
+  if (isTokenExpired(dependencies, token)) return 'expired';
+  return (await transaction.get(getReference(dependencies, token))).exists ? 'spent' : 'usable';
+}
+
+export function spendToken(dependencies: Dependencies, transaction: Transaction, token: PageToken): void {
+  transaction.create(getReference(dependencies, token), {orgId: token.link.orgId, deleteAt: new Date(token.expiresAt)});
+}

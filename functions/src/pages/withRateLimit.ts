@@ -1,0 +1,21 @@
+import {hasErrorCode} from '@postnook/domain/shared/errors';
+import type {Dependencies} from '../shared/dependencies';
+import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
+import {buildRateLimitPage} from './noticePages';
+import type {Page} from './page';
+
+/** Runs `handleSubmission` unless the recipient has exceeded `limit`, in which case the page says how long to wait. */
+export async function withRateLimit(
+  dependencies: Dependencies,
+  limit: RateLimit,
+  recipientId: string,
+  handleSubmission: () => Promise<Page>,
+): Promise<Page> {
+  try {
+    await consumeRateLimit(dependencies, limit, recipientId);
+  } catch (error) {
+    if (hasErrorCode(error, 'rate_limited')) return buildRateLimitPage(Number(error.parameters.count));
+    throw error;
+  }
+  return handleSubmission();
+}
