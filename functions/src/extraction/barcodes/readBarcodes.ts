@@ -1,0 +1,65 @@
+import {readFile} from 'node:fs/promises';
+import type {ReaderOptions} from 'zxing-wasm/reader';
+import type {GrayImage} from '../image/grayImage';
+import {projectPoint, sampleStrip, type Point, type Strip} from '../image/strip';
+import {resolvePackageFile} from '../packageFiles';
+
+const LINEAR_FORMATS: ReaderOptions['formats'] = ['Code128', 'Code39', 'ITF'];
+const MATRIX_FORMATS: ReaderOptions['formats'] = ['DataMatrix', 'QRCode'];
+const SCAN_LINE_COUNT = 160;
+/** Samples a photo pixel along a scan line. The thinnest bars are about two pixels wide. */
+const SCAN_OVERSAMPLING = 2;
+
+export interface Barcode {
+  payload: string;
+  center: Point;
+}
+
+export interface BarcodeReader {
+  /** Returns the linear barcodes that run in the direction `angle`, however much they are tilted in the photo. */
+  scanAlong(image: GrayImage, angle: number): Promise<Barcode[]>;
+  /** Returns the matrix barcodes, and the linear ones that are nearly horizontal or vertical. */
+  scanWholeImage(image: GrayImage): Promise<Barcode[]>;
+}
+
+/** Encodes `image` as a binary PGM file, the one format that zxing-wasm takes at one byte a pixel. */
+function encodePgm({pixels, width, height}: GrayImage): Uint8Array {
+  return Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), pixels]);
+}
+
+/** Returns the smallest strip in the direction `angle` that covers all of `image`. */
+function getCoveringStrip(image: GrayImage, angle: number): Strip {
+  const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
+  const length = image.width * cos + image.height * sin;
+  const height = image.width * sin + image.height * cos;
+  return {center: {x: image.width / 2, y: image.height / 2}, angle, length, height, bend: 0};
+}
+
+export async function loadBarcodeReader(): Promise<BarcodeReader> {
+  const {prepareZXingModule, readBarcodes} = await import('zxing-wasm/reader');
+  // Without `wasmBinary` the package downloads its WebAssembly from a CDN.
+  const wasmFile = await readFile(resolvePackageFile('zxing-wasm/reader/zxing_reader.wasm'));
+  await prepareZXingModule({overrides: {wasmBinary: new Uint8Array(wasmFile).buffer}, fireImmediately: true});
+
+  const scanImage = async (image: GrayImage, options: ReaderOptions) => {
+    const results = await readBarcodes(encodePgm(image), {tryInvert: false, textMode: 'Plain', ...options});
+    return results.map(({text, position: {topLeft, bottomRight}}) => ({
+      payload: text,
+      center: {x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2},
+    }));
+  };
+  return {
+    async scanAlong(image, angle) {
+      const strip = getCoveringStrip(image, angle);
+      const scanLines = sampleStrip(image, strip, Math.round(strip.length * SCAN_OVERSAMPLING), SCAN_LINE_COUNT);
+      const barcodes = await scanImage(scanLines, {formats: LINEAR_FORMATS, tryRotate: false, tryDownscale: false});
+      return barcodes.map(({payload, center}) => {
+        const along = (center.x / scanLines.width - 0.5) * strip.length;
+        const across = (center.y / scanLines.height - 0.5) * strip.height;
+        const offset = projectPoint({x: along, y: across}, -angle);
+        return {payload, center: {x: strip.center.x + offset.x, y: strip.center.y + offset.y}};
+      });
+    },
+    scanWholeImage: image => scanImage(image, {formats: [...LINEAR_FORMATS, ...MATRIX_FORMATS]}),
+  };
+}

@@ -1,0 +1,57 @@
+import type {LabelField} from '@postnook/domain/labels/labelFields';
+import type {TextLine} from '../layout/textLine';
+import {computeMean} from '../statistics';
+import {isCountryLine, isLocalityLine, isPhoneLine, isStreetLine, parseUsLocality} from '../wording/addressLines';
+import {restoreDigits, restoreLetters} from '../wording/confusions';
+import {findDesignatedUnit} from '../wording/units';
+
+export interface AddressParts {
+  /** The lines above the street. */
+  nameLines: TextLine[];
+  /** The street and what follows it. */
+  postalLines: TextLine[];
+}
+
+function findStreetIndex(lines: TextLine[]): number {
+  const localityIndex = lines.findLastIndex(({text}) => isLocalityLine(text));
+  const searchedLines = localityIndex < 0 ? lines : lines.slice(0, localityIndex);
+  const numberedIndex = searchedLines.findIndex(({text}) => isStreetLine(text) && /\d/.test(text));
+  if (numberedIndex >= 0) return numberedIndex;
+  // The first line is a name, even "Mary Lane". Of the others, a line with a number may be a street of unknown wording.
+  const streetIndex = searchedLines.findLastIndex(
+    ({text}, index) => index > 0 && (isStreetLine(text) || (/\d/.test(text) && !findDesignatedUnit(text))),
+  );
+  if (streetIndex >= 0) return streetIndex;
+  return localityIndex < 0 ? lines.length : Math.max(Math.min(localityIndex, 1), localityIndex - 1);
+}
+
+export function splitAddress(blockLines: TextLine[]): AddressParts {
+  const lines = blockLines.filter(({text}) => !isPhoneLine(text));
+  const streetIndex = findStreetIndex(lines);
+  return {nameLines: lines.slice(0, streetIndex), postalLines: lines.slice(streetIndex)};
+}
+
+function repairPostalLine(text: string): string {
+  const locality = parseUsLocality(text);
+  if (!locality) {
+    return text.replace(
+      /^\d[\dO ]*\d(?= ?[A-Z])(?!ST\b|ND\b|RD\b|TH\b) ?/i,
+      number => `${restoreDigits(number).replaceAll(' ', '')} `,
+    );
+  }
+  const town = new RegExp(`^(\\W*\\w){${locality.town.length}}`).exec(text)?.[0] ?? locality.town;
+  const state = restoreLetters(locality.state).replace(/^L(?=[LNDA])(?!A)|(?<=[HMRVW])L/, 'I');
+  const zipCode = restoreDigits([locality.zipCode, locality.zipExtension].filter(Boolean).join('-'));
+  return `${restoreLetters(town)}, ${state} ${zipCode}`;
+}
+
+/** Joins `postalLines` into one line. An address that lacks its street or its locality gets a low confidence. */
+export function formatAddress(postalLines: TextLine[]): LabelField | undefined {
+  const lines = postalLines.filter(({text}) => !/^\(?(US|CA|GB)\)?$|^UNITED ?STATES ?US$/i.test(text));
+  if (lines.every(({text}) => isCountryLine(text))) return undefined;
+  const isComplete = lines.length >= 2 && lines.some(({text}) => isLocalityLine(text));
+  return {
+    value: lines.map(({text}) => repairPostalLine(text)).join(', '),
+    confidence: computeMean(lines.map(line => line.confidence)) * (isComplete ? 1 : 0.6),
+  };
+}

@@ -1,0 +1,59 @@
+import type {LabelField, LabelFields} from '@postnook/domain/labels/labelFields';
+import {splitWords} from '@postnook/domain/text/normalize';
+import type {AddressBlock} from '../layout/addressBlocks';
+import type {TextLine} from '../layout/textLine';
+import {findBest} from '../statistics';
+import {countDigits, isLocalityLine} from '../wording/addressLines';
+import {parseNameLine, repairPersonName, type NameLine} from '../wording/names';
+import {findBareUnit, findDesignatedUnit} from '../wording/units';
+import {formatAddress, splitAddress, type AddressParts} from './addressParts';
+
+const PREFIX_SCORES = {attention: 3, title: 2, careOf: 0};
+const MAX_MISREAD_DIGIT_COUNT = 2;
+const BARE_UNIT_CONFIDENCE = 0.9;
+const DOUBTFUL_NAME_CONFIDENCE = 0.65;
+
+type ReadName = NameLine & {line: TextLine};
+
+function findUnit({nameLines, postalLines}: AddressParts): LabelField | undefined {
+  for (const line of [...nameLines, ...postalLines]) {
+    const match = findDesignatedUnit(line.text);
+    if (match) return {value: match.unit, confidence: line.confidence};
+  }
+  for (const line of [...nameLines, ...postalLines.filter(({text}) => !isLocalityLine(text))]) {
+    const match = findBareUnit(line.text, nameLines.includes(line) ? 'name' : 'street');
+    if (match) return {value: match.unit, confidence: line.confidence * BARE_UNIT_CONFIDENCE};
+  }
+  return undefined;
+}
+
+function readNames(line: TextLine): ReadName[] {
+  const unitMatch = findDesignatedUnit(line.text) ?? findBareUnit(line.text, 'name');
+  return parseNameLine(unitMatch?.remainder ?? line.text).map(name => ({...name, line}));
+}
+
+/** Among several lines that could be a person, the one marked as such wins, then a full name, then the first. */
+function scorePerson({name, prefix}: NameLine): number {
+  const wordCount = splitWords(repairPersonName(name)).length;
+  return (prefix ? PREFIX_SCORES[prefix] : 0) + (wordCount >= 2 && wordCount <= 4 ? 0.5 : 0);
+}
+
+/** Returns the fields that describe the addressee in `block`. */
+export function readAddresseeFields(block: AddressBlock): LabelFields {
+  const parts = splitAddress(block.lines);
+  const names = parts.nameLines.flatMap(readNames);
+  const people = names.filter(({kind, name}) => kind === 'person' && countDigits(name) <= MAX_MISREAD_DIGIT_COUNT);
+  const person = findBest(people, scorePerson);
+  const business = names.find(({kind}) => kind === 'organisation');
+  const hasRival = people.some(other => person && other !== person && scorePerson(other) === scorePerson(person));
+
+  return {
+    recipientNameRaw: person && {
+      value: repairPersonName(person.name),
+      confidence: Math.min(person.line.confidence, hasRival ? DOUBTFUL_NAME_CONFIDENCE : 1),
+    },
+    unitRaw: findUnit(parts),
+    businessNameRaw: business && {value: business.name, confidence: business.line.confidence},
+    destinationAddress: formatAddress(parts.postalLines),
+  };
+}

@@ -1,0 +1,42 @@
+import {labelFieldNameSchema, type LabelFields} from '@postnook/domain/labels/labelFields';
+import type {Barcode} from '../barcodes/readBarcodes';
+import {findAddressBlocks} from '../layout/addressBlocks';
+import {assignRoles, type AddressRoles} from '../layout/assignRoles';
+import {joinFragments} from '../layout/joinFragments';
+import {getCenter, type TextLine} from '../layout/textLine';
+import {readAddresseeFields} from './addresseeFields';
+import {readSenderFields} from './senderFields';
+import {readShipmentFields} from './shipmentFields';
+
+/** Drops the fields without a value, and lowers the confidence of the others to `maxConfidence`. */
+function limitConfidence(fields: LabelFields, maxConfidence = 1): LabelFields {
+  const limitedFields: LabelFields = {};
+  for (const fieldName of labelFieldNameSchema.options) {
+    const field = fields[fieldName];
+    if (!field?.value) continue;
+    const confidence = Math.round(100 * Math.min(field.confidence, maxConfidence)) / 100;
+    limitedFields[fieldName] = {value: field.value, confidence};
+  }
+  return limitedFields;
+}
+
+const joinReadLines = (lines: TextLine[]) => joinFragments(lines.filter(line => line.text));
+
+export function findAddresses(lines: TextLine[]): AddressRoles {
+  return assignRoles(findAddressBlocks(joinReadLines(lines)), lines);
+}
+
+/** Turns the text lines and the barcodes of a photo into fields. */
+export function parseLabel(lines: TextLine[], barcodes: Barcode[]): LabelFields {
+  const {addressee, sender, addresseeConfidence} = findAddresses(lines);
+  const [addresseeCenter] = addressee?.lines.map(getCenter) ?? [];
+  const shipmentFields = readShipmentFields(barcodes, joinReadLines(lines), addresseeCenter);
+  // Amazon's own network carries only Amazon's orders, and its labels often have no return address.
+  const carrierRetailer = shipmentFields.carrier?.value === 'Amazon' ? shipmentFields.carrier : undefined;
+  return {
+    ...limitConfidence(shipmentFields),
+    ...limitConfidence(addressee ? readAddresseeFields(addressee) : {}, addresseeConfidence),
+    ...limitConfidence(sender ? readSenderFields(sender) : {}),
+    ...limitConfidence({retailer: carrierRetailer}),
+  };
+}

@@ -1,0 +1,30 @@
+import {MAX_IMAGE_PIXELS} from '@postnook/domain/media/mediaStore';
+import sharp, {type Sharp} from 'sharp';
+import {inspectImage, rejectUndecodableImage} from '../../media/image';
+
+const MAX_EDGE_PIXELS = 2400;
+
+export interface GrayImage {
+  /** One byte a pixel, row by row. */
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export function openImage({pixels, width, height}: GrayImage): Sharp {
+  return sharp(pixels, {raw: {width, height, channels: 1}});
+}
+
+export async function renderImage(pipeline: Sharp): Promise<GrayImage> {
+  const {data, info} = await pipeline.toColourspace('b-w').raw().toBuffer({resolveWithObject: true});
+  return {pixels: data, width: info.width, height: info.height};
+}
+
+/** Decodes a JPEG or PNG, applying its EXIF orientation. Rejects a corrupt or oversized image with an `AppError`. */
+export async function decodePhoto(photo: Buffer): Promise<GrayImage> {
+  await inspectImage(photo);
+  const pipeline = sharp(photo, {autoOrient: true, limitInputPixels: MAX_IMAGE_PIXELS})
+    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, {fit: 'inside', withoutEnlargement: true})
+    .flatten({background: 'white'});
+  return renderImage(pipeline).catch(rejectUndecodableImage);
+}

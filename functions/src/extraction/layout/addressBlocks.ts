@@ -1,0 +1,142 @@
+import {computeQuantile} from '../statistics';
+import {isCountryLine, isLocalityLine, isPhoneLine, isShippingData, isStreetLine} from '../wording/addressLines';
+import {parseMarker, type MarkerRole} from '../wording/markers';
+import {findBareUnit, findDesignatedUnit} from '../wording/units';
+import {
+  findAdjacentLine,
+  getHeightRatio,
+  getLineSpacing,
+  getVerticalDistance,
+  getWidth,
+  type TextLine,
+} from './textLine';
+
+/** Line spacings, in line heights. Some carriers leave the unused lines of an address empty. */
+const MAX_SPACING = 1.9;
+const MAX_SPACING_ABOVE_LOCALITY = 4.5;
+const MAX_SPACING_BELOW_MARKER = 3;
+const MAX_MARKER_GAP = 6;
+const MAX_HEIGHT_RATIO = 1.7;
+const MAX_LINE_COUNT = 8;
+const MIN_LINE_CONFIDENCE = 0.3;
+
+export interface AddressBlock {
+  /** From top to bottom, without markers. */
+  lines: TextLine[];
+  marker: MarkerRole | null;
+}
+
+/** A line from which the marker, if it began with one, has been taken. A line that was only a marker has no text. */
+interface MarkedLine extends TextLine {
+  marker: MarkerRole | null;
+}
+
+function separateMarker(line: TextLine): MarkedLine {
+  const marker = parseMarker(line.text);
+  if (!marker) return {...line, marker: null};
+  const markerWidth = marker.remainder ? getWidth(line) * (1 - marker.remainder.length / line.text.length) : 0;
+  return {...line, text: marker.remainder, left: line.left + markerWidth, marker: marker.role};
+}
+
+const endsAddress = ({text}: TextLine) => isLocalityLine(text) || isCountryLine(text);
+const hasStreet = (lines: TextLine[]) => lines.some(({text}) => isStreetLine(text));
+const hasUnit = ({text}: TextLine) => findDesignatedUnit(text) !== null;
+
+function isNeighbor(line: TextLine, other: TextLine, maxSpacing: number): boolean {
+  return getLineSpacing(line, other) <= maxSpacing && getHeightRatio(line, other) <= MAX_HEIGHT_RATIO;
+}
+
+/** Tells whether the gap above `block` is clearly wider than those inside it, although the block already has a name. */
+function isParagraphBreak(above: TextLine, block: TextLine[]): boolean {
+  const [top] = block;
+  if (!top || block.length < 3 || isStreetLine(top.text) || hasUnit(top) || isPhoneLine(top.text)) return false;
+  const distances = block.slice(1).map((line, index) => getVerticalDistance(block[index] ?? line, line));
+  return getVerticalDistance(above, top) > 1.5 * computeQuantile(distances, 0.5);
+}
+
+/** Returns `anchor` and the lines of its address above it. */
+function collectLinesAbove(anchor: MarkedLine, lines: MarkedLine[], markerLines: MarkedLine[]): MarkedLine[] {
+  const block = [anchor];
+  for (let top = anchor; block.length < MAX_LINE_COUNT;) {
+    const above = findAdjacentLine(top, lines, -1);
+    const isAboveLocality = block.length === 1 && endsAddress(top);
+    if (!above || !isNeighbor(top, above, isAboveLocality ? MAX_SPACING_ABOVE_LOCALITY : MAX_SPACING)) break;
+    // "SHIP" and "TO:" stacked beside an address mark its first two lines.
+    if (top.marker && above.marker !== top.marker) break;
+    if (isShippingData(above.text) || isCountryLine(above.text) || isParagraphBreak(above, block)) break;
+    if (isLocalityLine(above.text) && hasStreet(block)) break;
+    if (markerLines.some(marker => isHeadingBetween(marker, above, top))) break;
+    block.unshift(above);
+    top = above;
+  }
+  return block;
+}
+
+function isHeadingBetween(marker: TextLine, above: TextLine, below: TextLine): boolean {
+  return findAdjacentLine(below, [marker, above], -1) === marker && getLineSpacing(above, marker) > 0.6;
+}
+
+/** Returns the lines of the address of `anchor` below it. Only a country follows the locality. */
+function collectLinesBelow(anchor: MarkedLine, lines: MarkedLine[]): MarkedLine[] {
+  const block: MarkedLine[] = [];
+  for (let bottom = anchor; block.length < MAX_LINE_COUNT / 2;) {
+    const below = findAdjacentLine(bottom, lines, 1);
+    if (!below || !isNeighbor(bottom, below, MAX_SPACING) || isShippingData(below.text)) break;
+    if (below.marker && below.marker !== bottom.marker) break;
+    if (endsAddress(bottom) && !isCountryLine(below.text) && !hasUnit(below)) break;
+    block.push(below);
+    bottom = below;
+  }
+  return block;
+}
+
+/** Tells whether `marker` stands above `line` as its heading, or to its left. */
+function isIntroducedBy(line: TextLine, marker: TextLine): boolean {
+  if (line.groupIndex !== marker.groupIndex) return false;
+  const height = Math.max(line.height, marker.height);
+  const distance = getVerticalDistance(marker, line) / height;
+  const isInReach = marker.left < line.left + 2 * height && line.left - marker.right < MAX_MARKER_GAP * height;
+  const isBeside = marker.right < line.left + height;
+  return isInReach && distance > (isBeside ? -1.5 : 0) && distance < MAX_SPACING_BELOW_MARKER;
+}
+
+function findMarkerRole(block: MarkedLine[], markerLines: MarkedLine[]): MarkerRole | null {
+  const [top] = block;
+  const inlineRole = block.find(line => line.marker)?.marker;
+  if (inlineRole || !top) return inlineRole ?? null;
+  const [nearest] = markerLines
+    .filter(marker => isIntroducedBy(top, marker))
+    .sort((first, second) => getLineSpacing(first, top) - getLineSpacing(second, top));
+  return nearest?.marker ?? null;
+}
+
+/** Finds the addresses among `textLines`, by growing each from its most recognisable line. */
+export function findAddressBlocks(textLines: TextLine[]): AddressBlock[] {
+  const markedLines = textLines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE).map(separateMarker);
+  let markerLines = markedLines.filter(line => line.marker && !line.text);
+  let freeLines = markedLines.filter(line => line.text).sort((first, second) => second.y - first.y);
+
+  const anchorTests: ((line: MarkedLine) => boolean)[] = [
+    line => isLocalityLine(line.text),
+    line => isStreetLine(line.text),
+    line => hasUnit(line),
+    line => line.marker !== null,
+    line => markerLines.some(marker => findAdjacentLine(marker, freeLines, 1) === line && isIntroducedBy(line, marker)),
+    line => markerLines.some(marker => getLineSpacing(marker, line) < 0.5 && isIntroducedBy(line, marker)),
+    line => /\p{L}[. ]+\p{L}{2}/u.test(line.text) && findBareUnit(line.text, 'name') !== null && textLines.length <= 4,
+  ];
+
+  const blocks: AddressBlock[] = [];
+  for (const isAnchor of anchorTests) {
+    for (const anchor of freeLines) {
+      if (!freeLines.includes(anchor) || isShippingData(anchor.text) || !isAnchor(anchor)) continue;
+      const lines = [...collectLinesAbove(anchor, freeLines, markerLines), ...collectLinesBelow(anchor, freeLines)];
+      if (lines.length === 1 && endsAddress(anchor)) continue;
+      const marker = findMarkerRole(lines, markerLines);
+      blocks.push({lines, marker});
+      freeLines = freeLines.filter(line => !lines.includes(line));
+      markerLines = markerLines.filter(line => !lines.slice(0, 1).some(top => isIntroducedBy(top, line)));
+    }
+  }
+  return blocks;
+}

@@ -1,0 +1,2 @@
+/** Cloud Functions options for a function that reads labels. docs/label-reading.md has the measurements behind them. */
+export const EXTRACTION_RUNTIME_OPTIONS = {memory: '1GiB', cpu: 2, concurrency: 4} as const;

@@ -1,0 +1,19 @@
+export function computeSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns 0 for no values. */
+export function computeMean(values: number[]): number {
+  return values.length === 0 ? 0 : computeSum(values) / values.length;
+}
+
+/** Returns the nearest-rank quantile, or 0 for no values. */
+export function computeQuantile(values: number[], fraction: number): number {
+  return values.toSorted((left, right) => left - right)[Math.max(0, Math.ceil(fraction * values.length) - 1)] ?? 0;
+}
+
+/** Returns the first of `items` with the highest score. */
+export function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+}

@@ -1,0 +1,33 @@
+/** `finalRecipient` marks the addressee on a label whose "ship to" is the post office that delivers the last leg. */
+export type MarkerRole = 'finalRecipient' | 'recipient' | 'sender';
+
+/** Wording that introduces an address, such as "SHIP TO:", and the text after it on the same line. */
+export interface Marker {
+  role: MarkerRole;
+  remainder: string;
+}
+
+/** Patterns that are markers wherever a line starts with them. */
+const DISTINCT_MARKERS: [MarkerRole, RegExp][] = [
+  ['finalRecipient', /^U\.?S\.?P\.?S\.? ?DEL[I1L]VER(Y)? ?T[O0]/i],
+  ['sender', /^((SH[I1L]P(PED)?|SENT) ?FR[O0]M|RETURN ?(ADDRESS|T[O0])|IF ?UNDELIVER\w+.*RETURN ?T[O0])/i],
+  ['sender', /^FR[O0]M ?\/ ?DE/i],
+  ['recipient', /^(SH[I1L]P ?T[O0]|DELIVER(Y)? ?(T[O0]|ADDRESS)|SEND ?T[O0]|T[O0] ?\/ ?[AÀ]\b)/i],
+];
+
+const SENDER_WORDS = 'FR[O0]M|SENDER|SHIPPER|ABSENDER|AVS[AÄ]NDARE|AVSENDER|AFZENDER|EXP[EÉ]DITEUR|REMITENTE|MITTENTE';
+const RECIPIENT_WORDS =
+  'T[O0]|SH[I1L]P|RECIPIENT|RECEIVER|CONSIGNEE|ADDRESSEE|EMPF[AÄ]NGER|MOTTAGARE|MOTTAKER|DESTINAT(?:AIRE|ARIO)';
+
+/** Words that could also start a name or a sentence, so they need punctuation or a space after them. */
+const WORD_MARKERS: [MarkerRole, RegExp][] = [
+  ['sender', new RegExp(`^(${SENDER_WORDS})(?= ?[:;.,]|$)|^FR[O0]M(?= \\D)`, 'i')],
+  ['recipient', new RegExp(`^(${RECIPIENT_WORDS})(?= ?[:;.,]|$)|^(T[O0]|SHIP)(?= (?!DATE|WT|WEIGHT))`, 'i')],
+];
+
+export function parseMarker(text: string): Marker | null {
+  for (const [role, pattern] of [...DISTINCT_MARKERS, ...WORD_MARKERS]) {
+    if (pattern.test(text)) return {role, remainder: text.replace(pattern, '').replace(/^[\s:;.,-]+/, '')};
+  }
+  return null;
+}

@@ -1,0 +1,96 @@
+import {splitWords} from '@postnook/domain/text/normalize';
+import {countDigits} from './addressLines';
+import {restoreLetters} from './confusions';
+
+const ATTENTION_PREFIX = /^(ATTN|ATTENTION|ATT(?=[.:])|FAO(?=[ .:])|FOR(?=:))[\s.:;,]*/i;
+const CARE_OF_PREFIX = /^(C ?[/|1I] ?[O0](?![a-z]{2})|C\/[O0]|CARE OF)[\s.:;,]*/i;
+const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|ATTN)/i;
+const TITLE = /^((DR|PROF|MR|MRS|MS|MX|MISS|REV)[. ]+)+(?=\S)/i;
+const OCCUPANT =
+  /(\bOR ?)?(CURRENT ?(OCCUPANT|RESIDENT)|POSTAL ?CUSTOMER)|\bOR ?(OCCUPANT|RESIDENT)|^(OCCUPANT|RESIDENT)$/i;
+const TRAILING_PHONE_NUMBER = /[ ,]*\+?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$/;
+const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el|and|of|y';
+
+/** Words that name a part of an organisation or a job, and so neither the organisation nor a person. */
+const DEPARTMENT_WORDS = new Set(
+  (
+    'accounting accounts admin administration administrator admissions billing care coordinator customer department ' +
+    'dept director dispatch division dock facilities finance fulfillment fulfilment hr mailroom manager marketing ' +
+    'operations payable payroll processing purchasing receivable receiving reception resources returns sales ' +
+    'service shipping supervisor support team warehouse'
+  ).split(' '),
+);
+const FILLER_WORDS = new Set('and center centre desk front human of office order online services the'.split(' '));
+
+const ORGANISATION_WORDS = new Set(
+  (
+    'academy advisors agency analytics apartments apts architects associates association bakery bank bio biotech ' +
+    'bldg boutique brands building cafe campus capital center centre clinic club co college commons communications ' +
+    'company condominiums condos construction consultants consulting corp corporation council creative dental design ' +
+    'designs digital dorm dormitory electric electronics energy engineering enterprises estates financial fitness ' +
+    'foods foundation gallery global gmbh group health healthcare holdings hospital hotel inc incorporated industries ' +
+    'institute instruments insurance international investments lab laboratories laboratory labs legal library limited ' +
+    'llc llp lofts logistics ltd management manufacturing media medical ministries museum networks office partners ' +
+    'pharmacy plaza plc press products properties publishing realty research residence residences restaurant ' +
+    'robotics salon school sciences services shop society software solutions store studio studios supplies supply ' +
+    'systems tech technologies technology therapeutics tower towers trading union university ventures village works'
+  ).split(' '),
+);
+/** OCR loses spaces, so a word this long also counts at the end of a longer one. */
+const MIN_SUFFIX_LENGTH = 7;
+
+export type NameKind = 'person' | 'organisation' | 'department';
+
+export interface NameLine {
+  name: string;
+  kind: NameKind;
+  prefix: 'attention' | 'careOf' | 'title' | null;
+}
+
+function containsWord(words: string[], vocabulary: Set<string>): boolean {
+  const suffixes = [...vocabulary].filter(word => word.length >= MIN_SUFFIX_LENGTH);
+  return words.some(word => vocabulary.has(word) || suffixes.some(suffix => word.endsWith(suffix)));
+}
+
+function classifyName(name: string): NameKind {
+  const words = splitWords(name);
+  if (containsWord(words, DEPARTMENT_WORDS)) {
+    const otherText = [...DEPARTMENT_WORDS, ...FILLER_WORDS]
+      .sort((first, second) => second.length - first.length)
+      .reduce((text, word) => text.replaceAll(word, ''), words.join(''));
+    return otherText.length <= 1 || /\b(dept|department)/i.test(name) ? 'department' : 'organisation';
+  }
+  return containsWord(words, ORGANISATION_WORDS) || /&|\.com\b/i.test(name) ? 'organisation' : 'person';
+}
+
+/** Repairs what OCR does to a person's name: digits for letters, and spaces lost or added. */
+export function repairPersonName(name: string): string {
+  const repaired = restoreLetters(name)
+    .replace(/[^\p{L} .,'’-]/gu, '')
+    .replace(/([.,])(?=\p{L})/gu, '$1 ')
+    .replace(/ ?- ?/g, '-')
+    .replace(/^[ .,'-]+|[ ,'-]+$/g, '');
+  if (!/^\p{Lu}/u.test(repaired) || !/\p{Ll}{2}/u.test(repaired)) return repaired;
+  const strayLowerCaseStart = new RegExp(`(?<=\\p{L}) (?!(${NAME_PARTICLES})\\b)(?=\\p{Ll})`, 'gu');
+  const hasTwoCapitalisedWords = /\p{Lu}.* \p{Lu}/u.test(repaired);
+  return hasTwoCapitalisedWords
+    ? repaired.replace(strayLowerCaseStart, '')
+    : repaired.replace(/^(\S*?\p{Ll}{2})(\p{Lu}\p{Ll}\S*)$/u, '$1 $2');
+}
+
+function parseName(text: string): NameLine | null {
+  const untitled = text.replace(ATTENTION_PREFIX, '').replace(CARE_OF_PREFIX, '');
+  const name = untitled.replace(TITLE, '').replace(OCCUPANT, '').replace(TRAILING_PHONE_NUMBER, '').trim();
+  const letterCount = name.match(/\p{L}/gu)?.length ?? 0;
+  if (letterCount < 2 || countDigits(name) >= letterCount) return null;
+
+  const kind = classifyName(name);
+  if (ATTENTION_PREFIX.test(text)) return {name, kind, prefix: 'attention'};
+  if (CARE_OF_PREFIX.test(text)) return {name, kind, prefix: 'careOf'};
+  return {name, kind, prefix: TITLE.test(untitled) ? 'title' : null};
+}
+
+/** Returns the names on a line above the street: none for a reference number, two for "Acme Inc c/o Ana Ruiz". */
+export function parseNameLine(text: string): NameLine[] {
+  return text.split(INLINE_PREFIX).flatMap(part => parseName(part) ?? []);
+}
