@@ -1,0 +1,125 @@
+import {addDeliveries, addDelivery} from '@postnook/dev/testing/emails';
+import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {notifyAll} from './notifyAll';
+
+async function addBatch(mailroom) {
+  const batchId = randomUUID();
+  await mailroom.setDocument(`batches/${batchId}`, {id: batchId, orgId: mailroom.orgId, open: true});
+  return batchId;
+}
+
+async function getStatuses(mailroom) {
+  return (await mailroom.listDocuments('items')).map(item => item.status);
+}
+
+test('a batch of 3 items for 2 recipients sends 2 e-mails and leaves the items awaiting pickup', async () => {
+  const mailroom = await createTestMailroom();
+  const batchId = await addBatch(mailroom);
+  const [{recipient}] = await addDeliveries(mailroom, 2, {batchId, inReview: true});
+  await mailroom.addItem({status: 'awaiting_notification', recipientId: recipient.id, batchId, inReview: true});
+
+  const response = await mailroom.call(notifyAll, {scope: 'batch', batchId});
+
+  expect(response).toEqual({sentCount: 2, failedCount: 0, hasMore: false});
+  expect(mailroom.inbox.emails.map(email => email.subject).sort()).toEqual([
+    'You have 1 package waiting',
+    'You have 2 packages waiting',
+  ]);
+  expect(await getStatuses(mailroom)).toEqual(['awaiting_pickup', 'awaiting_pickup', 'awaiting_pickup']);
+});
+
+test('notifying a batch ends its review and leaves an unmatched item unmatched', async () => {
+  const mailroom = await createTestMailroom();
+  const batchId = await addBatch(mailroom);
+  const item = await mailroom.addItem({batchId, inReview: true});
+
+  await mailroom.call(notifyAll, {scope: 'batch', batchId});
+
+  expect(await mailroom.listDocuments('batches')).toMatchObject([{open: false}]);
+  expect(await mailroom.getItem(item.id)).toMatchObject({status: 'unmatched', inReview: false});
+});
+
+test('scope ready leaves out the items that are in review', async () => {
+  const mailroom = await createTestMailroom();
+  const {recipient} = await addDelivery(mailroom);
+  await addDelivery(mailroom, {inReview: true});
+
+  await mailroom.call(notifyAll, {scope: 'ready'});
+
+  expect(mailroom.inbox.emails.map(email => email.address)).toEqual([recipient.email]);
+});
+
+test('the history names the staff member who notified', async () => {
+  const mailroom = await createTestMailroom();
+  await addDelivery(mailroom);
+
+  await mailroom.call(notifyAll, {scope: 'ready'});
+
+  expect(await mailroom.listDocuments('itemEvents')).toMatchObject([{kind: 'notify', actorName: 'Jo Marsh'}]);
+});
+
+test('a second tap sends nothing', async () => {
+  const mailroom = await createTestMailroom();
+  const {item} = await addDelivery(mailroom);
+  await mailroom.call(notifyAll, {scope: 'items', itemIds: [item.id]});
+
+  const response = await mailroom.call(notifyAll, {scope: 'items', itemIds: [item.id]});
+
+  expect(response).toEqual({sentCount: 0, failedCount: 0, hasMore: false});
+  expect(mailroom.inbox.emails).toHaveLength(1);
+});
+
+test('two phones at once send each e-mail once', async () => {
+  const mailroom = await createTestMailroom();
+  await addDeliveries(mailroom, 4);
+
+  await Promise.all([
+    mailroom.call(notifyAll, {scope: 'ready'}),
+    mailroom.call(notifyAll, {scope: 'ready'}, mailroom.admin),
+  ]);
+
+  expect(mailroom.inbox.emails).toHaveLength(4);
+  expect(new Set(await getStatuses(mailroom))).toEqual(new Set(['awaiting_pickup']));
+});
+
+test('a tap during a backoff sends the waiting e-mail at once', async () => {
+  const mailroom = await createTestMailroom();
+  await addDelivery(mailroom);
+  mailroom.inbox.setReplyPolicy(() => 451);
+  await mailroom.call(notifyAll, {scope: 'ready'});
+  mailroom.inbox.setReplyPolicy(() => 250);
+
+  await mailroom.call(notifyAll, {scope: 'ready'});
+
+  expect(await mailroom.listDocuments('outbox')).toMatchObject([{status: 'sent', attemptCount: 2}]);
+});
+
+test('the limit of 200 items does not split a recipient between two e-mails', async () => {
+  const mailroom = await createTestMailroom();
+  for (const recipient of [await mailroom.addRecipient(), await mailroom.addRecipient()]) {
+    const fields = {status: 'awaiting_notification', recipientId: recipient.id};
+    await Promise.all(Array.from({length: 101}, () => mailroom.addItem(fields)));
+  }
+
+  const responses = [
+    await mailroom.call(notifyAll, {scope: 'ready'}),
+    await mailroom.call(notifyAll, {scope: 'ready'}),
+  ];
+
+  expect(responses.map(response => response.hasMore)).toEqual([true, false]);
+  expect(mailroom.inbox.emails.map(email => email.subject)).toEqual([
+    'You have 101 packages waiting',
+    'You have 101 packages waiting',
+  ]);
+});
+
+test("another organisation's item is not found", async () => {
+  const [mailroom, otherMailroom] = await Promise.all([createTestMailroom(), createTestMailroom()]);
+  const {item} = await addDelivery(otherMailroom);
+
+  const call = mailroom.call(notifyAll, {scope: 'items', itemIds: [item.id]});
+
+  await expect(call).rejects.toMatchObject({code: 'not_found'});
+});
