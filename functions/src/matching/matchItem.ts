@@ -1,5 +1,6 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {LabelField, LabelFieldName} from '@postnook/domain/labels/labelFields';
+import type {Addressee} from '@postnook/domain/matching/addressee';
 import {matchAddressee, type CandidateFinder, type MatchResult} from '@postnook/domain/matching/matchAddressee';
 import type {Dependencies} from '../shared/dependencies';
 
@@ -17,17 +18,18 @@ function getLabelField(item: Item, fieldName: LabelFieldName): LabelField | unde
   return value ? {value, confidence: item.fieldConfidence[fieldName] ?? 1} : undefined;
 }
 
+export function getAddressee(item: Item): Addressee {
+  return {
+    name: getLabelField(item, 'recipientNameRaw'),
+    unit: getLabelField(item, 'unitRaw'),
+    businessName: getLabelField(item, 'businessNameRaw'),
+  };
+}
+
 /** Matches an inbound item's addressee. For an outbound item it only suggests senders, whom staff confirm. */
 export async function matchItem(dependencies: Dependencies, item: Item): Promise<MatchResult> {
   const findCandidates = createCandidateFinder(dependencies, item.orgId);
-  if (item.direction === 'inbound') {
-    const addressee = {
-      name: getLabelField(item, 'recipientNameRaw'),
-      unit: getLabelField(item, 'unitRaw'),
-      businessName: getLabelField(item, 'businessNameRaw'),
-    };
-    return matchAddressee(addressee, findCandidates);
-  }
+  if (item.direction === 'inbound') return matchAddressee(getAddressee(item), findCandidates);
 
   const sender = {name: getLabelField(item, 'senderName')};
   const {recipientId, score, suggestions} = await matchAddressee(sender, findCandidates);

@@ -1,0 +1,65 @@
+import {z} from 'zod';
+
+export const MAX_ROSTER_BYTES = 10 * 1024 * 1024;
+export const MAX_ROSTER_ROW_COUNT = 50_000;
+export const MAX_ROSTER_COLUMN_COUNT = 500;
+export const ROSTER_TOO_LARGE_MESSAGE =
+  'This file is larger than 10 MB. Delete the columns you don’t need, or split it into several files.';
+
+export const ROSTER_FIELDS = ['name', 'givenName', 'surname', 'email', 'unit', 'businessName'] as const;
+export type RosterField = (typeof ROSTER_FIELDS)[number];
+
+/** The index of the column that holds each field. A field that the file lacks is absent. */
+export const columnMappingSchema = z.partialRecord(
+  z.enum(ROSTER_FIELDS),
+  z.number().int().nonnegative().lt(MAX_ROSTER_COLUMN_COUNT),
+);
+
+export type ColumnMapping = z.infer<typeof columnMappingSchema>;
+
+const rosterRowSchema = z.object({
+  /** The row as a spreadsheet shows it, from 1. */
+  rowNumber: z.number(),
+  name: z.string(),
+  email: z.string(),
+  unit: z.string().nullable(),
+  businessName: z.string().nullable(),
+});
+
+export type RosterRow = z.infer<typeof rosterRowSchema>;
+
+const skippedRowSchema = z.object({
+  rowNumber: z.number(),
+  reason: z.string(),
+  /** The row's address where it is valid, so that its owner does not count as absent from the file. */
+  email: z.string().nullable(),
+});
+
+export type SkippedRow = z.infer<typeof skippedRowSchema>;
+
+/** Two rows that give one e-mail address different names. */
+const nameConflictSchema = z.object({replacedRow: rosterRowSchema, importedRow: rosterRowSchema});
+export type NameConflict = z.infer<typeof nameConflictSchema>;
+
+export const parsedRosterSchema = z.object({
+  /** `header` is empty for a column without one; `example` is the column's first value. */
+  columns: z.array(z.object({header: z.string(), example: z.string()})),
+  mapping: columnMappingSchema,
+  /** One for each e-mail address. Empty while `getMappingProblem` reports a problem. */
+  recipients: z.array(rosterRowSchema),
+  skippedRows: z.array(skippedRowSchema),
+  nameConflicts: z.array(nameConflictSchema),
+});
+
+export type ParsedRoster = z.infer<typeof parsedRosterSchema>;
+
+/** Returns what the admin must fix before a file can be read with `mapping`, or `null`. */
+export function getMappingProblem({name, givenName, surname, email}: ColumnMapping): string | null {
+  if (email === undefined) {
+    return 'No e-mail column was found. Choose one, or add a column headed “Email” to the file.';
+  }
+  if (name === undefined && (givenName === undefined || surname === undefined)) {
+    return 'No name column was found. Choose a full name column, or both a first and a last name column.';
+  }
+  return null;
+}

@@ -1,0 +1,12 @@
+import {restoreRecipientCallable} from '@postnook/domain/recipients/callables';
+import {rematchItems} from '../matching/rematchItems';
+import {defineHandler} from '../shared/handler';
+import {readRecipient, writeRecipient} from './recipientWriter';
+
+export const restoreRecipient = defineHandler(restoreRecipientCallable, async (dependencies, {orgId}, request) => {
+  const recipient = await dependencies.database.firestore.runTransaction(async transaction => {
+    const stored = await readRecipient(dependencies, transaction, orgId, request.recipientId);
+    return writeRecipient(dependencies, transaction, {...stored, archived: false});
+  });
+  return {matchedCount: await rematchItems(dependencies, orgId, recipient)};
+});

@@ -1,0 +1,33 @@
+import {normalizeBusinessName} from '@postnook/domain/matching/businessName';
+import {reorderSurnameFirst} from '@postnook/domain/matching/personName';
+
+const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/a|null|\\N)$/i;
+
+/** Returns a cell as one line of plain text, and an empty string for a placeholder such as "N/A". */
+export function cleanCell(cell: string): string {
+  const text = cell
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    // Spreadsheets keep "012" as text by writing ="012" or '012.
+    .replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
+  return PLACEHOLDER_PATTERN.test(text) ? '' : text;
+}
+
+/** Returns the first address of a cell, which may hold several or "Ana Ruiz <ana@example.com>". It does not validate. */
+export function getFirstEmail(cell: string): string {
+  const addresses = /<([^<>]+)>/.exec(cell)?.[1] ?? cell;
+  const firstEntry = addresses.split(/[,;|]|:::/).find(entry => entry.trim() !== '') ?? '';
+  // A space ends the address only after its @, so that "ana ruiz@example.com" stays invalid.
+  return firstEntry
+    .trim()
+    .replace(/^mailto:/i, '')
+    .replace(/^([^@]*@\S+\.\S+) .*/, '$1');
+}
+
+/** Turns "Ruiz, Ana" into "Ana Ruiz", and leaves "Lumen Labs, Inc." as it is. */
+export function formatFullName(cell: string): string {
+  const endsInLegalForm = /, ?\S/.test(cell) && normalizeBusinessName(cell.split(',').at(-1)) === '';
+  return endsInLegalForm || !cell.includes(',') ? cell : reorderSurnameFirst(cell);
+}
