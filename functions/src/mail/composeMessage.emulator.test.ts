@@ -1,9 +1,13 @@
 import {addDelivery} from '@postnook/dev/testing/emails';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {parseQrPayload} from '@postnook/domain/pickups/qrPayload';
 import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {randomUUID} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+import {createRequire} from 'node:module';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
+import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 import {notifyAll} from '../notifications/notifyAll';
 import {verifyPageToken} from '../pages/links';
 import {getPickupCodeReference} from '../pickups/pickupCodes';
@@ -24,6 +28,12 @@ async function receiveEmail({dependencies, orgId, inbox}, content) {
 async function getLinks({dependencies}, html) {
   const tokens = [...html.matchAll(/href="[^"]+\?token=([^"]+)"/g)].map(match => match[1]);
   return Promise.all(tokens.map(async token => (await verifyPageToken(dependencies.config, token)).link));
+}
+
+async function decodeQrCode(png) {
+  const wasmBinary = await readFile(createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'));
+  prepareZXingModule({overrides: {wasmBinary}});
+  return (await readBarcodes(png, {formats: ['QRCode']}))[0].text;
 }
 
 async function addRequest(mailroom, {recipient, item}, fields) {
@@ -56,6 +66,16 @@ test("the code in the text part is live, with its expiry in the organisation's t
   const code = text.match(/^\d{3} \d{3}$/m)[0].replace(' ', '');
   expect((await getPickupCodeReference(mailroom.dependencies, recipient.id, code).get()).exists).toBe(true);
   expect(text).toContain('Valid until Wed 21 Mar, 23:40');
+});
+
+test("the QR code holds the recipient's id and the printed code", async () => {
+  const mailroom = await createTestMailroom();
+  const {recipient} = await addDelivery(mailroom);
+
+  const {text, attachments} = await receiveArrivalEmail(mailroom);
+
+  const code = text.match(/^\d{3} \d{3}$/m)[0].replace(' ', '');
+  expect(parseQrPayload(await decodeQrCode(attachments[0].content))).toEqual({recipientId: recipient.id, code});
 });
 
 test('the arrival e-mail links to a new code, the four requests and the pickup person', async () => {

@@ -107,7 +107,7 @@ export async function composeMessage(
     // RFC 3834: keeps out-of-office replies away from the mailroom's inbox.
     headers: {'Auto-Submitted': 'auto-generated'},
     html,
-    text: toPlainText(html, {selectors: [{selector: 'h1', options: {uppercase: false}}]}),
+    text: toPlainText(html),
     attachments: [logo?.image, ...(draft.attachments ?? [])].flatMap(attachment => attachment ?? []),
   };
 }

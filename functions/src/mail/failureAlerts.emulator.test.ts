@@ -26,7 +26,7 @@ test('a refused e-mail raises an alert that opens the item', async () => {
   expect(getStaffAlerts(mailroom)).toEqual([
     {
       title: 'An e-mail was not delivered',
-      body: 'The mail server refused the arrival notice to Ana Ruiz. Check the address, or tell them in person.',
+      body: 'The mail server refused the arrival notice to Ana Ruiz (“550 Refused”). Send it again or tell them in person.',
       itemId: item.id,
     },
   ]);

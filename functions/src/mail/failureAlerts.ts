@@ -40,11 +40,13 @@ function findItemId(attempts: FailedAttempt[]): string | undefined {
 
 function buildFinalFailureAlert(attempts: FailedAttempt[]): Alert {
   const isRejected = attempts.every(({failure}) => failure.reason === 'rejected');
+  const problem = isRejected ? 'The mail server refused' : 'Postnook has stopped trying to send';
+  // The reply tells a wrong address from a fault in the mail server's set-up.
+  const serverReply = attempts[0]?.failure.serverReply;
+  const detail = serverReply ? ` (“${serverReply}”)` : '';
   return {
     title: attempts.length === 1 ? 'An e-mail was not delivered' : `${attempts.length} e-mails were not delivered`,
-    body: isRejected
-      ? `The mail server refused ${listEmails(attempts)}. Check the address, or tell them in person.`
-      : `Postnook has stopped trying to send ${listEmails(attempts)}. Send it again, or tell them in person.`,
+    body: `${problem} ${listEmails(attempts)}${detail}. Send it again or tell them in person.`,
     itemId: findItemId(attempts),
   };
 }

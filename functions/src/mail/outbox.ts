@@ -2,7 +2,7 @@ import {SECOND_MS} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type {Dependencies} from '../shared/dependencies';
-import {attemptDelivery} from './attemptDelivery';
+import {attemptDelivery, type AttemptResult} from './attemptDelivery';
 import {alertAboutFailures} from './failureAlerts';
 import {buildOutboxEntry, getOutbox, type Email} from './outboxEntry';
 
@@ -30,14 +30,21 @@ export function enqueueEmail({database, getTime}: Dependencies, transaction: Tra
  * Neither count includes an e-mail that is finished, that another call is sending, or that is left to the retry job.
  */
 export async function deliverEmails(dependencies: Dependencies, emailIds: string[]): Promise<DeliverySummary> {
-  const {getTime} = dependencies;
+  const {getTime, logger} = dependencies;
   const deadline = getTime() + DELIVERY_WINDOW_MS;
-  const results = await pMap(
-    new Set(emailIds),
-    emailId => (getTime() < deadline ? attemptDelivery(dependencies, emailId) : {status: 'skipped' as const}),
-    {concurrency: DELIVERY_CONCURRENCY, stopOnError: false},
-  );
 
+  async function deliverEmail(emailId: string): Promise<AttemptResult> {
+    if (getTime() >= deadline) return {status: 'skipped'};
+    try {
+      return await attemptDelivery(dependencies, emailId);
+    } catch (error) {
+      // The entry is still pending, so the retry job takes it, and the other e-mails' failures are still reported.
+      logger.error('Outbox entry could not be claimed or updated', {emailId, error: String(error)});
+      return {status: 'skipped'};
+    }
+  }
+
+  const results = await pMap(new Set(emailIds), deliverEmail, {concurrency: DELIVERY_CONCURRENCY});
   const failures = results.filter(result => result.status === 'failed');
   await alertAboutFailures(dependencies, failures);
   return {sentCount: results.filter(result => result.status === 'sent').length, failedCount: failures.length};

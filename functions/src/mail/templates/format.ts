@@ -22,5 +22,5 @@ export function formatItemTitle({carrier, retailer, senderName}: Item): string {
 
 export function formatItemDetail({trackingNumber, receivedAt}: Item, timeZone: string): string {
   const tracking = trackingNumber && `Tracking …${trackingNumber.slice(-TRACKING_SUFFIX_LENGTH)}`;
-  return [tracking, `Arrived ${formatDate(receivedAt, timeZone)}`].filter(Boolean).join(' · ');
+  return [tracking, `Arrived ${formatInTimeZone(receivedAt, timeZone, 'd MMM')}`].filter(Boolean).join(' · ');
 }

@@ -5,8 +5,9 @@ import {toBuffer as renderQrCode} from 'qrcode';
 import sharp from 'sharp';
 import type {DraftContext} from './draft';
 
-const LOGO_MAX_WIDTH = 120;
-const LOGO_MAX_HEIGHT = 32;
+const QR_CODE_EDGE_PIXELS = 360;
+const LOGO_MAX_WIDTH = 96;
+const LOGO_MAX_HEIGHT = 28;
 
 /** An attachment that the HTML refers to by `cid`. Mail clients block `data:` URLs and often remote images. */
 export interface InlineImage {
@@ -32,7 +33,12 @@ export function getImageSource({cid}: InlineImage): string {
 }
 
 export async function createQrCodeImage(payload: QrPayload): Promise<InlineImage> {
-  const png = await renderQrCode(formatQrPayload(payload), {scale: 6, margin: 3});
+  // Rendered at one pixel a module and enlarged natively, because qrcode's own PNG encoder is slow JavaScript.
+  const png = await sharp(await renderQrCode(formatQrPayload(payload), {scale: 1, margin: 3}))
+    .resize({width: QR_CODE_EDGE_PIXELS, kernel: 'nearest'})
+    .toColourspace('b-w')
+    .removeAlpha()
+    .toBuffer();
   return createInlineImage('pickup-code', png, 'image/png');
 }
 

@@ -46,7 +46,7 @@ function getRecipientWording(recipient: Recipient, {name}: Recipient, isRemoved:
     ? {subject: `${name} is no longer your pickup person`, sentence: `${name} can no longer collect your packages.`}
     : {
         subject: `${name} is now your pickup person`,
-        sentence: `${name} can now collect ${describePackages('your', recipient)}. Pass on your pickup code when one arrives.`,
+        sentence: `${name} can now collect ${describePackages('your', recipient)}. Give them the pickup code from your e-mail.`,
       };
 }
 

@@ -7,7 +7,8 @@ import {Caption, Divider, MultilineText, OutlineButton, Panel, Paragraph, Primar
 import {ItemSummary, type ItemSummaryData} from './ItemSummary';
 import {TEXT_STYLES} from './theme';
 
-const QR_CODE_SIZE = 120;
+const QR_CODE_SIZE = 116;
+const BUTTON_WIDTHS: Record<RequestType, string> = {hold: '17%', forward: '24%', snap_send: '36%', discard: '23%'};
 
 export interface ListedItem {
   summary: ItemSummaryData;
@@ -30,7 +31,7 @@ function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
   return (
     <Row style={{marginTop: 12}}>
       {actions.map(({type, url}, index) => (
-        <Column key={type} style={{paddingLeft: index === 0 ? 0 : 6}}>
+        <Column key={type} style={{width: BUTTON_WIDTHS[type], paddingLeft: index === 0 ? 0 : 6}}>
           <OutlineButton href={url}>{REQUEST_TYPE_LABELS[type]}</OutlineButton>
         </Column>
       ))}

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Body, Column, Container, Head, Html, Img, Preview, Row, Section, Text} from 'react-email';
 import {getImageSource, type Logo} from '../images';
-import {BrandPaletteContext, COLORS, FONT_FAMILY, TEXT_STYLES, getBrandPalette} from './theme';
+import {BrandPaletteContext, COLORS, FONT_FAMILY, RESPONSIVE_CSS, TEXT_STYLES, getBrandPalette} from './theme';
 
 const LOGO_PADDING = 4;
 
@@ -35,6 +35,7 @@ export function Layout({name, brandColor, logo, preview, children}: LayoutProps)
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="color-scheme" content="light only" />
         <meta name="format-detection" content="telephone=no, date=no, address=no" />
+        <style>{RESPONSIVE_CSS}</style>
       </Head>
       <Body
         style={{
@@ -48,13 +49,11 @@ export function Layout({name, brandColor, logo, preview, children}: LayoutProps)
       >
         <Preview>{preview}</Preview>
         <Container style={{maxWidth: 520}}>
-          <Section style={{padding: '14px 16px', borderRadius: '16px 16px 0 0', backgroundColor: palette.fill}}>
+          <Section style={{padding: '12px 16px', borderRadius: '16px 16px 0 0', backgroundColor: palette.fill}}>
             <Row>
               {logo && <LogoColumn logo={logo} />}
               <Column>
-                <Text style={{...TEXT_STYLES.title, fontSize: 18, lineHeight: '24px', color: palette.textOnFill}}>
-                  {name}
-                </Text>
+                <Text style={{...TEXT_STYLES.title, fontSize: 17, color: palette.textOnFill}}>{name}</Text>
               </Column>
             </Row>
           </Section>

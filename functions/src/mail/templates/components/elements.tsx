@@ -1,6 +1,6 @@
 import {Fragment, type ReactNode} from 'react';
 import {Button, Heading, Hr, Link, Section, Text} from 'react-email';
-import {COLORS, TEXT_STYLES, useBrandPalette} from './theme';
+import {COLORS, COMPACT_CLASS_NAME, TEXT_STYLES, useBrandPalette} from './theme';
 
 interface ParentProps {
   children: ReactNode;
@@ -20,7 +20,11 @@ export function Paragraph({children}: ParentProps) {
 }
 
 export function Caption({children}: ParentProps) {
-  return <Text style={TEXT_STYLES.caption}>{children}</Text>;
+  return (
+    <Text className={COMPACT_CLASS_NAME} style={TEXT_STYLES.caption}>
+      {children}
+    </Text>
+  );
 }
 
 /** Keeps the line breaks of users' text. Not every mail client supports `white-space`. */
@@ -98,7 +102,11 @@ export function OutlineButton({href, children}: LinkProps) {
   const {link} = useBrandPalette();
   const colors = {color: link, border: `1px solid ${link}`};
   return (
-    <Button href={href} style={{...BUTTON_STYLE, ...colors, padding: '14px 2px', fontSize: 13, whiteSpace: 'nowrap'}}>
+    <Button
+      href={href}
+      className={COMPACT_CLASS_NAME}
+      style={{...BUTTON_STYLE, ...colors, padding: '14px 2px', fontSize: 13, whiteSpace: 'nowrap'}}
+    >
       {children}
     </Button>
   );

@@ -23,8 +23,12 @@ export const TEXT_STYLES = {
   body: {margin: '0 0 16px', fontSize: 16, lineHeight: '24px'},
   title: {margin: 0, fontSize: 15, lineHeight: '22px', fontWeight: 700},
   caption: {margin: 0, fontSize: 13, lineHeight: '20px', color: COLORS.secondaryText},
-  code: {margin: 0, fontSize: 28, lineHeight: '38px', fontWeight: 700, letterSpacing: 2, whiteSpace: 'nowrap'},
+  code: {margin: 0, fontSize: 28, lineHeight: '38px', fontWeight: 700, letterSpacing: 1, whiteSpace: 'nowrap'},
 } satisfies Record<string, CSSProperties>;
+
+/** Marks the text that shrinks on the narrowest phones. */
+export const COMPACT_CLASS_NAME = 'compact';
+export const RESPONSIVE_CSS = `@media (max-width:359px){.${COMPACT_CLASS_NAME}{font-size:12px!important}}`;
 
 export function getBrandPalette(brandColor: string) {
   return {fill: brandColor, textOnFill: getTextColorOnBrand(brandColor), link: getReadableBrandColor(brandColor)};
