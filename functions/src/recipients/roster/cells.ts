@@ -9,6 +9,7 @@ export function cleanCell(cell: string): string {
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[‘’]/g, "'")
     .trim()
     // Spreadsheets keep "012" as text by writing ="012" or '012.
     .replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');

@@ -86,6 +86,7 @@ describe('cells', () => {
   test.each([
     ['Ruiz, Ana, Jr.', 'Ana Ruiz Jr.'],
     ['Ana Ruiz, PhD', 'Ana Ruiz PhD'],
+    ['Conor O’Keefe', "Conor O'Keefe"],
     ['Lumen Labs, Inc.', 'Lumen Labs, Inc.'],
     ['Zoe\u0308\u00a0 Park', 'Zoë Park'],
   ])('reads the name "%s" as "%s"', (cell, name) => {
