@@ -1,0 +1,23 @@
+import {useMembership} from '@app/hooks/contexts';
+import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {watchAlerts} from '@app/repositories/alerts';
+
+export const MAX_LISTED_ALERT_COUNT = 50;
+
+/** Limits the reads at launch, and the notifications that a launch after a long absence raises. */
+const MAX_UNREAD_ALERT_COUNT = 10;
+
+function useAlertRangeQuery(createdAfter: number, maxCount: number) {
+  const {staffUser} = useMembership();
+  return useLiveQuery(['alerts', createdAfter, maxCount], scope =>
+    watchAlerts(scope, staffUser.id, {createdAfter, maxCount}),
+  );
+}
+
+export function useAlertsQuery() {
+  return useAlertRangeQuery(0, MAX_LISTED_ALERT_COUNT);
+}
+
+export function useUnreadAlertsQuery() {
+  return useAlertRangeQuery(useMembership().staffUser.alertsReadAt, MAX_UNREAD_ALERT_COUNT);
+}
