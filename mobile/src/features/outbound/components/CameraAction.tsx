@@ -1,0 +1,27 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {AppText} from '@app/components/app-text';
+import {Touchable} from '@app/components/touchable';
+import {useTheme} from '@app/theme/ThemeContext';
+import {useStyles} from './styles';
+
+interface CameraActionProps {
+  icon: LucideIcon;
+  label: string;
+  isHighlighted?: boolean;
+  onPress: () => void;
+}
+
+/** A labelled icon beside the shutter. */
+export function CameraAction({icon: Icon, label, isHighlighted = false, onPress}: CameraActionProps) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const color = isHighlighted ? 'accent' : 'onDark';
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.cameraAction}>
+      <Icon size={24} color={colors[color]} />
+      <AppText variant="label" weight="bold" align="center" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

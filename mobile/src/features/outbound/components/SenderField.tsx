@@ -1,0 +1,75 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Avatar} from '@app/components/avatar';
+import {ListCard} from '@app/components/card';
+import {IconTile} from '@app/components/icon-tile';
+import {ListRow} from '@app/components/list-row';
+import {RecipientPickerSheet} from '@app/components/recipient-picker';
+import {Section} from '@app/components/section';
+import {SuggestionRow} from '@app/components/suggestion-row';
+import {FieldError} from '@app/components/text-field';
+import {useRecipient} from '@app/hooks/useRoster';
+import {formatRecipientDetails, joinParts} from '@app/utils/format';
+import type {DraftFormControl} from '../hooks/useDraftForm';
+
+export function SenderField({item, control}: {item: Item; control: DraftFormControl}) {
+  const {t} = useTranslation();
+  const {field, fieldState} = useController({control, name: 'recipientId'});
+  const sender = useRecipient(field.value);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openPicker = () => setIsPickerVisible(true);
+  const chooseSender = ({id}: Recipient) => field.onChange(id);
+  const returnAddress = joinParts(item.senderName, item.senderAddress);
+
+  return (
+    <Section title={t('outbound.review.senderTitle')}>
+      {sender ? (
+        <ListCard>
+          <ListRow
+            leading={<Avatar name={sender.name} isProminent />}
+            title={sender.name}
+            subtitle={formatRecipientDetails(sender) || sender.email}
+            trailing={
+              <AppButton
+                label={t('outbound.review.changeSender')}
+                accessibilityLabel={t('outbound.review.changeSenderLabel')}
+                variant="link"
+                size="compact"
+                onPress={openPicker}
+              />
+            }
+          />
+        </ListCard>
+      ) : (
+        <ListCard>
+          {item.suggestions.map(suggestion => (
+            <SuggestionRow key={suggestion.recipientId} suggestion={suggestion} onChoose={chooseSender} />
+          ))}
+          <ListRow
+            leading={<IconTile icon={UserSearch} tone="accent" />}
+            title={t(item.suggestions.length > 0 ? 'outbound.review.findOtherSender' : 'outbound.review.findSender')}
+            onPress={openPicker}
+          />
+        </ListCard>
+      )}
+      {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
+      {returnAddress ? (
+        <AppText variant="label" color="textSecondary">
+          {t('outbound.review.returnAddress', {text: returnAddress})}
+        </AppText>
+      ) : null}
+      <RecipientPickerSheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        title={t('outbound.review.findSender')}
+        onSelect={chooseSender}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import type {Item} from '@postnook/domain/items/item';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Camera from 'lucide-react-native/icons/camera';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Card, Divider} from '@app/components/card';
+import {LabelFieldGrid} from '@app/components/label-field';
+import {Column, Row} from '@app/components/layout';
+import {Thumbnail} from '@app/components/media-image';
+import {Pill} from '@app/components/pill';
+import {Screen} from '@app/components/screen';
+import {StatusPill} from '@app/components/status-pill';
+import {SuccessHeader} from '@app/components/success-header';
+import {useRecipient} from '@app/hooks/useRoster';
+
+export function SentSummary({item}: {item: Item}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const name = useRecipient(item.recipientId)?.name ?? t('common.fields.senderName');
+
+  const footer = (
+    <>
+      <AppButton label={t('common.done')} onPress={() => navigation.dispatch(StackActions.popToTop())} />
+      <AppButton
+        label={t('outbound.sent.next')}
+        icon={Camera}
+        variant="secondary"
+        onPress={() => navigation.dispatch(StackActions.popTo('Outbound'))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('outbound.review.title')} footer={footer}>
+      <SuccessHeader
+        title={t('outbound.sent.title')}
+        message={t(item.trackingNumber ? 'outbound.sent.withTracking' : 'outbound.sent.withoutTracking', {name})}
+      />
+      <Card>
+        <Row gap="sm">
+          <Thumbnail photoKey={item.photoKey} />
+          <Column fill gap="xxs">
+            <AppText weight="bold">{t('outbound.drafts.from', {name})}</AppText>
+            <Row wrap gap="xxs">
+              <Pill tone="neutral" icon={ArrowUpRight} label={t('outbound.title')} />
+              <StatusPill item={item} />
+            </Row>
+          </Column>
+        </Row>
+        <Divider />
+        <LabelFieldGrid
+          item={item}
+          fieldNames={['carrier', 'trackingNumber', 'recipientNameRaw', 'destinationAddress']}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {watchNewestDrafts} from '@app/repositories/outbound';
+
+export const MAX_DRAFT_COUNT = 25;
+
+export function useDraftsQuery() {
+  return useLiveQuery(['outboundDrafts'], scope => watchNewestDrafts(scope, MAX_DRAFT_COUNT));
+}

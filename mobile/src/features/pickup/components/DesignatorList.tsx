@@ -1,0 +1,35 @@
+import type {Collector} from '@postnook/domain/pickups/eligibility';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '@app/components/avatar';
+import {ListCard} from '@app/components/card';
+import {ListRow} from '@app/components/list-row';
+import {Section} from '@app/components/section';
+import {formatRecipientDetails, getFirstName} from '@app/utils/format';
+
+/** Links to the pickups of the people who designated `collector`, other than `excludedId`. */
+export function DesignatorList({collector, excludedId}: {collector: Collector; excludedId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {person} = collector;
+  const designators = collector.designators.filter(designator => designator.id !== excludedId);
+  if (person.archived || designators.length === 0) return null;
+
+  return (
+    <Section title={t('pickup.collector.alsoCollectsFor', {name: getFirstName(person.name)})}>
+      <ListCard>
+        {designators.map(designator => (
+          <ListRow
+            key={designator.id}
+            leading={<Avatar name={designator.name} />}
+            title={designator.name}
+            subtitle={formatRecipientDetails(designator)}
+            onPress={() =>
+              navigation.dispatch(StackActions.replace('Pickup', {recipientId: designator.id, collectorId: person.id}))
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import type {Item} from '@postnook/domain/items/item';
+import Bell from 'lucide-react-native/icons/bell';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '@app/components/app-text';
+import {Column, Row} from '@app/components/layout';
+import {Thumbnail} from '@app/components/media-image';
+import {Pill} from '@app/components/pill';
+import {ShelfBadge} from '@app/components/shelf-badge';
+import {StatusPill} from '@app/components/status-pill';
+import {useRecipient} from '@app/hooks/useRoster';
+import {formatTimeAgo, formatTrackingSuffix, joinParts} from '@app/utils/format';
+
+const TRACKING_SUFFIX_LENGTH = 4;
+
+/** The lines that identify an item. `addressee` is set only for an item that is not `recipientId`'s own. */
+export function useItemText(item: Item, recipientId: string) {
+  const {t} = useTranslation();
+  const colleague = useRecipient(item.recipientId === recipientId ? null : item.recipientId);
+  return {
+    title: joinParts(item.carrier, item.retailer ?? item.senderName) || t('pickup.item.unnamed'),
+    addressee: colleague && t('pickup.item.forName', {name: colleague.name}),
+    details: joinParts(
+      item.trackingNumber && formatTrackingSuffix(item.trackingNumber, TRACKING_SUFFIX_LENGTH),
+      formatTimeAgo(item.receivedAt),
+    ),
+  };
+}
+
+interface ItemSummaryProps {
+  item: Item;
+  recipientId: string;
+  isStatusHidden?: boolean;
+}
+
+export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSummaryProps) {
+  const {t} = useTranslation();
+  const {title, addressee, details} = useItemText(item, recipientId);
+  return (
+    <Row fill gap="sm">
+      <Thumbnail photoKey={item.photoKey} size={48} />
+      <Column fill>
+        <AppText weight="bold" numberOfLines={2}>
+          {title}
+        </AppText>
+        {addressee && <AppText variant="label">{addressee}</AppText>}
+        <AppText variant="label" color="textSecondary">
+          {details}
+        </AppText>
+        <Row wrap gap="xxs">
+          {!isStatusHidden && item.status === 'held' && <StatusPill item={item} />}
+          {!isStatusHidden && item.status === 'awaiting_notification' && (
+            <Pill tone="warning" icon={Bell} label={t('pickup.item.notNotified')} />
+          )}
+          {item.perishable && <Pill tone="danger" icon={Snowflake} label={t('common.perishable')} />}
+        </Row>
+      </Column>
+      <ShelfBadge location={item.location} />
+    </Row>
+  );
+}

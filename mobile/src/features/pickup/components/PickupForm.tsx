@@ -1,0 +1,88 @@
+import type {Item} from '@postnook/domain/items/item';
+import {MAX_PICKUP_ITEM_COUNT} from '@postnook/domain/pickups/callables';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {hasErrorCode} from '@postnook/domain/shared/errors';
+import Check from 'lucide-react-native/icons/check';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Avatar} from '@app/components/avatar';
+import {Column, Row} from '@app/components/layout';
+import {Screen} from '@app/components/screen';
+import {formatRecipientDetails, joinParts} from '@app/utils/format';
+import {usePickupSelection} from '../hooks/usePickupSelection';
+import {useProofDraft} from '../hooks/useProofDraft';
+import {useRecordPickupMutation} from '../hooks/useRecordPickupMutation';
+import {BusinessToggle} from './BusinessToggle';
+import {CollectorPicker} from './CollectorPicker';
+import {DesignatorList} from './DesignatorList';
+import {ItemChecklist} from './ItemChecklist';
+import {PickupSuccess} from './PickupSuccess';
+import {ProofSection} from './ProofSection';
+
+interface PickupFormProps {
+  recipient: Recipient;
+  ownItems: Item[];
+  savedAt: number;
+  initialCollectorId: string | undefined;
+  initialCode: string | undefined;
+}
+
+export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, initialCode}: PickupFormProps) {
+  const {t} = useTranslation();
+  const selection = usePickupSelection(recipient, ownItems, initialCollectorId);
+  const proofDraft = useProofDraft(recipient.id, selection, initialCode);
+  const {recordPickup, isPending, recordedPickup} = useRecordPickupMutation(recipient.id, error => {
+    if (hasErrorCode(error, 'pickup_code_expired', 'pickup_code_locked')) proofDraft.codeEntry.retryVerification();
+    else if (selection.isBusinessPickup) selection.colleagueItemsQuery.retry();
+  });
+
+  if (recordedPickup) return <PickupSuccess recipient={recipient} pickup={recordedPickup} />;
+
+  const {collector, items, selectedItems} = selection;
+  const {completeProof} = proofDraft;
+  const selectedCount = selectedItems.length;
+  const isWaitingForColleagues = selection.isBusinessPickup && !selection.colleagueItemsQuery.data;
+
+  function getSelectionProblem(): string | null {
+    if (selectedCount === 0) return t('pickup.noneSelected');
+    return selectedCount > MAX_PICKUP_ITEM_COUNT ? t('pickup.tooMany', {count: MAX_PICKUP_ITEM_COUNT}) : null;
+  }
+
+  const selectionProblem = getSelectionProblem();
+  const confirmButton = (
+    <AppButton
+      label={selectionProblem ?? t('pickup.confirm', {count: selectedCount})}
+      icon={Check}
+      requiresConnection
+      disabled={selectionProblem !== null || isWaitingForColleagues || !completeProof}
+      isLoading={isPending}
+      onPress={() => completeProof && recordPickup({collector, items: selectedItems, proof: completeProof})}
+    />
+  );
+
+  return (
+    <Screen title={t('pickup.title')} savedAt={savedAt} footer={items.length > 0 && confirmButton}>
+      <Row gap="sm">
+        <Avatar name={recipient.name} size={52} isProminent />
+        <Column fill>
+          <AppText variant="heading" role="heading">
+            {recipient.name}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {joinParts(
+              recipient.archived && t('common.movedOut'),
+              formatRecipientDetails(recipient),
+              t('common.packageCount', {count: ownItems.length}),
+            )}
+          </AppText>
+        </Column>
+      </Row>
+      <ItemChecklist recipient={recipient} selection={selection} isLoading={isWaitingForColleagues} />
+      {items.length > 0 && <CollectorPicker recipient={recipient} selection={selection} />}
+      {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}
+      {items.length > 0 && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
+      <DesignatorList collector={collector} excludedId={recipient.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppButton} from '@app/components/app-button';
+import {ListCard} from '@app/components/card';
+import {Screen} from '@app/components/screen';
+import {SuccessHeader} from '@app/components/success-header';
+import {joinParts} from '@app/utils/format';
+import type {SubmittedPickup} from '../hooks/useRecordPickupMutation';
+import {DesignatorList} from './DesignatorList';
+import {ItemSummary} from './ItemSummary';
+import {useStyles} from './styles';
+
+/** Keeps the shelves in view, because staff may confirm first and fetch the packages afterwards. */
+export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup: SubmittedPickup}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {collector, items, proof} = pickup;
+
+  const footer = (
+    <>
+      <AppButton label={t('common.done')} onPress={() => navigation.goBack()} />
+      <AppButton
+        label={t('pickup.success.next')}
+        icon={ScanQrCode}
+        variant="secondary"
+        onPress={() => navigation.dispatch(StackActions.replace('PickupStart'))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('pickup.title')} footer={footer}>
+      <SuccessHeader
+        title={t('pickup.success.title', {count: items.length})}
+        message={joinParts(
+          t('pickup.success.collectedBy', {name: collector.person.name}),
+          t(`pickup.success.method.${proof.method}`),
+        )}
+      />
+      <ListCard>
+        {items.map(item => (
+          <View key={item.id} style={styles.row}>
+            <ItemSummary item={item} recipientId={recipient.id} isStatusHidden />
+          </View>
+        ))}
+      </ListCard>
+      <DesignatorList collector={collector} excludedId={recipient.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import {parseQrPayload, type QrPayload} from '@postnook/domain/pickups/qrPayload';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useRef, useState, type PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {CameraScreen} from '@app/components/camera-screen';
+import {Notice} from '@app/components/notice';
+import {playHaptic} from '@app/utils/haptics';
+
+interface QrScannerProps {
+  title: string;
+  isRecipientAccepted: (recipientId: string) => boolean;
+  /** Shows for a pickup code whose recipient is not accepted. */
+  refusalMessage: string;
+  /** Called once, for the first accepted code. */
+  onScan: (payload: QrPayload) => void;
+  onClose: () => void;
+}
+
+export function QrScanner({
+  title,
+  isRecipientAccepted,
+  refusalMessage,
+  onScan,
+  onClose,
+  children,
+}: PropsWithChildren<QrScannerProps>) {
+  const {t} = useTranslation();
+  const hasScannedRef = useRef(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function handleBarcode(text: string): void {
+    if (hasScannedRef.current) return;
+    const payload = parseQrPayload(text);
+    if (payload && isRecipientAccepted(payload.recipientId)) {
+      hasScannedRef.current = true;
+      onScan(payload);
+      return;
+    }
+    const message = payload ? refusalMessage : t('pickup.scanner.notPickupCode');
+    if (message !== errorMessage) playHaptic('failure');
+    setErrorMessage(message);
+  }
+
+  return (
+    <CameraScreen
+      header={title}
+      hint={t('pickup.scanner.hint')}
+      barcodeTypes={['qr']}
+      onBarcode={handleBarcode}
+      onClose={onClose}
+    >
+      {errorMessage && (
+        <View role="alert" accessible>
+          <Notice tone="danger" icon={CircleAlert} title={errorMessage} />
+        </View>
+      )}
+      {children}
+    </CameraScreen>
+  );
+}

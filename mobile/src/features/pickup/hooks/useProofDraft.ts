@@ -1,0 +1,63 @@
+import {doesCodeCover} from '@postnook/domain/pickups/eligibility';
+import type {ProofMethod} from '@postnook/domain/pickups/pickupProof';
+import {useState} from 'react';
+import {useServices} from '@app/hooks/contexts';
+import {useCodeEntry} from './useCodeEntry';
+import type {PickupSelection} from './usePickupSelection';
+
+export type EvidenceMethod = 'photo' | 'signature';
+
+export interface Evidence {
+  method: EvidenceMethod;
+  /** The media key that the image is uploaded under when the pickup is confirmed. */
+  key: string;
+  base64: string;
+  mime: 'image/jpeg' | 'image/png';
+}
+
+export type CompleteProof = {method: 'code'; code: string} | {method: 'attestation'} | Evidence;
+
+const EVIDENCE_MIME_TYPES = {photo: 'image/jpeg', signature: 'image/png'} as const;
+
+/** Holds the input of every proof method, so that switching between them loses nothing. */
+export function useProofDraft(
+  recipientId: string,
+  {collector, addressees}: PickupSelection,
+  initialCode: string | undefined,
+) {
+  const {createId} = useServices();
+  const collectorId = collector.person.id;
+  const codeEntry = useCodeEntry({recipientId, collectorId}, initialCode);
+  const [method, setMethod] = useState<ProofMethod>('code');
+  const [evidenceByMethod, setEvidenceByMethod] = useState<Partial<Record<EvidenceMethod, Evidence>>>({});
+  const [attestedCollectorId, setAttestedCollectorId] = useState<string | null>(null);
+
+  const {check, code} = codeEntry;
+  const isCodeSufficient = check?.result === 'accepted' && doesCodeCover(check.holderId, collector, addressees);
+  const isAttested = attestedCollectorId === collectorId;
+
+  function getCompleteProof(): CompleteProof | undefined {
+    if (method === 'code') return isCodeSufficient ? {method, code} : undefined;
+    if (method === 'attestation') return isAttested ? {method} : undefined;
+    return evidenceByMethod[method];
+  }
+
+  function setEvidence(evidenceMethod: EvidenceMethod, base64: string): void {
+    const evidence = {method: evidenceMethod, key: createId(), base64, mime: EVIDENCE_MIME_TYPES[evidenceMethod]};
+    setEvidenceByMethod(previous => ({...previous, [evidenceMethod]: evidence}));
+  }
+
+  return {
+    method,
+    setMethod,
+    codeEntry,
+    isCodeSufficient,
+    evidenceByMethod,
+    setEvidence,
+    isAttested,
+    toggleAttestation: () => setAttestedCollectorId(isAttested ? null : collectorId),
+    completeProof: getCompleteProof(),
+  };
+}
+
+export type ProofDraft = ReturnType<typeof useProofDraft>;

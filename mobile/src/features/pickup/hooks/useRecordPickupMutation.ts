@@ -1,0 +1,54 @@
+import type {Item} from '@postnook/domain/items/item';
+import {recordPickupCallable, type ProofInput} from '@postnook/domain/pickups/callables';
+import type {Collector} from '@postnook/domain/pickups/eligibility';
+import {useMutation} from '@tanstack/react-query';
+import {toByteArray} from 'base64-js';
+import {useState} from 'react';
+import {useRuntime} from '@app/hooks/contexts';
+import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {watchPickupProof} from '@app/repositories/pickup';
+import {playHaptic} from '@app/utils/haptics';
+import {showErrorToast} from '@app/utils/toast';
+import type {CompleteProof} from './useProofDraft';
+
+export interface SubmittedPickup {
+  collector: Collector;
+  items: Item[];
+  proof: CompleteProof;
+}
+
+/** Records one pickup. Every attempt has the same proof id, so a retry after a timeout cannot make a second proof. */
+export function useRecordPickupMutation(recipientId: string, onError: (error: Error) => void) {
+  const {backend, services} = useRuntime();
+  const [proofId] = useState(() => services.createId());
+
+  async function uploadEvidence(proof: CompleteProof): Promise<ProofInput> {
+    if (!('base64' in proof)) return proof;
+    await backend.run(() => services.mediaStore.put(proof.key, toByteArray(proof.base64), proof.mime));
+    return {method: proof.method, evidenceKey: proof.key};
+  }
+
+  const {mutate, variables, isIdle, isPending, isSuccess} = useMutation({
+    mutationFn: async ({collector, items, proof}: SubmittedPickup) =>
+      backend.call(recordPickupCallable, {
+        proofId,
+        recipientId,
+        collectorId: collector.person.id,
+        itemIds: items.map(item => item.id),
+        proof: await uploadEvidence(proof),
+      }),
+    onError(error) {
+      playHaptic('failure');
+      showErrorToast(error);
+      onError(error);
+    },
+  });
+
+  // The callable responds only after it has sent the receipts. The proof exists earlier, and also when the response is lost.
+  const storedProof = useLiveQuery(['pickupProof', proofId], scope => watchPickupProof(scope, proofId), {
+    enabled: !isIdle,
+    meta: {isPersisted: false},
+  });
+
+  return {recordPickup: mutate, isPending, recordedPickup: isSuccess || storedProof.data ? variables : undefined};
+}

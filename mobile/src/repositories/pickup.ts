@@ -1,0 +1,41 @@
+import {itemSchema, type Item} from '@postnook/domain/items/item';
+import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
+import {pickupProofSchema} from '@postnook/domain/pickups/pickupProof';
+import {where} from 'firebase/firestore';
+import {
+  buildQuery,
+  fetchDocuments,
+  getReference,
+  watchDocument,
+  watchDocuments,
+  type Scope,
+} from '@app/firebase/documents';
+
+/** Firestore allows 30 disjunctions in a query, and each recipient takes one per status. */
+const RECIPIENTS_PER_QUERY = Math.floor(30 / COLLECTABLE_STATUSES.length);
+
+function buildCollectableQuery(scope: Scope, recipientIds: string[]) {
+  return buildQuery(
+    scope,
+    'items',
+    where('recipientId', 'in', recipientIds),
+    where('status', 'in', COLLECTABLE_STATUSES),
+  );
+}
+
+export function watchCollectableItems(scope: Scope, recipientId: string) {
+  return watchDocuments(buildCollectableQuery(scope, [recipientId]), itemSchema);
+}
+
+export async function fetchCollectableItems(scope: Scope, recipientIds: string[]): Promise<Item[]> {
+  const requests: Promise<Item[]>[] = [];
+  for (let index = 0; index < recipientIds.length; index += RECIPIENTS_PER_QUERY) {
+    const query = buildCollectableQuery(scope, recipientIds.slice(index, index + RECIPIENTS_PER_QUERY));
+    requests.push(fetchDocuments(query, itemSchema));
+  }
+  return (await Promise.all(requests)).flat();
+}
+
+export function watchPickupProof(scope: Scope, proofId: string) {
+  return watchDocument(getReference(scope, 'pickupProofs', proofId), pickupProofSchema);
+}
