@@ -4,7 +4,7 @@ import {buildItem} from '../items/item';
 import {applyItemChange} from '../items/itemChange';
 import {AppError} from '../shared/errors';
 import {buildActionRequest, isRequestUnresolved, requestTypeSchema} from './actionRequest';
-import {applyResolution, getResolutionChanges, isResolutionApplied} from './resolution';
+import {applyResolution, getAvailableActions, getResolutionChanges, isResolutionApplied} from './resolution';
 
 const NOW = 1000;
 const ACTOR = {id: 'jo', name: 'Jo Marsh'};
@@ -72,6 +72,15 @@ test('a hold whose date has passed can be declined', () => {
   const state = buildState('hold', 'awaiting_pickup', {holdUntil: 999});
 
   expect(resolveState(state, DECLINE).request.status).toBe('declined');
+});
+
+test.each([
+  ['hold', {}, ['decline', 'accept']],
+  ['hold', {holdUntil: 999}, ['decline']],
+  ['forward', {}, ['decline', 'accept', 'complete']],
+  ['forward', {status: 'accepted'}, ['decline', 'complete']],
+])('a %s request with %j offers %j', (type, requestFields, expectedActions) => {
+  expect(getAvailableActions(buildState(type, 'held', requestFields).request, NOW)).toEqual(expectedActions);
 });
 
 test('a completion with another photo is not a repeat', () => {

@@ -11,6 +11,12 @@ export function hasHoldDatePassed({holdUntil}: ActionRequest, now: number): bool
   return holdUntil !== null && holdUntil <= now;
 }
 
+/** Returns the actions to offer for an unresolved request, with the main one last. */
+export function getAvailableActions(request: ActionRequest, now: number): Resolution['action'][] {
+  if (request.type === 'hold') return hasHoldDatePassed(request, now) ? ['decline'] : ['decline', 'accept'];
+  return request.status === 'accepted' ? ['decline', 'complete'] : ['decline', 'accept', 'complete'];
+}
+
 function getOutcome({id, type}: ActionRequest, resolution: Resolution): Outcome {
   if (resolution.action === 'decline') return {status: 'declined', reason: resolution.reason, resultPhotoKey: null};
   // A hold needs no further work, so accepting one completes it, and the recipient can then make another request.

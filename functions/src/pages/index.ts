@@ -1,3 +1,4 @@
 import type {Feature} from '../shared/handler';
+import {servePages} from './servePages';
 
-export const pagesFeature: Feature = {};
+export const pagesFeature: Feature = {httpHandlers: [servePages]};
