@@ -2,9 +2,22 @@ import {z} from 'zod';
 import {TEMPLATE_PLACEHOLDERS} from '../notifications/template';
 import {createRequiredTextSchema, emailSchema} from '../shared/fields';
 import {createNameSchema} from './name';
+import {DEFAULT_BRAND_COLOR} from './organisation';
 
 export const MAX_TEMPLATE_LENGTH = 1000;
-export const MAX_LOGO_UPLOAD_BYTES = 5_000_000;
+
+/** At one byte a pixel these keep the stored logo under 80 KB; every phone reads it and every e-mail carries it. */
+export const MAX_LOGO_WIDTH_PIXELS = 480;
+export const MAX_LOGO_HEIGHT_PIXELS = 160;
+
+export const BRAND_COLOR_PRESETS = [
+  {name: 'navy', color: DEFAULT_BRAND_COLOR},
+  {name: 'blue', color: '#1D4ED8'},
+  {name: 'teal', color: '#0F766E'},
+  {name: 'gold', color: '#D4AF37'},
+  {name: 'red', color: '#9F1239'},
+  {name: 'purple', color: '#6D28D9'},
+] as const;
 
 /** Returns the first `{…}` that is not a placeholder, or the first unpaired brace. */
 function findUnknownPlaceholder(text: string): string | undefined {

@@ -14,7 +14,7 @@ export const updateBrandingCallable = defineCallable({
 export const updateLogoCallable = defineCallable({
   name: 'updateLogo',
   access: 'admin',
-  // `null` removes the logo. The handler limits the size to MAX_LOGO_UPLOAD_BYTES, with its own error code.
+  // `null` removes the logo. The handler limits the size to MAX_MEDIA_BYTES, with its own error code.
   request: z.object({base64: z.string().nullable()}),
   response: emptyResponseSchema,
   timeoutMs: 60_000,

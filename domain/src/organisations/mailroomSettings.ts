@@ -5,7 +5,7 @@ import {timeZoneSchema} from './timeZone';
 
 export const MAX_STALE_DAYS = 90;
 export const MAX_SHELF_COUNT = 200;
-export const PHOTO_RETENTION_DAY_COUNTS = [30, 90, 180, 365, 730] as const;
+export const PHOTO_RETENTION_DAY_COUNTS = [30, 90, 180, 365, 730];
 
 const STALE_DAYS_MESSAGE = `Enter a whole number from 1 to ${MAX_STALE_DAYS}`;
 
@@ -15,7 +15,7 @@ export const staleDaysSchema = z
   .max(MAX_STALE_DAYS, STALE_DAYS_MESSAGE);
 
 /** Keeps the first of the names that differ only in case. */
-export function removeDuplicateShelves(shelves: string[]): string[] {
+function removeDuplicateShelves(shelves: string[]): string[] {
   const keys = shelves.map(shelf => shelf.toLowerCase());
   return shelves.filter((shelf, index) => keys.indexOf(shelf.toLowerCase()) === index);
 }

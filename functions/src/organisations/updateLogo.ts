@@ -1,21 +1,18 @@
-import {MAX_LOGO_UPLOAD_BYTES} from '@postnook/domain/organisations/branding';
+import {MAX_MEDIA_BYTES} from '@postnook/domain/media/mediaStore';
+import {MAX_LOGO_HEIGHT_PIXELS, MAX_LOGO_WIDTH_PIXELS} from '@postnook/domain/organisations/branding';
 import {updateLogoCallable} from '@postnook/domain/organisations/callables';
 import {AppError} from '@postnook/domain/shared/errors';
 import sharp from 'sharp';
 import {inspectImage, rejectUndecodableImage} from '../media/image';
 import {defineHandler} from '../shared/handler';
 
-/** At one byte a pixel this keeps the logo under 80 KB; every phone reads it and every e-mail carries it. */
-const MAX_WIDTH_PIXELS = 480;
-const MAX_HEIGHT_PIXELS = 160;
-
 async function createLogoUrl(bytes: Buffer): Promise<string> {
-  if (bytes.length > MAX_LOGO_UPLOAD_BYTES) {
-    throw new AppError('image_too_large', `Logo of ${bytes.length} bytes exceeds ${MAX_LOGO_UPLOAD_BYTES} bytes`);
+  if (bytes.length > MAX_MEDIA_BYTES) {
+    throw new AppError('image_too_large', `Logo of ${bytes.length} bytes exceeds ${MAX_MEDIA_BYTES} bytes`);
   }
   await inspectImage(bytes);
   const png = await sharp(bytes, {autoOrient: true})
-    .resize(MAX_WIDTH_PIXELS, MAX_HEIGHT_PIXELS, {fit: 'inside', withoutEnlargement: true})
+    .resize(MAX_LOGO_WIDTH_PIXELS, MAX_LOGO_HEIGHT_PIXELS, {fit: 'inside', withoutEnlargement: true})
     .png({palette: true})
     .toBuffer()
     .catch(rejectUndecodableImage);

@@ -1,0 +1,114 @@
+import type {Analytics} from '@postnook/domain/analytics/callables';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type GestureResponderEvent} from 'react-native';
+import {BarChart} from 'react-native-gifted-charts';
+import {AppText} from '@app/components/app-text';
+import {Column, Row} from '@app/components/layout';
+import {useTheme} from '@app/theme/ThemeContext';
+import {getAxisMaximum} from '../format';
+import {CHART_HEIGHT, useStyles} from './DailyChart.styles';
+
+const BAR_WIDTH_RATIO = 0.72;
+const MAX_BAR_RADIUS = 6;
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+function AxisLabel({text}: {text: string | number}) {
+  return (
+    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      {text}
+    </AppText>
+  );
+}
+
+/** The whole plot selects a day by touch position, because a bar of the 90-day period is too narrow to tap. */
+export function DailyChart({days}: Pick<Analytics, 'days'>) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const lastIndex = days.length - 1;
+  const [plotWidth, setPlotWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+
+  const axisMaximum = getAxisMaximum(Math.max(...days.map(day => day.count)));
+  const slotWidth = plotWidth / days.length;
+  const barWidth = slotWidth * BAR_WIDTH_RATIO;
+  const barRadius = Math.min(barWidth / 2, MAX_BAR_RADIUS);
+
+  const formatDay = (index: number, pattern = 'd MMM') => format(parseISO(days[index]?.date ?? ''), pattern);
+  const selectDay = (index: number) => setSelectedIndex(Math.min(Math.max(index, 0), lastIndex));
+  const selectTouchedDay = (event: GestureResponderEvent) =>
+    selectDay(Math.floor(event.nativeEvent.locationX / slotWidth));
+  const selectedText = t('analytics.dayCount', {
+    day: formatDay(selectedIndex, 'EEE d MMM'),
+    value: days[selectedIndex]?.count ?? 0,
+  });
+
+  return (
+    <Column gap="xxs">
+      <Row justify="flex-end" gap="xs" aria-hidden>
+        <View style={styles.legendMark} />
+        <AppText variant="caption" weight="bold">
+          {selectedText}
+        </AppText>
+      </Row>
+      <Row gap="xs" align="flex-start">
+        <Column justify="space-between" align="flex-end" style={styles.valueAxis} aria-hidden>
+          {[axisMaximum, axisMaximum / 2, 0].map(value => (
+            <AxisLabel key={value} text={value} />
+          ))}
+        </Column>
+        <Column fill gap="xxs">
+          <View
+            accessible
+            role="slider"
+            aria-label={t('analytics.chart')}
+            aria-valuetext={selectedText}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({nativeEvent}) =>
+              selectDay(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+            }
+            onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={selectTouchedDay}
+            onResponderMove={selectTouchedDay}
+            style={styles.plot}
+          >
+            {plotWidth > 0 && (
+              <BarChart
+                data={days.map(({count}, index) => ({
+                  value: count,
+                  frontColor: index === selectedIndex ? colors.accent : colors.chartBar,
+                }))}
+                width={plotWidth}
+                height={CHART_HEIGHT}
+                maxValue={axisMaximum}
+                noOfSections={2}
+                barWidth={barWidth}
+                spacing={slotWidth - barWidth}
+                initialSpacing={(slotWidth - barWidth) / 2}
+                endSpacing={0}
+                barBorderTopLeftRadius={barRadius}
+                barBorderTopRightRadius={barRadius}
+                hideAxesAndRules
+                yAxisLabelWidth={0}
+                yAxisThickness={0}
+                yAxisExtraHeight={0}
+                xAxisLabelsHeight={0}
+                disablePress
+                disableScroll
+              />
+            )}
+          </View>
+          <Row justify="space-between" aria-hidden>
+            {[0, Math.floor(lastIndex / 2), lastIndex].map(index => (
+              <AxisLabel key={index} text={formatDay(index)} />
+            ))}
+          </Row>
+        </Column>
+      </Row>
+    </Column>
+  );
+}

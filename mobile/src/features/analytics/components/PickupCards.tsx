@@ -1,0 +1,68 @@
+import type {Analytics} from '@postnook/domain/analytics/callables';
+import {getPercentageChange} from '@postnook/domain/analytics/period';
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '@app/components/app-text';
+import {Card, TouchableCard} from '@app/components/card';
+import {Row} from '@app/components/layout';
+import {Pill} from '@app/components/pill';
+import {useTheme} from '@app/theme/ThemeContext';
+import {space} from '@app/theme/tokens';
+import {formatDuration} from '../format';
+
+const CARD_STYLE = {flex: 1, gap: 0};
+
+function AveragePickupCard({analytics: {averagePickupMs, previousAveragePickupMs}}: {analytics: Analytics}) {
+  const {t} = useTranslation();
+  const change = getPercentageChange(averagePickupMs, previousAveragePickupMs);
+  return (
+    <Card style={CARD_STYLE}>
+      <AppText variant="heading">
+        {averagePickupMs === null ? t('analytics.noPickups') : formatDuration(averagePickupMs)}
+      </AppText>
+      <AppText variant="label" color="textSecondary">
+        {t('analytics.averagePickup')}
+      </AppText>
+      {change ? (
+        <Row style={{marginTop: space.xxs}}>
+          <Pill
+            tone={change < 0 ? 'success' : 'warning'}
+            label={t(change < 0 ? 'analytics.faster' : 'analytics.slower', {percent: Math.abs(change)})}
+          />
+        </Row>
+      ) : null}
+    </Card>
+  );
+}
+
+function StaleCard({analytics: {staleCount, staleDays}}: {analytics: Analytics}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const label = t('analytics.stale', {count: staleDays});
+  return (
+    <TouchableCard
+      label={`${label}, ${staleCount}`}
+      style={CARD_STYLE}
+      onPress={() => navigation.navigate('Tabs', {screen: 'Packages', params: {filter: {status: 'stale'}}})}
+    >
+      <Row justify="space-between">
+        <AppText variant="heading">{t('analytics.number', {value: staleCount})}</AppText>
+        <ChevronRight size={18} color={colors.textSecondary} />
+      </Row>
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
+    </TouchableCard>
+  );
+}
+
+export function PickupCards({analytics}: {analytics: Analytics}) {
+  return (
+    <Row gap="xs" align="stretch">
+      <AveragePickupCard analytics={analytics} />
+      <StaleCard analytics={analytics} />
+    </Row>
+  );
+}

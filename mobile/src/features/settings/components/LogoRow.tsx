@@ -1,0 +1,74 @@
+import {Image} from 'expo-image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {Column, Row} from '@app/components/layout';
+import {useMembership} from '@app/hooks/contexts';
+import {lightTheme} from '@app/theme/themes';
+import {useChooseLogoMutation, useRemoveLogoMutation} from '../hooks/useLogoMutations';
+import {useStyles} from './LogoRow.styles';
+
+export function LogoRow() {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {logoUrl} = useMembership().organisation;
+  const chooseLogo = useChooseLogoMutation();
+  const removeLogo = useRemoveLogoMutation();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const closeConfirmation = () => setIsConfirmingRemoval(false);
+
+  return (
+    <Column gap="sm">
+      <Row gap="sm">
+        <View style={styles.frame} aria-hidden>
+          {logoUrl ? (
+            <Image source={logoUrl} contentFit="contain" style={styles.logo} />
+          ) : (
+            <ImagePlus size={24} color={lightTheme.colors.textSecondary} />
+          )}
+        </View>
+        <Column fill>
+          <AppText weight="bold">{t('settings.branding.logo')}</AppText>
+          <AppText variant="label" color="textSecondary">
+            {t('settings.branding.logoHint')}
+          </AppText>
+        </Column>
+      </Row>
+      <Row gap="xs" wrap>
+        <AppButton
+          variant="secondary"
+          size="compact"
+          label={t(logoUrl ? 'settings.branding.changeLogo' : 'settings.branding.addLogo')}
+          onPress={() => chooseLogo.mutate()}
+          isLoading={chooseLogo.isPending}
+          requiresConnection
+          style={styles.chooseButton}
+        />
+        {logoUrl !== null && (
+          <AppButton
+            variant="dangerLink"
+            size="compact"
+            label={t('settings.branding.removeLogo')}
+            onPress={() => setIsConfirmingRemoval(true)}
+            requiresConnection
+          />
+        )}
+      </Row>
+      <ConfirmSheet
+        isVisible={isConfirmingRemoval}
+        onClose={closeConfirmation}
+        title={t('settings.branding.removeLogoTitle')}
+        message={t('settings.branding.removeLogoMessage')}
+        confirmLabel={t('common.remove')}
+        isDestructive
+        isLoading={removeLogo.isPending}
+        requiresConnection
+        onConfirm={() => removeLogo.mutate({base64: null}, {onSuccess: closeConfirmation})}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,50 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '@app/components/app-text';
+import {Chip} from '@app/components/chip';
+import {FormTextField} from '@app/components/form-text-field';
+import {IconButton} from '@app/components/icon-button';
+import {Row} from '@app/components/layout';
+import {Section} from '@app/components/section';
+import {space} from '@app/theme/tokens';
+import type {MailroomFormControl} from '../hooks/useMailroomForm';
+
+export function ShelvesSection({control, onAdd}: {control: MailroomFormControl; onAdd: () => void}) {
+  const {t} = useTranslation();
+  const {value: shelves, onChange} = useController({control, name: 'shelves'}).field;
+
+  return (
+    <Section title={t('settings.mailroom.shelves')}>
+      <AppText variant="label" color="textSecondary">
+        {t(shelves.length > 0 ? 'settings.mailroom.shelvesHint' : 'settings.mailroom.shelvesEmpty')}
+      </AppText>
+      {shelves.length > 0 && (
+        <Row wrap style={{columnGap: space.xs}}>
+          {shelves.map(shelf => (
+            <Chip
+              key={shelf}
+              label={shelf}
+              icon={X}
+              accessibilityLabel={t('settings.mailroom.removeShelf', {shelf})}
+              onPress={() => onChange(shelves.filter(other => other !== shelf))}
+            />
+          ))}
+        </Row>
+      )}
+      <FormTextField
+        control={control}
+        name="newShelves"
+        label={t('settings.mailroom.newShelves')}
+        placeholder={t('settings.mailroom.newShelvesPlaceholder')}
+        hint={t('settings.mailroom.newShelvesHint')}
+        autoCorrect={false}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={onAdd}
+        trailing={<IconButton icon={Plus} color="accentText" label={t('settings.mailroom.add')} onPress={onAdd} />}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {brandingSchema, type Branding} from '@postnook/domain/organisations/branding';
+import {sendBrandingTestCallable, updateBrandingCallable} from '@postnook/domain/organisations/callables';
+import {useMutation} from '@tanstack/react-query';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useMembership, useRuntime} from '@app/hooks/contexts';
+import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {showErrorToast, showToast} from '@app/utils/toast';
+
+export function useBrandingForm() {
+  const {t} = useTranslation();
+  const {backend, services} = useRuntime();
+  const {organisation, staffUser} = useMembership();
+  const {brandColor, senderName, replyToEmail, templateText} = organisation;
+  const {control, formState, handleSubmit, reset, getValues} = useForm({
+    resolver: zodResolver(brandingSchema),
+    defaultValues: {brandColor, senderName, replyToEmail, templateText},
+    mode: 'onTouched',
+  });
+  const {isDirty} = formState;
+
+  const saveMutation = useCallableMutation(updateBrandingCallable, {
+    onSuccess: () => showToast('success', t('settings.branding.saved')),
+  });
+
+  const testMutation = useMutation({
+    async mutationFn(branding: Branding) {
+      if (isDirty) {
+        const submittedValues = getValues();
+        await backend.call(updateBrandingCallable, branding);
+        // Text that was typed during the request stays, and counts as unsaved.
+        reset(submittedValues, {keepValues: true});
+      }
+      return backend.call(sendBrandingTestCallable, {emailId: services.createId()});
+    },
+    onSuccess({hasFailed}) {
+      if (hasFailed) showToast('error', t('settings.branding.testFailed'), t('settings.branding.testFailedHint'));
+      else showToast('success', t('settings.branding.testSent', {email: staffUser.email}));
+    },
+    onError: showErrorToast,
+  });
+
+  // The invalid field can be scrolled out of view.
+  const showInvalidToast = () => showToast('error', t('settings.invalidFields'));
+
+  return {
+    control,
+    isDirty,
+    isSaving: saveMutation.isPending,
+    isSaved: saveMutation.isSuccess,
+    isSendingTest: testMutation.isPending,
+    saveBranding: handleSubmit(branding => saveMutation.mutate(branding), showInvalidToast),
+    sendTest: handleSubmit(branding => testMutation.mutate(branding), showInvalidToast),
+  };
+}

@@ -1,0 +1,92 @@
+import {updateMailroomSettingsCallable} from '@postnook/domain/organisations/callables';
+import type {MailroomSettings} from '@postnook/domain/organisations/mailroomSettings';
+import {useState} from 'react';
+import {Controller, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {ListCard} from '@app/components/card';
+import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {FormTextField} from '@app/components/form-text-field';
+import {Screen} from '@app/components/screen';
+import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {useMembership} from '@app/hooks/contexts';
+import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {showToast} from '@app/utils/toast';
+import {PhotoRetentionRow} from '../components/PhotoRetentionRow';
+import {ShelvesSection} from '../components/ShelvesSection';
+import {TimeZoneRow} from '../components/TimeZoneRow';
+import {useMailroomForm} from '../hooks/useMailroomForm';
+
+export function MailroomSettingsScreen() {
+  const {t} = useTranslation();
+  const {organisation} = useMembership();
+  const {control, formState, handleSubmit, addNewShelves} = useMailroomForm();
+  const photoRetentionDays = useWatch({control, name: 'photoRetentionDays'});
+  const [unconfirmedSettings, setUnconfirmedSettings] = useState<MailroomSettings | null>(null);
+  const {mutate, isPending, isSuccess} = useCallableMutation(updateMailroomSettingsCallable, {
+    onSuccess: () => showToast('success', t('settings.mailroom.saved')),
+  });
+
+  const saveSettings = handleSubmit(
+    settings => {
+      const shortensRetention =
+        (settings.photoRetentionDays ?? Infinity) < (organisation.photoRetentionDays ?? Infinity);
+      if (shortensRetention) setUnconfirmedSettings(settings);
+      else mutate(settings);
+    },
+    () => showToast('error', t('settings.invalidFields')),
+  );
+
+  return (
+    <Screen
+      title={t('settings.mailroom.title')}
+      footer={
+        <AppButton
+          label={t('common.save')}
+          onPress={saveSettings}
+          disabled={!formState.isDirty}
+          isLoading={isPending}
+          requiresConnection
+        />
+      }
+    >
+      <FormTextField control={control} name="name" label={t('settings.mailroom.name')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="staleDays"
+        label={t('settings.mailroom.staleDays')}
+        hint={t('settings.mailroom.staleDaysHint')}
+        inputMode="numeric"
+      />
+      <ListCard>
+        <Controller
+          control={control}
+          name="timeZone"
+          render={({field, fieldState}) => (
+            <TimeZoneRow value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          )}
+        />
+        <Controller
+          control={control}
+          name="photoRetentionDays"
+          render={({field}) => <PhotoRetentionRow value={field.value} onChange={field.onChange} />}
+        />
+      </ListCard>
+      <ShelvesSection control={control} onAdd={addNewShelves} />
+      <ConfirmSheet
+        isVisible={unconfirmedSettings !== null}
+        onClose={() => setUnconfirmedSettings(null)}
+        title={t('settings.mailroom.retentionTitle')}
+        message={t('settings.mailroom.retentionMessage', {count: photoRetentionDays ?? 0})}
+        confirmLabel={t('settings.mailroom.retentionConfirm')}
+        isDestructive
+        requiresConnection
+        onConfirm={() => {
+          if (unconfirmedSettings) mutate(unconfirmedSettings);
+          setUnconfirmedSettings(null);
+        }}
+      />
+      <UnsavedChangesGuard isDirty={formState.isDirty} isSaved={isSuccess} />
+    </Screen>
+  );
+}

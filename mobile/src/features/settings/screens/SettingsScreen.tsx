@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Palette from 'lucide-react-native/icons/palette';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import Users from 'lucide-react-native/icons/users';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '@app/components/app-text';
+import {ListCard} from '@app/components/card';
+import {IconTile} from '@app/components/icon-tile';
+import {ListRow} from '@app/components/list-row';
+import {Screen} from '@app/components/screen';
+import {BiometricSettingRow} from '@app/features/biometrics/components/BiometricSettingRow';
+import {useMembership, useServices} from '@app/hooks/contexts';
+import {AppearanceRow} from '../components/AppearanceRow';
+import {ProfileCard} from '../components/ProfileCard';
+import {SignOutRow} from '../components/SignOutRow';
+
+const ADMIN_LINKS = [
+  {route: 'Recipients', textKey: 'recipients', icon: Users, tone: 'info'},
+  {route: 'Staff', textKey: 'staff', icon: UserCog, tone: 'indigo'},
+  {route: 'Branding', textKey: 'branding', icon: Palette, tone: 'accent'},
+  {route: 'MailroomSettings', textKey: 'mailroom', icon: Warehouse, tone: 'success'},
+] as const;
+
+export function SettingsScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isAdmin} = useMembership();
+  const {version} = useServices();
+
+  return (
+    <Screen title={t('settings.title')}>
+      <ProfileCard />
+      {isAdmin && (
+        <ListCard>
+          {ADMIN_LINKS.map(({route, textKey, icon, tone}) => (
+            <ListRow
+              key={route}
+              title={t(`settings.${textKey}.title`)}
+              subtitle={t(`settings.${textKey}.subtitle`)}
+              leading={<IconTile icon={icon} tone={tone} />}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </ListCard>
+      )}
+      <ListCard>
+        <AppearanceRow />
+        <BiometricSettingRow />
+        <ListRow
+          title={t('settings.support.title')}
+          subtitle={t('settings.support.subtitle')}
+          leading={<IconTile icon={LifeBuoy} tone="info" />}
+          onPress={() => navigation.navigate('Support')}
+        />
+      </ListCard>
+      <ListCard>
+        <SignOutRow />
+      </ListCard>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('settings.version', {version})}
+      </AppText>
+    </Screen>
+  );
+}
