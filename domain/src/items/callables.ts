@@ -17,14 +17,12 @@ export const forwardFormSchema = z.object({
   forwardAddress: createRequiredTextSchema(MAX_ADDRESS_LENGTH, 'Enter the address to forward to'),
 });
 
-export const moveFormSchema = z.object({location: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH)});
-
 const staffChangeSchema = z.discriminatedUnion('action', [
   z.object({action: z.enum(['tell_in_person', 'release', 'discard', 'return_to_sender', 'remove', 'mark_sent'])}),
   /** `holdUntil` is the last moment of the hold; `null` holds the item until staff release it. */
   z.object({action: z.literal('hold'), holdUntil: timeSchema.nullable()}),
   forwardFormSchema.extend({action: z.literal('forward')}),
-  moveFormSchema.extend({action: z.literal('move')}),
+  z.object({action: z.literal('move'), location: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH)}),
 ]);
 
 export type StaffChange = z.output<typeof staffChangeSchema>;

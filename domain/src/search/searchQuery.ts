@@ -10,8 +10,6 @@ import {
 import type {Recipient} from '../recipients/recipient';
 import {splitWords} from '../text/normalize';
 
-export const MAX_SEARCH_TEXT_LENGTH = 100;
-
 export const SEARCH_MODES = [
   'all',
   'recipient',

@@ -1,0 +1,88 @@
+import type {Item} from '@postnook/domain/items/item';
+import {getItemCommands, type ItemCommand} from '@postnook/domain/items/itemCommands';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppButton} from '@app/components/app-button';
+import {IconTile} from '@app/components/icon-tile';
+import {Row} from '@app/components/layout';
+import {ListRow} from '@app/components/list-row';
+import {Sheet} from '@app/components/sheet';
+import type {ItemCommands} from '../hooks/useItemCommands';
+import {useStyles} from './ButtonRow.styles';
+import {COMMAND_ICONS} from './commandIcons';
+
+const DESTRUCTIVE_COMMANDS: ItemCommand[] = ['return_to_sender', 'discard', 'remove'];
+/** Its label is too long to share the row with two other buttons. */
+const WIDE_COMMAND: ItemCommand = 'tell_in_person';
+
+/** The commands that the item allows: the main one, one or two beside More, and the rest in a sheet. */
+export function CommandBar({item, commands}: {item: Item; commands: ItemCommands}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {pendingCommand, runCommand} = commands;
+  // After a failed e-mail, Resend is on the notice that explains the failure.
+  const [mainCommand, ...others] = getItemCommands(item).filter(command => command !== 'resend' || !item.emailFailure);
+  const rowCommands = others.slice(0, others[0] === WIDE_COMMAND ? 1 : 2);
+  const sheetCommands = others.slice(rowCommands.length);
+
+  const getButtonProps = (command: ItemCommand) => ({
+    label: t(`packages.commands.${command}`),
+    icon: COMMAND_ICONS[command],
+    requiresConnection: true,
+    isLoading: pendingCommand === command,
+    disabled: pendingCommand !== null && pendingCommand !== command,
+    onPress: () => runCommand(command),
+  });
+
+  return (
+    <>
+      {mainCommand && (
+        <AppButton {...getButtonProps(mainCommand)} variant={mainCommand === 'log_again' ? 'secondary' : 'primary'} />
+      )}
+      {rowCommands.length > 0 && (
+        <Row gap="xs" wrap>
+          {rowCommands.map(command => (
+            <AppButton
+              key={command}
+              {...getButtonProps(command)}
+              variant="secondary"
+              size="compact"
+              style={styles.button}
+            />
+          ))}
+          {sheetCommands.length > 0 && (
+            <AppButton
+              label={t('packages.commands.more')}
+              icon={Ellipsis}
+              variant="secondary"
+              size="compact"
+              style={styles.button}
+              requiresConnection
+              isLoading={sheetCommands.some(command => command === pendingCommand)}
+              disabled={pendingCommand !== null}
+              onPress={commands.showMoreCommands}
+            />
+          )}
+        </Row>
+      )}
+      <Sheet isVisible={commands.openSheet === 'more'} onClose={commands.closeSheet} title={t('packages.moreActions')}>
+        <View>
+          {sheetCommands.map(command => {
+            const isDestructive = DESTRUCTIVE_COMMANDS.includes(command);
+            return (
+              <ListRow
+                key={command}
+                leading={<IconTile icon={COMMAND_ICONS[command]} tone={isDestructive ? 'danger' : 'neutral'} />}
+                title={t(`packages.commands.${command}`)}
+                titleColor={isDestructive ? 'error' : 'text'}
+                trailing={null}
+                onPress={() => runCommand(command)}
+              />
+            );
+          })}
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {forwardFormSchema} from '@postnook/domain/items/callables';
+import type {Item} from '@postnook/domain/items/item';
+import type {ItemCommand} from '@postnook/domain/items/itemCommands';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '@app/components/app-text';
+import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {FormTextField} from '@app/components/form-text-field';
+import {RecipientPickerSheet} from '@app/components/recipient-picker';
+import {Sheet} from '@app/components/sheet';
+import {ShelfPickerSheet} from '@app/components/shelf-picker';
+import type {ItemCommands} from '../hooks/useItemCommands';
+import {HoldForm} from './HoldForm';
+
+const CONFIRMED_ACTIONS = ['discard', 'return_to_sender', 'remove', 'mark_sent'] as const;
+
+/** The sheets of the commands that need input or a confirmation. */
+export function CommandSheets({item, commands}: {item: Item; commands: ItemCommands}) {
+  const {t} = useTranslation();
+  const {openSheet, closeSheet, pendingCommand, applyChange} = commands;
+  // The form lives outside its sheet, so that a dismissed sheet keeps the typed address.
+  const forwardForm = useForm({resolver: zodResolver(forwardFormSchema), defaultValues: {forwardAddress: ''}});
+  const submitForward = forwardForm.handleSubmit(values => applyChange({action: 'forward', ...values}));
+
+  const getSheetProps = (command: ItemCommand) => ({isVisible: openSheet === command, onClose: closeSheet});
+  const getConfirmProps = (command: (typeof CONFIRMED_ACTIONS)[number] | 'forward' | 'log_again') => ({
+    ...getSheetProps(command),
+    title: t(`packages.confirm.${command}.title`),
+    message: t(`packages.confirm.${command}.message`),
+    confirmLabel: t(`packages.confirm.${command}.button`),
+    requiresConnection: true,
+    isLoading: pendingCommand === command,
+  });
+
+  return (
+    <>
+      {CONFIRMED_ACTIONS.map(action => (
+        <ConfirmSheet
+          key={action}
+          {...getConfirmProps(action)}
+          isDestructive={action !== 'mark_sent'}
+          onConfirm={() => applyChange({action})}
+        />
+      ))}
+      <ConfirmSheet {...getConfirmProps('log_again')} onConfirm={commands.logAgain} />
+      <ConfirmSheet {...getConfirmProps('forward')} onConfirm={() => void submitForward()}>
+        <FormTextField
+          control={forwardForm.control}
+          name="forwardAddress"
+          label={t('packages.confirm.forward.address')}
+          multiline
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+      </ConfirmSheet>
+      <Sheet {...getSheetProps('hold')} title={t('packages.hold.title')}>
+        <HoldForm
+          isLoading={pendingCommand === 'hold'}
+          onSubmit={holdUntil => applyChange({action: 'hold', holdUntil})}
+        />
+      </Sheet>
+      <ShelfPickerSheet
+        {...getSheetProps('move')}
+        value={item.location}
+        onChange={location => location !== item.location && applyChange({action: 'move', location})}
+      />
+      <RecipientPickerSheet
+        {...getSheetProps('set_recipient')}
+        title={t('packages.commands.set_recipient')}
+        onSelect={commands.setRecipient}
+      />
+      <RecipientPickerSheet
+        {...getSheetProps('change_recipient')}
+        title={t('packages.commands.change_recipient')}
+        excludedId={item.recipientId ?? undefined}
+        onSelect={commands.setRecipient}
+      >
+        <AppText color="textSecondary">{t('packages.changeRecipientHint')}</AppText>
+      </RecipientPickerSheet>
+    </>
+  );
+}

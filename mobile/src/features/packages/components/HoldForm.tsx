@@ -1,0 +1,35 @@
+import {MAX_HOLD_DAYS} from '@postnook/domain/items/callables';
+import {addCalendarDays, getDayRange} from '@postnook/domain/shared/time';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {formatDate} from '@app/utils/format';
+import {useCalendarDates} from '../hooks/useCalendarDates';
+import {DatePicker} from '@app/components/date-picker';
+
+export function HoldForm({isLoading, onSubmit}: {isLoading: boolean; onSubmit: (holdUntil: number | null) => void}) {
+  const {t} = useTranslation();
+  const {today, timeZone} = useCalendarDates();
+  const [endDate, setEndDate] = useState<string>();
+  const holdUntil = endDate ? getDayRange(endDate, timeZone).end - 1 : null;
+
+  return (
+    <>
+      <AppText color="textSecondary">{t('packages.hold.message')}</AppText>
+      <DatePicker
+        initialDate={today}
+        minDate={today}
+        maxDate={addCalendarDays(today, MAX_HOLD_DAYS - 1)}
+        startDate={endDate}
+        onDatePress={date => setEndDate(date === endDate ? undefined : date)}
+      />
+      <AppButton
+        label={holdUntil ? t('packages.hold.until', {date: formatDate(holdUntil, timeZone)}) : t('packages.hold.noEnd')}
+        requiresConnection
+        isLoading={isLoading}
+        onPress={() => onSubmit(holdUntil)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {Item} from '@postnook/domain/items/item';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {AppText} from '@app/components/app-text';
+import {useListContentStyle} from '@app/components/screen';
+import {useMembership} from '@app/hooks/contexts';
+import {useNow} from '@app/hooks/useNow';
+import {formatDay} from '@app/utils/format';
+import type {ItemSelection} from '../hooks/useItemSelection';
+import {useStyles} from './ItemList.styles';
+import {ItemRow} from '@app/components/item-row';
+
+/** A day heading, or an item. */
+type ListEntry = string | Item;
+
+/** A new item stays in view when the list is at its top, and does not move a list that is scrolled down. */
+const CONTENT_POSITION = {autoscrollToTopThreshold: 40};
+
+interface ItemListProps extends Pick<
+  FlashListProps<ListEntry>,
+  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
+> {
+  /** Newest first. */
+  items: Item[];
+  selection?: ItemSelection;
+}
+
+function insertDayHeadings(items: Item[], timeZone: string, now: number): ListEntry[] {
+  const days = items.map(item => formatDay(item.receivedAt, timeZone, now));
+  return items.flatMap((item, index) => {
+    const day = days[index];
+    return day && day !== days[index - 1] ? [day, item] : [item];
+  });
+}
+
+/** A long press starts a selection, during which a tap selects instead of opening. Closed items have no bulk action. */
+function getSelectionProps(item: Item, {isActive, selectedItems, toggle}: ItemSelection) {
+  const isClosed = isClosedStatus(item.status);
+  if (isActive) return {isSelected: selectedItems.includes(item), disabled: isClosed, onPress: () => toggle(item)};
+  return isClosed ? {} : {onLongPress: () => toggle(item)};
+}
+
+export function ItemList({items, selection, ...listProps}: ItemListProps) {
+  const styles = useStyles();
+  const now = useNow();
+  const {timeZone} = useMembership().organisation;
+  const entries = useMemo(() => insertDayHeadings(items, timeZone, now), [items, timeZone, now]);
+
+  return (
+    <FlashList
+      {...listProps}
+      data={entries}
+      keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}
+      getItemType={entry => typeof entry}
+      renderItem={({item: entry}) =>
+        typeof entry === 'string' ? (
+          <AppText variant="label" weight="bold" color="textSecondary" role="heading" style={styles.heading}>
+            {entry}
+          </AppText>
+        ) : (
+          <View style={styles.row}>
+            <ItemRow item={entry} now={now} {...(selection && getSelectionProps(entry, selection))} />
+          </View>
+        )
+      }
+      contentContainerStyle={useListContentStyle()}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {EmailFailure, Item} from '@postnook/domain/items/item';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
+import Copy from 'lucide-react-native/icons/copy';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MailX from 'lucide-react-native/icons/mail-x';
+import {useTranslation} from 'react-i18next';
+import {AppButton, type AppButtonProps} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Row} from '@app/components/layout';
+import {Notice} from '@app/components/notice';
+import {useMembership} from '@app/hooks/contexts';
+import {useRecipient} from '@app/hooks/useRoster';
+import {space} from '@app/theme/tokens';
+import {formatDate, formatDayAndTime, joinParts} from '@app/utils/format';
+import type {ItemCommands} from '../hooks/useItemCommands';
+import {useActionRequestQuery} from '../hooks/useItemDetailQueries';
+import {COMMAND_ICONS} from './commandIcons';
+
+interface ItemNoticesProps {
+  item: Item;
+  commands: ItemCommands;
+}
+
+function NoticeButton(props: AppButtonProps) {
+  return (
+    <Row style={{marginTop: space.xs}}>
+      <AppButton variant="secondary" size="compact" {...props} />
+    </Row>
+  );
+}
+
+function EmailFailureNotice({item, commands, failure}: ItemNoticesProps & {failure: EmailFailure}) {
+  const {t} = useTranslation();
+  const address = useRecipient(item.recipientId)?.email ?? t('packages.failure.theRecipient');
+  const reason = t(`packages.failure.${failure.reason}`, {address});
+  return (
+    <Notice
+      tone="danger"
+      icon={MailX}
+      title={t('packages.failure.title')}
+      message={`${reason} ${t(failure.willRetry ? 'packages.failure.willRetry' : 'packages.failure.final')}`}
+    >
+      {failure.serverReply ? (
+        <AppText variant="caption" tone="danger" selectable>
+          {t('packages.failure.reply', {reply: failure.serverReply})}
+        </AppText>
+      ) : null}
+      <NoticeButton
+        label={t('packages.commands.resend')}
+        icon={COMMAND_ICONS.resend}
+        requiresConnection
+        isLoading={commands.pendingCommand === 'resend'}
+        onPress={() => commands.runCommand('resend')}
+      />
+    </Notice>
+  );
+}
+
+function OpenRequestNotice({requestId}: {requestId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {timeZone} = useMembership().organisation;
+  const {data: request} = useActionRequestQuery(requestId);
+  const details =
+    request &&
+    joinParts(
+      request.forwardAddress,
+      request.holdUntil !== null && t('packages.request.until', {date: formatDate(request.holdUntil, timeZone)}),
+      formatDayAndTime(request.createdAt, timeZone),
+    );
+  return (
+    <Notice
+      tone="accent"
+      icon={Inbox}
+      title={
+        request ? t('packages.request.title', {type: REQUEST_TYPE_LABELS[request.type]}) : t('packages.openRequest')
+      }
+      message={details}
+    >
+      <NoticeButton
+        label={t('packages.request.open')}
+        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Requests'}))}
+      />
+    </Notice>
+  );
+}
+
+function LinkedItemNotice({link, itemId}: {link: 'duplicate' | 'previous'; itemId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      tone={link === 'duplicate' ? 'warning' : 'info'}
+      icon={link === 'duplicate' ? Copy : COMMAND_ICONS.log_again}
+      title={t(`packages.links.${link}`)}
+    >
+      <NoticeButton
+        label={t('packages.links.open')}
+        onPress={() => navigation.dispatch(StackActions.push('ItemDetail', {itemId}))}
+      />
+    </Notice>
+  );
+}
+
+/** What needs staff before anything else on Item detail. */
+export function ItemNotices({item, commands}: ItemNoticesProps) {
+  return (
+    <>
+      {item.emailFailure && <EmailFailureNotice item={item} commands={commands} failure={item.emailFailure} />}
+      {item.openRequestId && <OpenRequestNotice requestId={item.openRequestId} />}
+      {item.duplicateOfItemId && !isClosedStatus(item.status) && (
+        <LinkedItemNotice link="duplicate" itemId={item.duplicateOfItemId} />
+      )}
+      {item.previousItemId && <LinkedItemNotice link="previous" itemId={item.previousItemId} />}
+    </>
+  );
+}

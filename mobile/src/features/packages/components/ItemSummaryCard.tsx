@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Item} from '@postnook/domain/items/item';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import type {LabelFieldName} from '@postnook/domain/labels/labelFields';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@app/components/app-text';
+import {Card, Divider} from '@app/components/card';
+import {Column, Row} from '@app/components/layout';
+import {MediaImage} from '@app/components/media-image';
+import {ShelfBadge} from '@app/components/shelf-badge';
+import {Touchable} from '@app/components/touchable';
+import {useRecipient} from '@app/hooks/useRoster';
+import {useTheme} from '@app/theme/ThemeContext';
+import {joinParts} from '@app/utils/format';
+import {useItemTitle} from '@app/components/item-row/useItemTitle';
+import {ItemPills} from '@app/components/item-row/ItemPills';
+import {useStyles} from './ItemSummaryCard.styles';
+
+/** A longer value takes a row of its own. */
+const MAX_HALF_WIDTH_LENGTH = 20;
+
+const LABEL_FIELDS: LabelFieldName[] = [
+  'carrier',
+  'trackingNumber',
+  'retailer',
+  'senderName',
+  'senderAddress',
+  'destinationAddress',
+];
+
+function LabelPhoto({photoKey}: {photoKey: string}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  return (
+    <Touchable label={t('packages.detail.openPhoto')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
+      <MediaImage mediaKey={photoKey} style={styles.photo} />
+      <View style={styles.zoomBadge}>
+        <Maximize2 size={16} color={colors.onDark} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function ItemSummaryCard({item}: {item: Item}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {name, unit} = useItemTitle(item);
+  const recipient = useRecipient(item.recipientId);
+  const isClosed = isClosedStatus(item.status);
+  const subtitle = joinParts(
+    item.direction === 'outbound' && t('packages.directions.outbound'),
+    unit && t('common.unit', {unit}),
+    recipient?.businessName,
+    recipient?.archived && t('common.movedOut'),
+  );
+  const fields = [
+    ...LABEL_FIELDS.map(field => ({label: t(`common.fields.${field}`), value: item[field]})),
+    {label: t('common.fields.recipientNameRaw'), value: item.recipientNameRaw === name ? null : item.recipientNameRaw},
+    {label: t('packages.detail.lastShelf'), value: isClosed ? item.location : null},
+    {label: t('packages.detail.forwardedTo'), value: item.forwardAddress},
+    {label: t('packages.detail.notes'), value: item.notes},
+  ].flatMap(({label, value}) => (value ? [{label, value}] : []));
+
+  return (
+    <Card style={styles.card}>
+      {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
+      <Column gap="sm" style={styles.body}>
+        <Row gap="sm">
+          <Column fill>
+            <AppText variant="title" role="heading">
+              {name}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="label" color="textSecondary">
+                {subtitle}
+              </AppText>
+            ) : null}
+            <View style={styles.pills}>
+              <ItemPills item={item} />
+            </View>
+          </Column>
+          <ShelfBadge location={isClosed ? null : item.location} />
+        </Row>
+        {fields.length > 0 && (
+          <>
+            <Divider />
+            <Row wrap gap="sm" align="flex-start">
+              {fields.map(({label, value}) => (
+                <View key={label} style={value.length > MAX_HALF_WIDTH_LENGTH ? styles.fullField : styles.halfField}>
+                  <AppText variant="caption" color="textSecondary">
+                    {label}
+                  </AppText>
+                  <AppText weight="bold" selectable>
+                    {value}
+                  </AppText>
+                </View>
+              ))}
+            </Row>
+          </>
+        )}
+      </Column>
+    </Card>
+  );
+}

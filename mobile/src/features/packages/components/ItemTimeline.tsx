@@ -1,0 +1,103 @@
+import {SYSTEM_ACTOR, type ItemEvent, type ItemEventKind} from '@postnook/domain/items/itemEvent';
+import type {LucideIcon} from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailX from 'lucide-react-native/icons/mail-x';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@app/components/app-text';
+import {Card} from '@app/components/card';
+import {Column, Row} from '@app/components/layout';
+import {useMembership} from '@app/hooks/contexts';
+import {useTheme} from '@app/theme/ThemeContext';
+import {formatDayAndTime, joinParts} from '@app/utils/format';
+import {useItemEventsQuery} from '../hooks/useItemDetailQueries';
+import {CardPlaceholder} from './CardPlaceholder';
+import {COMMAND_ICONS} from './commandIcons';
+import {useStyles} from './ItemTimeline.styles';
+
+const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
+  ...COMMAND_ICONS,
+  scanned: ScanLine,
+  added_by_hand: PackagePlus,
+  logged_again: COMMAND_ICONS.log_again,
+  label_read: ScanText,
+  label_unreadable: ScanText,
+  set_recipient: BadgeCheck,
+  edited: Pencil,
+  moved: COMMAND_ICONS.move,
+  notify: MailCheck,
+  email_resent: MailCheck,
+  email_failed: MailX,
+  reminder_sent: BellRing,
+  request_opened: Inbox,
+  request_accepted: Inbox,
+  request_completed: Inbox,
+  request_declined: Inbox,
+};
+
+function TimelineEntry({event, isLast}: {event: ItemEvent; isLast: boolean}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {timeZone} = useMembership().organisation;
+  const Icon = EVENT_ICONS[event.kind];
+  const isAutomatic = event.actorId === SYSTEM_ACTOR.id;
+
+  return (
+    <Row gap="sm" align="stretch" accessible>
+      <Column align="center">
+        <View style={styles.node}>
+          <Icon size={16} color={colors.accent} />
+        </View>
+        {!isLast && <View style={styles.connector} />}
+      </Column>
+      <Column fill style={!isLast && styles.spaced}>
+        <AppText weight="bold">
+          {isAutomatic && event.kind === 'set_recipient'
+            ? t('packages.history.matched')
+            : t(`packages.events.${event.kind}`)}
+        </AppText>
+        {event.detail ? <AppText variant="label">{event.detail}</AppText> : null}
+        <AppText variant="caption" color="textSecondary">
+          {joinParts(formatDayAndTime(event.at, timeZone), !isAutomatic && event.actorName)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+export function ItemTimeline({itemId}: {itemId: string}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {data: events, error, retry, isTruncated} = useItemEventsQuery(itemId);
+  if (events?.length === 0) return null;
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="title" role="heading">
+        {t('packages.history.title')}
+      </AppText>
+      {isTruncated && (
+        <AppText variant="label" color="textSecondary">
+          {t('packages.history.truncated')}
+        </AppText>
+      )}
+      {events ? (
+        <View>
+          {events.map((event, index) => (
+            <TimelineEntry key={event.id} event={event} isLast={index === events.length - 1} />
+          ))}
+        </View>
+      ) : (
+        <CardPlaceholder error={error} onRetry={retry} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import {isCommandAllowed, type ItemCommand} from '@postnook/domain/items/itemCommands';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {Row} from '@app/components/layout';
+import {ShelfPickerSheet} from '@app/components/shelf-picker';
+import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
+import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
+import type {ItemSelection} from '../hooks/useItemSelection';
+import {useStyles} from './ButtonRow.styles';
+import {COMMAND_ICONS} from './commandIcons';
+
+const BULK_COMMANDS = ['notify', 'move', 'return_to_sender'] as const;
+type BulkCommand = (typeof BULK_COMMANDS)[number];
+
+/** The actions for several packages. Each applies to the selected ones that allow it. */
+export function SelectionBar({selection}: {selection: ItemSelection}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const [openSheet, setOpenSheet] = useState<BulkCommand | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const notifyAll = useNotifyAllMutation();
+  const {changeItems, pendingAction} = useChangeItemsMutation(selection.stop);
+  const pendingCommand = notifyAll.isPending ? 'notify' : pendingAction;
+  const getItemsFor = (command: ItemCommand) => selection.selectedItems.filter(item => isCommandAllowed(item, command));
+  const returnableItems = getItemsFor('return_to_sender');
+
+  function runCommand(command: BulkCommand): void {
+    if (command !== 'notify') return setOpenSheet(command);
+    const itemIds = getItemsFor('notify').map(item => item.id);
+    notifyAll.mutate({scope: 'items', itemIds}, {onSuccess: selection.stop});
+  }
+
+  return (
+    <Row gap="xs" wrap>
+      {BULK_COMMANDS.map(command => (
+        <AppButton
+          key={command}
+          label={t(`packages.selection.${command}`)}
+          icon={COMMAND_ICONS[command]}
+          variant={command === 'notify' ? 'primary' : 'secondary'}
+          size="compact"
+          style={styles.button}
+          requiresConnection
+          disabled={getItemsFor(command).length === 0 || (pendingCommand !== null && pendingCommand !== command)}
+          isLoading={pendingCommand === command}
+          onPress={() => runCommand(command)}
+        />
+      ))}
+      <ShelfPickerSheet
+        isVisible={openSheet === 'move'}
+        onClose={closeSheet}
+        value={undefined}
+        onChange={location => changeItems(getItemsFor('move'), {action: 'move', location})}
+      />
+      <ConfirmSheet
+        isVisible={openSheet === 'return_to_sender'}
+        onClose={closeSheet}
+        title={t('packages.selection.returnTitle', {count: returnableItems.length})}
+        message={t('packages.selection.returnMessage', {count: returnableItems.length})}
+        confirmLabel={t('packages.commands.return_to_sender')}
+        isDestructive
+        requiresConnection
+        isLoading={pendingAction === 'return_to_sender'}
+        onConfirm={() => changeItems(returnableItems, {action: 'return_to_sender'})}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,78 @@
+import {useNavigation, StackActions} from '@react-navigation/native';
+import {updateItemCallable} from '@postnook/domain/intake/callables';
+import {logItemAgainCallable, type StaffChange} from '@postnook/domain/items/callables';
+import type {Item} from '@postnook/domain/items/item';
+import type {ItemCommand} from '@postnook/domain/items/itemCommands';
+import {resendNotificationCallable} from '@postnook/domain/notifications/callables';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '@app/hooks/contexts';
+import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
+import {showToast} from '@app/utils/toast';
+import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
+
+/** Runs Item detail's commands. One that needs input or a confirmation first opens the sheet of its name. */
+export function useItemCommands(item: Item) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {createId} = useServices();
+  const [openSheet, setOpenSheet] = useState<ItemCommand | 'more' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const {changeItems, pendingAction} = useChangeItemsMutation(closeSheet);
+  const notifyAll = useNotifyAllMutation();
+  const updateItem = useCallableMutation(updateItemCallable);
+  const resend = useCallableMutation(resendNotificationCallable, {
+    onSuccess({sentCount, failedCount}) {
+      if (failedCount > 0) showToast('error', t('common.notified.failed', {count: failedCount}));
+      else
+        showToast(sentCount > 0 ? 'success' : 'info', t(sentCount > 0 ? 'packages.resent' : 'packages.resendQueued'));
+    },
+  });
+  const logAgain = useCallableMutation(logItemAgainCallable, {
+    onSuccess({itemId}) {
+      closeSheet();
+      showToast('success', t('packages.loggedAgain'));
+      navigation.dispatch(StackActions.replace('ItemDetail', {itemId}));
+    },
+  });
+
+  function runCommand(command: ItemCommand): void {
+    const {id: itemId, recipientId} = item;
+    closeSheet();
+    if (command === 'notify') notifyAll.mutate({scope: 'items', itemIds: [itemId]});
+    else if (command === 'resend')
+      resend.mutate({emailId: resend.isError ? resend.variables.emailId : createId(), itemId});
+    else if (command === 'tell_in_person' || command === 'release') changeItems([item], {action: command});
+    else if (command === 'pick_up' && recipientId) navigation.navigate('Pickup', {recipientId});
+    else if (command === 'mark_sent' && !recipientId) navigation.navigate('OutboundReview', {itemId});
+    else setOpenSheet(command);
+  }
+
+  function getPendingCommand(): ItemCommand | null {
+    if (notifyAll.isPending) return 'notify';
+    if (resend.isPending) return 'resend';
+    if (logAgain.isPending) return 'log_again';
+    if (updateItem.isPending) return item.recipientId ? 'change_recipient' : 'set_recipient';
+    return pendingAction;
+  }
+
+  return {
+    openSheet,
+    closeSheet,
+    showMoreCommands: () => setOpenSheet('more'),
+    runCommand,
+    pendingCommand: getPendingCommand(),
+    applyChange: (change: StaffChange) => changeItems([item], change),
+    logAgain: () => logAgain.mutate({itemId: createId(), closedItemId: item.id}),
+    setRecipient: ({id: recipientId, name}: Recipient) =>
+      updateItem.mutate(
+        {itemId: item.id, recipientId},
+        {onSuccess: () => showToast('success', t('packages.recipientSet', {name}))},
+      ),
+  };
+}
+
+export type ItemCommands = ReturnType<typeof useItemCommands>;

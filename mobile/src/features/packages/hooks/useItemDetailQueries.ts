@@ -1,0 +1,30 @@
+import {useItemQuery} from '@app/hooks/useItemQuery';
+import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {MAX_EVENT_COUNT, watchActionRequest, watchItemEvents, watchPickupProof} from '@app/repositories/itemHistory';
+import {useSavedItems} from './useSavedItems';
+
+/** The item, live. Until the server answers, and offline, it is the copy in a saved list. */
+export function useItemDetailQuery(itemId: string) {
+  const itemQuery = useItemQuery(itemId);
+  const isMissing = itemQuery.data === undefined;
+  const savedItem = useSavedItems(isMissing).find(item => item.id === itemId);
+  return {...itemQuery, data: isMissing ? savedItem : itemQuery.data};
+}
+
+/** The item's events, oldest first. */
+export function useItemEventsQuery(itemId: string) {
+  const {data, ...result} = useLiveQuery(['itemEvents', itemId], scope => watchItemEvents(scope, itemId));
+  return {
+    ...result,
+    data: data && [...data].sort((first, second) => first.at - second.at || first.sequence - second.sequence),
+    isTruncated: data?.length === MAX_EVENT_COUNT,
+  };
+}
+
+export function usePickupProofQuery(proofId: string) {
+  return useLiveQuery(['pickupProof', proofId], scope => watchPickupProof(scope, proofId));
+}
+
+export function useActionRequestQuery(requestId: string) {
+  return useLiveQuery(['requests', {requestId}], scope => watchActionRequest(scope, requestId));
+}

@@ -1,0 +1,28 @@
+import {getItemCriteria, matchesCriteria, type ItemFilter} from '@postnook/domain/items/itemFilter';
+import {HOUR_MS} from '@postnook/domain/shared/time';
+import {useRef} from 'react';
+import {useMembership} from '@app/hooks/contexts';
+import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {useNow} from '@app/hooks/useNow';
+import {watchItemList} from '@app/repositories/itemLists';
+import {useSavedItems} from './useSavedItems';
+
+/** The live list for `filter`. When that cannot be loaded, the saved items that match the filter stand in. */
+export function useItemListQuery(filter: ItemFilter) {
+  const {staleDays, timeZone} = useMembership().organisation;
+  const now = useNow();
+  const criteria = getItemCriteria(filter, {now, staleDays, timeZone});
+  const loadMoreRef = useRef(() => {});
+
+  // The cut-off of an age filter moves with the clock. Following it by the hour avoids a new query every minute.
+  const cutOffHour = criteria.receivedBefore && Math.floor(criteria.receivedBefore / HOUR_MS);
+  const listQuery = useLiveQuery(['itemList', {...criteria, receivedBefore: cutOffHour}], scope => {
+    const {source, loadMore} = watchItemList(scope, criteria);
+    loadMoreRef.current = loadMore;
+    return source;
+  });
+
+  const savedItems = useSavedItems(listQuery.error !== null).filter(item => matchesCriteria(item, criteria));
+  const savedList = savedItems.length > 0 ? {items: savedItems, hasMore: true} : undefined;
+  return {...listQuery, data: listQuery.data ?? savedList, loadMore: () => loadMoreRef.current()};
+}

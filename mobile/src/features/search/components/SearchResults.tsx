@@ -1,0 +1,119 @@
+import type {SearchMode, SearchQuery} from '@postnook/domain/search/searchQuery';
+import {searchRecipients} from '@postnook/domain/typeAhead/recipientIndex';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import Users from 'lucide-react-native/icons/users';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {EmptyState} from '@app/components/empty-state';
+import {Column} from '@app/components/layout';
+import {Notice} from '@app/components/notice';
+import {SkeletonList} from '@app/components/skeleton';
+import {ItemList} from '@app/features/packages/components/ItemList';
+import {useMembership} from '@app/hooks/contexts';
+import {useRecipientIndex} from '@app/hooks/useRoster';
+import {getErrorMessage} from '@app/i18n/getErrorMessage';
+import {space} from '@app/theme/tokens';
+import {formatDayAndTime} from '@app/utils/format';
+import {useSearchQuery, type SearchResult} from '../hooks/useSearchQuery';
+import {PeopleCard} from './PeopleCard';
+
+const MAX_PEOPLE_COUNT = 3;
+const PEOPLE_MODES: SearchMode[] = ['all', 'recipient', 'unit'];
+
+interface SearchResultsProps {
+  query: SearchQuery;
+  onChange: (changes: Partial<SearchQuery>) => void;
+}
+
+function ResultsFooter({query, onChange, result}: SearchResultsProps & {result: SearchResult}) {
+  const {t} = useTranslation();
+  const {timeZone} = useMembership().organisation;
+  const {items, searchedBackTo, error} = result;
+  if (!items) return <SkeletonList rowCount={4} />;
+
+  const searchAllAction = {label: t('search.noResults.searchAll'), onPress: () => onChange({mode: 'all'})};
+  return (
+    <Column gap="xs">
+      {searchedBackTo !== null && (
+        <>
+          <AppText variant="label" color="textSecondary" align="center">
+            {items.length === 0 && `${t('search.noRecentResults')} `}
+            {t('search.searchedBackTo', {date: formatDayAndTime(searchedBackTo, timeZone)})}
+          </AppText>
+          <AppButton
+            label={t('search.searchOlder')}
+            variant="secondary"
+            requiresConnection
+            isLoading={result.isSearchingOlder}
+            onPress={result.searchOlder}
+          />
+        </>
+      )}
+      {searchedBackTo === null && items.length === 0 && !error && (
+        <EmptyState
+          icon={PackageSearch}
+          title={t('search.noResults.title', {text: query.text})}
+          message={t('search.noResults.message')}
+          action={query.mode === 'all' ? undefined : searchAllAction}
+        />
+      )}
+      {error ? (
+        <AppButton label={t('common.retry')} variant="secondary" onPress={result.retry} />
+      ) : (
+        <AppButton
+          label={t(query.includeVoided ? 'search.excludeRemoved' : 'search.includeRemoved')}
+          variant="link"
+          size="compact"
+          onPress={() => onChange({includeVoided: !query.includeVoided})}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function SearchResults({query, onChange}: SearchResultsProps) {
+  const {t} = useTranslation();
+  const result = useSearchQuery(query);
+  const recipientIndex = useRecipientIndex();
+  const people = useMemo(
+    () =>
+      PEOPLE_MODES.includes(query.mode)
+        ? searchRecipients(recipientIndex, query.text, {maxCount: MAX_PEOPLE_COUNT})
+        : [],
+    [recipientIndex, query],
+  );
+
+  const header = (
+    <Column gap="xs" style={{paddingBottom: space.xs}}>
+      <PeopleCard people={people} />
+      {result.isSavedOnly && (
+        <Notice
+          tone="warning"
+          icon={CloudOff}
+          title={t('search.saved.title')}
+          message={result.error ? getErrorMessage(result.error) : t('search.saved.offline')}
+        />
+      )}
+      {result.isRosterSkipped && (
+        <Notice
+          tone="info"
+          icon={Users}
+          title={t('search.rosterSkipped.title')}
+          message={t('search.rosterSkipped.message')}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <ItemList
+      key={JSON.stringify(query)}
+      items={result.items ?? []}
+      ListHeaderComponent={header}
+      ListFooterComponent={<ResultsFooter query={query} onChange={onChange} result={result} />}
+    />
+  );
+}

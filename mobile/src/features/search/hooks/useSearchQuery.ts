@@ -1,0 +1,65 @@
+import {useFocusEffect} from '@react-navigation/native';
+import type {Item} from '@postnook/domain/items/item';
+import {mergeItems} from '@postnook/domain/items/itemOrder';
+import {
+  filterSearchResults,
+  getSearchedBackTo,
+  searchItems,
+  type SearchProgress,
+} from '@postnook/domain/search/searchItems';
+import type {SearchQuery} from '@postnook/domain/search/searchQuery';
+import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
+import {useCallback, useMemo} from 'react';
+import {useSavedItems} from '@app/features/packages/hooks/useSavedItems';
+import {useRuntime, useScope} from '@app/hooks/contexts';
+import {useIsOnline} from '@app/hooks/useConnection';
+import {useRoster} from '@app/hooks/useRoster';
+import {createSearchIndex} from '@app/repositories/itemLists';
+import {showErrorToast} from '@app/utils/toast';
+
+/** The results of `query`. Offline, or when the server fails, they come from the lists saved on the phone. */
+export function useSearchQuery(query: SearchQuery) {
+  const {backend} = useRuntime();
+  const scope = useScope();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const {recipientsById, isLoaded: isRosterLoaded} = useRoster();
+
+  const {data, error, isFetching, isFetchingNextPage, fetchNextPage, refetch} = useInfiniteQuery({
+    queryKey: ['search', query, isRosterLoaded],
+    queryFn: ({pageParam}: {pageParam: SearchProgress | null}) =>
+      backend.runWithTimeout(() => searchItems(createSearchIndex(scope), recipientsById, query, pageParam)),
+    initialPageParam: null,
+    getNextPageParam: ({scans, isRosterSkipped}) => (scans.length > 0 ? {scans, isRosterSkipped} : null),
+    gcTime: 0,
+    meta: {isPersisted: false},
+  });
+
+  // Results are not live, so they are read again after staff come back from changing a package.
+  useFocusEffect(
+    useCallback(() => void queryClient.refetchQueries({queryKey: ['search']}, {cancelRefetch: false}), [queryClient]),
+  );
+
+  const failure = !data && !isFetching ? error : null;
+  const isSavedOnly = !data && (!isOnline || failure !== null);
+  const savedItems = useSavedItems(isSavedOnly);
+  const items: Item[] | undefined = useMemo(() => {
+    if (isSavedOnly) return filterSearchResults(savedItems, recipientsById, query);
+    return data && mergeItems(data.pages.flatMap(page => page.items));
+  }, [data, isSavedOnly, savedItems, recipientsById, query]);
+  const lastPage = data?.pages.at(-1);
+
+  return {
+    /** `undefined` while the first page loads. */
+    items,
+    isSavedOnly,
+    error: isOnline ? failure : null,
+    retry: () => void refetch(),
+    isRosterSkipped: lastPage?.isRosterSkipped ?? false,
+    searchedBackTo: lastPage ? getSearchedBackTo(lastPage) : null,
+    isSearchingOlder: isFetchingNextPage,
+    searchOlder: () => void fetchNextPage({throwOnError: true}).catch(showErrorToast),
+  };
+}
+
+export type SearchResult = ReturnType<typeof useSearchQuery>;
