@@ -1,0 +1,39 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {useTranslation} from 'react-i18next';
+import {Card} from '@app/components/card';
+import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {Notice} from '@app/components/notice';
+import {useItemQuery} from '@app/hooks/useItemQuery';
+import {useRequesterName} from '../hooks/useRequesterName';
+import {useResolveRequestMutation} from '../hooks/useResolveRequestMutation';
+import {RequestedItem} from './RequestedItem';
+import type {RequestSheetProps} from './requestSheetProps';
+
+/** Confirms the completion of a forward or discard request, which closes the item for good. */
+export function CloseItemSheet({request, type, isVisible, onClose}: RequestSheetProps & {type: 'forward' | 'discard'}) {
+  const {t} = useTranslation();
+  const name = useRequesterName(request);
+  const item = useItemQuery(request.itemId).data;
+  const {resolve, isPending} = useResolveRequestMutation(request);
+
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t(`requests.${type}.title`)}
+      message={t(`requests.${type}.message`, {name})}
+      confirmLabel={t(`requests.${type}.confirm`)}
+      onConfirm={() => resolve({action: 'complete'})}
+      isDestructive={type === 'discard'}
+      isLoading={isPending}
+      requiresConnection
+    >
+      <Card>
+        <RequestedItem request={request} item={item} />
+        {type === 'forward' && (
+          <Notice tone="neutral" icon={MapPin} title={t('requests.detail.forward')} message={request.forwardAddress} />
+        )}
+      </Card>
+    </ConfirmSheet>
+  );
+}

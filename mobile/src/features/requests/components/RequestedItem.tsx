@@ -1,0 +1,34 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
+import {AppText} from '@app/components/app-text';
+import {Column, Row} from '@app/components/layout';
+import {Thumbnail} from '@app/components/media-image';
+import {ShelfBadge} from '@app/components/shelf-badge';
+import {useRecipient} from '@app/hooks/useRoster';
+import {formatTrackingSuffix, joinParts} from '@app/utils/format';
+import {useRequesterName} from '../hooks/useRequesterName';
+
+/** Shows who asked, and what staff need to find the item on its shelf. */
+export function RequestedItem({request, item}: {request: ActionRequest; item: Item | null | undefined}) {
+  const unit = useRecipient(request.recipientId)?.unit;
+  const name = useRequesterName(request);
+  const source = joinParts(item?.carrier, item?.retailer ?? item?.senderName);
+
+  return (
+    <Row gap="sm">
+      <Thumbnail photoKey={item?.photoKey ?? null} />
+      <Column fill>
+        <AppText variant="title" numberOfLines={2}>
+          {name}{' '}
+          <AppText variant="label" weight="bold" color="textSecondary">
+            {unit}
+          </AppText>
+        </AppText>
+        <AppText variant="label" color="textSecondary" numberOfLines={2}>
+          {joinParts(source, item?.trackingNumber && formatTrackingSuffix(item.trackingNumber))}
+        </AppText>
+      </Column>
+      <ShelfBadge location={item?.location ?? null} />
+    </Row>
+  );
+}

@@ -1,0 +1,62 @@
+import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
+import {useNavigation} from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, ErrorState} from '@app/components/empty-state';
+import {Screen} from '@app/components/screen';
+import {RequestList} from '../components/RequestList';
+import {RequestListSkeleton} from '../components/RequestListSkeleton';
+import {ResolutionSheets, type SheetAction} from '../components/ResolutionSheets';
+import {useRequestsQuery} from '../hooks/useRequestsQuery';
+
+export function RequestsScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: requests, isTruncated, error, retry, updatedAt} = useRequestsQuery();
+  const [selection, setSelection] = useState<{request: ActionRequest; action: SheetAction | null} | null>(null);
+  // A sheet closes when its request leaves the list, whether this phone or another resolved it.
+  const isSelectionListed = requests?.some(request => request.id === selection?.request.id);
+
+  function renderContent() {
+    if (error) return <ErrorState error={error} onRetry={retry} />;
+    if (!requests) return <RequestListSkeleton />;
+    if (requests.length === 0) {
+      return (
+        <EmptyState
+          icon={Inbox}
+          title={t('requests.empty.title')}
+          message={t('requests.empty.message')}
+          action={{
+            label: t('requests.empty.action'),
+            variant: 'secondary',
+            onPress: () => navigation.navigate('Tabs', {screen: 'Packages'}),
+          }}
+        />
+      );
+    }
+    return (
+      <RequestList
+        requests={requests}
+        isTruncated={isTruncated}
+        onOpenSheet={(request, action) => setSelection({request, action})}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Screen title={t('requests.title')} isScrollable={!requests?.length} savedAt={updatedAt}>
+        {renderContent()}
+      </Screen>
+      {selection && (
+        <ResolutionSheets
+          key={selection.request.id}
+          request={selection.request}
+          action={isSelectionListed ? selection.action : null}
+          onClose={() => setSelection({...selection, action: null})}
+        />
+      )}
+    </>
+  );
+}
