@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {LOOPBACK_HOST, PORTS} from '../config';
-import type {SmtpInbox} from './smtpInbox';
 
 const SIGN_IN_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator`;
 
@@ -9,9 +8,9 @@ export function createUniqueEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
-/** Returns the code in the newest e-mail to `address`. */
-export function getSignInCode(inbox: SmtpInbox, address: string): string {
-  const text = inbox.getEmailsTo(address).at(-1)?.text ?? '';
+/** Returns the code in the newest of `emails` to `address`. */
+export function getSignInCode(emails: {address: string; text?: string}[], address: string): string {
+  const text = emails.filter(email => email.address === address).at(-1)?.text ?? '';
   const code = /^\s*(\d{3}) ?(\d{3})\s*$/m.exec(text)?.slice(1).join('');
   if (!code) throw new Error(`The newest e-mail to ${address} holds no sign-in code`);
   return code;

@@ -15,6 +15,5 @@ export const verifySignInCodeCallable = defineCallable({
   name: 'verifySignInCode',
   access: 'public',
   request: z.object({email: emailSchema, code: signInCodeSchema}),
-  /** `isFirstSignIn` is true when this call accepted an invitation, so the user has no password yet. */
-  response: z.object({customToken: z.string(), isFirstSignIn: z.boolean()}),
+  response: z.object({customToken: z.string()}),
 });

@@ -16,7 +16,6 @@ export const verifySignInCode = defineHandler(verifySignInCodeCallable, async (d
   if (account.staffUser) await syncStaffClaims(dependencies, account.uid);
 
   const customToken = await auth.createCustomToken(account.uid);
-  const isFirstSignIn = account.staffUser?.joinedAt === null;
-  if (isFirstSignIn) await database.staffUsers.doc(account.uid).update({joinedAt: getTime()});
-  return {customToken, isFirstSignIn};
+  if (account.staffUser?.joinedAt === null) await database.staffUsers.doc(account.uid).update({joinedAt: getTime()});
+  return {customToken};
 });

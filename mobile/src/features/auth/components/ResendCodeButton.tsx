@@ -1,0 +1,35 @@
+import {SECOND_MS} from '@postnook/domain/shared/time';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {useNow} from '@app/hooks/useNow';
+import {showErrorToast, showToast} from '@app/utils/toast';
+import {useCodeRequestMutation} from '../hooks/useSessionMutations';
+
+/** Gives the e-mail time to arrive, because a new code cancels the one in it. */
+const RESEND_DELAY_SECONDS = 30;
+
+export function ResendCodeButton({email, onSent}: {email: string; onSent: () => void}) {
+  const {t} = useTranslation();
+  const {mutate: requestCode, isPending} = useCodeRequestMutation();
+  const now = useNow(SECOND_MS);
+  const [sentAt, setSentAt] = useState(now);
+  const remainingSeconds = RESEND_DELAY_SECONDS - Math.max(0, Math.round((now - sentAt) / SECOND_MS));
+
+  function handleSuccess() {
+    setSentAt(Date.now());
+    showToast('success', t('auth.code.resent'), t('auth.code.resentMessage'));
+    onSent();
+  }
+
+  return (
+    <AppButton
+      label={remainingSeconds > 0 ? t('auth.code.resendIn', {count: remainingSeconds}) : t('auth.code.resend')}
+      variant="link"
+      size="compact"
+      disabled={remainingSeconds > 0}
+      isLoading={isPending}
+      onPress={() => requestCode(email, {onSuccess: handleSuccess, onError: showErrorToast})}
+    />
+  );
+}

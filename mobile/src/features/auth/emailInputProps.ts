@@ -1,0 +1,7 @@
+import type {TextInputProps} from 'react-native';
+
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const satisfies TextInputProps;

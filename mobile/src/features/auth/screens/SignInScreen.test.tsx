@@ -1,0 +1,102 @@
+import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
+import {TEST_PASSWORD} from '@postnook/dev/testing/password';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+const HOME_TAB = ['tab', {name: 'Home'}];
+
+async function launchSignedOut() {
+  const mailroom = await createMailroom();
+  return {...mailroom, device: await launchApp(mailroom, null)};
+}
+
+async function fillInCredentials(email, password) {
+  await fillIn('Work e-mail', email);
+  await fillIn('Password', password);
+}
+
+async function requestCode(mailroom, email) {
+  await fillIn('Work e-mail', email);
+  await press('Forgot your password?');
+  await press('Send code');
+  await screen.findByText('Check your e-mail');
+  return getSignInCode(await mailroom.getEmails(), email);
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('the right password leads to Home', async () => {
+  const {staff} = await launchSignedOut();
+  await fillInCredentials(staff.email, TEST_PASSWORD);
+
+  await press('Sign in');
+
+  expect(await screen.findByRole(...HOME_TAB)).toBeOnTheScreen();
+});
+
+test('a wrong password is reported beside the field', async () => {
+  const {staff} = await launchSignedOut();
+  await fillInCredentials(staff.email, 'not-the-password');
+
+  await press('Sign in');
+
+  expect(await screen.findByText('Wrong e-mail or password')).toBeOnTheScreen();
+});
+
+test('an empty form names what is missing', async () => {
+  await launchSignedOut();
+
+  await press('Sign in');
+
+  expect(await screen.findByText('Enter a valid e-mail address')).toBeOnTheScreen();
+  expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+});
+
+test('a sign-in with no answer shows a spinner for 15 seconds, then Retry', async () => {
+  const {staff} = await launchSignedOut();
+  await fillInCredentials(staff.email, TEST_PASSWORD);
+  jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
+  jest.useFakeTimers();
+
+  await act(async () => fireEvent.press(screen.getByRole('button', {name: 'Sign in'})));
+  await act(() => jest.advanceTimersByTimeAsync(14_900));
+  expect(screen.getByRole('button', {name: 'Sign in'})).toBeBusy();
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  jest.useRealTimers();
+
+  expect(screen.getByText('The server is taking too long to answer. Try again.')).toBeOnTheScreen();
+  await press('Retry');
+  expect(await screen.findByRole(...HOME_TAB)).toBeOnTheScreen();
+});
+
+test('an account with no organisation is told to contact support', async () => {
+  const {addAccount} = await launchSignedOut();
+  await fillInCredentials((await addAccount()).email, TEST_PASSWORD);
+
+  await press('Sign in');
+
+  expect(await screen.findByText('Contact support to set up your account')).toBeOnTheScreen();
+});
+
+test('a forgotten password is replaced after signing in with a code', async () => {
+  const mailroom = await launchSignedOut();
+  const {email} = mailroom.staff;
+
+  await fillIn('6-digit code', await requestCode(mailroom, email));
+  await fillIn('New password', 'three blue parcels');
+  await press('Save password');
+
+  await screen.findByRole(...HOME_TAB);
+  expect(await isPasswordAccepted(email, 'three blue parcels')).toBe(true);
+});
+
+test('a code pasted with its space is accepted after a wrong one', async () => {
+  const mailroom = await launchSignedOut();
+  const code = await requestCode(mailroom, mailroom.staff.email);
+  await fillIn('6-digit code', code === '000000' ? '000001' : '000000');
+  await screen.findByText('That code is wrong or has expired.');
+
+  await fillIn('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+
+  expect(await screen.findByText('Choose a password')).toBeOnTheScreen();
+});

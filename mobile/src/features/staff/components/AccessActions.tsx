@@ -1,0 +1,72 @@
+import {resendInvitationCallable, updateStaffCallable} from '@postnook/domain/staff/callables';
+import {getStaffStatus} from '@postnook/domain/staff/staffStatus';
+import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import Send from 'lucide-react-native/icons/send';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {useServices} from '@app/hooks/contexts';
+import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {showToast} from '@app/utils/toast';
+import {showInvitationToast} from '../showInvitationToast';
+
+/** Resend, deactivate or reactivate, as the member's status allows. */
+export function AccessActions({staffUser}: {staffUser: StaffUser}) {
+  const {t} = useTranslation();
+  const {createId} = useServices();
+  const {id: staffId, displayName: name} = staffUser;
+  const status = getStaffStatus(staffUser);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const resending = useCallableMutation(resendInvitationCallable, {onSuccess: showInvitationToast});
+  const updating = useCallableMutation(updateStaffCallable, {
+    onSuccess: (_response, {active}) =>
+      showToast('success', t(active ? 'staff.member.reactivated' : 'staff.member.deactivated', {name})),
+    onSettled: () => setIsConfirming(false),
+  });
+
+  return (
+    <>
+      {status === 'invited' && (
+        <AppButton
+          label={t('staff.invitation.resend')}
+          icon={Send}
+          requiresConnection
+          isLoading={resending.isPending}
+          onPress={() => resending.mutate({staffId, emailId: createId()})}
+        />
+      )}
+      {status === 'deactivated' ? (
+        <AppButton
+          label={t('staff.member.reactivate')}
+          icon={UserCheck}
+          requiresConnection
+          isLoading={updating.isPending}
+          onPress={() => updating.mutate({staffId, active: true})}
+        />
+      ) : (
+        <AppButton
+          label={t('staff.member.deactivate')}
+          icon={UserX}
+          variant="dangerLink"
+          requiresConnection
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('staff.member.deactivateTitle', {name})}
+        message={t('staff.member.deactivateMessage')}
+        confirmLabel={t('staff.member.deactivateConfirm')}
+        isDestructive
+        requiresConnection
+        isLoading={updating.isPending}
+        onConfirm={() => updating.mutate({staffId, active: false})}
+      />
+    </>
+  );
+}

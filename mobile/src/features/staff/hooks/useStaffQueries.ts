@@ -1,0 +1,27 @@
+import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import {useState} from 'react';
+import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {watchStaffUser} from '@app/repositories/membership';
+import {watchStaffUsers} from '@app/repositories/staff';
+
+const PAGE_SIZE = 50;
+
+/** The current or the deactivated staff, by name. `loadMore` keeps the shown rows until the longer list arrives. */
+export function useStaffListQuery(active: boolean) {
+  const [shown, setShown] = useState<{active: boolean; staffUsers: StaffUser[]} | null>(null);
+  const shownStaffUsers = shown?.active === active ? shown.staffUsers : undefined;
+  const maxCount = (shownStaffUsers?.length ?? 0) + PAGE_SIZE;
+  const query = useLiveQuery(['staffList', active, maxCount], scope => watchStaffUsers(scope, active, maxCount));
+  const data = query.data ?? shownStaffUsers;
+
+  return {
+    ...query,
+    data,
+    hasMore: query.data?.length === maxCount,
+    loadMore: () => setShown({active, staffUsers: data ?? []}),
+  };
+}
+
+export function useStaffUserQuery(staffId: string) {
+  return useLiveQuery(['staffUser', staffId], scope => watchStaffUser(scope, staffId));
+}

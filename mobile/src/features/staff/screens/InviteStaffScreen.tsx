@@ -1,0 +1,75 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {hasErrorCode} from '@postnook/domain/shared/errors';
+import {invitationFormSchema, inviteStaffCallable} from '@postnook/domain/staff/callables';
+import Send from 'lucide-react-native/icons/send';
+import {useState} from 'react';
+import {Controller, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {FormTextField} from '@app/components/form-text-field';
+import {Screen} from '@app/components/screen';
+import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
+import {useServices} from '@app/hooks/contexts';
+import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {getErrorMessage} from '@app/i18n/getErrorMessage';
+import {showErrorToast} from '@app/utils/toast';
+import {RolePicker} from '../components/RolePicker';
+import {showInvitationToast} from '../showInvitationToast';
+
+export function InviteStaffScreen() {
+  const {t} = useTranslation();
+  const {createId} = useServices();
+  const [emailId] = useState(() => createId());
+  const {control, handleSubmit, setError, formState} = useForm({
+    resolver: zodResolver(invitationFormSchema),
+    defaultValues: {displayName: '', email: '', role: 'staff' as const},
+  });
+
+  function showError(error: Error) {
+    if (hasErrorCode(error, 'account_in_use')) setError('email', {message: getErrorMessage(error)});
+    else if (hasErrorCode(error, 'email_in_use')) {
+      setError('email', {message: t('staff.invitation.alreadyMember', {replace: error.parameters})});
+    } else showErrorToast(error);
+  }
+
+  const invitation = useCallableMutation(inviteStaffCallable, {onSuccess: showInvitationToast, onError: showError});
+
+  return (
+    <Screen
+      title={t('staff.invitation.title')}
+      footer={
+        <AppButton
+          label={t('staff.invitation.submit')}
+          icon={Send}
+          requiresConnection
+          isLoading={invitation.isPending}
+          onPress={handleSubmit(form => invitation.mutate({...form, emailId}))}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('staff.invitation.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={control}
+        name="email"
+        label={t('staff.invitation.email')}
+        hint={t('staff.invitation.emailHint')}
+        autoComplete="off"
+      />
+      <Controller
+        control={control}
+        name="role"
+        render={({field}) => <RolePicker value={field.value} onChange={field.onChange} />}
+      />
+      <UnsavedChangesGuard isDirty={formState.isDirty} isSaved={invitation.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import type {support} from '@app/i18n/en/support';
+import type {Tone} from '@app/theme/themes';
+
+export interface HelpArticle {
+  /** The key of the article's text, which is bundled with the app. */
+  id: keyof typeof support.articles;
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+export const HELP_ARTICLES: HelpArticle[] = [
+  {id: 'signIn', icon: KeyRound, tone: 'accent'},
+  {id: 'scanning', icon: ScanLine, tone: 'info'},
+  {id: 'matching', icon: UserSearch, tone: 'danger'},
+  {id: 'pickup', icon: PackageCheck, tone: 'success'},
+  {id: 'requests', icon: Inbox, tone: 'indigo'},
+  {id: 'email', icon: MailWarning, tone: 'warning'},
+  {id: 'offline', icon: CloudOff, tone: 'neutral'},
+  {id: 'roster', icon: FileSpreadsheet, tone: 'success'},
+];

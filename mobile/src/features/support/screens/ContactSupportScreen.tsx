@@ -1,0 +1,105 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {supportFormSchema} from '@postnook/domain/support/callables';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import Send from 'lucide-react-native/icons/send';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Card} from '@app/components/card';
+import {EmptyState} from '@app/components/empty-state';
+import {FormTextField} from '@app/components/form-text-field';
+import {Column} from '@app/components/layout';
+import {Notice} from '@app/components/notice';
+import {Screen} from '@app/components/screen';
+import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
+import {useSession} from '@app/hooks/useSession';
+import type {ScreenProps} from '@app/navigation/routes';
+import {useSupportRequestMutation} from '../hooks/useSupportRequestMutation';
+
+function SentConfirmation({reference, email, onDone}: {reference: string; email: string; onDone: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('support.contact.title')} footer={<AppButton label={t('common.done')} onPress={onDone} />}>
+      <EmptyState
+        icon={MailCheck}
+        title={t('support.contact.sentTitle')}
+        message={t('support.contact.replyTo', {email})}
+      >
+        <Card style={{alignSelf: 'stretch'}}>
+          <Column align="center">
+            <AppText variant="label" color="textSecondary">
+              {t('support.contact.reference')}
+            </AppText>
+            <AppText variant="heading" selectable>
+              {reference}
+            </AppText>
+          </Column>
+        </Card>
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function ContactSupportScreen({navigation}: ScreenProps<'ContactSupport'>) {
+  const {t} = useTranslation();
+  const {session} = useSession();
+  const isMember = Boolean(session?.orgId);
+  const needsOrganisation = session !== null && !isMember;
+  const {mutate: sendRequest, isPending, data: sentRequest} = useSupportRequestMutation();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(supportFormSchema),
+    defaultValues: {
+      email: session?.email ?? '',
+      subject: needsOrganisation ? t('support.contact.setUpSubject') : '',
+      message: '',
+    },
+  });
+
+  if (sentRequest) return <SentConfirmation {...sentRequest} onDone={() => navigation.goBack()} />;
+
+  return (
+    <Screen
+      title={t('support.contact.title')}
+      footer={
+        <AppButton
+          label={t('support.contact.submit')}
+          icon={Send}
+          requiresConnection
+          isLoading={isPending}
+          onPress={handleSubmit(form => sendRequest(form))}
+        />
+      }
+    >
+      <Notice
+        tone="info"
+        icon={LifeBuoy}
+        title={t('support.contact.intro')}
+        message={
+          session?.orgId ? t('support.contact.replyTo', {email: session.email}) : t('support.contact.introMessage')
+        }
+      />
+      {!isMember && (
+        <FormTextField
+          {...EMAIL_INPUT_PROPS}
+          control={control}
+          name="email"
+          label={t('support.contact.email')}
+          autoComplete="email"
+        />
+      )}
+      <FormTextField control={control} name="subject" label={t('support.contact.subject')} />
+      <FormTextField
+        control={control}
+        name="message"
+        label={t('support.contact.message')}
+        placeholder={t(needsOrganisation ? 'support.contact.setUpPlaceholder' : 'support.contact.messagePlaceholder')}
+        hint={t('support.contact.messageHint')}
+        multiline
+      />
+      <UnsavedChangesGuard isDirty={formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {ListCard} from '@app/components/card';
+import {IconTile} from '@app/components/icon-tile';
+import {ListRow} from '@app/components/list-row';
+import {Screen} from '@app/components/screen';
+import {Section} from '@app/components/section';
+import type {ScreenProps} from '@app/navigation/routes';
+import {HELP_ARTICLES} from '../helpArticles';
+
+export function SupportScreen({navigation}: ScreenProps<'Support'>) {
+  const {t} = useTranslation();
+  return (
+    <Screen
+      title={t('support.title')}
+      footer={
+        <AppButton
+          label={t('support.contact.open')}
+          icon={MessageSquareText}
+          onPress={() => navigation.navigate('ContactSupport')}
+        />
+      }
+    >
+      <Section title={t('support.articlesTitle')}>
+        <ListCard>
+          {HELP_ARTICLES.map(({id, icon, tone}) => (
+            <ListRow
+              key={id}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={t(`support.articles.${id}.title`)}
+              subtitle={t(`support.articles.${id}.summary`)}
+              onPress={() => navigation.navigate('HelpArticle', {articleId: id})}
+            />
+          ))}
+        </ListCard>
+        <AppText variant="label" color="textSecondary" align="center">
+          {t('support.offlineNote')}
+        </AppText>
+      </Section>
+    </Screen>
+  );
+}

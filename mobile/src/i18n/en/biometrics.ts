@@ -1,0 +1,25 @@
+export const biometrics = {
+  prompt: 'Unlock Postnook',
+  setting: 'Biometric unlock',
+  settingHint: {face: 'Use your face on this phone', fingerprint: 'Use your fingerprint on this phone'},
+  turnedOn: 'Biometric unlock is on',
+  notRecognised: 'Not recognised',
+  notTurnedOn: 'Biometric unlock is still off.',
+  offer: {
+    title: {face: 'Unlock with your face?', fingerprint: 'Unlock with your fingerprint?'},
+    subtitle: 'Postnook will lock when it is closed, or after 5 minutes away. You can change this in Settings.',
+    sharedTitle: 'Is this a shared phone?',
+    sharedMessage: 'Anyone whose face or fingerprint is saved on it can unlock your account.',
+    accept: 'Turn on',
+  },
+  lock: {
+    title: 'Postnook is locked',
+    subtitle: {face: 'Use your face to carry on.', fingerprint: 'Use your fingerprint to carry on.'},
+    unlock: 'Unlock',
+    attemptsLeft_one: 'Not recognised. {{count}} try left.',
+    attemptsLeft_other: 'Not recognised. {{count}} tries left.',
+    useSignIn: 'Sign in another way',
+    sessionEnded: 'Biometric unlock did not work',
+    sessionEndedMessage: 'Sign in to carry on. Waiting photos are safe.',
+  },
+} as const;

@@ -1,0 +1,108 @@
+export const support = {
+  title: 'Help and support',
+  articlesTitle: 'Help articles',
+  offlineNote: 'These work without a connection.',
+  articleTitle: 'Help',
+  tipTitle: 'Good to know',
+  stillStuck: 'Still stuck? Contact support',
+  contact: {
+    title: 'Contact support',
+    open: 'Write to support',
+    setUpSubject: 'Set up my account',
+    intro: 'Write to us at any hour',
+    introMessage: 'You get a reference number now, and an answer by e-mail.',
+    replyTo: 'We will answer to {{email}}.',
+    email: 'Your e-mail',
+    subject: 'Subject',
+    message: 'Message',
+    messagePlaceholder: 'What were you doing, and what happened?',
+    setUpPlaceholder: 'Your organisation’s name, where it is, and who should be its first admin.',
+    messageHint: 'Never include a password or a code.',
+    submit: 'Send message',
+    sentTitle: 'Message sent',
+    reference: 'Your reference',
+  },
+  articles: {
+    signIn: {
+      title: 'Signing in',
+      summary: 'Invitations, codes and forgotten passwords',
+      steps: [
+        'Choose “E-mail me a code” and enter the address that your admin invited.',
+        'Type the 6 digits from the e-mail. A code works once, for 10 minutes, and allows 5 tries.',
+        'Choose a password for next time. Do the same if you ever forget it.',
+      ],
+      tip: 'No e-mail? Check your spam folder, then ask your admin which address they invited and whether your account is active.',
+    },
+    scanning: {
+      title: 'Scanning a delivery',
+      summary: 'From a pile of packages to e-mails sent',
+      steps: [
+        'Tap Scan and choose the shelf. It stays set until you change it.',
+        'Fill the frame with one label and take the photo. Carry on: labels are read while you work, up to 50 in a batch.',
+        'Tap Done and check the cards that need you. Highlighted details were hard to read.',
+        'Tap Notify all. Each person gets one e-mail for all their packages.',
+      ],
+      tip: 'Smooth out creases and tilt the label away from glare. In a dark corner, use the torch.',
+    },
+    matching: {
+      title: 'Unmatched packages',
+      summary: 'When Postnook cannot tell who it is for',
+      steps: [
+        'Open the package from the batch review, or from Home.',
+        'Choose one of the suggestions, or search by name, unit or business.',
+        'If they are not on the list, ask an admin to add them. If they have left, forward the package or return it to the sender.',
+      ],
+      tip: 'Postnook matches by itself only when exactly one person clearly fits, so that a label never goes to the wrong person.',
+    },
+    pickup: {
+      title: 'Handing over packages',
+      summary: 'Codes, proof and collecting for others',
+      steps: [
+        'Tap Pickup on Home. Scan the QR code in their e-mail, or find them by name.',
+        'Tick the packages they are taking, and choose who is collecting: the recipient or their designated pickup person.',
+        'Take the proof: their code, a photo, a signature or your own confirmation. Then confirm the pickup.',
+      ],
+      tip: 'A code lasts 24 hours, and their e-mail has a link for a new one. After 5 wrong tries codes are locked for 10 minutes, but the other proofs still work.',
+    },
+    requests: {
+      title: 'Recipients’ requests',
+      summary: 'Hold, forward, snap and send, discard',
+      steps: [
+        'Open the Requests tab. Requests come from the buttons in arrival e-mails.',
+        'Accept a request, and complete it when the work is done. Snap and send needs a photo.',
+        'If you cannot do it, decline it with a reason. The recipient gets an e-mail with the outcome.',
+      ],
+      tip: 'A package has one open request at a time.',
+    },
+    email: {
+      title: 'An e-mail did not arrive',
+      summary: 'Failed notifications and wrong addresses',
+      steps: [
+        'Open the package. If sending failed, it says why.',
+        'If the address is wrong, ask an admin to correct it under Recipients.',
+        'Send the e-mail again from the package, or record that you told them in person.',
+      ],
+      tip: 'Postnook tries again by itself when a mail server is only busy. If the package shows no failure, ask them to check their spam folder.',
+    },
+    offline: {
+      title: 'Working without signal',
+      summary: 'What works offline, and what waits',
+      steps: [
+        'Keep scanning. Photos are saved on the phone, and a banner counts those waiting.',
+        'Lists and search show what was last saved. Notifying, pickups and other changes need a connection.',
+        'Back in range, open Postnook. The photos upload by themselves.',
+      ],
+      tip: 'Waiting photos survive closing the app and signing out, but not uninstalling it.',
+    },
+    roster: {
+      title: 'Importing recipients',
+      summary: 'For admins: your list from a spreadsheet',
+      steps: [
+        'Save your list as a CSV file with a name and an e-mail for each person. Units improve matching.',
+        'In Settings, open Recipients and import the file.',
+        'Check the columns and the preview, then confirm. Skipped rows are listed with the reason.',
+      ],
+      tip: 'Import again whenever the list changes. A known e-mail address updates that person instead of adding a second one.',
+    },
+  },
+} as const;
