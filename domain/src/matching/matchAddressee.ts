@@ -30,7 +30,7 @@ function scoreCandidates(addressee: ParsedAddressee, candidates: Recipient[]): S
 
 function findAutomaticMatch(addressee: ParsedAddressee, candidates: ScoredRecipient[]): ScoredRecipient | undefined {
   const [match, ...rivals] = candidates.filter(({score}) => score >= AUTO_MATCH_THRESHOLD);
-  if (!match || rivals.length > 0 || match.recipient.archived) return undefined;
+  if (!match || rivals.length > 0 || match.recipient.archived || !addressee.isNameReliable) return undefined;
   return addressee.isUnitConfident && match.unitComparison === 'different' ? undefined : match;
 }
 

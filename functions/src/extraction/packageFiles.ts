@@ -1,6 +1,4 @@
 import {createRequire} from 'node:module';
 
-/** Returns the path of a file in an installed package, whether this module runs from source or from the bundle. */
-export function resolvePackageFile(specifier: string): string {
-  return createRequire(__filename).resolve(specifier);
-}
+/** Node's own `require`, which finds installed packages from the source and from the bundle alike. */
+export const requirePackage = createRequire(__filename);

@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import type {ReaderOptions} from 'zxing-wasm/reader';
 import type {GrayImage} from '../image/grayImage';
-import {projectPoint, sampleStrip, type Point, type Strip} from '../image/strip';
-import {resolvePackageFile} from '../packageFiles';
+import {getCoveringStrip, getStripPoint, sampleStrip, type Point} from '../image/strip';
+import {requirePackage} from '../packageFiles';
 
 const LINEAR_FORMATS: ReaderOptions['formats'] = ['Code128', 'Code39', 'ITF'];
 const MATRIX_FORMATS: ReaderOptions['formats'] = ['DataMatrix', 'QRCode'];
@@ -27,18 +27,10 @@ function encodePgm({pixels, width, height}: GrayImage): Uint8Array {
   return Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), pixels]);
 }
 
-/** Returns the smallest strip in the direction `angle` that covers all of `image`. */
-function getCoveringStrip(image: GrayImage, angle: number): Strip {
-  const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
-  const length = image.width * cos + image.height * sin;
-  const height = image.width * sin + image.height * cos;
-  return {center: {x: image.width / 2, y: image.height / 2}, angle, length, height, bend: 0};
-}
-
 export async function loadBarcodeReader(): Promise<BarcodeReader> {
   const {prepareZXingModule, readBarcodes} = await import('zxing-wasm/reader');
   // Without `wasmBinary` the package downloads its WebAssembly from a CDN.
-  const wasmFile = await readFile(resolvePackageFile('zxing-wasm/reader/zxing_reader.wasm'));
+  const wasmFile = await readFile(requirePackage.resolve('zxing-wasm/reader/zxing_reader.wasm'));
   await prepareZXingModule({overrides: {wasmBinary: new Uint8Array(wasmFile).buffer}, fireImmediately: true});
 
   const scanImage = async (image: GrayImage, options: ReaderOptions) => {
@@ -53,12 +45,10 @@ export async function loadBarcodeReader(): Promise<BarcodeReader> {
       const strip = getCoveringStrip(image, angle);
       const scanLines = sampleStrip(image, strip, Math.round(strip.length * SCAN_OVERSAMPLING), SCAN_LINE_COUNT);
       const barcodes = await scanImage(scanLines, {formats: LINEAR_FORMATS, tryRotate: false, tryDownscale: false});
-      return barcodes.map(({payload, center}) => {
-        const along = (center.x / scanLines.width - 0.5) * strip.length;
-        const across = (center.y / scanLines.height - 0.5) * strip.height;
-        const offset = projectPoint({x: along, y: across}, -angle);
-        return {payload, center: {x: strip.center.x + offset.x, y: strip.center.y + offset.y}};
-      });
+      return barcodes.map(({payload, center}) => ({
+        payload,
+        center: getStripPoint(strip, center.x / scanLines.width, center.y / scanLines.height),
+      }));
     },
     scanWholeImage: image => scanImage(image, {formats: [...LINEAR_FORMATS, ...MATRIX_FORMATS]}),
   };

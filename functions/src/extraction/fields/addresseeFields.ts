@@ -3,9 +3,10 @@ import {splitWords} from '@postnook/domain/text/normalize';
 import type {AddressBlock} from '../layout/addressBlocks';
 import type {TextLine} from '../layout/textLine';
 import {findBest} from '../statistics';
-import {countDigits, isLocalityLine} from '../wording/addressLines';
+import {countDigits, isCanadianLocality, isLocalityLine} from '../wording/addressLines';
+import {isKnownName} from '../wording/lexicon';
 import {parseNameLine, repairPersonName, type NameLine} from '../wording/names';
-import {findBareUnit, findDesignatedUnit} from '../wording/units';
+import {findBareUnit, findCivicUnit, findDesignatedUnit} from '../wording/units';
 import {formatAddress, splitAddress, type AddressParts} from './addressParts';
 
 const PREFIX_SCORES = {attention: 3, title: 2, careOf: 0};
@@ -20,6 +21,9 @@ function findUnit({nameLines, postalLines}: AddressParts): LabelField | undefine
     const match = findDesignatedUnit(line.text);
     if (match) return {value: match.unit, confidence: line.confidence};
   }
+  const [street] = postalLines;
+  const civicMatch = street && postalLines.some(({text}) => isCanadianLocality(text)) && findCivicUnit(street.text);
+  if (civicMatch) return {value: civicMatch.unit, confidence: street.confidence};
   for (const line of [...nameLines, ...postalLines.filter(({text}) => !isLocalityLine(text))]) {
     const match = findBareUnit(line.text, nameLines.includes(line) ? 'name' : 'street');
     if (match) return {value: match.unit, confidence: line.confidence * BARE_UNIT_CONFIDENCE};
@@ -32,10 +36,12 @@ function readNames(line: TextLine): ReadName[] {
   return parseNameLine(unitMatch?.remainder ?? line.text).map(name => ({...name, line}));
 }
 
-/** Among several lines that could be a person, the one marked as such wins, then a full name, then the first. */
+/** Among several lines that could be a person, the one marked as such wins, then a full and known name, then the first. */
 function scorePerson({name, prefix}: NameLine): number {
-  const wordCount = splitWords(repairPersonName(name)).length;
-  return (prefix ? PREFIX_SCORES[prefix] : 0) + (wordCount >= 2 && wordCount <= 4 ? 0.5 : 0);
+  const words = splitWords(repairPersonName(name));
+  const isFullName = words.length >= 2 && words.length <= 4;
+  const isKnown = words.every(word => word.length === 1 || isKnownName(word));
+  return (prefix ? PREFIX_SCORES[prefix] : 0) + (isFullName ? 0.5 : 0) + (isKnown ? 0.25 : 0);
 }
 
 /** Returns the fields that describe the addressee in `block`. */

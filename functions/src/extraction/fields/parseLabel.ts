@@ -8,6 +8,9 @@ import {readAddresseeFields} from './addresseeFields';
 import {readSenderFields} from './senderFields';
 import {readShipmentFields} from './shipmentFields';
 
+/** Low enough that the matcher only suggests, and never matches automatically. */
+const UNCERTAIN_ADDRESSEE_CONFIDENCE = 0.2;
+
 /** Drops the fields without a value, and lowers the confidence of the others to `maxConfidence`. */
 function limitConfidence(fields: LabelFields, maxConfidence = 1): LabelFields {
   const limitedFields: LabelFields = {};
@@ -22,20 +25,25 @@ function limitConfidence(fields: LabelFields, maxConfidence = 1): LabelFields {
 
 const joinReadLines = (lines: TextLine[]) => joinFragments(lines.filter(line => line.text));
 
-export function findAddresses(lines: TextLine[]): AddressRoles {
-  return assignRoles(findAddressBlocks(joinReadLines(lines)), lines);
+export function findAddresses(lines: TextLine[], barcodes: Barcode[]): AddressRoles {
+  const readLines = joinReadLines(lines);
+  const expectsSender = readShipmentFields(barcodes, readLines).carrier?.value !== 'Amazon';
+  return assignRoles(findAddressBlocks(readLines), {lines, expectsSender});
 }
 
 /** Turns the text lines and the barcodes of a photo into fields. */
 export function parseLabel(lines: TextLine[], barcodes: Barcode[]): LabelFields {
-  const {addressee, sender, addresseeConfidence} = findAddresses(lines);
+  const {addressee, sender, isAddresseeCertain} = findAddresses(lines, barcodes);
   const [addresseeCenter] = addressee?.lines.map(getCenter) ?? [];
   const shipmentFields = readShipmentFields(barcodes, joinReadLines(lines), addresseeCenter);
   // Amazon's own network carries only Amazon's orders, and its labels often have no return address.
   const carrierRetailer = shipmentFields.carrier?.value === 'Amazon' ? shipmentFields.carrier : undefined;
   return {
     ...limitConfidence(shipmentFields),
-    ...limitConfidence(addressee ? readAddresseeFields(addressee) : {}, addresseeConfidence),
+    ...limitConfidence(
+      addressee ? readAddresseeFields(addressee) : {},
+      isAddresseeCertain ? 1 : UNCERTAIN_ADDRESSEE_CONFIDENCE,
+    ),
     ...limitConfidence(sender ? readSenderFields(sender) : {}),
     ...limitConfidence({retailer: carrierRetailer}),
   };

@@ -70,11 +70,14 @@ function listBarcodeCandidates(barcodes: Barcode[], namedCarrier: string | undef
 function listTextCandidates(line: TextLine, namedCarrier: string | undefined): Candidate[] {
   if (countDigits(line.text) < MIN_DIGIT_COUNT || OTHER_NUMBER_CAPTION.test(line.text)) return [];
   const number = line.text.replace(TRACKING_CAPTION, '');
-  const runs = /[A-Z]/i.test(number) ? listWordRuns(number) : [number];
+  const hasCaption = number !== line.text;
+  const runs = hasCaption || /[A-Z]/i.test(number) ? listWordRuns(number) : [number];
   return runs.flatMap(run =>
     listSpellings(run).flatMap(spelling => {
       const found = identifyTrackingNumber(spelling, namedCarrier);
-      const isWholeLine = compactText(run) === compactText(number);
+      const isWholeLine = hasCaption
+        ? compactText(number).endsWith(compactText(run))
+        : compactText(run) === compactText(number);
       if (!found || !(isDistinctive(found) || (isWholeLine && found.carrier === namedCarrier))) return [];
       const confidence = found.hasValidCheckDigit ? CONFIDENCE.checkedText : line.confidence;
       return {...found, source: 'text', center: getCenter(line), confidence};

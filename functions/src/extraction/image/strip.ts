@@ -22,6 +22,36 @@ export function projectPoint({x, y}: Point, angle: number): Point {
   return {x: x * cos + y * sin, y: y * cos - x * sin};
 }
 
+/** Returns the point of the photo at the fractions `along` and `across`, each from 0 to 1, of a straight `strip`. */
+export function getStripPoint({center, angle, length, height}: Strip, along: number, across: number): Point {
+  const offset = projectPoint({x: (along - 0.5) * length, y: (across - 0.5) * height}, -angle);
+  return {x: center.x + offset.x, y: center.y + offset.y};
+}
+
+export function getAspectRatio(strip: Strip): number {
+  return strip.length / strip.height;
+}
+
+/** Returns the smallest strip in the direction `angle` that contains `strips`, with `margin` around them. */
+export function getBoundingStrip(strips: Strip[], angle: number, margin: number): Strip {
+  const corners = strips
+    .flatMap(strip => [0, 1].flatMap(along => [0, 1].map(across => getStripPoint(strip, along, across))))
+    .map(corner => projectPoint(corner, angle));
+  const [left, right] = [Math.min(...corners.map(({x}) => x)), Math.max(...corners.map(({x}) => x))];
+  const [top, bottom] = [Math.min(...corners.map(({y}) => y)), Math.max(...corners.map(({y}) => y))];
+  const center = projectPoint({x: (left + right) / 2, y: (top + bottom) / 2}, -angle);
+  return {center, angle, length: right - left + 2 * margin, height: bottom - top + 2 * margin, bend: 0};
+}
+
+/** Returns the smallest strip in the direction `angle` that covers all of an image. */
+export function getCoveringStrip({width, height}: GrayImage, angle: number): Strip {
+  return getBoundingStrip(
+    [{center: {x: width / 2, y: height / 2}, angle: 0, length: width, height, bend: 0}],
+    angle,
+    0,
+  );
+}
+
 /** Returns the same area, read from its other end. */
 export function reverseStrip(strip: Strip): Strip {
   return {...strip, angle: strip.angle + Math.PI, bend: -strip.bend};
@@ -40,15 +70,15 @@ function interpolatePixel({pixels, width, height}: GrayImage, x: number, y: numb
   return upper * (1 - lowerWeight) + lower * lowerWeight;
 }
 
-/** Resamples `strip` into a straight image of `width` by `height` pixels. */
-export function sampleStrip(image: GrayImage, strip: Strip, width: number, height: number): GrayImage {
+/** Resamples `strip` into a straight image of `width` by `height` pixels, sheared to the left by `slant`. */
+export function sampleStrip(image: GrayImage, strip: Strip, width: number, height: number, slant = 0): GrayImage {
   const pixels = new Uint8Array(width * height);
   const cos = Math.cos(strip.angle);
   const sin = Math.sin(strip.angle);
   for (let row = 0; row < height; row++) {
     const rowOffset = ((row + 0.5) / height - 0.5) * strip.height;
     for (let column = 0; column < width; column++) {
-      const along = ((column + 0.5) / width - 0.5) * strip.length;
+      const along = ((column + 0.5) / width - 0.5) * strip.length - slant * rowOffset;
       const across = rowOffset + strip.bend * along * along;
       const x = strip.center.x + along * cos - across * sin;
       const y = strip.center.y + along * sin + across * cos;

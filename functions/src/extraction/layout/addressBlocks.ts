@@ -1,24 +1,23 @@
 import {computeQuantile} from '../statistics';
-import {isCountryLine, isLocalityLine, isPhoneLine, isShippingData, isStreetLine} from '../wording/addressLines';
+import {
+  isCountryLine,
+  isLocalityLine,
+  isPhoneLine,
+  isShippingData,
+  isStreetLine,
+  parseUsLocality,
+} from '../wording/addressLines';
+import {isKnownName} from '../wording/lexicon';
 import {parseMarker, type MarkerRole} from '../wording/markers';
 import {findBareUnit, findDesignatedUnit} from '../wording/units';
-import {
-  findAdjacentLine,
-  getHeightRatio,
-  getLineSpacing,
-  getVerticalDistance,
-  getWidth,
-  type TextLine,
-} from './textLine';
+import {isNeighbor, MAX_SPACING, MAX_SPACING_ABOVE_LOCALITY} from './paragraphs';
+import {findAdjacentLine, getLineSpacing, getVerticalDistance, getWidth, type TextLine} from './textLine';
 
-/** Line spacings, in line heights. Some carriers leave the unused lines of an address empty. */
-const MAX_SPACING = 1.9;
-const MAX_SPACING_ABOVE_LOCALITY = 4.5;
+/** In line heights. */
 const MAX_SPACING_BELOW_MARKER = 3;
 const MAX_MARKER_GAP = 6;
-const MAX_HEIGHT_RATIO = 1.7;
 const MAX_LINE_COUNT = 8;
-const MIN_LINE_CONFIDENCE = 0.3;
+const MIN_LINE_CONFIDENCE = 0.15;
 
 export interface AddressBlock {
   /** From top to bottom, without markers. */
@@ -42,16 +41,30 @@ const endsAddress = ({text}: TextLine) => isLocalityLine(text) || isCountryLine(
 const hasStreet = (lines: TextLine[]) => lines.some(({text}) => isStreetLine(text));
 const hasUnit = ({text}: TextLine) => findDesignatedUnit(text) !== null;
 
-function isNeighbor(line: TextLine, other: TextLine, maxSpacing: number): boolean {
-  return getLineSpacing(line, other) <= maxSpacing && getHeightRatio(line, other) <= MAX_HEIGHT_RATIO;
-}
-
 /** Tells whether the gap above `block` is clearly wider than those inside it, although the block already has a name. */
 function isParagraphBreak(above: TextLine, block: TextLine[]): boolean {
   const [top] = block;
   if (!top || block.length < 3 || isStreetLine(top.text) || hasUnit(top) || isPhoneLine(top.text)) return false;
   const distances = block.slice(1).map((line, index) => getVerticalDistance(block[index] ?? line, line));
   return getVerticalDistance(above, top) > 1.5 * computeQuantile(distances, 0.5);
+}
+
+/** Directly above a street or a phone number, what looks like a locality is a name with a unit. */
+function endsPreviousAddress(above: TextLine, block: TextLine[]): boolean {
+  const isBelowName = block.slice(0, 1).some(({text}) => isStreetLine(text) || isPhoneLine(text));
+  return !isBelowName && (parseUsLocality(above.text) !== null || (isLocalityLine(above.text) && hasStreet(block)));
+}
+
+/** A small raised "TO" loses its space or a letter, and shows only in that the first line starts left of the rest. */
+function separateRaisedMarker(block: MarkedLine[]): MarkedLine[] {
+  const [first, second, third] = block;
+  if (!first || !second || !third || first.marker) return block;
+  const protrusion = (second.left - first.left) / first.height;
+  const isProtruding = protrusion > 0.6 && protrusion < 2.5 && Math.abs(third.left - second.left) < 0.4 * first.height;
+  const [firstWord = ''] = first.text.split(' ');
+  const text = first.text.replace(/^([T1I7r][O0o]|T(?= \S+ \S))[ .]?(?=\p{Lu})/u, '');
+  if (!isProtruding || text === first.text || (firstWord.length > 2 && isKnownName(firstWord))) return block;
+  return [{...first, text, marker: 'recipient'}, ...block.slice(1)];
 }
 
 /** Returns `anchor` and the lines of its address above it. */
@@ -64,7 +77,7 @@ function collectLinesAbove(anchor: MarkedLine, lines: MarkedLine[], markerLines:
     // "SHIP" and "TO:" stacked beside an address mark its first two lines.
     if (top.marker && above.marker !== top.marker) break;
     if (isShippingData(above.text) || isCountryLine(above.text) || isParagraphBreak(above, block)) break;
-    if (isLocalityLine(above.text) && hasStreet(block)) break;
+    if (endsPreviousAddress(above, block)) break;
     if (markerLines.some(marker => isHeadingBetween(marker, above, top))) break;
     block.unshift(above);
     top = above;
@@ -132,8 +145,8 @@ export function findAddressBlocks(textLines: TextLine[]): AddressBlock[] {
       if (!freeLines.includes(anchor) || isShippingData(anchor.text) || !isAnchor(anchor)) continue;
       const lines = [...collectLinesAbove(anchor, freeLines, markerLines), ...collectLinesBelow(anchor, freeLines)];
       if (lines.length === 1 && endsAddress(anchor)) continue;
-      const marker = findMarkerRole(lines, markerLines);
-      blocks.push({lines, marker});
+      const blockLines = separateRaisedMarker(lines);
+      blocks.push({lines: blockLines, marker: findMarkerRole(blockLines, markerLines)});
       freeLines = freeLines.filter(line => !lines.includes(line));
       markerLines = markerLines.filter(line => !lines.slice(0, 1).some(top => isIntroducedBy(top, line)));
     }

@@ -6,35 +6,41 @@ import type {AddressBlock} from './addressBlocks';
 import type {TextLine} from './textLine';
 
 const MARKER_SCORES = {finalRecipient: 9, recipient: 5, sender: -9};
+const UNIT_SCORE = 0.5;
+const RETAILER_SCORE = -3;
 const POST_OFFICE = /^(USPS ?\d{5}|POSTMASTER|POST ?OFFICE$|USPS$)/i;
-/** An addressee's score exceeds the next block's by at least this much when the label leaves no doubt. */
-const CLEAR_MARGIN = 1;
-const DOUBTFUL_ROLE_CONFIDENCE = 0.6;
+/** The addressee is certain when its score, and its lead over any other block, reach this. */
+const CLEAR_SCORE = 0.75;
 
 export interface AddressRoles {
   addressee?: AddressBlock;
   sender?: AddressBlock;
-  /** The confidence that `addressee` is the right block. */
-  addresseeConfidence: number;
+  /** False when `addressee` might be the sender, or the addressee of another label in the photo. */
+  isAddresseeCertain: boolean;
 }
 
-const getTextHeight = (lines: TextLine[]) =>
-  computeQuantile(
-    lines.map(line => line.height),
-    0.5,
-  );
-const isPostOffice = (block: AddressBlock) => block.lines.some(({text}) => POST_OFFICE.test(text));
+export interface LabelContext {
+  /** All lines of the photo, read or not. */
+  lines: TextLine[];
+  /** False for a carrier whose labels often have no return address. */
+  expectsSender: boolean;
+}
+
+function getTextHeight(lines: TextLine[]): number {
+  const heights = lines.map(line => line.height);
+  return computeQuantile(heights, 0.5);
+}
 
 /** Returns from 0 to 2 how much of a postal address `block` holds. */
 function countAddressParts({lines}: AddressBlock): number {
   return [isStreetLine, isLocalityLine].filter(isPart => lines.some(({text}) => isPart(text))).length;
 }
 
-/** Returns evidence for `block` being the addressee (positive) or the sender (negative), from its wording. */
-function scoreWording(block: AddressBlock): number {
-  const hasUnit = block.lines.some(({text}) => findDesignatedUnit(text));
-  const hasRetailer = block.lines.some(({text}) => findRetailer(text));
-  return (block.marker ? MARKER_SCORES[block.marker] : 0) + (hasUnit ? 0.5 : 0) - (hasRetailer ? 3 : 0);
+/** Like every score here, it is positive for an addressee and negative for a sender. */
+function scoreWording({lines, marker}: AddressBlock): number {
+  const hasUnit = lines.some(({text}) => findDesignatedUnit(text));
+  const hasRetailer = lines.some(({text}) => findRetailer(text));
+  return (marker ? MARKER_SCORES[marker] : 0) + (hasUnit ? UNIT_SCORE : 0) + (hasRetailer ? RETAILER_SCORE : 0);
 }
 
 /** An addressee is larger than the sender and lies below it or to its right, in the main reading direction. */
@@ -42,50 +48,48 @@ function compareLayout(block: AddressBlock, other: AddressBlock): number {
   const [[top], [otherTop]] = [block.lines, other.lines];
   if (!top || !otherTop) return 0;
   const sizeScore = 3 * Math.log(getTextHeight(block.lines) / getTextHeight(other.lines));
-  if (top.groupIndex !== otherTop.groupIndex) return sizeScore + (top.groupIndex < otherTop.groupIndex ? 0.5 : -0.5);
-  return sizeScore + Math.sign(top.y - otherTop.y + (top.left - otherTop.left) / 2);
+  if (top.groupIndex !== otherTop.groupIndex) return sizeScore + Math.sign(otherTop.groupIndex - top.groupIndex);
+  // A sender's address may be a letterhead, so larger print above does not outweigh the position.
+  const positionScore = Math.sign(top.y - otherTop.y + (top.left - otherTop.left) / 2);
+  return 1.5 * positionScore + sizeScore;
 }
 
-/** With no other address to compare with, a block in the label's smallest print at its very top is the sender's. */
-function scoreLoneLayout({lines}: AddressBlock, labelLines: TextLine[]): number {
+/** The only address of a label may be the sender's, with the addressee torn off, if it is small and at the top. */
+function scoreLoneLayout({lines}: AddressBlock, context: LabelContext): number {
   const [top] = lines;
-  if (!top) return 0;
-  const otherLines = labelLines.filter(line => line.groupIndex === top.groupIndex);
-  const linesBelow = otherLines.filter(line => line.y > top.y);
-  const isAtTop = linesBelow.length >= Math.max(lines.length + 2, 0.7 * otherLines.length);
-  const smallHeight = computeQuantile(
-    otherLines.map(line => line.height),
-    0.15,
-  );
-  return isAtTop && getTextHeight(lines) < 1.12 * smallHeight ? -1 : 1;
+  if (!top || !context.expectsSender) return 1;
+  const labelLines = context.lines.filter(line => line.groupIndex === top.groupIndex);
+  const linesBelow = labelLines.filter(line => line.y > top.y);
+  const isAtTop = linesBelow.length >= Math.max(lines.length + 1, 0.5 * labelLines.length);
+  return isAtTop && getTextHeight(lines) <= 1.05 * getTextHeight(labelLines) ? 0.1 : 1;
 }
 
-/** Chooses the addressee's and the sender's among `blocks`. `labelLines` are all lines of the photo, read or not. */
-export function assignRoles(blocks: AddressBlock[], labelLines: TextLine[]): AddressRoles {
-  const candidates = blocks.filter(block => !isPostOffice(block));
-  const addresses = candidates.filter(block => countAddressParts(block) > 0);
+function scoreBlock(block: AddressBlock, blocks: AddressBlock[], context: LabelContext): number {
+  const others = blocks.filter(other => other !== block);
+  if (block.marker) return scoreWording(block);
+  if (others.some(other => other.marker && other.marker !== 'sender')) return scoreWording(block) - 1;
 
-  const scoreBlock = (block: AddressBlock) => {
-    const others = addresses.filter(other => other !== block && other.marker !== 'recipient');
-    const layoutScore =
-      others.length > 0
-        ? Math.min(...others.map(other => compareLayout(block, other) + 2 - countAddressParts(other)))
-        : scoreLoneLayout(block, labelLines);
-    return scoreWording(block) + layoutScore;
-  };
-  const rankBlock = (block: AddressBlock) => scoreBlock(block) + 2 * countAddressParts(block);
+  const rivals = others.filter(other => !other.marker && countAddressParts(other) >= countAddressParts(block));
+  if (rivals.length > 0) return scoreWording(block) + Math.min(...rivals.map(rival => compareLayout(block, rival)));
+  const hasSender = others.some(other => other.marker === 'sender');
+  return scoreWording(block) + (hasSender ? 1 : scoreLoneLayout(block, context));
+}
 
-  const plausibleAddressees = candidates.filter(block => scoreBlock(block) > 0);
-  const addressee = findBest(plausibleAddressees, rankBlock);
-  const rivals = plausibleAddressees.filter(block => block !== addressee);
-  const isClear =
-    addressee &&
-    scoreBlock(addressee) >= CLEAR_MARGIN / 2 &&
-    rivals.every(rival => rankBlock(addressee) - rankBlock(rival) >= CLEAR_MARGIN);
+/** Chooses the addressee's and the sender's among `blocks`. */
+export function assignRoles(blocks: AddressBlock[], context: LabelContext): AddressRoles {
+  const candidates = blocks.filter(({lines}) => !lines.some(({text}) => POST_OFFICE.test(text)));
+  const [best, runnerUp] = candidates
+    .map(block => ({block, score: scoreBlock(block, candidates, context)}))
+    .filter(({score}) => score > 0)
+    .map(({block, score}) => ({block, score, rank: score + 2 * countAddressParts(block)}))
+    .sort((first, second) => second.rank - first.rank);
 
-  const plausibleSenders = candidates.filter(
-    block => block !== addressee && (block.marker === 'sender' || (!block.marker && countAddressParts(block) > 0)),
+  const possibleSenders = candidates.filter(
+    block => block !== best?.block && (block.marker === 'sender' || (!block.marker && countAddressParts(block) > 0)),
   );
-  const sender = findBest(plausibleSenders, block => 2 * countAddressParts(block) - scoreWording(block));
-  return {addressee, sender, addresseeConfidence: isClear ? 1 : DOUBTFUL_ROLE_CONFIDENCE};
+  return {
+    addressee: best?.block,
+    sender: findBest(possibleSenders, block => 2 * countAddressParts(block) - scoreWording(block)),
+    isAddresseeCertain: best !== undefined && Math.min(best.score, best.rank - (runnerUp?.rank ?? 0)) >= CLEAR_SCORE,
+  };
 }

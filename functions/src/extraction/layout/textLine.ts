@@ -1,6 +1,6 @@
 import {projectPoint, type Point, type Strip} from '../image/strip';
 import {computeMean} from '../statistics';
-import type {RecognizedText} from '../ocr/decodeText';
+import type {RecognizedText} from '../ocr/chooseReading';
 
 /** A line of text in the upright coordinates of its group. Its `text` is empty until it has been read. */
 export interface TextLine extends RecognizedText {

@@ -1,41 +1,101 @@
-import {computeMean} from '../statistics';
+import {computeMean, computeSum} from '../statistics';
+import {scoreWord} from '../wording/lexicon';
 
-/** The network was trained mostly on Chinese, and gives the space between Latin words a low probability. */
-const SPACE_THRESHOLD = 0.05;
-const LATIN_CHARACTER = /^[!-~À-ÖØ-öø-ž（），：＃]?$/;
+/** The characters of addresses and tracking numbers, including the full-width punctuation that the network prefers. */
+const LABEL_CHARACTER = /^[A-Za-z\dÀ-ÖØ-öø-ž#&'()*,./:@ （），：-]?$/;
+const WORD_CHARACTER = /[\p{L}\d]/u;
+/** The network was trained mostly on Chinese, and underrates the space between Latin words by about this factor. */
+const SPACE_BOOST = 10;
+const MIN_CHARACTER_PROBABILITY = 0.004;
+const MAX_BRANCH_COUNT = 5;
+const BEAM_WIDTH = 24;
+const MIN_RELATIVE_WEIGHT = 0.001;
 
-export interface RecognizedText {
+export interface Reading {
   text: string;
-  /** From 0 to 1: the mean of the characters' average probability and their lowest one. */
-  confidence: number;
+  /** The network's probability of `text`, multiplied by the lexicon's preference for its words. */
+  weight: number;
 }
 
-/** Returns a greedy CTC decoder for the recogniser's output that considers only Latin characters. */
-export function createTextDecoder(alphabet: string[]): (probabilities: Float32Array) => RecognizedText {
-  const latinIndexes = [...alphabet.keys()].filter(index => LATIN_CHARACTER.test(alphabet[index] ?? ' '));
+export interface DecodedText {
+  readings: Reading[];
+  /** From 0 to 1: the average probability of the likeliest character, over the steps that hold one. */
+  legibility: number;
+}
+
+/** A character that one step along the line may hold. The empty character is the CTC blank. */
+interface Option {
+  character: string;
+  probability: number;
+}
+
+interface Hypothesis extends Reading {
+  /** The unfinished word at the end of `text`, which is not yet in `weight`. */
+  word: string;
+  /** CTC reads a character that repeats without a blank between as one. */
+  previousCharacter: string;
+}
+
+function extendHypothesis(hypothesis: Hypothesis, {character, probability}: Option): Hypothesis {
+  const {text, word, previousCharacter} = hypothesis;
+  const weight = hypothesis.weight * probability;
+  const isRedundantSpace = character === ' ' && (text === '' || text.endsWith(' '));
+  if (character === '' || character === previousCharacter || isRedundantSpace) {
+    return {text, word, weight, previousCharacter: character};
+  }
+  return WORD_CHARACTER.test(character)
+    ? {text: text + character, word: word + character, weight, previousCharacter: character}
+    : {text: text + character, word: '', weight: weight * Math.exp(scoreWord(word)), previousCharacter: character};
+}
+
+/** Merges the hypotheses that have the same text and state, and keeps the heaviest. */
+function pruneBeam(hypotheses: Hypothesis[]): Hypothesis[] {
+  const merged = new Map<string, Hypothesis>();
+  for (const hypothesis of hypotheses) {
+    const key = `${hypothesis.text}\n${hypothesis.previousCharacter}`;
+    merged.set(key, {...hypothesis, weight: hypothesis.weight + (merged.get(key)?.weight ?? 0)});
+  }
+  const ranked = [...merged.values()].sort((first, second) => second.weight - first.weight);
+  const minWeight = (ranked[0]?.weight ?? 0) * MIN_RELATIVE_WEIGHT;
+  return ranked.slice(0, BEAM_WIDTH).filter(({weight}) => weight >= minWeight);
+}
+
+/** Returns the likeliest characters of one step, with their probabilities normalised over the label's characters. */
+function listOptions(stepProbabilities: Float32Array, characters: [number, string][]): Option[] {
+  const options: Option[] = [];
+  for (const [index, character] of characters) {
+    const probability = (stepProbabilities[index] ?? 0) * (character === ' ' ? SPACE_BOOST : 1);
+    if (probability >= MIN_CHARACTER_PROBABILITY) options.push({character, probability});
+  }
+  if (options.length === 0) return [{character: '', probability: 1}];
+  const total = Math.max(1, computeSum(options.map(({probability}) => probability)));
+  return options
+    .sort((first, second) => second.probability - first.probability)
+    .slice(0, MAX_BRANCH_COUNT)
+    .map(({character, probability}) => ({character, probability: probability / total}));
+}
+
+/**
+ * Returns a CTC beam-search decoder for the recogniser's output, which has one probability for each step and each entry
+ * of `alphabet`. Where the network is unsure, the lexicon decides; it cannot add a character that the network rules out.
+ */
+export function createTextDecoder(alphabet: string[]): (probabilities: Float32Array) => DecodedText {
+  const characters = [...alphabet.entries()]
+    .filter(([, character]) => LABEL_CHARACTER.test(character))
+    .map(([index, character]): [number, string] => [index, character.normalize('NFKC')]);
 
   return probabilities => {
-    let text = '';
-    let previousIndex = 0;
-    let hasPendingSpace = false;
-    const characterProbabilities: number[] = [];
+    const steps: Option[][] = [];
     for (let offset = 0; offset < probabilities.length; offset += alphabet.length) {
-      const getProbability = (index: number) => probabilities[offset + index] ?? 0;
-      const index = latinIndexes.reduce((best, next) => (getProbability(next) > getProbability(best) ? next : best));
-      const spaceProbability = getProbability(alphabet.length - 1);
-      const isSpace = spaceProbability > getProbability(index);
-      if (index === 0 || isSpace) {
-        hasPendingSpace ||= spaceProbability > SPACE_THRESHOLD;
-      } else if (index === previousIndex) {
-        characterProbabilities.push(Math.max(characterProbabilities.pop() ?? 0, getProbability(index)));
-      } else {
-        text += `${hasPendingSpace ? ' ' : ''}${alphabet[index]}`;
-        characterProbabilities.push(getProbability(index));
-        hasPendingSpace = false;
-      }
-      previousIndex = isSpace ? 0 : index;
+      steps.push(listOptions(probabilities.subarray(offset, offset + alphabet.length), characters));
     }
-    const confidence = text ? (computeMean(characterProbabilities) + Math.min(...characterProbabilities)) / 2 : 0;
-    return {text: text.normalize('NFKC').trim(), confidence};
+    let beam: Hypothesis[] = [{text: '', word: '', weight: 1, previousCharacter: ''}];
+    for (const options of steps) {
+      beam = pruneBeam(beam.flatMap(hypothesis => options.map(option => extendHypothesis(hypothesis, option))));
+    }
+    return {
+      readings: beam.map(({text, word, weight}) => ({text: text.trim(), weight: weight * Math.exp(scoreWord(word))})),
+      legibility: computeMean(steps.flatMap(([best]) => (best?.character.trim() ? best.probability : []))),
+    };
   };
 }

@@ -1,11 +1,9 @@
 import {openImage, renderImage, type GrayImage} from '../image/grayImage';
-import type {Strip} from '../image/strip';
+import {getStripPoint, sampleStrip, type Strip} from '../image/strip';
 import {computeMean} from '../statistics';
 import {fitStrip} from './fitStrip';
 import type {Model} from './models';
 
-/** The long edge of the detector's input. Below 800 pixels small print is lost. */
-const DETECTION_EDGE_PIXELS = 960;
 const DETECTOR_STRIDE = 32;
 const CORE_THRESHOLD = 0.3;
 const MIN_MEAN_PROBABILITY = 0.55;
@@ -37,17 +35,34 @@ function findComponents(probabilities: Float32Array, width: number): number[][] 
   return components;
 }
 
-/** Returns a strip for each line of text in `image`. A strip may point against the reading direction. */
-export async function detectText(detector: Model, image: GrayImage): Promise<Strip[]> {
-  const pixelSize = Math.max(image.width, image.height) / DETECTION_EDGE_PIXELS;
-  const scaleEdge = (edge: number) => Math.max(1, Math.round(edge / pixelSize / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
-  const [width, height] = [scaleEdge(image.width), scaleEdge(image.height)];
-  const probabilities = await detector(await renderImage(openImage(image).resize(width, height, {fit: 'fill'})));
+/** Resamples `region`, after shrinking the photo to the same scale so that thin strokes are averaged and not skipped. */
+async function sampleRegion(image: GrayImage, region: Strip, width: number, height: number): Promise<GrayImage> {
+  const scale = Math.min(1, width / region.length);
+  const scaleEdge = (edge: number) => Math.max(1, Math.round(edge * scale));
+  const scaledImage = await renderImage(
+    openImage(image).resize(scaleEdge(image.width), scaleEdge(image.height), {fit: 'fill'}),
+  );
+  const center = {x: region.center.x * scale, y: region.center.y * scale};
+  const scaledRegion = {...region, center, length: region.length * scale, height: region.height * scale};
+  return sampleStrip(scaledImage, scaledRegion, width, height);
+}
 
-  const convertToPoint = (index: number) => ({
-    x: (((index % width) + 0.5) * image.width) / width,
-    y: ((Math.floor(index / width) + 0.5) * image.height) / height,
-  });
+/**
+ * Returns a strip for each line of text in `region`; a strip may point against the reading direction. One pixel of the
+ * detector's input covers `pixelSize` pixels of the photo each way.
+ */
+export async function detectText(
+  detector: Model,
+  image: GrayImage,
+  region: Strip,
+  pixelSize: number,
+): Promise<Strip[]> {
+  const scaleEdge = (edge: number) => Math.max(1, Math.round(edge / pixelSize / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
+  const [width, height] = [scaleEdge(region.length), scaleEdge(region.height)];
+  const probabilities = await detector(await sampleRegion(image, region, width, height));
+
+  const convertToPoint = (index: number) =>
+    getStripPoint(region, ((index % width) + 0.5) / width, (Math.floor(index / width) + 0.5) / height);
   return findComponents(probabilities, width)
     .filter(component => component.length >= MIN_CORE_PIXEL_COUNT)
     .filter(component => computeMean(component.map(index => probabilities[index] ?? 0)) >= MIN_MEAN_PROBABILITY)

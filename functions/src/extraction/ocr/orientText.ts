@@ -1,5 +1,5 @@
 import type {GrayImage} from '../image/grayImage';
-import {reverseStrip, type Strip} from '../image/strip';
+import {getAspectRatio, reverseStrip, type Strip} from '../image/strip';
 import {computeMean, computeQuantile, computeSum, findBest} from '../statistics';
 import type {OcrModels} from './models';
 import {classifyDirection, recognizeText} from './recognizeText';
@@ -17,8 +17,6 @@ export interface TextGroup {
   angle: number;
   strips: Strip[];
 }
-
-const getAspectRatio = (strip: Strip) => strip.length / strip.height;
 
 /** Returns the signed angle from the axis `angle` to the axis of `strip`, between -90 and 90 degrees. */
 const getDeviation = (strip: Strip, angle: number) => Math.atan(Math.tan(strip.angle - angle));
@@ -64,8 +62,8 @@ async function isUpright(models: OcrModels, image: GrayImage, strips: Strip[]): 
   // The classifier is unsure of handwriting. The recogniser is slower, but reads upside-down text far worse.
   let confidenceGain = 0;
   for (const strip of longestStrips.slice(0, RECOGNIZED_STRIP_COUNT)) {
-    confidenceGain += (await recognizeText(models, image, strip)).confidence;
-    confidenceGain -= (await recognizeText(models, image, reverseStrip(strip))).confidence;
+    confidenceGain += (await recognizeText(models, image, strip)).legibility;
+    confidenceGain -= (await recognizeText(models, image, reverseStrip(strip))).legibility;
   }
   return confidenceGain + margin >= 0;
 }

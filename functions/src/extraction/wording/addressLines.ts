@@ -13,8 +13,9 @@ const STREET_TYPES =
 
 /** Matched against a line without spaces or punctuation. */
 const US_LOCALITY = new RegExp(`^([A-Z][A-Z015]{2,}?)(${STATE})(${DIGIT}{5})(${DIGIT}{4})?(USA?)?$`);
+const CANADIAN_LOCALITY = /^[A-Z015]{3,}[A-Z][\dO][A-Z][\dO][A-Z][\dO](CA|CANADA)?$/;
 const COMPACT_LOCALITIES = [
-  /^[A-Z015]{3,}[A-Z][\dO][A-Z][\dO][A-Z][\dO](CA|CANADA)?$/,
+  CANADIAN_LOCALITY,
   /^[A-Z]*[A-Z]{1,2}\d[A-Z\d]?[\dO][A-Z]{2}(GB|UK)?$/,
   new RegExp(`^[A-Z]{3,}(${AUSTRALIAN_STATES})\\d{4}$`),
 ];
@@ -68,7 +69,10 @@ export function countDigits(text: string): number {
 /** Returns the town, state and ZIP code of a US locality line, with OCR's confusions still in them. */
 export function parseUsLocality(text: string) {
   const [, town, state, zipCode, zipExtension] = US_LOCALITY.exec(compactText(text)) ?? [];
-  return town && state && zipCode && countDigits(zipCode) >= 2 ? {town, state, zipCode, zipExtension} : null;
+  if (!town || !state || !zipCode) return null;
+  // "ANH HAMMES 2415" is not in Maine: a ZIP code with letters needs a state that stands apart from the town.
+  const isStateSeparate = new RegExp(`^(\\W*\\w){${town.length}}\\W`).test(text);
+  return countDigits(zipCode) >= (isStateSeparate ? 2 : 5) ? {town, state, zipCode, zipExtension} : null;
 }
 
 export function isStreetLine(text: string): boolean {
@@ -83,6 +87,10 @@ export function isLocalityLine(text: string): boolean {
     COMPACT_LOCALITIES.some(pattern => pattern.test(compactText(text)) && countDigits(text) >= 2) ||
     OTHER_LOCALITIES.some(pattern => pattern.test(text))
   );
+}
+
+export function isCanadianLocality(text: string): boolean {
+  return CANADIAN_LOCALITY.test(compactText(text));
 }
 
 export function isCountryLine(text: string): boolean {

@@ -10,9 +10,9 @@ export interface Marker {
 /** Patterns that are markers wherever a line starts with them. */
 const DISTINCT_MARKERS: [MarkerRole, RegExp][] = [
   ['finalRecipient', /^U\.?S\.?P\.?S\.? ?DEL[I1L]VER(Y)? ?T[O0]/i],
-  ['sender', /^((SH[I1L]P(PED)?|SENT) ?FR[O0]M|RETURN ?(ADDRESS|T[O0])|IF ?UNDELIVER\w+.*RETURN ?T[O0])/i],
+  ['sender', /^((SH[I1L]P(PED)?|SENT) ?FR[O0]M|RETUR[NM] ?(ADDRESS|T[O0])|IF ?UNDELIVER\w+.*RETURN ?T[O0])/i],
   ['sender', /^FR[O0]M ?\/ ?DE/i],
-  ['recipient', /^(SH[I1L]P ?T[O0]|DELIVER(Y)? ?(T[O0]|ADDRESS)|SEND ?T[O0]|T[O0] ?\/ ?[AÀ]\b)/i],
+  ['recipient', /^(SH[I1L]P ?T[O0]|DELIVER(Y)? ?(T[O0]|ADDRESS)|SEND ?T[O0]|T[O0] ?\/ ?[AÀ]\b|T[O0][I1L][AÀ]$)/i],
 ];
 
 const SENDER_WORDS = 'FR[O0]M|SENDER|SHIPPER|ABSENDER|AVS[AÄ]NDARE|AVSENDER|AFZENDER|EXP[EÉ]DITEUR|REMITENTE|MITTENTE';

@@ -36,7 +36,7 @@ const ORGANISATION_WORDS = new Set(
     'systems tech technologies technology therapeutics tower towers trading union university ventures village works'
   ).split(' '),
 );
-/** OCR loses spaces, so a word this long also counts at the end of a longer one. */
+/** OCR loses and adds spaces, so a word this long also counts as the last letters of a line. */
 const MIN_SUFFIX_LENGTH = 7;
 
 export type NameKind = 'person' | 'organisation' | 'department';
@@ -49,7 +49,7 @@ export interface NameLine {
 
 function containsWord(words: string[], vocabulary: Set<string>): boolean {
   const suffixes = [...vocabulary].filter(word => word.length >= MIN_SUFFIX_LENGTH);
-  return words.some(word => vocabulary.has(word) || suffixes.some(suffix => word.endsWith(suffix)));
+  return words.some(word => vocabulary.has(word)) || suffixes.some(suffix => words.join('').endsWith(suffix));
 }
 
 function classifyName(name: string): NameKind {

@@ -54,6 +54,11 @@ export function findDesignatedUnit(text: string): UnitMatch | null {
   return createMatch(text, match ?? UNIT_BEFORE_BUILDING.exec(text) ?? UNIT_AFTER_BUILDING.exec(text));
 }
 
+/** Finds the unit that Canadian addresses put before the street number: "28D-415 Alder St". */
+export function findCivicUnit(text: string): UnitMatch | null {
+  return createMatch(text, /^([A-Z]?\d{1,5}[A-Z]?) ?- ?(?=\d)/i.exec(text));
+}
+
 /** Finds a unit with no designator: alone on its line, after the street, or after a name, as in "A. Ruiz 4B". */
 export function findBareUnit(text: string, lineKind: 'name' | 'street'): UnitMatch | null {
   const pattern = lineKind === 'name' ? UNIT_AFTER_NAME : UNIT_AFTER_STREET;

@@ -1,0 +1,27 @@
+import {normalizeText} from '@postnook/domain/text/normalize';
+import {requirePackage} from '../packageFiles';
+
+const ADDRESS_WORDS = new Set(
+  (
+    'to from ship attn return address deliver apt unit ste suite room rm box flat campus hall floor bldg st street ave ' +
+    'avenue rd road dr drive ln lane ct court blvd way pkwy north south east west inc llc ltd'
+  ).split(' '),
+);
+
+let knownNames: Set<string> | undefined;
+
+/** Tells whether `word` is among the 197,000 given names and surnames of `humannames`, which loads on first use. */
+export function isKnownName(word: string): boolean {
+  knownNames ??= new Set(Object.keys(requirePackage('humannames')).map(name => name.toLowerCase()));
+  return knownNames.has(normalizeText(word));
+}
+
+/** Returns the natural logarithm of how much likelier `word` is in an address than arbitrary characters are. */
+export function scoreWord(word: string): number {
+  if (/^\d*$/.test(word)) return 0;
+  if (/\d/.test(word)) return /^[A-HJKMNP-Z]?\d+([A-HJ-NP-Z]|st|nd|rd|th)?$/.test(word) ? 0 : -1.5;
+  const casePenalty = /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}|^\p{Ll}/u.test(word.replace(/^Ma?c/, '')) ? 1 : 0;
+  if (ADDRESS_WORDS.has(word.toLowerCase())) return 1 + 0.4 * word.length - casePenalty;
+  // Most short strings are somebody's name, so they are little evidence.
+  return (word.length > 2 && isKnownName(word) ? 0.6 * (word.length - 2) : 0) - casePenalty;
+}
