@@ -1,17 +1,15 @@
-import {SECOND_MS} from '@postnook/domain/shared/time';
 import type {App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {createFirestorePushGateway} from './alerts/firestorePushGateway';
 import {createOcrLabelExtractor} from './extraction/ocrLabelExtractor';
+import {EXTRACTION_TIMEOUT_MS} from './extraction/runtimeOptions';
 import {createSmtpMailer} from './mail/smtpMailer';
 import {createFirestoreMediaStore} from './media/firestoreMediaStore';
 import type {Config} from './shared/config';
 import {createDatabase} from './shared/database';
 import type {Dependencies} from './shared/dependencies';
-
-const EXTRACTION_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** Builds the production implementation of every dependency. */
 export function createDependencies(app: App, config: Config): Dependencies {

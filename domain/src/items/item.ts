@@ -15,6 +15,8 @@ export const emailFailureSchema = z.object({
   reason: z.enum(['rejected', 'deferred', 'unreachable']),
   serverReply: z.string().nullable(),
   willRetry: z.boolean(),
+  /** The outbox entry that failed, which Resend repeats. */
+  emailId: z.string().optional(),
   at: timeSchema,
 });
 
@@ -37,7 +39,7 @@ export const itemSchema = documentSchema.extend({
   destinationAddress: z.string().nullable(),
   /** Holds only the fields that were read from the label and that staff have not confirmed. */
   fieldConfidence: z.partialRecord(labelFieldNameSchema, confidenceSchema),
-  /** `manual` once staff have entered the details; a reading is applied only while `pending`. */
+  /** `manual` once staff have entered or corrected the details; a reading is applied only while `pending`. */
   extractionStatus: z.enum(['pending', 'done', 'failed', 'manual']),
 
   /** The addressee of an inbound item, or the sender of an outbound one. */

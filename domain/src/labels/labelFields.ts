@@ -3,6 +3,10 @@ import {z} from 'zod';
 /** A field read with less confidence than this is highlighted for staff to check. */
 export const LOW_CONFIDENCE_THRESHOLD = 0.7;
 
+export function isLowConfidence(confidence: number | undefined): boolean {
+  return confidence !== undefined && confidence < LOW_CONFIDENCE_THRESHOLD;
+}
+
 /** The text fields of an item that are read from its label. `…Raw` fields describe the addressee as printed. */
 export const labelFieldNameSchema = z.enum([
   'carrier',

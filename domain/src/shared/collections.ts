@@ -16,6 +16,7 @@ export const COLLECTION_NAMES = [
   'spentTokens',
   'rateLimits',
   'supportRequests',
+  'appliedChanges',
 ] as const;
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number];

@@ -13,6 +13,7 @@ export const errorCodeSchema = z.enum([
   'rate_limited',
   // Sign-in and staff
   'wrong_credentials',
+  'too_many_sign_ins',
   'wrong_sign_in_code',
   'account_in_use',
   'last_admin',
@@ -33,11 +34,11 @@ export const errorCodeSchema = z.enum([
   'pickup_code_locked',
   // Requests
   'request_resolved',
+  'hold_date_passed',
+  'photo_required',
   // Recipients
   'email_in_use',
   'invalid_roster',
-  // Analytics
-  'export_too_large',
 ]);
 
 export type ErrorCode = z.infer<typeof errorCodeSchema>;

@@ -24,8 +24,13 @@ export interface TimeRange {
   end: number;
 }
 
+function getStartOfDay(calendarDate: string, timeZone: string): number {
+  const midnight = fromZonedTime(`${calendarDate}T00:00:00`, timeZone).getTime();
+  // Where daylight saving skips midnight, the library returns 23:00 of the day before.
+  return getCalendarDate(midnight, timeZone) === calendarDate ? midnight : midnight + HOUR_MS;
+}
+
 /** Returns the times that `calendarDate` spans in `timeZone`: 23 or 25 hours at a daylight-saving change. */
 export function getDayRange(calendarDate: string, timeZone: string): TimeRange {
-  const getStartOfDay = (date: string) => fromZonedTime(`${date}T00:00:00`, timeZone).getTime();
-  return {start: getStartOfDay(calendarDate), end: getStartOfDay(addCalendarDays(calendarDate, 1))};
+  return {start: getStartOfDay(calendarDate, timeZone), end: getStartOfDay(addCalendarDays(calendarDate, 1), timeZone)};
 }

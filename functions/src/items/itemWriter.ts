@@ -1,3 +1,4 @@
+import {getAnalyticsIndexFields} from '@postnook/domain/analytics/indexFields';
 import type {Item} from '@postnook/domain/items/item';
 import {applyItemChange, type ItemChange} from '@postnook/domain/items/itemChange';
 import {getSearchTokens} from '@postnook/domain/items/searchTokens';
@@ -7,7 +8,7 @@ import type {Dependencies} from '../shared/dependencies';
 
 /** Returns the stored form of `item`, with the index fields that derive from it. */
 export function addItemIndexFields(item: Item) {
-  return {...item, searchTokens: getSearchTokens(item)};
+  return {...item, ...getAnalyticsIndexFields(item), searchTokens: getSearchTokens(item)};
 }
 
 export async function readItem({database}: Dependencies, transaction: Transaction, orgId: string, itemId: string) {

@@ -1,0 +1,70 @@
+import type {Recipient} from '../recipients/recipient';
+import {splitWords} from '../text/normalize';
+
+interface IndexEntry {
+  recipient: Recipient;
+  /** Normalized words, name first, each behind a space: a word's prefix is then a substring. */
+  searchText: string;
+  unitKey: string;
+}
+
+export type RecipientIndex = readonly IndexEntry[];
+
+// A roster update replaces only the changed recipients, so the entries of the others are reused.
+const entryCache = new WeakMap<Recipient, IndexEntry>();
+const indexCache = new WeakMap<object, RecipientIndex>();
+
+function getEntry(recipient: Recipient): IndexEntry {
+  let entry = entryCache.get(recipient);
+  if (!entry) {
+    const {name, unit, businessName, aliases} = recipient;
+    const unitKey = splitWords(unit ?? '').join('');
+    const words = splitWords([name, ...aliases, businessName ?? '', unit ?? ''].join(' '));
+    entry = {recipient, searchText: ` ${words.join(' ')} ${unitKey}`, unitKey};
+    entryCache.set(recipient, entry);
+  }
+  return entry;
+}
+
+/** Returns the recipients sorted by name and prepared for `searchRecipients`. */
+export function getRecipientIndex(recipientsById: ReadonlyMap<string, Recipient>): RecipientIndex {
+  let index = indexCache.get(recipientsById);
+  if (!index) {
+    index = Array.from(recipientsById.values(), getEntry).sort((left, right) =>
+      left.searchText < right.searchText ? -1 : 1,
+    );
+    indexCache.set(recipientsById, index);
+  }
+  return index;
+}
+
+interface SearchOptions {
+  includeArchived?: boolean;
+  maxCount?: number;
+}
+
+/**
+ * Returns the recipients whose name, aliases, unit or business has a word that starts with each word of `query`.
+ * Those in exactly that unit come first, then those whose name starts with the query. A blank query matches everyone.
+ */
+export function searchRecipients(
+  index: RecipientIndex,
+  query: string,
+  {includeArchived = false, maxCount = Infinity}: SearchOptions = {},
+): Recipient[] {
+  const words = splitWords(query);
+  const prefixes = words.map(word => ` ${word}`);
+  const unitKey = words.join('');
+  const namePrefix = prefixes.join('');
+  const inUnit: Recipient[] = [];
+  const byNameStart: Recipient[] = [];
+  const others: Recipient[] = [];
+
+  for (const entry of index) {
+    if (entry.recipient.archived && !includeArchived) continue;
+    if (unitKey && entry.unitKey === unitKey) inUnit.push(entry.recipient);
+    else if (entry.searchText.startsWith(namePrefix)) byNameStart.push(entry.recipient);
+    else if (prefixes.every(prefix => entry.searchText.includes(prefix))) others.push(entry.recipient);
+  }
+  return inUnit.concat(byNameStart, others).slice(0, maxCount);
+}

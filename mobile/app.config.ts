@@ -1,0 +1,49 @@
+import type {ExpoConfig} from 'expo/config';
+import {version} from './package.json';
+
+const NAVY = '#0F172A';
+const APP_ID = 'app.postnook.mailroom';
+const CAMERA_PERMISSION =
+  'Postnook uses the camera to read parcel labels, scan pickup codes and record proof of pickup.';
+
+const config: ExpoConfig = {
+  name: 'Postnook',
+  slug: 'postnook',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {bundleIdentifier: APP_ID, buildNumber: '1', config: {usesNonExemptEncryption: false}},
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: NAVY,
+    },
+    // Saved lists and queued photos hold names and addresses, so they stay out of cloud backups.
+    allowBackup: false,
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
+  },
+  plugins: [
+    ['expo-camera', {cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false}],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Postnook opens your photos so that you can add a parcel label or your logo.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-local-authentication', {faceIDPermission: 'Postnook uses Face ID to unlock the app.'}],
+    ['expo-splash-screen', {image: './assets/splash.png', imageWidth: 160, backgroundColor: NAVY}],
+    'expo-secure-store',
+    'expo-font',
+    'expo-image',
+    '@sentry/react-native/expo',
+  ],
+};
+
+export default config;

@@ -1,0 +1,26 @@
+const {transformIgnorePatterns} = require('jest-expo/jest-preset');
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  rootDir: '..',
+  roots: ['<rootDir>/mobile', '<rootDir>/dev/app'],
+  testMatch: ['<rootDir>/mobile/**/*.test.{ts,tsx}'],
+  testEnvironment: '<rootDir>/dev/app/testing/jest/environment.js',
+  resolver: '<rootDir>/dev/app/testing/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/dev/app/testing/jest/nativeMocks.tsx', '<rootDir>/dev/app/testing/jest/setUp.ts'],
+  moduleNameMapper: {'^@app/(.*)$': '<rootDir>/mobile/src/$1'},
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {presets: ['babel-preset-expo'], caller: {name: 'metro', bundler: 'metro', platform: 'ios'}},
+    ],
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
+    pattern.replace('.pnpm|', '.pnpm|@notifee|@shopify|@marceloterreiro|gifted-charts-core|standard-navigation|'),
+  ),
+  testTimeout: 120_000,
+  // The timers that expire unused queries outlast the tests.
+  forceExit: true,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+};

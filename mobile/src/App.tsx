@@ -1,0 +1,45 @@
+import {useFonts} from 'expo-font';
+import {hide as hideSplashScreen} from 'expo-splash-screen';
+import {useEffect} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import '@app/i18n';
+import {AppErrorBoundary} from '@app/components/error-boundary';
+import {ToastHost} from '@app/components/toast-host';
+import {useSession} from '@app/hooks/useSession';
+import {RootNavigator} from '@app/navigation/RootNavigator';
+import {RuntimeProvider} from '@app/providers/RuntimeProvider';
+import {ThemeProvider} from '@app/providers/ThemeProvider';
+import type {Services} from '@app/services/services';
+import {FONT_SOURCES} from '@app/theme/fonts';
+
+function AppContent() {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isReady = useSession().isLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  return isReady ? <RootNavigator /> : null;
+}
+
+export function App({services}: {services: Services}) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <RuntimeProvider services={services}>
+            <ThemeProvider>
+              <AppErrorBoundary>
+                <AppContent />
+              </AppErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
+          </RuntimeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,15 @@
+import {createStylesHook} from '@app/theme/createStylesHook';
+import {MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
+
+export const useStyles = createStylesHook(({colors}) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: MIN_TOUCH_SIZE + 2,
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.thumbnail,
+  },
+  checked: {backgroundColor: colors.muted},
+}));

@@ -1,0 +1,14 @@
+import {createStylesHook} from '@app/theme/createStylesHook';
+import {MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
+
+export const useStyles = createStylesHook(({colors}) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xxs,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.muted,
+  },
+  target: {flex: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: space.xxs},
+  segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.sheet},
+  selected: {backgroundColor: colors.primary},
+}));

@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@app/components/app-text';
+import {useStyles} from './styles';
+
+const MAX_LARGE_TEXT_LENGTH = 3;
+
+export function ShelfBadge({location}: {location: string | null}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  if (!location) return null;
+  return (
+    <View style={styles.badge}>
+      <AppText variant="caption" color="textSecondary">
+        {t('common.shelf')}
+      </AppText>
+      <AppText
+        variant={location.length <= MAX_LARGE_TEXT_LENGTH ? 'heading' : 'body'}
+        weight="bold"
+        align="center"
+        numberOfLines={2}
+        style={styles.name}
+      >
+        {location}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import {createStylesHook} from '@app/theme/createStylesHook';
+import {radius, space} from '@app/theme/tokens';
+
+export const useStyles = createStylesHook(({colors}) => ({
+  badge: {
+    minWidth: 48,
+    maxWidth: 84,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    paddingTop: space.xxs,
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.muted,
+  },
+  name: {marginTop: -space.xxs},
+}));

@@ -1,0 +1,45 @@
+import type {Suggestion} from '@postnook/domain/items/item';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {Avatar} from '@app/components/avatar';
+import {ListRow} from '@app/components/list-row';
+import {Pill} from '@app/components/pill';
+import {useRecipient} from '@app/hooks/useRoster';
+import {formatPercent, formatRecipientDetails, joinParts} from '@app/utils/format';
+
+interface SuggestionRowProps {
+  suggestion: Suggestion;
+  onChoose: (recipient: Recipient) => void;
+  isLoading?: boolean;
+}
+
+/** A person whom a label may name, with a one-tap Choose. */
+export function SuggestionRow({suggestion, onChoose, isLoading}: SuggestionRowProps) {
+  const {t} = useTranslation();
+  const recipient = useRecipient(suggestion.recipientId);
+  if (!recipient) return null;
+
+  const chooseButton = (
+    <AppButton
+      label={t('common.suggestion.choose')}
+      accessibilityLabel={t('common.suggestion.chooseName', {name: recipient.name})}
+      variant="secondary"
+      size="compact"
+      requiresConnection
+      isLoading={isLoading}
+      onPress={() => onChoose(recipient)}
+    />
+  );
+  return (
+    <ListRow
+      leading={<Avatar name={recipient.name} />}
+      title={recipient.name}
+      subtitle={joinParts(
+        formatRecipientDetails(recipient),
+        t('common.suggestion.score', {percent: formatPercent(suggestion.score)}),
+      )}
+      trailing={recipient.archived ? <Pill tone="neutral" label={t('common.movedOut')} /> : chooseButton}
+    />
+  );
+}

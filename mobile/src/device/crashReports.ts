@@ -1,0 +1,24 @@
+import * as Sentry from '@sentry/react-native';
+
+/** Keeps error types and stack traces. Messages are dropped too, because one can quote a name or an address. */
+export function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+  const {user, request, breadcrumbs, extra, message, ...rest} = event;
+  const exceptions = event.exception?.values?.map(exception => ({...exception, value: undefined}));
+  const device = {...event.contexts?.device, name: undefined};
+  return {...rest, contexts: {...event.contexts, device}, exception: {values: exceptions}};
+}
+
+/** Starts Sentry and returns the function that reports a handled error. Without a `dsn`, nothing is reported. */
+export function startCrashReports(dsn: string | undefined, release: string): (error: unknown) => void {
+  if (!dsn) return () => undefined;
+  Sentry.init({
+    dsn,
+    release,
+    sendDefaultPii: false,
+    attachScreenshot: false,
+    attachViewHierarchy: false,
+    maxBreadcrumbs: 0,
+    beforeSend: removePersonalData,
+  });
+  return error => void Sentry.captureException(error);
+}

@@ -1,0 +1,22 @@
+import type {Callable, CallableRequest, CallableResponse} from '@postnook/domain/shared/callable';
+import {SECOND_MS} from '@postnook/domain/shared/time';
+import {httpsCallable, type Functions} from 'firebase/functions';
+import {convertToAppError} from './errors';
+
+const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
+
+export async function callFunction<Contract extends Callable>(
+  functions: Functions,
+  contract: Contract,
+  request: CallableRequest<Contract>,
+): Promise<CallableResponse<Contract>> {
+  const timeout = contract.timeoutMs ?? DEFAULT_TIMEOUT_MS;
+  try {
+    const {data} = await httpsCallable<unknown, CallableResponse<Contract>>(functions, contract.name, {timeout})(
+      request,
+    );
+    return data;
+  } catch (error) {
+    throw convertToAppError(error);
+  }
+}

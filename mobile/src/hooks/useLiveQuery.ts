@@ -1,0 +1,47 @@
+import {hashKey, skipToken, useIsRestoring, useQuery, useQueryClient, type QueryMeta} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
+import type {LiveSource, Scope} from '@app/firebase/documents';
+import {useRuntime, useScope} from './contexts';
+import type {AppQueryKey} from './queryKeys';
+import {getVisibleError, type QueryResult} from './queryResult';
+import {useIsOnline} from './useConnection';
+
+interface LiveQueryOptions {
+  enabled?: boolean;
+  meta?: QueryMeta;
+}
+
+/** Feeds a Firestore listener into the query cache. `queryKey` must hold everything that `getSource` depends on. */
+export function useLiveQuery<Data>(
+  queryKey: AppQueryKey,
+  getSource: (scope: Scope) => LiveSource<Data>,
+  {enabled = true, meta}: LiveQueryOptions = {},
+): QueryResult<Data> {
+  const {backend} = useRuntime();
+  const scope = useScope();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isListening = useIsRestoring() === false && enabled && isOnline;
+  const {data, dataUpdatedAt} = useQuery<Data>({queryKey, queryFn: skipToken, meta});
+
+  const [retryCount, setRetryCount] = useState(0);
+  const subscriptionId = `${hashKey(queryKey)}:${retryCount}`;
+  const [failure, setFailure] = useState<{subscriptionId: string; error: Error} | null>(null);
+
+  const subscribe = useEffectEvent(() =>
+    backend.watch(
+      getSource(scope),
+      value => queryClient.setQueryData<Data>(queryKey, () => value),
+      error => setFailure({subscriptionId, error}),
+    ),
+  );
+  useEffect(() => (isListening ? subscribe() : undefined), [isListening, subscriptionId]);
+
+  const error = failure?.subscriptionId === subscriptionId ? failure.error : null;
+  return {
+    data,
+    error: enabled ? getVisibleError(data, error, isOnline) : null,
+    retry: () => setRetryCount(count => count + 1),
+    updatedAt: dataUpdatedAt,
+  };
+}

@@ -1,0 +1,6 @@
+import {useStore} from 'zustand';
+import {useRuntime} from './contexts';
+
+export function useSession() {
+  return useStore(useRuntime().sessionStore);
+}

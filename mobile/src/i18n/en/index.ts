@@ -1,0 +1,37 @@
+import {alerts} from './alerts';
+import {analytics} from './analytics';
+import {auth} from './auth';
+import {biometrics} from './biometrics';
+import {common} from './common';
+import {errors} from './errors';
+import {home} from './home';
+import {intake} from './intake';
+import {outbound} from './outbound';
+import {packages} from './packages';
+import {pickup} from './pickup';
+import {recipients} from './recipients';
+import {requests} from './requests';
+import {search} from './search';
+import {settings} from './settings';
+import {staff} from './staff';
+import {support} from './support';
+
+export const en = {
+  alerts,
+  analytics,
+  auth,
+  biometrics,
+  common,
+  errors,
+  home,
+  intake,
+  outbound,
+  packages,
+  pickup,
+  recipients,
+  requests,
+  search,
+  settings,
+  staff,
+  support,
+};

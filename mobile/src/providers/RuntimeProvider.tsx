@@ -1,0 +1,25 @@
+import {focusManager, onlineManager, QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState, type PropsWithChildren} from 'react';
+import {AppState} from 'react-native';
+import {RuntimeContext} from '@app/hooks/contexts';
+import {createRuntime} from '@app/services/runtime';
+import type {Services} from '@app/services/services';
+import {createQueryClient} from './queryClient';
+
+export function RuntimeProvider({services, children}: PropsWithChildren<{services: Services}>) {
+  const [runtime] = useState(() => createRuntime(services));
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => runtime.start(), [runtime]);
+  useEffect(() => services.connectivity.subscribe(isConnected => onlineManager.setOnline(isConnected)), [services]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,29 @@
+import {putMediaCallable} from '@postnook/domain/media/callables';
+import type {MediaStore} from '@postnook/domain/media/mediaStore';
+import {AppError} from '@postnook/domain/shared/errors';
+import {fromByteArray} from 'base64-js';
+import {Bytes, doc} from 'firebase/firestore';
+import {z} from 'zod';
+import {callFunction} from '@app/firebase/callables';
+import type {FirebaseClient} from '@app/firebase/client';
+import {fetchDocument} from '@app/firebase/documents';
+import type {FileStore} from '@app/services/services';
+
+const mediaDocumentSchema = z.object({bytes: z.custom<Bytes>(value => value instanceof Bytes)});
+
+/** Uploads through the `putMedia` callable, and keeps each downloaded image in `cacheFiles`. */
+export function createFirestoreMediaStore({firestore, functions}: FirebaseClient, cacheFiles: FileStore): MediaStore {
+  return {
+    async put(key, bytes, mime) {
+      await callFunction(functions, putMediaCallable, {key, base64: fromByteArray(bytes), mime});
+    },
+
+    async url(key) {
+      const cachedUri = await cacheFiles.getFileUri(key);
+      if (cachedUri) return cachedUri;
+      const document = await fetchDocument(doc(firestore, 'media', key), mediaDocumentSchema);
+      if (!document) throw new AppError('not_found', `Media ${key} does not exist`);
+      return cacheFiles.writeFile(key, document.bytes.toUint8Array());
+    },
+  };
+}

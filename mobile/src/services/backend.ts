@@ -1,0 +1,125 @@
+import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
+import {AppError, hasErrorCode} from '@postnook/domain/shared/errors';
+import {SECOND_MS} from '@postnook/domain/shared/time';
+import {withTimeout} from '@postnook/domain/shared/timeout';
+import {callFunction} from '@app/firebase/callables';
+import type {FirebaseClient} from '@app/firebase/client';
+import type {LiveSource} from '@app/firebase/documents';
+import {convertToAppError} from '@app/firebase/errors';
+import type {ConnectionStore} from '@app/store/connectionStore';
+import type {SessionStore} from '@app/store/sessionStore';
+import type {SessionService} from './sessionService';
+
+const READ_TIMEOUT_MS = 10 * SECOND_MS;
+
+function isRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'permission_denied', 'unauthenticated');
+}
+
+interface BackendDependencies {
+  firebase: FirebaseClient;
+  sessionService: Pick<SessionService, 'refreshSession' | 'signOut'>;
+  sessionStore: SessionStore;
+  connectionStore: ConnectionStore;
+}
+
+/** Applies the app's policy to every request: offline and timeout states, and sign-out on a repeated refusal. */
+export function createBackend({firebase, sessionService, sessionStore, connectionStore}: BackendDependencies) {
+  const getSessionUid = () => sessionStore.getState().session?.uid;
+
+  function setServerResponding(isServerResponding: boolean): void {
+    if (connectionStore.getState().isServerResponding !== isServerResponding)
+      connectionStore.setState({isServerResponding});
+  }
+
+  /** Ends the session of `uid`, unless someone else has signed in since its request started. */
+  async function endRefusedSession(uid: string | undefined): Promise<void> {
+    if (uid && uid === getSessionUid()) await sessionService.signOut({wasRefused: true});
+  }
+
+  async function runOnce<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
+    if (!connectionStore.getState().isConnected) throw new AppError('offline', 'The device has no connection');
+    try {
+      const value = await sendRequest();
+      setServerResponding(true);
+      return value;
+    } catch (error) {
+      const appError = convertToAppError(error);
+      if (appError.code === 'timeout') setServerResponding(false);
+      throw appError;
+    }
+  }
+
+  /** Runs a request that has a timeout of its own. After a refusal it refreshes the token and tries once more. */
+  async function run<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
+    const uid = getSessionUid();
+    try {
+      return await runOnce(sendRequest);
+    } catch (error) {
+      if (!isRefusal(error) || !uid || uid !== getSessionUid()) throw error;
+    }
+    try {
+      await sessionService.refreshSession();
+      return await runOnce(sendRequest);
+    } catch (error) {
+      if (isRefusal(error)) await endRefusedSession(uid);
+      throw error;
+    }
+  }
+
+  /** Subscribes to `source`. It reports a `timeout` when the first value is late, and keeps listening. */
+  function watch<Value>(
+    source: LiveSource<Value>,
+    onValue: (value: Value) => void,
+    onError: (error: AppError) => void,
+  ) {
+    const uid = getSessionUid();
+    let isActive = true;
+    let hasRefreshedToken = false;
+
+    const timer = setTimeout(() => {
+      setServerResponding(false);
+      onError(new AppError('timeout', `A listener got no value within ${READ_TIMEOUT_MS} ms`));
+    }, READ_TIMEOUT_MS);
+
+    function handleValue(value: Value): void {
+      clearTimeout(timer);
+      hasRefreshedToken = false;
+      setServerResponding(true);
+      onValue(value);
+    }
+
+    function handleError(error: AppError): void {
+      if (!isActive) return;
+      if (isRefusal(error) && !hasRefreshedToken) {
+        hasRefreshedToken = true;
+        sessionService.refreshSession().then(() => {
+          if (isActive) unsubscribe = source(handleValue, handleError);
+        }, handleError);
+        return;
+      }
+      clearTimeout(timer);
+      if (isRefusal(error)) void endRefusedSession(uid);
+      onError(error);
+    }
+
+    let unsubscribe = source(handleValue, handleError);
+    return () => {
+      isActive = false;
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }
+
+  return {
+    run,
+    watch,
+    /** Runs a Firestore request, which the SDK would otherwise wait for without a limit. */
+    runWithTimeout: <Value>(sendRequest: () => Promise<Value>, timeoutMs = READ_TIMEOUT_MS) =>
+      run(() => withTimeout(sendRequest(), timeoutMs)),
+    call: <Contract extends Callable>(contract: Contract, request: CallableRequest<Contract>) =>
+      run(() => callFunction(firebase.functions, contract, request)),
+  };
+}
+
+export type Backend = ReturnType<typeof createBackend>;

@@ -1,0 +1,184 @@
+import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
+import {changeItemsCallable} from '@postnook/domain/items/callables';
+import type {MediaStore} from '@postnook/domain/media/mediaStore';
+import {AppError, hasErrorCode, type ErrorCode} from '@postnook/domain/shared/errors';
+import {SECOND_MS} from '@postnook/domain/shared/time';
+import type {Capture, CaptureQueueStore} from '@app/store/captureQueueStore';
+import type {ConnectionStore} from '@app/store/connectionStore';
+import type {Backend} from './backend';
+import type {FileStore} from './services';
+
+const MAX_PARALLEL_UPLOADS = 2;
+const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
+
+/** Errors that the same capture would get again. Every other failure is retried. */
+const REFUSAL_CODES: ErrorCode[] = ['not_an_image', 'image_too_large', 'invalid_request', 'not_found', 'batch_full'];
+
+export type CaptureDetails = Pick<
+  Capture,
+  'id' | 'orgId' | 'direction' | 'batchId' | 'location' | 'takenBy' | 'takenAt'
+>;
+
+interface CaptureQueueDependencies {
+  queueStore: CaptureQueueStore;
+  connectionStore: ConnectionStore;
+  captureFiles: FileStore;
+  mediaStore: MediaStore;
+  backend: Pick<Backend, 'call' | 'run'>;
+  /** The delay before the first retry; it doubles with each further failure. */
+  retryDelayMs?: number;
+}
+
+/** Keeps each photo on the device until the server has confirmed its item. */
+export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
+  const {queueStore, connectionStore, captureFiles, mediaStore, backend, retryDelayMs = 2 * SECOND_MS} = dependencies;
+  const uploadingIds = new Set<string>();
+  const createdBatchIds = new Set<string>();
+  const failureCounts = new Map<string, number>();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  let activeOrgId: string | null = null;
+
+  const findCapture = (id: string) => queueStore.store.getState().captures.find(capture => capture.id === id);
+
+  async function deleteCapture(id: string): Promise<void> {
+    await queueStore.deleteCapture(id);
+    failureCounts.delete(id);
+    await captureFiles.deleteFile(id);
+  }
+
+  /** Requests go out under whoever is signed in, so an upload stops when its organisation's session ends. */
+  function assertSessionActive({id, orgId}: Capture): void {
+    if (orgId !== activeOrgId)
+      throw new AppError('unauthenticated', `No session for the organisation of capture ${id}`);
+  }
+
+  async function uploadCapture(capture: Capture): Promise<void> {
+    const {id, direction, batchId, location, takenBy, takenAt} = capture;
+    if (!capture.hasStarted) await queueStore.changeCapture(id, {hasStarted: true});
+    const bytes = await captureFiles.readFile(id);
+    if (!bytes) throw new AppError('not_found', `The photo file of capture ${id} is missing`);
+
+    if (batchId && !createdBatchIds.has(batchId)) {
+      assertSessionActive(capture);
+      await backend.call(createBatchCallable, {batchId, takenBy});
+      createdBatchIds.add(batchId);
+    }
+    assertSessionActive(capture);
+    await backend.run(() => mediaStore.put(id, bytes, 'image/jpeg'));
+    assertSessionActive(capture);
+    await backend.call(extractItemCallable, {itemId: id, direction, batchId, location, takenBy, takenAt});
+  }
+
+  async function removeItem(capture: Capture): Promise<void> {
+    assertSessionActive(capture);
+    try {
+      await backend.call(changeItemsCallable, {
+        changeId: capture.id,
+        itemIds: [capture.id],
+        change: {action: 'remove'},
+      });
+    } catch (error) {
+      // The upload never created the item, or staff have dealt with it since.
+      if (!hasErrorCode(error, 'not_found', 'item_closed', 'status_conflict')) throw error;
+    }
+  }
+
+  function scheduleRetry(id: string): void {
+    const failureCount = failureCounts.get(id) ?? 0;
+    failureCounts.set(id, failureCount + 1);
+    const timer = setTimeout(
+      () => {
+        retryTimers.delete(id);
+        startUploads();
+      },
+      Math.min(retryDelayMs * 2 ** failureCount, MAX_RETRY_DELAY_MS),
+    );
+    retryTimers.set(id, timer);
+  }
+
+  function cancelRetries(): void {
+    retryTimers.forEach(timer => clearTimeout(timer));
+    retryTimers.clear();
+    failureCounts.clear();
+  }
+
+  async function processCapture(capture: Capture): Promise<void> {
+    try {
+      if (!capture.isDiscarded) await uploadCapture(capture);
+      if (findCapture(capture.id)?.isDiscarded) await removeItem(capture);
+      await deleteCapture(capture.id);
+    } catch (error) {
+      if (!hasErrorCode(error, ...REFUSAL_CODES)) throw error;
+      if (findCapture(capture.id)?.isDiscarded) await deleteCapture(capture.id);
+      else await queueStore.changeCapture(capture.id, {refusalCode: error.code});
+    }
+  }
+
+  function startUploads(): void {
+    if (!connectionStore.getState().isConnected) return;
+    for (const capture of queueStore.store.getState().captures) {
+      if (uploadingIds.size >= MAX_PARALLEL_UPLOADS) return;
+      const {id, orgId, refusalCode} = capture;
+      if (orgId !== activeOrgId || refusalCode || uploadingIds.has(id) || retryTimers.has(id)) continue;
+
+      uploadingIds.add(id);
+      void processCapture(capture)
+        .catch(() => {
+          if (orgId === activeOrgId) scheduleRetry(id);
+        })
+        .finally(() => {
+          uploadingIds.delete(id);
+          startUploads();
+        });
+    }
+  }
+
+  return {
+    store: queueStore.store,
+
+    /** Uploads the captures of `orgId`, whoever took them, until the returned function is called. */
+    start(orgId: string): () => void {
+      activeOrgId = orgId;
+      const unsubscribeFromQueue = queueStore.store.subscribe(startUploads);
+      const unsubscribeFromConnection = connectionStore.subscribe((state, previous) => {
+        if (state.isConnected && !previous.isConnected) cancelRetries();
+        startUploads();
+      });
+      startUploads();
+      return () => {
+        activeOrgId = null;
+        unsubscribeFromQueue();
+        unsubscribeFromConnection();
+        cancelRetries();
+      };
+    },
+
+    /** Resolves once the photo and its queue entry are on disk. It never waits for the network. */
+    async addCapture(details: CaptureDetails, jpegBytes: Uint8Array): Promise<void> {
+      try {
+        await captureFiles.writeFile(details.id, jpegBytes);
+        await queueStore.addCapture({...details, hasStarted: false, isDiscarded: false, refusalCode: null});
+      } catch (error) {
+        await captureFiles.deleteFile(details.id);
+        throw new AppError('storage_full', `Capture ${details.id} could not be stored: ${String(error)}`);
+      }
+    },
+
+    /** Tries a refused capture again. One that a full batch refused moves to the batch `newBatchId`. */
+    async retryCapture(id: string, newBatchId: string): Promise<void> {
+      const batchFields = findCapture(id)?.refusalCode === 'batch_full' ? {batchId: newBatchId} : {};
+      await queueStore.changeCapture(id, {refusalCode: null, ...batchFields});
+    },
+
+    /** Drops a queued photo. When its upload has started, the item that it may have created is removed too. */
+    async discardCapture(id: string): Promise<void> {
+      if (findCapture(id)?.hasStarted || uploadingIds.has(id)) {
+        await queueStore.changeCapture(id, {isDiscarded: true, refusalCode: null});
+      } else {
+        await deleteCapture(id);
+      }
+    },
+  };
+}
+
+export type CaptureQueue = ReturnType<typeof createCaptureQueue>;

@@ -1,0 +1,39 @@
+import {createCaptureQueueStore} from '@app/store/captureQueueStore';
+import {createConnectionStore} from '@app/store/connectionStore';
+import {createPreferencesStore} from '@app/store/preferencesStore';
+import {createSessionStore} from '@app/store/sessionStore';
+import {createBackend} from './backend';
+import {createCaptureQueue} from './captureQueue';
+import type {Services} from './services';
+import {createSessionService} from './sessionService';
+
+/** Builds the stores and use cases of one launch of the app. */
+export function createRuntime(services: Services) {
+  const sessionStore = createSessionStore();
+  const connectionStore = createConnectionStore();
+  const preferencesStore = createPreferencesStore(services.storage);
+  const queueStore = createCaptureQueueStore(services.storage);
+  const sessionService = createSessionService(services, sessionStore);
+  const backend = createBackend({firebase: services.firebase, sessionService, sessionStore, connectionStore});
+  const {captureFiles, mediaStore} = services;
+  const captureQueue = createCaptureQueue({queueStore, connectionStore, captureFiles, mediaStore, backend});
+
+  queueStore.loading.catch(services.reportError);
+
+  function start(): () => void {
+    const stopSession = sessionService.start();
+    const unsubscribe = services.connectivity.subscribe(isConnected => {
+      if (isConnected !== connectionStore.getState().isConnected) {
+        connectionStore.setState({isConnected, isServerResponding: true});
+      }
+    });
+    return () => {
+      stopSession();
+      unsubscribe();
+    };
+  }
+
+  return {services, sessionStore, connectionStore, preferencesStore, sessionService, backend, captureQueue, start};
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;

@@ -1,0 +1,13 @@
+import {createStore} from 'zustand/vanilla';
+
+interface ConnectionState {
+  isConnected: boolean;
+  /** False from a timeout until the next response. */
+  isServerResponding: boolean;
+}
+
+export function createConnectionStore() {
+  return createStore<ConnectionState>(() => ({isConnected: true, isServerResponding: true}));
+}
+
+export type ConnectionStore = ReturnType<typeof createConnectionStore>;

@@ -1,0 +1,20 @@
+import {createJSONStorage, persist} from 'zustand/middleware';
+import {createStore} from 'zustand/vanilla';
+import type {KeyValueStorage} from '@app/services/services';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+/** Settings of this device, whoever is signed in. */
+interface PreferencesState {
+  appearance: Appearance;
+}
+
+export function createPreferencesStore(storage: KeyValueStorage) {
+  return createStore<PreferencesState>()(
+    persist((): PreferencesState => ({appearance: 'system'}), {
+      name: 'preferences',
+      version: 1,
+      storage: createJSONStorage(() => storage),
+    }),
+  );
+}
