@@ -1,0 +1,105 @@
+import {z} from 'zod';
+import {directionSchema} from '../items/item';
+import {defineCallable, emptyResponseSchema} from '../shared/callable';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_SHORT_TEXT_LENGTH,
+  createOptionalTextSchema,
+  idSchema,
+  timeSchema,
+} from '../shared/fields';
+import type {LabelFieldName} from '../labels/labelFields';
+
+export const MAX_LABEL_FIELD_LENGTHS: Record<LabelFieldName, number> = {
+  carrier: MAX_SHORT_TEXT_LENGTH,
+  trackingNumber: 60,
+  retailer: MAX_NAME_LENGTH,
+  senderName: MAX_NAME_LENGTH,
+  senderAddress: MAX_ADDRESS_LENGTH,
+  recipientNameRaw: MAX_NAME_LENGTH,
+  unitRaw: MAX_SHORT_TEXT_LENGTH,
+  businessNameRaw: MAX_NAME_LENGTH,
+  destinationAddress: MAX_ADDRESS_LENGTH,
+};
+
+const locationSchema = createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH);
+
+/** What staff can type about an item. The edit form and the server both validate with it. */
+export const itemDetailsSchema = z.object({
+  carrier: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.carrier),
+  trackingNumber: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.trackingNumber).transform(
+    text => text?.replace(/\s/g, '').toUpperCase() ?? null,
+  ),
+  retailer: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.retailer),
+  senderName: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.senderName),
+  senderAddress: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.senderAddress),
+  recipientNameRaw: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.recipientNameRaw),
+  destinationAddress: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.destinationAddress),
+  location: locationSchema,
+  notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
+  perishable: z.boolean(),
+});
+
+export type ItemDetails = z.output<typeof itemDetailsSchema>;
+
+export const createBatchCallable = defineCallable({
+  name: 'createBatch',
+  access: 'staff',
+  /** `takenBy` is the staff member who scanned the batch; someone else may be uploading it. */
+  request: z.object({batchId: idSchema, takenBy: idSchema}),
+  response: emptyResponseSchema,
+});
+
+export const extractItemCallable = defineCallable({
+  name: 'extractItem',
+  access: 'staff',
+  request: z.object({
+    /** Also the key that the photo was uploaded under. */
+    itemId: idSchema,
+    direction: directionSchema,
+    batchId: idSchema.nullable(),
+    location: locationSchema,
+    takenBy: idSchema,
+    takenAt: timeSchema,
+  }),
+  response: emptyResponseSchema,
+  timeoutMs: 60_000,
+});
+
+/** Logs an inbound item that has no photo. */
+export const addItemCallable = defineCallable({
+  name: 'addItem',
+  access: 'staff',
+  request: z.object({
+    itemId: idSchema,
+    batchId: idSchema.nullable(),
+    details: itemDetailsSchema.partial(),
+    recipientId: idSchema.nullable(),
+  }),
+  response: emptyResponseSchema,
+});
+
+export const updateItemCallable = defineCallable({
+  name: 'updateItem',
+  access: 'staff',
+  request: z.object({
+    itemId: idSchema,
+    /** Only the fields to change or to confirm, so that two people's edits of different fields both hold. */
+    details: itemDetailsSchema.partial().default({}),
+    /** The addressee of an inbound item, or the sender of an outbound one. */
+    recipientId: idSchema.nullish(),
+    /** Saves the label's spelling of the name as an alias of that recipient. */
+    saveAlias: z.boolean().default(false),
+  }),
+  response: emptyResponseSchema,
+});
+
+/** Ends a batch's review without notifying anyone. */
+export const finishBatchCallable = defineCallable({
+  name: 'finishBatch',
+  access: 'staff',
+  request: z.object({batchId: idSchema}),
+  response: emptyResponseSchema,
+});

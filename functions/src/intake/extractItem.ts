@@ -1,0 +1,59 @@
+import {extractItemCallable} from '@postnook/domain/intake/callables';
+import {buildItem} from '@postnook/domain/items/item';
+import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import {withTimeout} from '@postnook/domain/shared/timeout';
+import {EXTRACTION_RUNTIME_OPTIONS} from '../extraction/runtimeOptions';
+import {requireMedia} from '../media/requireMedia';
+import {findOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {defineHandler} from '../shared/handler';
+import {createItem} from './createItem';
+import {getPhotographer} from './photographer';
+import {isAwaitingReading, saveReading} from './saveReading';
+
+/** Returns no fields when the extractor fails or runs out of time; staff then enter the details. */
+async function readLabel(
+  {labelExtractor, extractionTimeoutMs, logger}: Dependencies,
+  itemId: string,
+  photo: Buffer,
+): Promise<LabelFields> {
+  try {
+    const extraction = labelExtractor.extractLabel(photo, AbortSignal.timeout(extractionTimeoutMs));
+    return await withTimeout(extraction, extractionTimeoutMs);
+  } catch (error) {
+    logger.warn('Label extraction failed', {itemId, error: String(error)});
+    return {};
+  }
+}
+
+/** Saves the item before it reads the label, so the item exists whatever happens to the reading. */
+export const extractItem = defineHandler(
+  extractItemCallable,
+  async (dependencies, caller, {itemId, takenBy, takenAt, ...placement}) => {
+    const {database, mediaStore, getTime} = dependencies;
+    const {orgId} = caller;
+    const [photo, photographer] = await Promise.all([
+      requireMedia(mediaStore, orgId, itemId),
+      getPhotographer(database, caller, takenBy),
+    ]);
+    const newItem = buildItem({
+      ...placement,
+      id: itemId,
+      orgId,
+      photoKey: itemId,
+      extractionStatus: 'pending',
+      createdBy: photographer.id,
+      receivedAt: Math.min(takenAt, getTime()),
+    });
+
+    const item = await database.firestore.runTransaction(
+      async transaction =>
+        findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId) ??
+        createItem(dependencies, transaction, newItem, {kind: 'scanned', actor: photographer}),
+    );
+    if (isAwaitingReading(item))
+      await saveReading(dependencies, item, await readLabel(dependencies, itemId, photo.bytes));
+    return {};
+  },
+  EXTRACTION_RUNTIME_OPTIONS,
+);

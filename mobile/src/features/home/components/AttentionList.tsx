@@ -1,0 +1,50 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import MailX from 'lucide-react-native/icons/mail-x';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import {useTranslation} from 'react-i18next';
+import {ListCard} from '@app/components/card';
+import {IconTile} from '@app/components/icon-tile';
+import {ListRow} from '@app/components/list-row';
+import {SkeletonList} from '@app/components/skeleton';
+import {useMembership} from '@app/hooks/contexts';
+import type {HomeCounts} from '@app/repositories/homeCounts';
+import {useOpenPackages} from '../hooks/useOpenPackages';
+
+const GROUPS = [
+  {name: 'unmatched', filter: 'unmatched', icon: UserSearch, tone: 'danger'},
+  {name: 'emailFailed', filter: 'email_failed', icon: MailX, tone: 'danger'},
+  {name: 'perishable', filter: 'perishable', icon: Snowflake, tone: 'info'},
+  {name: 'stale', filter: 'stale', icon: Clock, tone: 'warning'},
+] as const;
+
+export function AttentionList({counts}: {counts: HomeCounts | undefined}) {
+  const {t} = useTranslation();
+  const {staleDays} = useMembership().organisation;
+  const openPackages = useOpenPackages();
+  if (!counts) return <SkeletonList rowCount={1} pictureSize={40} />;
+
+  const groups = GROUPS.filter(({name}) => counts[name] > 0);
+  const days = t('home.attention.days', {count: staleDays});
+  return (
+    <ListCard>
+      {groups.map(({name, filter, icon, tone}) => (
+        <ListRow
+          key={name}
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={t(`home.attention.${name}`, {count: counts[name], days})}
+          subtitle={t(`home.attention.${name}Hint`)}
+          onPress={() => openPackages(filter)}
+        />
+      ))}
+      {groups.length === 0 && (
+        <ListRow
+          leading={<IconTile icon={CircleCheck} tone="success" />}
+          title={t('home.attention.none')}
+          subtitle={t('home.attention.noneHint')}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import type {LucideIcon} from 'lucide-react-native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '@app/components/app-text';
+import {TouchableCard} from '@app/components/card';
+import {IconTile} from '@app/components/icon-tile';
+import {Row} from '@app/components/layout';
+import {STATUS_APPEARANCE} from '@app/components/status-pill';
+import {useOpenRequestCount} from '@app/features/requests/hooks/useOpenRequestCount';
+import type {HomeCounts} from '@app/repositories/homeCounts';
+import type {Tone} from '@app/theme/themes';
+import {useOpenPackages} from '../hooks/useOpenPackages';
+import {Count} from './Count';
+import {useStyles} from './styles';
+
+interface CountTileProps {
+  name: string;
+  value: number | undefined;
+  icon: LucideIcon;
+  tone: Tone;
+  onPress: () => void;
+}
+
+function CountTile({name, value, icon, tone, onPress}: CountTileProps) {
+  const {t} = useTranslation();
+  return (
+    <TouchableCard
+      label={t('home.countLabel', {name, value: value ?? t('common.loading')})}
+      onPress={onPress}
+      style={useStyles().tile}
+    >
+      <Row justify="space-between" wrap>
+        <Count value={value} />
+        <IconTile icon={icon} tone={tone} size={28} />
+      </Row>
+      <AppText variant="caption" color="textSecondary">
+        {name}
+      </AppText>
+    </TouchableCard>
+  );
+}
+
+export function CountTiles({counts}: {counts: HomeCounts | undefined}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openPackages = useOpenPackages();
+  return (
+    <Row gap="xs" align="stretch">
+      <CountTile
+        name={t('home.awaitingPickup')}
+        value={counts?.awaitingPickup}
+        {...STATUS_APPEARANCE.awaiting_pickup}
+        onPress={() => openPackages('awaiting_pickup')}
+      />
+      <CountTile
+        name={t('home.held')}
+        value={counts?.held}
+        {...STATUS_APPEARANCE.held}
+        onPress={() => openPackages('held')}
+      />
+      <CountTile
+        name={t('home.openRequests')}
+        value={useOpenRequestCount()}
+        icon={Inbox}
+        tone="warning"
+        onPress={() => navigation.navigate('Tabs', {screen: 'Requests'})}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,35 @@
+import {createStylesHook} from '@app/theme/createStylesHook';
+import {CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
+
+export const TREND_HEIGHT = 44;
+
+export const useStyles = createStylesHook(({colors}) => ({
+  header: {paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.page},
+  jobCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+  },
+  jobCount: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
+  jobButton: {borderRadius: radius.pill, paddingHorizontal: space.md},
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  tile: {flex: 1, gap: space.xxs, paddingHorizontal: 10},
+  action: {flexGrow: 1, paddingHorizontal: 6, gap: 6},
+  today: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md},
+  trend: {height: TREND_HEIGHT, gap: 5},
+  bar: {width: 10, minHeight: 6, borderRadius: 4, backgroundColor: colors.skeleton},
+  todayBar: {backgroundColor: colors.accent},
+}));

@@ -1,0 +1,63 @@
+import type {Item} from '@postnook/domain/items/item';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import type {Capture} from '@app/store/captureQueueStore';
+
+export type EntryState = 'waiting' | 'reading' | 'refused' | 'unreadable' | 'unmatched' | 'duplicate' | 'matched';
+
+/** One package of a batch: its queued capture, its item, or both while the upload finishes. */
+export interface BatchEntry {
+  id: string;
+  state: EntryState;
+  takenAt: number;
+  location: string | null;
+  capture?: Capture;
+  item?: Item;
+}
+
+const ATTENTION_STATES: EntryState[] = ['refused', 'unreadable', 'unmatched', 'duplicate'];
+
+export function needsAttention({state}: BatchEntry): boolean {
+  return ATTENTION_STATES.includes(state);
+}
+
+export function getCaptureState({refusalCode}: Capture, isOnline: boolean): EntryState {
+  if (refusalCode) return 'refused';
+  return isOnline ? 'reading' : 'waiting';
+}
+
+function getItemState(item: Item, removedIds: Set<string>): EntryState {
+  if (isClosedStatus(item.status)) return 'matched';
+  if (item.duplicateOfItemId && !removedIds.has(item.duplicateOfItemId)) return 'duplicate';
+  if (item.recipientId) return 'matched';
+  if (item.extractionStatus === 'pending') return 'reading';
+  return item.extractionStatus === 'failed' ? 'unreadable' : 'unmatched';
+}
+
+/** Merges a batch's items with its queued captures, in the order they were taken. Removed ones are left out. */
+export function getBatchEntries(items: Item[], captures: Capture[], isOnline: boolean): BatchEntry[] {
+  const removedIds = new Set(
+    [...items.filter(item => item.status === 'voided'), ...captures.filter(capture => capture.isDiscarded)].map(
+      ({id}) => id,
+    ),
+  );
+  const entriesById = new Map<string, BatchEntry>();
+
+  for (const capture of captures) {
+    const {id, takenAt, location} = capture;
+    entriesById.set(id, {id, takenAt, location, capture, state: getCaptureState(capture, isOnline)});
+  }
+  for (const item of items) {
+    const {id, receivedAt, location} = item;
+    entriesById.set(id, {
+      takenAt: receivedAt,
+      ...entriesById.get(id),
+      id,
+      location,
+      item,
+      state: getItemState(item, removedIds),
+    });
+  }
+  return [...entriesById.values()]
+    .filter(({id}) => !removedIds.has(id))
+    .sort((left, right) => left.takenAt - right.takenAt);
+}

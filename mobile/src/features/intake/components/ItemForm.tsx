@@ -1,0 +1,124 @@
+import type {Item} from '@postnook/domain/items/item';
+import {canSaveAlias} from '@postnook/domain/matching/alias';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import {useState} from 'react';
+import {useWatch, type UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '@app/components/avatar';
+import {ListCard} from '@app/components/card';
+import {FormTextField} from '@app/components/form-text-field';
+import {IconTile} from '@app/components/icon-tile';
+import {ListRow, ToggleRow} from '@app/components/list-row';
+import {Notice} from '@app/components/notice';
+import {RecipientPickerSheet} from '@app/components/recipient-picker';
+import {Section} from '@app/components/section';
+import {ShelfPickerSheet} from '@app/components/shelf-picker';
+import {SuggestionRow} from '@app/components/suggestion-row';
+import {useRecipient} from '@app/hooks/useRoster';
+import {formatRecipientDetails} from '@app/utils/format';
+import type {ItemFormInput, ItemFormValues} from '../hooks/useItemForm';
+import {ItemFieldsForm} from './ItemFieldsForm';
+
+const MARK_DIRTY = {shouldDirty: true};
+
+interface ItemFormProps {
+  form: UseFormReturn<ItemFormInput, unknown, ItemFormValues>;
+  item: Item;
+}
+
+function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
+  const {t} = useTranslation();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [recipientId, labelName, saveAlias] = useWatch({
+    control,
+    name: ['recipientId', 'recipientNameRaw', 'saveAlias'],
+  });
+  const recipient = useRecipient(recipientId);
+  const isInbound = item.direction === 'inbound';
+  const isChanged = recipientId !== item.recipientId;
+  const chooseRecipient = ({id}: Recipient) => setValue('recipientId', id, MARK_DIRTY);
+
+  return (
+    <Section title={t(isInbound ? 'intake.edit.recipient' : 'intake.edit.sentBy')}>
+      <ListCard>
+        <ListRow
+          leading={recipient ? <Avatar name={recipient.name} /> : <IconTile icon={UserSearch} tone="accent" />}
+          title={recipient?.name ?? t('intake.edit.chooseRecipient')}
+          subtitle={recipient ? formatRecipientDetails(recipient) : t('intake.edit.chooseHint')}
+          onPress={() => setIsPickerVisible(true)}
+        />
+        {!recipientId &&
+          item.suggestions.map(suggestion => (
+            <SuggestionRow key={suggestion.recipientId} suggestion={suggestion} onChoose={chooseRecipient} />
+          ))}
+        {isInbound && isChanged && recipient && labelName && canSaveAlias(labelName, recipient) ? (
+          <ToggleRow
+            leading={<IconTile icon={BookmarkPlus} tone="indigo" />}
+            title={t('intake.card.rememberAlias', {alias: labelName, name: recipient.name})}
+            subtitle={t('intake.edit.aliasHint')}
+            value={saveAlias}
+            onChange={value => setValue('saveAlias', value, MARK_DIRTY)}
+          />
+        ) : null}
+      </ListCard>
+      {isChanged && item.notifiedAt !== null && (
+        <Notice tone="info" icon={Info} title={t('intake.edit.changeWarning')} />
+      )}
+      <RecipientPickerSheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        title={t('intake.edit.chooseRecipient')}
+        onSelect={chooseRecipient}
+      />
+    </Section>
+  );
+}
+
+function StorageCard({form: {control, setValue}}: Pick<ItemFormProps, 'form'>) {
+  const {t} = useTranslation();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [location, perishable] = useWatch({control, name: ['location', 'perishable']});
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon={MapPin} tone="accent" />}
+          title={location ? t('common.shelfName', {shelf: location}) : t('intake.scan.chooseShelf')}
+          onPress={() => setIsPickerVisible(true)}
+        />
+        <ToggleRow
+          leading={<IconTile icon={Snowflake} tone="info" />}
+          title={t('common.perishable')}
+          subtitle={t('intake.edit.perishableHint')}
+          value={perishable}
+          onChange={value => setValue('perishable', value, MARK_DIRTY)}
+        />
+      </ListCard>
+      <ShelfPickerSheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        value={location}
+        onChange={value => setValue('location', value, MARK_DIRTY)}
+      />
+    </>
+  );
+}
+
+export function ItemForm({form, item}: ItemFormProps) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <RecipientSection form={form} item={item} />
+      <StorageCard form={form} />
+      <Section title={t('intake.edit.label')}>
+        <ItemFieldsForm control={form.control} item={item} />
+      </Section>
+      <FormTextField control={form.control} name="notes" label={t('intake.edit.notes')} multiline />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import Check from 'lucide-react-native/icons/check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Copy from 'lucide-react-native/icons/copy';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, FlatList, View} from 'react-native';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Row} from '@app/components/layout';
+import {Thumbnail} from '@app/components/media-image';
+import {Touchable} from '@app/components/touchable';
+import {useRecipient} from '@app/hooks/useRoster';
+import {useTheme} from '@app/theme/ThemeContext';
+import {getFirstName, getInitials} from '@app/utils/format';
+import type {BatchEntry} from '../batchEntries';
+import {SHOT_SIZE, useStyles} from './ShotTray.styles';
+
+const BADGES = {
+  reading: {icon: null, color: 'onDark'},
+  waiting: {icon: CloudOff, color: 'onDark'},
+  matched: {icon: Check, color: 'successOnDark'},
+  unmatched: {icon: UserSearch, color: 'warningOnDark'},
+  unreadable: {icon: PenLine, color: 'warningOnDark'},
+  duplicate: {icon: Copy, color: 'warningOnDark'},
+  refused: {icon: X, color: 'errorOnDark'},
+} as const;
+
+/** "Susan K." */
+function formatShortName(name: string): string {
+  const surnameInitial = getInitials(name).slice(1);
+  return surnameInitial ? `${getFirstName(name)} ${surnameInitial}.` : name;
+}
+
+function Shot({entry, number, onPress}: {entry: BatchEntry; number: number; onPress: () => void}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const recipient = useRecipient(entry.state === 'matched' ? entry.item?.recipientId : null);
+  const caption = recipient ? formatShortName(recipient.name) : t(`intake.state.${entry.state}`);
+  const {icon: Icon, color} = BADGES[entry.state];
+
+  return (
+    <Touchable label={t('intake.scan.shot', {number, state: caption})} onPress={onPress} style={styles.shot}>
+      <Thumbnail photoKey={entry.item ? entry.item.photoKey : entry.id} isQueued={!entry.item} size={SHOT_SIZE} />
+      <View style={[styles.badge, {backgroundColor: colors[color]}]}>
+        {Icon ? (
+          <Icon size={13} strokeWidth={2.75} color={colors.navy} />
+        ) : (
+          <ActivityIndicator color={colors.navy} style={styles.spinner} />
+        )}
+      </View>
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface ShotTrayProps {
+  entries: BatchEntry[];
+  onSelect: (id: string) => void;
+  onAddByHand: () => void;
+}
+
+/** The batch's photos, newest first, each with its match. */
+export function ShotTray({entries, onSelect, onAddByHand}: ShotTrayProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+
+  if (entries.length === 0) {
+    return (
+      <Row gap="sm" justify="space-between" style={styles.empty}>
+        <AppText variant="label" color="textSecondary">
+          {t('intake.scan.emptyTray')}
+        </AppText>
+        <AppButton
+          label={t('intake.scan.addByHand')}
+          icon={PenLine}
+          variant="secondary"
+          size="compact"
+          onPress={onAddByHand}
+        />
+      </Row>
+    );
+  }
+  return (
+    <FlatList
+      horizontal
+      data={[...entries].reverse()}
+      keyExtractor={entry => entry.id}
+      renderItem={({item: entry, index}) => (
+        <Shot entry={entry} number={entries.length - index} onPress={() => onSelect(entry.id)} />
+      )}
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}

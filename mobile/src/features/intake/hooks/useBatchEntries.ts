@@ -1,0 +1,23 @@
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import {useRuntime} from '@app/hooks/contexts';
+import {useIsOnline} from '@app/hooks/useConnection';
+import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {watchBatchItems} from '@app/repositories/batches';
+import {getBatchEntries} from '../batchEntries';
+
+export function useBatchEntries(batchId: string) {
+  const isOnline = useIsOnline();
+  const itemsQuery = useLiveQuery(['batchItems', batchId], scope => watchBatchItems(scope, batchId));
+  const captures = useStore(useRuntime().captureQueue.store, state => state.captures);
+  const entries = useMemo(
+    () =>
+      getBatchEntries(
+        itemsQuery.data ?? [],
+        captures.filter(capture => capture.batchId === batchId),
+        isOnline,
+      ),
+    [itemsQuery.data, captures, batchId, isOnline],
+  );
+  return {entries, itemsQuery};
+}

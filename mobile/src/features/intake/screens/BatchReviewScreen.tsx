@@ -1,0 +1,138 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+import {MAX_BATCH_SIZE} from '@postnook/domain/intake/batch';
+import {AppButton} from '@app/components/app-button';
+import {Chip, ChipBar} from '@app/components/chip';
+import {EmptyState, ErrorState} from '@app/components/empty-state';
+import {IconButton} from '@app/components/icon-button';
+import {Screen} from '@app/components/screen';
+import {SkeletonList} from '@app/components/skeleton';
+import type {ScreenProps} from '@app/navigation/routes';
+import {needsAttention, type BatchEntry} from '../batchEntries';
+import {CaptureCard} from '../components/CaptureCard';
+import {ReviewCard} from '../components/ReviewCard';
+import {ReviewFooter} from '../components/ReviewFooter';
+import {useBatchEntries} from '../hooks/useBatchEntries';
+import {useStyles} from './BatchReviewScreen.styles';
+
+const FILTER_NAMES = ['all', 'attention', 'ready'] as const;
+type FilterName = (typeof FILTER_NAMES)[number];
+
+export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'>) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {batchId} = route.params;
+  const {entries, itemsQuery} = useBatchEntries(batchId);
+  const [filterName, setFilterName] = useState<FilterName>('all');
+  // A card that was resolved here keeps its position, so the list does not jump under the thumb.
+  const [resolvedIds, setResolvedIds] = useState<string[]>([]);
+
+  const isListedFirst = (entry: BatchEntry) => needsAttention(entry) || resolvedIds.includes(entry.id);
+  const firstEntries = entries.filter(isListedFirst);
+  const readyEntries = entries.filter(({state}) => state === 'matched');
+  const lists = {
+    all: [...firstEntries, ...entries.filter(entry => !isListedFirst(entry))],
+    attention: firstEntries,
+    ready: readyEntries,
+  };
+  const counts = {all: entries.length, attention: entries.filter(needsAttention).length, ready: readyEntries.length};
+
+  const additionParams = {batchId, location: entries.at(-1)?.location ?? null};
+  const scanMore = () => navigation.replace('Scan', additionParams);
+  const isFull = entries.length >= MAX_BATCH_SIZE;
+  const addByHandButton = (
+    <AppButton
+      label={t('intake.scan.addByHand')}
+      icon={PenLine}
+      variant="link"
+      onPress={() => navigation.navigate('ItemAdd', additionParams)}
+    />
+  );
+
+  if (entries.length === 0) {
+    return (
+      <Screen title={t('intake.review.emptyTitle')}>
+        {itemsQuery.error && <ErrorState error={itemsQuery.error} onRetry={itemsQuery.retry} />}
+        {!itemsQuery.error && !itemsQuery.data && <SkeletonList />}
+        {itemsQuery.data && (
+          <EmptyState
+            icon={ScanLine}
+            title={t('intake.review.empty')}
+            message={t('intake.review.emptyMessage')}
+            action={{label: t('intake.review.scanMore'), onPress: scanMore}}
+          >
+            {addByHandButton}
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  function renderEntry(entry: BatchEntry) {
+    if (!entry.item) return entry.capture ? <CaptureCard capture={entry.capture} /> : null;
+    return (
+      <ReviewCard
+        item={entry.item}
+        state={entry.state}
+        isResolvedHere={resolvedIds.includes(entry.id)}
+        onResolve={() => setResolvedIds(ids => [...ids, entry.id])}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('intake.review.title', {count: entries.length})}
+      headerRight={
+        <IconButton
+          icon={ScanLine}
+          color="onDark"
+          label={t('intake.review.scanMore')}
+          disabled={isFull}
+          onPress={scanMore}
+        />
+      }
+      isScrollable={false}
+      savedAt={itemsQuery.updatedAt}
+      footer={<ReviewFooter batchId={batchId} entries={entries} onFinish={() => navigation.popToTop()} />}
+    >
+      <ChipBar>
+        {FILTER_NAMES.map(name => (
+          <Chip
+            key={name}
+            label={t(`intake.review.${name}`, {count: counts[name]})}
+            isSelected={name === filterName}
+            onPress={() => setFilterName(name)}
+          />
+        ))}
+      </ChipBar>
+      <FlatList
+        data={lists[filterName]}
+        keyExtractor={entry => entry.id}
+        renderItem={({item: entry}) => renderEntry(entry)}
+        contentContainerStyle={styles.list}
+        ListFooterComponent={filterName === 'all' && !isFull ? addByHandButton : null}
+        ListEmptyComponent={
+          filterName === 'attention' ? (
+            <EmptyState
+              icon={CircleCheck}
+              title={t('intake.review.noAttention')}
+              message={t('intake.review.noAttentionMessage')}
+            />
+          ) : (
+            <EmptyState
+              icon={UserSearch}
+              title={t('intake.review.noneReady')}
+              message={t('intake.review.noneReadyMessage')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import {buildItem} from '@postnook/domain/items/item';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {Screen} from '@app/components/screen';
+import {FieldError} from '@app/components/text-field';
+import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import type {ScreenProps} from '@app/navigation/routes';
+import {ItemForm} from '../components/ItemForm';
+import {useAddItemMutation} from '../hooks/useAddItemMutation';
+import {useItemForm} from '../hooks/useItemForm';
+
+export function ItemAddScreen({route}: ScreenProps<'ItemAdd'>) {
+  const {t} = useTranslation();
+  const {batchId, location} = route.params;
+  const [blankItem] = useState(() =>
+    buildItem({id: '', orgId: '', createdBy: '', receivedAt: 0, direction: 'inbound', location}),
+  );
+  const {form, isDirty} = useItemForm(blankItem);
+  const addItem = useAddItemMutation(batchId);
+  const emptyFormError = form.formState.errors.root?.message;
+
+  const save = form.handleSubmit(({recipientId, saveAlias, ...details}) => {
+    const isIdentifiable = recipientId ?? details.recipientNameRaw ?? details.trackingNumber;
+    if (isIdentifiable) addItem.mutate({details, recipientId});
+    else form.setError('root', {message: t('intake.edit.nothingEntered')});
+  });
+
+  return (
+    <Screen
+      title={t('intake.edit.addTitle')}
+      footer={
+        <>
+          {emptyFormError ? <FieldError message={emptyFormError} /> : null}
+          <AppButton
+            label={t('common.save')}
+            requiresConnection
+            isLoading={addItem.isPending}
+            onPress={() => void save()}
+          />
+        </>
+      }
+    >
+      <ItemForm form={form} item={blankItem} />
+      <UnsavedChangesGuard isDirty={isDirty} isSaved={addItem.isSuccess} />
+    </Screen>
+  );
+}

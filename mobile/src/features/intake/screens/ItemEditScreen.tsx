@@ -1,0 +1,100 @@
+import {updateItemCallable} from '@postnook/domain/intake/callables';
+import type {Item} from '@postnook/domain/items/item';
+import {isActionAllowed, isClosedStatus} from '@postnook/domain/items/status';
+import {useNavigation} from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {ErrorState} from '@app/components/empty-state';
+import {MediaImage} from '@app/components/media-image';
+import {Notice} from '@app/components/notice';
+import {Screen} from '@app/components/screen';
+import {SkeletonList} from '@app/components/skeleton';
+import {FieldError} from '@app/components/text-field';
+import {Touchable} from '@app/components/touchable';
+import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useItemQuery} from '@app/hooks/useItemQuery';
+import type {ScreenProps} from '@app/navigation/routes';
+import {ItemForm} from '../components/ItemForm';
+import {useItemForm} from '../hooks/useItemForm';
+import {useRemoveEntryMutation} from '../hooks/useRemoveEntryMutation';
+
+const PHOTO_STYLE = {height: 200};
+
+function ItemEditor({item}: {item: Item}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {form, isDirty, getEnteredDetails} = useItemForm(item);
+  const updateItem = useCallableMutation(updateItemCallable);
+  const removeEntry = useRemoveEntryMutation();
+  const [isRemoveVisible, setIsRemoveVisible] = useState(false);
+  const {photoKey} = item;
+  const isClosed = isClosedStatus(item.status) && removeEntry.isIdle;
+  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
+
+  const save = form.handleSubmit(values => {
+    const recipientId = values.recipientId === item.recipientId ? null : values.recipientId;
+    updateItem.mutate({itemId: item.id, details: getEnteredDetails(values), recipientId, saveAlias: values.saveAlias});
+  });
+
+  return (
+    <Screen
+      title={t('intake.edit.title')}
+      footer={
+        <>
+          {hasFieldErrors && <FieldError message={t('intake.edit.checkFields')} />}
+          {isClosed && <Notice tone="warning" icon={Lock} title={t('intake.edit.closed')} />}
+          <AppButton
+            label={t('common.save')}
+            requiresConnection
+            disabled={isClosed}
+            isLoading={updateItem.isPending}
+            onPress={() => void save()}
+          />
+        </>
+      }
+    >
+      {photoKey && (
+        <Touchable label={t('intake.edit.viewPhoto')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
+          <MediaImage mediaKey={photoKey} contentPosition="top" style={PHOTO_STYLE} />
+        </Touchable>
+      )}
+      <ItemForm form={form} item={item} />
+      {isActionAllowed(item.status, 'remove') && (
+        <AppButton
+          label={t('intake.edit.remove')}
+          icon={Trash}
+          variant="dangerLink"
+          requiresConnection
+          onPress={() => setIsRemoveVisible(true)}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={isRemoveVisible}
+        onClose={() => setIsRemoveVisible(false)}
+        title={t('intake.edit.removeTitle')}
+        message={t('intake.edit.removeMessage')}
+        confirmLabel={t('common.remove')}
+        isDestructive
+        isLoading={removeEntry.isPending}
+        onConfirm={() => removeEntry.mutate(item.id, {onSettled: () => setIsRemoveVisible(false)})}
+      />
+      <UnsavedChangesGuard isDirty={isDirty} isSaved={updateItem.isSuccess || removeEntry.isSuccess} />
+    </Screen>
+  );
+}
+
+export function ItemEditScreen({route}: ScreenProps<'ItemEdit'>) {
+  const {t} = useTranslation();
+  const {data: item, error, retry} = useItemQuery(route.params.itemId);
+  if (item) return <ItemEditor item={item} />;
+  return (
+    <Screen title={t('intake.edit.title')}>
+      {error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonList rowCount={3} />}
+    </Screen>
+  );
+}
