@@ -9,8 +9,9 @@ import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
 import {prepareUpload} from '@postnook/functions/media/image';
 import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
+import {TEST_PASSWORD} from './password';
 
-export const TEST_PASSWORD = 'correct-horse-42';
+export {TEST_PASSWORD};
 
 /** Reads a file of dev/fixtures. npm runs every script from the repository's root. */
 export function readFixture(relativePath: string): Promise<Buffer> {
@@ -19,7 +20,7 @@ export function readFixture(relativePath: string): Promise<Buffer> {
 
 /** Returns functions that store documents for the organisation `orgId`, with a default for every field. */
 export function createFixtures({database, auth, mediaStore, getTime}: Dependencies, orgId: string) {
-  return {
+  const fixtures = {
     async addOrganisation(fields: Partial<Organisation> = {}): Promise<Organisation> {
       const defaults = {name: 'Harlow Commons', replyToEmail: 'desk@harlow.example', timeZone: 'America/New_York'};
       const organisation = {...buildOrganisation({id: orgId, createdAt: getTime(), ...defaults}), ...fields};
@@ -77,6 +78,18 @@ export function createFixtures({database, auth, mediaStore, getTime}: Dependenci
       await database.firestore.doc(documentPath).set(fields, {merge: true});
     },
   };
+
+  /** Stores the organisation with an admin and a staff member. */
+  async function addMailroom(organisationFields: Partial<Organisation> = {}) {
+    const [organisation, admin, staff] = await Promise.all([
+      fixtures.addOrganisation(organisationFields),
+      fixtures.addStaffUser({role: 'admin', displayName: 'Alex Moreno'}),
+      fixtures.addStaffUser({role: 'staff', displayName: 'Jo Marsh'}),
+    ]);
+    return {organisation, admin, staff};
+  }
+
+  return {...fixtures, addMailroom};
 }
 
 export type Fixtures = ReturnType<typeof createFixtures>;

@@ -14,11 +14,7 @@ export async function createTestMailroom(organisationFields: Partial<Organisatio
 
   const orgId = randomUUID();
   const fixtures = createFixtures(server.dependencies, orgId);
-  const [organisation, admin, staff] = await Promise.all([
-    fixtures.addOrganisation(organisationFields),
-    fixtures.addStaffUser({role: 'admin', displayName: 'Alex Moreno'}),
-    fixtures.addStaffUser({role: 'staff', displayName: 'Jo Marsh'}),
-  ]);
+  const {organisation, admin, staff} = await fixtures.addMailroom(organisationFields);
 
   /** Runs a handler in this process, with its guard and validation, as `caller`. */
   function call<Contract extends Callable>(

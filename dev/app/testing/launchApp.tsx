@@ -1,0 +1,52 @@
+import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import {cleanup, render, screen, userEvent} from '@testing-library/react-native';
+import {App} from '@app/App';
+import {TEST_PASSWORD} from '../../testing/password';
+import {signInDevice} from '../signInDevice';
+import {resetTestCamera} from './jest/cameraMock';
+import type {RemoteMailroom} from './remoteMailroom';
+import {createTestDevice, type TestDevice} from './testDevice';
+
+export {testCamera} from './jest/cameraMock';
+export {createMailroom} from './remoteMailroom';
+
+const devices: TestDevice[] = [];
+
+afterEach(async () => {
+  cleanup();
+  resetTestCamera();
+  await Promise.all(devices.splice(0).map(device => device.dispose()));
+});
+
+/** Returns a phone on which `staffUser` signed in earlier; `null` leaves it signed out. */
+export async function prepareDevice(
+  mailroom: RemoteMailroom,
+  staffUser: Pick<StaffUser, 'email'> | null = mailroom.staff,
+) {
+  const device = createTestDevice(mailroom.functionsPort);
+  devices.push(device);
+  if (staffUser) await signInDevice(device.services, staffUser.email, TEST_PASSWORD);
+  return device;
+}
+
+/** Starts the app on `device`, after killing the running one. */
+export function startApp(device: TestDevice): void {
+  cleanup();
+  render(<App services={device.services} />);
+}
+
+export async function launchApp(...parameters: Parameters<typeof prepareDevice>): Promise<TestDevice> {
+  const device = await prepareDevice(...parameters);
+  startApp(device);
+  return device;
+}
+
+/** Waits for an enabled control, and presses it. */
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+/** Waits for the field labelled `label`, and replaces its text. */
+export async function fillIn(label: string | RegExp, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}

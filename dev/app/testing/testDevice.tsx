@@ -1,0 +1,78 @@
+import {randomUUID} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+import {deleteApp} from 'firebase/app';
+import {inMemoryPersistence} from 'firebase/auth';
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {Pressable} from 'react-native';
+import {createFirebaseClient} from '@app/firebase/client';
+import {createFirestoreMediaStore} from '@app/repositories/firestoreMediaStore';
+import type {PickedDocument, Services, SignaturePadProps} from '@app/services/services';
+import {LOOPBACK_HOST} from '../../config';
+import {FakeMediaStore} from '../../FakeMediaStore';
+import {EMULATOR_FIREBASE_OPTIONS, connectToEmulators} from '../emulatorClient';
+import {FakeBiometrics} from '../FakeBiometrics';
+import {FakeConnectivity} from '../FakeConnectivity';
+import {FakeLocalAlerts} from '../FakeLocalAlerts';
+import {MemoryFileStore, MemoryStorage} from '../memoryStores';
+
+const ONE_PIXEL_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+/** A test signs by pressing it. */
+function TestSignaturePad({onChange}: SignaturePadProps) {
+  return <Pressable testID="signature-pad" onPress={() => onChange(ONE_PIXEL_PNG)} />;
+}
+
+/** A phone whose storage outlasts a relaunch of the app. Photo URIs are file paths. */
+export function createTestDevice(functionsPort: number) {
+  const firebase = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, inMemoryPersistence, randomUUID());
+  connectToEmulators(firebase, LOOPBACK_HOST, functionsPort);
+  const cacheFiles = new MemoryFileStore();
+
+  /** Set the first two to what the user will pick; the others record what the app did. */
+  const state = {
+    libraryPhotoUris: [] as string[],
+    pickedDocument: null as PickedDocument | null,
+    sharedFiles: [] as {fileName: string; text: string}[],
+    systemSettingsOpenCount: 0,
+    reportedErrors: [] as unknown[],
+  };
+
+  const services = {
+    firebase,
+    mediaStore: new FakeMediaStore(createFirestoreMediaStore(firebase, cacheFiles)),
+    storage: new MemoryStorage(),
+    secureStorage: new MemoryStorage(),
+    captureFiles: new MemoryFileStore(),
+    cacheFiles,
+    connectivity: new FakeConnectivity(),
+    biometrics: new FakeBiometrics(),
+    localAlerts: new FakeLocalAlerts(),
+    photos: {
+      pickPhotos: async maxCount => state.libraryPhotoUris.slice(0, maxCount),
+      shrinkPhoto: uri => readFile(uri),
+      shrinkLogo: uri => readFile(uri),
+    },
+    documents: {
+      pickDocument: async () => state.pickedDocument,
+      shareCsvFile: async (fileName, text) => void state.sharedFiles.push({fileName, text}),
+    },
+    SignaturePad: TestSignaturePad,
+    openSystemSettings: async () => void state.systemSettingsOpenCount++,
+    reportError: error => void state.reportedErrors.push(error),
+    createId: randomUUID,
+    version: '1.0.0',
+  } satisfies Services;
+
+  return {
+    services,
+    state,
+    async setOnline(isOnline: boolean): Promise<void> {
+      await (isOnline ? enableNetwork : disableNetwork)(firebase.firestore);
+      services.connectivity.setConnected(isOnline);
+    },
+    dispose: () => deleteApp(firebase.app),
+  };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;

@@ -1,0 +1,55 @@
+import {getDocumentAsync} from 'expo-document-picker';
+import {clear, createStore, del, get, set} from 'idb-keyval';
+import {TextInput} from 'react-native';
+import type {Connectivity, Documents, FileStore} from '@app/services/services';
+
+export function createBrowserFileStore(directoryName: string): FileStore {
+  const store = createStore(directoryName, 'files');
+  const createUri = (bytes: Uint8Array) => URL.createObjectURL(new Blob([bytes.slice()]));
+  const readFile = async (name: string) => (await get<Uint8Array>(name, store)) ?? null;
+  return {
+    readFile,
+    async writeFile(name, bytes) {
+      await set(name, bytes, store);
+      return createUri(bytes);
+    },
+    async getFileUri(name) {
+      const bytes = await readFile(name);
+      return bytes && createUri(bytes);
+    },
+    deleteFile: name => del(name, store),
+    deleteAllFiles: () => clear(store),
+  };
+}
+
+export const browserConnectivity: Connectivity = {
+  subscribe(onChange) {
+    const controller = new AbortController();
+    for (const type of ['online', 'offline']) {
+      addEventListener(type, () => onChange(navigator.onLine), {signal: controller.signal});
+    }
+    onChange(navigator.onLine);
+    return () => controller.abort();
+  },
+};
+
+export const browserDocuments: Documents = {
+  async pickDocument() {
+    const file = (await getDocumentAsync({base64: false})).assets?.[0]?.file;
+    if (!file) return null;
+    return {name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer())};
+  },
+  async shareCsvFile(fileName, text) {
+    const href = URL.createObjectURL(new Blob([text], {type: 'text/csv'}));
+    Object.assign(document.createElement('a'), {href, download: fileName}).click();
+  },
+};
+
+/** Evens out what react-native-web does differently from a phone. */
+export function prepareBrowser(): void {
+  // The bottom sheet calls `currentlyFocusedInput`, which react-native-web has only under its older name.
+  Object.assign(TextInput.State, {currentlyFocusedInput: TextInput.State.currentlyFocusedField});
+  document.head.append(
+    Object.assign(document.createElement('style'), {textContent: 'input, textarea {outline: none}'}),
+  );
+}

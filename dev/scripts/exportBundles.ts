@@ -1,0 +1,47 @@
+import {readFile, readdir} from 'node:fs/promises';
+import path from 'node:path';
+import {PROJECT_ID} from '../config';
+import {SEED_LOGINS} from '../seed/logins';
+import {SetupError} from './lib/prerequisites';
+import {runCommand, runScript} from './lib/processes';
+
+const PLATFORMS = ['ios', 'android'];
+const MAX_BUNDLE_BYTES = 11_000_000;
+const DEV_ONLY_STRINGS = [
+  PROJECT_ID,
+  SEED_LOGINS.admin.email,
+  SEED_LOGINS.admin.password,
+  'FakeLocalAlerts',
+  'FakeMediaStore',
+  'FakeBiometrics',
+];
+
+async function exportEntry(projectDirectory: string): Promise<string> {
+  const outputDirectory = path.resolve(projectDirectory, 'dist');
+  // Hermes's compiler ships no build for Linux on Arm.
+  const bytecodeOptions = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const platformOptions = PLATFORMS.flatMap(platform => ['--platform', platform]);
+  await runCommand(['expo', 'export', ...platformOptions, ...bytecodeOptions, '--output-dir', outputDirectory], {
+    cwd: projectDirectory,
+  });
+  return outputDirectory;
+}
+
+async function checkProductionBundles(outputDirectory: string): Promise<void> {
+  for (const platform of PLATFORMS) {
+    const directory = path.join(outputDirectory, '_expo/static/js', platform);
+    const bundle = Buffer.concat(
+      await Promise.all((await readdir(directory)).map(name => readFile(path.join(directory, name)))),
+    );
+    console.log(`Production bundle for ${platform}: ${(bundle.length / 1e6).toFixed(2)} MB`);
+    if (bundle.length > MAX_BUNDLE_BYTES)
+      throw new SetupError(`The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes.`);
+    const devString = DEV_ONLY_STRINGS.find(text => bundle.includes(text));
+    if (devString) throw new SetupError(`The ${platform} bundle contains "${devString}", which belongs to dev/.`);
+  }
+}
+
+runScript(async () => {
+  await checkProductionBundles(await exportEntry('mobile'));
+  await exportEntry('dev/phone');
+});

@@ -1,0 +1,68 @@
+import {Faker, base, en} from '@faker-js/faker';
+import type {Organisation} from '@postnook/domain/organisations/organisation';
+import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
+import type {Dependencies} from '@postnook/functions/shared/dependencies';
+import {createFixtures} from '../testing/fixtures';
+import {seedHistory} from './history';
+import {SEED_LOGINS, SEED_ORG_ID} from './logins';
+import {buildRecipients} from './recipients';
+
+export const SAMPLE_ORGANISATION_FIELDS: Partial<Organisation> = {
+  brandColor: '#14634E',
+  senderName: 'Harlow Commons Front Desk',
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  shelves: ['A1', 'A2', 'A3', 'A4', 'B1', 'B2', 'B3', 'C1', 'C2', 'Fridge'],
+};
+
+interface SeedSize {
+  recipientCount: number;
+  dayCount: number;
+}
+
+/** Fills an organisation with invented recipients and parcels, the same ones for the same organisation id. */
+export async function seedMailroom(
+  dependencies: Dependencies,
+  organisation: Organisation,
+  staffUsers: StaffUser[],
+  size: SeedSize,
+) {
+  const {database, getTime} = dependencies;
+  const faker = new Faker({locale: [en, base]});
+  faker.seed([...Buffer.from(organisation.id)]);
+
+  const recipients = await buildRecipients(faker, organisation.id, size.recipientCount, getTime());
+  const batch = database.firestore.batch();
+  for (const recipient of recipients)
+    batch.set(database.recipients.doc(recipient.id), addRecipientIndexFields(recipient));
+  await batch.commit();
+
+  const actors = staffUsers.map(({id, displayName}) => ({id, name: displayName}));
+  return {
+    recipients,
+    itemCount: await seedHistory(dependencies, {faker, organisation, recipients, actors, dayCount: size.dayCount}),
+  };
+}
+
+/** Creates everything that `npm run dev` starts with. */
+export async function seedDevData(dependencies: Dependencies) {
+  const harlow = createFixtures(dependencies, SEED_ORG_ID);
+  const organisation = await harlow.addOrganisation(SAMPLE_ORGANISATION_FIELDS);
+  const staffUsers = await Promise.all([
+    harlow.addStaffUser({email: SEED_LOGINS.admin.email, displayName: 'Alex Moreno', role: 'admin'}),
+    harlow.addStaffUser({email: SEED_LOGINS.staff.email, displayName: 'Jo Marsh'}),
+  ]);
+
+  const newtown = createFixtures(dependencies, 'newtown-works');
+  await newtown.addOrganisation({
+    name: 'Newtown Works',
+    senderName: 'Newtown Works',
+    replyToEmail: SEED_LOGINS.newAdmin.email,
+  });
+  await newtown.addStaffUser({email: SEED_LOGINS.newAdmin.email, displayName: 'Sam Okoye', role: 'admin'});
+
+  const {email, password} = SEED_LOGINS.noOrganisation;
+  await dependencies.auth.createUser({email, password});
+
+  return seedMailroom(dependencies, organisation, staffUsers, {recipientCount: 300, dayCount: 90});
+}

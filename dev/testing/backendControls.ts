@@ -1,0 +1,45 @@
+import {randomUUID} from 'node:crypto';
+import type {Organisation} from '@postnook/domain/organisations/organisation';
+import {CALLABLE_HANDLERS} from '@postnook/functions/features';
+import type {FakeExtraction} from '../FakeLabelExtractor';
+import {createFixtures} from './fixtures';
+import {TEST_PASSWORD} from './password';
+import type {TestServer} from './testServer';
+
+/** What a test of the app can do behind its back. Parameters and results are JSON, to cross a process boundary. */
+export function createBackendControls({dependencies, inbox, clock, extractor}: TestServer, orgId: string) {
+  return {
+    ...createFixtures(dependencies, orgId),
+
+    /** Creates an account with TEST_PASSWORD and no organisation, and returns its address. */
+    async addAccount(claims: object = {}): Promise<{email: string}> {
+      const email = `${randomUUID()}@example.com`;
+      const {uid} = await dependencies.auth.createUser({email, password: TEST_PASSWORD});
+      await dependencies.auth.setCustomUserClaims(uid, claims);
+      return {email};
+    },
+
+    /** Calls a function as the staff member `staffId`, as another phone would. */
+    async callAs(staffId: string, name: string, request: object): Promise<unknown> {
+      const handler = CALLABLE_HANDLERS.find(({contract}) => contract.name === name);
+      if (!handler) throw new Error(`No callable is named ${name}`);
+      return handler.run(dependencies, {uid: staffId, orgId}, request);
+    },
+
+    async updateOrganisation(fields: Partial<Organisation>): Promise<void> {
+      await dependencies.database.organisations.doc(orgId).update(fields);
+    },
+
+    getEmails: async () =>
+      inbox.emails.map(({address, subject = '', text = '', html}) => ({address, subject, text, html: html || ''})),
+    setSmtpReplyCode: async (replyCode: number) => inbox.setReplyPolicy(() => replyCode),
+    enqueueExtractions: async (...extractions: FakeExtraction[]) => extractor.enqueue(...extractions),
+    advanceServerClock: async (durationMs: number) => clock.advance(durationMs),
+
+    async setExtractionTimeout(timeoutMs: number): Promise<void> {
+      dependencies.extractionTimeoutMs = timeoutMs;
+    },
+  };
+}
+
+export type BackendControls = ReturnType<typeof createBackendControls>;

@@ -1,0 +1,19 @@
+import {createBackendControls} from './backendControls';
+import {startTestBackend} from './testBackend';
+
+/** Runs the test backend for a Jest test file, with its controls over HTTP, until the parent process ends. */
+async function serveBackend(): Promise<void> {
+  const backend = await startTestBackend();
+
+  backend.app.post('/controls/:orgId/:name', async ({params, body}, response) => {
+    if (params.name === 'reset') await backend.reset();
+    const controls = createBackendControls(backend.getServer(), params.orgId);
+    const control = Reflect.get(controls, params.name);
+    response.json({result: params.name === 'reset' ? Object.keys(controls) : await control(...body)});
+  });
+
+  process.on('disconnect', () => process.exit());
+  process.send?.(backend.port);
+}
+
+void serveBackend();

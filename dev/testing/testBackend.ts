@@ -1,0 +1,54 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {createFunctions} from '@postnook/functions/createFunctions';
+import type {Dependencies} from '@postnook/functions/shared/dependencies';
+import express from 'express';
+import {LOOPBACK_HOST} from '../config';
+import {getFunctionUrl} from '../functions/environment';
+import {startTestServer, type TestServer} from './testServer';
+
+/** The request size limit of Cloud Functions. */
+const MAX_BODY_SIZE = '32mb';
+
+/**
+ * Serves the real Cloud Functions from this process, on the Auth and Firestore emulators. The Functions emulator gives
+ * each function a process of its own, which a test could not hand a clock or a stand-in to.
+ */
+export async function startTestBackend() {
+  const app = express().use(express.json({limit: MAX_BODY_SIZE}), express.urlencoded());
+  const listener = app.listen(0, LOOPBACK_HOST);
+  await once(listener, 'listening');
+  const {port} = listener.address() as AddressInfo;
+
+  async function startServer(): Promise<TestServer> {
+    const started = await startTestServer({PAGES_URL: getFunctionUrl('pages', LOOPBACK_HOST, port)});
+    started.dependencies.pushGateway = started.production.pushGateway;
+    return started;
+  }
+
+  let server = await startServer();
+  const dependencies: Dependencies = server.dependencies;
+  for (const [name, cloudFunction] of Object.entries(createFunctions(() => dependencies))) {
+    app.use(new URL(getFunctionUrl(name)).pathname, (request, response) =>
+      cloudFunction(Object.assign(request, {rawBody: Buffer.alloc(0)}), response),
+    );
+  }
+
+  return {
+    app,
+    port,
+    getServer: () => server,
+    /** Replaces the inbox, the clock and the stand-ins with new ones. */
+    async reset(): Promise<void> {
+      await server.stop();
+      const next = await startServer();
+      server = {...next, dependencies: Object.assign(dependencies, next.dependencies)};
+    },
+    async stop(): Promise<void> {
+      listener.close().closeAllConnections();
+      await server.stop();
+    },
+  };
+}
+
+export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;

@@ -1,0 +1,57 @@
+import {randomUUID} from 'node:crypto';
+import {readdir} from 'node:fs/promises';
+import {LOOPBACK_HOST, PORTS} from '@postnook/dev/config';
+import {createLocalDependencies} from '@postnook/dev/functions/localDependencies';
+import {TEST_PASSWORD, createFixtures, readFixture} from '@postnook/dev/testing/fixtures';
+import {parseRoster} from '@postnook/functions/recipients/roster/parseRoster';
+import {expect, onTestFinished, test} from 'vitest';
+import {fillIn, pickFiles, press, waitForText} from './support/actions';
+import {launchBrowser, openPreview} from './support/browser';
+
+const LABEL_DIRECTORY = 'dev/fixtures/labels';
+const CAMERA_PHOTO = '013.jpg';
+
+async function fetchInboxAddresses() {
+  const emails = await (await fetch(`http://${LOOPBACK_HOST}:${PORTS.inbox}/api/email`)).json();
+  return emails.map(email => email.to[0].address).sort();
+}
+
+test('ten photographed labels are read, matched and e-mailed through the Functions emulator', async () => {
+  const fixtures = createFixtures(createLocalDependencies(), randomUUID());
+  const {staff} = await fixtures.addMailroom();
+  for (const {name, email, unit} of parseRoster(await readFixture('labels/recipients.csv')).recipients) {
+    await fixtures.addRecipient({name, email, unit});
+  }
+  const libraryPhotos = (await readdir(LABEL_DIRECTORY)).filter(name => name.endsWith('.jpg') && name !== CAMERA_PHOTO);
+  const browser = await launchBrowser(`${LABEL_DIRECTORY}/${CAMERA_PHOTO}`);
+  onTestFinished(() => browser.close());
+  const page = await openPreview(browser, {});
+
+  await fillIn(page, 'Work e-mail', staff.email);
+  await fillIn(page, 'Password', TEST_PASSWORD);
+  await press(page, 'Sign in');
+  await press(page, 'Scan packages');
+  await press(page, 'Take photo');
+  await waitForText(page, 'Conor O.');
+  await pickFiles(
+    page,
+    'Add from photo library',
+    libraryPhotos.map(name => `${LABEL_DIRECTORY}/${name}`),
+  );
+  await page.getByLabel('10 of 50 photos').waitFor();
+  await press(page, 'Done');
+  await press(page, 'Notify all · 9 people');
+  await waitForText(page, '9 people notified');
+
+  expect(await fetchInboxAddresses()).toEqual([
+    'conor.okeefe@example.org',
+    'dandre.tillmanbednar@example.com',
+    'darrel.carrion@example.com',
+    'gene.gusikowski@example.org',
+    'kwame.okafor@example.org',
+    'leila.friesen@example.org',
+    'susan.klocko@example.com',
+    'vanessa.romaguera@example.org',
+    'woodrow.dibbert@example.com',
+  ]);
+});

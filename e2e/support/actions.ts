@@ -1,0 +1,26 @@
+import type {Locator, Page} from 'playwright-core';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Screens under the top one stay in the page, so every look-up keeps to what is visible and takes the topmost. */
+function getTopmost(locator: Locator): Locator {
+  return locator.filter({visible: true}).last();
+}
+
+export function press(page: Page, name: string | RegExp, role: Role = 'button'): Promise<void> {
+  return getTopmost(page.getByRole(role, {name, exact: true})).click();
+}
+
+export function fillIn(page: Page, label: string | RegExp, text: string): Promise<void> {
+  return getTopmost(page.getByRole('textbox', {name: label, exact: true})).fill(text);
+}
+
+export function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  return getTopmost(page.getByText(text)).waitFor();
+}
+
+/** Presses a button that opens the photo library or the document picker, and picks the files at `filePaths`. */
+export async function pickFiles(page: Page, buttonName: string | RegExp, filePaths: string[]): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, buttonName)]);
+  await chooser.setFiles(filePaths);
+}

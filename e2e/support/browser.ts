@@ -1,0 +1,71 @@
+import {copyFile, mkdir} from 'node:fs/promises';
+import path from 'node:path';
+import {LOOPBACK_HOST, PORTS} from '@postnook/dev/config';
+import type {PreviewSettings} from '@postnook/dev/preview/previewSettings';
+import {findChromium} from '@postnook/dev/scripts/lib/prerequisites';
+import {chromium, type Browser, type Page} from 'playwright-core';
+
+export const PHONE_SIZES = [
+  {width: 390, height: 844, insets: {top: 47, bottom: 34}},
+  {width: 320, height: 568, insets: {top: 20, bottom: 0}},
+] as const;
+
+const ACTION_TIMEOUT_MS = 60_000;
+const LOAD_TIMEOUT_MS = 180_000;
+
+/** Starts Chromium with a camera that shows `cameraPhotoPath`. It can reach no host but this machine. */
+export async function launchBrowser(cameraPhotoPath = 'dev/fixtures/labels/013.jpg'): Promise<Browser> {
+  // Chromium plays a single JPEG as a video when its name ends in .mjpeg.
+  const videoPath = path.resolve('.cache/camera', `${process.pid}-${path.basename(cameraPhotoPath)}.mjpeg`);
+  await mkdir(path.dirname(videoPath), {recursive: true});
+  await copyFile(cameraPhotoPath, videoPath);
+
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${videoPath}`,
+    ],
+  });
+}
+
+export async function setPhoneSize(page: Page, {width, height, insets}: (typeof PHONE_SIZES)[number]): Promise<void> {
+  await page.setViewportSize({width, height});
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+}
+
+export interface PreviewOptions extends PreviewSettings {
+  isCameraPermitted?: boolean;
+}
+
+/** Opens the preview in a new browser profile at phone size. */
+export async function openPreview(
+  browser: Browser,
+  {isCameraPermitted = true, ...settings}: PreviewOptions,
+): Promise<Page> {
+  const context = await browser.newContext({
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    reducedMotion: 'reduce',
+    permissions: isCameraPermitted ? ['camera'] : [],
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
+  // Metro's sockets would reload the page whenever a source file is saved.
+  await context.routeWebSocket(
+    url => url.port === String(PORTS.preview),
+    () => undefined,
+  );
+  await context.addInitScript(`window.previewSettings = ${JSON.stringify(settings)}`);
+
+  const page = await context.newPage();
+  page.on('pageerror', error => console.error(`Page error: ${error.stack}`));
+  await setPhoneSize(page, PHONE_SIZES[0]);
+  await page.goto(`http://${LOOPBACK_HOST}:${PORTS.preview}`);
+  return page;
+}
