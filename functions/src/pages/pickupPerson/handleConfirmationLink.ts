@@ -1,8 +1,7 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {Transaction} from 'firebase-admin/firestore';
 import {deliverEmails, enqueueEmail} from '../../mail/outbox';
-import {addRecipientIndexFields} from '../../recipients/recipientIndexFields';
-import {getOwnedDocument} from '../../shared/database';
+import {readRecipient, writeRecipient} from '../../recipients/recipientWriter';
 import type {Dependencies} from '../../shared/dependencies';
 import type {LinkTo, PageToken} from '../links';
 import {SPENT_LINK_PAGE} from '../noticePages';
@@ -24,17 +23,16 @@ interface Designation {
 }
 
 async function readDesignation(
-  {database}: Dependencies,
+  dependencies: Dependencies,
   transaction: Transaction,
   {orgId, recipientId, pickupPersonId}: LinkTo<'confirm_pickup_person'>,
 ): Promise<Designation> {
-  const readRecipient = async (id: string) =>
-    getOwnedDocument(await transaction.get(database.recipients.doc(id)), orgId);
-  const recipient = await readRecipient(recipientId);
+  const readPerson = (id: string | null) => (id ? readRecipient(dependencies, transaction, orgId, id) : null);
+  const recipient = await readRecipient(dependencies, transaction, orgId, recipientId);
   return {
     recipient,
-    currentPerson: recipient.designatedPickupId ? await readRecipient(recipient.designatedPickupId) : null,
-    newPerson: pickupPersonId ? await readRecipient(pickupPersonId) : null,
+    currentPerson: await readPerson(recipient.designatedPickupId),
+    newPerson: await readPerson(pickupPersonId),
   };
 }
 
@@ -45,9 +43,7 @@ function writeDesignation(
   token: PageToken,
   {recipient, currentPerson, newPerson}: Designation,
 ): string[] {
-  const {database, getTime} = dependencies;
-  const changedRecipient = {...recipient, designatedPickupId: newPerson?.id ?? null, updatedAt: getTime()};
-  transaction.set(database.recipients.doc(recipient.id), addRecipientIndexFields(changedRecipient));
+  writeRecipient(dependencies, transaction, {...recipient, designatedPickupId: newPerson?.id ?? null});
   spendToken(dependencies, transaction, token);
 
   const enqueueNotice = (addressee: Recipient | null, person: Recipient | null) => {

@@ -21,8 +21,11 @@ const PICKUP_PERSON_LIMIT: RateLimit = {name: 'pickup-person', maxCount: 5, wind
 /** Longer than a typical SMTP delivery, so that the response time does not tell a known address from an unknown one. */
 const MIN_RESPONSE_TIME_MS = 2 * SECOND_MS;
 
+/** An archived pickup person cannot collect, so the page treats the recipient as having none. */
 async function readCurrentPerson(database: Database, {orgId, designatedPickupId}: Recipient) {
-  return designatedPickupId ? getOwnedDocument(await database.recipients.doc(designatedPickupId).get(), orgId) : null;
+  if (!designatedPickupId) return null;
+  const person = getOwnedDocument(await database.recipients.doc(designatedPickupId).get(), orgId);
+  return person.archived ? null : person;
 }
 
 async function findActiveRecipient(database: Database, orgId: string, email: string): Promise<Recipient | undefined> {

@@ -73,6 +73,13 @@ test.each([
   expect(page.document.querySelector('[role=alert]').textContent).toBe(message);
 });
 
+test('a pickup person who has moved out is not shown as the current one', async () => {
+  const {openForm, setDocument, leo} = await createMailroom({isDesignated: true});
+  await setDocument(`recipients/${leo.id}`, {archived: true});
+
+  expect((await openForm()).heading).toBe('Name a pickup person');
+});
+
 test('refuses a sixth attempt within an hour', async () => {
   const {openForm, submitAddress, leo} = await createMailroom({isDesignated: true});
   const formPage = await openForm();

@@ -4,7 +4,7 @@ export const requests = {
   askedAgo: 'Asked {{time}}',
   accepted: 'Accepted',
   unknownRecipient: 'Recipient',
-  openItem: 'Open the package for {{name}}',
+  openItem: 'Opens the package',
   truncated: 'These are the {{count}} oldest requests. Newer ones appear as you finish them.',
   empty: {
     title: 'No open requests',

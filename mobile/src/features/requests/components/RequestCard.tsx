@@ -11,7 +11,7 @@ import {Pill} from '@app/components/pill';
 import {StatusPill} from '@app/components/status-pill';
 import {Touchable} from '@app/components/touchable';
 import {useItemQuery} from '@app/hooks/useItemQuery';
-import {formatTimeAgo} from '@app/utils/format';
+import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {useRequesterName} from '../hooks/useRequesterName';
 import {useResolveRequestMutation} from '../hooks/useResolveRequestMutation';
 import {useStyles} from './RequestCard.styles';
@@ -38,7 +38,8 @@ export function RequestCard({request, now, onOpenSheet}: RequestCardProps) {
   return (
     <Card style={styles.card}>
       <Touchable
-        label={t('requests.openItem', {name})}
+        label={joinParts(name, item?.carrier, item?.location && t('common.shelfName', {shelf: item.location}))}
+        accessibilityHint={t('requests.openItem')}
         onPress={() => navigation.navigate('ItemDetail', {itemId: request.itemId})}
       >
         <RequestedItem request={request} item={item} />

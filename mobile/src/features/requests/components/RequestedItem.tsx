@@ -8,6 +8,8 @@ import {useRecipient} from '@app/hooks/useRoster';
 import {formatTrackingSuffix, joinParts} from '@app/utils/format';
 import {useRequesterName} from '../hooks/useRequesterName';
 
+const TRACKING_SUFFIX_LENGTH = 4;
+
 /** Shows who asked, and what staff need to find the item on its shelf. */
 export function RequestedItem({request, item}: {request: ActionRequest; item: Item | null | undefined}) {
   const unit = useRecipient(request.recipientId)?.unit;
@@ -25,7 +27,7 @@ export function RequestedItem({request, item}: {request: ActionRequest; item: It
           </AppText>
         </AppText>
         <AppText variant="label" color="textSecondary" numberOfLines={2}>
-          {joinParts(source, item?.trackingNumber && formatTrackingSuffix(item.trackingNumber))}
+          {joinParts(source, item?.trackingNumber && formatTrackingSuffix(item.trackingNumber, TRACKING_SUFFIX_LENGTH))}
         </AppText>
       </Column>
       <ShelfBadge location={item?.location ?? null} />
