@@ -15,7 +15,7 @@ const rematchResponseSchema = z.object({matchedCount: z.number()});
 export const addRecipientCallable = defineCallable({
   name: 'addRecipient',
   access: 'admin',
-  request: z.object({recipientId: idSchema, fields: recipientFieldsSchema}),
+  request: z.object({recipientId: idSchema, fields: recipientDetailsSchema}),
   response: rematchResponseSchema,
 });
 

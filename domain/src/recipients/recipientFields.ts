@@ -33,5 +33,3 @@ export const recipientFieldsSchema = recipientDetailsSchema.extend({
     .transform(aliases => [...new Set(aliases)]),
   designatedPickupId: idSchema.nullable(),
 });
-
-export type RecipientFields = z.output<typeof recipientFieldsSchema>;

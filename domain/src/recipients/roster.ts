@@ -63,3 +63,17 @@ export function getMappingProblem({name, givenName, surname, email}: ColumnMappi
   }
   return null;
 }
+
+/** Returns `mapping` with `field` read from `columnIndex`, or from no column. A column holds one field at most. */
+export function assignColumn(mapping: ColumnMapping, field: RosterField, columnIndex: number | undefined) {
+  const updatedMapping: ColumnMapping = {};
+  for (const otherField of ROSTER_FIELDS) {
+    const index = mapping[otherField];
+    if (otherField !== field && index !== undefined && index !== columnIndex) updatedMapping[otherField] = index;
+  }
+  if (columnIndex === undefined) return updatedMapping;
+  // The parser prefers the full name, which would override the column just chosen.
+  if (field === 'givenName' || field === 'surname') delete updatedMapping.name;
+  updatedMapping[field] = columnIndex;
+  return updatedMapping;
+}

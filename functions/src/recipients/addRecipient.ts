@@ -3,7 +3,7 @@ import {buildRecipient} from '@postnook/domain/recipients/recipient';
 import {rematchItems} from '../matching/rematchItems';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
-import {assertEmailUnused, assertPickupPersonValid, writeRecipient} from './recipientWriter';
+import {assertEmailUnused, writeRecipient} from './recipientWriter';
 
 export const addRecipient = defineHandler(addRecipientCallable, async (dependencies, {orgId}, request) => {
   const {database, getTime} = dependencies;
@@ -12,7 +12,6 @@ export const addRecipient = defineHandler(addRecipientCallable, async (dependenc
     const stored = findOwnedDocument(await transaction.get(database.recipients.doc(request.recipientId)), orgId);
     const added = buildRecipient({...stored, ...request.fields, id: request.recipientId, orgId, updatedAt: getTime()});
     await assertEmailUnused(dependencies, transaction, added);
-    await assertPickupPersonValid(dependencies, transaction, added);
     return writeRecipient(dependencies, transaction, added);
   });
   return {matchedCount: await rematchItems(dependencies, orgId, recipient)};

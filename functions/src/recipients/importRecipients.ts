@@ -19,7 +19,7 @@ async function readRecipientsByEmail(
 ): Promise<Map<string, Recipient>> {
   const recipientsByEmail = new Map<string, Recipient>();
   const query = database.recipients.where('orgId', '==', orgId).orderBy('email');
-  let remainingEmails = emails.toSorted();
+  let remainingEmails = [...emails].sort();
   while (remainingEmails.length > 0) {
     const pageSize = remainingEmails.length;
     const pageQuery = query.startAt(remainingEmails[0]).endAt(remainingEmails.at(-1)).limit(pageSize);

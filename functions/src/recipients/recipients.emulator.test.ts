@@ -7,9 +7,11 @@ import {recipientsFeature} from './index';
 import {restoreRecipient} from './restoreRecipient';
 import {updateRecipient} from './updateRecipient';
 
-function buildAddRequest(fields = {}) {
-  const defaults = {name: 'Ana Ruiz', email: 'Ana@Example.com', unit: '4B', businessName: ''};
-  return {recipientId: randomUUID(), fields: {...defaults, aliases: [], designatedPickupId: null, ...fields}};
+function buildAddRequest() {
+  return {
+    recipientId: randomUUID(),
+    fields: {name: 'Ana Ruiz', email: 'Ana@Example.com', unit: '4B', businessName: ''},
+  };
 }
 
 test.each(recipientsFeature.callables.map(handler => [handler.contract.name, handler]))(
@@ -44,11 +46,12 @@ test("refuses to add an archived recipient's e-mail address", async () => {
 });
 
 test('refuses an initial as an alias', async () => {
-  const {admin, call} = await createTestMailroom();
+  const mailroom = await createTestMailroom();
+  const {id} = await mailroom.addRecipient();
 
-  await expect(call(addRecipient, buildAddRequest({aliases: ['A. Ruiz']}), admin)).rejects.toMatchObject({
-    code: 'invalid_request',
-  });
+  const update = mailroom.call(updateRecipient, {recipientId: id, fields: {aliases: ['A. Ruiz']}}, mailroom.admin);
+
+  await expect(update).rejects.toMatchObject({code: 'invalid_request'});
 });
 
 test('updates only the given fields', async () => {

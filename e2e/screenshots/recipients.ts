@@ -1,0 +1,131 @@
+import path from 'node:path';
+import type {Page} from 'playwright-core';
+import {fillIn, pickFiles, press, waitForText} from '../support/actions';
+import type {Scenario, ScenarioTools} from '../support/scenario';
+
+type Capture = ScenarioTools['capture'];
+type Mailroom = Awaited<ReturnType<ScenarioTools['createMailroom']>>;
+
+const ROSTER_PATH = path.resolve('dev/fixtures/tenant-directory.csv');
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
+
+async function addPeople({addRecipient, addItem, addPhoto}: Mailroom) {
+  const leo = await addRecipient({name: 'Leo Park', email: 'leo.park@example.com', unit: '2C'});
+  const ana = await addRecipient({
+    email: 'ana.ruiz@example.com',
+    unit: '4B',
+    aliases: ['Anita Torres'],
+    designatedPickupId: leo.id,
+  });
+  await Promise.all([
+    addRecipient({name: 'Amira Mansour', email: 'amira@example.com', unit: '21H', businessName: 'Vantage Labs'}),
+    addRecipient({name: 'Kwame Okafor', email: 'kwame.okafor@example.com'}),
+    addRecipient({name: LONG_NAME, unit: 'North Hall 2401', businessName: 'International Rainforest Research Trust'}),
+    addRecipient({name: 'Walker Streich', email: 'walker@example.com', unit: '944', archived: true}),
+    addItem({
+      status: 'awaiting_pickup',
+      recipientId: ana.id,
+      carrier: 'UPS',
+      location: 'B2',
+      photoKey: await addPhoto(),
+    }),
+    addItem({status: 'picked_up', recipientId: ana.id, carrier: 'FedEx', photoKey: await addPhoto('006.jpg')}),
+    addItem({recipientNameRaw: 'Jun Yang', extractionStatus: 'done'}),
+  ]);
+}
+
+async function captureList(page: Page, capture: Capture) {
+  await waitForText(page, 'Current · 5');
+  await capture(page, 'recipients');
+  await fillIn(page, 'Name, unit, business or e-mail', 'walker');
+  await waitForText(page, 'Show archived matches');
+  await capture(page, 'recipients-no-results');
+  await press(page, 'Show archived matches');
+  await press(page, /^Walker Streich/);
+  await waitForText(page, /^Nothing is waiting/);
+  await capture(page, 'recipient-archived');
+  await press(page, 'Back');
+  await press(page, 'Clear');
+  await press(page, /^Current/);
+}
+
+async function captureDetail(page: Page, capture: Capture) {
+  await press(page, /^Ana Ruiz/);
+  await waitForText(page, 'Earlier packages');
+  await capture(page, 'recipient');
+  await press(page, /^Add another name/);
+  await fillIn(page, 'Name as it appears on labels', 'A. Ruiz');
+  await press(page, 'Save');
+  await waitForText(page, /^Enter a first and last name/);
+  await capture(page, 'recipient-alias');
+  await press(page, 'Close');
+  await press(page, 'Archive recipient');
+  await waitForText(page, /^They still have/);
+  await capture(page, 'recipient-archive');
+  await press(page, 'Cancel');
+  await press(page, 'Back');
+
+  await press(page, 'Add recipient');
+  await fillIn(page, 'Full name', 'Leonard Park');
+  await fillIn(page, 'E-mail', 'leo.park@example.com');
+  await press(page, 'Save');
+  await waitForText(page, /already has this e-mail/);
+  await capture(page, 'recipient-form');
+  await press(page, 'Back');
+  await press(page, 'Discard changes');
+}
+
+async function captureImport(page: Page, capture: Capture) {
+  await press(page, 'Import a CSV file');
+  await waitForText(page, 'Bring in your list');
+  await capture(page, 'import-start');
+  await pickFiles(page, 'Choose a file', [path.resolve('dev/fixtures/logo.png')]);
+  await waitForText(page, /can’t be imported|^No e-mail column/);
+  await capture(page, 'import-unreadable');
+
+  await pickFiles(page, /Choose another file/, [ROSTER_PATH]);
+  await waitForText(page, 'tenant-directory.csv');
+  await capture(page, 'import-columns');
+  await press(page, /^Unit,/);
+  await waitForText(page, 'Column for Unit');
+  await capture(page, 'import-column-choice');
+  await press(page, 'Close');
+
+  await press(page, 'Preview import');
+  await waitForText(page, 'Zoë Müller');
+  await capture(page, 'import-preview');
+  await press(page, /^Archive 3 people/, 'switch');
+  await press(page, /^Skipped/, 'tab');
+  await capture(page, 'import-skipped');
+
+  await page.route('**/importRecipients', route => route.abort(), {times: 1});
+  await press(page, 'Import 6 people');
+  await press(page, 'Import and archive');
+  await waitForText(page, 'The import stopped part-way');
+  await press(page, /^Updated/, 'tab');
+  await capture(page, 'import-stopped');
+
+  await page.route('**/archiveRecipients', route => capture(page, 'import-progress').then(() => route.continue()), {
+    times: 1,
+  });
+  await press(page, 'Continue import');
+  await press(page, 'Import and archive');
+  await waitForText(page, 'Import complete');
+  await capture(page, 'import-complete');
+}
+
+const captureRecipients: Scenario = async ({createMailroom, openApp, capture}) => {
+  const mailroom = await createMailroom();
+  const page = await openApp(mailroom.admin);
+  await press(page, /^Settings/);
+  await press(page, /^Recipients/);
+  await waitForText(page, 'No recipients yet');
+  await capture(page, 'recipients-empty');
+
+  await addPeople(mailroom);
+  await captureList(page, capture);
+  await captureDetail(page, capture);
+  await captureImport(page, capture);
+};
+
+export default captureRecipients;

@@ -1,0 +1,67 @@
+import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {fireEvent, screen} from '@testing-library/react-native';
+
+async function pickRoster(mailroom, lines, fields = {}) {
+  const device = await launchApp(mailroom, mailroom.admin);
+  const bytes = new TextEncoder().encode(lines.join('\n'));
+  device.state.pickedDocument = {name: 'people.csv', byteCount: bytes.length, readBytes: async () => bytes, ...fields};
+  await press(/^Settings/);
+  await press(/^Recipients/);
+  await press('Import a CSV file');
+  await press('Choose a file');
+}
+
+async function listRecipients(mailroom) {
+  const recipients = await mailroom.listDocuments('recipients');
+  return recipients.sort((left, right) => left.name.localeCompare(right.name));
+}
+
+test('previews an update and a skipped row without saving them', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({email: 'ana@example.com', unit: '3A'});
+  await pickRoster(mailroom, ['Name,Email,Unit', 'Ana Ruiz,ana@example.com,4B', 'VACANT,,5A']);
+
+  await press('Preview import');
+
+  expect(await screen.findByText('Unit: 3A → 4B')).toBeOnTheScreen();
+  await press('Skipped: 1', 'tab');
+  expect(await screen.findByText('Row 3')).toBeOnTheScreen();
+  expect(await listRecipients(mailroom)).toMatchObject([{unit: '3A'}]);
+});
+
+test('imports with a column that the admin chose, and keeps absent people', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({name: 'Leo Park'});
+  await pickRoster(mailroom, ['Name,Email,Pigeonhole', 'Ana Ruiz,ana@example.com,4B']);
+
+  await press('Unit, Not imported');
+  await press(/Pigeonhole/, 'radio');
+  await press('Preview import');
+  await press('Import 1 person');
+
+  await screen.findByText('Import complete');
+  expect(await listRecipients(mailroom)).toMatchObject([
+    {name: 'Ana Ruiz', unit: '4B'},
+    {name: 'Leo Park', archived: false},
+  ]);
+});
+
+test('archives absent people when the admin chooses to', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({name: 'Leo Park'});
+  await pickRoster(mailroom, ['Name,Email', 'Ana Ruiz,ana@example.com']);
+  await press('Preview import');
+
+  fireEvent(await screen.findByLabelText('Archive 1 person who is not in this file'), 'valueChange', true);
+  await press('Import 1 person');
+  await press('Import and archive');
+
+  await screen.findByText('Import complete');
+  expect(await listRecipients(mailroom)).toMatchObject([{archived: false}, {name: 'Leo Park', archived: true}]);
+});
+
+test('refuses a file over 10 MB and says what to do', async () => {
+  await pickRoster(await createMailroom(), [], {byteCount: 11_000_000});
+
+  expect(await screen.findByText(/larger than 10 MB.*split it/)).toBeOnTheScreen();
+});

@@ -1,0 +1,94 @@
+import {isActionAllowed} from '@postnook/domain/items/status';
+import Archive from 'lucide-react-native/icons/archive';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Avatar} from '@app/components/avatar';
+import {IconButton} from '@app/components/icon-button';
+import {Column, Row} from '@app/components/layout';
+import {Notice} from '@app/components/notice';
+import {Screen} from '@app/components/screen';
+import {useRecipient} from '@app/hooks/useRoster';
+import type {ScreenProps} from '@app/navigation/routes';
+import {formatRecipientDetails} from '@app/utils/format';
+import {AliasesSection} from '../components/AliasesSection';
+import {ArchiveButton, RestoreButton} from '../components/ArchiveButton';
+import {ClosedItemsSection, OpenItemsSection} from '../components/ItemSections';
+import {DesignatorsSection, PickupPersonSection} from '../components/PickupPersonSection';
+import {RosterLoadingState} from '../components/RosterLoadingState';
+import {useOpenItemsQuery} from '../hooks/useRecipientItemsQuery';
+
+export function RecipientDetailScreen({navigation, route}: ScreenProps<'RecipientDetail'>) {
+  const {t} = useTranslation();
+  const {recipientId} = route.params;
+  const recipient = useRecipient(recipientId);
+  const openItemsQuery = useOpenItemsQuery(recipientId);
+  const openItems = openItemsQuery.data;
+
+  if (!recipient) {
+    return (
+      <Screen title={t('recipients.detail.title')}>
+        <RosterLoadingState />
+      </Screen>
+    );
+  }
+
+  const details = formatRecipientDetails(recipient);
+  const canRecordPickup = openItems?.some(item => isActionAllowed(item.status, 'pick_up'));
+  return (
+    <Screen
+      title={t('recipients.detail.title')}
+      savedAt={openItemsQuery.updatedAt}
+      headerRight={
+        <IconButton
+          icon={Pencil}
+          color="onDark"
+          label={t('recipients.detail.edit')}
+          onPress={() => navigation.navigate('RecipientForm', {recipientId})}
+        />
+      }
+      footer={
+        canRecordPickup && (
+          <AppButton
+            icon={PackageCheck}
+            label={t('recipients.detail.recordPickup')}
+            requiresConnection
+            onPress={() => navigation.navigate('Pickup', {recipientId})}
+          />
+        )
+      }
+    >
+      <Row gap="sm">
+        <Avatar name={recipient.name} size={64} isProminent />
+        <Column fill>
+          <AppText variant="heading" role="heading">
+            {recipient.name}
+          </AppText>
+          {details ? <AppText color="textSecondary">{details}</AppText> : null}
+          <AppText variant="label" color="textSecondary" selectable>
+            {recipient.email}
+          </AppText>
+        </Column>
+      </Row>
+      {recipient.archived && (
+        <Column gap="xs">
+          <Notice
+            tone="warning"
+            icon={Archive}
+            title={t('recipients.detail.archivedTitle')}
+            message={t('recipients.detail.archivedMessage')}
+          />
+          <RestoreButton recipient={recipient} />
+        </Column>
+      )}
+      <OpenItemsSection recipient={recipient} query={openItemsQuery} />
+      <PickupPersonSection recipient={recipient} />
+      <DesignatorsSection recipient={recipient} />
+      <AliasesSection recipient={recipient} />
+      {openItems && <ClosedItemsSection recipientId={recipientId} openItems={openItems} />}
+      <ArchiveButton recipient={recipient} openItemCount={openItems?.length} />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import {createStylesHook} from '@app/theme/createStylesHook';
+import {space} from '@app/theme/tokens';
+
+export const useStyles = createStylesHook(() => ({
+  search: {paddingHorizontal: space.page, paddingTop: space.md},
+  list: {paddingHorizontal: space.page, paddingBottom: space.md},
+}));

@@ -1,0 +1,45 @@
+import {
+  MAX_RECIPIENT_BATCH_SIZE,
+  archiveRecipientsCallable,
+  finishImportCallable,
+  importRecipientsCallable,
+} from '@postnook/domain/recipients/callables';
+import type {RecipientDetails} from '@postnook/domain/recipients/recipientFields';
+import type {Backend} from './backend';
+
+export interface RosterChanges {
+  rows: RecipientDetails[];
+  archivedIds: string[];
+}
+
+export interface ImportCounts {
+  addedCount: number;
+  updatedCount: number;
+  archivedCount: number;
+  matchedCount: number;
+}
+
+function splitIntoBatches<Value>(values: Value[]): Value[][] {
+  return Array.from({length: Math.ceil(values.length / MAX_RECIPIENT_BATCH_SIZE)}, (_, index) =>
+    values.slice(index * MAX_RECIPIENT_BATCH_SIZE, (index + 1) * MAX_RECIPIENT_BATCH_SIZE),
+  );
+}
+
+/**
+ * Saves `changes` a batch at a time, and reports each batch's size and outcome to `onBatchSaved`. After a failure it
+ * is safe to run again with the same changes.
+ */
+export async function saveRosterChanges(
+  backend: Pick<Backend, 'call'>,
+  {rows, archivedIds}: RosterChanges,
+  onBatchSaved: (batchSize: number, counts: Partial<ImportCounts>) => void,
+): Promise<void> {
+  const sortedRows = [...rows].sort((left, right) => (left.email < right.email ? -1 : 1));
+  for (const batch of splitIntoBatches(sortedRows)) {
+    onBatchSaved(batch.length, await backend.call(importRecipientsCallable, {rows: batch}));
+  }
+  for (const recipientIds of splitIntoBatches(archivedIds)) {
+    onBatchSaved(recipientIds.length, await backend.call(archiveRecipientsCallable, {recipientIds}));
+  }
+  onBatchSaved(0, await backend.call(finishImportCallable, {}));
+}
