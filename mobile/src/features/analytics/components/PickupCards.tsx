@@ -18,20 +18,20 @@ function AveragePickupCard({analytics: {averagePickupMs, previousAveragePickupMs
   const change = getPercentageChange(averagePickupMs, previousAveragePickupMs);
   return (
     <Card style={CARD_STYLE}>
-      <AppText variant="heading">
-        {averagePickupMs === null ? t('analytics.noPickups') : formatDuration(averagePickupMs)}
-      </AppText>
-      <AppText variant="label" color="textSecondary">
-        {t('analytics.averagePickup')}
-      </AppText>
-      {change ? (
-        <Row style={{marginTop: space.xxs}}>
+      <Row wrap style={{columnGap: space.xs}}>
+        <AppText variant="heading">
+          {averagePickupMs === null ? t('analytics.noPickups') : formatDuration(averagePickupMs)}
+        </AppText>
+        {change ? (
           <Pill
             tone={change < 0 ? 'success' : 'warning'}
             label={t(change < 0 ? 'analytics.faster' : 'analytics.slower', {percent: Math.abs(change)})}
           />
-        </Row>
-      ) : null}
+        ) : null}
+      </Row>
+      <AppText variant="label" color="textSecondary">
+        {t('analytics.averagePickup')}
+      </AppText>
     </Card>
   );
 }

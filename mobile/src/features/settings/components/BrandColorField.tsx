@@ -17,6 +17,13 @@ export function BrandColorField({control}: {control: Control<Branding>}) {
 
   return (
     <Column gap="xs">
+      <FormTextField
+        control={control}
+        name="brandColor"
+        label={t('settings.branding.color')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <Row wrap justify="space-between" role="radiogroup">
         {BRAND_COLOR_PRESETS.map(({name, color}) => (
           <Touchable
@@ -33,13 +40,6 @@ export function BrandColorField({control}: {control: Control<Branding>}) {
           </Touchable>
         ))}
       </Row>
-      <FormTextField
-        control={control}
-        name="brandColor"
-        label={t('settings.branding.color')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Column>
   );
 }

@@ -11,6 +11,7 @@ import {IconTile} from '@app/components/icon-tile';
 import {ListRow} from '@app/components/list-row';
 import {Screen} from '@app/components/screen';
 import {BiometricSettingRow} from '@app/features/biometrics/components/BiometricSettingRow';
+import {useBiometricLock} from '@app/features/biometrics/hooks/useBiometricLock';
 import {useMembership, useServices} from '@app/hooks/contexts';
 import {AppearanceRow} from '../components/AppearanceRow';
 import {ProfileCard} from '../components/ProfileCard';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isAdmin} = useMembership();
+  const biometricKind = useBiometricLock().kind;
   const {version} = useServices();
 
   return (
@@ -47,7 +49,7 @@ export function SettingsScreen() {
       )}
       <ListCard>
         <AppearanceRow />
-        <BiometricSettingRow />
+        {biometricKind && <BiometricSettingRow />}
         <ListRow
           title={t('settings.support.title')}
           subtitle={t('settings.support.subtitle')}

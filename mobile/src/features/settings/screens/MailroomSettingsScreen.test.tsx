@@ -1,0 +1,66 @@
+import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {screen} from '@testing-library/react-native';
+
+async function openMailroomSettings(organisationFields = {}) {
+  const mailroom = await createMailroom(organisationFields);
+  await launchApp(mailroom, mailroom.admin);
+  await press('Settings');
+  await press(/^Mailroom,/);
+  return {
+    async getSavedOrganisation() {
+      await screen.findByText('Mailroom settings saved');
+      return (await mailroom.listDocuments('organisations'))[0];
+    },
+  };
+}
+
+test('saves a time zone that was found by its city', async () => {
+  const {getSavedOrganisation} = await openMailroomSettings();
+
+  await press(/^Time zone/);
+  await fillIn('City, country or time zone', 'Mumbai');
+  await press(/^Kolkata/);
+  await press('Save');
+
+  expect(await getSavedOrganisation()).toMatchObject({timeZone: 'Asia/Kolkata'});
+});
+
+test('saves added and removed shelves', async () => {
+  const {getSavedOrganisation} = await openMailroomSettings({shelves: ['A1', 'A2']});
+
+  await press('Remove shelf A1');
+  await fillIn('Add shelves', 'B1, a2, Fridge,');
+  await press('Add');
+  await press('Save');
+
+  expect(await getSavedOrganisation()).toMatchObject({shelves: ['A2', 'B1', 'Fridge']});
+});
+
+test('saves a shelf that was typed but not added', async () => {
+  const {getSavedOrganisation} = await openMailroomSettings();
+
+  await fillIn('Add shelves', 'Fridge');
+  await press('Save');
+
+  expect(await getSavedOrganisation()).toMatchObject({shelves: ['Fridge']});
+});
+
+test('explains a reminder period that is out of range', async () => {
+  await openMailroomSettings();
+
+  await fillIn('Days before a reminder', '0');
+  await press('Save');
+
+  expect(await screen.findByText('Enter a whole number from 1 to 90')).toBeOnTheScreen();
+});
+
+test('saves a shorter photo retention after a confirmation', async () => {
+  const {getSavedOrganisation} = await openMailroomSettings();
+
+  await press(/^Photos of closed packages/);
+  await press('Delete after 90 days', 'radio');
+  await press('Save');
+  await press('Save and delete them');
+
+  expect(await getSavedOrganisation()).toMatchObject({photoRetentionDays: 90});
+});
