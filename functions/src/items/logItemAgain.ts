@@ -24,22 +24,15 @@ async function copyPhoto({mediaStore}: Dependencies, {orgId, photoKey}: Item, co
   return copyKey;
 }
 
-/** Returns the id of the item that this request, or a colleague's, has already created from `closedItem`. */
-async function findExistingCopyId(
-  {database}: Dependencies,
-  transaction: Transaction,
-  closedItem: Item,
-  itemId: string,
-) {
-  if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), closedItem.orgId)) return itemId;
-  const openCopies = await transaction.get(
-    database.items
-      .where('orgId', '==', closedItem.orgId)
-      .where('previousItemId', '==', closedItem.id)
-      .where('status', 'in', OPEN_STATUSES)
-      .limit(1),
-  );
-  return openCopies.docs[0]?.id;
+/** Returns the id of an open item that a colleague has already created from `closedItem`. */
+async function findOpenCopyId({database}: Dependencies, closedItem: Item): Promise<string | undefined> {
+  const {docs} = await database.items
+    .where('orgId', '==', closedItem.orgId)
+    .where('previousItemId', '==', closedItem.id)
+    .where('status', 'in', OPEN_STATUSES)
+    .limit(1)
+    .get();
+  return docs[0]?.id;
 }
 
 async function findActiveRecipient({database}: Dependencies, transaction: Transaction, {orgId, recipientId}: Item) {
@@ -80,22 +73,22 @@ function buildChanges({direction}: Item, recipient: Recipient | undefined, actor
 }
 
 export const logItemAgain = defineHandler(logItemAgainCallable, async (dependencies, caller, request) => {
-  const {database, mediaStore, getTime} = dependencies;
+  const {database, getTime} = dependencies;
   // A closed item never changes status, so it needs no lock.
   const closedItem = getOwnedDocument(await database.items.doc(request.closedItemId).get(), caller.orgId);
   if (!isClosedStatus(closedItem.status)) {
     throw new AppError('status_conflict', `Item ${closedItem.id} is still open with status ${closedItem.status}`);
   }
-  const photoKey = await copyPhoto(dependencies, closedItem, `${request.itemId}-photo`);
+  const openCopyId = await findOpenCopyId(dependencies, closedItem);
+  if (openCopyId) return {itemId: openCopyId};
 
-  const itemId = await database.firestore.runTransaction(async transaction => {
-    const existingCopyId = await findExistingCopyId(dependencies, transaction, closedItem, request.itemId);
-    if (existingCopyId) return existingCopyId;
+  const {itemId} = request;
+  const photoKey = await copyPhoto(dependencies, closedItem, `${itemId}-photo`);
+  await database.firestore.runTransaction(async transaction => {
+    if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId)) return;
     const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
-    const item = buildCopy(closedItem, {id: request.itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
-    return writeItemChanges(dependencies, transaction, item, ...buildChanges(item, recipient, caller)).id;
+    const item = buildCopy(closedItem, {id: itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
+    writeItemChanges(dependencies, transaction, item, ...buildChanges(item, recipient, caller));
   });
-
-  if (photoKey && itemId !== request.itemId) await mediaStore.deleteMedia(caller.orgId, photoKey);
   return {itemId};
 });

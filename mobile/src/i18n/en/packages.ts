@@ -21,7 +21,7 @@ export const packages = {
   dates: {
     title: 'Date received',
     any: 'Any date',
-    lastDays: 'Last {{count}} days',
+    lastDays: '{{count}} days',
     choose: 'Tap the first and last day',
     show: 'Show {{dates}}',
   },
@@ -29,7 +29,7 @@ export const packages = {
   empty: {
     open: 'No packages waiting',
     all: 'No packages yet',
-    message: 'Packages appear here as soon as you scan them.',
+    message: 'Scan a label and its package appears here.',
     filteredTitle: 'No packages match',
     filteredMessage: 'Nothing fits this status, direction and date.',
     showAll: 'Show all packages',
