@@ -6,7 +6,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
-/** Bounds the read of the recipients who designated one person. It applies to business pickups only. */
+/** Bounds the read of the recipients who designated one person, which only a business pickup depends on. */
 const MAX_DESIGNATOR_COUNT = 200;
 
 export interface PickupParties {
@@ -35,7 +35,9 @@ export async function readPickupParties(
     .limit(MAX_DESIGNATOR_COUNT);
   const recipient = getOwnedDocument(await transaction.get(database.recipients.doc(recipientId)), orgId);
   const person = getOwnedDocument(await transaction.get(database.recipients.doc(collectorId)), orgId);
-  const designators = (await transaction.get(designatorQuery)).docs.map(snapshot => snapshot.data());
+  const designators = recipient.businessName
+    ? (await transaction.get(designatorQuery)).docs.map(snapshot => snapshot.data())
+    : [];
 
   const collector = {person, designators};
   assertCanCollect(collector, recipient);

@@ -1,3 +1,4 @@
+import {parsePickupCode} from '@postnook/dev/testing/pickupCodes';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {randomUUID} from 'node:crypto';
@@ -182,8 +183,8 @@ describe('a code', () => {
 
     await pickUp({proof: await issueCodeProof(ana), itemIds: [firstId]});
 
-    const [, firstDigits, lastDigits] = inbox.getEmailsTo(ana.email)[0].text.match(/\b(\d{3}) ?(\d{3})\b/);
-    const proof = {method: 'code', code: firstDigits + lastDigits};
+    const newCode = parsePickupCode(inbox.getEmailsTo(ana.email)[0]);
+    const proof = {method: 'code', code: newCode};
     expect(await pickUp({proof, itemIds: [secondId]})).toEqual({itemCount: 1});
   });
 

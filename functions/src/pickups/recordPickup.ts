@@ -39,22 +39,6 @@ async function readAddressees(
   return (await transaction.getAll(...references)).map(snapshot => getOwnedDocument(snapshot, orgId));
 }
 
-/** Returns whether `recipientId` has a notified item that is not among `itemIds`. */
-async function hasRemainingItems(
-  {database}: Dependencies,
-  transaction: Transaction,
-  orgId: string,
-  recipientId: string,
-  itemIds: string[],
-): Promise<boolean> {
-  const query = database.items
-    .where('orgId', '==', orgId)
-    .where('recipientId', '==', recipientId)
-    .where('status', 'in', ['awaiting_pickup', 'held'])
-    .limit(itemIds.length + 1);
-  return (await transaction.get(query)).docs.some(snapshot => !itemIds.includes(snapshot.id));
-}
-
 async function applyPickup(
   dependencies: Dependencies,
   transaction: Transaction,
@@ -80,11 +64,10 @@ async function applyPickup(
     if (!doesCodeCover(holderId, parties.collector, addressees)) {
       throw new AppError('collector_not_allowed', `The code of recipient ${holderId} does not cover every item`);
     }
-    if (await hasRemainingItems(dependencies, transaction, orgId, holderId, itemIds)) {
-      const content = {kind: 'new_code', recipientId: holderId} as const;
-      emailIds.push(enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content}));
-    }
     spendPickupCode(dependencies, transaction, holderId, proofInput.code);
+    // The outbox cancels this e-mail unless the holder still has an item to collect.
+    const content = {kind: 'new_code', recipientId: holderId} as const;
+    emailIds.push(enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content}));
   }
 
   const proof: PickupProof = {

@@ -1,3 +1,4 @@
+import {parsePickupCode} from '@postnook/dev/testing/pickupCodes';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
 import {randomUUID} from 'node:crypto';
@@ -134,8 +135,8 @@ test('accepts the new code that staff send', async () => {
 
   await call(sendPickupCode, {emailId: randomUUID(), recipientId: ana.id});
 
-  const [, firstDigits, lastDigits] = inbox.getEmailsTo(ana.email)[0].text.match(/\b(\d{3}) ?(\d{3})\b/);
-  expect(await verifyCode(firstDigits + lastDigits)).toMatchObject({result: 'accepted'});
+  const newCode = parsePickupCode(inbox.getEmailsTo(ana.email)[0]);
+  expect(await verifyCode(newCode)).toMatchObject({result: 'accepted'});
 });
 
 test('sends one e-mail when a request for a new code is repeated', async () => {

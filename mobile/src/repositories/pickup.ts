@@ -1,15 +1,7 @@
 import {itemSchema, type Item} from '@postnook/domain/items/item';
 import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
-import {pickupProofSchema} from '@postnook/domain/pickups/pickupProof';
 import {where} from 'firebase/firestore';
-import {
-  buildQuery,
-  fetchDocuments,
-  getReference,
-  watchDocument,
-  watchDocuments,
-  type Scope,
-} from '@app/firebase/documents';
+import {buildQuery, fetchDocuments, watchDocuments, type Scope} from '@app/firebase/documents';
 
 /** Firestore allows 30 disjunctions in a query, and each recipient takes one per status. */
 const RECIPIENTS_PER_QUERY = Math.floor(30 / COLLECTABLE_STATUSES.length);
@@ -34,8 +26,4 @@ export async function fetchCollectableItems(scope: Scope, recipientIds: string[]
     requests.push(fetchDocuments(query, itemSchema));
   }
   return (await Promise.all(requests)).flat();
-}
-
-export function watchPickupProof(scope: Scope, proofId: string) {
-  return watchDocument(getReference(scope, 'pickupProofs', proofId), pickupProofSchema);
 }

@@ -17,7 +17,12 @@ export const pickup = {
     message: '{{name}} has no packages waiting. If they expect one, its label may not have been matched.',
     action: 'See unmatched packages',
   },
-  item: {unnamed: 'Package', notNotified: 'Not yet notified', forName: 'For {{name}}'},
+  item: {
+    unnamed: 'Package',
+    notNotified: 'Not yet notified',
+    forName: 'For {{name}}',
+    closedBy: '{{name}} has just closed a package',
+  },
   business: {
     toggle: 'Collect for all of {{business}}',
     otherCount_zero: 'Nobody else there has packages waiting',

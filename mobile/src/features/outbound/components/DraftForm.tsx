@@ -1,12 +1,9 @@
-import {MAX_LABEL_FIELD_LENGTHS} from '@postnook/domain/intake/callables';
 import type {Item} from '@postnook/domain/items/item';
-import {isLowConfidence, type LabelFieldName} from '@postnook/domain/labels/labelFields';
 import {useNavigation} from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
-import {FormTextField} from '@app/components/form-text-field';
 import {Row} from '@app/components/layout';
 import {MediaImage} from '@app/components/media-image';
 import {Notice} from '@app/components/notice';
@@ -14,6 +11,7 @@ import {Screen} from '@app/components/screen';
 import {Section} from '@app/components/section';
 import {Touchable} from '@app/components/touchable';
 import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {ItemFieldsForm} from '@app/features/intake/components/ItemFieldsForm';
 import {useDraftForm} from '../hooks/useDraftForm';
 import {RemoveDraftButton} from './RemoveDraftButton';
 import {SenderField} from './SenderField';
@@ -25,18 +23,6 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
   const navigation = useNavigation();
   const {control, isDirty, isSaving, isSaved, isSending, saveDraft, markSent} = useDraftForm(item);
   const {photoKey} = item;
-
-  function getFieldProps<Name extends LabelFieldName>(name: Name) {
-    const fieldName: LabelFieldName = name;
-    return {
-      control,
-      name,
-      label: t(`common.fields.${fieldName}`),
-      maxLength: MAX_LABEL_FIELD_LENGTHS[name],
-      warning: isLowConfidence(item.fieldConfidence[name]) ? t('common.fields.lowConfidence') : undefined,
-      autoCorrect: false,
-    };
-  }
 
   const footer = (
     <Row gap="xs" align="stretch">
@@ -70,7 +56,7 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
     >
       {photoKey && (
         <Touchable label={t('outbound.review.zoom')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
-          <MediaImage mediaKey={photoKey} contentFit="cover" style={styles.photo} />
+          <MediaImage mediaKey={photoKey} contentPosition="top" style={styles.photo} />
         </Touchable>
       )}
       {item.extractionStatus === 'failed' && (
@@ -82,17 +68,8 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
         />
       )}
       <SenderField item={item} control={control} />
-      <Section title={t('outbound.review.destinationTitle')}>
-        <FormTextField
-          {...getFieldProps('recipientNameRaw')}
-          label={t('outbound.review.addressee')}
-          autoCapitalize="words"
-        />
-        <FormTextField {...getFieldProps('destinationAddress')} autoCapitalize="words" multiline />
-      </Section>
-      <Section title={t('outbound.review.shipmentTitle')}>
-        <FormTextField {...getFieldProps('carrier')} autoCapitalize="words" />
-        <FormTextField {...getFieldProps('trackingNumber')} autoCapitalize="characters" />
+      <Section title={t('outbound.review.detailsTitle')}>
+        <ItemFieldsForm control={control} item={item} />
       </Section>
       <UnsavedChangesGuard isDirty={isDirty} isSaved={isSaved} />
     </Screen>

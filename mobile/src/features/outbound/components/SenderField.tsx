@@ -5,7 +5,6 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
 import {Avatar} from '@app/components/avatar';
 import {ListCard} from '@app/components/card';
 import {IconTile} from '@app/components/icon-tile';
@@ -15,7 +14,7 @@ import {Section} from '@app/components/section';
 import {SuggestionRow} from '@app/components/suggestion-row';
 import {FieldError} from '@app/components/text-field';
 import {useRecipient} from '@app/hooks/useRoster';
-import {formatRecipientDetails, joinParts} from '@app/utils/format';
+import {formatRecipientDetails} from '@app/utils/format';
 import type {DraftFormControl} from '../hooks/useDraftForm';
 
 export function SenderField({item, control}: {item: Item; control: DraftFormControl}) {
@@ -25,7 +24,6 @@ export function SenderField({item, control}: {item: Item; control: DraftFormCont
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = () => setIsPickerVisible(true);
   const chooseSender = ({id}: Recipient) => field.onChange(id);
-  const returnAddress = joinParts(item.senderName, item.senderAddress);
 
   return (
     <Section title={t('outbound.review.senderTitle')}>
@@ -59,11 +57,6 @@ export function SenderField({item, control}: {item: Item; control: DraftFormCont
         </ListCard>
       )}
       {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
-      {returnAddress ? (
-        <AppText variant="label" color="textSecondary">
-          {t('outbound.review.returnAddress', {text: returnAddress})}
-        </AppText>
-      ) : null}
       <RecipientPickerSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}

@@ -1,34 +1,23 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {itemDetailsSchema, updateItemCallable} from '@postnook/domain/intake/callables';
+import {updateItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
-import {idSchema} from '@postnook/domain/shared/fields';
 import {useMutation} from '@tanstack/react-query';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import {useItemForm, type ItemFormValues} from '@app/features/intake/hooks/useItemForm';
 import {useRuntime} from '@app/hooks/contexts';
 import {showErrorToast, showToast} from '@app/utils/toast';
 
-const draftFormSchema = itemDetailsSchema
-  .pick({recipientNameRaw: true, destinationAddress: true, carrier: true, trackingNumber: true})
-  .extend({recipientId: idSchema.nullable()});
-
-type DraftValues = z.output<typeof draftFormSchema>;
-
-/** The form of an outbound draft. Fields that the user has not touched follow the live `item`. */
 export function useDraftForm(item: Item) {
   const {t} = useTranslation();
   const {backend, services} = useRuntime();
-  const {recipientNameRaw, destinationAddress, carrier, trackingNumber, recipientId} = item;
-  const form = useForm({
-    resolver: zodResolver(draftFormSchema),
-    values: {recipientNameRaw, destinationAddress, carrier, trackingNumber, recipientId},
-    resetOptions: {keepDirtyValues: true},
-  });
+  const {form, isDirty, getEnteredDetails} = useItemForm(item);
 
-  const updateItem = ({recipientId: senderId, ...details}: DraftValues) =>
-    backend.call(updateItemCallable, {itemId: item.id, recipientId: senderId, details});
+  const updateItem = (values: ItemFormValues) =>
+    backend.call(updateItemCallable, {
+      itemId: item.id,
+      recipientId: values.recipientId,
+      details: getEnteredDetails(values),
+    });
 
   const saving = useMutation({
     mutationFn: updateItem,
@@ -37,7 +26,7 @@ export function useDraftForm(item: Item) {
   });
 
   const sending = useMutation({
-    async mutationFn(values: DraftValues) {
+    async mutationFn(values: ItemFormValues) {
       await updateItem(values);
       await backend.call(changeItemsCallable, {
         changeId: services.createId(),
@@ -48,7 +37,9 @@ export function useDraftForm(item: Item) {
     onError: showErrorToast,
   });
 
-  function submitAsSent(values: DraftValues): void {
+  const reportInvalidFields = () => showToast('error', t('intake.edit.checkFields'));
+
+  function submitAsSent(values: ItemFormValues): void {
     if (values.recipientId) return sending.mutate(values);
     const message = t('outbound.review.senderRequired');
     form.setError('recipientId', {message});
@@ -58,12 +49,12 @@ export function useDraftForm(item: Item) {
 
   return {
     control: form.control,
-    isDirty: form.formState.isDirty,
+    isDirty,
     isSaving: saving.isPending,
     isSaved: saving.isSuccess,
     isSending: sending.isPending,
-    saveDraft: () => void form.handleSubmit(values => saving.mutate(values))(),
-    markSent: () => void form.handleSubmit(submitAsSent)(),
+    saveDraft: () => void form.handleSubmit(values => saving.mutate(values), reportInvalidFields)(),
+    markSent: () => void form.handleSubmit(submitAsSent, reportInvalidFields)(),
   };
 }
 

@@ -7,11 +7,11 @@ import {useTranslation} from 'react-i18next';
 import {Modal} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
+import {CodeInput} from '@app/components/code-input';
 import {Row} from '@app/components/layout';
 import {useRecipient} from '@app/hooks/useRoster';
 import type {CodeEntry} from '../hooks/useCodeEntry';
 import {useSendCodeMutation} from '../hooks/useSendCodeMutation';
-import {CodeInput} from './CodeInput';
 import {CodeStatus} from './CodeStatus';
 import {LockCountdown} from './LockCountdown';
 import {QrScanner} from './QrScanner';
@@ -36,7 +36,13 @@ export function CodeProof({recipient, collector, entry, isSufficient}: CodeProof
       <AppText variant="label" color="textSecondary" align="center">
         {t('pickup.code.prompt')}
       </AppText>
-      <CodeInput code={entry.code} onChange={entry.changeCode} />
+      <CodeInput
+        label={t('pickup.code.label')}
+        value={entry.code}
+        onChange={entry.changeCode}
+        isInvalid={entry.check?.result === 'wrong'}
+        autoFocus={false}
+      />
       <CodeStatus entry={entry} isSufficient={isSufficient} />
       {!isSufficient && (
         <Row wrap justify="space-evenly">

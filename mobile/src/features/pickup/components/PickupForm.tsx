@@ -14,6 +14,7 @@ import {usePickupSelection} from '../hooks/usePickupSelection';
 import {useProofDraft} from '../hooks/useProofDraft';
 import {useRecordPickupMutation} from '../hooks/useRecordPickupMutation';
 import {BusinessToggle} from './BusinessToggle';
+import {ClosedItemNotices} from './ClosedItemNotices';
 import {CollectorPicker} from './CollectorPicker';
 import {DesignatorList} from './DesignatorList';
 import {ItemChecklist} from './ItemChecklist';
@@ -78,6 +79,7 @@ export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, in
           </AppText>
         </Column>
       </Row>
+      <ClosedItemNotices items={ownItems} isHidden={isPending} />
       <ItemChecklist recipient={recipient} selection={selection} isLoading={isWaitingForColleagues} />
       {items.length > 0 && <CollectorPicker recipient={recipient} selection={selection} />}
       {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}

@@ -1,5 +1,5 @@
 import {createStylesHook} from '@app/theme/createStylesHook';
-import {fontFamily, radius, space, typeScale} from '@app/theme/tokens';
+import {radius, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(({colors}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm},
@@ -21,10 +21,6 @@ export const useStyles = createStylesHook(({colors}) => ({
     paddingHorizontal: space.sm - 1,
     paddingVertical: space.xs - 1,
   },
-  digits: {gap: space.xs},
-  digit: {flex: 1, height: 54, borderRadius: radius.thumbnail, borderColor: colors.inputBorder},
-  focusedDigit: {borderWidth: 2},
-  digitText: {...typeScale.heading, fontFamily: fontFamily.bold, color: colors.text},
   countdown: {flexShrink: 0, fontVariant: ['tabular-nums']},
   preview: {height: 160, borderRadius: radius.thumbnail, backgroundColor: colors.muted},
   paper: {backgroundColor: colors.paper},

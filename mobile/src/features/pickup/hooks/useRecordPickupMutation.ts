@@ -6,7 +6,7 @@ import {toByteArray} from 'base64-js';
 import {useState} from 'react';
 import {useRuntime} from '@app/hooks/contexts';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
-import {watchPickupProof} from '@app/repositories/pickup';
+import {watchPickupProof} from '@app/repositories/itemHistory';
 import {playHaptic} from '@app/utils/haptics';
 import {showErrorToast} from '@app/utils/toast';
 import type {CompleteProof} from './useProofDraft';

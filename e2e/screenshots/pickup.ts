@@ -1,0 +1,141 @@
+import {requestPickupCode} from '@postnook/dev/testing/pickupCodes';
+import type {Item} from '@postnook/domain/items/item';
+import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
+import type {Page} from 'playwright-core';
+import {fillIn, press, waitForText} from '../support/actions';
+import type {Scenario, ScenarioTools} from '../support/scenario';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
+const BUSINESS_NAME = 'Lumen Labs';
+
+async function createPickupMailroom({createMailroom}: ScenarioTools) {
+  const mailroom = await createMailroom();
+  const leo = await mailroom.addRecipient({name: 'Leo Park', unit: '2A'});
+  const ana = await mailroom.addRecipient({name: 'Ana Ruiz', unit: '4B', designatedPickupId: leo.id});
+  const owner = await mailroom.addRecipient({name: LONG_NAME, businessName: BUSINESS_NAME, designatedPickupId: leo.id});
+  const colleague = await mailroom.addRecipient({name: 'Ben Okafor', businessName: BUSINESS_NAME});
+
+  async function addItem(recipientId: string, fileName: string, ageMs: number, fields: Partial<Item>) {
+    const photoKey = await mailroom.addPhoto(fileName);
+    await mailroom.addItem({
+      status: 'awaiting_pickup',
+      recipientId,
+      photoKey,
+      receivedAt: Date.now() - ageMs,
+      ...fields,
+    });
+  }
+
+  await addItem(ana.id, '001.jpg', 2 * HOUR_MS, {
+    carrier: 'UPS',
+    retailer: 'Amazon',
+    trackingNumber: '1Z84X2210398760707',
+    location: 'B2',
+  });
+  await addItem(ana.id, '006.jpg', 3 * DAY_MS, {carrier: 'FedEx', trackingNumber: '277137250437', location: 'A1'});
+  await addItem(owner.id, '010.jpg', HOUR_MS, {
+    status: 'awaiting_notification',
+    carrier: 'USPS',
+    retailer: 'HelloFresh',
+    location: 'Fridge',
+    perishable: true,
+  });
+  await addItem(owner.id, '011.jpg', DAY_MS, {
+    carrier: 'Canada Post',
+    senderName: 'Buckridge Scientific Instruments',
+    location: 'C4',
+  });
+  await addItem(colleague.id, '014.jpg', DAY_MS, {carrier: 'DHL', trackingNumber: '3318810025', location: 'D1'});
+  await addItem(colleague.id, '015.jpg', 5 * DAY_MS, {
+    status: 'held',
+    holdUntil: Date.now() + 6 * DAY_MS,
+    carrier: 'UPS',
+    location: 'D2',
+  });
+  return {mailroom, ana};
+}
+
+async function findPerson(page: Page, name: string): Promise<void> {
+  await press(page, 'Find the person');
+  await fillIn(page, 'Name, unit or business', name);
+  await press(page, new RegExp(`^${name}`));
+}
+
+async function drawSignature(page: Page): Promise<void> {
+  const box = await page.locator('canvas').boundingBox();
+  if (!box) throw new Error('The signature canvas is not visible');
+  const startX = box.x + 60;
+  const centerY = box.y + box.height / 2;
+  await page.mouse.move(startX, centerY);
+  await page.mouse.down();
+  for (let step = 1; step <= 40; step++) {
+    await page.mouse.move(startX + step * 5 - Math.sin(step) * 14, centerY + Math.sin(step * 0.9) * (50 - step));
+  }
+  await page.mouse.up();
+}
+
+const capturePickup: Scenario = async tools => {
+  const {openApp, capture} = tools;
+  const {mailroom, ana} = await createPickupMailroom(tools);
+  const expiredCode = await requestPickupCode(mailroom, ana.id);
+  await mailroom.advanceServerClock(DAY_MS);
+  const code = await requestPickupCode(mailroom, ana.id);
+  const page = await openApp(mailroom.staff);
+
+  await press(page, 'Pickup');
+  await waitForText(page, 'Point at the QR code');
+  await capture(page, 'pickup-start');
+
+  await findPerson(page, 'Ana Ruiz');
+  await fillIn(page, 'Pickup code', expiredCode);
+  await waitForText(page, 'This code has expired.');
+  await capture(page, 'pickup-code-expired');
+  await fillIn(page, 'Pickup code', code);
+  await waitForText(page, 'Code accepted');
+  await capture(page, 'pickup-code-accepted');
+  await press(page, 'Confirm pickup of 2');
+  await waitForText(page, '2 packages picked up');
+  await capture(page, 'pickup-success');
+
+  await press(page, 'Next pickup');
+  await findPerson(page, 'Leo Park');
+  await waitForText(page, 'Nothing to collect');
+  await capture(page, 'pickup-empty');
+
+  await press(page, new RegExp(`^${LONG_NAME}`));
+  await waitForText(page, 'For Ben Okafor');
+  await capture(page, 'pickup-business');
+
+  for (const remainingCount of [4, 3, 2, 1]) {
+    await fillIn(page, 'Pickup code', '000000');
+    await waitForText(page, `Wrong code. ${remainingCount}`);
+  }
+  await page.getByText('Send a new code').scrollIntoViewIfNeeded();
+  await capture(page, 'pickup-code-wrong');
+  await fillIn(page, 'Pickup code', '000000');
+  await waitForText(page, 'Code entry is locked');
+  await capture(page, 'pickup-code-locked');
+
+  await press(page, 'Photo', 'tab');
+  await press(page, 'Open camera');
+  await capture(page, 'pickup-photo-camera');
+  await press(page, 'Take photo');
+  await page.getByText('Retake photo').scrollIntoViewIfNeeded();
+  await capture(page, 'pickup-photo');
+
+  await press(page, 'Signature', 'tab');
+  await press(page, 'Get signature');
+  await drawSignature(page);
+  await capture(page, 'pickup-signature-pad');
+  await press(page, 'Done');
+  await page.getByText('Sign again').scrollIntoViewIfNeeded();
+  await capture(page, 'pickup-signature');
+
+  await press(page, 'Attest', 'tab');
+  await press(page, /^I know /, 'checkbox');
+  await page.context().setOffline(true);
+  await waitForText(page, /^Offline/);
+  await capture(page, 'pickup-attestation-offline');
+};
+
+export default capturePickup;

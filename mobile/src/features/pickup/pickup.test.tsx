@@ -1,0 +1,253 @@
+import {createMailroom, fillIn, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
+import {parsePickupCode, requestPickupCode} from '@postnook/dev/testing/pickupCodes';
+import {formatQrPayload} from '@postnook/domain/pickups/qrPayload';
+import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+
+const WRONG_CODE = '000000';
+
+/** Ana has a UPS and a FedEx item awaiting pickup, and has designated Leo. */
+async function setUpMailroom(anaFields = {}) {
+  const mailroom = await createMailroom();
+  const leo = await mailroom.addRecipient({name: 'Leo Park'});
+  const ana = await mailroom.addRecipient({name: 'Ana Ruiz', unit: '4B', designatedPickupId: leo.id, ...anaFields});
+  const addItemFor = (recipient, carrier, status = 'awaiting_pickup') =>
+    mailroom.addItem({recipientId: recipient.id, carrier, status});
+  await addItemFor(ana, 'UPS');
+  await addItemFor(ana, 'FedEx');
+
+  async function getStatusByCarrier() {
+    return Object.fromEntries((await mailroom.listDocuments('items')).map(item => [item.carrier, item.status]));
+  }
+
+  return {mailroom, ana, leo, addItemFor, getStatusByCarrier};
+}
+
+async function openPickup(name) {
+  await press('Pickup');
+  await press('Find the person');
+  await fillIn('Name, unit or business', name);
+  await press(new RegExp(`^${name}`));
+}
+
+async function scanQrCode(data) {
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', {data});
+}
+
+async function attestAndConfirm(itemCount) {
+  await press('Attest', 'tab');
+  await press(/^I know /, 'checkbox');
+  await press(`Confirm pickup of ${itemCount}`);
+}
+
+async function enterWrongCodesElsewhere(mailroom, {id}) {
+  const request = {recipientId: id, collectorId: id, code: WRONG_CODE};
+  for (let index = 0; index < 5; index++) await mailroom.callAs(mailroom.admin.id, 'verifyPickupCode', request);
+}
+
+describe('proofs', () => {
+  test('acceptance check 6: the designated person collects both items with a photo proof', async () => {
+    const {mailroom, leo, getStatusByCarrier} = await setUpMailroom();
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+
+    await press('Leo Park, Designated pickup person', 'radio');
+    await press('Photo', 'tab');
+    await press('Open camera');
+    await press('Take photo');
+    await press('Confirm pickup of 2');
+
+    await screen.findByText('2 packages picked up');
+    expect(await getStatusByCarrier()).toEqual({UPS: 'picked_up', FedEx: 'picked_up'});
+    expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([
+      {collectedById: leo.id, method: 'photo', evidenceKey: expect.any(String)},
+    ]);
+  });
+
+  test('a signature is uploaded again after a failed upload, without signing again', async () => {
+    const {mailroom} = await setUpMailroom();
+    const {services} = await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await press('Signature', 'tab');
+    await press('Get signature');
+    await userEvent.press(screen.getByTestId('signature-pad'));
+    await press('Done');
+    services.mediaStore.shouldFail = () => true;
+    await press('Confirm pickup of 2');
+    await screen.findByText(/^That did not work/);
+
+    services.mediaStore.shouldFail = () => false;
+    await press('Confirm pickup of 2');
+
+    await screen.findByText('2 packages picked up');
+    expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([{method: 'signature'}]);
+  });
+
+  test('a QR code takes one scan and one tap', async () => {
+    const {mailroom, ana} = await setUpMailroom();
+    const code = await requestPickupCode(mailroom, ana.id);
+    await launchApp(mailroom);
+    await press('Pickup');
+
+    await scanQrCode(formatQrPayload({recipientId: ana.id, code}));
+    await press('Confirm pickup of 2');
+
+    await screen.findByText('2 packages picked up');
+    expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([{collectedById: ana.id, method: 'code'}]);
+  });
+
+  test('another kind of QR code is refused', async () => {
+    await launchApp(await createMailroom());
+    await press('Pickup');
+
+    await scanQrCode('https://example.com/menu');
+
+    expect(screen.getByText('That is not a Postnook pickup code')).toBeOnTheScreen();
+  });
+
+  test('a pickup cannot be confirmed offline', async () => {
+    const {mailroom} = await setUpMailroom();
+    const device = await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await press('Attest', 'tab');
+    await press(/^I know /, 'checkbox');
+
+    await act(() => device.setOnline(false));
+
+    expect(screen.getByRole('button', {name: 'Confirm pickup of 2'})).toBeDisabled();
+  });
+});
+
+describe('codes', () => {
+  test('acceptance check 7: five wrong codes lock entry for 10 minutes', async () => {
+    const {mailroom} = await setUpMailroom();
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+
+    for (const remainingText of ['4 tries', '3 tries', '2 tries', '1 try']) {
+      await fillIn('Pickup code', WRONG_CODE);
+      await screen.findByText(`Wrong code. ${remainingText} left.`);
+    }
+    await fillIn('Pickup code', WRONG_CODE);
+
+    expect(await screen.findByRole('timer')).toHaveTextContent(/^(10:00|9:\d\d)$/);
+    expect(screen.queryByLabelText('Pickup code')).not.toBeOnTheScreen();
+  });
+
+  test("another phone's lock shows with its remaining time after a restart", async () => {
+    const {mailroom, ana} = await setUpMailroom();
+    const device = await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await screen.findByLabelText('Pickup code');
+    await enterWrongCodesElsewhere(mailroom, ana);
+    await mailroom.advanceServerClock(4 * MINUTE_MS);
+
+    startApp(device);
+    await openPickup('Ana Ruiz');
+
+    expect(await screen.findByRole('timer')).toHaveTextContent(/^5:\d\d$/);
+  });
+
+  test('an expired code is replaced by a new one', async () => {
+    const {mailroom, ana} = await setUpMailroom();
+    const expiredCode = await requestPickupCode(mailroom, ana.id);
+    await mailroom.advanceServerClock(DAY_MS);
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await fillIn('Pickup code', expiredCode);
+    await screen.findByText('This code has expired.');
+
+    await press('Send a new code');
+    await screen.findByText('New code sent to Ana Ruiz');
+    await fillIn('Pickup code', parsePickupCode((await mailroom.getEmails()).at(-1)));
+
+    expect(await screen.findByText('Code accepted')).toBeOnTheScreen();
+  });
+});
+
+describe('selection', () => {
+  test('an unticked item stays open', async () => {
+    const {mailroom, getStatusByCarrier} = await setUpMailroom();
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+
+    await press(/^FedEx/, 'checkbox');
+    await attestAndConfirm(1);
+
+    await screen.findByText('1 package picked up');
+    expect(await getStatusByCarrier()).toEqual({UPS: 'picked_up', FedEx: 'awaiting_pickup'});
+  });
+
+  test('one tap includes an item that was not yet notified', async () => {
+    const {mailroom, ana, addItemFor, getStatusByCarrier} = await setUpMailroom();
+    await addItemFor(ana, 'DHL', 'awaiting_notification');
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+
+    await press(/^DHL/, 'checkbox');
+    await attestAndConfirm(3);
+
+    await screen.findByText('3 packages picked up');
+    expect(await getStatusByCarrier()).toMatchObject({DHL: 'picked_up'});
+  });
+
+  test("a business pickup takes the colleagues' awaiting items and leaves their held ones", async () => {
+    const {mailroom, addItemFor, getStatusByCarrier} = await setUpMailroom({businessName: 'Lumen Labs'});
+    const addColleague = index => mailroom.addRecipient({name: `Colleague ${index}`, businessName: 'lumen labs'});
+    const colleagues = await Promise.all(Array.from({length: 11}, (_, index) => addColleague(index)));
+    await Promise.all(colleagues.map(colleague => addItemFor(colleague, 'DHL')));
+    await addItemFor(colleagues[0], 'USPS', 'held');
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+
+    await press(/^Leo Park/, 'radio');
+    fireEvent(screen.getByRole('switch', {name: 'Collect for all of Lumen Labs'}), 'valueChange', true);
+    await attestAndConfirm(13);
+
+    await screen.findByText('13 packages picked up');
+    expect(await getStatusByCarrier()).toEqual({UPS: 'picked_up', FedEx: 'picked_up', DHL: 'picked_up', USPS: 'held'});
+  });
+
+  test('a designated person with no items leads to the person they collect for', async () => {
+    const {mailroom} = await setUpMailroom();
+    await launchApp(mailroom);
+    await openPickup('Leo Park');
+    await screen.findByText('Nothing to collect');
+
+    await press(/^Ana Ruiz/);
+
+    expect(await screen.findByRole('radio', {name: /^Leo Park/})).toBeChecked();
+  });
+
+  test('an item that another phone closes leaves a notice with the name of who closed it', async () => {
+    const {mailroom, ana, addItemFor} = await setUpMailroom();
+    const item = await addItemFor(ana, 'DHL');
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await screen.findByRole('checkbox', {name: /^DHL/});
+
+    await mailroom.callAs(mailroom.admin.id, 'changeItems', {
+      changeId: item.id,
+      itemIds: [item.id],
+      change: {action: 'discard'},
+    });
+
+    expect(await screen.findByText('Alex Moreno has just closed a package')).toBeOnTheScreen();
+  });
+
+  test('a refused confirmation names who closed the item first', async () => {
+    const {mailroom, ana, leo, addItemFor} = await setUpMailroom({businessName: 'Lumen Labs'});
+    const ben = await mailroom.addRecipient({name: 'Ben Okafor', businessName: 'Lumen Labs'});
+    const bensItem = await addItemFor(ben, 'DHL');
+    await launchApp(mailroom);
+    await openPickup(leo.name);
+    await press(new RegExp(`^${ana.name}`));
+    await screen.findByRole('checkbox', {name: /^DHL/});
+    const request = {proofId: bensItem.id, recipientId: ben.id, collectorId: ben.id, itemIds: [bensItem.id]};
+    await mailroom.callAs(mailroom.admin.id, 'recordPickup', {...request, proof: {method: 'attestation'}});
+
+    await attestAndConfirm(3);
+
+    expect(await screen.findByText('Alex Moreno has already closed this package.')).toBeOnTheScreen();
+  });
+});
