@@ -3,7 +3,7 @@ import {getCollectorRole, type Collector} from '@postnook/domain/pickups/eligibi
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
-import {getOwnedDocument} from '../shared/database';
+import {getOwnedDocument, type Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
 /** Bounds the read of the recipients who designated one person, which only a business pickup depends on. */
@@ -22,6 +22,13 @@ export function assertCanCollect(collector: Collector, addressee: Recipient): vo
   );
 }
 
+/** Runs outside the pickup's transaction, which would otherwise lock every recipient that the query covers. */
+async function fetchDesignators(database: Database, {id, orgId}: Recipient): Promise<Recipient[]> {
+  const query = database.recipients.where('orgId', '==', orgId).where('designatedPickupId', '==', id);
+  const {docs} = await query.limit(MAX_DESIGNATOR_COUNT).get();
+  return docs.map(snapshot => snapshot.data());
+}
+
 /** Throws unless both people belong to the organisation and the collector may collect for the recipient. */
 export async function readPickupParties(
   {database}: Dependencies,
@@ -29,15 +36,9 @@ export async function readPickupParties(
   orgId: string,
   {recipientId, collectorId}: PickupPartyIds,
 ): Promise<PickupParties> {
-  const designatorQuery = database.recipients
-    .where('orgId', '==', orgId)
-    .where('designatedPickupId', '==', collectorId)
-    .limit(MAX_DESIGNATOR_COUNT);
   const recipient = getOwnedDocument(await transaction.get(database.recipients.doc(recipientId)), orgId);
   const person = getOwnedDocument(await transaction.get(database.recipients.doc(collectorId)), orgId);
-  const designators = recipient.businessName
-    ? (await transaction.get(designatorQuery)).docs.map(snapshot => snapshot.data())
-    : [];
+  const designators = recipient.businessName ? await fetchDesignators(database, person) : [];
 
   const collector = {person, designators};
   assertCanCollect(collector, recipient);
