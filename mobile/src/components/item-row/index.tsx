@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {TouchableCard} from '@app/components/card';
 import {CheckboxMark} from '@app/components/checkbox';
@@ -14,6 +14,9 @@ import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {ItemPills, getItemFlags} from './ItemPills';
 import {useStyles} from './styles';
 import {useItemTitle} from './useItemTitle';
+
+/** On a narrower screen, or with larger text, the pills do not fit between the photo and the shelf. */
+const MIN_WIDE_LAYOUT_WIDTH = 350;
 
 interface ItemRowProps {
   item: Item;
@@ -30,6 +33,9 @@ export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}:
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDE_LAYOUT_WIDTH;
+  const pills = <ItemPills item={item} isCompact />;
   const {name, unit} = useItemTitle(item);
   const shelf = isClosedStatus(item.status) ? null : item.location;
   const source = joinParts(
@@ -58,31 +64,34 @@ export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}:
       onPress={onPress ?? (() => navigation.navigate('ItemDetail', {itemId: item.id}))}
       onLongPress={onLongPress}
     >
-      <View>
-        <Thumbnail photoKey={item.photoKey} size={52} />
-        {isSelected !== undefined && !disabled && (
-          <View style={styles.checkbox}>
-            <CheckboxMark isChecked={isSelected} />
-          </View>
-        )}
-      </View>
-      <Column fill>
-        <View style={styles.line}>
-          <AppText weight="bold" numberOfLines={1}>
-            {name}
-          </AppText>
-          {unit ? (
-            <AppText variant="label" weight="bold" color="textSecondary" numberOfLines={1} style={styles.unit}>
-              {unit}
-            </AppText>
-          ) : null}
+      <View style={styles.main}>
+        <View>
+          <Thumbnail photoKey={item.photoKey} size={isNarrow ? 44 : 52} />
+          {isSelected !== undefined && !disabled && (
+            <View style={styles.checkbox}>
+              <CheckboxMark isChecked={isSelected} />
+            </View>
+          )}
         </View>
-        <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.source}>
-          {joinParts(source, timeAgo)}
-        </AppText>
-        <ItemPills item={item} isCompact />
-      </Column>
-      <ShelfBadge location={shelf} />
+        <Column fill>
+          <View style={styles.line}>
+            <AppText weight="bold" numberOfLines={2}>
+              {name}
+            </AppText>
+            {unit ? (
+              <AppText variant="label" weight="bold" color="textSecondary" numberOfLines={1}>
+                {unit}
+              </AppText>
+            ) : null}
+          </View>
+          <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.source}>
+            {joinParts(source, timeAgo)}
+          </AppText>
+          {!isNarrow && pills}
+        </Column>
+        <ShelfBadge location={shelf} />
+      </View>
+      {isNarrow && pills}
     </TouchableCard>
   );
 }

@@ -13,7 +13,7 @@ export const packages = {
     all: 'Any status',
     stale_one: 'Waiting over a day',
     stale_other: 'Waiting over {{count}} days',
-    email_failed: 'E-mail failed',
+    email_failed: 'Failed e-mail',
     perishable: 'Perishable, over a day',
   },
   direction: 'Direction',

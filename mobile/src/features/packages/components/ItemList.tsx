@@ -38,8 +38,10 @@ function insertDayHeadings(items: Item[], timeZone: string, now: number): ListEn
 /** A long press starts a selection, during which a tap selects instead of opening. Closed items have no bulk action. */
 function getSelectionProps(item: Item, {isActive, selectedItems, toggle}: ItemSelection) {
   const isClosed = isClosedStatus(item.status);
-  if (isActive) return {isSelected: selectedItems.includes(item), disabled: isClosed, onPress: () => toggle(item)};
-  return isClosed ? {} : {onLongPress: () => toggle(item)};
+  // `onLongPress` stays set once the selection starts; without it, lifting the finger would count as a tap.
+  const onLongPress = isClosed ? undefined : () => toggle(item);
+  if (!isActive) return {onLongPress};
+  return {isSelected: selectedItems.includes(item), disabled: isClosed, onPress: () => toggle(item), onLongPress};
 }
 
 export function ItemList({items, selection, ...listProps}: ItemListProps) {

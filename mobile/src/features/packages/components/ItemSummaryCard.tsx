@@ -30,6 +30,11 @@ const LABEL_FIELDS: LabelFieldName[] = [
   'destinationAddress',
 ];
 
+/** A tracking number shows in groups of four, which are easier to compare with the label. */
+function formatField(item: Item, field: LabelFieldName): string | null | undefined {
+  return field === 'trackingNumber' ? item.trackingNumber?.match(/.{1,4}/g)?.join(' ') : item[field];
+}
+
 function LabelPhoto({photoKey}: {photoKey: string}) {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -58,7 +63,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
     recipient?.archived && t('common.movedOut'),
   );
   const fields = [
-    ...LABEL_FIELDS.map(field => ({label: t(`common.fields.${field}`), value: item[field]})),
+    ...LABEL_FIELDS.map(field => ({label: t(`common.fields.${field}`), value: formatField(item, field)})),
     {label: t('common.fields.recipientNameRaw'), value: item.recipientNameRaw === name ? null : item.recipientNameRaw},
     {label: t('packages.detail.lastShelf'), value: isClosed ? item.location : null},
     {label: t('packages.detail.forwardedTo'), value: item.forwardAddress},

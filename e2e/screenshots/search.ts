@@ -1,0 +1,45 @@
+import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
+import {fillIn, press, waitForText} from '../support/actions';
+import type {Scenario} from '../support/scenario';
+
+const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
+  const mailroom = await createMailroom();
+  const {id: recipientId} = await mailroom.addRecipient({name: "Conor O'Keefe", unit: '1F'});
+  await mailroom.addRecipient({name: 'Conor Walsh', unit: '22', businessName: 'Lumen Labs'});
+  await mailroom.addItem({
+    recipientId,
+    status: 'awaiting_pickup',
+    carrier: 'UPS',
+    location: 'B2',
+    photoKey: await mailroom.addPhoto('013.jpg'),
+    receivedAt: Date.now() - HOUR_MS,
+  });
+  await mailroom.addItem({recipientId, status: 'picked_up', carrier: 'FedEx', receivedAt: Date.now() - 40 * DAY_MS});
+  const page = await openApp(mailroom.staff);
+  await press(page, 'Packages', 'tab');
+  await waitForText(page, "Conor O'Keefe");
+
+  const placeholder = 'Name, unit or tracking number';
+  await press(page, 'Search');
+  await capture(page, 'search-start');
+  await fillIn(page, placeholder, 'conor');
+  await page.getByRole('button', {name: /^Start a pickup for Conor/}).waitFor();
+  await waitForText(page, 'Include removed packages');
+  await capture(page, 'search-results');
+  await fillIn(page, placeholder, 'zebra');
+  await waitForText(page, 'No packages match “zebra”');
+  await capture(page, 'search-no-results');
+  await press(page, 'Scan a barcode');
+  await waitForText(page, 'Point at the tracking barcode');
+  await capture(page, 'search-scanner');
+  await press(page, 'Type it instead');
+
+  await page.context().setOffline(true);
+  await fillIn(page, placeholder, 'ups');
+  await waitForText(page, 'Go online to search all history.');
+  await capture(page, 'search-offline');
+  await press(page, 'Back');
+  await capture(page, 'packages-offline');
+};
+
+export default captureSearch;

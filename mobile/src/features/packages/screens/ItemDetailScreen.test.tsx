@@ -1,0 +1,118 @@
+import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {getCalendarDate} from '@postnook/domain/shared/time';
+import {screen} from '@testing-library/react-native';
+
+/** Stores a package for Ana Ruiz, and opens its detail from the list. */
+async function openItem(fields) {
+  const mailroom = await createMailroom({timeZone: 'Pacific/Auckland'});
+  const recipient = await mailroom.addRecipient({name: 'Ana Ruiz'});
+  const item = await mailroom.addItem({recipientId: recipient.id, ...fields});
+  const device = await launchApp(mailroom);
+  await press('Packages', 'tab');
+  await press(/^Status/);
+  await press('Any status');
+  await press(/^Ana Ruiz/);
+  return {mailroom, recipient, item, device};
+}
+
+test('an action shows in the history with who did it', async () => {
+  await openItem({status: 'awaiting_notification'});
+
+  await press('Told in person');
+
+  await screen.findByText('Recipient told in person');
+  expect(screen.getByText(/^Today, \d+:\d\d · Jo Marsh$/)).toBeOnTheScreen();
+});
+
+test('holds a package until the end of the chosen day in the organisation’s time zone', async () => {
+  const {mailroom, item} = await openItem({status: 'awaiting_pickup'});
+
+  await press('Hold');
+  await press('Next month');
+  await press(/day 15 /);
+  await press(/^Hold until 15/);
+
+  await screen.findByText('Put on hold');
+  const {holdUntil} = await mailroom.getItem(item.id);
+  const dates = [holdUntil, holdUntil + 1].map(time => getCalendarDate(time, 'Pacific/Auckland').slice(-2));
+  expect(dates).toEqual(['15', '16']);
+});
+
+test('forwarding needs an address', async () => {
+  await openItem({status: 'held'});
+  await press('More');
+  await press('Forward');
+
+  await press('Forward package');
+
+  expect(await screen.findByText('Enter the address to forward to')).toBeOnTheScreen();
+});
+
+test('a forwarded package shows where it went', async () => {
+  await openItem({status: 'held'});
+  await press('More');
+  await press('Forward');
+
+  await fillIn('Forwarding address', '9 Elm St');
+  await press('Forward package');
+
+  expect(await screen.findByText('Forwarded to')).toBeOnTheScreen();
+});
+
+test('says who closed the package while its confirmation was open', async () => {
+  const {mailroom, item} = await openItem({status: 'awaiting_pickup'});
+  await press('More');
+  await press('Discard');
+  const request = {changeId: 'change-1', itemIds: [item.id], change: {action: 'return_to_sender'}};
+  await mailroom.callAs(mailroom.admin.id, 'changeItems', request);
+
+  await press('Discard package');
+
+  expect(await screen.findByText('Alex Moreno has already closed this package.')).toBeOnTheScreen();
+});
+
+test('a failed e-mail shows its reason, and Resend delivers it', async () => {
+  const {mailroom, recipient} = await openItem({status: 'awaiting_notification'});
+  await mailroom.setSmtpReplyCode(550);
+  await press('Notify');
+  await screen.findByText(/^The mail server refused the e-mail to /);
+  await mailroom.setSmtpReplyCode(250);
+
+  await press('Resend');
+
+  await screen.findByRole('button', {name: 'Record pickup'});
+  expect(await mailroom.getEmails()).toMatchObject([{address: recipient.email}]);
+});
+
+test('changing the recipient makes the package await notification again', async () => {
+  const {mailroom, item} = await openItem({status: 'awaiting_pickup'});
+  const newRecipient = await mailroom.addRecipient({name: 'Leo Park'});
+  await press('More');
+  await press('Change recipient');
+
+  await fillIn('Name, unit or business', 'leo');
+  await press(/^Leo Park/);
+
+  await screen.findByText('Recipient changed');
+  expect(await mailroom.getItem(item.id)).toMatchObject({
+    status: 'awaiting_notification',
+    recipientId: newRecipient.id,
+  });
+});
+
+test('Log again opens a new package that links to the closed one', async () => {
+  await openItem({status: 'discarded'});
+
+  await press('Log again');
+  await press('Log as a new package');
+
+  expect(await screen.findByText('Logged again from a closed package')).toBeOnTheScreen();
+});
+
+test('offline, status changes are blocked', async () => {
+  const {device} = await openItem({status: 'held'});
+
+  await device.setOnline(false);
+
+  expect(await screen.findByRole('button', {name: 'Release', disabled: true})).toBeOnTheScreen();
+});

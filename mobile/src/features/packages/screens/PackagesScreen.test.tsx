@@ -1,0 +1,118 @@
+import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {DAY_MS} from '@postnook/domain/shared/time';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+
+async function openPackages(mailroom) {
+  const device = await launchApp(mailroom);
+  await press('Packages', 'tab');
+  return device;
+}
+
+function waitForRows(expectedNames) {
+  return waitFor(() => {
+    const rows = screen.queryAllByRole('button', {name: / · .*(ago|just now) · /});
+    expect(rows.map(row => row.props.accessibilityLabel.split(' · ')[0]).sort()).toEqual(expectedNames);
+  });
+}
+
+async function addAssortedItems(mailroom) {
+  const emailFailure = {reason: 'rejected', serverReply: null, willRetry: false, at: 0};
+  const getPastTime = dayCount => Date.now() - dayCount * DAY_MS;
+  await Promise.all([
+    mailroom.addItem({recipientNameRaw: 'Ana', status: 'awaiting_pickup', receivedAt: getPastTime(9)}),
+    mailroom.addItem({recipientNameRaw: 'Ben', status: 'awaiting_notification', emailFailure}),
+    mailroom.addItem({recipientNameRaw: 'Cy', status: 'held', perishable: true, receivedAt: getPastTime(2)}),
+    mailroom.addItem({senderName: 'Dee', direction: 'outbound'}),
+    mailroom.addItem({recipientNameRaw: 'Eve', status: 'picked_up'}),
+    mailroom.addItem({recipientNameRaw: 'Fay', status: 'voided'}),
+  ]);
+}
+
+test('a package from another phone appears at once', async () => {
+  const mailroom = await createMailroom();
+  await openPackages(mailroom);
+  await screen.findByText('No packages waiting');
+
+  await mailroom.addItem({recipientNameRaw: 'Ana Ruiz', carrier: 'UPS', location: 'B2'});
+
+  expect(
+    await screen.findByRole('button', {name: 'Ana Ruiz · UPS · just now · Unmatched · Shelf B2'}),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Status/, 'Any status', 'button', ['Ana', 'Ben', 'Cy', 'Dee', 'Eve']],
+  [/^Status/, 'Removed', 'button', ['Fay']],
+  [/^Status/, 'Waiting over 7 days', 'button', ['Ana']],
+  [/^Status/, 'Failed e-mail', 'button', ['Ben']],
+  [/^Status/, 'Perishable, over a day', 'button', ['Cy']],
+  [/^Direction/, 'Outbound', 'radio', ['Dee']],
+  [/^Date received/, '7 days', 'button', ['Ben', 'Cy', 'Dee']],
+])('filter %s set to %s lists its packages', async (chipName, optionName, optionRole, expectedNames) => {
+  const mailroom = await createMailroom();
+  await addAssortedItems(mailroom);
+  await openPackages(mailroom);
+  await waitForRows(['Ana', 'Ben', 'Cy', 'Dee']);
+
+  await press(chipName);
+  await press(optionName, optionRole);
+
+  await waitForRows(expectedNames);
+});
+
+test('offline, a filter that was never opened lists the saved packages that match', async () => {
+  const mailroom = await createMailroom();
+  await addAssortedItems(mailroom);
+  const device = await openPackages(mailroom);
+  await waitForRows(['Ana', 'Ben', 'Cy', 'Dee']);
+  await device.setOnline(false);
+
+  await press(/^Status/);
+  await press('Waiting over 7 days');
+
+  await waitForRows(['Ana']);
+});
+
+test('moves only the selected packages to another shelf', async () => {
+  const mailroom = await createMailroom({shelves: ['C3']});
+  const items = await Promise.all(['Ana', 'Ben', 'Cy'].map(name => mailroom.addItem({recipientNameRaw: name})));
+  await openPackages(mailroom);
+  await userEvent.longPress(await screen.findByRole('button', {name: /^Ana/}));
+  await press(/^Cy/, 'checkbox');
+
+  await press('Move');
+  await press('Shelf C3');
+
+  await screen.findByText('2 packages moved');
+  const storedItems = await Promise.all(items.map(item => mailroom.getItem(item.id)));
+  expect(storedItems.map(item => item.location)).toEqual(['C3', null, 'C3']);
+});
+
+test('notifies those of the selected packages that await notification', async () => {
+  const mailroom = await createMailroom();
+  const recipient = await mailroom.addRecipient();
+  await mailroom.addItem({recipientId: recipient.id, status: 'awaiting_notification'});
+  await mailroom.addItem({status: 'unmatched'});
+  await openPackages(mailroom);
+  await press('Select packages');
+  await press('Select all');
+
+  await press('Notify');
+
+  await screen.findByText('1 person notified');
+  expect(await mailroom.getEmails()).toMatchObject([{address: recipient.email}]);
+});
+
+test('returns the selected packages after a confirmation', async () => {
+  const mailroom = await createMailroom();
+  await Promise.all([mailroom.addItem(), mailroom.addItem({status: 'held'})]);
+  await openPackages(mailroom);
+  await press('Select packages');
+  await press('Select all');
+
+  await press('Return');
+  await press('Return to sender');
+
+  await screen.findByText('No packages waiting');
+  expect(await mailroom.listDocuments('items')).toMatchObject([{status: 'returned'}, {status: 'returned'}]);
+});
