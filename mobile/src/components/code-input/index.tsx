@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {OtpInput, type OtpInputRef} from 'react-native-otp-entry';
 import {useTheme} from '@app/theme/ThemeContext';
 import {useStyles} from './styles';
@@ -9,18 +9,33 @@ const MAX_PASTE_LENGTH = 20;
 
 interface CodeInputProps {
   label: string;
+  /** Replaces the digits whenever it changes, as if the user had entered it. */
+  value?: string;
   onChange?: (code: string) => void;
-  onFilled: (code: string) => void;
+  onFilled?: (code: string) => void;
   isInvalid?: boolean;
   disabled?: boolean;
   autoFocus?: boolean;
 }
 
 /** Six boxes for a numeric code. Remount it, with a new `key`, to clear it. */
-export function CodeInput({label, onChange, onFilled, isInvalid = false, disabled, autoFocus = true}: CodeInputProps) {
+export function CodeInput({
+  label,
+  value,
+  onChange,
+  onFilled,
+  isInvalid = false,
+  disabled,
+  autoFocus = true,
+}: CodeInputProps) {
   const styles = useStyles();
   const {colors, isDark} = useTheme();
   const inputRef = useRef<OtpInputRef>(null);
+
+  useEffect(() => {
+    if (value !== undefined) inputRef.current?.setValue(value);
+  }, [value]);
+
   return (
     <OtpInput
       ref={inputRef}

@@ -8,5 +8,3 @@ export type AuthRoutes = {SignIn: undefined; SignInCode: {email: string}; NoOrga
 export const signedOutScreens: ScreenMap = {SignIn: SignInScreen, SignInCode: SignInCodeScreen};
 
 export const noOrganisationScreens: ScreenMap = {NoOrganisation: NoOrganisationScreen};
-
-export const authMemberScreens: ScreenMap = {};

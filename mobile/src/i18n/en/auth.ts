@@ -15,7 +15,7 @@ export const auth = {
     failed: 'Could not sign in',
     sendFailed: 'The code was not sent',
     signedOut: 'You were signed out',
-    signedOutMessage: 'Your password or your access has changed. Sign in again, or ask your admin.',
+    signedOutMessage: 'Your access has changed. If your password no longer works, sign in with an e-mailed code.',
   },
   code: {
     title: 'Check your e-mail',
@@ -23,7 +23,7 @@ export const auth = {
     label: '6-digit code',
     attemptsUsed: 'That was the last try for this code. Send a new one.',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{count}} s',
+    resendIn: 'You can ask for a new code in {{count}} s',
     resent: 'New code sent',
     resentMessage: 'The earlier one no longer works.',
     notReceived: 'Nothing there? Check your spam folder, and that this is the address your admin invited.',

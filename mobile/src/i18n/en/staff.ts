@@ -45,6 +45,8 @@ export const staff = {
       'They lose access on every phone at once. Their history stays, and you can reactivate them later.',
     deactivateConfirm: 'Yes, deactivate',
     deactivated: '{{name}} no longer has access',
+    noAccess: 'No access to the mailroom',
+    noAccessMessage: 'Their name stays on the packages they handled. Reactivating gives them the same role back.',
     reactivate: 'Reactivate',
     reactivated: '{{name}} can sign in again',
   },

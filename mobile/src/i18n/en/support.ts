@@ -10,7 +10,7 @@ export const support = {
     open: 'Write to support',
     setUpSubject: 'Set up my account',
     intro: 'Write to us at any hour',
-    introMessage: 'You get a reference number now, and an answer by e-mail.',
+    introMessage: 'We answer by e-mail, and you get a reference number straight away.',
     replyTo: 'We will answer to {{email}}.',
     email: 'Your e-mail',
     subject: 'Subject',
@@ -35,7 +35,7 @@ export const support = {
     },
     scanning: {
       title: 'Scanning a delivery',
-      summary: 'From a pile of packages to e-mails sent',
+      summary: 'From the van to everyone notified',
       steps: [
         'Tap Scan and choose the shelf. It stays set until you change it.',
         'Fill the frame with one label and take the photo. Carry on: labels are read while you work, up to 50 in a batch.',
@@ -69,7 +69,7 @@ export const support = {
       summary: 'Hold, forward, snap and send, discard',
       steps: [
         'Open the Requests tab. Requests come from the buttons in arrival e-mails.',
-        'Accept a request, and complete it when the work is done. Snap and send needs a photo.',
+        'Accept a request, and complete it when the work is done. A hold starts as you accept it, and Snap and send needs a photo.',
         'If you cannot do it, decline it with a reason. The recipient gets an e-mail with the outcome.',
       ],
       tip: 'A package has one open request at a time.',

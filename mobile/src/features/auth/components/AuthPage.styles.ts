@@ -7,6 +7,7 @@ export const useStyles = createStylesHook(({colors}) => ({
   shortContent: {gap: space.sm, paddingTop: space.md},
   back: {position: 'absolute', top: space.xxs, left: space.xs, zIndex: 1},
   heading: {marginBottom: space.sm},
+  centered: {marginTop: 'auto'},
   headingText: {alignSelf: 'stretch'},
   footer: {marginTop: 'auto'},
 }));

@@ -24,12 +24,22 @@ interface AuthPageProps {
   subtitle: string;
   /** Replaces the logo. */
   icon?: LucideIcon;
+  /** Centres the content above the footer, for a page without a form. */
+  isCentered?: boolean;
   onBack?: () => void;
   footer?: ReactNode;
 }
 
 /** The layout of the screens that come before the mailroom. It needs no navigator. */
-export function AuthPage({title, subtitle, icon, onBack, footer, children}: PropsWithChildren<AuthPageProps>) {
+export function AuthPage({
+  title,
+  subtitle,
+  icon,
+  isCentered,
+  onBack,
+  footer,
+  children,
+}: PropsWithChildren<AuthPageProps>) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
@@ -40,7 +50,7 @@ export function AuthPage({title, subtitle, icon, onBack, footer, children}: Prop
   return (
     <View style={[styles.page, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <DoodlePattern color={colors.text} opacity={0.05} />
+      <DoodlePattern color={colors.text} opacity={0.04} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -49,7 +59,7 @@ export function AuthPage({title, subtitle, icon, onBack, footer, children}: Prop
         {onBack && (
           <IconButton icon={ChevronLeft} color="text" label={t('common.back')} onPress={onBack} style={styles.back} />
         )}
-        <Column align="center" gap="sm" style={!isShort && styles.heading}>
+        <Column align="center" gap="sm" style={[!isShort && styles.heading, isCentered && styles.centered]}>
           {icon ? <IconTile icon={icon} tone="accent" size={artSize} /> : <BrandLogo size={artSize} />}
           <Column gap="xxs" style={styles.headingText}>
             <AppText variant={isShort ? 'heading' : 'display'} align="center" role="heading">

@@ -2,7 +2,10 @@ import {SECOND_MS} from '@postnook/domain/shared/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
+import {AppText} from '@app/components/app-text';
+import {Column} from '@app/components/layout';
 import {useNow} from '@app/hooks/useNow';
+import {MIN_TOUCH_SIZE} from '@app/theme/tokens';
 import {showErrorToast, showToast} from '@app/utils/toast';
 import {useCodeRequestMutation} from '../hooks/useSessionMutations';
 
@@ -22,12 +25,21 @@ export function ResendCodeButton({email, onSent}: {email: string; onSent: () => 
     onSent();
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Column justify="center" style={{minHeight: MIN_TOUCH_SIZE}}>
+        <AppText color="textSecondary" align="center">
+          {t('auth.code.resendIn', {count: remainingSeconds})}
+        </AppText>
+      </Column>
+    );
+  }
+
   return (
     <AppButton
-      label={remainingSeconds > 0 ? t('auth.code.resendIn', {count: remainingSeconds}) : t('auth.code.resend')}
+      label={t('auth.code.resend')}
       variant="link"
       size="compact"
-      disabled={remainingSeconds > 0}
       isLoading={isPending}
       onPress={() => requestCode(email, {onSuccess: handleSuccess, onError: showErrorToast})}
     />

@@ -30,9 +30,15 @@ export function useCodeSignInMutation(email: string) {
   });
 }
 
-export function useSetPasswordMutation() {
+export function useSetPasswordMutation(email: string) {
   const {sessionService} = useRuntime();
-  return useMutation({mutationFn: (password: string) => sessionService.setPassword(password)});
+  return useMutation({
+    async mutationFn(password: string) {
+      await sessionService.setPassword(password);
+      // A password change revokes the sign-ins made before it, so the session continues on a new one.
+      await sessionService.signInWithPassword(email, password);
+    },
+  });
 }
 
 /** Resolves to whether the account now has an organisation. */

@@ -23,6 +23,7 @@ export function NoOrganisationScreen({navigation}: ScreenProps<'NoOrganisation'>
 
   return (
     <AuthPage
+      isCentered
       icon={Building}
       title={t('auth.noOrganisation.title')}
       subtitle={t('auth.noOrganisation.subtitle', {email: session?.email ?? ''})}

@@ -15,8 +15,8 @@ import {useSetPasswordMutation} from '../hooks/useSessionMutations';
 
 export function SetPasswordScreen({onDone}: {onDone: () => void}) {
   const {t} = useTranslation();
-  const {organisation} = useMembership();
-  const {mutate: setPassword, isPending, error} = useSetPasswordMutation();
+  const {organisation, staffUser} = useMembership();
+  const {mutate: setPassword, isPending, error} = useSetPasswordMutation(staffUser.email);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(newPasswordFormSchema),
     defaultValues: {password: ''},

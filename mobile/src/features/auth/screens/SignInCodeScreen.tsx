@@ -45,6 +45,7 @@ function CodeForm({email}: {email: string}) {
   const hasAttemptsLeft = wrongAttemptCount < MAX_SIGN_IN_CODE_ATTEMPTS;
   const isWrongCode = hasErrorCode(error, 'wrong_sign_in_code');
   const canRetry = error !== null && !isWrongCode;
+  const isInvalid = isWrongCode && code === '';
 
   function handleError(failure: Error) {
     if (!hasErrorCode(failure, 'wrong_sign_in_code')) return;
@@ -60,12 +61,12 @@ function CodeForm({email}: {email: string}) {
         <CodeInput
           key={wrongAttemptCount}
           label={t('auth.code.label')}
-          isInvalid={isWrongCode && code === ''}
+          isInvalid={isInvalid}
           disabled={isPending || !hasAttemptsLeft}
           onChange={setCode}
           onFilled={submit}
         />
-        {isWrongCode && <FieldError message={hasAttemptsLeft ? getErrorMessage(error) : t('auth.code.attemptsUsed')} />}
+        {isInvalid && <FieldError message={hasAttemptsLeft ? getErrorMessage(error) : t('auth.code.attemptsUsed')} />}
       </Column>
       {canRetry && <FailureNotice title={t('auth.signIn.failed')} message={getErrorMessage(error)} />}
       <AppButton

@@ -1,3 +1,4 @@
+import {fillInCredentials} from '@postnook/dev/app/testing/fillInCredentials';
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
 import {getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
@@ -8,11 +9,6 @@ const HOME_TAB = ['tab', {name: 'Home'}];
 async function launchSignedOut() {
   const mailroom = await createMailroom();
   return {...mailroom, device: await launchApp(mailroom, null)};
-}
-
-async function fillInCredentials(email, password) {
-  await fillIn('Work e-mail', email);
-  await fillIn('Password', password);
 }
 
 async function requestCode(mailroom, email) {

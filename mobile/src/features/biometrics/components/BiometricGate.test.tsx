@@ -1,4 +1,5 @@
-import {createMailroom, fillIn, prepareDevice, press, startApp} from '@postnook/dev/app/testing/launchApp';
+import {fillInCredentials} from '@postnook/dev/app/testing/fillInCredentials';
+import {createMailroom, prepareDevice, press, startApp} from '@postnook/dev/app/testing/launchApp';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {act, fireEvent, screen} from '@testing-library/react-native';
@@ -25,8 +26,7 @@ async function launchWithToggleOn() {
 }
 
 async function signIn({email}) {
-  await fillIn('Work e-mail', email);
-  await fillIn('Password', TEST_PASSWORD);
+  await fillInCredentials(email, TEST_PASSWORD);
   await press('Sign in');
 }
 

@@ -22,6 +22,7 @@ export function BiometricOfferScreen({kind, onDeclined}: BiometricOfferScreenPro
 
   return (
     <AuthPage
+      isCentered
       icon={BIOMETRIC_ICONS[kind]}
       title={t(`biometrics.offer.title.${kind}`)}
       subtitle={t('biometrics.offer.subtitle')}

@@ -27,6 +27,7 @@ export function LockScreen() {
 
   return (
     <AuthPage
+      isCentered
       title={t('biometrics.lock.title')}
       subtitle={t(`biometrics.lock.subtitle.${shownKind}`)}
       footer={

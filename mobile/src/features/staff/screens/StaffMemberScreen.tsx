@@ -1,9 +1,11 @@
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/app-text';
 import {Avatar} from '@app/components/avatar';
 import {ErrorState} from '@app/components/empty-state';
 import {Column} from '@app/components/layout';
+import {Notice} from '@app/components/notice';
 import {Screen} from '@app/components/screen';
 import {SkeletonList} from '@app/components/skeleton';
 import {useMembership} from '@app/hooks/contexts';
@@ -55,6 +57,14 @@ export function StaffMemberScreen({route}: ScreenProps<'StaffMember'>) {
       {!staffUser && !error && <SkeletonList rowCount={3} pictureSize={40} />}
       {staffUser && <StaffProfile staffUser={staffUser} />}
       {staffUser?.active && <RoleEditor staffUser={staffUser} />}
+      {staffUser?.active === false && (
+        <Notice
+          tone="warning"
+          icon={Lock}
+          title={t('staff.member.noAccess')}
+          message={t('staff.member.noAccessMessage')}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,78 @@
+import {execFile} from 'node:child_process';
+import {promisify} from 'node:util';
+import {LOOPBACK_HOST, PROJECT_ID} from '@postnook/dev/config';
+import {EMULATOR_ENVIRONMENT, getFunctionUrl} from '@postnook/dev/functions/environment';
+import {createUniqueEmail, getSignInCode} from '@postnook/dev/testing/accounts';
+import {startTestBackend} from '@postnook/dev/testing/testBackend';
+import {expect, onTestFinished, test} from 'vitest';
+import {fillIn, press, waitForText} from './support/actions';
+import {launchBrowser, openPreview} from './support/browser';
+
+const LABEL_PHOTO_PATH = 'dev/fixtures/labels/013.jpg';
+
+function runNpmScript(name, options) {
+  const flags = Object.entries(options).flatMap(([option, value]) => [`--${option}`, value]);
+  return promisify(execFile)('npm', ['run', '--silent', name, '--', ...flags], {
+    env: {...process.env, ...EMULATOR_ENVIRONMENT},
+  });
+}
+
+/** Runs the provider's two commands, and answers the second one's prompt from the inbox. */
+async function createOrganisationAsSupport(backend, adminEmail) {
+  const supportEmail = createUniqueEmail();
+  await runNpmScript('support:grant', {project: PROJECT_ID, email: supportEmail});
+
+  const command = runNpmScript('organisation:create', {
+    'functions-url': getFunctionUrl('', LOOPBACK_HOST, backend.port),
+    'api-key': 'emulator',
+    'support-email': supportEmail,
+    name: 'Alder Court',
+    'time-zone': 'Europe/London',
+    'admin-name': 'Priya Shah',
+    'admin-email': adminEmail,
+  });
+  command.child.stdout.once('data', () => {
+    command.child.stdin.end(`${getSignInCode(backend.getServer().inbox.emails, supportEmail)}\n`);
+  });
+  await command;
+}
+
+test('a new customer goes from createOrganisation to the first notification', async () => {
+  const backend = await startTestBackend();
+  onTestFinished(backend.stop);
+  const {inbox} = backend.getServer();
+  const adminEmail = createUniqueEmail();
+
+  await createOrganisationAsSupport(backend, adminEmail);
+  expect(inbox.getEmailsTo(adminEmail).map(email => email.text)).toEqual([expect.stringContaining('Alder Court')]);
+
+  const browser = await launchBrowser(LABEL_PHOTO_PATH);
+  onTestFinished(() => browser.close());
+  const page = await openPreview(browser, {functionsPort: backend.port});
+  await press(page, 'E-mail me a code', 'tab');
+  await fillIn(page, 'Work e-mail', adminEmail);
+  await press(page, 'Send code');
+  await waitForText(page, 'Check your e-mail');
+  await fillIn(page, '6-digit code', getSignInCode(inbox.emails, adminEmail));
+  await fillIn(page, 'New password', 'three blue parcels');
+  await press(page, 'Save password');
+
+  await press(page, /^Add your recipients/);
+  await press(page, 'Add recipient');
+  await fillIn(page, 'Full name', "Conor O'Keefe");
+  await fillIn(page, 'E-mail', 'conor@example.org');
+  await press(page, 'Save');
+  await waitForText(page, 'conor@example.org');
+  await press(page, 'Back');
+
+  await press(page, 'Scan packages');
+  await press(page, 'Take photo');
+  await waitForText(page, 'Conor O.');
+  await press(page, 'Done');
+  await press(page, 'Notify all · 1 person');
+  await waitForText(page, '1 person notified');
+
+  expect(inbox.getEmailsTo('conor@example.org').map(email => email.text)).toEqual([
+    expect.stringContaining('Hi Conor, you have 1 package ready to collect at Alder Court.'),
+  ]);
+});

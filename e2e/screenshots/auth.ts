@@ -1,0 +1,64 @@
+import {getSignInCode} from '@postnook/dev/testing/accounts';
+import type {Page} from 'playwright-core';
+import {fillIn, press, waitForText} from '../support/actions';
+import type {Scenario} from '../support/scenario';
+
+const AUTH_REQUEST_PATTERN = /accounts:signInWithPassword/;
+const RESIZE_DELAY_MS = 500;
+
+const captureAuth: Scenario = async ({createMailroom, openApp, capture: captureAllSizes}) => {
+  // These screens change their layout with the window's height, so a press must wait for the last resize.
+  async function capture(page: Page, name: string) {
+    await captureAllSizes(page, name);
+    await page.waitForTimeout(RESIZE_DELAY_MS);
+  }
+
+  const mailroom = await createMailroom();
+  const {email} = await mailroom.addStaffUser({email: `jo.${mailroom.orgId.slice(0, 6)}@harlow.example`});
+  const page = await openApp(null, {biometrics: {kind: 'face', results: ['success']}});
+  await waitForText(page, 'Sign in to your mailroom');
+  await capture(page, 'auth-sign-in');
+
+  await fillIn(page, 'Work e-mail', email);
+  await fillIn(page, 'Password', 'not-the-password');
+  await press(page, 'Sign in');
+  await waitForText(page, 'Wrong e-mail or password');
+  await capture(page, 'auth-wrong-password');
+
+  await page.route(AUTH_REQUEST_PATTERN, () => undefined);
+  await press(page, 'Sign in');
+  await capture(page, 'auth-signing-in');
+  await waitForText(page, 'Could not sign in');
+  await capture(page, 'auth-timeout');
+
+  await press(page, 'E-mail me a code', 'tab');
+  await capture(page, 'auth-request-code');
+  await press(page, 'Send code');
+  await waitForText(page, 'Check your e-mail');
+  const code = getSignInCode(await mailroom.getEmails(), email);
+  await fillIn(page, '6-digit code', code === '000000' ? '000001' : '000000');
+  await waitForText(page, 'That code is wrong');
+  await capture(page, 'auth-wrong-code');
+  await fillIn(page, '6-digit code', code.slice(0, 4));
+  await capture(page, 'auth-code');
+
+  await fillIn(page, '6-digit code', code);
+  await waitForText(page, 'Choose a password');
+  await capture(page, 'auth-set-password');
+  await press(page, 'Not now');
+  await waitForText(page, 'Unlock with your face?');
+  await capture(page, 'biometrics-offer');
+  await press(page, 'Turn on');
+  await waitForText(page, 'Biometric unlock is on');
+
+  await page.addInitScript("window.previewSettings.biometrics.results = ['failure']");
+  await page.reload();
+  await waitForText(page, '2 tries left');
+  await capture(page, 'biometrics-lock');
+
+  const pageWithoutOrganisation = await openApp(await mailroom.addAccount());
+  await waitForText(pageWithoutOrganisation, 'Contact support to set up your account');
+  await capture(pageWithoutOrganisation, 'auth-no-organisation');
+};
+
+export default captureAuth;
