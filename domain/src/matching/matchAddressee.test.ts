@@ -199,3 +199,8 @@ describe('a business name', () => {
 test('returns no suggestions for an empty label', async () => {
   expect(await matchLabel({}, [{name: 'Ana Ruiz'}])).toEqual({recipientId: null, score: 0, suggestions: []});
 });
+
+test("a name that may not be the addressee's is suggested and not matched", async () => {
+  const result = await matchLabel({name: {value: 'Ana Ruiz', confidence: 0.2}}, [{name: 'Ana Ruiz'}]);
+  expect(result).toEqual({recipientId: null, score: 1, suggestions: [{recipientId: '0', score: 1}]});
+});

@@ -19,8 +19,7 @@ export function createOcrLabelExtractor(): LabelExtractor {
         throw error;
       });
       const [models, barcodeReader] = await engines;
-      const {lines, barcodes} = await scanLabel(bindAbortSignal(models, signal), barcodeReader, image);
-      return parseLabel(lines, barcodes);
+      return parseLabel(await scanLabel(bindAbortSignal(models, signal), barcodeReader, image));
     },
   };
 }

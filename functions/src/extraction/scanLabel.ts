@@ -1,62 +1,65 @@
+import type {LabelFields} from '@postnook/domain/labels/labelFields';
 import type {Barcode, BarcodeReader} from './barcodes/readBarcodes';
-import {findAddresses} from './fields/parseLabel';
+import {parseLabel} from './fields/parseLabel';
 import {hasTrackingBarcode} from './fields/shipmentFields';
 import type {GrayImage} from './image/grayImage';
-import {selectParagraphLines} from './layout/paragraphs';
-import type {TextLine} from './layout/textLine';
-import {chooseReading} from './ocr/chooseReading';
-import type {DecodedText} from './ocr/decodeText';
-import {findTextLines} from './ocr/findTextLines';
+import type {LabelScan} from './labelScan';
+import {listLinePitches} from './layout/paragraphs';
+import {findTextLines, getPixelSize, type TextLayout} from './ocr/findTextLines';
 import type {OcrModels} from './ocr/models';
-import {DEFAULT_VIEW, recognizeText, type LineView} from './ocr/recognizeText';
+import {readLines} from './readLines';
+import {computeSum} from './statistics';
+import {hasReturnAddress} from './wording/carriers';
 
-/** A label has about 40 lines. The limit bounds the time spent on a photo of a full page. */
-const MAX_LINE_COUNT = 120;
-/** A line of an address is read again, in the next view, while its confidence is below these. */
-const MIN_ADDRESSEE_CONFIDENCE = 0.95;
-const MIN_SENDER_CONFIDENCE = 0.85;
-const FURTHER_VIEWS: LineView[] = [
-  {heightScale: 1.1, widthScale: 1.25, slant: 0},
-  {heightScale: 1.35, widthScale: 1, slant: 0.2},
-  {heightScale: 1, widthScale: 0.7, slant: 0},
-];
-
-export interface LabelScan {
-  /** Every line that was located. Those that no field needs are left unread, with empty text. */
-  lines: TextLine[];
-  barcodes: Barcode[];
-}
+/** The long edge of the photo as the detector sees it: by default, and for small print. */
+const COARSE_EDGE_PIXELS = 960;
+const FINE_EDGE_PIXELS = 1760;
+/** The detector merges and drops lines that are tilted more, or closer together in its input, than this. */
+const MAX_TILT = Math.PI / 12;
+const MIN_LINE_PITCH_PIXELS = 11;
 
 async function findBarcodes(reader: BarcodeReader, image: GrayImage, textAngle: number): Promise<Barcode[]> {
   const barcodes = await reader.scanWholeImage(image);
   return hasTrackingBarcode(barcodes) ? barcodes : [...barcodes, ...(await reader.scanAlong(image, textAngle))];
 }
 
-/** Finds the text and the barcodes of a photo. Recognition takes most of the time, so it reads only what it needs. */
+/** Rounds `angle` to a quarter turn when it is near one, because any other view of the photo has empty corners. */
+function getViewAngle(angle: number): number {
+  const quarterTurn = (Math.round(angle / (Math.PI / 2)) * Math.PI) / 2;
+  return Math.abs(angle - quarterTurn) <= MAX_TILT ? quarterTurn : angle;
+}
+
+function hasSmallPrint({lines}: TextLayout, image: GrayImage): boolean {
+  const minPitch = MIN_LINE_PITCH_PIXELS * getPixelSize(image, COARSE_EDGE_PIXELS);
+  return listLinePitches(lines).filter(pitch => pitch < minPitch).length >= 2;
+}
+
+/** Tells whether the photo shows a label, but not all that such a label has. */
+function isIncomplete(fields: LabelFields): boolean {
+  const {carrier, trackingNumber, recipientNameRaw, destinationAddress, senderAddress} = fields;
+  if (!recipientNameRaw) return [carrier, trackingNumber, destinationAddress, senderAddress].some(Boolean);
+  return carrier !== undefined && hasReturnAddress(carrier.value) && !senderAddress;
+}
+
+function sumConfidences(scan: LabelScan): number {
+  return computeSum(Object.values(parseLabel(scan)).map(field => field.confidence));
+}
+
+/** Finds the text and the barcodes of a photo. It looks a second time, upright or closer, only when the photo needs it. */
 export async function scanLabel(models: OcrModels, reader: BarcodeReader, image: GrayImage): Promise<LabelScan> {
-  const lines = (await findTextLines(models, image)).slice(0, MAX_LINE_COUNT);
-  const barcodes = await findBarcodes(reader, image, lines[0]?.strips[0]?.angle ?? 0);
+  const firstLayout = await findTextLines(models, image, {angle: 0, edgePixels: COARSE_EDGE_PIXELS});
+  const angle = getViewAngle(firstLayout.angle);
+  const isUpright = Math.cos(angle) > Math.cos(MAX_TILT);
+  const layout = isUpright ? firstLayout : await findTextLines(models, image, {angle, edgePixels: COARSE_EDGE_PIXELS});
 
-  const decodingsByLine = new Map<TextLine, DecodedText[]>();
-  const readLine = async (line: TextLine, view: LineView) => {
-    const decodings = decodingsByLine.get(line) ?? [];
-    for (const strip of line.strips) decodings.push(await recognizeText(models, image, strip, view));
-    decodingsByLine.set(line, decodings);
-    Object.assign(line, chooseReading(decodings));
-  };
-  const rereadLines = async (addressLines: TextLine[], minConfidence: number) => {
-    const strips = addressLines.flatMap(line => line.strips);
-    for (const line of lines.filter(line => line.strips.some(strip => strips.includes(strip)))) {
-      for (const view of FURTHER_VIEWS) if (line.confidence < minConfidence) await readLine(line, view);
-    }
-  };
+  const barcodes = await findBarcodes(reader, image, layout.angle);
+  const photoSize = {width: image.width, height: image.height};
+  const readLayout = ({lines}: TextLayout) => readLines(models, image, {lines, barcodes, photoSize});
+  const scanClosely = async () => readLayout(await findTextLines(models, image, {angle, edgePixels: FINE_EDGE_PIXELS}));
+  if (hasSmallPrint(layout, image)) return scanClosely();
 
-  for (const line of selectParagraphLines(lines)) await readLine(line, DEFAULT_VIEW);
-  if (!hasTrackingBarcode(barcodes) || !findAddresses(lines, barcodes).addressee) {
-    for (const line of lines) if (!decodingsByLine.has(line)) await readLine(line, DEFAULT_VIEW);
-  }
-  const {addressee, sender} = findAddresses(lines, barcodes);
-  await rereadLines(addressee?.lines ?? [], MIN_ADDRESSEE_CONFIDENCE);
-  await rereadLines(sender?.lines ?? [], MIN_SENDER_CONFIDENCE);
-  return {lines, barcodes};
+  const scan = await readLayout(layout);
+  if (!isIncomplete(parseLabel(scan))) return scan;
+  const closeScan = await scanClosely();
+  return sumConfidences(closeScan) > sumConfidences(scan) ? closeScan : scan;
 }

@@ -1,7 +1,14 @@
 import type {LabelField} from '@postnook/domain/labels/labelFields';
 import type {TextLine} from '../layout/textLine';
 import {computeMean} from '../statistics';
-import {isCountryLine, isLocalityLine, isPhoneLine, isStreetLine, parseUsLocality} from '../wording/addressLines';
+import {
+  isCountryLine,
+  isLocalityLine,
+  isPhoneLine,
+  isStreetLine,
+  parseUsLocality,
+  removeTrailingPhoneNumber,
+} from '../wording/addressLines';
 import {restoreDigits, restoreLetters} from '../wording/confusions';
 import {findDesignatedUnit} from '../wording/units';
 
@@ -26,7 +33,9 @@ function findStreetIndex(lines: TextLine[]): number {
 }
 
 export function splitAddress(blockLines: TextLine[]): AddressParts {
-  const lines = blockLines.filter(({text}) => !isPhoneLine(text));
+  const lines = blockLines
+    .filter(({text}) => !isPhoneLine(text))
+    .map(line => ({...line, text: removeTrailingPhoneNumber(line.text)}));
   const streetIndex = findStreetIndex(lines);
   return {nameLines: lines.slice(0, streetIndex), postalLines: lines.slice(streetIndex)};
 }

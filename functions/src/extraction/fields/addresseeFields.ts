@@ -3,14 +3,15 @@ import {splitWords} from '@postnook/domain/text/normalize';
 import type {AddressBlock} from '../layout/addressBlocks';
 import type {TextLine} from '../layout/textLine';
 import {findBest} from '../statistics';
-import {countDigits, isCanadianLocality, isLocalityLine} from '../wording/addressLines';
+import {isCanadianLocality, isLocalityLine} from '../wording/addressLines';
 import {isKnownName} from '../wording/lexicon';
 import {parseNameLine, repairPersonName, type NameLine} from '../wording/names';
 import {findBareUnit, findCivicUnit, findDesignatedUnit} from '../wording/units';
 import {formatAddress, splitAddress, type AddressParts} from './addressParts';
 
 const PREFIX_SCORES = {attention: 3, title: 2, careOf: 0};
-const MAX_MISREAD_DIGIT_COUNT = 2;
+/** A digit or two in a name are misread letters; more in a row are a reference. */
+const NUMBER = /\d{3}/;
 const BARE_UNIT_CONFIDENCE = 0.9;
 const DOUBTFUL_NAME_CONFIDENCE = 0.65;
 
@@ -48,10 +49,12 @@ function scorePerson({name, prefix}: NameLine): number {
 export function readAddresseeFields(block: AddressBlock): LabelFields {
   const parts = splitAddress(block.lines);
   const names = parts.nameLines.flatMap(readNames);
-  const people = names.filter(({kind, name}) => kind === 'person' && countDigits(name) <= MAX_MISREAD_DIGIT_COUNT);
+  const people = names.filter(({kind, name}) => kind === 'person' && !NUMBER.test(name));
   const person = findBest(people, scorePerson);
   const business = names.find(({kind}) => kind === 'organisation');
-  const hasRival = people.some(other => person && other !== person && scorePerson(other) === scorePerson(person));
+  const hasRival = people.some(
+    other => person && other.name !== person.name && scorePerson(other) === scorePerson(person),
+  );
 
   return {
     recipientNameRaw: person && {

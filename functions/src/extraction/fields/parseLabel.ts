@@ -1,9 +1,10 @@
 import {labelFieldNameSchema, type LabelFields} from '@postnook/domain/labels/labelFields';
-import type {Barcode} from '../barcodes/readBarcodes';
+import type {LabelScan} from '../labelScan';
 import {findAddressBlocks} from '../layout/addressBlocks';
 import {assignRoles, type AddressRoles} from '../layout/assignRoles';
 import {joinFragments} from '../layout/joinFragments';
 import {getCenter, type TextLine} from '../layout/textLine';
+import {hasReturnAddress} from '../wording/carriers';
 import {readAddresseeFields} from './addresseeFields';
 import {readSenderFields} from './senderFields';
 import {readShipmentFields} from './shipmentFields';
@@ -25,18 +26,17 @@ function limitConfidence(fields: LabelFields, maxConfidence = 1): LabelFields {
 
 const joinReadLines = (lines: TextLine[]) => joinFragments(lines.filter(line => line.text));
 
-export function findAddresses(lines: TextLine[], barcodes: Barcode[]): AddressRoles {
+export function findAddresses({lines, barcodes, photoSize}: LabelScan): AddressRoles {
   const readLines = joinReadLines(lines);
-  const expectsSender = readShipmentFields(barcodes, readLines).carrier?.value !== 'Amazon';
-  return assignRoles(findAddressBlocks(readLines), {lines, expectsSender});
+  const expectsSender = hasReturnAddress(readShipmentFields(barcodes, readLines).carrier?.value);
+  return assignRoles(findAddressBlocks(readLines), {lines, photoSize, expectsSender});
 }
 
 /** Turns the text lines and the barcodes of a photo into fields. */
-export function parseLabel(lines: TextLine[], barcodes: Barcode[]): LabelFields {
-  const {addressee, sender, isAddresseeCertain} = findAddresses(lines, barcodes);
+export function parseLabel(scan: LabelScan): LabelFields {
+  const {addressee, sender, isAddresseeCertain} = findAddresses(scan);
   const [addresseeCenter] = addressee?.lines.map(getCenter) ?? [];
-  const shipmentFields = readShipmentFields(barcodes, joinReadLines(lines), addresseeCenter);
-  // Amazon's own network carries only Amazon's orders, and its labels often have no return address.
+  const shipmentFields = readShipmentFields(scan.barcodes, joinReadLines(scan.lines), addresseeCenter);
   const carrierRetailer = shipmentFields.carrier?.value === 'Amazon' ? shipmentFields.carrier : undefined;
   return {
     ...limitConfidence(shipmentFields),

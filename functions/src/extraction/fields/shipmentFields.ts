@@ -107,8 +107,12 @@ export function hasTrackingBarcode(barcodes: Barcode[]): boolean {
 /** Chooses the tracking number and the carrier. Of two labels in the photo, the one at `addresseeCenter` counts. */
 export function readShipmentFields(barcodes: Barcode[], lines: TextLine[], addresseeCenter?: Point): LabelFields {
   const namedCarrier = findNamedCarrier(lines.map(({text}) => text));
+  const hasCaption = lines.some(({text}) => TRACKING_CAPTION.test(text));
   const candidates = [
-    ...listBarcodeCandidates(barcodes, namedCarrier),
+    // Plain digits of no named carrier may be a sorting code, unless the label speaks of tracking.
+    ...listBarcodeCandidates(barcodes, namedCarrier).filter(
+      found => hasCaption || found.confidence > CONFIDENCE.doubtful,
+    ),
     ...lines.flatMap(line => listTextCandidates(line, namedCarrier)),
   ];
   const rankCandidate = (found: Candidate) =>

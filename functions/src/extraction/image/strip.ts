@@ -1,5 +1,8 @@
 import type {GrayImage} from './grayImage';
 
+/** Keeps all four interpolated pixels inside the image: a read past the end of an array is slow. */
+const EDGE_INSET = 1.001;
+
 export interface Point {
   x: number;
   y: number;
@@ -32,24 +35,11 @@ export function getAspectRatio(strip: Strip): number {
   return strip.length / strip.height;
 }
 
-/** Returns the smallest strip in the direction `angle` that contains `strips`, with `margin` around them. */
-export function getBoundingStrip(strips: Strip[], angle: number, margin: number): Strip {
-  const corners = strips
-    .flatMap(strip => [0, 1].flatMap(along => [0, 1].map(across => getStripPoint(strip, along, across))))
-    .map(corner => projectPoint(corner, angle));
-  const [left, right] = [Math.min(...corners.map(({x}) => x)), Math.max(...corners.map(({x}) => x))];
-  const [top, bottom] = [Math.min(...corners.map(({y}) => y)), Math.max(...corners.map(({y}) => y))];
-  const center = projectPoint({x: (left + right) / 2, y: (top + bottom) / 2}, -angle);
-  return {center, angle, length: right - left + 2 * margin, height: bottom - top + 2 * margin, bend: 0};
-}
-
 /** Returns the smallest strip in the direction `angle` that covers all of an image. */
 export function getCoveringStrip({width, height}: GrayImage, angle: number): Strip {
-  return getBoundingStrip(
-    [{center: {x: width / 2, y: height / 2}, angle: 0, length: width, height, bend: 0}],
-    angle,
-    0,
-  );
+  const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
+  const center = {x: width / 2, y: height / 2};
+  return {center, angle, length: width * cos + height * sin, height: width * sin + height * cos, bend: 0};
 }
 
 /** Returns the same area, read from its other end. */
@@ -58,8 +48,8 @@ export function reverseStrip(strip: Strip): Strip {
 }
 
 function interpolatePixel({pixels, width, height}: GrayImage, x: number, y: number): number {
-  const clampedX = Math.min(Math.max(x, 0), width - 1);
-  const clampedY = Math.min(Math.max(y, 0), height - 1);
+  const clampedX = Math.max(0, Math.min(x, width - EDGE_INSET));
+  const clampedY = Math.max(0, Math.min(y, height - EDGE_INSET));
   const column = Math.floor(clampedX);
   const row = Math.floor(clampedY);
   const rightWeight = clampedX - column;

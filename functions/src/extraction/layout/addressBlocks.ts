@@ -1,3 +1,4 @@
+import {splitWords} from '@postnook/domain/text/normalize';
 import {computeQuantile} from '../statistics';
 import {
   isCountryLine,
@@ -10,13 +11,14 @@ import {
 import {isKnownName} from '../wording/lexicon';
 import {parseMarker, type MarkerRole} from '../wording/markers';
 import {findBareUnit, findDesignatedUnit} from '../wording/units';
-import {isNeighbor, MAX_SPACING, MAX_SPACING_ABOVE_LOCALITY} from './paragraphs';
+import {isAlignedAcrossGap, isNeighbor, MAX_SPACING_ABOVE_LOCALITY} from './paragraphs';
 import {findAdjacentLine, getLineSpacing, getVerticalDistance, getWidth, type TextLine} from './textLine';
 
 /** In line heights. */
 const MAX_SPACING_BELOW_MARKER = 3;
 const MAX_MARKER_GAP = 6;
 const MAX_LINE_COUNT = 8;
+const MAX_NAME_TAG_LINE_COUNT = 2;
 const MIN_LINE_CONFIDENCE = 0.15;
 
 export interface AddressBlock {
@@ -44,9 +46,19 @@ const hasUnit = ({text}: TextLine) => findDesignatedUnit(text) !== null;
 /** Tells whether the gap above `block` is clearly wider than those inside it, although the block already has a name. */
 function isParagraphBreak(above: TextLine, block: TextLine[]): boolean {
   const [top] = block;
-  if (!top || block.length < 3 || isStreetLine(top.text) || hasUnit(top) || isPhoneLine(top.text)) return false;
+  if (!top || !hasStreet(block) || block.length < 3 || isStreetLine(top.text) || hasUnit(top) || isPhoneLine(top.text))
+    return false;
   const distances = block.slice(1).map((line, index) => getVerticalDistance(block[index] ?? line, line));
   return getVerticalDistance(above, top) > 1.5 * computeQuantile(distances, 0.5);
+}
+
+/** An address may have empty lines below its name and below its street, but not above its name. */
+function isWithinReach(above: MarkedLine, block: TextLine[]): boolean {
+  const [top] = block;
+  if (!top) return false;
+  if (block.length === 1 && endsAddress(top)) return isNeighbor(top, above, MAX_SPACING_ABOVE_LOCALITY);
+  const lacksName = isStreetLine(top.text) || (!hasStreet(block) && isStreetLine(above.text));
+  return isNeighbor(top, above) || (lacksName && !endsAddress(above) && isAlignedAcrossGap(top, above));
 }
 
 /** Directly above a street or a phone number, what looks like a locality is a name with a unit. */
@@ -72,8 +84,7 @@ function collectLinesAbove(anchor: MarkedLine, lines: MarkedLine[], markerLines:
   const block = [anchor];
   for (let top = anchor; block.length < MAX_LINE_COUNT;) {
     const above = findAdjacentLine(top, lines, -1);
-    const isAboveLocality = block.length === 1 && endsAddress(top);
-    if (!above || !isNeighbor(top, above, isAboveLocality ? MAX_SPACING_ABOVE_LOCALITY : MAX_SPACING)) break;
+    if (!above || !isWithinReach(above, block)) break;
     // "SHIP" and "TO:" stacked beside an address mark its first two lines.
     if (top.marker && above.marker !== top.marker) break;
     if (isShippingData(above.text) || isCountryLine(above.text) || isParagraphBreak(above, block)) break;
@@ -89,14 +100,20 @@ function isHeadingBetween(marker: TextLine, above: TextLine, below: TextLine): b
   return findAdjacentLine(below, [marker, above], -1) === marker && getLineSpacing(above, marker) > 0.6;
 }
 
-/** Returns the lines of the address of `anchor` below it. Only a country follows the locality. */
+function canFollowLocality(line: TextLine, locality: TextLine): boolean {
+  // "2874 El Camino Real" reads like a European postcode and town, until a line with a postcode follows it.
+  const isBelowStreet = /^\d/.test(locality.text) && /^\p{L}{3}.*\d{3}$/u.test(line.text) && !isPhoneLine(line.text);
+  return isCountryLine(line.text) || hasUnit(line) || isBelowStreet;
+}
+
+/** Returns the lines of the address of `anchor` below it. */
 function collectLinesBelow(anchor: MarkedLine, lines: MarkedLine[]): MarkedLine[] {
   const block: MarkedLine[] = [];
   for (let bottom = anchor; block.length < MAX_LINE_COUNT / 2;) {
     const below = findAdjacentLine(bottom, lines, 1);
-    if (!below || !isNeighbor(bottom, below, MAX_SPACING) || isShippingData(below.text)) break;
+    if (!below || !isNeighbor(bottom, below) || isShippingData(below.text)) break;
     if (below.marker && below.marker !== bottom.marker) break;
-    if (endsAddress(bottom) && !isCountryLine(below.text) && !hasUnit(below)) break;
+    if (endsAddress(bottom) && !canFollowLocality(below, bottom)) break;
     block.push(below);
     bottom = below;
   }
@@ -123,11 +140,21 @@ function findMarkerRole(block: MarkedLine[], markerLines: MarkedLine[]): MarkerR
   return nearest?.marker ?? null;
 }
 
+/** A parcel that is delivered by hand may carry only a name, such as "Ana Ruiz" or "A. Ruiz 4B". */
+function isNameTag(text: string): boolean {
+  const unitMatch = findBareUnit(text, 'name');
+  const words = splitWords(unitMatch?.remainder ?? text);
+  const countsAsName = (word: string) => (unitMatch ? !/\d/.test(word) : word.length > 2 && isKnownName(word));
+  return words.length >= 2 && words.length <= 3 && words.every(countsAsName);
+}
+
 /** Finds the addresses among `textLines`, by growing each from its most recognisable line. */
 export function findAddressBlocks(textLines: TextLine[]): AddressBlock[] {
   const markedLines = textLines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE).map(separateMarker);
   let markerLines = markedLines.filter(line => line.marker && !line.text);
   let freeLines = markedLines.filter(line => line.text).sort((first, second) => second.y - first.y);
+
+  const wordedLineCount = freeLines.filter(({text}) => /\p{L}{3}/u.test(text) && !isShippingData(text)).length;
 
   const anchorTests: ((line: MarkedLine) => boolean)[] = [
     line => isLocalityLine(line.text),
@@ -136,7 +163,7 @@ export function findAddressBlocks(textLines: TextLine[]): AddressBlock[] {
     line => line.marker !== null,
     line => markerLines.some(marker => findAdjacentLine(marker, freeLines, 1) === line && isIntroducedBy(line, marker)),
     line => markerLines.some(marker => getLineSpacing(marker, line) < 0.5 && isIntroducedBy(line, marker)),
-    line => /\p{L}[. ]+\p{L}{2}/u.test(line.text) && findBareUnit(line.text, 'name') !== null && textLines.length <= 4,
+    line => wordedLineCount <= MAX_NAME_TAG_LINE_COUNT && isNameTag(line.text),
   ];
 
   const blocks: AddressBlock[] = [];

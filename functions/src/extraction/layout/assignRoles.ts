@@ -1,9 +1,10 @@
+import type {LabelScan} from '../labelScan';
 import {computeQuantile, findBest} from '../statistics';
-import {isLocalityLine, isStreetLine} from '../wording/addressLines';
+import {compactText, isLocalityLine, isStreetLine} from '../wording/addressLines';
 import {findRetailer} from '../wording/retailers';
 import {findDesignatedUnit} from '../wording/units';
 import type {AddressBlock} from './addressBlocks';
-import type {TextLine} from './textLine';
+import {getCenter, type TextLine} from './textLine';
 
 const MARKER_SCORES = {finalRecipient: 9, recipient: 5, sender: -9};
 const UNIT_SCORE = 0.5;
@@ -19,9 +20,7 @@ export interface AddressRoles {
   isAddresseeCertain: boolean;
 }
 
-export interface LabelContext {
-  /** All lines of the photo, read or not. */
-  lines: TextLine[];
+export interface LabelContext extends Pick<LabelScan, 'lines' | 'photoSize'> {
   /** False for a carrier whose labels often have no return address. */
   expectsSender: boolean;
 }
@@ -30,6 +29,8 @@ function getTextHeight(lines: TextLine[]): number {
   const heights = lines.map(line => line.height);
   return computeQuantile(heights, 0.5);
 }
+
+const getFirstText = (block?: AddressBlock) => compactText(block?.lines[0]?.text ?? '');
 
 /** Returns from 0 to 2 how much of a postal address `block` holds. */
 function countAddressParts({lines}: AddressBlock): number {
@@ -71,18 +72,35 @@ function scoreBlock(block: AddressBlock, blocks: AddressBlock[], context: LabelC
 
   const rivals = others.filter(other => !other.marker && countAddressParts(other) >= countAddressParts(block));
   if (rivals.length > 0) return scoreWording(block) + Math.min(...rivals.map(rival => compareLayout(block, rival)));
-  const hasSender = others.some(other => other.marker === 'sender');
+  const hasSender = others.some(
+    other => other.marker === 'sender' || (countAddressParts(other) > 0 && compareLayout(block, other) > 0),
+  );
   return scoreWording(block) + (hasSender ? 1 : scoreLoneLayout(block, context));
+}
+
+/** Staff aim at the label that they mean. Returns 2 for a block in the middle of the photo, and 0 at its edge. */
+function scoreCentrality({lines}: AddressBlock, {photoSize}: LabelContext): number {
+  const {x, y} = getCenter({strips: lines.flatMap(line => line.strips)});
+  return 2 - 4 * Math.max(Math.abs(x / photoSize.width - 0.5), Math.abs(y / photoSize.height - 0.5));
 }
 
 /** Chooses the addressee's and the sender's among `blocks`. */
 export function assignRoles(blocks: AddressBlock[], context: LabelContext): AddressRoles {
-  const candidates = blocks.filter(({lines}) => !lines.some(({text}) => POST_OFFICE.test(text)));
-  const [best, runnerUp] = candidates
+  const privateBlocks = blocks.filter(({lines}) => !lines.some(({text}) => POST_OFFICE.test(text)));
+  const addresses = privateBlocks.filter(block => countAddressParts(block) > 0);
+  // A block with neither street nor locality is what is left of an address only when one of the two is missing.
+  const candidates = addresses.filter(block => countAddressParts(block) === 2).length >= 2 ? addresses : privateBlocks;
+  const [best, ...others] = candidates
     .map(block => ({block, score: scoreBlock(block, candidates, context)}))
     .filter(({score}) => score > 0)
-    .map(({block, score}) => ({block, score, rank: score + 2 * countAddressParts(block)}))
+    .map(({block, score}) => ({
+      block,
+      score,
+      rank: score + 2 * countAddressParts(block) + scoreCentrality(block, context),
+    }))
     .sort((first, second) => second.rank - first.rank);
+  // A parcel that was labelled twice has the same addressee on both labels.
+  const runnerUp = others.find(({block}) => getFirstText(block) !== getFirstText(best?.block));
 
   const possibleSenders = candidates.filter(
     block => block !== best?.block && (block.marker === 'sender' || (!block.marker && countAddressParts(block) > 0)),

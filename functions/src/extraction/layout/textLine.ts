@@ -32,8 +32,8 @@ export function createTextLine(strip: Strip, groupAngle: number, groupIndex: num
   };
 }
 
-/** Returns the position of `line` in the photo. */
-export function getCenter({strips}: TextLine): Point {
+/** Returns the position of a line in the photo. */
+export function getCenter({strips}: Pick<TextLine, 'strips'>): Point {
   return {x: computeMean(strips.map(({center}) => center.x)), y: computeMean(strips.map(({center}) => center.y))};
 }
 

@@ -1,10 +1,13 @@
 import {openImage, renderImage, type GrayImage} from '../image/grayImage';
-import {getStripPoint, sampleStrip, type Strip} from '../image/strip';
+import {getStripPoint, projectPoint, sampleStrip, type Strip} from '../image/strip';
 import {computeMean} from '../statistics';
 import {fitStrip} from './fitStrip';
 import type {Model} from './models';
 
 const DETECTOR_STRIDE = 32;
+/** The detector's memory is proportional to its input, so a larger region is detected in overlapping bands. */
+const MAX_BAND_PIXEL_COUNT = 750_000;
+const BAND_OVERLAP_PIXELS = 64;
 const CORE_THRESHOLD = 0.3;
 const MIN_MEAN_PROBABILITY = 0.55;
 const MIN_CORE_PIXEL_COUNT = 16;
@@ -47,16 +50,7 @@ async function sampleRegion(image: GrayImage, region: Strip, width: number, heig
   return sampleStrip(scaledImage, scaledRegion, width, height);
 }
 
-/**
- * Returns a strip for each line of text in `region`; a strip may point against the reading direction. One pixel of the
- * detector's input covers `pixelSize` pixels of the photo each way.
- */
-export async function detectText(
-  detector: Model,
-  image: GrayImage,
-  region: Strip,
-  pixelSize: number,
-): Promise<Strip[]> {
+async function detectInBand(detector: Model, image: GrayImage, region: Strip, pixelSize: number): Promise<Strip[]> {
   const scaleEdge = (edge: number) => Math.max(1, Math.round(edge / pixelSize / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
   const [width, height] = [scaleEdge(region.length), scaleEdge(region.height)];
   const probabilities = await detector(await sampleRegion(image, region, width, height));
@@ -67,4 +61,29 @@ export async function detectText(
     .filter(component => component.length >= MIN_CORE_PIXEL_COUNT)
     .filter(component => computeMean(component.map(index => probabilities[index] ?? 0)) >= MIN_MEAN_PROBABILITY)
     .map(component => fitStrip(component.map(convertToPoint), pixelSize));
+}
+
+/**
+ * Returns a strip for each line of text in `region`; a strip may point against the reading direction. One pixel of the
+ * detector's input covers `pixelSize` pixels of the photo each way.
+ */
+export async function detectText(
+  detector: Model,
+  image: GrayImage,
+  region: Strip,
+  pixelSize: number,
+): Promise<Strip[]> {
+  const bandCount = Math.ceil((region.length * region.height) / pixelSize ** 2 / MAX_BAND_PIXEL_COUNT);
+  if (bandCount === 1) return detectInBand(detector, image, region, pixelSize);
+
+  const bandHeight = region.height / bandCount;
+  const getY = (strip: Strip) => projectPoint(strip.center, region.angle).y;
+  const strips: Strip[] = [];
+  for (let index = 0; index < bandCount; index++) {
+    const center = getStripPoint(region, 0.5, (index + 0.5) / bandCount);
+    const band = {...region, center, height: bandHeight + 2 * BAND_OVERLAP_PIXELS * pixelSize};
+    const bandStrips = await detectInBand(detector, image, band, pixelSize);
+    strips.push(...bandStrips.filter(strip => Math.abs(getY(strip) - getY(band)) <= bandHeight / 2));
+  }
+  return strips;
 }

@@ -34,8 +34,8 @@ async function loadModel(modelPath: string): Promise<Model> {
     intraOpNumThreads: EXTRACTION_RUNTIME_OPTIONS.cpu,
     // A memory pattern is cached for each input shape, and nearly every line has its own.
     enableMemPattern: false,
-    // Each session has its own threads, which would otherwise keep a core busy while another session runs.
-    extra: {session: {intra_op: {allow_spinning: '0'}}},
+    // Each session has its own threads, which would otherwise go on spinning while another session runs.
+    extra: {session: {force_spinning_stop: '1'}},
   });
   return async image => {
     const input = new Tensor(convertToTensorData(image), [1, CHANNEL_COUNT, image.height, image.width]);

@@ -1,4 +1,5 @@
 /** Recognises the kinds of line in a postal address. OCR loses spaces and confuses O with 0, so the patterns allow both. */
+import {distance} from 'fastest-levenshtein';
 
 const US_STATES =
   'AL AK AZ AR CA CO CT DE DC FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR ' +
@@ -7,7 +8,7 @@ const AUSTRALIAN_STATES = 'NSW|VIC|QLD|TAS|ACT|WA|SA|NT';
 const STATE = US_STATES.replaceAll(' ', '|').replaceAll('O', '[O0]').replaceAll('I', '[I1L]');
 const DIGIT = '[0-9OILSZB|]';
 
-const STREET_TYPES =
+export const STREET_TYPES =
   'STREET|ST|AVENUE|AVE|AV|ROAD|RD|DRIVE|DR|LANE|LN|BOULEVARD|BLVD|COURT|CT|WAY|PARKWAY|PKWY|PKY|PLACE|PL|PLAZA|PLZ|' +
   'CIRCLE|CIR|HIGHWAY|HWY|TERRACE|TER|TRAIL|TRL|SQUARE|SQ|LOOP|PIKE|ROW|CRESCENT|CRES|CLOSE|GARDENS|MEWS|BROADWAY|ROUTE';
 
@@ -36,20 +37,19 @@ const OTHER_STREETS = [
   /^P\.? ?[O0]\.? ?B[O0]X/i,
 ];
 
-const COUNTRY_NAMES = new Set(
-  (
-    'US USA UNITEDSTATES UNITEDSTATESUS UNITEDSTATESOFAMERICA CA CANADA UK GB UNITEDKINGDOM GREATBRITAIN ENGLAND ' +
-    'SCOTLAND WALES IRELAND GERMANY DEUTSCHLAND FRANCE SPAIN ITALY PORTUGAL NETHERLANDS THENETHERLANDS BELGIUM AUSTRIA ' +
-    'SWITZERLAND SWEDEN NORWAY DENMARK FINLAND POLAND CZECHREPUBLIC GREECE TURKEY ISRAEL INDIA PAKISTAN CHINA HONGKONG ' +
-    'TAIWAN JAPAN KOREA SOUTHKOREA SINGAPORE VIETNAM THAILAND PHILIPPINES AUSTRALIA NEWZEALAND MEXICO BRAZIL SOUTHAFRICA'
-  ).split(' '),
-);
+const COUNTRY_NAMES = (
+  'US USA UNITEDSTATES UNITEDSTATESUS UNITEDSTATESOFAMERICA CA CANADA UK GB UNITEDKINGDOM GREATBRITAIN ENGLAND ' +
+  'SCOTLAND WALES IRELAND GERMANY DEUTSCHLAND FRANCE SPAIN ITALY PORTUGAL NETHERLANDS THENETHERLANDS BELGIUM AUSTRIA ' +
+  'SWITZERLAND SWEDEN NORWAY DENMARK FINLAND POLAND CZECHREPUBLIC GREECE TURKEY ISRAEL INDIA PAKISTAN CHINA HONGKONG ' +
+  'TAIWAN JAPAN KOREA SOUTHKOREA SINGAPORE VIETNAM THAILAND PHILIPPINES AUSTRALIA NEWZEALAND MEXICO BRAZIL SOUTHAFRICA'
+).split(' ');
+const MIN_FUZZY_COUNTRY_LENGTH = 8;
 
 const PHONE_NUMBER = /^((TEL|PH|PHONE|MOBILE|CONTACT)[.: ]*)?\+?[\d ().-]{9,}(( ?X| ?EXT\.?) ?\d+)?$/i;
 const SHIPPING_DATA = new RegExp(
   [
     '^(REF|REFERENCE|INV|INVOICE|P[O0]|RMA|[O0]RDER|ACCT|ACCOUNT|CAD|DIMS|DWT|ACTWGT|TRK|CUSTOMER REF)\\b ?(NO|ID)? ?[.:#\\d]',
-    '^[O0]R[I1]G[I1]N ?[I1]D|^SHIP ?DATE|^DEPT ?:$|^BILL(ING)? ?(SENDER|:)|TRACKING|POSTAGE|PERMIT ?N|PRESORT|PRSRT',
+    '^[O0]R[I1]G[I1]N ?([I1]D|:|\\d)|FROM( ZIP)?[ :]*\\d{5}$|^SHIP ?DATE|^DEPT ?:$|^BILL(ING)? ?(SENDER|:)|TRACKING|POSTAGE|PERMIT ?N|PRESORT|PRSRT',
     'PRIORITY ?MAIL|FIRST.?CLASS|GROUND ?ADVANTAGE|PARCEL ?SELECT|LEAVE ?IF ?NO|SERVICE ?REQUESTED|SIGNATURE ?REQ',
     '^[\\d. ]+(LBS?|KG|OZ)\\b|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|@|WWW\\.',
     '^(FRAGILE|THIS ?SIDE ?UP|HANDLE ?WITH ?CARE|DO ?NOT ?BEND|PLEASE ?RECYCLE|(PAR ?AVION|AIR ?MAIL))',
@@ -94,11 +94,16 @@ export function isCanadianLocality(text: string): boolean {
 }
 
 export function isCountryLine(text: string): boolean {
-  return COUNTRY_NAMES.has(compactText(text));
+  const compact = compactText(text);
+  return COUNTRY_NAMES.some(name => distance(name, compact) <= (name.length >= MIN_FUZZY_COUNTRY_LENGTH ? 1 : 0));
 }
 
 export function isPhoneLine(text: string): boolean {
   return PHONE_NUMBER.test(text) && countDigits(text) >= 7;
+}
+
+export function removeTrailingPhoneNumber(text: string): string {
+  return text.replace(/[ ,]*\+?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$/, '');
 }
 
 /** Tells whether `text` is a carrier's or shipper's data, which is never a part of an address. */

@@ -33,3 +33,8 @@ const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
 export function findNamedCarrier(texts: string[]): string | undefined {
   return CARRIER_PATTERNS.find(([, pattern]) => texts.some(text => pattern.test(text)))?.[0];
 }
+
+/** Amazon's own network carries only Amazon's orders, and its labels often have no return address. */
+export function hasReturnAddress(carrier: string | undefined): boolean {
+  return carrier !== 'Amazon';
+}

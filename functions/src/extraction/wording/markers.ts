@@ -11,7 +11,9 @@ export interface Marker {
 const DISTINCT_MARKERS: [MarkerRole, RegExp][] = [
   ['finalRecipient', /^U\.?S\.?P\.?S\.? ?DEL[I1L]VER(Y)? ?T[O0]/i],
   ['sender', /^((SH[I1L]P(PED)?|SENT) ?FR[O0]M|RETUR[NM] ?(ADDRESS|T[O0])|IF ?UNDELIVER\w+.*RETURN ?T[O0])/i],
-  ['sender', /^FR[O0]M ?\/ ?DE/i],
+  ['sender', /^(FR[O0]M ?\/ ?DE|PICK ?UP ?ADDRESS|(FR[AÅ]N?|VON|VAN|DE):)/i],
+  // A cursive T reads as J or 7.
+  ['recipient', /^((TILL?|AN|AAN|PARA):|[J7][O0][:.] )/i],
   ['recipient', /^(SH[I1L]P ?T[O0]|DELIVER(Y)? ?(T[O0]|ADDRESS)|SEND ?T[O0]|T[O0] ?\/ ?[AÀ]\b|T[O0][I1L][AÀ]$)/i],
 ];
 
@@ -19,10 +21,14 @@ const SENDER_WORDS = 'FR[O0]M|SENDER|SHIPPER|ABSENDER|AVS[AÄ]NDARE|AVSENDER|AFZ
 const RECIPIENT_WORDS =
   'T[O0]|SH[I1L]P|RECIPIENT|RECEIVER|CONSIGNEE|ADDRESSEE|EMPF[AÄ]NGER|MOTTAGARE|MOTTAKER|DESTINAT(?:AIRE|ARIO)';
 
+/** What follows "TO" and "SHIP" in the carrier's data and in the notices on a bag or a box. */
+const SENTENCE_WORDS =
+  'DATE|WT|WEIGHT|OPEN|AVOID|PREVENT|SEAL|RESEAL|REUSE|RECYCLE|RETURN|ORDER|SCHEDULE|TRACK|LEARN|BE';
+
 /** Words that could also start a name or a sentence, so they need punctuation or a space after them. */
 const WORD_MARKERS: [MarkerRole, RegExp][] = [
-  ['sender', new RegExp(`^(${SENDER_WORDS})(?= ?[:;.,]|$)|^FR[O0]M(?= \\D)`, 'i')],
-  ['recipient', new RegExp(`^(${RECIPIENT_WORDS})(?= ?[:;.,]|$)|^(T[O0]|SHIP)(?= (?!DATE|WT|WEIGHT))`, 'i')],
+  ['sender', new RegExp(`^(${SENDER_WORDS})(?= ?[:;.]|$)|^FR[O0]M(?= \\D)`, 'i')],
+  ['recipient', new RegExp(`^(${RECIPIENT_WORDS})(?= ?[:;.]|$)|^(T[O0]|SHIP)(?= (?!(${SENTENCE_WORDS})\\b))`, 'i')],
 ];
 
 export function parseMarker(text: string): Marker | null {

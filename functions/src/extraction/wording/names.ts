@@ -8,7 +8,6 @@ const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|ATTN)/i;
 const TITLE = /^((DR|PROF|MR|MRS|MS|MX|MISS|REV)[. ]+)+(?=\S)/i;
 const OCCUPANT =
   /(\bOR ?)?(CURRENT ?(OCCUPANT|RESIDENT)|POSTAL ?CUSTOMER)|\bOR ?(OCCUPANT|RESIDENT)|^(OCCUPANT|RESIDENT)$/i;
-const TRAILING_PHONE_NUMBER = /[ ,]*\+?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$/;
 const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el|and|of|y';
 
 /** Words that name a part of an organisation or a job, and so neither the organisation nor a person. */
@@ -80,7 +79,7 @@ export function repairPersonName(name: string): string {
 
 function parseName(text: string): NameLine | null {
   const untitled = text.replace(ATTENTION_PREFIX, '').replace(CARE_OF_PREFIX, '');
-  const name = untitled.replace(TITLE, '').replace(OCCUPANT, '').replace(TRAILING_PHONE_NUMBER, '').trim();
+  const name = untitled.replace(TITLE, '').replace(OCCUPANT, '').trim();
   const letterCount = name.match(/\p{L}/gu)?.length ?? 0;
   if (letterCount < 2 || countDigits(name) >= letterCount) return null;
 

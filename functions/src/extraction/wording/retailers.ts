@@ -19,17 +19,19 @@ const RETAILER_NAMES = (
 
 /** What a retailer adds to its brand in a return address. A person or another company adds anything else. */
 const FACILITY_SUFFIX =
-  /(com|ca|couk|inc|llc|ltd|corp|co|usa?|stores?|online|direct|retail|returns?|ful+fil+ment|distribution|warehouse|services?|shipping|logistics|cent(er|re)|ctr|dept|department|[dfr]c|[dfr]c[\do]+|\d+)+$/;
+  /^(com|ca|couk|inc|llc|ltd|corp|co|usa?|stores?|online|direct|retail|returns?|ful+fil+ment|distribution|warehouse|services?|shipping|logistics|cent(er|re)|ctr|dept|department|[dfr]c|\do?)*$/;
 const DISTINCT_FACILITY_SUFFIX = /(\.com|\s(returns|ful+fil+ment|[df]c ?\d+))\b.*$/i;
 const MIN_FUZZY_LENGTH = 7;
 
 const compactName = (name: string) => splitWords(name).join('').replace(/^the/, '');
 
+/** A slip of one letter passes in a long brand, or in one that a facility's wording confirms. */
 function isBrandOf(text: string, brand: string): boolean {
-  const suffix = text.slice(brand.length);
-  if (suffix.replace(FACILITY_SUFFIX, '') !== '') return false;
-  const maxDistance = brand.length >= MIN_FUZZY_LENGTH || (suffix.length >= 3 && brand.length >= 4) ? 1 : 0;
-  return distance(text.slice(0, brand.length).replaceAll('0', 'o'), brand.replaceAll('0', 'o')) <= maxDistance;
+  return [brand.length, brand.length - 1, brand.length + 1].some(length => {
+    const suffix = text.slice(length);
+    const maxDistance = brand.length >= MIN_FUZZY_LENGTH || (suffix.length >= 4 && brand.length >= 4) ? 1 : 0;
+    return FACILITY_SUFFIX.test(suffix) && distance(text.slice(0, length).replaceAll('0', 'o'), brand) <= maxDistance;
+  });
 }
 
 /** Returns the brand of a well-known retailer from a line of its return address: "Target" for "TARGET DC 58". */

@@ -1,11 +1,12 @@
+import {STREET_TYPES} from './addressLines';
 import {restoreDigits} from './confusions';
 
 const DESIGNATORS =
-  'APARTMENT|APT|APP?T|UN[I1L]T|SU[I1L]TE|STE|R[O0]{2}M|RM|FLAT|(?:CAMPUS ?|MAIL ?)?B[O0]X|MSC|HUB|PMB|CMB|CPO|SPC|' +
-  'MAIL ?(?:STOP|CODE)|MS|MC|OFFICE|DESK';
+  'APARTMENT|APP?T|UN[I1L]T|SU[I1L]TE|STE|R[O0]{2}M|RM|FLAT|(?:CAMPUS ?|MAIL ?)?B[O0]X|MSC|HUB|PMB|CMB|CPO|SPC|' +
+  'MAIL ?(?:STOP|CODE)|MC|OFFICE|DESK';
 /** "4B", "1203", "N434", "12-B", "PH2", and the same with OCR's confusions or spaces between the characters. */
 const IDENTIFIER = '((?:[A-Z]{1,2}[ -]?)?[\\dOIL|](?: ?[\\dOILSZ|]){0,5}(?:[ -]?[A-Z]|-\\d{1,4})?|[A-Z])(?![A-Z\\d])';
-const BARE_IDENTIFIER = '([A-Z]?-?\\d{1,5}-?[A-Z]?)';
+const BARE_IDENTIFIER = '((?:[A-Z]-?)?\\d{1,5}-?[A-Z]?)';
 
 const DESIGNATED_UNIT = new RegExp(`(?:(?<![A-Z])(?:${DESIGNATORS})[ .:,#]*(?:NO\\.? ?)?|# ?)${IDENTIFIER}`, 'gi');
 /** After a lost space, only a number shows that the designator is not the end of a longer word. */
@@ -15,9 +16,10 @@ const BUILDING_WORDS = 'BLDG|BUILDING|HALL|TOWER|HOUSE';
 const UNIT_BEFORE_BUILDING = new RegExp(`^${BARE_IDENTIFIER} ?[A-Z][A-Z .'-]*(?:${BUILDING_WORDS})\\.?$`, 'i');
 const UNIT_AFTER_BUILDING = new RegExp(`^[A-Z][A-Z .'-]*(?:BLDG|BUILDING|TOWER)[ .,]*${BARE_IDENTIFIER}$`, 'i');
 const UNIT_ALONE = new RegExp(`^${BARE_IDENTIFIER}$`, 'i');
-const UNIT_AFTER_NAME = /(?:[ ,-]+([A-Z]?-?\d{1,5}-?[A-Z]?)|(?<=[A-Z]{2})(\d{3,5}|\d{1,2}[A-Z](?<=\d\d[A-Z])))$/i;
+const UNIT_AFTER_NAME =
+  /(?:[ ,-]+((?:[A-Z]-?)?\d(?: ?\d){0,4}-?[A-Z]?)|(?<=[A-Z]{2})(\d{3,5}|\d{1,2}[A-Z](?<=\d\d[A-Z])))$/i;
 const UNIT_AFTER_STREET = new RegExp(
-  `(?<=(?:ST|STREET|AVE|AVENUE|RD|ROAD|DR|DRIVE|LN|LANE|BLVD|CT|WAY|PL)\\.?)[ ,]+${BARE_IDENTIFIER}$`,
+  `(?<=^\\d.*(?<!COUNTY |STATE )(?!HWY|HIGHWAY|ROUTE)(?:${STREET_TYPES})\\.?)[ ,]+${BARE_IDENTIFIER}$`,
   'i',
 );
 
@@ -49,7 +51,7 @@ function createMatch(text: string, match: RegExpExecArray | null | undefined): U
 export function findDesignatedUnit(text: string): UnitMatch | null {
   if (POST_OFFICE_BOX.test(text)) return null;
   const isPlausible = ([whole, identifier = '']: RegExpExecArray) =>
-    /\d/.test(identifier) || /^(#|(APT|UNIT|SUITE|STE|FLAT)[ .#])/i.test(whole);
+    /\d/.test(identifier) || /^(#|(APT|UNIT|SUITE|STE|FLAT|ROOM)[ .#])/i.test(whole);
   const match = [...text.matchAll(DESIGNATED_UNIT), ...text.matchAll(ATTACHED_UNIT)].find(isPlausible);
   return createMatch(text, match ?? UNIT_BEFORE_BUILDING.exec(text) ?? UNIT_AFTER_BUILDING.exec(text));
 }

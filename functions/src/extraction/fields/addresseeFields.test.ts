@@ -1,0 +1,112 @@
+import {buildParagraph, buildScan} from '@postnook/dev/testing/labelScans';
+import {describe, expect, test} from 'vitest';
+import {parseLabel} from './parseLabel';
+
+const STREET = '900 Larkspur Cir';
+const LOCALITY = 'Palo Alto CA 94305';
+
+function parseAddressee(texts, confidence = 0.98) {
+  return parseLabel(buildScan([buildParagraph({left: 250, top: 600, confidence}, texts)]));
+}
+
+describe('the name', () => {
+  test.each([
+    ['a department', ['Dept of Chemistry', 'Ana Ruiz']],
+    ['an institution', ['Lakeside University', 'Ana Ruiz']],
+    ['a company with no telling word', ['Quillex Nimbara', 'Ana Ruiz']],
+    ['"OR CURRENT OCCUPANT" on its own line', ['Ana Ruiz', 'OR CURRENT OCCUPANT']],
+    ['"or current resident" after it', ['Ana Ruiz or current resident']],
+    ['"SHIPPING MANAGER"', ['SHIPPING MANAGER', 'Ana Ruiz']],
+    ['a reference number above it', ['A7636558', 'Ana Ruiz']],
+    ['a captioned reference above it', ['REF: 88123', 'Ana Ruiz']],
+    ['a phone number below it', ['Ana Ruiz', '(650) 555-0147']],
+    ['a phone number after it', ['Ana Ruiz 650-555-0147']],
+    ['a title', ['Dr. Ana Ruiz']],
+    ['"ATTN:" and the line above it', ['Morgan Stanley', 'ATTN: Ana Ruiz']],
+    ['"C/O" after a company', ['Sable Labs', 'C/O Ana Ruiz']],
+    ['the person in whose care it is', ['Ana Ruiz', 'c/o Leo Park']],
+    ['a company on the same line', ['Sable Labs ATTN Ana Ruiz']],
+  ])('excludes %s', (_description, nameLines) => {
+    expect(parseAddressee([...nameLines, STREET, LOCALITY]).recipientNameRaw?.value).toBe('Ana Ruiz');
+  });
+
+  test.each([
+    ['J0HN 0KAF0R', 'JOHN OKAFOR'],
+    ['Neha Subra ma nian', 'Neha Subramanian'],
+    ['AnaRuiz', 'Ana Ruiz'],
+    ['Ana de la Cruz', 'Ana de la Cruz'],
+    ['RUIZ,ANA', 'RUIZ, ANA'],
+    ['Mary Lane', 'Mary Lane'],
+    ['Coco Chanel', 'Coco Chanel'],
+    ['Tom Hall', 'Tom Hall'],
+    ['Attila Nagy', 'Attila Nagy'],
+    ['CIOBANU, ION', 'CIOBANU, ION'],
+  ])('read as "%s" is "%s"', (text, expected) => {
+    expect(parseAddressee([text, STREET, LOCALITY]).recipientNameRaw?.value).toBe(expected);
+  });
+
+  test('is absent when the label addresses only a business', () => {
+    const fields = parseAddressee(['Sable Labs', STREET, LOCALITY]);
+    expect(fields.recipientNameRaw).toBeUndefined();
+    expect(fields.businessNameRaw?.value).toBe('Sable Labs');
+  });
+
+  test('is absent when the label addresses only the occupant', () => {
+    expect(parseAddressee(['CURRENT RESIDENT', STREET, LOCALITY]).recipientNameRaw).toBeUndefined();
+  });
+
+  test('has a low confidence when two lines could be the person', () => {
+    expect(parseAddressee(['Ana Ruiz', 'Leo Park', STREET, LOCALITY]).recipientNameRaw?.confidence).toBe(0.65);
+  });
+
+  test('has the confidence of its line', () => {
+    expect(parseAddressee(['Ana Ruiz', STREET, LOCALITY], 0.55).recipientNameRaw?.confidence).toBe(0.55);
+  });
+});
+
+describe('the unit', () => {
+  test.each([
+    ['2382', ['Ana Ruiz #2382', STREET, LOCALITY]],
+    ['2415', ['ANH HAMMES 2415', STREET, LOCALITY]],
+    ['1511', ['Maria Solorio 15 11', STREET, LOCALITY]],
+    ['1436', ['Ana Ruiz', 'HUB 1436', STREET, LOCALITY]],
+    ['1436', ['BOX1436', 'Ana Ruiz', STREET, LOCALITY]],
+    ['1436', ['Ana Ruiz', `${STREET} BOX1436`, LOCALITY]],
+    ['240', ['Ana Ruiz', '240 NORTH BLDG', STREET, LOCALITY]],
+    ['4B', ['Ana Ruiz', STREET, 'Apt. 4B', LOCALITY]],
+    ['4B', ['Ana Ruiz', `${STREET} 4B`, LOCALITY]],
+    ['4B', ['Ana Ruiz', STREET, LOCALITY, 'Apt 4B']],
+    ['C', ['Ana Ruiz', `${STREET}, Unit C`, LOCALITY]],
+    ['960', ['Ana Ruiz', '900LARKSPURCIRSUITE960', LOCALITY]],
+    ['101', ['Ana Ruiz', STREET, 'Room IOl', LOCALITY]],
+    ['28D', ['Ana Ruiz', '28D-77 Birch St W', 'Ottawa ON K1N 5U5']],
+    ['12', ['Ana Ruiz', 'Flat 12', '8 Mill Road', 'Bristol', 'BS1 4DJ']],
+  ])('is %s in %j', (expected, texts) => {
+    expect(parseAddressee(texts).unitRaw?.value).toBe(expected);
+  });
+
+  test.each([
+    [['Ana Ruiz', STREET, LOCALITY]],
+    [['Ana Ruiz', 'PO Box 1436', LOCALITY]],
+    [['Ana Ruiz', '45-12 Ditmars Blvd', 'Astoria NY 11105']],
+    [['Ana Ruiz', '12 County Road 7', LOCALITY]],
+    [['Ana Ruiz', STREET, 'Jackson MS 39201']],
+    [['MS ANA RUIZ', STREET, LOCALITY]],
+    [['Stella McLeod', STREET, LOCALITY]],
+  ])('is absent from %j', texts => {
+    expect(parseAddressee(texts).unitRaw).toBeUndefined();
+  });
+});
+
+test('a name and a unit are read without an address', () => {
+  expect(parseAddressee(['A. Ruiz 4B'])).toMatchObject({recipientNameRaw: {value: 'A. Ruiz'}, unitRaw: {value: '4B'}});
+});
+
+test('a known name is read by itself', () => {
+  expect(parseAddressee(['Ana Ruiz']).recipientNameRaw?.value).toBe('Ana Ruiz');
+});
+
+test('the destination address has its state and ZIP code repaired', () => {
+  const {destinationAddress} = parseAddressee(['Ana Ruiz', '9 00 Larkspur Cir', 'Dayton,0H 454O2']);
+  expect(destinationAddress?.value).toBe('900 Larkspur Cir, Dayton, OH 45402');
+});
