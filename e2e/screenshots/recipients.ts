@@ -80,7 +80,7 @@ async function captureImport(page: Page, capture: Capture) {
   await waitForText(page, 'Bring in your list');
   await capture(page, 'import-start');
   await pickFiles(page, 'Choose a file', [path.resolve('dev/fixtures/logo.png')]);
-  await waitForText(page, /can’t be imported|^No e-mail column/);
+  await waitForText(page, 'This file can’t be imported');
   await capture(page, 'import-unreadable');
 
   await pickFiles(page, /Choose another file/, [ROSTER_PATH]);

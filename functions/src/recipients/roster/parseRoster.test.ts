@@ -130,6 +130,7 @@ describe('refusals', () => {
   test.each([
     ['an empty file', () => '', /no people/],
     ['a header alone', () => 'Name,Email', /no people/],
+    ['a PDF', () => '%PDF-1.7', /Export your list as CSV/],
     ['a workbook', () => 'PK\x03\x04', /save it as CSV/],
     ['an unclosed quote', () => 'Name,Email\n"Ana,ana@example.com\nLeo,leo@example.com', /Row 2 has a quotation/],
     ['a file over 10 MB', () => 'x'.repeat(10 * 1024 * 1024 + 1), /larger than 10 MB/],

@@ -16,6 +16,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 /** The first bytes of a ZIP archive (.xlsx, .ods, .numbers) and of an .xls file. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+/** The first bytes of a PDF, a PNG and a JPEG file. */
+const DOCUMENT_SIGNATURES = ['25504446', '89504e47', 'ffd8ff'];
 
 export interface TableRow {
   rowNumber: number;
@@ -31,7 +33,11 @@ export interface Table {
 
 function decodeText(bytes: Buffer): string {
   if (bytes.length > MAX_ROSTER_BYTES) throw createRosterError(ROSTER_TOO_LARGE_MESSAGE);
-  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
+  const hasSignature = (signature: string) => bytes.toString('hex', 0, 4).startsWith(signature);
+  if (DOCUMENT_SIGNATURES.some(hasSignature)) {
+    throw createRosterError('This file is a PDF or a picture. Export your list as CSV, and choose that file instead.');
+  }
+  if (WORKBOOK_SIGNATURES.some(hasSignature)) {
     throw createRosterError('This file is a workbook. Open it, save it as CSV, and choose that file instead.');
   }
   const encoding = chardet.detect(bytes) ?? 'utf8';

@@ -39,22 +39,26 @@ export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
 
   function renderEmptyState() {
     if (!isLoaded) return <RosterLoadingState />;
+    if (query && filter === 'current' && matches.archived.length > 0) {
+      return (
+        <EmptyState
+          icon={Archive}
+          title={t('recipients.empty.onlyArchivedTitle', {query})}
+          action={{
+            label: t('recipients.empty.showArchived'),
+            variant: 'secondary',
+            onPress: () => setFilter('archived'),
+          }}
+        />
+      );
+    }
     if (query) {
-      const hasArchivedMatches = filter === 'current' && matches.archived.length > 0;
       return (
         <EmptyState
           icon={SearchX}
           title={t('recipients.empty.noResultsTitle', {query})}
           message={t('recipients.empty.noResultsMessage')}
-        >
-          {hasArchivedMatches && (
-            <AppButton
-              variant="link"
-              label={t('recipients.empty.showArchived')}
-              onPress={() => setFilter('archived')}
-            />
-          )}
-        </EmptyState>
+        />
       );
     }
     if (filter === 'archived') {

@@ -1,11 +1,10 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
-import {EmptyState} from '@app/components/empty-state';
 import {Row} from '@app/components/layout';
 import {Notice} from '@app/components/notice';
 import {Screen} from '@app/components/screen';
+import {SuccessHeader} from '@app/components/success-header';
 import type {ImportCounts} from '@app/services/rosterImport';
 import {CountTile} from './CountTile';
 
@@ -19,11 +18,7 @@ export function ResultStep({counts, skippedCount, onDone}: ResultStepProps) {
   const {t} = useTranslation();
   return (
     <Screen title={t('recipients.import.title')} footer={<AppButton label={t('common.done')} onPress={onDone} />}>
-      <EmptyState
-        icon={CircleCheck}
-        title={t('recipients.import.result.title')}
-        message={t('recipients.import.result.message')}
-      />
+      <SuccessHeader title={t('recipients.import.result.title')} message={t('recipients.import.result.message')} />
       {counts.matchedCount > 0 && (
         <Notice tone="success" icon={PackageCheck} title={t('recipients.matched', {count: counts.matchedCount})} />
       )}
