@@ -5,9 +5,11 @@ import {requestSignInCodeCallable, verifySignInCodeCallable} from '@postnook/dom
 import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
 import {emailSchema} from '@postnook/domain/shared/fields';
 import {createOrganisationCallable} from '@postnook/domain/staff/callables';
+/* eslint-disable @typescript-eslint/no-restricted-imports -- This command is a client of the deployed functions. */
 import {initializeApp} from 'firebase/app';
 import {connectAuthEmulator, getAuth, signInWithCustomToken} from 'firebase/auth';
 import {getFunctions, httpsCallableFromURL} from 'firebase/functions';
+/* eslint-enable @typescript-eslint/no-restricted-imports */
 import {z} from 'zod';
 
 const USAGE = `Usage: npm run organisation:create -- <options>

@@ -29,7 +29,7 @@ export function InviteStaffScreen() {
   function showError(error: Error) {
     if (hasErrorCode(error, 'account_in_use')) setError('email', {message: getErrorMessage(error)});
     else if (hasErrorCode(error, 'email_in_use')) {
-      setError('email', {message: t('staff.invitation.alreadyMember', {replace: error.parameters})});
+      setError('email', {message: t('staff.invitation.alreadyMember', {name: String(error.parameters.name)})});
     } else showErrorToast(error);
   }
 
