@@ -8,6 +8,8 @@ import {notifyAll} from '../notifications/notifyAll';
 import {LEASE_MS} from './attemptDelivery';
 import {DELIVERY_WINDOW_MS, enqueueEmail, sendEmail} from './outbox';
 
+const NOW = Date.parse('2040-03-20T12:00:00Z');
+
 function buildInvitation({orgId, staff}) {
   return {id: randomUUID(), orgId, content: {kind: 'invitation', staffId: staff.id}};
 }
@@ -77,7 +79,7 @@ test('a 4xx reply is retried, and the delivery clears the failure', async () => 
 
 test('the retry job waits for the backoff', async () => {
   const mailroom = await createTestMailroom();
-  mailroom.clock.setTime(Date.parse('2040-03-20T12:00:00Z'));
+  mailroom.clock.setTime(NOW);
   await addDelivery(mailroom);
   await notifyWithReply(mailroom, 451);
 
@@ -139,6 +141,7 @@ test('retrying ends visibly after a day', async () => {
 
 test('a server that accepts 30 messages a minute delivers once to each of 50 recipients', async () => {
   const mailroom = await createTestMailroom();
+  mailroom.clock.setTime(NOW);
   await addDeliveries(mailroom, 50);
   let messageCount = 0;
   mailroom.inbox.setReplyPolicy(() => (++messageCount <= 30 ? 250 : 421));
@@ -154,6 +157,7 @@ test('a server that accepts 30 messages a minute delivers once to each of 50 rec
 
 test('a slow server leaves the e-mails that have not started to the retry job', async () => {
   const mailroom = await createTestMailroom();
+  mailroom.clock.setTime(NOW);
   await addDeliveries(mailroom, 12);
   mailroom.inbox.setReplyPolicy(() => {
     mailroom.clock.advance(DELIVERY_WINDOW_MS);
