@@ -65,7 +65,6 @@ footer p:only-child { padding-top: 12px; }
 .page-icon.danger, .note.danger { background: var(--danger-fill); color: var(--danger); }
 
 .item { display: flex; align-items: center; gap: 12px; padding: 12px; border: 1px solid var(--border); border-radius: 16px; }
-.item small { text-wrap: balance; }
 .thumbnail { width: 64px; height: 64px; overflow: hidden; border-radius: 12px; background: var(--muted); color: var(--secondary-text); }
 .thumbnail img { width: 100%; height: 100%; }
 .pill {
