@@ -1,3 +1,4 @@
+import {addItemsInBatch} from '@postnook/dev/testing/addItemsInBatch';
 import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
 import {press, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
@@ -36,7 +37,7 @@ function buildHistory(now: number) {
   });
 }
 
-const captureAnalytics: Scenario = async ({createMailroom, openApp, capture}) => {
+const captureAnalytics: Scenario = async ({backend, createMailroom, openApp, capture}) => {
   const mailroom = await createMailroom();
   const page = await openApp(mailroom.admin);
 
@@ -57,7 +58,7 @@ const captureAnalytics: Scenario = async ({createMailroom, openApp, capture}) =>
   await capture(page, 'analytics-offline');
   await page.context().close();
 
-  await Promise.all(buildHistory(Date.now()).map(mailroom.addItem));
+  await addItemsInBatch(backend.getServer().dependencies, mailroom.orgId, buildHistory(Date.now()));
   const filledPage = await openApp(mailroom.admin);
   await press(filledPage, 'Analytics', 'tab');
   for (const dayCount of [30, 90, 7]) {

@@ -1,6 +1,6 @@
+import {addItemsInBatch} from '@postnook/dev/testing/addItemsInBatch';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {randomUUID} from 'node:crypto';
-import pMap from 'p-map';
 import Papa from 'papaparse';
 import {expect, test} from 'vitest';
 import {exportItems} from './exportItems';
@@ -55,8 +55,8 @@ test('leaves out voided items, other dates and other organisations', async () =>
 });
 
 test('exports each item once when a page ends among items with the same time', async () => {
-  const {addItem, admin, call} = await createTestMailroom();
-  await pMap(Array.from({length: 1002}), () => addItem({receivedAt: RECEIVED_AT}), {concurrency: 20});
+  const {admin, call, dependencies, orgId} = await createTestMailroom();
+  await addItemsInBatch(dependencies, orgId, Array(1002).fill({receivedAt: RECEIVED_AT}));
 
   const firstPage = await call(exportItems, REQUEST, admin);
   const secondPage = await call(exportItems, {...REQUEST, cursor: firstPage.nextCursor}, admin);
