@@ -12,7 +12,7 @@ export const outbound = {
     noDestination: 'No destination yet',
     from: 'From {{name}}',
     emptyTitle: 'No drafts',
-    emptyMessage: 'An outgoing label waits here until you mark it sent.',
+    emptyMessage: 'Outgoing labels that you have not yet marked as sent wait here.',
     emptyAction: 'Photograph a label',
     seeAll: 'See all drafts',
   },
@@ -45,8 +45,8 @@ export const outbound = {
   },
   sent: {
     title: 'Marked as sent',
-    withTracking: '{{name}} gets the tracking number by e-mail.',
-    withoutTracking: '{{name}} gets a confirmation by e-mail.',
+    withTracking: 'We are e-mailing {{name}} the tracking number.',
+    withoutTracking: 'We are e-mailing {{name}} a confirmation.',
     next: 'Next label',
   },
 } as const;

@@ -55,7 +55,7 @@ export const pickup = {
     sendFailedHint: 'Use a photo, a signature or an attestation.',
     nothingToSend: 'No code was sent',
     nothingToSendHint: '{{name}} has not been notified of a package yet. Use another proof.',
-    lockedTitle: 'Code entry is locked',
+    locked: 'Code entry is locked',
     lockedMessage: 'There were {{count}} wrong tries. You can still use a photo, a signature or an attestation.',
     lockedFor: 'Locked for {{duration}}',
   },

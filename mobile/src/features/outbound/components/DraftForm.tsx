@@ -56,7 +56,7 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
     >
       {photoKey && (
         <Touchable label={t('outbound.review.zoom')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
-          <MediaImage mediaKey={photoKey} contentPosition="top" style={styles.photo} />
+          <MediaImage mediaKey={photoKey} contentPosition={{top: '30%'}} style={styles.photo} />
         </Touchable>
       )}
       {item.extractionStatus === 'failed' && (

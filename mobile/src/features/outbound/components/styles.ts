@@ -3,6 +3,6 @@ import {MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(() => ({
   cameraAction: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs, minHeight: MIN_TOUCH_SIZE},
-  photo: {height: 150, borderRadius: radius.card},
+  photo: {height: 180, borderRadius: radius.card},
   footerButton: {flex: 1},
 }));

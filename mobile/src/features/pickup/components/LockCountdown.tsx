@@ -22,7 +22,7 @@ export function LockCountdown({startsAt, durationMs}: {startsAt: number; duratio
         <IconTile icon={Lock} tone="danger" />
         <Column fill>
           <AppText weight="bold" role="alert" aria-live="polite">
-            {t('pickup.code.lockedTitle')}
+            {t('pickup.code.locked')}
           </AppText>
         </Column>
         <AppText

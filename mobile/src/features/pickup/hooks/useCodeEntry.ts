@@ -7,10 +7,12 @@ import type {CodeLockState} from '@postnook/domain/pickups/codeLock';
 import {PICKUP_CODE_LENGTH} from '@postnook/domain/pickups/pickupCode';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useCallableQuery} from '@app/hooks/useServerQuery';
 import {playHaptic} from '@app/utils/haptics';
+import {showToast} from '@app/utils/toast';
 
 function getLockQueryKey({recipientId, collectorId}: PickupPartyIds) {
   return ['pickupLock', recipientId, collectorId] as const;
@@ -18,6 +20,7 @@ function getLockQueryKey({recipientId, collectorId}: PickupPartyIds) {
 
 /** Holds the entered code, has the server check it once it is complete, and follows the server's lock. */
 export function useCodeEntry(partyIds: PickupPartyIds, initialCode: string | undefined) {
+  const {t} = useTranslation();
   const queryClient = useQueryClient();
   const [code, setCode] = useState(initialCode ?? '');
 
@@ -36,10 +39,13 @@ export function useCodeEntry(partyIds: PickupPartyIds, initialCode: string | und
     verification.mutate(
       {...partyIds, code: completeCode},
       {
-        onSuccess({result}) {
+        onSuccess({result, lock}) {
           playHaptic(result === 'accepted' ? 'success' : 'failure');
-          if (result === 'accepted') Keyboard.dismiss();
-          else setCode('');
+          if (result === 'accepted') return Keyboard.dismiss();
+          setCode('');
+          // A scanned code is checked as the screen opens, when its status can be below the visible area.
+          if (completeCode === initialCode)
+            showToast('error', t(`pickup.code.${result}`, {count: lock.remainingAttemptCount}));
         },
       },
     );
