@@ -49,7 +49,12 @@ export const browserDocuments: Documents = {
 export function prepareBrowser(): void {
   // The bottom sheet calls `currentlyFocusedInput`, which react-native-web has only under its older name.
   Object.assign(TextInput.State, {currentlyFocusedInput: TextInput.State.currentlyFocusedField});
-  document.head.append(
-    Object.assign(document.createElement('style'), {textContent: 'input, textarea {outline: none}'}),
-  );
+  // A browser scrolls clipped containers to reveal a focused field, which would shift a sheet that is still opening.
+  const {focus} = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusWithoutScrolling() {
+    focus.call(this, {preventScroll: true});
+  };
+  // expo-camera mirrors every webcam as if it were a front camera.
+  const textContent = 'input, textarea {outline: none} video {transform: none !important}';
+  document.head.append(Object.assign(document.createElement('style'), {textContent}));
 }

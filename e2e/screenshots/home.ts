@@ -14,7 +14,7 @@ const captureHome: Scenario = async ({createMailroom, openApp, capture, backend}
   await waitForText(page, '2 unmatched');
   await capture(page, 'home');
 
-  await page.getByText(/waiting over/).scrollIntoViewIfNeeded();
+  await page.getByText('Today').hover();
   await page.mouse.wheel(0, 600);
   await capture(page, 'home-attention');
 

@@ -56,7 +56,7 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
   await capture(page, 'review-alias');
 
   await press(page, /^Darrel Carrion/);
-  await waitForText(page, 'Edit package');
+  await waitForText(page, 'Perishable');
   await capture(page, 'item-edit');
   await fillIn(page, 'Notes', 'Box is dented');
   await capture(page, 'item-edit-fields');

@@ -1,5 +1,6 @@
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
-import {cleanup, render, screen, userEvent} from '@testing-library/react-native';
+import {cleanupAsync, render, screen, userEvent} from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import {App} from '@app/App';
 import {TEST_PASSWORD} from '../../testing/password';
 import {signInDevice} from '../signInDevice';
@@ -12,8 +13,12 @@ export {createMailroom} from './remoteMailroom';
 
 const devices: TestDevice[] = [];
 
+let unmountApp: (() => void) | undefined;
+
 afterEach(async () => {
-  cleanup();
+  Toast.hide();
+  unmountApp = undefined;
+  await cleanupAsync();
   resetTestCamera();
   await Promise.all(devices.splice(0).map(device => device.dispose()));
 });
@@ -31,8 +36,8 @@ export async function prepareDevice(
 
 /** Starts the app on `device`, after killing the running one. */
 export function startApp(device: TestDevice): void {
-  cleanup();
-  render(<App services={device.services} />);
+  unmountApp?.();
+  unmountApp = render(<App services={device.services} />).unmount;
 }
 
 export async function launchApp(...parameters: Parameters<typeof prepareDevice>): Promise<TestDevice> {

@@ -24,7 +24,7 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
 
   await database.firestore.runTransaction(async transaction => {
     if (findOwnedDocument(await transaction.get(database.items.doc(id)), orgId)) return;
-    const duplicateOfItemId = await findDuplicateId(dependencies, transaction, item);
+    const duplicateOfItemId = await findDuplicateId(dependencies, item);
     const changes: ItemChange[] = [{kind: 'added_by_hand', actor: caller, fields: {duplicateOfItemId}}];
     if (recipientId) {
       changes.push(

@@ -26,7 +26,7 @@ export async function saveReading(dependencies: Dependencies, item: Item, labelF
 
     const fields = getReadFields(currentItem, labelFields);
     const readItemState = {...currentItem, ...fields};
-    fields.duplicateOfItemId = await findDuplicateId(dependencies, transaction, readItemState);
+    fields.duplicateOfItemId = await findDuplicateId(dependencies, readItemState);
     const kind = fields.extractionStatus === 'done' ? 'label_read' : 'label_unreadable';
     const changes: ItemChange[] = [{kind, actor: SYSTEM_ACTOR, fields}];
 

@@ -20,7 +20,7 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
     const fields = getEditedFields(item, details);
     const editedItem = {...item, ...fields};
     if (editedItem.trackingNumber !== item.trackingNumber) {
-      fields.duplicateOfItemId = await findDuplicateId(dependencies, transaction, editedItem);
+      fields.duplicateOfItemId = await findDuplicateId(dependencies, editedItem);
     }
 
     const changes: ItemChange[] = [];

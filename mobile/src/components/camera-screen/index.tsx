@@ -92,7 +92,7 @@ export function CameraScreen({
             />
           )}
           <View style={[styles.header, {paddingTop: insets.top + space.xxs}]}>
-            <LinearGradient colors={[camera, cameraClear]} locations={[0.45, 1]} style={StyleSheet.absoluteFill} />
+            <LinearGradient colors={[camera, cameraClear]} locations={[0.7, 1]} style={StyleSheet.absoluteFill} />
             <IconButton icon={X} color="onDark" label={t('common.close')} onPress={onClose} />
             {typeof header === 'string' ? (
               <AppText variant="title" role="heading" numberOfLines={1}>

@@ -1,5 +1,6 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isLowConfidence, type LabelFieldName} from '@postnook/domain/labels/labelFields';
+import {normalizeText} from '@postnook/domain/text/normalize';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
@@ -9,7 +10,7 @@ import {useStyles} from './styles';
 interface LabelFieldGridProps {
   item: Item;
   fieldNames: LabelFieldName[];
-  /** Shows only the end of the tracking number. */
+  /** Shortens the tracking number, and shows a retailer that the sender's name includes only once. */
   isCompact?: boolean;
 }
 
@@ -17,19 +18,27 @@ interface LabelFieldGridProps {
 export function LabelFieldGrid({item, fieldNames, isCompact = false}: LabelFieldGridProps) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const {senderName, retailer} = item;
+  const isRetailerMerged =
+    isCompact && !!senderName && !!retailer && normalizeText(senderName).includes(normalizeText(retailer));
   return (
     <View style={styles.grid}>
       {fieldNames.map(name => {
         const value = item[name];
-        if (!value) return null;
+        if (!value || (isRetailerMerged && name === 'retailer')) return null;
         const needsCheck = isLowConfidence(item.fieldConfidence[name]);
-        const field = t(`common.fields.${name}`);
+        const field = t(`common.fields.${isRetailerMerged && name === 'senderName' ? 'senderAndRetailer' : name}`);
         return (
           <View key={name} style={[styles.cell, needsCheck && styles.highlighted]}>
             <AppText variant="caption" color="textSecondary" tone={needsCheck ? 'warning' : undefined}>
               {needsCheck ? t('common.fields.needsCheck', {field}) : field}
             </AppText>
-            <AppText variant="label" weight="bold" numberOfLines={isCompact ? 2 : undefined} selectable={!isCompact}>
+            <AppText
+              variant="label"
+              weight="bold"
+              numberOfLines={isCompact && !needsCheck ? 1 : undefined}
+              selectable={!isCompact}
+            >
               {isCompact && name === 'trackingNumber' ? formatTrackingSuffix(value) : value}
             </AppText>
           </View>

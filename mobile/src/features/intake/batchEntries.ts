@@ -25,9 +25,22 @@ export function getCaptureState({refusalCode}: Capture, isOnline: boolean): Entr
   return isOnline ? 'reading' : 'waiting';
 }
 
-function getItemState(item: Item, removedIds: Set<string>): EntryState {
+/** The server misses two photos of one label that it reads at the same moment, so the batch is checked here too. */
+function isDuplicate(item: Item, items: Item[], removedIds: Set<string>): boolean {
+  const isEarlierCopy = (other: Item) =>
+    other.trackingNumber === item.trackingNumber &&
+    other.receivedAt < item.receivedAt &&
+    other.duplicateOfItemId !== item.id;
+  const originalIds = [
+    item.duplicateOfItemId,
+    ...(item.trackingNumber ? items.filter(isEarlierCopy).map(({id}) => id) : []),
+  ];
+  return originalIds.some(id => id !== null && !removedIds.has(id));
+}
+
+function getItemState(item: Item, items: Item[], removedIds: Set<string>): EntryState {
   if (isClosedStatus(item.status)) return 'matched';
-  if (item.duplicateOfItemId && !removedIds.has(item.duplicateOfItemId)) return 'duplicate';
+  if (isDuplicate(item, items, removedIds)) return 'duplicate';
   if (item.recipientId) return 'matched';
   if (item.extractionStatus === 'pending') return 'reading';
   return item.extractionStatus === 'failed' ? 'unreadable' : 'unmatched';
@@ -54,7 +67,7 @@ export function getBatchEntries(items: Item[], captures: Capture[], isOnline: bo
       id,
       location,
       item,
-      state: getItemState(item, removedIds),
+      state: getItemState(item, items, removedIds),
     });
   }
   return [...entriesById.values()]

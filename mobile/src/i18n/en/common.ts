@@ -59,6 +59,7 @@ export const common = {
     trackingNumber: 'Tracking number',
     retailer: 'Retailer',
     senderName: 'Sender',
+    senderAndRetailer: 'Sender · retailer',
     senderAddress: 'Sender address',
     recipientNameRaw: 'Name on label',
     unitRaw: 'Unit on label',

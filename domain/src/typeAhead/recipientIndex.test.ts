@@ -1,0 +1,45 @@
+import {expect, test} from 'vitest';
+import {buildRecipient} from '../recipients/recipient';
+import {getRecipientIndex, searchRecipients} from './recipientIndex';
+
+const index = getRecipientIndex(
+  new Map(
+    [
+      {name: 'Zoë Müller', unit: '12'},
+      {name: 'Łukasz Anders', unit: '120', businessName: 'Lumen Labs'},
+      {name: 'Ana Ruiz', unit: '4-B', aliases: ['Nita Delgado']},
+      {name: "Conor O'Keefe", unit: '1F'},
+      {name: 'Andy Gone', archived: true},
+    ].map(fields => [fields.name, buildRecipient({id: fields.name, orgId: 'org', email: '', updatedAt: 0, ...fields})]),
+  ),
+);
+
+const searchNames = (query, options?) => searchRecipients(index, query, options).map(({name}) => name);
+
+test.each([
+  ['without accents', 'zoe mul', 'Zoë Müller'],
+  ['without the stroke of Ł', 'luk', 'Łukasz Anders'],
+  ['by surname first', 'ruiz a', 'Ana Ruiz'],
+  ['by unit without its hyphen', '4b', 'Ana Ruiz'],
+  ['by business', 'lumen', 'Łukasz Anders'],
+  ['by alias', 'delg', 'Ana Ruiz'],
+  ['without the apostrophe', 'okee', "Conor O'Keefe"],
+])('finds a person %s', (_description, query, expectedName) => {
+  expect(searchNames(query)).toEqual([expectedName]);
+});
+
+test('does not match the middle of a word', () => {
+  expect(searchNames('uiz')).toEqual([]);
+});
+
+test('lists the exact unit before a longer one', () => {
+  expect(searchNames('12')).toEqual(['Zoë Müller', 'Łukasz Anders']);
+});
+
+test('lists a name that starts with the query first, and leaves out archived people', () => {
+  expect(searchNames('an')).toEqual(['Ana Ruiz', 'Łukasz Anders']);
+});
+
+test('finds archived people on request', () => {
+  expect(searchNames('gone', {includeArchived: true})).toEqual(['Andy Gone']);
+});

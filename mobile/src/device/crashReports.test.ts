@@ -1,0 +1,30 @@
+import * as Sentry from '@sentry/react-native';
+import {removePersonalData, startCrashReports} from './crashReports';
+
+jest.mock('@sentry/react-native', () => ({init: jest.fn(), captureException: jest.fn()}));
+
+const EVENT = {
+  message: 'Ana Ruiz',
+  user: {email: 'ana@example.com'},
+  extra: {unit: 'Ana in 4B'},
+  breadcrumbs: [{message: 'Touched Ana Ruiz'}],
+  contexts: {device: {name: "Ana's iPhone", model: 'iPhone15'}},
+  exception: {values: [{type: 'TypeError', value: 'Bad name Ana Ruiz', stacktrace: {frames: [{function: 'render'}]}}]},
+};
+
+test('without a DSN, Sentry is not started', () => {
+  startCrashReports(undefined, 'postnook@1.0.0')(new Error('Failure'));
+
+  expect(Sentry.init).not.toHaveBeenCalled();
+  expect(Sentry.captureException).not.toHaveBeenCalled();
+});
+
+test('a report names nobody', () => {
+  expect(JSON.stringify(removePersonalData(EVENT))).not.toMatch(/ana/i);
+});
+
+test("a report keeps the error's type and stack", () => {
+  expect(removePersonalData(EVENT).exception.values).toEqual([
+    {type: 'TypeError', stacktrace: {frames: [{function: 'render'}]}},
+  ]);
+});

@@ -1,0 +1,80 @@
+import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {DAY_MS} from '@postnook/domain/shared/time';
+import {screen} from '@testing-library/react-native';
+
+test('the counts follow a change made on another phone', async () => {
+  const mailroom = await createMailroom();
+  const item = await mailroom.addItem({status: 'awaiting_pickup', recipientId: (await mailroom.addRecipient()).id});
+  await launchApp(mailroom);
+  await screen.findByRole('button', {name: 'Awaiting pickup: 1'});
+
+  await mailroom.callAs(mailroom.admin.id, 'changeItems', {
+    changeId: 'hold',
+    itemIds: [item.id],
+    change: {action: 'hold', holdUntil: null},
+  });
+
+  expect(await screen.findByRole('button', {name: 'Held: 1'})).toBeOnTheScreen();
+});
+
+test("today's totals leave out removed, outbound and older items", async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addItem();
+  await mailroom.addItem({status: 'voided'});
+  await mailroom.addItem({direction: 'outbound'});
+  await mailroom.addItem({status: 'picked_up', receivedAt: Date.now() - 2 * DAY_MS, closedAt: Date.now()});
+
+  await launchApp(mailroom);
+
+  expect(await screen.findByLabelText('Received: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Picked up: 1')).toBeOnTheScreen();
+});
+
+test('Notify all leaves out a batch that is still in review', async () => {
+  const mailroom = await createMailroom();
+  const ana = await mailroom.addRecipient({email: 'ana@example.com'});
+  const leo = await mailroom.addRecipient({email: 'leo@example.com'});
+  await mailroom.addItem({status: 'awaiting_notification', recipientId: ana.id});
+  await mailroom.addItem({status: 'awaiting_notification', recipientId: leo.id, inReview: true});
+  await launchApp(mailroom);
+
+  await press('Notify all');
+
+  await screen.findByText('1 person notified');
+  expect(await mailroom.getEmails()).toMatchObject([{address: 'ana@example.com'}]);
+});
+
+test.each([
+  ['1 unmatched', {status: 'unmatched'}],
+  ['1 waiting over 7 days', {status: 'awaiting_pickup', receivedAt: Date.now() - 8 * DAY_MS}],
+  ['1 perishable over a day old', {status: 'held', perishable: true, receivedAt: Date.now() - 2 * DAY_MS}],
+  [
+    '1 package with a failed e-mail',
+    {status: 'awaiting_notification', emailFailure: {reason: 'rejected', serverReply: null, willRetry: false, at: 1}},
+  ],
+])('Needs attention lists "%s"', async (text, itemFields) => {
+  const mailroom = await createMailroom();
+  await mailroom.addItem(itemFields);
+
+  await launchApp(mailroom);
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test("an empty organisation's admin gets a checklist", async () => {
+  const mailroom = await createMailroom();
+
+  await launchApp(mailroom, mailroom.admin);
+
+  expect(await screen.findByText('Get your mailroom ready')).toBeOnTheScreen();
+});
+
+test('a deactivated staff member is signed out at once', async () => {
+  const mailroom = await createMailroom();
+  await launchApp(mailroom);
+  await screen.findByRole('button', {name: 'Awaiting pickup: 0'});
+
+  await mailroom.setDocument(`staffUsers/${mailroom.staff.id}`, {active: false});
+
+  expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen();
+});

@@ -1,0 +1,144 @@
+import {MemoryFileStore, MemoryStorage} from '@postnook/dev/app/memoryStores';
+import {AppError} from '@postnook/domain/shared/errors';
+import {waitFor} from '@testing-library/react-native';
+import {createCaptureQueueStore} from '@app/store/captureQueueStore';
+import {createConnectionStore} from '@app/store/connectionStore';
+import {createCaptureQueue} from './captureQueue';
+
+const PHOTO = new Uint8Array([1, 2, 3]);
+
+function buildDetails(id, orgId = 'harlow') {
+  return {id, orgId, direction: 'inbound', batchId: 'batch', location: null, takenBy: 'jo', takenAt: 1};
+}
+
+/** `respond` answers each callable; `calls` lists them as "name id". */
+function createQueue({
+  storage = new MemoryStorage(),
+  captureFiles = new MemoryFileStore(),
+  respond = async () => {},
+} = {}) {
+  const calls = [];
+  const connectionStore = createConnectionStore();
+  const queueStore = createCaptureQueueStore(storage);
+  const backend = {
+    run: sendRequest => sendRequest(),
+    call({name}, request) {
+      if (name !== 'createBatch') calls.push(`${name} ${request.itemId ?? request.itemIds}`);
+      return respond(name, request);
+    },
+  };
+  const queue = createCaptureQueue({
+    queueStore,
+    connectionStore,
+    captureFiles,
+    backend,
+    mediaStore: {put: async () => {}},
+    retryDelayMs: 1,
+  });
+  const getIds = () => queue.store.getState().captures.map(({id}) => id);
+  return {queue, queueStore, storage, captureFiles, connectionStore, calls, getIds};
+}
+
+test('a confirmed capture leaves the queue and the disk', async () => {
+  const {queue, captureFiles, getIds} = createQueue();
+  await queue.addCapture(buildDetails('a'), PHOTO);
+
+  queue.start('harlow');
+
+  await waitFor(() => expect(captureFiles.files.size).toBe(0));
+  expect(getIds()).toEqual([]);
+});
+
+test('a lost response is retried with the same item id', async () => {
+  let failureCount = 2;
+  const respond = async name => {
+    if (name === 'extractItem' && failureCount-- > 0) throw new AppError('timeout', 'Lost');
+  };
+  const {queue, calls, getIds} = createQueue({respond});
+  await queue.addCapture(buildDetails('a'), PHOTO);
+
+  queue.start('harlow');
+
+  await waitFor(() => expect(getIds()).toEqual([]));
+  expect(calls).toEqual(['extractItem a', 'extractItem a', 'extractItem a']);
+});
+
+test('refused captures do not block the ones behind them', async () => {
+  const respond = async (_name, {itemId}) => {
+    if (itemId === 'a' || itemId === 'b') throw new AppError('not_an_image', 'Refused');
+  };
+  const {queue, getIds} = createQueue({respond});
+  for (const id of ['a', 'b', 'c']) await queue.addCapture(buildDetails(id), PHOTO);
+
+  queue.start('harlow');
+
+  await waitFor(() => expect(getIds()).toEqual(['a', 'b']));
+});
+
+test("another organisation's captures stay in the queue", async () => {
+  const {queue, calls, getIds} = createQueue();
+  await queue.addCapture(buildDetails('theirs', 'newtown'), PHOTO);
+  await queue.addCapture(buildDetails('ours'), PHOTO);
+
+  queue.start('harlow');
+
+  await waitFor(() => expect(getIds()).toEqual(['theirs']));
+  expect(calls).toEqual(['extractItem ours']);
+});
+
+test('an upload in progress stops when another organisation signs in', async () => {
+  const {queue, calls, getIds} = createQueue({
+    async respond(name) {
+      if (name === 'createBatch' && calls.length === 0) queue.start('newtown');
+    },
+  });
+  await queue.addCapture(buildDetails('theirs'), PHOTO);
+  queue.start('harlow');
+
+  await queue.addCapture(buildDetails('ours', 'newtown'), PHOTO);
+
+  await waitFor(() => expect(getIds()).toEqual(['theirs']));
+  expect(calls).toEqual(['extractItem ours']);
+});
+
+test('discarding a capture during its upload removes the item that it created', async () => {
+  const {queue, calls, getIds} = createQueue({
+    respond: async name => name === 'extractItem' && queue.discardCapture('a'),
+  });
+  await queue.addCapture(buildDetails('a'), PHOTO);
+
+  queue.start('harlow');
+
+  await waitFor(() => expect(getIds()).toEqual([]));
+  expect(calls).toEqual(['extractItem a', 'changeItems a']);
+});
+
+test.each(['storage', 'captureFiles'])('a full %s is reported and leaves nothing half stored', async storeName => {
+  const context = createQueue();
+  context[storeName].isFull = true;
+
+  await expect(context.queue.addCapture(buildDetails('a'), PHOTO)).rejects.toMatchObject({code: 'storage_full'});
+  expect([context.getIds(), context.captureFiles.files.size]).toEqual([[], 0]);
+});
+
+test('a queue stored in format version 1 opens whole', async () => {
+  const storage = new MemoryStorage();
+  const capture = {...buildDetails('a'), hasStarted: true, isDiscarded: false, refusalCode: 'batch_full'};
+  await storage.setItem('captureQueue', JSON.stringify({version: 1, captures: [capture]}));
+
+  const {queue, queueStore} = createQueue({storage});
+  await queueStore.loading;
+
+  expect(queue.store.getState().captures).toEqual([capture]);
+});
+
+test('a queue in an unknown format is never overwritten', async () => {
+  const storage = new MemoryStorage();
+  await storage.setItem('captureQueue', '{"version":2}');
+
+  await createQueue({storage})
+    .queue.addCapture(buildDetails('a'), PHOTO)
+    .catch(() => undefined);
+
+  expect(await storage.getItem('captureQueue')).toBe('{"version":2}');
+});
