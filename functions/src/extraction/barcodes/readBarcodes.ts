@@ -1,11 +1,11 @@
 import {readFile} from 'node:fs/promises';
-import type {ReaderOptions} from 'zxing-wasm/reader';
+import type {ReaderOptions, ReadInputBarcodeFormat} from 'zxing-wasm/reader';
 import type {GrayImage} from '../image/grayImage';
 import {getCoveringStrip, getStripPoint, sampleStrip, type Point} from '../image/strip';
 import {requirePackage} from '../packageFiles';
 
-const LINEAR_FORMATS: ReaderOptions['formats'] = ['Code128', 'Code39', 'ITF'];
-const MATRIX_FORMATS: ReaderOptions['formats'] = ['DataMatrix', 'QRCode'];
+const LINEAR_FORMATS: ReadInputBarcodeFormat[] = ['Code128', 'Code39', 'ITF'];
+const MATRIX_FORMATS: ReadInputBarcodeFormat[] = ['DataMatrix', 'QRCode'];
 const SCAN_LINE_COUNT = 160;
 /** Samples a photo pixel along a scan line. The thinnest bars are about two pixels wide. */
 const SCAN_OVERSAMPLING = 2;

@@ -24,6 +24,7 @@ describe('the name', () => {
     ['a title', ['Dr. Ana Ruiz']],
     ['"ATTN:" and the line above it', ['Morgan Stanley', 'ATTN: Ana Ruiz']],
     ['"C/O" after a company', ['Sable Labs', 'C/O Ana Ruiz']],
+    ['"c/o" with its slash read as a letter', ['Sable Labs', 'Clo Ana Ruiz']],
     ['the person in whose care it is', ['Ana Ruiz', 'c/o Leo Park']],
     ['a company on the same line', ['Sable Labs ATTN Ana Ruiz']],
   ])('excludes %s', (_description, nameLines) => {
@@ -76,6 +77,7 @@ describe('the unit', () => {
     ['4B', ['Ana Ruiz', STREET, 'Apt. 4B', LOCALITY]],
     ['4B', ['Ana Ruiz', `${STREET} 4B`, LOCALITY]],
     ['4B', ['Ana Ruiz', STREET, LOCALITY, 'Apt 4B']],
+    ['424', ['Ana Ruiz', `${STREET} Coom 424`, LOCALITY]],
     ['C', ['Ana Ruiz', `${STREET}, Unit C`, LOCALITY]],
     ['960', ['Ana Ruiz', '900LARKSPURCIRSUITE960', LOCALITY]],
     ['101', ['Ana Ruiz', STREET, 'Room IOl', LOCALITY]],

@@ -13,6 +13,8 @@ const PREFIX_SCORES = {attention: 3, title: 2, careOf: 0};
 /** A digit or two in a name are misread letters; more in a row are a reference. */
 const NUMBER = /\d{3}/;
 const BARE_UNIT_CONFIDENCE = 0.9;
+/** No lexicon confirms a unit, so it is wrong more often than the rest of an unsure line. */
+const UNIT_CONFIDENCE_EXPONENT = 1.5;
 const DOUBTFUL_NAME_CONFIDENCE = 0.65;
 
 type ReadName = NameLine & {line: TextLine};
@@ -52,6 +54,7 @@ export function readAddresseeFields(block: AddressBlock): LabelFields {
   const people = names.filter(({kind, name}) => kind === 'person' && !NUMBER.test(name));
   const person = findBest(people, scorePerson);
   const business = names.find(({kind}) => kind === 'organisation');
+  const unit = findUnit(parts);
   const hasRival = people.some(
     other => person && other.name !== person.name && scorePerson(other) === scorePerson(person),
   );
@@ -61,7 +64,7 @@ export function readAddresseeFields(block: AddressBlock): LabelFields {
       value: repairPersonName(person.name),
       confidence: Math.min(person.line.confidence, hasRival ? DOUBTFUL_NAME_CONFIDENCE : 1),
     },
-    unitRaw: findUnit(parts),
+    unitRaw: unit && {...unit, confidence: unit.confidence ** UNIT_CONFIDENCE_EXPONENT},
     businessNameRaw: business && {value: business.name, confidence: business.line.confidence},
     destinationAddress: formatAddress(parts.postalLines),
   };

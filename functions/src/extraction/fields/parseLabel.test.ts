@@ -36,8 +36,11 @@ test('a return address printed sideways is the sender', () => {
   expect(parseValues([buildParagraph({left: 120, top: 700}, ADDRESSEE), sender]).senderName).toBe('Jo Park');
 });
 
-test('"SHIP" and "TO:" stacked beside the address are not part of the lines that they join', () => {
-  const texts = ['SHIP ANA RUIZ', 'TO: 900 LARKSPUR CIR', 'PALO ALTO CA 94305'];
+test.each([
+  [['SHIP ANA RUIZ', 'TO: 900 LARKSPUR CIR', 'PALO ALTO CA 94305']],
+  [['ANA RUIZ', 'SHIP 900 LARKSPUR CIR', 'TO: PALO ALTO CA 94305']],
+  [['ANA RUIZ', 'TO: 900 LARKSPUR CIR', 'PALO ALTO CA 94305']],
+])('"SHIP" and "TO:" stacked beside the address are not part of the lines that they join: %j', texts => {
   expect(parseValues([SMALL_SENDER, buildParagraph({left: 120, top: 400}, texts)])).toMatchObject({
     recipientNameRaw: 'ANA RUIZ',
     destinationAddress: '900 LARKSPUR CIR, PALO ALTO, CA 94305',

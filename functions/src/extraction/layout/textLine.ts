@@ -70,7 +70,11 @@ export function isInSameColumn(first: TextLine, second: TextLine): boolean {
 }
 
 /** Returns the nearest of `lines` in the column of `line`, above it (`direction` -1) or below it (1). */
-export function findAdjacentLine(line: TextLine, lines: TextLine[], direction: -1 | 1): TextLine | undefined {
+export function findAdjacentLine<Line extends TextLine>(
+  line: TextLine,
+  lines: Line[],
+  direction: -1 | 1,
+): Line | undefined {
   const getDistance = (other: TextLine) => direction * getVerticalDistance(line, other);
   return lines
     .filter(other => isInSameColumn(line, other) && !isInSameRow(line, other) && getDistance(other) > 0)

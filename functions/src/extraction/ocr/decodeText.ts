@@ -6,6 +6,8 @@ const LABEL_CHARACTER = /^[A-Za-z\dÀ-ÖØ-öø-ž#&'()*,./:@ （），：-]?$/;
 const WORD_CHARACTER = /[\p{L}\d]/u;
 /** The network was trained mostly on Chinese, and underrates the space between Latin words by about this factor. */
 const SPACE_BOOST = 10;
+/** Of crowded characters the network drops one more often than it invents one. */
+const CHARACTER_BOOST = 2;
 const MIN_CHARACTER_PROBABILITY = 0.004;
 const MAX_BRANCH_COUNT = 5;
 const BEAM_WIDTH = 24;
@@ -13,7 +15,7 @@ const MIN_RELATIVE_WEIGHT = 0.001;
 
 export interface Reading {
   text: string;
-  /** The network's probability of `text`, multiplied by the lexicon's preference for its words. */
+  /** The network's probability of `text`, multiplied by the preference for its length and its words. */
   weight: number;
 }
 
@@ -44,7 +46,7 @@ function extendHypothesis(hypothesis: Hypothesis, {character, probability}: Opti
     return {text, word, weight, previousCharacter: character};
   }
   return WORD_CHARACTER.test(character)
-    ? {text: text + character, word: word + character, weight, previousCharacter: character}
+    ? {text: text + character, word: word + character, weight: weight * CHARACTER_BOOST, previousCharacter: character}
     : {text: text + character, word: '', weight: weight * Math.exp(scoreWord(word)), previousCharacter: character};
 }
 

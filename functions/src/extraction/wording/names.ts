@@ -3,7 +3,7 @@ import {countDigits} from './addressLines';
 import {restoreLetters} from './confusions';
 
 const ATTENTION_PREFIX = /^(ATTN|ATTENTION|ATT(?=[.:])|FAO(?=[ .:])|FOR(?=:))[\s.:;,]*/i;
-const CARE_OF_PREFIX = /^(C ?[/|1I] ?[O0](?![a-z]{2})|C\/[O0]|CARE OF)[\s.:;,]*/i;
+const CARE_OF_PREFIX = /^(C ?[/|1I] ?[O0](?![a-z]{2})|C\/[O0]|CL[O0](?= )|CARE OF)[\s.:;,]*/i;
 const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|ATTN)/i;
 const TITLE = /^((DR|PROF|MR|MRS|MS|MX|MISS|REV)[. ]+)+(?=\S)/i;
 const OCCUPANT =

@@ -18,8 +18,9 @@ const UNIT_AFTER_BUILDING = new RegExp(`^[A-Z][A-Z .'-]*(?:BLDG|BUILDING|TOWER)[
 const UNIT_ALONE = new RegExp(`^${BARE_IDENTIFIER}$`, 'i');
 const UNIT_AFTER_NAME =
   /(?:[ ,-]+((?:[A-Z]-?)?\d(?: ?\d){0,4}-?[A-Z]?)|(?<=[A-Z]{2})(\d{3,5}|\d{1,2}[A-Z](?<=\d\d[A-Z])))$/i;
+/** A short word between the street and a last number is a misread designator. */
 const UNIT_AFTER_STREET = new RegExp(
-  `(?<=^\\d.*(?<!COUNTY |STATE )(?!HWY|HIGHWAY|ROUTE)(?:${STREET_TYPES})\\.?)[ ,]+${BARE_IDENTIFIER}$`,
+  `(?<=^\\d.*(?<!COUNTY |STATE )(?!HWY|HIGHWAY|ROUTE)(?:${STREET_TYPES})\\.?)[ ,]+(?:[A-Z]{2,5}\\.? )?${BARE_IDENTIFIER}$`,
   'i',
 );
 

@@ -1,0 +1,87 @@
+import {computeQuantile} from '../statistics';
+import {
+  isCountryLine,
+  isLocalityLine,
+  isPhoneLine,
+  isShippingData,
+  isStreetLine,
+  parseUsLocality,
+} from '../wording/addressLines';
+import {findDesignatedUnit} from '../wording/units';
+import {isHeadingBetween, type MarkedLine} from './markedLines';
+import {isAlignedAcrossGap, isNeighbor, MAX_SPACING_ABOVE_LOCALITY} from './paragraphs';
+import {findAdjacentLine, getVerticalDistance, type TextLine} from './textLine';
+
+const MAX_LINE_COUNT = 8;
+
+export const endsAddress = ({text}: TextLine) => isLocalityLine(text) || isCountryLine(text);
+const hasStreet = (lines: TextLine[]) => lines.some(({text}) => isStreetLine(text));
+export const hasUnit = ({text}: TextLine) => findDesignatedUnit(text) !== null;
+
+/** Tells whether the gap above `block` is clearly wider than those inside it, although the block already has a name. */
+function isParagraphBreak(above: TextLine, block: TextLine[]): boolean {
+  const [top] = block;
+  if (!top || block.length < 3 || !hasStreet(block)) return false;
+  if (isStreetLine(top.text) || hasUnit(top) || isPhoneLine(top.text)) return false;
+  const distances = block.slice(1).map((line, index) => getVerticalDistance(block[index] ?? line, line));
+  return getVerticalDistance(above, top) > 1.5 * computeQuantile(distances, 0.5);
+}
+
+/** An address may have empty lines below its name and below its street, but not above its name. */
+function isWithinReach(above: MarkedLine, block: TextLine[]): boolean {
+  const [top] = block;
+  if (!top) return false;
+  if (block.length === 1 && endsAddress(top)) return isNeighbor(top, above, MAX_SPACING_ABOVE_LOCALITY);
+  const lacksName = isStreetLine(top.text) || (!hasStreet(block) && isStreetLine(above.text));
+  return isNeighbor(top, above) || (lacksName && !endsAddress(above) && isAlignedAcrossGap(top, above));
+}
+
+/** Directly above a street or a phone number, what looks like a locality is a name with a unit. */
+function endsPreviousAddress(above: TextLine, block: TextLine[]): boolean {
+  const isBelowName = block.slice(0, 1).some(({text}) => isStreetLine(text) || isPhoneLine(text));
+  return !isBelowName && (parseUsLocality(above.text) !== null || (isLocalityLine(above.text) && hasStreet(block)));
+}
+
+/** A marker starts its address, except that "SHIP" and "TO:" stacked beside one may join any of its lines. */
+function startsAddress(top: MarkedLine, above: MarkedLine): boolean {
+  if (!top.marker || above.marker === top.marker) return false;
+  const isBelowName =
+    isStreetLine(top.text) || isLocalityLine(top.text) || findDesignatedUnit(top.text)?.remainder === '';
+  return !isBelowName || !isNeighbor(top, above) || endsAddress(above);
+}
+
+/** Returns `anchor` and the lines of its address above it. */
+export function collectLinesAbove(anchor: MarkedLine, lines: MarkedLine[], markerLines: MarkedLine[]): MarkedLine[] {
+  const block = [anchor];
+  for (let top = anchor; block.length < MAX_LINE_COUNT;) {
+    const above = findAdjacentLine(top, lines, -1);
+    if (!above || !isWithinReach(above, block)) break;
+    if (startsAddress(top, above)) break;
+    if (isShippingData(above.text) || isCountryLine(above.text) || isParagraphBreak(above, block)) break;
+    if (endsPreviousAddress(above, block)) break;
+    if (markerLines.some(marker => isHeadingBetween(marker, above, top))) break;
+    block.unshift(above);
+    top = above;
+  }
+  return block;
+}
+
+function canFollowLocality(line: TextLine, locality: TextLine): boolean {
+  // "2874 El Camino Real" reads like a European postcode and town, until a line with a postcode follows it.
+  const isBelowStreet = /^\d/.test(locality.text) && /^\p{L}{3}.*\d{3}$/u.test(line.text) && !isPhoneLine(line.text);
+  return isCountryLine(line.text) || hasUnit(line) || isBelowStreet;
+}
+
+/** Returns the lines of the address of `anchor` below it. */
+export function collectLinesBelow(anchor: MarkedLine, lines: MarkedLine[]): MarkedLine[] {
+  const block: MarkedLine[] = [];
+  for (let bottom = anchor; block.length < MAX_LINE_COUNT / 2;) {
+    const below = findAdjacentLine(bottom, lines, 1);
+    if (!below || !isNeighbor(bottom, below) || isShippingData(below.text)) break;
+    if (below.marker && below.marker !== bottom.marker) break;
+    if (endsAddress(bottom) && !canFollowLocality(below, bottom)) break;
+    block.push(below);
+    bottom = below;
+  }
+  return block;
+}
