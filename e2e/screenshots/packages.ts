@@ -12,7 +12,11 @@ async function addPackages(mailroom: Mailroom): Promise<void> {
   const {staff, orgId, callAs} = mailroom;
 
   async function addPackage(name: string, unit: string, photo: string, ageMs: number, fields: Partial<Item>) {
-    const {id: recipientId} = await mailroom.addRecipient({name, unit});
+    const {id: recipientId} = await mailroom.addRecipient({
+      name,
+      unit,
+      email: `resident-${unit.replaceAll(' ', '-').toLowerCase()}@example.com`,
+    });
     const photoKey = await mailroom.addPhoto(photo);
     const defaults = {recipientId, photoKey, recipientNameRaw: name, receivedAt: Date.now() - ageMs};
     return mailroom.addItem({...defaults, status: 'awaiting_pickup', ...fields});

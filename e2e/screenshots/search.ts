@@ -23,7 +23,6 @@ const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
   await press(page, 'Search');
   await capture(page, 'search-start');
   await fillIn(page, placeholder, 'conor');
-  await page.getByRole('button', {name: /^Start a pickup for Conor/}).waitFor();
   await waitForText(page, 'Include removed packages');
   await capture(page, 'search-results');
   await fillIn(page, placeholder, 'zebra');
