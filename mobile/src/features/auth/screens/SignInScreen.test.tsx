@@ -2,9 +2,11 @@ import {fillInCredentials} from '@postnook/dev/app/testing/fillInCredentials';
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
 import {getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {beforeAuthStateChanged} from 'firebase/auth';
 
 const HOME_TAB = ['tab', {name: 'Home'}];
+const realSetTimeout = globalThis.setTimeout;
 
 async function launchSignedOut() {
   const mailroom = await createMailroom();
@@ -19,7 +21,17 @@ async function requestCode(mailroom, email) {
   return getSignInCode(await mailroom.getEmails(), email);
 }
 
-afterEach(() => jest.useRealTimers());
+/** Collects the callbacks of timers of `delayMs` instead of scheduling them. Fake timers would also stop the SDKs'. */
+function interceptTimers(delayMs) {
+  const callbacks = [];
+  globalThis.setTimeout = (callback, delay, ...parameters) =>
+    delay === delayMs ? void callbacks.push(callback) : realSetTimeout(callback, delay, ...parameters);
+  return callbacks;
+}
+
+afterEach(() => {
+  globalThis.setTimeout = realSetTimeout;
+});
 
 test('the right password leads to Home', async () => {
   const {staff} = await launchSignedOut();
@@ -48,19 +60,18 @@ test('an empty form names what is missing', async () => {
   expect(screen.getByText('Enter your password')).toBeOnTheScreen();
 });
 
-test('a sign-in with no answer shows a spinner for 15 seconds, then Retry', async () => {
-  const {staff} = await launchSignedOut();
+test('a sign-in that does not finish shows a spinner for 15 seconds, then Retry', async () => {
+  const {staff, device} = await launchSignedOut();
   await fillInCredentials(staff.email, TEST_PASSWORD);
-  jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
-  jest.useFakeTimers();
+  const unblockSignIn = beforeAuthStateChanged(device.services.firebase.auth, () => new Promise(() => {}));
+  const timeoutCallbacks = interceptTimers(15_000);
+  await press('Sign in');
+  await screen.findByRole('button', {name: 'Sign in', busy: true});
 
-  await act(async () => fireEvent.press(screen.getByRole('button', {name: 'Sign in'})));
-  await act(() => jest.advanceTimersByTimeAsync(14_900));
-  expect(screen.getByRole('button', {name: 'Sign in'})).toBeBusy();
-  await act(() => jest.advanceTimersByTimeAsync(200));
-  jest.useRealTimers();
+  timeoutCallbacks.forEach(callback => callback());
 
-  expect(screen.getByText('The server is taking too long to answer. Try again.')).toBeOnTheScreen();
+  await screen.findByText('The server is taking too long to answer. Try again.');
+  unblockSignIn();
   await press('Retry');
   expect(await screen.findByRole(...HOME_TAB)).toBeOnTheScreen();
 });
