@@ -36,26 +36,31 @@ interface ItemSummaryProps {
 export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSummaryProps) {
   const {t} = useTranslation();
   const {title, addressee, details} = useItemText(item, recipientId);
+  const isHeld = !isStatusHidden && item.status === 'held';
+  const isNotNotified = !isStatusHidden && item.status === 'awaiting_notification';
+
   return (
-    <Row fill gap="sm">
-      <Thumbnail photoKey={item.photoKey} size={48} />
-      <Column fill>
-        <AppText weight="bold" numberOfLines={2}>
-          {title}
-        </AppText>
-        {addressee && <AppText variant="label">{addressee}</AppText>}
-        <AppText variant="label" color="textSecondary">
-          {details}
-        </AppText>
+    <Column fill gap="xs">
+      <Row gap="sm">
+        <Thumbnail photoKey={item.photoKey} size={48} />
+        <Column fill>
+          <AppText weight="bold" numberOfLines={2}>
+            {title}
+          </AppText>
+          {addressee ? <AppText variant="label">{addressee}</AppText> : null}
+          <AppText variant="label" color="textSecondary">
+            {details}
+          </AppText>
+        </Column>
+        <ShelfBadge location={item.location} />
+      </Row>
+      {(isHeld || isNotNotified || item.perishable) && (
         <Row wrap gap="xxs">
-          {!isStatusHidden && item.status === 'held' && <StatusPill item={item} />}
-          {!isStatusHidden && item.status === 'awaiting_notification' && (
-            <Pill tone="warning" icon={Bell} label={t('pickup.item.notNotified')} />
-          )}
+          {isHeld && <StatusPill item={item} />}
+          {isNotNotified && <Pill tone="warning" icon={Bell} label={t('pickup.item.notNotified')} />}
           {item.perishable && <Pill tone="danger" icon={Snowflake} label={t('common.perishable')} />}
         </Row>
-      </Column>
-      <ShelfBadge location={item.location} />
-    </Row>
+      )}
+    </Column>
   );
 }

@@ -74,7 +74,7 @@ export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, in
             {joinParts(
               recipient.archived && t('common.movedOut'),
               formatRecipientDetails(recipient),
-              t('common.packageCount', {count: ownItems.length}),
+              items.length > 0 && t('common.packageCount', {count: items.length}),
             )}
           </AppText>
         </Column>
