@@ -94,6 +94,11 @@ test('a notice on a bag that starts with "TO" is not an address', () => {
   expect(parseValues([buildParagraph({left: 300, top: 600}, ADDRESSEE), notice]).recipientNameRaw).toBe('Ana Ruiz');
 });
 
+test('a speck between two lines does not split the address', () => {
+  const speck = buildParagraph({left: 310, top: 619, height: 8}, ['a']);
+  expect(parseValues([buildParagraph({left: 300, top: 600}, ADDRESSEE), speck]).recipientNameRaw).toBe('Ana Ruiz');
+});
+
 test('the brand on a reused box is not the retailer', () => {
   const logo = buildParagraph({left: 100, top: 50, height: 90}, ['Walmart']);
   expect(parseValues([logo, SMALL_SENDER, buildParagraph({left: 300, top: 600}, ADDRESSEE)]).retailer).toBeUndefined();

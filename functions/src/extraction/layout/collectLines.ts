@@ -18,6 +18,11 @@ export const endsAddress = ({text}: TextLine) => isLocalityLine(text) || isCount
 const hasStreet = (lines: TextLine[]) => lines.some(({text}) => isStreetLine(text));
 export const hasUnit = ({text}: TextLine) => findDesignatedUnit(text) !== null;
 
+/** A stray piece of a letter must not hide the line that lies beyond it. */
+function removeSpecks(lines: MarkedLine[], reference: TextLine): MarkedLine[] {
+  return lines.filter(line => line.height > reference.height / 2);
+}
+
 /** Tells whether the gap above `block` is clearly wider than those inside it, although the block already has a name. */
 function isParagraphBreak(above: TextLine, block: TextLine[]): boolean {
   const [top] = block;
@@ -54,7 +59,7 @@ function startsAddress(top: MarkedLine, above: MarkedLine): boolean {
 export function collectLinesAbove(anchor: MarkedLine, lines: MarkedLine[], markerLines: MarkedLine[]): MarkedLine[] {
   const block = [anchor];
   for (let top = anchor; block.length < MAX_LINE_COUNT;) {
-    const above = findAdjacentLine(top, lines, -1);
+    const above = findAdjacentLine(top, removeSpecks(lines, top), -1);
     if (!above || !isWithinReach(above, block)) break;
     if (startsAddress(top, above)) break;
     if (isShippingData(above.text) || isCountryLine(above.text) || isParagraphBreak(above, block)) break;
@@ -76,7 +81,7 @@ function canFollowLocality(line: TextLine, locality: TextLine): boolean {
 export function collectLinesBelow(anchor: MarkedLine, lines: MarkedLine[]): MarkedLine[] {
   const block: MarkedLine[] = [];
   for (let bottom = anchor; block.length < MAX_LINE_COUNT / 2;) {
-    const below = findAdjacentLine(bottom, lines, 1);
+    const below = findAdjacentLine(bottom, removeSpecks(lines, bottom), 1);
     if (!below || !isNeighbor(bottom, below) || isShippingData(below.text)) break;
     if (below.marker && below.marker !== bottom.marker) break;
     if (endsAddress(bottom) && !canFollowLocality(below, bottom)) break;
