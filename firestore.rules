@@ -23,12 +23,14 @@ service cloud.firestore {
       return resource == null ? isMemberOf(request.auth.token.orgId) : isMemberOf(resource.data.orgId);
     }
 
+    // `alertsReadAt` stays a safe JavaScript integer: a larger one would stop an admin's staff list from parsing.
     function changesOnlyValidPreferences() {
       let updated = request.resource.data;
       return updated.diff(resource.data).affectedKeys().hasOnly(['biometricEnabled', 'displayName', 'alertsReadAt'])
         && updated.biometricEnabled is bool
         && updated.alertsReadAt is int
         && updated.alertsReadAt >= 0
+        && updated.alertsReadAt <= 9007199254740991
         && updated.displayName is string
         && updated.displayName.trim().size() > 0
         && updated.displayName.size() <= 120;
