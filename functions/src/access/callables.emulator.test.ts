@@ -1,0 +1,127 @@
+import {randomUUID} from 'node:crypto';
+import {LOOPBACK_HOST} from '@postnook/dev/config';
+import {getFunctionUrl} from '@postnook/dev/functions/environment';
+import {addReferences, createAccessMailroom, trackChanges} from '@postnook/dev/testing/accessMailroom';
+import {startTestBackend} from '@postnook/dev/testing/testBackend';
+import {beforeAll, describe, expect, test, vi} from 'vitest';
+import {CALLABLE_HANDLERS, SCHEDULED_JOBS} from '../features';
+import {CALLABLE_ROWS, SCHEDULED_JOB_NAMES} from './callableTable';
+import {CALLER_NAMES, replaceEachReference} from './callers';
+
+// The Functions SDK writes a debug line for each call, through the console method that it finds when it loads.
+vi.hoisted(() => vi.spyOn(console, 'debug').mockReturnValue());
+
+const ROWS = CALLABLE_ROWS.map(([title, access, buildRequest]) => ({
+  title,
+  name: title.split(' ')[0],
+  access,
+  buildRequest,
+  allowedCallers: CALLER_NAMES.filter(caller => access[caller] === 'allowed'),
+  refusedCallers: CALLER_NAMES.filter(caller => access[caller] !== 'allowed'),
+}));
+const PRIVATE_ROWS = ROWS.filter(row => row.refusedCallers.length > 0);
+
+let backend;
+let dependencies;
+
+beforeAll(async () => {
+  backend = await startTestBackend();
+  ({dependencies} = backend.getServer());
+  dependencies.labelExtractor = {extractLabel: async () => ({})};
+  backend.getServer().clock.setTime(Date.parse('2027-01-11T15:00:00Z'));
+  return backend.stop;
+});
+
+/** Sends the request over HTTP with the caller's ID token. It also names the organisation, which must be ignored. */
+async function callAs(mailroom, caller, {name, buildRequest}, references) {
+  const response = await fetch(getFunctionUrl(name, LOOPBACK_HOST, backend.port), {
+    method: 'POST',
+    headers: {'Content-Type': 'application/json', ...mailroom.headersByCaller[caller]},
+    body: JSON.stringify({data: {...buildRequest(references, randomUUID()), orgId: mailroom.orgId}}),
+  });
+  const {result, error} = await response.json();
+  return {result, outcome: error ? (error.details?.code ?? error.status) : 'allowed'};
+}
+
+test('every callable has a row', () => {
+  expect(new Set(ROWS.map(row => row.name))).toEqual(new Set(CALLABLE_HANDLERS.map(({contract}) => contract.name)));
+});
+
+test('every scheduled job is listed', () => {
+  expect(SCHEDULED_JOBS.map(job => job.name).sort()).toEqual(SCHEDULED_JOB_NAMES);
+});
+
+describe('callers with access', () => {
+  let mailroom;
+
+  beforeAll(async () => {
+    mailroom = await createAccessMailroom(dependencies);
+  });
+
+  test.each(ROWS)('$title succeeds for each of them', async row => {
+    for (const caller of row.allowedCallers) {
+      const {outcome} = await callAs(mailroom, caller, row, await addReferences(dependencies, mailroom.orgId));
+
+      expect.soft(outcome, caller).toBe('allowed');
+    }
+  });
+});
+
+describe('callers without access', () => {
+  let mailroom;
+  let references;
+  let otherReferences;
+  let getChangedPaths;
+
+  beforeAll(async () => {
+    mailroom = await createAccessMailroom(dependencies);
+    references = await addReferences(dependencies, mailroom.orgId);
+    otherReferences = await addReferences(dependencies, mailroom.otherOrgId);
+    // Notifying or re-matching across organisations would change these two.
+    await mailroom.fixtures.addItem({status: 'awaiting_notification', recipientId: references.recipientId});
+    await mailroom.fixtures.addItem({recipientNameRaw: 'Ben Okafor', extractionStatus: 'done'});
+    getChangedPaths = await trackChanges(dependencies, mailroom.orgId);
+  });
+
+  test.each(PRIVATE_ROWS)('$title refuses each of them and changes nothing', async row => {
+    for (const caller of row.refusedCallers) {
+      const {outcome} = await callAs(mailroom, caller, row, references);
+
+      expect.soft(outcome, caller).toBe(row.access[caller]);
+    }
+    expect(await getChangedPaths()).toEqual([]);
+  });
+
+  test.each(PRIVATE_ROWS.filter(row => row.access.otherAdmin === 'not_found'))(
+    "$title refuses any one of this organisation's ids among another admin's own",
+    async row => {
+      const cases = replaceEachReference(otherReferences, references, ids => row.buildRequest(ids, 'new'));
+      for (const [referenceName, mixedReferences] of cases) {
+        const {outcome} = await callAs(mailroom, 'otherAdmin', row, mixedReferences);
+
+        expect.soft(outcome, referenceName).toBe('not_found');
+      }
+      expect(cases).not.toEqual([]);
+      expect(await getChangedPaths()).toEqual([]);
+    },
+  );
+
+  test.each(PRIVATE_ROWS.filter(row => row.access.otherAdmin === 'allowed'))(
+    "$title by another organisation's admin neither returns nor changes this one's data",
+    async row => {
+      const {outcome, result} = await callAs(mailroom, 'otherAdmin', row, references);
+
+      expect(outcome).toBe('allowed');
+      expect(JSON.stringify(result)).not.toContain(mailroom.orgId);
+      expect(await getChangedPaths()).toEqual([]);
+    },
+  );
+
+  test("the change tracker reports this organisation's own admin's write", async () => {
+    const row = ROWS.find(({name}) => name === 'updateLogo');
+
+    await callAs(mailroom, 'admin', row, references);
+
+    expect(await getChangedPaths()).toEqual([`organisations/${mailroom.orgId}`]);
+  });
+});
