@@ -12,7 +12,7 @@ export async function createPagesMailroom(
   organisationFields: Partial<Organisation> = {},
 ) {
   const mailroom = await createTestMailroom(organisationFields);
-  const {dependencies, orgId} = mailroom;
+  const {dependencies} = mailroom;
   onTestFinished((await startPagesServer(dependencies)).stop);
   mailroom.clock.setTime(Date.parse('2027-01-11T15:00:00Z'));
 
@@ -25,10 +25,10 @@ export async function createPagesMailroom(
     recipient,
     item,
     createRequestUrl: (type: RequestType) =>
-      createPageUrl(dependencies, {page: 'request', orgId, recipientId, itemId: item.id, recipientVersion: 0, type}),
+      createPageUrl(dependencies, recipient, {page: 'request', itemId: item.id, recipientVersion: 0, type}),
     createRecipientUrl: (page: 'items' | 'new_code' | 'pickup_person') =>
-      createPageUrl(dependencies, {page, orgId, recipientId}),
+      createPageUrl(dependencies, recipient, {page}),
     createConfirmationUrl: (pickupPersonId: string | null) =>
-      createPageUrl(dependencies, {page: 'confirm_pickup_person', orgId, recipientId, pickupPersonId}),
+      createPageUrl(dependencies, recipient, {page: 'confirm_pickup_person', pickupPersonId}),
   };
 }

@@ -40,6 +40,7 @@ export async function startTestServer(settings: Partial<ReturnType<typeof getLoc
     pushGateway: push,
     logger: {info: recordLog, warn: recordLog, error: recordLog},
     getTime: clock.getTime,
+    sleep: async durationMs => clock.advance(durationMs),
   };
 
   async function stop() {

@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import type {App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -24,6 +25,7 @@ export function createDependencies(app: App, config: Config): Dependencies {
     pushGateway: createFirestorePushGateway(database, Date.now),
     logger,
     getTime: Date.now,
+    sleep: setTimeout,
     extractionTimeoutMs: EXTRACTION_TIMEOUT_MS,
   };
 }

@@ -58,13 +58,17 @@ export function listCollectors(addressee: Recipient, roster: Recipient[]): (Coll
 }
 
 /**
- * Returns the ids of the recipients whose code releases `addressee`'s items to `collector`: the addressee, and for a
- * business pickup also the collector and the members of the business who designated them.
+ * Returns the recipients whose code releases `addressee`'s items to `collector`: the addressee, and for a business
+ * pickup also the collector and the members of the business who designated them.
  */
-export function getCodeHolderIds(collector: Collector, addressee: Recipient): string[] {
+export function getCodeHolders(collector: Collector, addressee: Recipient): Recipient[] {
   const designators = getBusinessDesignators(collector, addressee);
   const businessHolders = designators.length > 0 ? [collector.person, ...designators] : [];
-  return [...new Set([addressee, ...businessHolders].map(holder => holder.id))];
+  return [...new Map([addressee, ...businessHolders].map(holder => [holder.id, holder])).values()];
+}
+
+export function getCodeHolderIds(collector: Collector, addressee: Recipient): string[] {
+  return getCodeHolders(collector, addressee).map(holder => holder.id);
 }
 
 export function doesCodeCover(codeHolderId: string, collector: Collector, addressees: Recipient[]): boolean {

@@ -25,6 +25,7 @@ export const updateRecipientCallable = defineCallable({
   access: 'admin',
   request: z.object({recipientId: idSchema, fields: recipientFieldsSchema.partial()}),
   response: rematchResponseSchema,
+  timeoutMs: 60_000,
 });
 
 export const archiveRecipientsCallable = defineCallable({

@@ -17,6 +17,7 @@ export const COLLECTION_NAMES = [
   'rateLimits',
   'supportRequests',
   'appliedChanges',
+  'organisationLocks',
 ] as const;
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number];

@@ -83,6 +83,15 @@ test('a second request gets the copy that is already open', async () => {
   expect(await logAgain(mailroom, closedItem)).toEqual(firstCopy);
 });
 
+test('two requests at once make one copy', async () => {
+  const mailroom = await createTestMailroom();
+  const closedItem = await mailroom.addItem({status: 'discarded'});
+
+  await Promise.all([logAgain(mailroom, closedItem), logAgain(mailroom, closedItem)]);
+
+  expect(await mailroom.listDocuments('itemEvents')).toMatchObject([{kind: 'logged_again'}]);
+});
+
 test('refuses an open item', async () => {
   const mailroom = await createTestMailroom();
 

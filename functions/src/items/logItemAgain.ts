@@ -9,6 +9,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import type {StaffCaller} from '../shared/caller';
 import {findOwnedDocument, getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
 import {writeItemChanges} from './itemWriter';
 
@@ -79,16 +80,18 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
   if (!isClosedStatus(closedItem.status)) {
     throw new AppError('status_conflict', `Item ${closedItem.id} is still open with status ${closedItem.status}`);
   }
-  const openCopyId = await findOpenCopyId(dependencies, closedItem);
-  if (openCopyId) return {itemId: openCopyId};
 
   const {itemId} = request;
-  const photoKey = await copyPhoto(dependencies, closedItem, `${itemId}-photo`);
-  await database.firestore.runTransaction(async transaction => {
-    if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId)) return;
+  return runExclusiveTransaction(database, caller.orgId, 'itemCopies', async transaction => {
+    if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId)) return {itemId};
+    const openCopyId = await findOpenCopyId(dependencies, closedItem);
+    if (openCopyId) return {itemId: openCopyId};
+
     const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
+    // A media key is written once, so a retry of the transaction makes no second copy.
+    const photoKey = await copyPhoto(dependencies, closedItem, `${itemId}-photo`);
     const item = buildCopy(closedItem, {id: itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
     writeItemChanges(dependencies, transaction, item, ...buildChanges(item, recipient, caller));
+    return {itemId};
   });
-  return {itemId};
 });

@@ -37,10 +37,8 @@ async function selectItems(
   request: CallableRequest<typeof notifyAllCallable>,
 ): Promise<Selection> {
   switch (request.scope) {
-    case 'batch': {
-      const items = await finishBatchReview(dependencies, orgId, request.batchId);
-      return {itemIds: items.map(item => item.id), hasMore: false};
-    }
+    case 'batch':
+      return {itemIds: await finishBatchReview(dependencies, orgId, request.batchId), hasMore: false};
     case 'ready':
       return selectReadyItems(dependencies, orgId);
     case 'items':

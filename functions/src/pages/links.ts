@@ -1,8 +1,10 @@
 import {randomBytes} from 'node:crypto';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {CompactSign, compactVerify, errors} from 'jose';
 import {z} from 'zod';
+import {getAddressHash} from '../recipients/addressHash';
 import {computeHmac} from '../shared/codes';
 import type {Config} from '../shared/config';
 import type {Dependencies} from '../shared/dependencies';
@@ -12,27 +14,24 @@ export const LINK_LIFETIME_DAYS = 30;
 const SIGNING_ALGORITHM = 'HS256';
 const TOKEN_ID_BYTES = 9;
 
-const recipientLinkSchema = z.object({orgId: z.string(), recipientId: z.string()});
-
-const pageLinkSchema = z.discriminatedUnion('page', [
-  recipientLinkSchema.extend({
-    page: z.literal('request'),
-    itemId: z.string(),
-    recipientVersion: z.number(),
-    type: requestTypeSchema,
-  }),
-  recipientLinkSchema.extend({page: z.literal('items')}),
-  recipientLinkSchema.extend({page: z.literal('new_code')}),
-  recipientLinkSchema.extend({page: z.literal('pickup_person')}),
+export const pageTargetSchema = z.discriminatedUnion('page', [
+  z.object({page: z.literal('request'), itemId: z.string(), recipientVersion: z.number(), type: requestTypeSchema}),
+  z.object({page: z.literal('items')}),
+  z.object({page: z.literal('new_code')}),
+  z.object({page: z.literal('pickup_person')}),
   // A `pickupPersonId` of `null` confirms the removal of the current pickup person.
-  recipientLinkSchema.extend({page: z.literal('confirm_pickup_person'), pickupPersonId: z.string().nullable()}),
+  z.object({page: z.literal('confirm_pickup_person'), pickupPersonId: z.string().nullable()}),
 ]);
+
+const pageLinkSchema = pageTargetSchema.and(
+  z.object({orgId: z.string(), recipientId: z.string(), addressHash: z.string()}),
+);
 
 const pageTokenSchema = z.object({id: z.string(), expiresAt: z.number(), link: pageLinkSchema});
 
-export type PageLink = z.infer<typeof pageLinkSchema>;
+export type PageTarget = z.infer<typeof pageTargetSchema>;
 export type PageToken = z.infer<typeof pageTokenSchema>;
-export type LinkTo<Page extends PageLink['page']> = Extract<PageLink, {page: Page}>;
+export type LinkTo<Page extends PageTarget['page']> = Extract<PageToken['link'], {page: Page}>;
 
 type LinkDependencies = Pick<Dependencies, 'config' | 'getTime'>;
 
@@ -40,12 +39,19 @@ function deriveSigningKey(config: Config): Uint8Array {
   return Buffer.from(computeHmac(config, 'page-link'), 'hex');
 }
 
-/** Returns the signed URL of a recipient page. Each call creates a token with its own id. */
+/** Returns the signed URL of a page, for an e-mail to `recipient`. Each call creates a token with its own id. */
 export async function createPageUrl(
   {config, getTime}: LinkDependencies,
-  link: PageLink,
+  recipient: Recipient,
+  target: PageTarget,
   expiresAt = getTime() + LINK_LIFETIME_DAYS * DAY_MS,
 ): Promise<string> {
+  const link = {
+    ...target,
+    orgId: recipient.orgId,
+    recipientId: recipient.id,
+    addressHash: getAddressHash(config, recipient),
+  };
   const token: PageToken = {id: randomBytes(TOKEN_ID_BYTES).toString('hex'), expiresAt, link};
   const signedToken = await new CompactSign(Buffer.from(JSON.stringify(token)))
     .setProtectedHeader({alg: SIGNING_ALGORITHM})

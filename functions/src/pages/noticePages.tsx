@@ -1,4 +1,4 @@
-import {CircleCheckBig, Clock, CloudAlert, Link2Off, PackageOpen, Timer, UserRoundX} from 'lucide-react';
+import {CircleCheckBig, Clock, CloudAlert, Link2Off, MailX, PackageOpen, Timer, UserRoundX} from 'lucide-react';
 import {LINK_LIFETIME_DAYS} from './links';
 import type {Page} from './page';
 
@@ -28,6 +28,14 @@ export const SPENT_LINK_PAGE: Page = {
   title: 'This link has been used',
   icon: CircleCheckBig,
   content: <p>It works only once, and we have e-mailed you the result. To ask again, contact the mailroom.</p>,
+};
+
+export const ADDRESS_CHANGED_PAGE: Page = {
+  status: 410,
+  title: 'This link went to an old address',
+  icon: MailX,
+  tone: 'warning',
+  content: <p>We now write to a different e-mail address. Use the latest e-mail there, or contact the mailroom.</p>,
 };
 
 export const ARCHIVED_RECIPIENT_PAGE: Page = {

@@ -114,3 +114,19 @@ test('a server fault shows an error page and logs no token', async () => {
   expect([page.status, page.heading]).toEqual([500, 'Something went wrong']);
   expect(logs).toEqual(['A recipient page failed {"method":"GET","error":"Error: The media store is unavailable"}']);
 });
+
+test.each([
+  ['request', mailroom => mailroom.createRequestUrl('discard')],
+  ['items', mailroom => mailroom.createRecipientUrl('items')],
+  ['new_code', mailroom => mailroom.createRecipientUrl('new_code')],
+  ['pickup_person', mailroom => mailroom.createRecipientUrl('pickup_person')],
+  ['confirm_pickup_person', mailroom => mailroom.createConfirmationUrl(null)],
+])("the %s page refuses a link that was sent to the recipient's earlier address", async (_pageName, createUrl) => {
+  const mailroom = await createPagesMailroom();
+  const url = await createUrl(mailroom);
+  await mailroom.setDocument(`recipients/${mailroom.recipient.id}`, {email: 'corrected@example.com'});
+
+  const page = await openPage(url, {method: 'POST'});
+
+  expect([page.status, page.heading]).toEqual([410, 'This link went to an old address']);
+});

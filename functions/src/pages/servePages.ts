@@ -1,13 +1,20 @@
 import {idSchema} from '@postnook/domain/shared/fields';
 import type {Request} from 'firebase-functions/https';
 import {z} from 'zod';
+import {getAddressHash} from '../recipients/addressHash';
 import {getOrganisation, getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import type {HttpHandler} from '../shared/handler';
 import {handleItemsLink} from './items/handleItemsLink';
 import {verifyPageToken} from './links';
 import {handleNewCodeLink} from './newCode/handleNewCodeLink';
-import {ARCHIVED_RECIPIENT_PAGE, EXPIRED_LINK_PAGE, INVALID_LINK_PAGE, SERVER_ERROR_PAGE} from './noticePages';
+import {
+  ADDRESS_CHANGED_PAGE,
+  ARCHIVED_RECIPIENT_PAGE,
+  EXPIRED_LINK_PAGE,
+  INVALID_LINK_PAGE,
+  SERVER_ERROR_PAGE,
+} from './noticePages';
 import type {Page, PageRequest} from './page';
 import {handleConfirmationLink} from './pickupPerson/handleConfirmationLink';
 import {handlePickupPersonLink} from './pickupPerson/handlePickupPersonLink';
@@ -41,6 +48,8 @@ async function readPageRequest({config, database}: Dependencies, request: Reques
 async function routePageRequest(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
   const {token, recipient} = pageRequest;
   const {link} = token;
+  // The earlier address may be a stranger's, who must learn nothing more about the recipient's items.
+  if (link.addressHash !== getAddressHash(dependencies.config, recipient)) return ADDRESS_CHANGED_PAGE;
   // A request link reports a closed item or an open request before it reports its own expiry.
   if (link.page === 'request') return handleRequestLink(dependencies, pageRequest, link);
   if (isTokenExpired(dependencies, token)) return EXPIRED_LINK_PAGE;

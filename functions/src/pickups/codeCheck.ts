@@ -1,7 +1,8 @@
 import type {CodeCheck} from '@postnook/domain/pickups/callables';
 import {addWrongEntry, getCodeLockState, type CodeLock} from '@postnook/domain/pickups/codeLock';
-import {getCodeHolderIds} from '@postnook/domain/pickups/eligibility';
+import {getCodeHolderIds, getCodeHolders} from '@postnook/domain/pickups/eligibility';
 import type {Transaction} from 'firebase-admin/firestore';
+import {getAddressHash} from '../recipients/addressHash';
 import {getCollection} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {getPickupCodeReference} from './pickupCodes';
@@ -28,6 +29,10 @@ export async function readCodeLocks(
   return snapshots.map(snapshot => ({holderId: snapshot.id, lock: snapshot.data()}));
 }
 
+function isSentToCurrentAddress({config}: Dependencies, {recipient, collector}: PickupParties, addressHash: string) {
+  return getCodeHolders(collector, recipient).some(holder => getAddressHash(config, holder) === addressHash);
+}
+
 /**
  * Compares `code` with the codes of every possible holder. A wrong code was an attempt on each of them, so it counts
  * against each. The count is a write: the caller must commit `transaction` before it reports the failure.
@@ -51,7 +56,8 @@ export async function checkPickupCode(
   if (storedCode) {
     const holderId = storedCode.recipientId;
     if (storedCode.spentAt !== null) return {result: 'spent', holderId, lock};
-    return {result: now < storedCode.expiresAt ? 'accepted' : 'expired', holderId, lock};
+    const isLive = now < storedCode.expiresAt && isSentToCurrentAddress(dependencies, parties, storedCode.addressHash);
+    return {result: isLive ? 'accepted' : 'expired', holderId, lock};
   }
 
   const {orgId} = parties.recipient;

@@ -1,6 +1,7 @@
 import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS} from '@postnook/domain/shared/time';
+import {getAddressHash} from '../recipients/addressHash';
 import {computeHmac, generateSixDigitCode} from '../shared/codes';
 import {getCollection} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -11,6 +12,7 @@ const EXPIRED_CODE_RETENTION_MS = 30 * DAY_MS;
 interface StoredPickupCode {
   orgId: string;
   recipientId: string;
+  addressHash: string;
   /** The items that the code's e-mail listed. The code covers all of the recipient's open items. */
   itemIds: string[];
   expiresAt: number;
@@ -36,6 +38,7 @@ export async function issuePickupCode(
   await getPickupCodeReference(dependencies, recipient.id, code).set({
     orgId: recipient.orgId,
     recipientId: recipient.id,
+    addressHash: getAddressHash(dependencies.config, recipient),
     itemIds,
     expiresAt,
     spentAt: null,

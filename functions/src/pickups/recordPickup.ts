@@ -3,7 +3,6 @@ import {assertItemOpen} from '@postnook/domain/items/itemChange';
 import {recordPickupCallable, type CodeCheck} from '@postnook/domain/pickups/callables';
 import {doesCodeCover} from '@postnook/domain/pickups/eligibility';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
-import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
@@ -11,8 +10,9 @@ import type {z} from 'zod';
 import {readItems} from '../items/itemWriter';
 import {deliverEmails, enqueueEmail} from '../mail/outbox';
 import {requireMedia} from '../media/requireMedia';
+import {readRecipients} from '../recipients/recipientWriter';
 import type {StaffCaller} from '../shared/caller';
-import {findOwnedDocument, getOwnedDocument} from '../shared/database';
+import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {checkPickupCode, spendPickupCode} from './codeCheck';
@@ -29,16 +29,6 @@ function getAddresseeId(item: Item): string {
   throw new AppError('status_conflict', `Item ${item.id} in status ${item.status} has no addressee`);
 }
 
-async function readAddressees(
-  {database}: Dependencies,
-  transaction: Transaction,
-  orgId: string,
-  items: Item[],
-): Promise<Recipient[]> {
-  const references = [...new Set(items.map(getAddresseeId))].map(id => database.recipients.doc(id));
-  return (await transaction.getAll(...references)).map(snapshot => getOwnedDocument(snapshot, orgId));
-}
-
 async function applyPickup(
   dependencies: Dependencies,
   transaction: Transaction,
@@ -53,7 +43,7 @@ async function applyPickup(
   const items = await readItems(dependencies, transaction, orgId, itemIds);
   items.forEach(assertItemOpen);
   const parties = await readPickupParties(dependencies, transaction, orgId, partyIds);
-  const addressees = await readAddressees(dependencies, transaction, orgId, items);
+  const addressees = await readRecipients(dependencies, transaction, orgId, [...new Set(items.map(getAddresseeId))]);
   addressees.forEach(addressee => assertCanCollect(parties.collector, addressee));
 
   const emailIds: string[] = [];

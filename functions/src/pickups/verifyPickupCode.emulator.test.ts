@@ -157,3 +157,10 @@ test('refuses a sixth new code within an hour', async () => {
 
   await expect(sendCode()).rejects.toMatchObject({code: 'rate_limited'});
 });
+
+test("reports a code that was sent to the recipient's earlier address as expired", async () => {
+  const {verifyCode, code, setDocument, ana} = await setUpCode();
+  await setDocument(`recipients/${ana.id}`, {email: 'corrected@example.com'});
+
+  expect(await verifyCode(code)).toMatchObject({result: 'expired'});
+});

@@ -1,43 +1,41 @@
 import {importRecipientsCallable} from '@postnook/domain/recipients/callables';
 import {applyImportedRow, listChangedFields} from '@postnook/domain/recipients/importPlan';
-import {buildRecipient, type Recipient} from '@postnook/domain/recipients/recipient';
-import type {Transaction} from 'firebase-admin/firestore';
+import {buildRecipient} from '@postnook/domain/recipients/recipient';
 import {randomUUID} from 'node:crypto';
 import type {Dependencies} from '../shared/dependencies';
+import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
-import {writeRecipient} from './recipientWriter';
+import {readRecipients, writeRecipient} from './recipientWriter';
 
 /**
- * Returns the recipients who have one of `emails`, and some who lie between them. An `in` filter takes only 30 values,
- * so this scans the e-mail index instead, and starts each page at the next address that is still needed.
+ * Returns the ids of the recipients who have one of `emails`. An `in` filter takes only 30 values, so this scans the
+ * e-mail index instead, and starts each page at the next address that is still needed.
  */
-async function readRecipientsByEmail(
-  {database}: Dependencies,
-  transaction: Transaction,
-  orgId: string,
-  emails: string[],
-): Promise<Map<string, Recipient>> {
-  const recipientsByEmail = new Map<string, Recipient>();
+async function findRecipientIds({database}: Dependencies, orgId: string, emails: string[]): Promise<string[]> {
+  const idsByEmail = new Map<string, string>();
   const query = database.recipients.where('orgId', '==', orgId).orderBy('email');
   let remainingEmails = [...emails].sort();
   while (remainingEmails.length > 0) {
     const pageSize = remainingEmails.length;
     const pageQuery = query.startAt(remainingEmails[0]).endAt(remainingEmails.at(-1)).limit(pageSize);
-    const recipients = (await transaction.get(pageQuery)).docs.map(snapshot => snapshot.data());
-    for (const recipient of recipients) recipientsByEmail.set(recipient.email, recipient);
+    const recipients = (await pageQuery.get()).docs.map(snapshot => snapshot.data());
+    for (const {email, id} of recipients) idsByEmail.set(email, id);
 
     const lastEmail = recipients[pageSize - 1]?.email;
     remainingEmails = lastEmail === undefined ? [] : remainingEmails.filter(email => email > lastEmail);
   }
-  return recipientsByEmail;
+  return emails.flatMap(email => idsByEmail.get(email) ?? []);
 }
 
 export const importRecipients = defineHandler(
   importRecipientsCallable,
   (dependencies, {orgId}, {rows}) =>
-    dependencies.database.firestore.runTransaction(async transaction => {
+    runExclusiveTransaction(dependencies.database, orgId, 'recipientEmails', async transaction => {
       const rowsByEmail = new Map(rows.map(row => [row.email, row]));
-      const recipientsByEmail = await readRecipientsByEmail(dependencies, transaction, orgId, [...rowsByEmail.keys()]);
+      const recipientIds = await findRecipientIds(dependencies, orgId, [...rowsByEmail.keys()]);
+      // Read again through the transaction, so that an alias or a pickup person saved in the meantime is kept.
+      const recipients = await readRecipients(dependencies, transaction, orgId, recipientIds);
+      const recipientsByEmail = new Map(recipients.map(recipient => [recipient.email, recipient]));
 
       const counts = {addedCount: 0, updatedCount: 0};
       for (const row of rowsByEmail.values()) {

@@ -9,6 +9,12 @@ export async function readRecipient({database}: Dependencies, transaction: Trans
   return getOwnedDocument(await transaction.get(database.recipients.doc(id)), orgId);
 }
 
+export async function readRecipients({database}: Dependencies, transaction: Transaction, orgId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const snapshots = await transaction.getAll(...ids.map(id => database.recipients.doc(id)));
+  return snapshots.map(snapshot => getOwnedDocument(snapshot, orgId));
+}
+
 /** Stores `recipient` with its index fields and a fresh `updatedAt`, and returns it. */
 export function writeRecipient(
   {database, getTime}: Dependencies,
@@ -20,10 +26,10 @@ export function writeRecipient(
   return updatedRecipient;
 }
 
-/** Throws when another recipient of the organisation, archived or not, has the same e-mail address. */
-export async function assertEmailUnused({database}: Dependencies, transaction: Transaction, recipient: Recipient) {
+/** Throws when another recipient, archived or not, has the same address. The caller holds the `recipientEmails` lock. */
+export async function assertEmailUnused({database}: Dependencies, recipient: Recipient) {
   const query = database.recipients.where('orgId', '==', recipient.orgId).where('email', '==', recipient.email);
-  const {docs} = await transaction.get(query.limit(2));
+  const {docs} = await query.limit(2).get();
   const owner = docs.find(snapshot => snapshot.id !== recipient.id)?.data();
   if (owner) {
     throw new AppError('email_in_use', `Recipient ${owner.id} already has the e-mail address`, {

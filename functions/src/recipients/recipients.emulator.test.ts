@@ -45,6 +45,36 @@ test("refuses to add an archived recipient's e-mail address", async () => {
   });
 });
 
+test('adds one recipient when two calls at once give the same e-mail address', async () => {
+  const {admin, call, listDocuments} = await createTestMailroom();
+
+  const results = await Promise.allSettled([1, 2].map(() => call(addRecipient, buildAddRequest(), admin)));
+
+  expect(results.flatMap(result => result.reason?.code ?? [])).toEqual(['email_in_use']);
+  expect(await listDocuments('recipients')).toHaveLength(1);
+});
+
+test('a corrected e-mail address gets one new code for the waiting items', async () => {
+  const mailroom = await createTestMailroom();
+  const {id} = await mailroom.addRecipient();
+  await mailroom.addItem({status: 'awaiting_pickup', recipientId: id});
+  const request = {recipientId: id, fields: {email: 'corrected@example.com'}};
+  await mailroom.call(updateRecipient, request, mailroom.admin);
+
+  await mailroom.call(updateRecipient, request, mailroom.admin);
+
+  expect(mailroom.inbox.emails).toMatchObject([{address: 'corrected@example.com', subject: 'Your new pickup code'}]);
+});
+
+test('a corrected e-mail address gets nothing when no item is waiting', async () => {
+  const mailroom = await createTestMailroom();
+  const {id} = await mailroom.addRecipient();
+
+  await mailroom.call(updateRecipient, {recipientId: id, fields: {email: 'corrected@example.com'}}, mailroom.admin);
+
+  expect(mailroom.inbox.emails).toEqual([]);
+});
+
 test('refuses an initial as an alias', async () => {
   const mailroom = await createTestMailroom();
   const {id} = await mailroom.addRecipient();

@@ -21,7 +21,6 @@ export interface StaffCaller extends Actor {
 
 export interface CallerByAccess {
   public: Identity | undefined;
-  signedIn: Identity;
   staff: StaffCaller;
   admin: StaffCaller;
   support: Identity;
@@ -33,13 +32,16 @@ function requireIdentity(identity: Identity | undefined): Identity {
 }
 
 /** A revoked token stays valid for up to an hour, so `active` and `role` come from the staff document. */
-async function requireStaff(database: Database, identity: Identity | undefined): Promise<StaffCaller> {
-  const {uid, orgId} = requireIdentity(identity);
+export async function findStaffCaller(database: Database, {uid, orgId}: Identity): Promise<StaffCaller | undefined> {
   const staffUser = (await database.staffUsers.doc(uid).get()).data();
-  if (!staffUser?.active || staffUser.orgId !== orgId) {
-    throw new AppError('permission_denied', `User ${uid} is not an active member of an organisation`);
-  }
+  if (!staffUser?.active || staffUser.orgId !== orgId) return undefined;
   return {id: uid, name: staffUser.displayName, orgId: staffUser.orgId, email: staffUser.email, role: staffUser.role};
+}
+
+async function requireStaff(database: Database, identity: Identity | undefined): Promise<StaffCaller> {
+  const caller = await findStaffCaller(database, requireIdentity(identity));
+  if (caller) return caller;
+  throw new AppError('permission_denied', `User ${identity?.uid} is not an active member of an organisation`);
 }
 
 type Guard<Access extends AccessLevel> = (
@@ -49,7 +51,6 @@ type Guard<Access extends AccessLevel> = (
 
 const GUARDS: {[Access in AccessLevel]: Guard<Access>} = {
   public: async (_database, identity) => identity,
-  signedIn: async (_database, identity) => requireIdentity(identity),
   staff: requireStaff,
   admin: async (database, identity) => {
     const caller = await requireStaff(database, identity);

@@ -23,5 +23,6 @@ export interface Dependencies {
   pushGateway: Pick<PushGateway, 'send'>;
   logger: Logger;
   getTime: () => number;
+  sleep: (durationMs: number) => Promise<void>;
   extractionTimeoutMs: number;
 }

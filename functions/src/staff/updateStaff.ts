@@ -3,20 +3,21 @@ import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import {hasAdminAccess} from '@postnook/domain/staff/staffStatus';
 import {syncStaffClaims} from '../auth/staffClaims';
 import {getOwnedDocument} from '../shared/database';
+import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
 
 export const updateStaff = defineHandler(updateStaffCallable, async (dependencies, {orgId}, request) => {
-  const {firestore, staffUsers} = dependencies.database;
+  const {database} = dependencies;
+  const {staffUsers} = database;
   const reference = staffUsers.doc(request.staffId);
   const activeAdmins = staffUsers.where('orgId', '==', orgId).where('role', '==', 'admin').where('active', '==', true);
 
-  await firestore.runTransaction(async transaction => {
+  await runExclusiveTransaction(database, orgId, 'admins', async transaction => {
     const staffUser = getOwnedDocument(await transaction.get(reference), orgId);
     const fields = {role: request.role ?? staffUser.role, active: request.active ?? staffUser.active};
 
-    // Reading the admins in the transaction serialises two admins who remove each other at the same time.
     if (hasAdminAccess(staffUser) && !hasAdminAccess({...staffUser, ...fields})) {
-      const {docs} = await transaction.get(activeAdmins);
+      const {docs} = await activeAdmins.get();
       if (!docs.some(snapshot => snapshot.id !== staffUser.id && hasAdminAccess(snapshot.data()))) {
         throw new AppError('last_admin', `Staff member ${staffUser.id} is the last admin of organisation ${orgId}`);
       }

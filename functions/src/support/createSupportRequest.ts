@@ -1,10 +1,9 @@
 import {AppError} from '@postnook/domain/shared/errors';
 import {HOUR_MS} from '@postnook/domain/shared/time';
-import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import {createSupportRequestCallable} from '@postnook/domain/support/callables';
 import type {SupportRequest} from '@postnook/domain/support/supportRequest';
 import {deliverEmails, enqueueEmail} from '../mail/outbox';
-import type {Identity} from '../shared/caller';
+import {findStaffCaller, type StaffCaller} from '../shared/caller';
 import {computeHmac} from '../shared/codes';
 import {getCollection} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -18,14 +17,8 @@ const UNVERIFIED_LIMIT: RateLimit = {name: 'supportRequestsUnverified', maxCount
 
 const REFERENCE_LENGTH = 8;
 
-async function findActiveStaffUser({database}: Dependencies, identity: Identity | undefined) {
-  if (!identity) return undefined;
-  const staffUser = (await database.staffUsers.doc(identity.uid).get()).data();
-  return staffUser?.active && staffUser.orgId === identity.orgId ? staffUser : undefined;
-}
-
-async function consumeRateLimits(dependencies: Dependencies, staffUser: StaffUser | undefined, email: string) {
-  if (staffUser) return consumeRateLimit(dependencies, STAFF_LIMIT, staffUser.id);
+async function consumeRateLimits(dependencies: Dependencies, staffCaller: StaffCaller | undefined, email: string) {
+  if (staffCaller) return consumeRateLimit(dependencies, STAFF_LIMIT, staffCaller.id);
   await consumeRateLimit(dependencies, ADDRESS_LIMIT, email);
   await consumeRateLimit(dependencies, UNVERIFIED_LIMIT, 'all');
 }
@@ -34,16 +27,16 @@ export const createSupportRequest = defineHandler(
   createSupportRequestCallable,
   async (dependencies, identity, {supportRequestId: id, ...form}) => {
     const {database, config, getTime} = dependencies;
-    const staffUser = await findActiveStaffUser(dependencies, identity);
+    const staffCaller = identity && (await findStaffCaller(database, identity));
     const supportRequest: SupportRequest = {
       ...form,
       id,
-      orgId: staffUser?.orgId ?? null,
-      email: staffUser?.email ?? form.email,
+      orgId: staffCaller?.orgId ?? null,
+      email: staffCaller?.email ?? form.email,
       reference: `PN-${computeHmac(config, 'supportReference', id).slice(0, REFERENCE_LENGTH).toUpperCase()}`,
       createdAt: getTime(),
     };
-    await consumeRateLimits(dependencies, staffUser, supportRequest.email);
+    await consumeRateLimits(dependencies, staffCaller, supportRequest.email);
 
     const documentReference = getCollection<SupportRequest>(database.firestore, 'supportRequests').doc(id);
     const emailIds = await database.firestore.runTransaction(async transaction => {

@@ -35,25 +35,24 @@ function getWording({organisation, items}: DraftContext, kind: CollectionContent
 }
 
 async function loadListedItem(context: DraftContext, recipient: Recipient, item: Item): Promise<ListedItem> {
-  const {id: itemId, orgId, recipientVersion, perishable} = item;
-  const link = {page: 'request', orgId, recipientId: recipient.id, itemId, recipientVersion} as const;
+  const {id: itemId, recipientVersion, perishable} = item;
   const [summary, actions] = await Promise.all([
     loadItemSummary(context, item),
     Promise.all(
       requestTypeSchema.options.map(async type => ({
         type,
-        url: await createPageUrl(context.dependencies, {...link, type}),
+        url: await createPageUrl(context.dependencies, recipient, {page: 'request', itemId, recipientVersion, type}),
       })),
     ),
   ]);
   return {summary: {...summary, isPerishable: perishable}, actions};
 }
 
-async function createRecipientUrls({dependencies}: DraftContext, {orgId, id: recipientId}: Recipient) {
+async function createRecipientUrls({dependencies}: DraftContext, recipient: Recipient) {
   return {
-    newCode: await createPageUrl(dependencies, {page: 'new_code', orgId, recipientId}),
-    allItems: await createPageUrl(dependencies, {page: 'items', orgId, recipientId}),
-    pickupPerson: await createPageUrl(dependencies, {page: 'pickup_person', orgId, recipientId}),
+    newCode: await createPageUrl(dependencies, recipient, {page: 'new_code'}),
+    allItems: await createPageUrl(dependencies, recipient, {page: 'items'}),
+    pickupPerson: await createPageUrl(dependencies, recipient, {page: 'pickup_person'}),
   };
 }
 

@@ -14,12 +14,11 @@ export async function draftPickupPersonConfirmationEmail(
   context: DraftContext,
   {recipientId, pickupPersonId}: EmailContentOf<'pickup_person_confirmation'>,
 ): Promise<Draft> {
-  const {dependencies, organisation} = context;
-  const [recipient, pickupPerson, url] = await Promise.all([
+  const [recipient, pickupPerson] = await Promise.all([
     getRecipient(context, recipientId),
     pickupPersonId ? getRecipient(context, pickupPersonId) : null,
-    createPageUrl(dependencies, {page: 'confirm_pickup_person', orgId: organisation.id, recipientId, pickupPersonId}),
   ]);
+  const url = await createPageUrl(context.dependencies, recipient, {page: 'confirm_pickup_person', pickupPersonId});
   const subject = pickupPerson ? 'Confirm your pickup person' : 'Confirm removing your pickup person';
   // The address is what the recipient typed. The name would tell them something about the roster.
   const change = pickupPerson
@@ -68,12 +67,11 @@ export async function draftPickupPersonChangedEmail(
   context: DraftContext,
   {addresseeId, recipientId, pickupPersonId, isRemoved}: EmailContentOf<'pickup_person_changed'>,
 ): Promise<Draft> {
-  const {dependencies, organisation} = context;
-  const [recipient, pickupPerson, url] = await Promise.all([
+  const [recipient, pickupPerson] = await Promise.all([
     getRecipient(context, recipientId),
     getRecipient(context, pickupPersonId),
-    createPageUrl(dependencies, {page: 'pickup_person', orgId: organisation.id, recipientId}),
   ]);
+  const url = await createPageUrl(context.dependencies, recipient, {page: 'pickup_person'});
   const isToRecipient = addresseeId === recipientId;
   const addressee = isToRecipient ? recipient : pickupPerson;
   const {subject, sentence} = isToRecipient

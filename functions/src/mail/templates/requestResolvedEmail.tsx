@@ -46,12 +46,12 @@ export async function draftRequestResolvedEmail(
   // Staff have since found that the item is someone else's, so its photos must not go to the earlier recipient.
   if (item.recipientId !== request.recipientId) return null;
 
-  const [recipient, summary, photo, itemsUrl] = await Promise.all([
+  const [recipient, summary, photo] = await Promise.all([
     getRecipient(context, request.recipientId),
     loadItemSummary(context, item),
     findPhoto(context, 'photo', request.resultPhotoKey),
-    createPageUrl(dependencies, {page: 'items', orgId: organisation.id, recipientId: request.recipientId}),
   ]);
+  const itemsUrl = await createPageUrl(dependencies, recipient, {page: 'items'});
   const {subject, sentence} = getWording(request, organisation.timeZone);
   const greeting = `Hi ${getFirstName(recipient.name)}, ${sentence}`;
   const isForwarded = request.status === 'completed' && request.type === 'forward';

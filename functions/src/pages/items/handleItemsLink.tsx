@@ -14,7 +14,7 @@ const PAGE_SIZE = 50;
 
 /** The links on this page expire with the page's own, so that opening it does not extend a link's lifetime. */
 async function renderItemActions(dependencies: Dependencies, {token, recipient}: PageRequest, item: Item) {
-  const {orgId, id: itemId, recipientVersion, openRequestId} = item;
+  const {id: itemId, recipientVersion, openRequestId} = item;
   const openRequest = openRequestId && (await dependencies.database.actionRequests.doc(openRequestId).get()).data();
   if (openRequest) {
     return (
@@ -26,9 +26,10 @@ async function renderItemActions(dependencies: Dependencies, {token, recipient}:
   }
 
   const buttons = requestTypeSchema.options.map(async type => {
-    const link = {page: 'request', orgId, recipientId: recipient.id, itemId, recipientVersion, type} as const;
+    const target = {page: 'request', itemId, recipientVersion, type} as const;
+    const url = await createPageUrl(dependencies, recipient, target, token.expiresAt);
     return (
-      <a key={type} className="button secondary" href={await createPageUrl(dependencies, link, token.expiresAt)}>
+      <a key={type} className="button secondary" href={url}>
         {REQUEST_TYPE_LABELS[type]}
       </a>
     );
@@ -49,8 +50,12 @@ async function renderItem(dependencies: Dependencies, pageRequest: PageRequest, 
   );
 }
 
-async function createNextPageUrl(dependencies: Dependencies, {token}: PageRequest, lastItem: Item): Promise<string> {
-  const url = new URL(await createPageUrl(dependencies, token.link, token.expiresAt));
+async function createNextPageUrl(
+  dependencies: Dependencies,
+  {token, recipient}: PageRequest,
+  lastItem: Item,
+): Promise<string> {
+  const url = new URL(await createPageUrl(dependencies, recipient, {page: 'items'}, token.expiresAt));
   url.searchParams.set('after', lastItem.id);
   return url.href;
 }
@@ -68,8 +73,7 @@ export async function handleItemsLink(dependencies: Dependencies, pageRequest: P
 
   const items = docs.slice(0, PAGE_SIZE).map(snapshot => snapshot.data());
   const lastItem = docs.length > PAGE_SIZE ? items.at(-1) : undefined;
-  const newCodeLink = {page: 'new_code', orgId: recipient.orgId, recipientId: recipient.id} as const;
-  const newCodeUrl = await createPageUrl(dependencies, newCodeLink, token.expiresAt);
+  const newCodeUrl = await createPageUrl(dependencies, recipient, {page: 'new_code'}, token.expiresAt);
   return {
     title: `You have ${formatPackageCount(itemCount)} waiting`,
     icon: Boxes,

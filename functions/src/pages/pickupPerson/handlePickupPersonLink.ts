@@ -1,4 +1,3 @@
-import {setTimeout as delay} from 'node:timers/promises';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {emailSchema} from '@postnook/domain/shared/fields';
 import {HOUR_MS, SECOND_MS} from '@postnook/domain/shared/time';
@@ -36,7 +35,7 @@ async function findActiveRecipient(database: Database, orgId: string, email: str
 
 /** Only mails a confirmation link to the recipient, because anyone with a forwarded e-mail can open this page. */
 export async function handlePickupPersonLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
-  const {database} = dependencies;
+  const {database, sleep} = dependencies;
   const {token, recipient, form} = pageRequest;
   const currentPerson = await readCurrentPerson(database, recipient);
   if (!form) return buildPickupPersonFormPage({recipient, currentPerson});
@@ -65,7 +64,7 @@ export async function handlePickupPersonLink(dependencies: Dependencies, pageReq
 
   return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, recipient.id, async () => {
     const person = await findActiveRecipient(database, recipient.orgId, email);
-    await Promise.all([person && sendConfirmation(person.id), delay(MIN_RESPONSE_TIME_MS)]);
+    await Promise.all([person && sendConfirmation(person.id), sleep(MIN_RESPONSE_TIME_MS)]);
     return CHECK_INBOX_PAGE;
   });
 }

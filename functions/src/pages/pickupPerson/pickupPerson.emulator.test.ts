@@ -166,3 +166,12 @@ test('a person who moves out before the confirmation is not designated', async (
   expect(page.heading).toBe('This person can’t collect for you');
   expect((await getRecipient()).designatedPickupId).toBeNull();
 });
+
+test('the answer to an unknown address waits 2 seconds, as long as a delivery may take', async () => {
+  const {submitAddress, clock} = await createMailroom();
+  const startedAt = clock.getTime();
+
+  await submitAddress('nobody@example.com');
+
+  expect(clock.getTime() - startedAt).toBe(2000);
+});
