@@ -1,6 +1,13 @@
 import {mergeCarrierSpellings, type CarrierCount} from '@postnook/domain/analytics/carriers';
 import {getMonthIndex} from '@postnook/domain/analytics/indexFields';
 import type {Item} from '@postnook/domain/items/item';
+import {getItemConditions} from '@postnook/domain/items/itemConditions';
+import {
+  DEFAULT_ITEM_FILTER,
+  getItemCriteria,
+  type FilterContext,
+  type StatusFilter,
+} from '@postnook/domain/items/itemFilter';
 import type {TimeRange} from '@postnook/domain/shared/time';
 import {AggregateField, type Query} from 'firebase-admin/firestore';
 
@@ -11,7 +18,7 @@ function filterByRange(items: ItemQuery, field: 'receivedAt' | 'closedAt', {star
   return items.where(field, '>=', start).where(field, '<', end);
 }
 
-async function countItems(items: ItemQuery): Promise<number> {
+export async function countItems(items: ItemQuery): Promise<number> {
   return (await items.count().get()).data().count;
 }
 
@@ -19,14 +26,24 @@ export function countReceivedItems(items: ItemQuery, range: TimeRange): Promise<
   return countItems(filterByRange(items.where('isReceived', '==', true), 'receivedAt', range));
 }
 
-export function countStaleItems(items: ItemQuery, receivedBefore: number): Promise<number> {
-  const staleItems = items.where('status', '==', 'awaiting_pickup').where('receivedAt', '<', receivedBefore);
-  // The order selects the index that the package list already has.
-  return countItems(staleItems.orderBy('receivedAt', 'desc'));
+/** Counts what the Packages list shows for `status`, with the list's own conditions and index. */
+export function countListedItems(items: ItemQuery, status: StatusFilter, context: FilterContext): Promise<number> {
+  const conditions = getItemConditions(getItemCriteria({...DEFAULT_ITEM_FILTER, status}, context));
+  return countItems(
+    conditions.reduce((query, condition) => query.where(...condition), items).orderBy('receivedAt', 'desc'),
+  );
+}
+
+function selectPickedUpItems(items: ItemQuery, range: TimeRange): ItemQuery {
+  return filterByRange(items.where('status', '==', 'picked_up'), 'closedAt', range);
+}
+
+export function countPickedUpItems(items: ItemQuery, range: TimeRange): Promise<number> {
+  return countItems(selectPickedUpItems(items, range));
 }
 
 export async function getAveragePickupMs(items: ItemQuery, range: TimeRange): Promise<number | null> {
-  const pickedUpItems = filterByRange(items.where('status', '==', 'picked_up'), 'closedAt', range);
+  const pickedUpItems = selectPickedUpItems(items, range);
   const snapshot = await pickedUpItems.aggregate({averageMs: AggregateField.average('pickupDurationMs')}).get();
   return snapshot.data().averageMs;
 }

@@ -1,10 +1,10 @@
 import {getAnalyticsCallable} from '@postnook/domain/analytics/callables';
 import {getPeriod} from '@postnook/domain/analytics/period';
-import {DAY_MS, getDayRange} from '@postnook/domain/shared/time';
+import {getDayRange} from '@postnook/domain/shared/time';
 import pMap from 'p-map';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
-import {countItemsByCarrier, countReceivedItems, countStaleItems, getAveragePickupMs} from './analyticsQueries';
+import {countItemsByCarrier, countListedItems, countReceivedItems, getAveragePickupMs} from './analyticsQueries';
 
 const DAY_QUERY_CONCURRENCY = 30;
 
@@ -24,7 +24,7 @@ export const getAnalytics = defineHandler(getAnalyticsCallable, async ({database
       countReceivedItems(items, previousRange),
       getAveragePickupMs(items, range),
       getAveragePickupMs(items, previousRange),
-      countStaleItems(items, now - staleDays * DAY_MS),
+      countListedItems(items, 'stale', {now, staleDays, timeZone}),
       countItemsByCarrier(items, range),
     ]);
 

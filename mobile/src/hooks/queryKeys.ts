@@ -7,7 +7,6 @@ type QuerySubject =
   | 'captureUri'
   | 'connectionProbe'
   | 'homeCounts'
-  | 'homeTrend'
   | 'item'
   | 'itemEvents'
   | 'itemList'

@@ -1,4 +1,5 @@
-import {emailFailureSchema, itemSchema} from '@postnook/domain/items/item';
+import {itemSchema} from '@postnook/domain/items/item';
+import {getItemConditions} from '@postnook/domain/items/itemConditions';
 import type {ItemCriteria} from '@postnook/domain/items/itemFilter';
 import {ITEM_PAGE_SIZE, startItemPager, type ItemList, type PageRange} from '@postnook/domain/items/itemPager';
 import type {SearchIndex} from '@postnook/domain/search/searchItems';
@@ -15,15 +16,8 @@ import {
 const NEWEST_FIRST = [orderBy('receivedAt', 'desc'), orderBy(documentId(), 'desc')];
 
 /** Returns the query for the items that match `criteria`, newest first. */
-export function buildItemQuery(scope: Scope, criteria: ItemCriteria): Query {
-  const {statuses, direction, perishable, hasEmailFailure, receivedFrom, receivedBefore} = criteria;
-  const conditions = [where('status', 'in', statuses)];
-  if (direction) conditions.push(where('direction', '==', direction));
-  if (perishable) conditions.push(where('perishable', '==', true));
-  // Unlike `!= null`, this is an equality filter, which leaves `receivedAt` as the only ordered field.
-  if (hasEmailFailure) conditions.push(where('emailFailure.reason', 'in', emailFailureSchema.shape.reason.options));
-  if (receivedFrom !== undefined) conditions.push(where('receivedAt', '>=', receivedFrom));
-  if (receivedBefore !== undefined) conditions.push(where('receivedAt', '<', receivedBefore));
+function buildItemQuery(scope: Scope, criteria: ItemCriteria): Query {
+  const conditions = getItemConditions(criteria).map(condition => where(...condition));
   return buildQuery(scope, 'items', ...conditions, ...NEWEST_FIRST);
 }
 

@@ -1,3 +1,4 @@
+import type {HomeCounts} from '@postnook/domain/home/callables';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -9,7 +10,6 @@ import {IconTile} from '@app/components/icon-tile';
 import {ListRow} from '@app/components/list-row';
 import {SkeletonList} from '@app/components/skeleton';
 import {useMembership} from '@app/hooks/contexts';
-import type {HomeCounts} from '@app/repositories/homeCounts';
 import {useOpenPackages} from '../hooks/useOpenPackages';
 
 const GROUPS = [

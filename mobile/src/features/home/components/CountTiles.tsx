@@ -1,3 +1,4 @@
+import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useNavigation} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -8,7 +9,6 @@ import {IconTile} from '@app/components/icon-tile';
 import {Row} from '@app/components/layout';
 import {STATUS_APPEARANCE} from '@app/components/status-pill';
 import {useOpenRequestCount} from '@app/features/requests/hooks/useOpenRequestCount';
-import type {HomeCounts} from '@app/repositories/homeCounts';
 import type {Tone} from '@app/theme/themes';
 import {useOpenPackages} from '../hooks/useOpenPackages';
 import {Count} from './Count';

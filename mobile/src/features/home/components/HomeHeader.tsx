@@ -1,3 +1,4 @@
+import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -16,7 +17,6 @@ import {useUnreadAlertCount} from '@app/features/alerts/hooks/useUnreadAlertCoun
 import {useMembership} from '@app/hooks/contexts';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {useNow} from '@app/hooks/useNow';
-import type {HomeCounts} from '@app/repositories/homeCounts';
 import {getFirstName} from '@app/utils/format';
 import Check from 'lucide-react-native/icons/check';
 import {useOpenPackages} from '../hooks/useOpenPackages';

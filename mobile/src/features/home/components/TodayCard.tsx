@@ -1,9 +1,9 @@
+import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {Card} from '@app/components/card';
 import {Column, Row} from '@app/components/layout';
-import type {HomeCounts} from '@app/repositories/homeCounts';
 import {Count} from './Count';
 import {TREND_HEIGHT, useStyles} from './styles';
 
@@ -19,15 +19,15 @@ function Total({name, value}: {name: string; value: number | undefined}) {
   );
 }
 
-export function TodayCard({counts, trend}: {counts: HomeCounts | undefined; trend: number[] | undefined}) {
+export function TodayCard({counts}: {counts: HomeCounts | undefined}) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const dailyCounts = counts && trend ? [...trend, counts.receivedToday] : [];
+  const dailyCounts = counts?.receivedByDay ?? [];
   const maxCount = Math.max(1, ...dailyCounts);
 
   return (
     <Card style={styles.today}>
-      <Total name={t('home.received')} value={counts?.receivedToday} />
+      <Total name={t('home.received')} value={dailyCounts.at(-1)} />
       <Total name={t('home.pickedUp')} value={counts?.pickedUpToday} />
       {dailyCounts.length > 0 && (
         <Row

@@ -1,14 +1,16 @@
+import {getHomeCountsCallable} from '@postnook/domain/home/callables';
+import type {Batch} from '@postnook/domain/intake/batch';
 import {getCalendarDate} from '@postnook/domain/shared/time';
 import {useIsFocused} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useMembership} from '@app/hooks/contexts';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
+import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {useNow} from '@app/hooks/useNow';
-import {useServerQuery} from '@app/hooks/useServerQuery';
+import {useCallableQuery} from '@app/hooks/useServerQuery';
 import {watchOpenBatches} from '@app/repositories/batches';
-import {fetchHomeCounts, fetchReceivedTrend} from '@app/repositories/homeCounts';
 import {watchNewestEvent} from '@app/repositories/item';
 
 export interface UnfinishedBatch {
@@ -20,8 +22,7 @@ export interface UnfinishedBatch {
 }
 
 /** The server's open batches, and those that exist only in this phone's queue, newest first. */
-function useUnfinishedBatches(): UnfinishedBatch[] {
-  const serverBatches = useLiveQuery(['openBatches'], watchOpenBatches).data ?? [];
+function useUnfinishedBatches(serverBatches: Batch[]): UnfinishedBatch[] {
   const batchesById = new Map<string, UnfinishedBatch>(serverBatches.map(batch => [batch.id, batch]));
   for (const {batchId: id, takenAt, hasStarted} of useCaptures()) {
     if (!id) continue;
@@ -37,28 +38,24 @@ export function useHomeQueries() {
   const {staleDays, timeZone} = useMembership().organisation;
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const isServerResponding = useIsServerResponding();
+  const [mountedAt] = useState(Date.now);
   const today = getCalendarDate(useNow(), timeZone);
-  const newestEvents = useLiveQuery(['newestEvent'], watchNewestEvent).data;
-  const batches = useUnfinishedBatches();
+  const eventsQuery = useLiveQuery(['newestEvent'], watchNewestEvent);
+  const batchesQuery = useLiveQuery(['openBatches'], watchOpenBatches);
 
-  const countsQuery = useServerQuery(
-    ['homeCounts'],
-    scope => fetchHomeCounts(scope, {now: Date.now(), staleDays, timeZone}),
-    {
-      enabled: isFocused,
-      meta: {isEssential: true},
-    },
-  );
-  const trendQuery = useServerQuery(
-    ['homeTrend', today, timeZone],
-    scope => fetchReceivedTrend(scope, today, timeZone),
-    {
-      staleTime: Infinity,
-    },
-  );
-
-  const version = [newestEvents?.[0]?.id, batches.length, today, staleDays].join();
+  const version = [eventsQuery.data?.[0]?.id, batchesQuery.data?.length, today, staleDays].join();
   useEffect(() => void queryClient.invalidateQueries({queryKey: ['homeCounts']}), [queryClient, version]);
 
-  return {countsQuery, trend: trendQuery.data, batches, hasNoHistory: newestEvents?.length === 0};
+  // Waiting for both listeners makes a launch fetch the counts once, and not again for each of their first values.
+  const isVersionCurrent = Math.min(eventsQuery.updatedAt, batchesQuery.updatedAt) >= mountedAt;
+  const enabled = isFocused && (isVersionCurrent || !isOnline || !isServerResponding);
+  const countsQuery = useCallableQuery(['homeCounts'], getHomeCountsCallable, {}, {enabled, meta: {isEssential: true}});
+
+  return {
+    countsQuery,
+    batches: useUnfinishedBatches(batchesQuery.data ?? []),
+    hasNoHistory: eventsQuery.data?.length === 0,
+  };
 }

@@ -23,7 +23,7 @@ export function HomeScreen() {
   const {top} = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
   const {isAdmin} = useMembership();
-  const {countsQuery, trend, batches, hasNoHistory} = useHomeQueries();
+  const {countsQuery, batches, hasNoHistory} = useHomeQueries();
   const counts = countsQuery.data;
 
   return (
@@ -44,7 +44,7 @@ export function HomeScreen() {
           ) : (
             <>
               <Section title={t('home.today')}>
-                <TodayCard counts={counts} trend={trend} />
+                <TodayCard counts={counts} />
               </Section>
               <Section title={t('home.attention.title')}>
                 <AttentionList counts={counts} />

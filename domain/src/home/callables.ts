@@ -1,0 +1,30 @@
+import {z} from 'zod';
+import {defineCallable} from '../shared/callable';
+
+export const TREND_DAY_COUNT = 7;
+
+const homeCountsSchema = z.object({
+  awaitingNotification: z.number(),
+  /** Those of `awaitingNotification` whose batch is no longer in review. */
+  readyToNotify: z.number(),
+  awaitingPickup: z.number(),
+  held: z.number(),
+  unmatched: z.number(),
+  stale: z.number(),
+  emailFailed: z.number(),
+  perishable: z.number(),
+  pickedUpToday: z.number(),
+  /** For each of the last TREND_DAY_COUNT days, today last. */
+  receivedByDay: z.array(z.number()),
+});
+
+export type HomeCounts = z.infer<typeof homeCountsSchema>;
+
+/** One call for all of Home's counts: as separate client queries, each would also pay for the rules' staff look-up. */
+export const getHomeCountsCallable = defineCallable({
+  name: 'getHomeCounts',
+  access: 'staff',
+  request: z.object({}),
+  response: homeCountsSchema,
+  timeoutMs: 20_000,
+});

@@ -1,0 +1,18 @@
+import {emailFailureSchema} from './item';
+import type {ItemCriteria} from './itemFilter';
+
+/** The arguments of a Firestore `where`, which the client and Admin SDKs share. */
+export type Condition = [field: string, operator: '==' | 'in' | '>=' | '<', value: unknown];
+
+/** Returns the query conditions for `criteria`. The query's order is by `receivedAt`, descending. */
+export function getItemConditions(criteria: ItemCriteria): Condition[] {
+  const {statuses, direction, perishable, hasEmailFailure, receivedFrom, receivedBefore} = criteria;
+  const conditions: Condition[] = [['status', 'in', statuses]];
+  if (direction) conditions.push(['direction', '==', direction]);
+  if (perishable) conditions.push(['perishable', '==', true]);
+  // Unlike `!= null`, this is an equality filter, which leaves `receivedAt` as the only ordered field.
+  if (hasEmailFailure) conditions.push(['emailFailure.reason', 'in', emailFailureSchema.shape.reason.options]);
+  if (receivedFrom !== undefined) conditions.push(['receivedAt', '>=', receivedFrom]);
+  if (receivedBefore !== undefined) conditions.push(['receivedAt', '<', receivedBefore]);
+  return conditions;
+}
