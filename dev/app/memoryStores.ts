@@ -36,6 +36,10 @@ export class MemoryFileStore implements FileStore {
     return this.files.has(name) ? `memory://${name}` : null;
   }
 
+  async listFileNames() {
+    return [...this.files.keys()];
+  }
+
   async deleteFile(name: string) {
     this.files.delete(name);
   }

@@ -1,5 +1,5 @@
 import {getDocumentAsync} from 'expo-document-picker';
-import {clear, createStore, del, get, set} from 'idb-keyval';
+import {clear, createStore, del, get, keys, set} from 'idb-keyval';
 import {TextInput} from 'react-native';
 import type {Connectivity, Documents, FileStore} from '@app/services/services';
 
@@ -17,6 +17,7 @@ export function createBrowserFileStore(directoryName: string): FileStore {
       const bytes = await readFile(name);
       return bytes && createUri(bytes);
     },
+    listFileNames: () => keys<string>(store),
     deleteFile: name => del(name, store),
     deleteAllFiles: () => clear(store),
   };

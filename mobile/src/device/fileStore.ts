@@ -20,6 +20,9 @@ export function createFileStore(directory: Directory): FileStore {
       const file = new File(directory, name);
       return file.exists ? file.uri : null;
     },
+    async listFileNames() {
+      return directory.exists ? directory.list().map(({name}) => name) : [];
+    },
     async deleteFile(name) {
       const file = new File(directory, name);
       if (file.exists) file.delete();

@@ -142,3 +142,13 @@ test('a queue in an unknown format is never overwritten', async () => {
 
   expect(await storage.getItem('captureQueue')).toBe('{"version":2}');
 });
+
+test('a launch deletes a photo that has no queue entry, and keeps the queued one', async () => {
+  const {queue, storage, captureFiles} = createQueue();
+  await queue.addCapture(buildDetails('queued'), PHOTO);
+  await captureFiles.writeFile('orphan', PHOTO);
+
+  createQueue({storage, captureFiles});
+
+  await waitFor(() => expect([...captureFiles.files.keys()]).toEqual(['queued']));
+});

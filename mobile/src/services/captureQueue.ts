@@ -40,6 +40,17 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
 
   const findCapture = (id: string) => queueStore.store.getState().captures.find(capture => capture.id === id);
 
+  /** A kill between the two writes of adding or deleting a capture leaves its file behind. */
+  async function deleteOrphanedFiles(): Promise<void> {
+    await queueStore.loading;
+    for (const name of await captureFiles.listFileNames()) {
+      if (!findCapture(name)) await captureFiles.deleteFile(name);
+    }
+  }
+
+  // A failure only postpones the clean-up to the next launch.
+  const orphanCleanup = deleteOrphanedFiles().catch(() => undefined);
+
   async function deleteCapture(id: string): Promise<void> {
     await queueStore.deleteCapture(id);
     failureCounts.delete(id);
@@ -155,6 +166,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
 
     /** Resolves once the photo and its queue entry are on disk. It never waits for the network. */
     async addCapture(details: CaptureDetails, jpegBytes: Uint8Array): Promise<void> {
+      await orphanCleanup;
       try {
         await captureFiles.writeFile(details.id, jpegBytes);
         await queueStore.addCapture({...details, hasStarted: false, isDiscarded: false, refusalCode: null});

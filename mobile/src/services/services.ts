@@ -15,6 +15,7 @@ export interface FileStore {
   writeFile(name: string, bytes: Uint8Array): Promise<string>;
   readFile(name: string): Promise<Uint8Array | null>;
   getFileUri(name: string): Promise<string | null>;
+  listFileNames(): Promise<string[]>;
   deleteFile(name: string): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }
