@@ -18,9 +18,12 @@ const ACCEPTED_REPLY_CODE = 250;
 export async function startSmtpInbox() {
   const emails: ReceivedEmail[] = [];
   let getReplyCode: ReplyPolicy = () => ACCEPTED_REPLY_CODE;
+  let isLoginRefused = false;
 
   const server = new SMTPServer({
     authOptional: true,
+    onAuth: ({username}, _session, reply) =>
+      isLoginRefused ? reply(new Error('Wrong password')) : reply(null, {user: username}),
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
@@ -42,6 +45,10 @@ export async function startSmtpInbox() {
     getEmailsTo: (address: string) => emails.filter(email => email.address === address),
     setReplyPolicy(policy: ReplyPolicy) {
       getReplyCode = policy;
+    },
+    /** Answers 535 to a client that logs in. */
+    setLoginRefused(isRefused: boolean) {
+      isLoginRefused = isRefused;
     },
     stop: () => new Promise<void>(resolve => server.close(resolve)),
   };

@@ -7,8 +7,15 @@ import {SECRET_NAMES} from './shared/config';
 import type {Dependencies} from './shared/dependencies';
 import {convertToHttpsError} from './shared/httpsError';
 
-const COMMON_OPTIONS = {secrets: SECRET_NAMES, memory: '512MiB', maxInstances: 20} as const;
+/** Firebase's default of 60 seconds is shorter than a call to a slow mail server, and than some of the app's timeouts. */
+const REQUEST_TIMEOUT_SECONDS = 300;
 const JOB_TIMEOUT_SECONDS = 540;
+const COMMON_OPTIONS = {
+  secrets: SECRET_NAMES,
+  memory: '512MiB',
+  maxInstances: 20,
+  timeoutSeconds: REQUEST_TIMEOUT_SECONDS,
+} as const;
 
 /**
  * Returns every Cloud Function by its name. `createDependencies` runs when an instance starts and not on import,

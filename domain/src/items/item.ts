@@ -11,7 +11,7 @@ export type Suggestion = z.infer<typeof suggestionSchema>;
 
 /** Why the last e-mail about an item was not delivered. */
 export const emailFailureSchema = z.object({
-  /** `rejected` is a 5xx reply, `deferred` a 4xx reply, and `unreachable` a connection error. */
+  /** `rejected` is a 5xx reply about the message, `deferred` any other refusal, and `unreachable` no reply. */
   reason: z.enum(['rejected', 'deferred', 'unreachable']),
   serverReply: z.string().nullable(),
   willRetry: z.boolean(),

@@ -1,13 +1,12 @@
 import {z} from 'zod';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
-import {idSchema} from '../shared/fields';
-import {IMAGE_MIME_TYPES} from './mediaStore';
+import {createBase64Schema, idSchema} from '../shared/fields';
+import {IMAGE_MIME_TYPES, MAX_MEDIA_BYTES} from './mediaStore';
 
 export const putMediaCallable = defineCallable({
   name: 'putMedia',
   access: 'staff',
-  // The handler limits the decoded size to MAX_MEDIA_BYTES, with its own error code.
-  request: z.object({key: idSchema, base64: z.string(), mime: z.enum(IMAGE_MIME_TYPES)}),
+  request: z.object({key: idSchema, base64: createBase64Schema(MAX_MEDIA_BYTES), mime: z.enum(IMAGE_MIME_TYPES)}),
   response: emptyResponseSchema,
   timeoutMs: 60_000,
 });

@@ -1,6 +1,7 @@
 import {z} from 'zod';
+import {MAX_MEDIA_BYTES} from '../media/mediaStore';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
-import {idSchema} from '../shared/fields';
+import {createBase64Schema, idSchema} from '../shared/fields';
 import {brandingSchema} from './branding';
 import {mailroomSettingsSchema} from './mailroomSettings';
 
@@ -14,8 +15,8 @@ export const updateBrandingCallable = defineCallable({
 export const updateLogoCallable = defineCallable({
   name: 'updateLogo',
   access: 'admin',
-  // `null` removes the logo. The handler limits the size to MAX_MEDIA_BYTES, with its own error code.
-  request: z.object({base64: z.string().nullable()}),
+  // `null` removes the logo.
+  request: z.object({base64: createBase64Schema(MAX_MEDIA_BYTES).nullable()}),
   response: emptyResponseSchema,
   timeoutMs: 60_000,
 });

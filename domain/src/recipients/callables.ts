@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
-import {createIdListSchema, idSchema} from '../shared/fields';
+import {createBase64Schema, createIdListSchema, idSchema} from '../shared/fields';
 import {recipientDetailsSchema, recipientFieldsSchema} from './recipientFields';
-import {columnMappingSchema, parsedRosterSchema} from './roster';
+import {MAX_ROSTER_BYTES, columnMappingSchema, parsedRosterSchema} from './roster';
 
 /** The most recipients that one call imports or archives. The app sends a longer list in several calls. */
 export const MAX_RECIPIENT_BATCH_SIZE = 500;
@@ -47,8 +47,7 @@ export const restoreRecipientCallable = defineCallable({
 export const readRosterCallable = defineCallable({
   name: 'readRoster',
   access: 'admin',
-  // The parser limits the decoded size to MAX_ROSTER_BYTES, with its own message.
-  request: z.object({base64: z.string(), mapping: columnMappingSchema.nullable()}),
+  request: z.object({base64: createBase64Schema(MAX_ROSTER_BYTES), mapping: columnMappingSchema.nullable()}),
   response: parsedRosterSchema,
   timeoutMs: BULK_TIMEOUT_MS,
 });

@@ -35,6 +35,11 @@ export function createOptionalTextSchema(maxLength: number) {
     .transform(text => text || null);
 }
 
+/** Admits twice `maxByteCount`, so that a file near the limit gets its handler's more helpful error. */
+export function createBase64Schema(maxByteCount: number) {
+  return z.string().max(Math.ceil((2 * maxByteCount) / 3) * 4, `Use a file of ${maxByteCount} bytes or fewer`);
+}
+
 export function createIdListSchema(maxCount: number) {
   return z
     .array(idSchema)

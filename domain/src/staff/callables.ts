@@ -1,10 +1,11 @@
 import {z} from 'zod';
+import {createNameSchema} from '../organisations/name';
 import {timeZoneSchema} from '../organisations/timeZone';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
-import {MAX_NAME_LENGTH, createRequiredTextSchema, emailSchema, idSchema} from '../shared/fields';
+import {emailSchema, idSchema} from '../shared/fields';
 import {roleSchema} from './staffUser';
 
-const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a name');
+const nameSchema = createNameSchema('Enter a name');
 
 /** `isEmailSent` is false when the SMTP server did not accept the invitation at the first attempt. */
 const invitationResultSchema = z.object({staffId: z.string(), isEmailSent: z.boolean()});

@@ -1,5 +1,8 @@
 import type {PushGateway} from '@postnook/domain/alerts/pushGateway';
+import {DAY_MS} from '@postnook/domain/shared/time';
 import type {Database} from '../shared/database';
+
+const ALERT_RETENTION_MS = 90 * DAY_MS;
 
 /** Delivers an alert as a `staffAlerts` document, which the staff member's app listens for. */
 export function createFirestorePushGateway(database: Database, getTime: () => number): Pick<PushGateway, 'send'> {
@@ -8,6 +11,7 @@ export function createFirestorePushGateway(database: Database, getTime: () => nu
       const staffUser = (await database.staffUsers.doc(staffId).get()).data();
       if (!staffUser) throw new Error(`No staff document exists for staffId ${staffId}`);
       const reference = database.staffAlerts.doc();
+      const now = getTime();
       await reference.create({
         id: reference.id,
         orgId: staffUser.orgId,
@@ -15,7 +19,8 @@ export function createFirestorePushGateway(database: Database, getTime: () => nu
         title,
         body,
         itemId: itemId ?? null,
-        createdAt: getTime(),
+        createdAt: now,
+        deleteAt: new Date(now + ALERT_RETENTION_MS),
       });
     },
   };

@@ -2,6 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {MAX_NOTIFY_ITEM_COUNT} from '@postnook/domain/notifications/callables';
 import type {Transaction} from 'firebase-admin/firestore';
+import {buildWaitingItemsQuery} from '../items/waitingItems';
 import type {Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import type {OutboxEntry} from './outboxEntry';
@@ -39,10 +40,7 @@ async function findCandidateItems(database: Database, {orgId, content}: OutboxEn
     case 'reminder':
       return findItems(database, orgId, content.itemIds);
     case 'new_code': {
-      const {docs} = await database.items
-        .where('orgId', '==', orgId)
-        .where('recipientId', '==', content.recipientId)
-        .where('status', 'in', ['awaiting_pickup', 'held'])
+      const {docs} = await buildWaitingItemsQuery(database, orgId, content.recipientId)
         .limit(MAX_NOTIFY_ITEM_COUNT)
         .get();
       return docs.map(snapshot => snapshot.data());

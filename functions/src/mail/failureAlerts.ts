@@ -1,13 +1,14 @@
-import {hasErrorCode} from '@postnook/domain/shared/errors';
-import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {HOUR_MS, MINUTE_MS} from '@postnook/domain/shared/time';
 import {alertStaff, type Alert} from '../alerts/alertStaff';
 import type {Dependencies} from '../shared/dependencies';
-import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
+import {tryConsumeRateLimit, type RateLimit} from '../shared/rateLimit';
 import type {FailedAttempt} from './attemptDelivery';
 import type {EmailKind} from './emailContent';
 import {getOutbox} from './outboxEntry';
+import {isMailboxRefusal} from './sendError';
 
 const OUTAGE_ALERT_LIMIT: RateLimit = {name: 'mail-outage-alert', maxCount: 1, windowMs: 5 * MINUTE_MS};
+const SAME_REPLY_ALERT_LIMIT: RateLimit = {name: 'mail-refusal-alert', maxCount: 1, windowMs: HOUR_MS};
 const MAX_LISTED_EMAIL_COUNT = 5;
 
 const EMAIL_LABELS: Record<EmailKind, string> = {
@@ -34,6 +35,12 @@ function listEmails(attempts: FailedAttempt[]): string {
   return new Intl.ListFormat('en-GB').format(descriptions);
 }
 
+/** The reply tells a wrong address from a fault in the mail server's set-up. */
+function quoteServerReply(attempts: FailedAttempt[]): string {
+  const serverReply = attempts[0]?.failure.serverReply;
+  return serverReply ? ` (“${serverReply}”)` : '';
+}
+
 function findItemId(attempts: FailedAttempt[]): string | undefined {
   return attempts.find(attempt => attempt.itemId)?.itemId;
 }
@@ -41,12 +48,9 @@ function findItemId(attempts: FailedAttempt[]): string | undefined {
 function buildFinalFailureAlert(attempts: FailedAttempt[]): Alert {
   const isRejected = attempts.every(({failure}) => failure.reason === 'rejected');
   const problem = isRejected ? 'The mail server refused' : 'Postnook has stopped trying to send';
-  // The reply tells a wrong address from a fault in the mail server's set-up.
-  const serverReply = attempts[0]?.failure.serverReply;
-  const detail = serverReply ? ` (“${serverReply}”)` : '';
   return {
     title: attempts.length === 1 ? 'An e-mail was not delivered' : `${attempts.length} e-mails were not delivered`,
-    body: `${problem} ${listEmails(attempts)}${detail}. Send it again or tell them in person.`,
+    body: `${problem} ${listEmails(attempts)}${quoteServerReply(attempts)}. Send it again or tell them in person.`,
     itemId: findItemId(attempts),
   };
 }
@@ -54,7 +58,7 @@ function buildFinalFailureAlert(attempts: FailedAttempt[]): Alert {
 function buildOutageAlert(attempts: FailedAttempt[]): Alert {
   return {
     title: 'E-mails are delayed',
-    body: `The mail server has not accepted ${listEmails(attempts)}. Postnook will keep trying.`,
+    body: `The mail server has not accepted ${listEmails(attempts)}${quoteServerReply(attempts)}. Postnook will keep trying.`,
     itemId: findItemId(attempts),
   };
 }
@@ -70,15 +74,14 @@ async function claimOutageAlert(dependencies: Dependencies, orgId: string): Prom
     .where('failingSince', '<=', getTime() - OUTAGE_ALERT_LIMIT.windowMs)
     .limit(1)
     .get();
-  if (!earlierFailures.empty) return false;
+  return earlierFailures.empty && tryConsumeRateLimit(dependencies, OUTAGE_ALERT_LIMIT, orgId);
+}
 
-  try {
-    await consumeRateLimit(dependencies, OUTAGE_ALERT_LIMIT, orgId);
-    return true;
-  } catch (error) {
-    if (hasErrorCode(error, 'rate_limited')) return false;
-    throw error;
-  }
+/** A server that refuses every e-mail gives each the same reply, which staff need to hear once. */
+async function claimFinalFailureAlert(dependencies: Dependencies, orgId: string, attempts: FailedAttempt[]) {
+  const [reply, ...otherReplies] = new Set(attempts.map(({failure}) => failure.serverReply));
+  if (!reply || otherReplies.length > 0 || isMailboxRefusal(reply)) return true;
+  return tryConsumeRateLimit(dependencies, SAME_REPLY_ALERT_LIMIT, `${orgId} ${reply}`);
 }
 
 /** Raises for each organisation one alert for all the final failures in `attempts`, and one when an outage starts. */
@@ -88,7 +91,9 @@ export async function alertAboutFailures(dependencies: Dependencies, attempts: F
     const finalAttempts = ownAttempts.filter(({failure}) => !failure.willRetry);
     const newlyDelayedAttempts = ownAttempts.filter(({entry, failure}) => failure.willRetry && !entry.failingSince);
 
-    if (finalAttempts.length > 0) await alertStaff(dependencies, orgId, buildFinalFailureAlert(finalAttempts));
+    if (finalAttempts.length > 0 && (await claimFinalFailureAlert(dependencies, orgId, finalAttempts))) {
+      await alertStaff(dependencies, orgId, buildFinalFailureAlert(finalAttempts));
+    }
     if (newlyDelayedAttempts.length > 0 && (await claimOutageAlert(dependencies, orgId))) {
       await alertStaff(dependencies, orgId, buildOutageAlert(newlyDelayedAttempts));
     }

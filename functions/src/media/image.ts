@@ -24,12 +24,17 @@ export async function inspectImage(bytes: Buffer): Promise<ImageMimeType> {
   return mime;
 }
 
-/** Validates an upload and returns it with its thumbnail. */
-export async function prepareUpload(bytes: Buffer): Promise<{media: Media; thumbnail: Media}> {
+/** Like `inspectImage`, and also refuses more than MAX_MEDIA_BYTES. */
+export async function inspectUpload(bytes: Buffer): Promise<ImageMimeType> {
   if (bytes.length > MAX_MEDIA_BYTES) {
     throw new AppError('image_too_large', `Image of ${bytes.length} bytes exceeds ${MAX_MEDIA_BYTES} bytes`);
   }
-  const mime = await inspectImage(bytes);
+  return inspectImage(bytes);
+}
+
+/** Validates an upload and returns it with its thumbnail. */
+export async function prepareUpload(bytes: Buffer): Promise<{media: Media; thumbnail: Media}> {
+  const mime = await inspectUpload(bytes);
   const thumbnailBytes = await sharp(bytes, {autoOrient: true})
     .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS)
     .flatten({background: 'white'})

@@ -63,12 +63,8 @@ function enqueueEmails(dependencies: Dependencies, caller: StaffCaller, itemIds:
   });
 }
 
-export const notifyAll = defineHandler(
-  notifyAllCallable,
-  async (dependencies, caller, request) => {
-    const {itemIds, hasMore} = await selectItems(dependencies, caller.orgId, request);
-    const emailIds = itemIds.length > 0 ? await enqueueEmails(dependencies, caller, itemIds) : [];
-    return {...(await deliverEmails(dependencies, emailIds)), hasMore};
-  },
-  {timeoutSeconds: 300},
-);
+export const notifyAll = defineHandler(notifyAllCallable, async (dependencies, caller, request) => {
+  const {itemIds, hasMore} = await selectItems(dependencies, caller.orgId, request);
+  const emailIds = itemIds.length > 0 ? await enqueueEmails(dependencies, caller, itemIds) : [];
+  return {...(await deliverEmails(dependencies, emailIds)), hasMore};
+});

@@ -65,5 +65,4 @@ export const resendNotification = defineHandler(
     const id = await enqueueResend(dependencies, caller, `resend-${caller.orgId}-${emailId}`, itemId);
     return deliverEmails(dependencies, [id]);
   },
-  {timeoutSeconds: 300},
 );

@@ -14,12 +14,9 @@ const DEFAULT_LIMITS = {pageSize: 200, maxPageCount: 10};
 
 // Each function deletes the image before the reference to it, so an interrupted run leaves nothing unreferenced.
 
-/** "Log again" shares a photo between items, so the image stays until the last of them expires. */
-async function deleteLabelPhoto({database, mediaStore}: Dependencies, {id, orgId, photoKey}: Item, cutoff: number) {
+async function deleteLabelPhoto({database, mediaStore}: Dependencies, {id, orgId, photoKey}: Item) {
   if (!photoKey) return;
-  const {docs} = await database.items.where('orgId', '==', orgId).where('photoKey', '==', photoKey).get();
-  const isStillInUse = docs.some(snapshot => (snapshot.data().closedAt ?? Infinity) >= cutoff);
-  if (!isStillInUse) await mediaStore.deleteMedia(orgId, photoKey);
+  await mediaStore.deleteMedia(orgId, photoKey);
   await database.items.doc(id).update({photoKey: null});
 }
 
@@ -60,7 +57,7 @@ export async function deleteExpiredPhotos(
   const saveProgress = (time: number) => database.organisations.doc(orgId).update({photosDeletedUntil: time});
 
   async function deleteItemPhotos(item: Item) {
-    await deleteLabelPhoto(dependencies, item, cutoff);
+    await deleteLabelPhoto(dependencies, item);
     await deletePickupPhoto(dependencies, item);
     await deleteRequestPhotos(dependencies, item);
   }

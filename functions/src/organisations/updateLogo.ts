@@ -1,16 +1,11 @@
-import {MAX_MEDIA_BYTES} from '@postnook/domain/media/mediaStore';
 import {MAX_LOGO_HEIGHT_PIXELS, MAX_LOGO_WIDTH_PIXELS} from '@postnook/domain/organisations/branding';
 import {updateLogoCallable} from '@postnook/domain/organisations/callables';
-import {AppError} from '@postnook/domain/shared/errors';
 import sharp from 'sharp';
-import {inspectImage, rejectUndecodableImage} from '../media/image';
+import {inspectUpload, rejectUndecodableImage} from '../media/image';
 import {defineHandler} from '../shared/handler';
 
 async function createLogoUrl(bytes: Buffer): Promise<string> {
-  if (bytes.length > MAX_MEDIA_BYTES) {
-    throw new AppError('image_too_large', `Logo of ${bytes.length} bytes exceeds ${MAX_MEDIA_BYTES} bytes`);
-  }
-  await inspectImage(bytes);
+  await inspectUpload(bytes);
   const png = await sharp(bytes, {autoOrient: true})
     .resize(MAX_LOGO_WIDTH_PIXELS, MAX_LOGO_HEIGHT_PIXELS, {fit: 'inside', withoutEnlargement: true})
     .png({palette: true})

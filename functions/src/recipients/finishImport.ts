@@ -2,8 +2,6 @@ import {finishImportCallable} from '@postnook/domain/recipients/callables';
 import {rematchItems} from '../matching/rematchItems';
 import {defineHandler} from '../shared/handler';
 
-export const finishImport = defineHandler(
-  finishImportCallable,
-  async (dependencies, {orgId}) => ({matchedCount: await rematchItems(dependencies, orgId)}),
-  {timeoutSeconds: 300},
-);
+export const finishImport = defineHandler(finishImportCallable, async (dependencies, {orgId}) => ({
+  matchedCount: await rematchItems(dependencies, orgId),
+}));

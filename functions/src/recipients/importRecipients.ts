@@ -27,29 +27,26 @@ async function findRecipientIds({database}: Dependencies, orgId: string, emails:
   return emails.flatMap(email => idsByEmail.get(email) ?? []);
 }
 
-export const importRecipients = defineHandler(
-  importRecipientsCallable,
-  (dependencies, {orgId}, {rows}) =>
-    runExclusiveTransaction(dependencies.database, orgId, 'recipientEmails', async transaction => {
-      const rowsByEmail = new Map(rows.map(row => [row.email, row]));
-      const recipientIds = await findRecipientIds(dependencies, orgId, [...rowsByEmail.keys()]);
-      // Read again through the transaction, so that an alias or a pickup person saved in the meantime is kept.
-      const recipients = await readRecipients(dependencies, transaction, orgId, recipientIds);
-      const recipientsByEmail = new Map(recipients.map(recipient => [recipient.email, recipient]));
+export const importRecipients = defineHandler(importRecipientsCallable, (dependencies, {orgId}, {rows}) =>
+  runExclusiveTransaction(dependencies.database, orgId, 'recipientEmails', async transaction => {
+    const rowsByEmail = new Map(rows.map(row => [row.email, row]));
+    const recipientIds = await findRecipientIds(dependencies, orgId, [...rowsByEmail.keys()]);
+    // Read again through the transaction, so that an alias or a pickup person saved in the meantime is kept.
+    const recipients = await readRecipients(dependencies, transaction, orgId, recipientIds);
+    const recipientsByEmail = new Map(recipients.map(recipient => [recipient.email, recipient]));
 
-      const counts = {addedCount: 0, updatedCount: 0};
-      for (const row of rowsByEmail.values()) {
-        const stored = recipientsByEmail.get(row.email);
-        if (!stored) {
-          const added = buildRecipient({...row, id: randomUUID(), orgId, updatedAt: dependencies.getTime()});
-          writeRecipient(dependencies, transaction, added);
-          counts.addedCount += 1;
-        } else if (listChangedFields(stored, row).length > 0) {
-          writeRecipient(dependencies, transaction, applyImportedRow(stored, row));
-          counts.updatedCount += 1;
-        }
+    const counts = {addedCount: 0, updatedCount: 0};
+    for (const row of rowsByEmail.values()) {
+      const stored = recipientsByEmail.get(row.email);
+      if (!stored) {
+        const added = buildRecipient({...row, id: randomUUID(), orgId, updatedAt: dependencies.getTime()});
+        writeRecipient(dependencies, transaction, added);
+        counts.addedCount += 1;
+      } else if (listChangedFields(stored, row).length > 0) {
+        writeRecipient(dependencies, transaction, applyImportedRow(stored, row));
+        counts.updatedCount += 1;
       }
-      return counts;
-    }),
-  {timeoutSeconds: 120},
+    }
+    return counts;
+  }),
 );

@@ -5,5 +5,5 @@ import {parseRoster} from './roster/parseRoster';
 export const readRoster = defineHandler(
   readRosterCallable,
   async (_dependencies, _caller, {base64, mapping}) => parseRoster(Buffer.from(base64, 'base64'), mapping),
-  {memory: '1GiB', concurrency: 2, timeoutSeconds: 120},
+  {memory: '1GiB', concurrency: 2},
 );

@@ -11,6 +11,11 @@ import {AppError} from '@postnook/domain/shared/errors';
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import type {CollectionReference, DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
 
+interface StoredStaffAlert extends StaffAlert {
+  /** Read by the collection's TTL policy. */
+  deleteAt: Date;
+}
+
 /** Types a collection. Only this server writes these documents, so reads are not validated again. */
 export function getCollection<Document extends object>(firestore: Firestore, name: CollectionName) {
   return firestore.collection(name) as CollectionReference<Document, Document>;
@@ -28,7 +33,7 @@ export function createDatabase(firestore: Firestore) {
     batches: getCollection<Batch>(firestore, 'batches'),
     pickupProofs: getCollection<PickupProof>(firestore, 'pickupProofs'),
     actionRequests: getCollection<ActionRequest>(firestore, 'actionRequests'),
-    staffAlerts: getCollection<StaffAlert>(firestore, 'staffAlerts'),
+    staffAlerts: getCollection<StoredStaffAlert>(firestore, 'staffAlerts'),
   };
 }
 

@@ -6,7 +6,7 @@ import type {z} from 'zod';
 import {authorizeCaller, type CallerByAccess, type Identity} from './caller';
 import type {Dependencies} from './dependencies';
 
-type RuntimeOptions = Pick<CallableOptions, 'memory' | 'cpu' | 'concurrency' | 'timeoutSeconds' | 'maxInstances'>;
+type RuntimeOptions = Pick<CallableOptions, 'memory' | 'cpu' | 'concurrency'>;
 
 export interface CallableHandler<Contract extends Callable = Callable> {
   contract: Contract;

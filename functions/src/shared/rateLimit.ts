@@ -1,4 +1,4 @@
-import {AppError} from '@postnook/domain/shared/errors';
+import {AppError, hasErrorCode} from '@postnook/domain/shared/errors';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {computeHmac} from './codes';
 import {getCollection} from './database';
@@ -34,4 +34,15 @@ export async function consumeRateLimit(dependencies: Dependencies, limit: RateLi
     }
     transaction.set(reference, {count: count + 1, endsAt, deleteAt: new Date(endsAt)});
   });
+}
+
+/** Like `consumeRateLimit`, but returns false past the limit. */
+export async function tryConsumeRateLimit(...parameters: Parameters<typeof consumeRateLimit>): Promise<boolean> {
+  try {
+    await consumeRateLimit(...parameters);
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'rate_limited')) return false;
+    throw error;
+  }
 }

@@ -2,13 +2,13 @@ import type {Item} from '@postnook/domain/items/item';
 import {formatPackageCount} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {Boxes, Inbox} from 'lucide-react';
+import {buildWaitingItemsQuery} from '../../items/waitingItems';
 import type {Dependencies} from '../../shared/dependencies';
 import {ItemSummary} from '../components/ItemSummary';
 import {createPageUrl} from '../links';
 import {NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {readThumbnailUrl} from './readThumbnailUrl';
-import {buildWaitingItemsQuery} from './waitingItems';
 
 const PAGE_SIZE = 50;
 
@@ -63,7 +63,7 @@ async function createNextPageUrl(
 export async function handleItemsLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
   const {database} = dependencies;
   const {token, recipient, cursor} = pageRequest;
-  const query = buildWaitingItemsQuery(database, recipient);
+  const query = buildWaitingItemsQuery(database, recipient.orgId, recipient.id);
   const cursorSnapshot = cursor ? await database.items.doc(cursor).get() : undefined;
   const pageQuery = cursorSnapshot?.data()?.recipientId === recipient.id ? query.startAfter(cursorSnapshot) : query;
 

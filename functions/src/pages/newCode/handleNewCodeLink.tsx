@@ -1,10 +1,10 @@
 import {HOUR_MS} from '@postnook/domain/shared/time';
 import {MailCheck, MailWarning, QrCode} from 'lucide-react';
+import {buildWaitingItemsQuery} from '../../items/waitingItems';
 import {sendEmail} from '../../mail/outbox';
 import type {Dependencies} from '../../shared/dependencies';
 import type {RateLimit} from '../../shared/rateLimit';
 import {Form} from '../components/Form';
-import {buildWaitingItemsQuery} from '../items/waitingItems';
 import {NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionEmailId} from '../submission';
@@ -41,7 +41,9 @@ const NOT_DELIVERED_PAGE: Page = {
 /** The code goes to the recipient's address and never onto the page, because arrival e-mails get forwarded. */
 export async function handleNewCodeLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
   const {token, recipient, form} = pageRequest;
-  const waitingItems = await buildWaitingItemsQuery(dependencies.database, recipient).limit(1).get();
+  const waitingItems = await buildWaitingItemsQuery(dependencies.database, recipient.orgId, recipient.id)
+    .limit(1)
+    .get();
   if (waitingItems.empty) return NO_ITEMS_PAGE;
   if (!form) return FORM_PAGE;
 

@@ -1,6 +1,7 @@
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {DAY_MS} from '@postnook/domain/shared/time';
 import {expect, test} from 'vitest';
-import {alertStaff} from '../alerts/alertStaff';
+import {alertStaff} from './alertStaff';
 
 const ALERT = {title: 'E-mails are delayed', body: 'Postnook will keep trying.', itemId: 'item'};
 
@@ -44,4 +45,13 @@ test("the production gateway stores an alert for each staff member's bell", asyn
   await alertStaff(production, orgId, ALERT);
 
   expect(await listDocuments('staffAlerts')).toMatchObject([{staffId: staff.id, ...ALERT}]);
+});
+
+test('a stored alert expires after 90 days', async () => {
+  const {production, orgId, listDocuments} = await setUpSingleStaffMailroom();
+
+  await alertStaff(production, orgId, ALERT);
+
+  const [{createdAt, deleteAt}] = await listDocuments('staffAlerts');
+  expect((deleteAt.toMillis() - createdAt) / DAY_MS).toBe(90);
 });
