@@ -4,7 +4,7 @@ import {addCalendarDays, getCalendarDate, getDayRange, type TimeRange} from '../
 export const PERIOD_DAY_COUNTS = [7, 30, 90] as const;
 export type PeriodDayCount = (typeof PERIOD_DAY_COUNTS)[number];
 
-export interface Period {
+interface Period {
   /** The `yyyy-MM-dd` dates, oldest first. The last is today. */
   dates: string[];
   range: TimeRange;

@@ -6,7 +6,7 @@ import {itemStatusSchema} from './status';
 export const directionSchema = z.enum(['inbound', 'outbound']);
 export type Direction = z.infer<typeof directionSchema>;
 
-export const suggestionSchema = z.object({recipientId: z.string(), score: confidenceSchema});
+const suggestionSchema = z.object({recipientId: z.string(), score: confidenceSchema});
 export type Suggestion = z.infer<typeof suggestionSchema>;
 
 /** Why the last e-mail about an item was not delivered. */

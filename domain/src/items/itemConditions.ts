@@ -2,7 +2,7 @@ import {emailFailureSchema} from './item';
 import type {ItemCriteria} from './itemFilter';
 
 /** The arguments of a Firestore `where`, which the client and Admin SDKs share. */
-export type Condition = [field: string, operator: '==' | 'in' | '>=' | '<', value: unknown];
+type Condition = [field: string, operator: '==' | 'in' | '>=' | '<', value: unknown];
 
 /** Returns the query conditions for `criteria`. The query's order is by `receivedAt`, descending. */
 export function getItemConditions(criteria: ItemCriteria): Condition[] {

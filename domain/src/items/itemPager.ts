@@ -15,7 +15,7 @@ export interface ItemList {
   hasMore: boolean;
 }
 
-export interface ItemPager {
+interface ItemPager {
   loadMore(): void;
   stop(): void;
 }

@@ -3,7 +3,7 @@ const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
 /** WCAG 2 level AA for body text. */
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 /** The darkest background that e-mails and pages put brand-coloured text on. */
 export const MUTED_BACKGROUND_COLOR = '#EEF1F6';

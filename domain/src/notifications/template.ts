@@ -2,7 +2,7 @@
 export const TEMPLATE_PLACEHOLDERS = ['firstName', 'name', 'packages', 'organisation'] as const;
 
 export type TemplatePlaceholder = (typeof TEMPLATE_PLACEHOLDERS)[number];
-export type TemplateValues = Record<TemplatePlaceholder, string>;
+type TemplateValues = Record<TemplatePlaceholder, string>;
 
 const PLACEHOLDER_PATTERN = new RegExp(`\\{(${TEMPLATE_PLACEHOLDERS.join('|')})\\}`, 'g');
 

@@ -4,7 +4,7 @@ import {createRequiredTextSchema, emailSchema} from '../shared/fields';
 import {createNameSchema} from './name';
 import {DEFAULT_BRAND_COLOR} from './organisation';
 
-export const MAX_TEMPLATE_LENGTH = 1000;
+const MAX_TEMPLATE_LENGTH = 1000;
 
 /** At one byte a pixel these keep the stored logo under 80 KB; every phone reads it and every e-mail carries it. */
 export const MAX_LOGO_WIDTH_PIXELS = 480;

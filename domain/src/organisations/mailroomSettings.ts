@@ -3,8 +3,8 @@ import {MAX_SHORT_TEXT_LENGTH, createRequiredTextSchema} from '../shared/fields'
 import {createNameSchema} from './name';
 import {timeZoneSchema} from './timeZone';
 
-export const MAX_STALE_DAYS = 90;
-export const MAX_SHELF_COUNT = 200;
+const MAX_STALE_DAYS = 90;
+const MAX_SHELF_COUNT = 200;
 export const PHOTO_RETENTION_DAY_COUNTS = [30, 90, 180, 365, 730];
 
 const STALE_DAYS_MESSAGE = `Enter a whole number from 1 to ${MAX_STALE_DAYS}`;

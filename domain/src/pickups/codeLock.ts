@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {DAY_MS, MINUTE_MS} from '../shared/time';
 
 export const MAX_WRONG_CODE_COUNT = 5;
-export const CODE_LOCK_DURATION_MS = 10 * MINUTE_MS;
+const CODE_LOCK_DURATION_MS = 10 * MINUTE_MS;
 
 /** Fewer than MAX_WRONG_CODE_COUNT wrong entries stop counting this long after the last of them. */
 const WRONG_CODE_RETENTION_MS = DAY_MS;

@@ -5,7 +5,7 @@ import {getBusinessKey, type Recipient} from '../recipients/recipient';
 export const COLLECTABLE_STATUSES = ['awaiting_pickup', 'held', 'awaiting_notification'] as const;
 
 /** Why a person may collect an addressee's items. */
-export type CollectorRole = 'recipient' | 'designated' | 'business';
+type CollectorRole = 'recipient' | 'designated' | 'business';
 
 export interface Collector {
   person: Recipient;

@@ -3,7 +3,7 @@ import type {RecipientDetails} from './recipientFields';
 import type {ParsedRoster, RosterRow} from './roster';
 
 const IMPORTED_FIELDS = ['name', 'unit', 'businessName', 'archived'] as const;
-export type ImportedField = (typeof IMPORTED_FIELDS)[number];
+type ImportedField = (typeof IMPORTED_FIELDS)[number];
 
 /** Returns `recipient` as a row with their e-mail leaves them: restored, and keeping what the row lacks. */
 export function applyImportedRow(recipient: Recipient, row: RecipientDetails): Recipient {

@@ -8,7 +8,7 @@ export const declineFormSchema = z.object({
   reason: createRequiredTextSchema(MAX_REASON_LENGTH, 'Tell them why, in a few words'),
 });
 
-export const resolutionSchema = z.discriminatedUnion('action', [
+const resolutionSchema = z.discriminatedUnion('action', [
   z.object({action: z.literal('accept')}),
   /** `resultPhotoKey` is required for a `snap_send` request, and ignored for the other types. */
   z.object({action: z.literal('complete'), resultPhotoKey: idSchema.optional()}),

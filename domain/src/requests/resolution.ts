@@ -1,3 +1,4 @@
+import type {StaffChange} from '../items/callables';
 import type {Item} from '../items/item';
 import type {ItemChange} from '../items/itemChange';
 import type {Actor} from '../items/itemEvent';
@@ -53,14 +54,23 @@ export function applyResolution(
   return {...request, ...outcome, resolvedAt: now, resolvedByName: actor.name};
 }
 
+/** Returns `request` as completed when staff do what it asks from the item itself, with their address or date. */
+export function completeRequestByChange(
+  request: ActionRequest,
+  {action, ...details}: StaffChange,
+  actor: Actor,
+  now: number,
+): ActionRequest | null {
+  return action === request.type ? applyResolution({...request, ...details}, {action: 'complete'}, actor, now) : null;
+}
+
+export function buildCompletionChange({type}: ActionRequest, actor: Actor): ItemChange {
+  return {kind: 'request_completed', actor, fields: {openRequestId: null}, detail: REQUEST_TYPE_LABELS[type]};
+}
+
 function getCompletionChanges(request: ActionRequest, item: Item, actor: Actor): ItemChange[] {
   const {type, holdUntil, forwardAddress} = request;
-  const completion: ItemChange = {
-    kind: 'request_completed',
-    actor,
-    fields: {openRequestId: null},
-    detail: REQUEST_TYPE_LABELS[type],
-  };
+  const completion = buildCompletionChange(request, actor);
   switch (type) {
     case 'hold':
       // An item that is already held keeps its status and takes the new end date.

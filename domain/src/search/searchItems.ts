@@ -34,7 +34,7 @@ export interface SearchProgress {
   isRosterSkipped: boolean;
 }
 
-export interface SearchPage extends SearchProgress {
+interface SearchPage extends SearchProgress {
   /** Newest first. Pages can overlap, so combine them with `mergeItems`. */
   items: Item[];
 }

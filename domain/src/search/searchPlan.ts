@@ -13,7 +13,7 @@ const MAX_TOKENS_PER_QUERY = 30;
 /** Each query is billed even when it finds nothing, so this bounds the cost of a common name. */
 const MAX_ROSTER_QUERY_COUNT = 7;
 
-export interface SearchPlan {
+interface SearchPlan {
   /** One database query for each group. Together they return every item that matches the indexed term. */
   tokenGroups: string[][];
   /** True when too many people match to query them, so that only the names on labels are searched. */

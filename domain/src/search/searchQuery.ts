@@ -32,7 +32,7 @@ export interface SearchQuery {
 type RosterField = 'name' | 'businessName' | 'unit';
 
 /** What one mode looks at. */
-export interface SearchScope {
+interface SearchScope {
   itemFields: readonly TokenField[];
   /** The fields of the item's recipient, as the roster has them now. */
   rosterFields: readonly RosterField[];

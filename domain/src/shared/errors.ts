@@ -49,7 +49,7 @@ export const errorDetailsSchema = z.object({
   parameters: z.record(z.string(), z.union([z.string(), z.number()])),
 });
 
-export type ErrorParameters = z.infer<typeof errorDetailsSchema>['parameters'];
+type ErrorParameters = z.infer<typeof errorDetailsSchema>['parameters'];
 
 /** An expected failure. `message` is for developers; the app translates `code` with `parameters` for its users. */
 export class AppError extends Error {

@@ -1,6 +1,6 @@
 import type {StaffUser} from './staffUser';
 
-export type StaffStatus = 'invited' | 'active' | 'deactivated';
+type StaffStatus = 'invited' | 'active' | 'deactivated';
 
 export function getStaffStatus({active, joinedAt}: StaffUser): StaffStatus {
   if (!active) return 'deactivated';

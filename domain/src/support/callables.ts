@@ -2,8 +2,8 @@ import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
 import {createRequiredTextSchema, emailSchema, idSchema} from '../shared/fields';
 
-export const MAX_SUBJECT_LENGTH = 120;
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_SUBJECT_LENGTH = 120;
+const MAX_MESSAGE_LENGTH = 4000;
 
 export const supportFormSchema = z.object({
   /** Replaced by the account's address when the caller is an active staff member. */

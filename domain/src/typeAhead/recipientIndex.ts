@@ -8,7 +8,7 @@ interface IndexEntry {
   unitKey: string;
 }
 
-export type RecipientIndex = readonly IndexEntry[];
+type RecipientIndex = readonly IndexEntry[];
 
 // A roster update replaces only the changed recipients, so the entries of the others are reused.
 const entryCache = new WeakMap<Recipient, IndexEntry>();

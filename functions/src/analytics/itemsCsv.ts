@@ -6,7 +6,7 @@ import {HOUR_MS} from '@postnook/domain/shared/time';
 import {formatInTimeZone} from 'date-fns-tz';
 import Papa from 'papaparse';
 
-export interface ExportRow {
+interface ExportRow {
   item: Item;
   recipient?: Recipient;
   proof?: PickupProof;

@@ -1,4 +1,6 @@
+import {addDelivery} from '@postnook/dev/testing/emails';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {changeItems} from './changeItems';
@@ -119,4 +121,40 @@ test('refuses to mark an item sent without a sender', async () => {
   await expect(call(changeItems, buildRequest([item], {action: 'mark_sent'}))).rejects.toMatchObject({
     code: 'recipient_required',
   });
+});
+
+async function changeRequestedItem(requestFields, change) {
+  const mailroom = await createTestMailroom();
+  const id = randomUUID();
+  const {recipient, item} = await addDelivery(mailroom, {status: 'awaiting_pickup', openRequestId: id});
+  const ids = {id, orgId: mailroom.orgId, itemId: item.id, recipientId: recipient.id};
+  await mailroom.setDocument(`actionRequests/${id}`, buildActionRequest({...ids, createdAt: 0, ...requestFields}));
+  await mailroom.call(changeItems, {changeId: randomUUID(), itemIds: [item.id], change});
+  const [request] = await mailroom.listDocuments('actionRequests');
+  return {request, item: await mailroom.getItem(item.id), emails: mailroom.inbox.emails};
+}
+
+test.each([
+  [{action: 'hold', holdUntil: null}, 'Your package is on hold'],
+  [{action: 'forward', forwardAddress: '1 Elm St'}, 'Your package has been forwarded'],
+  [{action: 'discard'}, 'Your package has been discarded'],
+])('%j answers the open request that asks for it', async (change, expectedSubject) => {
+  const {request, item, emails} = await changeRequestedItem({type: change.action}, change);
+
+  expect([request.status, item.openRequestId]).toEqual(['completed', null]);
+  expect(emails).toMatchObject([{subject: expectedSubject}]);
+});
+
+test('the answer to a Forward request names the address that staff entered', async () => {
+  const request = {type: 'forward', forwardAddress: '1 Elm St'};
+
+  const {emails} = await changeRequestedItem(request, {action: 'forward', forwardAddress: '2 Oak Rd'});
+
+  expect(emails[0].text).toContain('2 Oak Rd');
+});
+
+test('a hold leaves an open request of another type open', async () => {
+  const {request} = await changeRequestedItem({type: 'forward'}, {action: 'hold', holdUntil: null});
+
+  expect(request.status).toBe('open');
 });

@@ -1,10 +1,13 @@
 import {MAX_HOLD_DAYS, changeItemsCallable, type StaffChange} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
 import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
+import {buildCompletionChange, completeRequestByChange} from '@postnook/domain/requests/resolution';
 import {AppError} from '@postnook/domain/shared/errors';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {formatInTimeZone} from 'date-fns-tz';
+import type {Transaction} from 'firebase-admin/firestore';
 import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import {writeRequest} from '../requests/requestWriter';
 import type {StaffCaller} from '../shared/caller';
 import {getCollection, getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -57,6 +60,22 @@ function assertSenderChosen(item: Item): void {
   }
 }
 
+async function readOpenRequests({database}: Dependencies, transaction: Transaction, items: Item[]) {
+  const references = items.flatMap(({openRequestId}) =>
+    openRequestId ? database.actionRequests.doc(openRequestId) : [],
+  );
+  if (references.length === 0) return [];
+  return (await transaction.getAll(...references)).flatMap(snapshot => snapshot.data() ?? []);
+}
+
+function enqueueSentEmail(dependencies: Dependencies, transaction: Transaction, {id: itemId, orgId}: Item): string {
+  return enqueueEmail(dependencies, transaction, {
+    id: `sent-${itemId}`,
+    orgId,
+    content: {kind: 'outbound_sent', itemId},
+  });
+}
+
 export const changeItems = defineHandler(changeItemsCallable, async (dependencies, caller, request) => {
   const {database, getTime} = dependencies;
   const {orgId} = caller;
@@ -68,14 +87,20 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
   const emailIds = await database.firestore.runTransaction(async transaction => {
     if ((await transaction.get(appliedChangeReference)).exists) return [];
     const items = await readItems(dependencies, transaction, orgId, itemIds);
-    const sentItems = change.action === 'mark_sent' ? items : [];
-    sentItems.forEach(assertSenderChosen);
+    if (change.action === 'mark_sent') items.forEach(assertSenderChosen);
+    const openRequests = await readOpenRequests(dependencies, transaction, items);
 
-    for (const item of items) writeItemChanges(dependencies, transaction, item, itemChange);
     transaction.create(appliedChangeReference, {orgId, deleteAt: new Date(getTime() + APPLIED_CHANGE_LIFETIME_MS)});
-    return sentItems.map(({id: itemId}) =>
-      enqueueEmail(dependencies, transaction, {id: `sent-${itemId}`, orgId, content: {kind: 'outbound_sent', itemId}}),
-    );
+    return items.flatMap(item => {
+      const openRequest = openRequests.find(({id}) => id === item.openRequestId);
+      const completedRequest = openRequest && completeRequestByChange(openRequest, change, caller, getTime());
+      if (completedRequest) {
+        writeItemChanges(dependencies, transaction, item, buildCompletionChange(completedRequest, caller), itemChange);
+        return writeRequest(dependencies, transaction, completedRequest);
+      }
+      writeItemChanges(dependencies, transaction, item, itemChange);
+      return change.action === 'mark_sent' ? enqueueSentEmail(dependencies, transaction, item) : [];
+    });
   });
 
   await deliverEmails(dependencies, emailIds);

@@ -11,7 +11,7 @@ const DELIVERY_CONCURRENCY = 10;
 /** No attempt starts later than this into a call, so that a slow server does not outlast the caller's timeout. */
 export const DELIVERY_WINDOW_MS = 25 * SECOND_MS;
 
-export interface DeliverySummary {
+interface DeliverySummary {
   sentCount: number;
   failedCount: number;
 }

@@ -6,7 +6,7 @@ import type {EmailContent} from './emailContent';
 
 const FIRST_RETRY_DELAY_MS = MINUTE_MS;
 export const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
-export const RETRY_PERIOD_MS = DAY_MS;
+const RETRY_PERIOD_MS = DAY_MS;
 /** Whoever asked for a sign-in code has stopped waiting for it after this long. */
 const SIGN_IN_CODE_RETRY_PERIOD_MS = 10 * MINUTE_MS;
 const RETENTION_MS = 90 * DAY_MS;

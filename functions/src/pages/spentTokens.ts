@@ -9,7 +9,7 @@ interface SpentToken {
   deleteAt: Date;
 }
 
-export type TokenState = 'usable' | 'spent' | 'expired';
+type TokenState = 'usable' | 'spent' | 'expired';
 
 function getReference({database}: Dependencies, token: PageToken) {
   return getCollection<SpentToken>(database.firestore, 'spentTokens').doc(token.id);

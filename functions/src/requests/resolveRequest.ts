@@ -1,11 +1,11 @@
-import {isRequestUnresolved} from '@postnook/domain/requests/actionRequest';
 import {resolveRequestCallable} from '@postnook/domain/requests/callables';
 import {applyResolution, getResolutionChanges, isResolutionApplied} from '@postnook/domain/requests/resolution';
 import {readItem, writeItemChanges} from '../items/itemWriter';
-import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import {deliverEmails} from '../mail/outbox';
 import {requireMedia} from '../media/requireMedia';
 import {getOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {writeRequest} from './requestWriter';
 
 export const resolveRequest = defineHandler(
   resolveRequestCallable,
@@ -17,18 +17,13 @@ export const resolveRequest = defineHandler(
     }
 
     const emailIds = await database.firestore.runTransaction(async transaction => {
-      const reference = database.actionRequests.doc(requestId);
-      const storedRequest = getOwnedDocument(await transaction.get(reference), orgId);
+      const storedRequest = getOwnedDocument(await transaction.get(database.actionRequests.doc(requestId)), orgId);
       if (isResolutionApplied(storedRequest, resolution)) return [];
 
       const request = applyResolution(storedRequest, resolution, caller, getTime());
       const item = await readItem(dependencies, transaction, orgId, request.itemId);
-      transaction.set(reference, request);
       writeItemChanges(dependencies, transaction, item, ...getResolutionChanges(request, item, caller));
-      if (isRequestUnresolved(request)) return [];
-
-      const content = {kind: 'request_resolved', requestId} as const;
-      return [enqueueEmail(dependencies, transaction, {id: `request-${requestId}`, orgId, content})];
+      return writeRequest(dependencies, transaction, request);
     });
 
     const {failedCount} = await deliverEmails(dependencies, emailIds);

@@ -6,7 +6,7 @@ import type {ServerMediaStore} from '../media/serverMediaStore';
 import type {Config} from './config';
 import type {Database} from './database';
 
-export interface Logger {
+interface Logger {
   info(message: string, fields?: object): void;
   warn(message: string, fields?: object): void;
   error(message: string, fields?: object): void;

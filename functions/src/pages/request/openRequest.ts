@@ -15,7 +15,7 @@ import type {PageRequest} from '../page';
 import {readTokenState, spendToken} from '../spentTokens';
 import type {RequestDetails} from './requestForm';
 
-export type RequestLinkState =
+type RequestLinkState =
   | {kind: 'closed' | 'reassigned' | 'expired' | 'spent'}
   | {kind: 'usable'; item: Item}
   | {kind: 'requested' | 'opened'; item: Item; request: ActionRequest};

@@ -3,6 +3,9 @@ import {reorderSurnameFirst} from '@postnook/domain/matching/personName';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/a|null|\\N)$/i;
 
+/** Longer than any field that is imported. It bounds the time that the patterns below can take on one cell. */
+const MAX_CELL_LENGTH = 1000;
+
 /** Returns a cell as one line of plain text, and an empty string for a placeholder such as "N/A". */
 export function cleanCell(cell: string): string {
   const text = cell
@@ -11,6 +14,7 @@ export function cleanCell(cell: string): string {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/[‘’]/g, "'")
     .trim()
+    .slice(0, MAX_CELL_LENGTH)
     // Spreadsheets keep "012" as text by writing ="012" or '012.
     .replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
   return PLACEHOLDER_PATTERN.test(text) ? '' : text;

@@ -169,3 +169,9 @@ test('any bytes give a roster or an invalid_roster error', () => {
 
   fc.assert(property, {seed: 1});
 });
+
+test('skips a row whose e-mail cell holds a million characters', () => {
+  const bytes = Buffer.from(`Name,Email\nAna Ruiz,ana@${'x.'.repeat(500_000)}\nLeo Park,leo@example.com`);
+
+  expect(parseRoster(bytes)).toMatchObject({recipients: [{name: 'Leo Park'}], skippedRows: [{rowNumber: 2}]});
+});
