@@ -1,0 +1,54 @@
+import {directionSchema} from '@postnook/domain/items/item';
+import {ATTENTION_FILTERS, getItemCriteria} from '@postnook/domain/items/itemFilter';
+import {itemStatusSchema} from '@postnook/domain/items/status';
+import {watchAlerts} from '@app/repositories/alerts';
+import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
+import {watchNewestEvent} from '@app/repositories/item';
+import {watchItemEvents} from '@app/repositories/itemHistory';
+import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
+import {watchNewestDrafts} from '@app/repositories/outbound';
+import {watchCollectableItems} from '@app/repositories/pickup';
+import {fetchClosedRecipientItems, watchOpenRecipientItems} from '@app/repositories/recipientItems';
+import {countUnresolvedRequests, watchUnresolvedRequests} from '@app/repositories/requests';
+import {fetchChangedRecipients, watchChangedRecipients} from '@app/repositories/roster';
+import {watchStaffUsers} from '@app/repositories/staff';
+import type {LiveSource} from '@app/firebase/documents';
+import type {RecordedClient} from '../testing/recordedBackend';
+import {waitForValue} from '../testing/waitForValue';
+
+const FILTER_CONTEXT = {now: Date.UTC(2026, 2, 10), staleDays: 7, timeZone: 'UTC'};
+const DATE_RANGE = {startDate: '2026-03-01', endDate: '2026-03-09'};
+
+/** Returns the criteria of every filter that the Packages list offers. */
+function listItemCriteria() {
+  return (['open', 'closed', 'all', ...itemStatusSchema.options, ...ATTENTION_FILTERS] as const).flatMap(status =>
+    [null, ...directionSchema.options].flatMap(direction =>
+      [null, DATE_RANGE].map(dateRange => getItemCriteria({status, direction, dateRange}, FILTER_CONTEXT)),
+    ),
+  );
+}
+
+/** Sends every query of the app's repositories. `client` is an admin's. */
+export async function runAppWorkload({scope, staffUser}: RecordedClient): Promise<void> {
+  const sources: LiveSource<unknown>[] = [
+    watchAlerts(scope, staffUser.id, {createdAfter: 0, maxCount: 1}),
+    watchBatchItems(scope, 'batch'),
+    watchOpenBatches(scope),
+    watchNewestEvent(scope),
+    watchItemEvents(scope, 'item'),
+    watchNewestDrafts(scope, 1),
+    watchCollectableItems(scope, 'recipient'),
+    watchOpenRecipientItems(scope, 'recipient'),
+    watchUnresolvedRequests(scope),
+    watchChangedRecipients(scope, 0),
+    watchStaffUsers(scope, true, 1),
+    ...listItemCriteria().map(criteria => watchItemList(scope, criteria).source),
+  ];
+  for (const source of sources) await waitForValue(source);
+
+  await createSearchIndex(scope).findItems(['token'], null, 1);
+  await createSearchIndex(scope).countItems(['token'], 1);
+  await fetchClosedRecipientItems(scope, 'recipient', null);
+  await countUnresolvedRequests(scope);
+  await fetchChangedRecipients(scope, 0);
+}
