@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import {spawnSync} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {rmSync} from 'node:fs';
+import {cp, mkdtemp} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {extractItemCallable} from '@postnook/domain/intake/callables';
+import {putMediaCallable} from '@postnook/domain/media/callables';
+import {notifyAllCallable} from '@postnook/domain/notifications/callables';
+import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
+import {z} from 'zod';
+import {callFunction} from '@app/firebase/callables';
+import {createFirebaseClient} from '@app/firebase/client';
+import {EMULATOR_FIREBASE_OPTIONS, connectToEmulators} from '../app/emulatorClient';
+import {LOOPBACK_HOST, PORTS} from '../config';
+import {EMULATOR_ENVIRONMENT, getLocalSettings} from '../functions/environment';
+import {createLocalDependencies} from '../functions/localDependencies';
+import {TEST_PASSWORD, createFixtures, readFixture} from '../testing/fixtures';
+import {getLinkUrls, openPage} from '../testing/pageClient';
+import {runCommand, runScript} from './lib/processes';
+import {startEmulators, startInbox, writeLocalSettings} from './lib/services';
+
+const inboxSchema = z.array(z.object({html: z.string(), to: z.array(z.object({address: z.string()}))}));
+
+/** Builds the deployable directory, and installs a copy where it cannot load the workspace's node_modules. */
+async function installBuild(): Promise<string> {
+  const projectDirectory = await mkdtemp(path.join(tmpdir(), 'postnook-deployment-'));
+  process.on('exit', () => rmSync(projectDirectory, {recursive: true, force: true}));
+  const functionsDirectory = path.join(projectDirectory, 'functions');
+
+  await runCommand(['npm', 'run', 'build:functions']);
+  // A developer's .env files configure a real project.
+  await cp('functions/dist', functionsDirectory, {
+    recursive: true,
+    filter: source => !path.basename(source).startsWith('.env'),
+  });
+  await runCommand(['npm', 'install', '--no-audit', '--no-fund'], {cwd: functionsDirectory});
+  return functionsDirectory;
+}
+
+function checkMissingSettings(functionsDirectory: string): void {
+  for (const name of Object.keys(getLocalSettings())) {
+    const {status, stderr} = spawnSync(process.execPath, ['--eval', "require('./').putMedia.run({data: {}})"], {
+      cwd: functionsDirectory,
+      env: {...EMULATOR_ENVIRONMENT, ...getLocalSettings(), [name]: undefined},
+      encoding: 'utf8',
+    });
+    assert.equal(status, 1);
+    assert.match(stderr, new RegExp(`Missing or invalid configuration: ${name} `));
+  }
+  console.log('Passed: each missing setting stops start-up with its name');
+}
+
+async function checkDelivery(): Promise<void> {
+  const fixtures = createFixtures(createLocalDependencies(), randomUUID());
+  const {staff} = await fixtures.addMailroom();
+  const recipient = await fixtures.addRecipient({name: 'Susan Klocko', unit: '18K'});
+  const client = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, inMemoryPersistence);
+  connectToEmulators(client, LOOPBACK_HOST);
+  await signInWithEmailAndPassword(client.auth, staff.email, TEST_PASSWORD);
+
+  const itemId = randomUUID();
+  const base64 = (await readFixture('labels/001.jpg')).toString('base64');
+  await callFunction(client.functions, putMediaCallable, {key: itemId, base64, mime: 'image/jpeg'});
+  await callFunction(client.functions, extractItemCallable, {
+    itemId,
+    direction: 'inbound',
+    batchId: null,
+    location: null,
+    takenBy: staff.id,
+    takenAt: Date.now(),
+  });
+  const item = await fixtures.getItem(itemId);
+  assert.equal(item?.trackingNumber, 'TBA310568030814');
+  assert.equal(item.recipientId, recipient.id);
+  console.log('Passed: a photo is uploaded, read and matched');
+
+  await callFunction(client.functions, notifyAllCallable, {scope: 'ready'});
+  const [email] = inboxSchema.parse(await (await fetch(`http://${LOOPBACK_HOST}:${PORTS.inbox}/api/email`)).json());
+  assert.ok(email, 'The inbox is empty');
+  assert.deepEqual(email.to, [{address: recipient.email}]);
+  console.log('Passed: the recipient is notified');
+
+  const [holdUrl] = getLinkUrls(email.html, 'Hold');
+  assert.ok(holdUrl, 'The e-mail has no Hold link');
+  await (await openPage(holdUrl)).submitForm('Ask to hold it');
+  assert.equal((await fixtures.listDocuments('actionRequests'))[0]?.type, 'hold');
+  console.log("Passed: the e-mail's Hold link opens a page that makes a request");
+}
+
+runScript(async () => {
+  const functionsDirectory = await installBuild();
+  checkMissingSettings(functionsDirectory);
+  await writeLocalSettings(functionsDirectory);
+  await Promise.all([startEmulators({functionsDirectory}), startInbox()]);
+  await checkDelivery();
+});
