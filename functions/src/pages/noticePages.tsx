@@ -35,7 +35,7 @@ export const ADDRESS_CHANGED_PAGE: Page = {
   title: 'This link went to an old address',
   icon: MailX,
   tone: 'warning',
-  content: <p>We now write to a different e-mail address. Use the latest e-mail there, or contact the mailroom.</p>,
+  content: <p>We now write to a different address. Use our latest message there, or contact the mailroom.</p>,
 };
 
 export const ARCHIVED_RECIPIENT_PAGE: Page = {
