@@ -54,6 +54,11 @@ export default defineConfig(
     languageOptions: {parserOptions: {projectService: true}},
     rules: {'@typescript-eslint/no-floating-promises': 'error', 'no-console': 'error'},
   },
+  {
+    files: ['{domain,mobile}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {'no-restricted-properties': ['error', {property: 'toSorted', message: 'Hermes may lack it; sort a copy.'}]},
+  },
   {files: ['**/*.{js,cjs}'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
 
   restrictImports(['domain/**'], [DEV_IMPORTS, SERVER_IMPORTS, APP_IMPORTS]),
