@@ -10,9 +10,9 @@ test.each([
   ['STARTTLS', '502 Not implemented', 'deferred'],
   ['AUTH PLAIN', '535 Wrong password', 'deferred'],
   ['MAIL FROM', '550 Sender is not verified', 'deferred'],
-  ['RCPT TO', '530 Authentication required', 'deferred'],
-  ['RCPT TO', '554 5.7.1 Relay access denied', 'deferred'],
-  ['DATA', '550-5.4.5 Daily sending quota exceeded', 'deferred'],
+  ['RCPT TO', '530 Authentication required', 'rejected'],
+  ['RCPT TO', '554 5.7.1 Relay access denied', 'rejected'],
+  ['DATA', '550-5.4.5 Daily sending quota exceeded', 'rejected'],
 ])('a reply to %s of "%s" is %s', (command, response, expectedReason) => {
   const error = {code: 'EENVELOPE', command, response, responseCode: parseInt(response, 10)};
 

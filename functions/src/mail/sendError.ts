@@ -14,22 +14,20 @@ const mailerErrorSchema = z.object({
 /** Every earlier command, from the greeting through the login to MAIL FROM, is the same for all messages. */
 const MESSAGE_COMMANDS = ['RCPT TO', 'DATA'];
 
-/** "Authentication required", and the enhanced codes (RFC 3463) for a policy such as relaying and for a sending quota. */
-const ACCOUNT_REFUSAL_PATTERN = /^(530|5\d\d[ -]5\.(7\.\d+|4\.5))\b/;
-
 /** The enhanced codes for an unknown address and for a full or disabled mailbox. */
 const MAILBOX_REFUSAL_PATTERN = /^5\d\d[ -]5\.[12]\./;
 
 export type SendFailure = Pick<EmailFailure, 'reason' | 'serverReply'>;
 
 /**
- * Only a 5xx reply about the message itself is `rejected`, and so final. One about Postnook's account is `deferred`,
- * so that the e-mails go out once the account is repaired. Any error without an SMTP reply is `unreachable`.
+ * Only a 5xx reply about the message itself is `rejected`, and so final. One to the login or the sender is
+ * `deferred`, so that the e-mails go out once the account is repaired.
+ * Any error without an SMTP reply is `unreachable`.
  */
 export function classifySendError(error: unknown): SendFailure {
   const {command = '', responseCode, response = ''} = mailerErrorSchema.safeParse(error).data ?? {};
   if (!responseCode) return {reason: 'unreachable', serverReply: null};
-  const isAboutMessage = MESSAGE_COMMANDS.includes(command) && !ACCOUNT_REFUSAL_PATTERN.test(response);
+  const isAboutMessage = MESSAGE_COMMANDS.includes(command);
   return {
     reason: responseCode >= 500 && isAboutMessage ? 'rejected' : 'deferred',
     serverReply: response.slice(0, MAX_SERVER_REPLY_LENGTH),
