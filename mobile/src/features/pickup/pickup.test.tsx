@@ -40,6 +40,13 @@ async function attestAndConfirm(itemCount) {
   await press(`Confirm pickup of ${itemCount}`);
 }
 
+async function captureSignature() {
+  await press('Signature', 'tab');
+  await press('Get signature');
+  await userEvent.press(screen.getByTestId('signature-pad'));
+  await press('Done');
+}
+
 async function enterWrongCodesElsewhere(mailroom, {id}) {
   const request = {recipientId: id, collectorId: id, code: WRONG_CODE};
   for (let index = 0; index < 5; index++) await mailroom.callAs(mailroom.admin.id, 'verifyPickupCode', request);
@@ -68,10 +75,7 @@ describe('proofs', () => {
     const {mailroom} = await setUpMailroom();
     const {services} = await launchApp(mailroom);
     await openPickup('Ana Ruiz');
-    await press('Signature', 'tab');
-    await press('Get signature');
-    await userEvent.press(screen.getByTestId('signature-pad'));
-    await press('Done');
+    await captureSignature();
     services.mediaStore.shouldFail = () => true;
     await press('Confirm pickup of 2');
     await screen.findByText(/^That did not work/);
@@ -81,6 +85,29 @@ describe('proofs', () => {
 
     await screen.findByText('2 packages picked up');
     expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([{method: 'signature'}]);
+  });
+
+  test("one collector's signature is no proof for another", async () => {
+    const {mailroom} = await setUpMailroom();
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await captureSignature();
+
+    await press(/^Leo Park/, 'radio');
+
+    expect(screen.getByText('Hand the phone to Leo Park to sign')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Add a proof to confirm'})).toBeDisabled();
+  });
+
+  test('going back asks before discarding a signature', async () => {
+    const {mailroom} = await setUpMailroom();
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await captureSignature();
+
+    await press('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a QR code takes one scan and one tap', async () => {

@@ -78,6 +78,7 @@ export const pickup = {
     note: 'Recorded under your name, {{name}}.',
   },
   confirm: 'Confirm pickup of {{count}}',
+  proofMissing: 'Add a proof to confirm',
   noneSelected: 'Tick the packages to collect',
   tooMany: 'Tick {{count}} or fewer at a time',
   success: {

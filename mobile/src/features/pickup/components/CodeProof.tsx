@@ -4,10 +4,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal} from 'react-native';
 import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
 import {CodeInput} from '@app/components/code-input';
+import {FullScreenModal} from '@app/components/full-screen-modal';
 import {Row} from '@app/components/layout';
 import {useRecipient} from '@app/hooks/useRoster';
 import type {CodeEntry} from '../hooks/useCodeEntry';
@@ -33,9 +32,7 @@ export function CodeProof({recipient, collector, entry, isSufficient}: CodeProof
 
   return (
     <>
-      <AppText variant="label" color="textSecondary" align="center">
-        {t('pickup.code.prompt')}
-      </AppText>
+      <CodeStatus entry={entry} isSufficient={isSufficient} />
       <CodeInput
         label={t('pickup.code.label')}
         value={entry.code}
@@ -43,7 +40,6 @@ export function CodeProof({recipient, collector, entry, isSufficient}: CodeProof
         isInvalid={entry.check?.result === 'wrong'}
         autoFocus={false}
       />
-      <CodeStatus entry={entry} isSufficient={isSufficient} />
       {!isSufficient && (
         <Row wrap justify="space-evenly">
           <AppButton
@@ -65,7 +61,7 @@ export function CodeProof({recipient, collector, entry, isSufficient}: CodeProof
         </Row>
       )}
       {isScanning && (
-        <Modal onRequestClose={() => setIsScanning(false)} statusBarTranslucent navigationBarTranslucent>
+        <FullScreenModal onClose={() => setIsScanning(false)}>
           <QrScanner
             title={t('pickup.scanner.title')}
             isRecipientAccepted={recipientId => getCodeHolderIds(collector, recipient).includes(recipientId)}
@@ -76,7 +72,7 @@ export function CodeProof({recipient, collector, entry, isSufficient}: CodeProof
             }}
             onClose={() => setIsScanning(false)}
           />
-        </Modal>
+        </FullScreenModal>
       )}
     </>
   );

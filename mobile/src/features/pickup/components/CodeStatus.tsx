@@ -6,6 +6,7 @@ import {ActivityIndicator} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
 import {Row} from '@app/components/layout';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {useTheme} from '@app/theme/ThemeContext';
 import type {ColorName} from '@app/theme/themes';
@@ -14,8 +15,10 @@ import type {CodeEntry} from '../hooks/useCodeEntry';
 /** Shows a spinner when it has no `icon`. */
 function StatusLine({icon: Icon, color, text}: {icon?: LucideIcon; color: ColorName; text: string}) {
   const {colors} = useTheme();
+  useAnnouncement(text);
+
   return (
-    <Row gap="xs" justify="center" role="alert" aria-live="polite" accessible>
+    <Row gap="xs" justify="center" accessible>
       {Icon ? <Icon size={18} color={colors[color]} /> : <ActivityIndicator color={colors[color]} />}
       <AppText weight="bold" color={color}>
         {text}
@@ -24,6 +27,7 @@ function StatusLine({icon: Icon, color, text}: {icon?: LucideIcon; color: ColorN
   );
 }
 
+/** The prompt, or the result that replaces it. It belongs above the input, where the keyboard cannot cover it. */
 export function CodeStatus({entry, isSufficient}: {entry: CodeEntry; isSufficient: boolean}) {
   const {t} = useTranslation();
   const {check, error} = entry;
@@ -44,7 +48,13 @@ export function CodeStatus({entry, isSufficient}: {entry: CodeEntry; isSufficien
       </>
     );
   }
-  if (!check || check.result === 'locked') return null;
+  if (!check || check.result === 'locked') {
+    return (
+      <AppText variant="label" color="textSecondary" align="center">
+        {t('pickup.code.prompt')}
+      </AppText>
+    );
+  }
 
   const problem = check.result === 'accepted' ? 'notCovered' : check.result;
   const text = t(`pickup.code.${problem}`, {count: check.lock.remainingAttemptCount});

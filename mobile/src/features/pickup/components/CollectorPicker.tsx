@@ -7,6 +7,9 @@ import {Touchable} from '@app/components/touchable';
 import type {PickupSelection} from '../hooks/usePickupSelection';
 import {useStyles} from './styles';
 
+/** A longer name takes a row of its own; in half a row it would break inside a word. */
+const MAX_HALF_WIDTH_NAME_LENGTH = 20;
+
 export function CollectorPicker({recipient, selection}: {recipient: Recipient; selection: PickupSelection}) {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -23,7 +26,11 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
               aria-checked={isChecked}
               label={`${person.name}, ${roleText}`}
               onPress={() => selection.setCollectorId(person.id)}
-              style={[styles.collector, isChecked && styles.checkedCollector]}
+              style={[
+                styles.collector,
+                person.name.length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidthCollector,
+                isChecked && styles.checkedCollector,
+              ]}
             >
               <AppText weight="bold">{person.name}</AppText>
               <AppText variant="caption" color="textSecondary">

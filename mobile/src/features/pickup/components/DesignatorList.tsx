@@ -1,3 +1,4 @@
+import {getFirstName} from '@postnook/domain/notifications/template';
 import type {Collector} from '@postnook/domain/pickups/eligibility';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -5,7 +6,7 @@ import {Avatar} from '@app/components/avatar';
 import {ListCard} from '@app/components/card';
 import {ListRow} from '@app/components/list-row';
 import {Section} from '@app/components/section';
-import {formatRecipientDetails, getFirstName} from '@app/utils/format';
+import {formatRecipientDetails} from '@app/utils/format';
 
 /** Links to the pickups of the people who designated `collector`, other than `excludedId`. */
 export function DesignatorList({collector, excludedId}: {collector: Collector; excludedId: string}) {

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/app-text';
 import {IconTile} from '@app/components/icon-tile';
 import {Column, Row} from '@app/components/layout';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useNow} from '@app/hooks/useNow';
 import {useStyles} from './styles';
 
@@ -13,6 +14,7 @@ import {useStyles} from './styles';
 export function LockCountdown({startsAt, durationMs}: {startsAt: number; durationMs: number}) {
   const styles = useStyles();
   const {t} = useTranslation();
+  useAnnouncement(t('pickup.code.locked'));
   const elapsedMs = Math.max(0, useNow(SECOND_MS) - startsAt);
   const duration = formatInTimeZone(Math.max(0, durationMs - elapsedMs), 'UTC', 'm:ss');
 
@@ -21,9 +23,7 @@ export function LockCountdown({startsAt, durationMs}: {startsAt: number; duratio
       <Row gap="sm">
         <IconTile icon={Lock} tone="danger" />
         <Column fill>
-          <AppText weight="bold" role="alert" aria-live="polite">
-            {t('pickup.code.locked')}
-          </AppText>
+          <AppText weight="bold">{t('pickup.code.locked')}</AppText>
         </Column>
         <AppText
           variant="display"

@@ -9,6 +9,7 @@ import {AppText} from '@app/components/app-text';
 import {Avatar} from '@app/components/avatar';
 import {Column, Row} from '@app/components/layout';
 import {Screen} from '@app/components/screen';
+import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {usePickupSelection} from '../hooks/usePickupSelection';
 import {useProofDraft} from '../hooks/useProofDraft';
@@ -45,18 +46,21 @@ export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, in
   const selectedCount = selectedItems.length;
   const isWaitingForColleagues = selection.isBusinessPickup && !selection.colleagueItemsQuery.data;
 
-  function getSelectionProblem(): string | null {
+  /** The proof is often below the visible area, so the disabled button says what is missing. */
+  function getDisabledReason(): string | null {
     if (selectedCount === 0) return t('pickup.noneSelected');
-    return selectedCount > MAX_PICKUP_ITEM_COUNT ? t('pickup.tooMany', {count: MAX_PICKUP_ITEM_COUNT}) : null;
+    if (selectedCount > MAX_PICKUP_ITEM_COUNT) return t('pickup.tooMany', {count: MAX_PICKUP_ITEM_COUNT});
+    if (completeProof) return null;
+    return t(proofDraft.codeEntry.isVerifying ? 'pickup.code.checking' : 'pickup.proofMissing');
   }
 
-  const selectionProblem = getSelectionProblem();
+  const disabledReason = getDisabledReason();
   const confirmButton = (
     <AppButton
-      label={selectionProblem ?? t('pickup.confirm', {count: selectedCount})}
-      icon={Check}
+      label={disabledReason ?? t('pickup.confirm', {count: selectedCount})}
+      icon={disabledReason ? undefined : Check}
       requiresConnection
-      disabled={selectionProblem !== null || isWaitingForColleagues || !completeProof}
+      disabled={disabledReason !== null || isWaitingForColleagues}
       isLoading={isPending}
       onPress={() => completeProof && recordPickup({collector, items: selectedItems, proof: completeProof})}
     />
@@ -85,6 +89,7 @@ export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, in
       {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}
       {items.length > 0 && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
       <DesignatorList collector={collector} excludedId={recipient.id} />
+      <UnsavedChangesGuard isDirty={proofDraft.hasEvidence} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {ListCard} from '@app/components/card';
+import {Row} from '@app/components/layout';
 import {Screen} from '@app/components/screen';
 import {SuccessHeader} from '@app/components/success-header';
 import {joinParts} from '@app/utils/format';
@@ -21,15 +22,16 @@ export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup
   const {collector, items, proof} = pickup;
 
   const footer = (
-    <>
-      <AppButton label={t('common.done')} onPress={() => navigation.goBack()} />
+    <Row gap="xs" align="stretch">
       <AppButton
         label={t('pickup.success.next')}
         icon={ScanQrCode}
         variant="secondary"
         onPress={() => navigation.dispatch(StackActions.replace('PickupStart'))}
+        style={styles.footerButton}
       />
-    </>
+      <AppButton label={t('common.done')} onPress={() => navigation.goBack()} style={styles.footerButton} />
+    </Row>
   );
 
   return (

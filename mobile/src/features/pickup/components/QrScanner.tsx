@@ -2,9 +2,9 @@ import {parseQrPayload, type QrPayload} from '@postnook/domain/pickups/qrPayload
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {CameraScreen} from '@app/components/camera-screen';
 import {Notice} from '@app/components/notice';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {playHaptic} from '@app/utils/haptics';
 
 interface QrScannerProps {
@@ -28,6 +28,7 @@ export function QrScanner({
   const {t} = useTranslation();
   const hasScannedRef = useRef(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useAnnouncement(errorMessage);
 
   function handleBarcode(text: string): void {
     if (hasScannedRef.current) return;
@@ -50,11 +51,7 @@ export function QrScanner({
       onBarcode={handleBarcode}
       onClose={onClose}
     >
-      {errorMessage && (
-        <View role="alert" accessible>
-          <Notice tone="danger" icon={CircleAlert} title={errorMessage} />
-        </View>
-      )}
+      {errorMessage && <Notice tone="danger" icon={CircleAlert} title={errorMessage} />}
       {children}
     </CameraScreen>
   );

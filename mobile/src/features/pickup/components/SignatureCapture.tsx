@@ -3,9 +3,10 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {View} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
+import {FullScreenModal} from '@app/components/full-screen-modal';
 import {IconButton} from '@app/components/icon-button';
 import {Column} from '@app/components/layout';
 import {Screen} from '@app/components/screen';
@@ -32,7 +33,7 @@ export function SignatureCapture({statement, onCapture, onClose}: SignatureCaptu
   }
 
   return (
-    <Modal onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
+    <FullScreenModal onClose={onClose}>
       <Screen
         title={t('pickup.signature.padTitle')}
         headerLeft={<IconButton icon={X} color="onDark" label={t('common.close')} onPress={onClose} />}
@@ -64,6 +65,6 @@ export function SignatureCapture({statement, onCapture, onClose}: SignatureCaptu
           />
         </Column>
       </Screen>
-    </Modal>
+    </FullScreenModal>
   );
 }

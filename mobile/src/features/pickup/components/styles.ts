@@ -14,6 +14,7 @@ export const useStyles = createStylesHook(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  fullWidthCollector: {flexBasis: '100%'},
   // The padding gives back the thicker border's width, so that the text does not move.
   checkedCollector: {
     borderWidth: 2,
@@ -21,6 +22,7 @@ export const useStyles = createStylesHook(({colors}) => ({
     paddingHorizontal: space.sm - 1,
     paddingVertical: space.xs - 1,
   },
+  footerButton: {flex: 1, paddingHorizontal: space.xs},
   countdown: {flexShrink: 0, fontVariant: ['tabular-nums']},
   preview: {height: 160, borderRadius: radius.thumbnail, backgroundColor: colors.muted},
   paper: {backgroundColor: colors.paper},

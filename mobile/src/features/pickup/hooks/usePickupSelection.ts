@@ -21,9 +21,14 @@ export function usePickupSelection(recipient: Recipient, ownItems: Item[], initi
   const {recipientsById} = useRoster();
   const {collectors, colleagues} = useMemo(() => {
     const roster = [...recipientsById.values()];
+    const allowedCollectors = listCollectors(recipient, roster);
+    // Comparing every business name is slow on a large roster, and only a business pickup needs the result.
+    const hasBusinessCollector = allowedCollectors.some(candidate => canCollectForBusiness(candidate, recipient));
     return {
-      collectors: listCollectors(recipient, roster),
-      colleagues: roster.filter(person => person.id !== recipient.id && isSameBusiness(person, recipient)),
+      collectors: allowedCollectors,
+      colleagues: hasBusinessCollector
+        ? roster.filter(person => person.id !== recipient.id && isSameBusiness(person, recipient))
+        : [],
     };
   }, [recipient, recipientsById]);
 

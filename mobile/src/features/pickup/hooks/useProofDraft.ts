@@ -15,11 +15,16 @@ export interface Evidence {
   mime: 'image/jpeg' | 'image/png';
 }
 
+type EvidenceByMethod = Partial<Record<EvidenceMethod, Evidence>>;
+
 export type CompleteProof = {method: 'code'; code: string} | {method: 'attestation'} | Evidence;
 
 const EVIDENCE_MIME_TYPES = {photo: 'image/jpeg', signature: 'image/png'} as const;
 
-/** Holds the input of every proof method, so that switching between them loses nothing. */
+/**
+ * Holds the input of every proof method, so that switching between them loses nothing. A photo, a signature and an
+ * attestation count only for the collector they were given for.
+ */
 export function useProofDraft(
   recipientId: string,
   {collector, addressees}: PickupSelection,
@@ -29,11 +34,12 @@ export function useProofDraft(
   const collectorId = collector.person.id;
   const codeEntry = useCodeEntry({recipientId, collectorId}, initialCode);
   const [method, setMethod] = useState<ProofMethod>('code');
-  const [evidenceByMethod, setEvidenceByMethod] = useState<Partial<Record<EvidenceMethod, Evidence>>>({});
+  const [evidenceByCollectorId, setEvidenceByCollectorId] = useState<Record<string, EvidenceByMethod>>({});
   const [attestedCollectorId, setAttestedCollectorId] = useState<string | null>(null);
 
   const {check, code} = codeEntry;
   const isCodeSufficient = check?.result === 'accepted' && doesCodeCover(check.holderId, collector, addressees);
+  const evidenceByMethod = evidenceByCollectorId[collectorId] ?? {};
   const isAttested = attestedCollectorId === collectorId;
 
   function getCompleteProof(): CompleteProof | undefined {
@@ -44,7 +50,10 @@ export function useProofDraft(
 
   function setEvidence(evidenceMethod: EvidenceMethod, base64: string): void {
     const evidence = {method: evidenceMethod, key: createId(), base64, mime: EVIDENCE_MIME_TYPES[evidenceMethod]};
-    setEvidenceByMethod(previous => ({...previous, [evidenceMethod]: evidence}));
+    setEvidenceByCollectorId(previous => ({
+      ...previous,
+      [collectorId]: {...previous[collectorId], [evidenceMethod]: evidence},
+    }));
   }
 
   return {
@@ -53,6 +62,7 @@ export function useProofDraft(
     codeEntry,
     isCodeSufficient,
     evidenceByMethod,
+    hasEvidence: Object.keys(evidenceByCollectorId).length > 0,
     setEvidence,
     isAttested,
     toggleAttestation: () => setAttestedCollectorId(isAttested ? null : collectorId),
