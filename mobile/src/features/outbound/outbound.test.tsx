@@ -1,4 +1,4 @@
-import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {createMailroom, fillIn, launchApp, press, testCamera} from '@postnook/dev/app/testing/launchApp';
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 const LABEL = {
@@ -81,6 +81,20 @@ test('a label photographed offline becomes a draft on reconnection', async () =>
   await act(() => device.setOnline(true));
 
   expect(await screen.findByRole('button', {name: 'Drafts (1)'})).toBeOnTheScreen();
+});
+
+test('the review ends when its refused photo is discarded', async () => {
+  await openCamera();
+  testCamera.photoUri = 'dev/fixtures/labels/recipients.csv';
+  await press('Take photo');
+  await press('See waiting photos');
+  await press('Discard');
+  await press('Discard photo');
+  await screen.findByText('Everything is uploaded');
+
+  await press('Back');
+
+  expect(await screen.findByText('Its photo was discarded before it uploaded.')).toBeOnTheScreen();
 });
 
 test('a removed draft is voided', async () => {

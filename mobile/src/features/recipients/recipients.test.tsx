@@ -52,6 +52,17 @@ test('finds a recipient by e-mail address', async () => {
   expect(screen.queryByText('Leo Park')).not.toBeOnTheScreen();
 });
 
+test('offers to add a recipient when a search finds nobody', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({name: 'Ana Ruiz'});
+  await openRecipients(mailroom);
+  await fillIn('Name, unit, business or e-mail', 'zebra');
+
+  await press('Add recipient');
+
+  expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
+});
+
 test('shows an edit on the recipient', async () => {
   const mailroom = await createMailroom();
   await mailroom.addRecipient({unit: '4B'});

@@ -29,6 +29,7 @@ export const outbound = {
     zoom: 'Zoom in on the label',
     removedTitle: 'Draft removed',
     removedMessage: '{{name}} removed it. Nobody was e-mailed.',
+    photoDiscarded: 'Its photo was discarded before it uploaded.',
     senderTitle: 'Who is sending it?',
     findSender: 'Find the sender',
     findOtherSender: 'Someone else',

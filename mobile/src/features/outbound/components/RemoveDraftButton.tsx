@@ -1,17 +1,15 @@
-import {changeItemsCallable} from '@postnook/domain/items/callables';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '@app/components/confirm-sheet';
 import {IconButton} from '@app/components/icon-button';
-import {useServices} from '@app/hooks/contexts';
-import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 
 export function RemoveDraftButton({itemId}: {itemId: string}) {
   const {t} = useTranslation();
-  const {createId} = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const {mutate, isPending} = useCallableMutation(changeItemsCallable, {onSettled: () => setIsConfirming(false)});
+  const closeConfirmation = () => setIsConfirming(false);
+  const {changeItems, pendingAction} = useChangeItemsMutation(closeConfirmation);
 
   return (
     <>
@@ -23,14 +21,14 @@ export function RemoveDraftButton({itemId}: {itemId: string}) {
       />
       <ConfirmSheet
         isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        onClose={closeConfirmation}
         title={t('outbound.review.removeTitle')}
         message={t('outbound.review.removeMessage')}
         confirmLabel={t('common.remove')}
         isDestructive
         requiresConnection
-        isLoading={isPending}
-        onConfirm={() => mutate({changeId: createId(), itemIds: [itemId], change: {action: 'remove'}})}
+        isLoading={pendingAction === 'remove'}
+        onConfirm={() => changeItems([{id: itemId}], {action: 'remove'})}
       />
     </>
   );

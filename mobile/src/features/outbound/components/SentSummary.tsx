@@ -14,22 +14,29 @@ import {Screen} from '@app/components/screen';
 import {StatusPill} from '@app/components/status-pill';
 import {SuccessHeader} from '@app/components/success-header';
 import {useRecipient} from '@app/hooks/useRoster';
+import {useStyles} from './styles';
 
 export function SentSummary({item}: {item: Item}) {
+  const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const name = useRecipient(item.recipientId)?.name ?? t('common.fields.senderName');
 
   const footer = (
-    <>
-      <AppButton label={t('common.done')} onPress={() => navigation.dispatch(StackActions.popToTop())} />
+    <Row gap="xs" align="stretch">
       <AppButton
         label={t('outbound.sent.next')}
         icon={Camera}
         variant="secondary"
         onPress={() => navigation.dispatch(StackActions.popTo('Outbound'))}
+        style={styles.footerButton}
       />
-    </>
+      <AppButton
+        label={t('common.done')}
+        onPress={() => navigation.dispatch(StackActions.popToTop())}
+        style={styles.footerButton}
+      />
+    </Row>
   );
 
   return (

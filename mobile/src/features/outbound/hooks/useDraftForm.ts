@@ -19,13 +19,13 @@ export function useDraftForm(item: Item) {
       details: getEnteredDetails(values),
     });
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: updateItem,
     onSuccess: () => showToast('success', t('outbound.review.draftSaved')),
     onError: showErrorToast,
   });
 
-  const sending = useMutation({
+  const sendMutation = useMutation({
     async mutationFn(values: ItemFormValues) {
       await updateItem(values);
       await backend.call(changeItemsCallable, {
@@ -40,7 +40,7 @@ export function useDraftForm(item: Item) {
   const reportInvalidFields = () => showToast('error', t('intake.edit.checkFields'));
 
   function submitAsSent(values: ItemFormValues): void {
-    if (values.recipientId) return sending.mutate(values);
+    if (values.recipientId) return sendMutation.mutate(values);
     const message = t('outbound.review.senderRequired');
     form.setError('recipientId', {message});
     // The sender may have scrolled out of view.
@@ -50,10 +50,10 @@ export function useDraftForm(item: Item) {
   return {
     control: form.control,
     isDirty,
-    isSaving: saving.isPending,
-    isSaved: saving.isSuccess,
-    isSending: sending.isPending,
-    saveDraft: () => void form.handleSubmit(values => saving.mutate(values), reportInvalidFields)(),
+    isSaving: saveMutation.isPending,
+    isSaved: saveMutation.isSuccess,
+    isSending: sendMutation.isPending,
+    saveDraft: () => void form.handleSubmit(values => saveMutation.mutate(values), reportInvalidFields)(),
     markSent: () => void form.handleSubmit(submitAsSent, reportInvalidFields)(),
   };
 }

@@ -16,6 +16,9 @@ export function OutboundReviewScreen({navigation, route}: ScreenProps<'OutboundR
   const {data: item, error, retry, updatedAt} = useItemQuery(itemId);
   const capture = useCaptures().find(({id}) => id === itemId);
   const [isManualEntry, setIsManualEntry] = useState(false);
+  // A capture leaves the queue both when it is uploaded and when it is discarded after a refusal.
+  const [wasRefused, setWasRefused] = useState(false);
+  if (capture && wasRefused !== (capture.refusalCode !== null)) setWasRefused(!wasRefused);
 
   if (item?.status === 'sent') return <SentSummary item={item} />;
   if (item?.status === 'draft' && (item.extractionStatus !== 'pending' || isManualEntry)) {
@@ -23,12 +26,17 @@ export function OutboundReviewScreen({navigation, route}: ScreenProps<'OutboundR
   }
 
   function renderPlaceholder() {
-    if (item && item.status !== 'draft') {
+    const isPhotoDiscarded = wasRefused && !capture && !item;
+    if (isPhotoDiscarded || (item && item.status !== 'draft')) {
       return (
         <EmptyState
           icon={FileX}
           title={t('outbound.review.removedTitle')}
-          message={t('outbound.review.removedMessage', {name: item.closedByName ?? ''})}
+          message={
+            item
+              ? t('outbound.review.removedMessage', {name: item.closedByName ?? ''})
+              : t('outbound.review.photoDiscarded')
+          }
           action={{label: t('common.done'), onPress: () => navigation.goBack()}}
         />
       );

@@ -13,8 +13,8 @@ import {useStyles} from './ButtonRow.styles';
 import {COMMAND_ICONS} from './commandIcons';
 
 const DESTRUCTIVE_COMMANDS: ItemCommand[] = ['return_to_sender', 'discard', 'remove'];
-/** Its label is too long to share the row with two other buttons. */
-const WIDE_COMMAND: ItemCommand = 'tell_in_person';
+/** On a small phone, these labels are too long to share the row with two other buttons. */
+const WIDE_COMMANDS: ItemCommand[] = ['tell_in_person', 'release'];
 
 /** The commands that the item allows: the main one, one or two beside More, and the rest in a sheet. */
 export function CommandBar({item, commands}: {item: Item; commands: ItemCommands}) {
@@ -22,9 +22,12 @@ export function CommandBar({item, commands}: {item: Item; commands: ItemCommands
   const {t} = useTranslation();
   const {pendingCommand, runCommand} = commands;
   // After a failed e-mail, Resend is on the notice that explains the failure.
-  const [mainCommand, ...others] = getItemCommands(item).filter(command => command !== 'resend' || !item.emailFailure);
-  const rowCommands = others.slice(0, others[0] === WIDE_COMMAND ? 1 : 2);
-  const sheetCommands = others.slice(rowCommands.length);
+  const [mainCommand, ...otherCommands] = getItemCommands(item).filter(
+    command => command !== 'resend' || !item.emailFailure,
+  );
+  const hasWideCommand = otherCommands.slice(0, 2).some(command => WIDE_COMMANDS.includes(command));
+  const rowCommands = otherCommands.slice(0, hasWideCommand ? 1 : 2);
+  const sheetCommands = otherCommands.slice(rowCommands.length);
 
   const getButtonProps = (command: ItemCommand) => ({
     label: t(`packages.commands.${command}`),

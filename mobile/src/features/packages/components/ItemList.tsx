@@ -1,3 +1,4 @@
+import {getCalendarDate, getDayRange} from '@postnook/domain/shared/time';
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
@@ -27,12 +28,18 @@ interface ItemListProps extends Pick<
   selection?: ItemSelection;
 }
 
+/** Converts time zones once a day instead of once an item, because each conversion is a native call in Hermes. */
 function insertDayHeadings(items: Item[], timeZone: string, now: number): ListEntry[] {
-  const days = items.map(item => formatDay(item.receivedAt, timeZone, now));
-  return items.flatMap((item, index) => {
-    const day = days[index];
-    return day && day !== days[index - 1] ? [day, item] : [item];
-  });
+  const entries: ListEntry[] = [];
+  let dayStart = Infinity;
+  for (const item of items) {
+    if (item.receivedAt < dayStart) {
+      dayStart = getDayRange(getCalendarDate(item.receivedAt, timeZone), timeZone).start;
+      entries.push(formatDay(item.receivedAt, timeZone, now));
+    }
+    entries.push(item);
+  }
+  return entries;
 }
 
 /** A long press starts a selection, during which a tap selects instead of opening. Closed items have no bulk action. */

@@ -18,7 +18,7 @@ import {useItemTitle} from '@app/components/item-row/useItemTitle';
 import {ItemPills} from '@app/components/item-row/ItemPills';
 import {useStyles} from './ItemSummaryCard.styles';
 
-/** A longer value takes a row of its own. */
+/** A longer value takes a row of its own, after the shorter ones so that their grid has no gaps. */
 const MAX_HALF_WIDTH_LENGTH = 20;
 
 const LABEL_FIELDS: LabelFieldName[] = [
@@ -42,7 +42,7 @@ function LabelPhoto({photoKey}: {photoKey: string}) {
   const navigation = useNavigation();
   return (
     <Touchable label={t('packages.detail.openPhoto')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
-      <MediaImage mediaKey={photoKey} style={styles.photo} />
+      <MediaImage mediaKey={photoKey} contentPosition={{top: '30%'}} style={styles.photo} />
       <View style={styles.zoomBadge}>
         <Maximize2 size={16} color={colors.onDark} />
       </View>
@@ -68,7 +68,9 @@ export function ItemSummaryCard({item}: {item: Item}) {
     {label: t('packages.detail.lastShelf'), value: isClosed ? item.location : null},
     {label: t('packages.detail.forwardedTo'), value: item.forwardAddress},
     {label: t('packages.detail.notes'), value: item.notes},
-  ].flatMap(({label, value}) => (value ? [{label, value}] : []));
+  ]
+    .flatMap(({label, value}) => (value ? [{label, value, isLong: value.length > MAX_HALF_WIDTH_LENGTH}] : []))
+    .sort((first, second) => Number(first.isLong) - Number(second.isLong));
 
   return (
     <Card style={styles.card}>
@@ -94,8 +96,8 @@ export function ItemSummaryCard({item}: {item: Item}) {
           <>
             <Divider />
             <Row wrap gap="sm" align="flex-start">
-              {fields.map(({label, value}) => (
-                <View key={label} style={value.length > MAX_HALF_WIDTH_LENGTH ? styles.fullField : styles.halfField}>
+              {fields.map(({label, value, isLong}) => (
+                <View key={label} style={isLong ? styles.fullField : styles.halfField}>
                   <AppText variant="caption" color="textSecondary">
                     {label}
                   </AppText>

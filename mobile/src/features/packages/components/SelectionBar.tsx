@@ -20,16 +20,16 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
   const {t} = useTranslation();
   const [openSheet, setOpenSheet] = useState<BulkCommand | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const notifyAll = useNotifyAllMutation();
+  const notifyMutation = useNotifyAllMutation();
   const {changeItems, pendingAction} = useChangeItemsMutation(selection.stop);
-  const pendingCommand = notifyAll.isPending ? 'notify' : pendingAction;
+  const pendingCommand = notifyMutation.isPending ? 'notify' : pendingAction;
   const getItemsFor = (command: ItemCommand) => selection.selectedItems.filter(item => isCommandAllowed(item, command));
   const returnableItems = getItemsFor('return_to_sender');
 
   function runCommand(command: BulkCommand): void {
     if (command !== 'notify') return setOpenSheet(command);
     const itemIds = getItemsFor('notify').map(item => item.id);
-    notifyAll.mutate({scope: 'items', itemIds}, {onSuccess: selection.stop});
+    notifyMutation.mutate({scope: 'items', itemIds}, {onSuccess: selection.stop});
   }
 
   return (

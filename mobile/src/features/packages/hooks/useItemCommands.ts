@@ -22,16 +22,16 @@ export function useItemCommands(item: Item) {
   const closeSheet = () => setOpenSheet(null);
 
   const {changeItems, pendingAction} = useChangeItemsMutation(closeSheet);
-  const notifyAll = useNotifyAllMutation();
-  const updateItem = useCallableMutation(updateItemCallable);
-  const resend = useCallableMutation(resendNotificationCallable, {
+  const notifyMutation = useNotifyAllMutation();
+  const updateMutation = useCallableMutation(updateItemCallable);
+  const resendMutation = useCallableMutation(resendNotificationCallable, {
     onSuccess({sentCount, failedCount}) {
       if (failedCount > 0) showToast('error', t('common.notified.failed', {count: failedCount}));
       else
         showToast(sentCount > 0 ? 'success' : 'info', t(sentCount > 0 ? 'packages.resent' : 'packages.resendQueued'));
     },
   });
-  const logAgain = useCallableMutation(logItemAgainCallable, {
+  const logAgainMutation = useCallableMutation(logItemAgainCallable, {
     onSuccess({itemId}) {
       closeSheet();
       showToast('success', t('packages.loggedAgain'));
@@ -42,9 +42,9 @@ export function useItemCommands(item: Item) {
   function runCommand(command: ItemCommand): void {
     const {id: itemId, recipientId} = item;
     closeSheet();
-    if (command === 'notify') notifyAll.mutate({scope: 'items', itemIds: [itemId]});
+    if (command === 'notify') notifyMutation.mutate({scope: 'items', itemIds: [itemId]});
     else if (command === 'resend')
-      resend.mutate({emailId: resend.isError ? resend.variables.emailId : createId(), itemId});
+      resendMutation.mutate({emailId: resendMutation.isError ? resendMutation.variables.emailId : createId(), itemId});
     else if (command === 'tell_in_person' || command === 'release') changeItems([item], {action: command});
     else if (command === 'pick_up' && recipientId) navigation.navigate('Pickup', {recipientId});
     else if (command === 'mark_sent' && !recipientId) navigation.navigate('OutboundReview', {itemId});
@@ -52,10 +52,10 @@ export function useItemCommands(item: Item) {
   }
 
   function getPendingCommand(): ItemCommand | null {
-    if (notifyAll.isPending) return 'notify';
-    if (resend.isPending) return 'resend';
-    if (logAgain.isPending) return 'log_again';
-    if (updateItem.isPending) return item.recipientId ? 'change_recipient' : 'set_recipient';
+    if (notifyMutation.isPending) return 'notify';
+    if (resendMutation.isPending) return 'resend';
+    if (logAgainMutation.isPending) return 'log_again';
+    if (updateMutation.isPending) return item.recipientId ? 'change_recipient' : 'set_recipient';
     return pendingAction;
   }
 
@@ -66,9 +66,9 @@ export function useItemCommands(item: Item) {
     runCommand,
     pendingCommand: getPendingCommand(),
     applyChange: (change: StaffChange) => changeItems([item], change),
-    logAgain: () => logAgain.mutate({itemId: createId(), closedItemId: item.id}),
+    logAgain: () => logAgainMutation.mutate({itemId: createId(), closedItemId: item.id}),
     setRecipient: ({id: recipientId, name}: Recipient) =>
-      updateItem.mutate(
+      updateMutation.mutate(
         {itemId: item.id, recipientId},
         {onSuccess: () => showToast('success', t('packages.recipientSet', {name}))},
       ),

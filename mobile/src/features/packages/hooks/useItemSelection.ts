@@ -26,7 +26,7 @@ export function useItemSelection(items: Item[]) {
     }, [isActive]),
   );
 
-  function select(nextItems: Item[]): void {
+  function selectItems(nextItems: Item[]): void {
     if (nextItems.length > MAX_CHANGE_ITEM_COUNT) {
       showToast('info', t('packages.selection.limit', {count: MAX_CHANGE_ITEM_COUNT}));
     }
@@ -37,11 +37,13 @@ export function useItemSelection(items: Item[]) {
     isActive,
     canStart: openItems.length > 0,
     selectedItems,
-    start: () => select([]),
+    start: () => selectItems([]),
     stop: () => setSelectedIds(null),
-    selectAll: () => select(openItems),
+    selectAll: () => selectItems(openItems),
     toggle: (item: Item) =>
-      select(selectedItems.includes(item) ? selectedItems.filter(other => other !== item) : [...selectedItems, item]),
+      selectItems(
+        selectedItems.includes(item) ? selectedItems.filter(other => other !== item) : [...selectedItems, item],
+      ),
   };
 }
 

@@ -40,6 +40,17 @@ test('a package from another phone appears at once', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a heading starts each day of the organisation’s time zone', async () => {
+  const mailroom = await createMailroom({timeZone: 'Pacific/Auckland'});
+  const times = ['2024-03-02T10:59:00Z', '2024-03-01T11:00:00Z', '2024-03-01T10:59:00Z'];
+  await Promise.all(times.map(time => mailroom.addItem({receivedAt: Date.parse(time)})));
+
+  await openPackages(mailroom);
+
+  const headings = await screen.findAllByRole('heading', {name: /Mar 2024$/});
+  expect(headings.map(heading => heading.props.children)).toEqual(['2 Mar 2024', '1 Mar 2024']);
+});
+
 test.each([
   [/^Status/, 'Any status', 'button', ['Ana', 'Ben', 'Cy', 'Dee', 'Eve']],
   [/^Status/, 'Removed', 'button', ['Fay']],

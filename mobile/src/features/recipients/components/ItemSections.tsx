@@ -1,17 +1,15 @@
+import {getFirstName} from '@postnook/domain/notifications/template';
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
 import {Card} from '@app/components/card';
 import {ItemRow} from '@app/components/item-row';
-import {Notice} from '@app/components/notice';
 import {Section} from '@app/components/section';
 import {SkeletonList} from '@app/components/skeleton';
+import {CardPlaceholder} from '@app/features/packages/components/CardPlaceholder';
 import type {QueryResult} from '@app/hooks/queryResult';
-import {getErrorMessage} from '@app/i18n/getErrorMessage';
-import {getFirstName} from '@app/utils/format';
 import {useClosedItemsQuery} from '../hooks/useRecipientItemsQuery';
 
 function ItemRows({items}: {items: Item[]}) {
@@ -19,12 +17,10 @@ function ItemRows({items}: {items: Item[]}) {
 }
 
 function LoadError({error, onRetry}: {error: Error; onRetry: () => void}) {
-  const {t} = useTranslation();
   return (
-    <>
-      <Notice tone="danger" icon={CloudAlert} title={t('common.loadFailed')} message={getErrorMessage(error)} />
-      <AppButton variant="secondary" size="compact" label={t('common.retry')} onPress={onRetry} />
-    </>
+    <Card>
+      <CardPlaceholder error={error} onRetry={onRetry} />
+    </Card>
   );
 }
 

@@ -7,6 +7,7 @@ import {AppButton} from '@app/components/app-button';
 import {FormTextField} from '@app/components/form-text-field';
 import {Screen} from '@app/components/screen';
 import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
 import {useRecipient, useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';
 import {showErrorToast} from '@app/utils/toast';
@@ -68,9 +69,7 @@ export function RecipientFormScreen({route}: ScreenProps<'RecipientForm'>) {
         name="email"
         label={t('recipients.fields.email')}
         hint={t('recipients.form.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         autoComplete="off"
       />
       <FormTextField

@@ -3,5 +3,4 @@ import {space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(() => ({
   search: {paddingHorizontal: space.page, paddingTop: space.md},
-  list: {paddingHorizontal: space.page, paddingBottom: space.md},
 }));

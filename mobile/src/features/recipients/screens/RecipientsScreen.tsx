@@ -4,14 +4,14 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {Chip, ChipBar} from '@app/components/chip';
 import {EmptyState} from '@app/components/empty-state';
 import {IconButton} from '@app/components/icon-button';
-import {Screen} from '@app/components/screen';
+import {Screen, useListContentStyle} from '@app/components/screen';
 import {SearchField} from '@app/components/search-field';
 import {useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';
@@ -24,13 +24,21 @@ import {useStyles} from './RecipientsScreen.styles';
 export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const contentStyle = useListContentStyle();
   const {isLoaded, recipientsById} = useRoster();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<'current' | 'archived'>('current');
-  const query = text.trim();
+  // The list can hold tens of thousands of rows, so typing does not wait for it.
+  const query = useDeferredValue(text.trim());
   const matches = useRecipientList(query);
   const recipients = matches[filter];
   const hasRecipients = isLoaded && recipientsById.size > 0;
+  const addAction = {
+    label: t('recipients.add'),
+    icon: UserPlus,
+    requiresConnection: true,
+    onPress: () => navigation.navigate('RecipientForm', {}),
+  };
   const importAction = {
     label: t('recipients.importFile'),
     icon: FileUp,
@@ -58,6 +66,7 @@ export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
           icon={SearchX}
           title={t('recipients.empty.noResultsTitle', {query})}
           message={t('recipients.empty.noResultsMessage')}
+          action={addAction}
         />
       );
     }
@@ -85,14 +94,8 @@ export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
       title={t('recipients.title')}
       isScrollable={!hasRecipients}
       headerRight={hasRecipients && <IconButton {...importAction} color="onDark" />}
-      footer={
-        <AppButton
-          label={t('recipients.add')}
-          icon={UserPlus}
-          requiresConnection
-          onPress={() => navigation.navigate('RecipientForm', {})}
-        />
-      }
+      // During a search, a footer above the keyboard would cover the results on a small phone.
+      footer={query === '' && <AppButton {...addAction} />}
     >
       {hasRecipients ? (
         <>
@@ -122,7 +125,7 @@ export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
             maintainVisibleContentPosition={{disabled: true}}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.list}
+            contentContainerStyle={contentStyle}
           />
         </>
       ) : (

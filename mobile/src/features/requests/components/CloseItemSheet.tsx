@@ -14,7 +14,7 @@ export function CloseItemSheet({request, type, isVisible, onClose}: RequestSheet
   const {t} = useTranslation();
   const name = useRequesterName(request);
   const item = useItemQuery(request.itemId).data;
-  const {resolve, isPending} = useResolveRequestMutation(request);
+  const {resolveRequest, isPending} = useResolveRequestMutation(request);
 
   return (
     <ConfirmSheet
@@ -23,7 +23,7 @@ export function CloseItemSheet({request, type, isVisible, onClose}: RequestSheet
       title={t(`requests.${type}.title`)}
       message={t(`requests.${type}.message`, {name})}
       confirmLabel={t(`requests.${type}.confirm`)}
-      onConfirm={() => resolve({action: 'complete'})}
+      onConfirm={() => resolveRequest({action: 'complete'})}
       isDestructive={type === 'discard'}
       isLoading={isPending}
       requiresConnection

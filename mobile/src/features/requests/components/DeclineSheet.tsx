@@ -14,7 +14,7 @@ import type {RequestSheetProps} from './requestSheetProps';
 export function DeclineSheet({request, isVisible, onClose}: RequestSheetProps) {
   const {t} = useTranslation();
   const name = useRequesterName(request);
-  const {resolve, isPending} = useResolveRequestMutation(request);
+  const {resolveRequest, isPending} = useResolveRequestMutation(request);
   const {control, handleSubmit, setValue} = useForm({
     resolver: zodResolver(declineFormSchema),
     defaultValues: {reason: ''},
@@ -27,7 +27,7 @@ export function DeclineSheet({request, isVisible, onClose}: RequestSheetProps) {
       title={t('requests.decline.title')}
       message={t('requests.decline.message', {name})}
       confirmLabel={t('requests.decline.confirm')}
-      onConfirm={handleSubmit(({reason}) => resolve({action: 'decline', reason}))}
+      onConfirm={handleSubmit(({reason}) => resolveRequest({action: 'decline', reason}))}
       isLoading={isPending}
       requiresConnection
     >

@@ -32,7 +32,7 @@ export function RequestCard({request, now, onOpenSheet}: RequestCardProps) {
   const navigation = useNavigation();
   const item = useItemQuery(request.itemId).data;
   const name = useRequesterName(request);
-  const {resolve, isPending} = useResolveRequestMutation(request);
+  const {resolveRequest, isPending} = useResolveRequestMutation(request);
   const actions = getAvailableActions(request, now);
 
   return (
@@ -68,7 +68,7 @@ export function RequestCard({request, now, onOpenSheet}: RequestCardProps) {
               })}
               variant={action === actions.at(-1) ? 'primary' : 'secondary'}
               size="compact"
-              onPress={() => (action === 'accept' ? resolve({action}) : onOpenSheet(action))}
+              onPress={() => (action === 'accept' ? resolveRequest({action}) : onOpenSheet(action))}
               isLoading={isPending && action === 'accept'}
               disabled={isPending && action !== 'accept'}
               requiresConnection

@@ -5,6 +5,7 @@ import {Column, Row} from '@app/components/layout';
 import {Thumbnail} from '@app/components/media-image';
 import {ShelfBadge} from '@app/components/shelf-badge';
 import {useRecipient} from '@app/hooks/useRoster';
+import {space} from '@app/theme/tokens';
 import {formatTrackingSuffix, joinParts} from '@app/utils/format';
 import {useRequesterName} from '../hooks/useRequesterName';
 
@@ -14,21 +15,31 @@ const TRACKING_SUFFIX_LENGTH = 4;
 export function RequestedItem({request, item}: {request: ActionRequest; item: Item | null | undefined}) {
   const unit = useRecipient(request.recipientId)?.unit;
   const name = useRequesterName(request);
-  const source = joinParts(item?.carrier, item?.retailer ?? item?.senderName);
+  const details = joinParts(
+    item?.carrier,
+    item?.retailer ?? item?.senderName,
+    item?.trackingNumber && formatTrackingSuffix(item.trackingNumber, TRACKING_SUFFIX_LENGTH),
+  );
 
   return (
     <Row gap="sm">
       <Thumbnail photoKey={item?.photoKey ?? null} />
       <Column fill>
-        <AppText variant="title" numberOfLines={2}>
-          {name}{' '}
-          <AppText variant="label" weight="bold" color="textSecondary">
-            {unit}
+        <Row wrap align="baseline" style={{columnGap: space.xxs}}>
+          <AppText weight="bold" numberOfLines={2}>
+            {name}
           </AppText>
-        </AppText>
-        <AppText variant="label" color="textSecondary" numberOfLines={2}>
-          {joinParts(source, item?.trackingNumber && formatTrackingSuffix(item.trackingNumber, TRACKING_SUFFIX_LENGTH))}
-        </AppText>
+          {unit ? (
+            <AppText variant="label" weight="bold" color="textSecondary" numberOfLines={1}>
+              {unit}
+            </AppText>
+          ) : null}
+        </Row>
+        {details ? (
+          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+            {details}
+          </AppText>
+        ) : null}
       </Column>
       <ShelfBadge location={item?.location ?? null} />
     </Row>

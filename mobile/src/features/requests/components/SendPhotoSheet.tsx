@@ -27,15 +27,15 @@ export function SendPhotoSheet({request, isVisible, onClose}: RequestSheetProps)
   const {t} = useTranslation();
   const {createId} = useServices();
   const name = useRequesterName(request);
-  const upload = useMediaUploadMutation();
-  const {resolve, isPending} = useResolveRequestMutation(request);
+  const uploadMutation = useMediaUploadMutation();
+  const {resolveRequest, isPending} = useResolveRequestMutation(request);
   const [photo, setPhoto] = useState<Photo | null>(null);
-  const isSending = upload.isPending || isPending;
+  const isSending = uploadMutation.isPending || isPending;
 
   function sendPhoto({key, bytes}: Photo) {
-    upload.mutate(
+    uploadMutation.mutate(
       {key, bytes, mime: 'image/jpeg'},
-      {onSuccess: () => resolve({action: 'complete', resultPhotoKey: key})},
+      {onSuccess: () => resolveRequest({action: 'complete', resultPhotoKey: key})},
     );
   }
 

@@ -20,5 +20,5 @@ export function useResolveRequestMutation(request: ActionRequest) {
       else showToast('success', title, t('requests.result.emailed', {name}));
     },
   });
-  return {resolve: (resolution: Resolution) => mutate({requestId: request.id, resolution}), isPending};
+  return {resolveRequest: (resolution: Resolution) => mutate({requestId: request.id, resolution}), isPending};
 }

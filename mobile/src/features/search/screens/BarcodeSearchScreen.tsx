@@ -18,7 +18,7 @@ export function BarcodeSearchScreen({navigation}: ScreenProps<'BarcodeSearch'>) 
   const [unknownCode, setUnknownCode] = useState<string | null>(null);
   const isFinishedRef = useRef(false);
 
-  function searchFor(trackingNumber: string): void {
+  function searchTrackingNumber(trackingNumber: string): void {
     if (isFinishedRef.current) return;
     isFinishedRef.current = true;
     playHaptic('success');
@@ -27,7 +27,7 @@ export function BarcodeSearchScreen({navigation}: ScreenProps<'BarcodeSearch'>) 
 
   function handleBarcode(text: string): void {
     const identification = identifyTrackingNumber(text);
-    if (identification) searchFor(identification.trackingNumber);
+    if (identification) searchTrackingNumber(identification.trackingNumber);
     else if (text.length <= MAX_LABEL_FIELD_LENGTHS.trackingNumber) setUnknownCode(text);
   }
 
@@ -42,7 +42,7 @@ export function BarcodeSearchScreen({navigation}: ScreenProps<'BarcodeSearch'>) 
       {unknownCode ? (
         <AppButton
           label={t('search.scanner.searchFor', {text: formatTrackingSuffix(unknownCode)})}
-          onPress={() => searchFor(unknownCode)}
+          onPress={() => searchTrackingNumber(unknownCode)}
         />
       ) : null}
       <AppButton label={t('search.scanner.type')} icon={Keyboard} variant="secondary" onPress={navigation.goBack} />

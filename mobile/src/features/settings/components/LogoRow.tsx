@@ -16,8 +16,8 @@ export function LogoRow() {
   const styles = useStyles();
   const {t} = useTranslation();
   const {logoUrl} = useMembership().organisation;
-  const chooseLogo = useChooseLogoMutation();
-  const removeLogo = useRemoveLogoMutation();
+  const chooseMutation = useChooseLogoMutation();
+  const removeMutation = useRemoveLogoMutation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const closeConfirmation = () => setIsConfirmingRemoval(false);
 
@@ -43,8 +43,8 @@ export function LogoRow() {
           variant="secondary"
           size="compact"
           label={t(logoUrl ? 'settings.branding.changeLogo' : 'settings.branding.addLogo')}
-          onPress={() => chooseLogo.mutate()}
-          isLoading={chooseLogo.isPending}
+          onPress={() => chooseMutation.mutate()}
+          isLoading={chooseMutation.isPending}
           requiresConnection
           style={styles.chooseButton}
         />
@@ -65,9 +65,9 @@ export function LogoRow() {
         message={t('settings.branding.removeLogoMessage')}
         confirmLabel={t('common.remove')}
         isDestructive
-        isLoading={removeLogo.isPending}
+        isLoading={removeMutation.isPending}
         requiresConnection
-        onConfirm={() => removeLogo.mutate({base64: null}, {onSuccess: closeConfirmation})}
+        onConfirm={() => removeMutation.mutate({base64: null}, {onSuccess: closeConfirmation})}
       />
     </Column>
   );

@@ -14,7 +14,7 @@ export function SignOutRow() {
   const waitingCount = useCaptures().length;
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const wording =
+  const confirmationTexts =
     waitingCount > 0
       ? {
           title: t('settings.signOut.waitingTitle', {count: waitingCount}),
@@ -33,7 +33,7 @@ export function SignOutRow() {
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
-        {...wording}
+        {...confirmationTexts}
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         cancelLabel={t('settings.signOut.stay')}

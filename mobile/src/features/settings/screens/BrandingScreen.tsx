@@ -5,6 +5,7 @@ import {Card} from '@app/components/card';
 import {FormTextField} from '@app/components/form-text-field';
 import {Screen} from '@app/components/screen';
 import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
 import {BrandColorField} from '../components/BrandColorField';
 import {EmailPreview} from '../components/EmailPreview';
 import {LogoRow} from '../components/LogoRow';
@@ -45,9 +46,7 @@ export function BrandingScreen() {
         name="replyToEmail"
         label={t('settings.branding.replyTo')}
         hint={t('settings.branding.replyToHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
       />
       <AppButton
         variant="secondary"

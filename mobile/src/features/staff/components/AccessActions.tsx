@@ -21,8 +21,8 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
   const status = getStaffStatus(staffUser);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const resending = useCallableMutation(resendInvitationCallable, {onSuccess: showInvitationToast});
-  const updating = useCallableMutation(updateStaffCallable, {
+  const resendMutation = useCallableMutation(resendInvitationCallable, {onSuccess: showInvitationToast});
+  const updateMutation = useCallableMutation(updateStaffCallable, {
     onSuccess: (_response, {active}) =>
       showToast('success', t(active ? 'staff.member.reactivated' : 'staff.member.deactivated', {name})),
     onSettled: () => setIsConfirming(false),
@@ -35,8 +35,8 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
           label={t('staff.invitation.resend')}
           icon={Send}
           requiresConnection
-          isLoading={resending.isPending}
-          onPress={() => resending.mutate({staffId, emailId: createId()})}
+          isLoading={resendMutation.isPending}
+          onPress={() => resendMutation.mutate({staffId, emailId: createId()})}
         />
       )}
       {status === 'deactivated' ? (
@@ -44,8 +44,8 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
           label={t('staff.member.reactivate')}
           icon={UserCheck}
           requiresConnection
-          isLoading={updating.isPending}
-          onPress={() => updating.mutate({staffId, active: true})}
+          isLoading={updateMutation.isPending}
+          onPress={() => updateMutation.mutate({staffId, active: true})}
         />
       ) : (
         <AppButton
@@ -64,8 +64,8 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
         confirmLabel={t('staff.member.deactivateConfirm')}
         isDestructive
         requiresConnection
-        isLoading={updating.isPending}
-        onConfirm={() => updating.mutate({staffId, active: false})}
+        isLoading={updateMutation.isPending}
+        onConfirm={() => updateMutation.mutate({staffId, active: false})}
       />
     </>
   );

@@ -8,17 +8,17 @@ const PAGE_SIZE = 50;
 
 /** The current or the deactivated staff, by name. `loadMore` keeps the shown rows until the longer list arrives. */
 export function useStaffListQuery(active: boolean) {
-  const [shown, setShown] = useState<{active: boolean; staffUsers: StaffUser[]} | null>(null);
-  const shownStaffUsers = shown?.active === active ? shown.staffUsers : undefined;
-  const maxCount = (shownStaffUsers?.length ?? 0) + PAGE_SIZE;
+  const [previousList, setPreviousList] = useState<{active: boolean; staffUsers: StaffUser[]} | null>(null);
+  const previousStaffUsers = previousList?.active === active ? previousList.staffUsers : undefined;
+  const maxCount = (previousStaffUsers?.length ?? 0) + PAGE_SIZE;
   const query = useLiveQuery(['staffList', active, maxCount], scope => watchStaffUsers(scope, active, maxCount));
-  const data = query.data ?? shownStaffUsers;
+  const data = query.data ?? previousStaffUsers;
 
   return {
     ...query,
     data,
     hasMore: query.data?.length === maxCount,
-    loadMore: () => setShown({active, staffUsers: data ?? []}),
+    loadMore: () => setPreviousList({active, staffUsers: data ?? []}),
   };
 }
 

@@ -33,7 +33,7 @@ export function InviteStaffScreen() {
     } else showErrorToast(error);
   }
 
-  const invitation = useCallableMutation(inviteStaffCallable, {onSuccess: showInvitationToast, onError: showError});
+  const inviteMutation = useCallableMutation(inviteStaffCallable, {onSuccess: showInvitationToast, onError: showError});
 
   return (
     <Screen
@@ -43,8 +43,8 @@ export function InviteStaffScreen() {
           label={t('staff.invitation.submit')}
           icon={Send}
           requiresConnection
-          isLoading={invitation.isPending}
-          onPress={handleSubmit(form => invitation.mutate({...form, emailId}))}
+          isLoading={inviteMutation.isPending}
+          onPress={handleSubmit(form => inviteMutation.mutate({...form, emailId}))}
         />
       }
     >
@@ -69,7 +69,7 @@ export function InviteStaffScreen() {
         name="role"
         render={({field}) => <RolePicker value={field.value} onChange={field.onChange} />}
       />
-      <UnsavedChangesGuard isDirty={formState.isDirty} isSaved={invitation.isSuccess} />
+      <UnsavedChangesGuard isDirty={formState.isDirty} isSaved={inviteMutation.isSuccess} />
     </Screen>
   );
 }

@@ -1,18 +1,17 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {supportFormSchema} from '@postnook/domain/support/callables';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
 import {Card} from '@app/components/card';
-import {EmptyState} from '@app/components/empty-state';
 import {FormTextField} from '@app/components/form-text-field';
 import {Column} from '@app/components/layout';
 import {Notice} from '@app/components/notice';
 import {Screen} from '@app/components/screen';
+import {SuccessHeader} from '@app/components/success-header';
 import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
 import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
 import {useSession} from '@app/hooks/useSession';
@@ -23,22 +22,17 @@ function SentConfirmation({reference, email, onDone}: {reference: string; email:
   const {t} = useTranslation();
   return (
     <Screen title={t('support.contact.title')} footer={<AppButton label={t('common.done')} onPress={onDone} />}>
-      <EmptyState
-        icon={MailCheck}
-        title={t('support.contact.sentTitle')}
-        message={t('support.contact.replyTo', {email})}
-      >
-        <Card style={{alignSelf: 'stretch'}}>
-          <Column align="center">
-            <AppText variant="label" color="textSecondary">
-              {t('support.contact.reference')}
-            </AppText>
-            <AppText variant="heading" selectable>
-              {reference}
-            </AppText>
-          </Column>
-        </Card>
-      </EmptyState>
+      <SuccessHeader title={t('support.contact.sentTitle')} message={t('support.contact.replyTo', {email})} />
+      <Card>
+        <Column align="center">
+          <AppText variant="label" color="textSecondary">
+            {t('support.contact.reference')}
+          </AppText>
+          <AppText variant="heading" selectable>
+            {reference}
+          </AppText>
+        </Column>
+      </Card>
     </Screen>
   );
 }
