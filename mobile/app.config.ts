@@ -5,6 +5,8 @@ const NAVY = '#0F172A';
 const APP_ID = 'app.postnook.mailroom';
 const CAMERA_PERMISSION =
   'Postnook uses the camera to read parcel labels, scan pickup codes and record proof of pickup.';
+/** Holds notifee's native library, which Gradle otherwise fails to find. The path is relative to android/app. */
+const NOTIFEE_MAVEN_REPOSITORY = '../../../node_modules/@notifee/react-native/android/libs';
 
 const config: ExpoConfig = {
   name: 'Postnook',
@@ -39,6 +41,7 @@ const config: ExpoConfig = {
     ],
     ['expo-local-authentication', {faceIDPermission: 'Postnook uses Face ID to unlock the app.'}],
     ['expo-splash-screen', {image: './assets/splash.png', imageWidth: 160, backgroundColor: NAVY}],
+    ['expo-build-properties', {android: {extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY]}}],
     'expo-secure-store',
     'expo-font',
     'expo-image',

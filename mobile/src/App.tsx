@@ -22,7 +22,13 @@ function AppContent() {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  return isReady ? <RootNavigator /> : null;
+  if (!isReady) return null;
+  // The boundary is below the effect, so that a crash in the first screen still hides the splash screen.
+  return (
+    <AppErrorBoundary>
+      <RootNavigator />
+    </AppErrorBoundary>
+  );
 }
 
 export function App({services}: {services: Services}) {
@@ -32,9 +38,7 @@ export function App({services}: {services: Services}) {
         <KeyboardProvider>
           <RuntimeProvider services={services}>
             <ThemeProvider>
-              <AppErrorBoundary>
-                <AppContent />
-              </AppErrorBoundary>
+              <AppContent />
               <ToastHost />
             </ThemeProvider>
           </RuntimeProvider>

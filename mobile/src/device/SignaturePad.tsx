@@ -9,7 +9,7 @@ const CANVAS_ONLY_CSS = `
   .m-signature-pad--footer {display: none}
   html, body {height: 100%}`;
 
-export function SignaturePad({onChange, onDrawingChange}: SignaturePadProps) {
+export function SignaturePad({onChange}: SignaturePadProps) {
   const {colors} = useTheme();
   const canvasRef = useRef<SignatureViewRef>(null);
   return (
@@ -18,11 +18,7 @@ export function SignaturePad({onChange, onDrawingChange}: SignaturePadProps) {
       webStyle={CANVAS_ONLY_CSS}
       backgroundColor={colors.paper}
       penColor={colors.navy}
-      onBegin={() => onDrawingChange?.(true)}
-      onEnd={() => {
-        onDrawingChange?.(false);
-        canvasRef.current?.readSignature();
-      }}
+      onEnd={() => canvasRef.current?.readSignature()}
       onOK={dataUrl => onChange(dataUrl.slice(dataUrl.indexOf(',') + 1))}
     />
   );

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@postnook/domain/shared/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import {randomUUID} from 'expo-crypto';
@@ -5,6 +6,7 @@ import {Directory, Paths} from 'expo-file-system';
 import {openSettings} from 'expo-linking';
 import type {FirebaseOptions} from 'firebase/app';
 import {getReactNativePersistence} from 'firebase/auth';
+import {AppState} from 'react-native';
 import {createFirebaseClient} from '@app/firebase/client';
 import {createFirestoreMediaStore} from '@app/repositories/firestoreMediaStore';
 import type {Services} from '@app/services/services';
@@ -12,24 +14,44 @@ import {biometrics} from './biometrics';
 import {createConnectivity} from './connectivity';
 import {startCrashReports} from './crashReports';
 import {createDocuments, deleteTemporaryFile} from './documents';
-import {createFileStore} from './fileStore';
+import {createFileStore, deleteFilesOlderThan} from './fileStore';
 import {createPhotos} from './photos';
 import {secureStorage} from './secureStorage';
 import {SignaturePad} from './SignaturePad';
+
+const MAX_IMAGE_AGE_MS = 30 * DAY_MS;
 
 export interface AppConfig {
   firebase: FirebaseOptions;
   sentryDsn?: string;
 }
 
+/** The file calls block the JavaScript thread, so they run when the app goes to the background. */
+function scheduleImageExpiry(imageDirectory: Directory, reportError: Services['reportError']): void {
+  AppState.addEventListener('change', appState => {
+    if (appState !== 'background') return;
+    try {
+      deleteFilesOlderThan(imageDirectory, Date.now() - MAX_IMAGE_AGE_MS);
+    } catch (error) {
+      reportError(error);
+    }
+  });
+}
+
 /** Builds the phone's real services. The entry point adds `localAlerts`, whose native module Expo Go lacks. */
 export function createDeviceServices(config: AppConfig): Omit<Services, 'localAlerts'> {
   const version = Constants.expoConfig?.version ?? 'unknown';
   const firebase = createFirebaseClient(config.firebase, getReactNativePersistence(secureStorage));
-  const cacheFiles = createFileStore(new Directory(Paths.cache, 'account'));
+  const reportError = startCrashReports(config.sentryDsn, `postnook@${version}`);
+  const cacheDirectory = new Directory(Paths.cache, 'account');
+  const cacheFiles = createFileStore(cacheDirectory);
+  // Sign-out deletes `cacheDirectory`, and this one with it.
+  const imageDirectory = new Directory(cacheDirectory, 'images');
+  scheduleImageExpiry(imageDirectory, reportError);
+
   return {
     firebase,
-    mediaStore: createFirestoreMediaStore(firebase, cacheFiles),
+    mediaStore: createFirestoreMediaStore(firebase, createFileStore(imageDirectory)),
     storage: AsyncStorage,
     secureStorage,
     captureFiles: createFileStore(new Directory(Paths.document, 'captures')),
@@ -40,7 +62,7 @@ export function createDeviceServices(config: AppConfig): Omit<Services, 'localAl
     documents: createDocuments(cacheFiles),
     SignaturePad,
     openSystemSettings: openSettings,
-    reportError: startCrashReports(config.sentryDsn, `postnook@${version}`),
+    reportError,
     createId: randomUUID,
     version,
   };

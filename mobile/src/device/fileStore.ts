@@ -1,6 +1,14 @@
 import {File, type Directory} from 'expo-file-system';
 import type {FileStore} from '@app/services/services';
 
+/** Deletes the files directly in `directory` that were written before `time`. */
+export function deleteFilesOlderThan(directory: Directory, time: number): void {
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
+    if (entry instanceof File && (entry.lastModified ?? 0) < time) entry.delete();
+  }
+}
+
 export function createFileStore(directory: Directory): FileStore {
   return {
     async writeFile(name, bytes) {

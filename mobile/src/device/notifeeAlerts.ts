@@ -1,4 +1,5 @@
 import notifee, {AndroidImportance, EventType, type Event, type Notification} from '@notifee/react-native';
+import {Platform} from 'react-native';
 import {i18n} from '@app/i18n';
 import type {LocalAlerts} from '@app/services/services';
 
@@ -9,9 +10,16 @@ function getItemId(notification: Notification | undefined): string | null {
   return typeof itemId === 'string' ? itemId : null;
 }
 
+/** On Android, notifee renders a title and a body as HTML, which would drop an address in angle brackets. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
 /** notifee throws on import without its native module, so only the production entry point imports this file. */
 export function createNotifeeAlerts(): LocalAlerts {
   const pressListeners = new Set<(itemId: string | null) => void>();
+  // Android can report the launch notification at every call, also to the next user, who may not read its item.
+  let isLaunchPressPending = true;
 
   async function handleEvent({type, detail}: Event): Promise<void> {
     if (type === EventType.PRESS) pressListeners.forEach(listener => listener(getItemId(detail.notification)));
@@ -32,17 +40,23 @@ export function createNotifeeAlerts(): LocalAlerts {
     async showAlert({id, title, body, itemId}) {
       await notifee.displayNotification({
         id,
-        title,
-        body,
+        title: escapeText(title),
+        body: escapeText(body),
         data: itemId ? {itemId} : {},
         android: {channelId: CHANNEL_ID, pressAction: {id: 'default'}},
       });
     },
     subscribeToPresses(onPress) {
       pressListeners.add(onPress);
-      void notifee.getInitialNotification().then(initial => initial && onPress(getItemId(initial.notification)));
+      if (isLaunchPressPending) {
+        isLaunchPressPending = false;
+        void notifee.getInitialNotification().then(initial => initial && onPress(getItemId(initial.notification)));
+      }
       return () => void pressListeners.delete(onPress);
     },
-    clearAlerts: () => notifee.cancelAllNotifications(),
+    async clearAlerts() {
+      isLaunchPressPending = false;
+      await notifee.cancelAllNotifications();
+    },
   };
 }

@@ -27,7 +27,7 @@ async function renderWithinSize(uri: string, longEdgePixels: number): Promise<Im
 /** `deleteTemporaryFile` removes the copies that the camera, the picker and the encoder leave in the cache. */
 export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos {
   async function shrinkImage(uri: string, longEdgePixels: number, encodings: SaveOptions[]): Promise<Uint8Array> {
-    const image = await renderWithinSize(uri, longEdgePixels);
+    const image = await renderWithinSize(uri, longEdgePixels).finally(() => deleteTemporaryFile(uri));
     try {
       for (const encoding of encodings) {
         const saved = await image.saveAsync({...encoding, base64: true}).catch((error: unknown) => {
@@ -40,7 +40,6 @@ export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos
       throw new AppError('image_too_large', `The image exceeds ${MAX_MEDIA_BYTES} bytes at the lowest quality`);
     } finally {
       image.release();
-      deleteTemporaryFile(uri);
     }
   }
 

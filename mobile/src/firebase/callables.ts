@@ -1,5 +1,6 @@
 import type {Callable, CallableRequest, CallableResponse} from '@postnook/domain/shared/callable';
 import {SECOND_MS} from '@postnook/domain/shared/time';
+import {withTimeout} from '@postnook/domain/shared/timeout';
 import {httpsCallable, type Functions} from 'firebase/functions';
 import {convertToAppError} from './errors';
 
@@ -11,10 +12,10 @@ export async function callFunction<Contract extends Callable>(
   request: CallableRequest<Contract>,
 ): Promise<CallableResponse<Contract>> {
   const timeout = contract.timeoutMs ?? DEFAULT_TIMEOUT_MS;
+  const sendRequest = httpsCallable<unknown, CallableResponse<Contract>>(functions, contract.name, {timeout});
   try {
-    const {data} = await httpsCallable<unknown, CallableResponse<Contract>>(functions, contract.name, {timeout})(
-      request,
-    );
+    // The SDK's timeout starts only once it has an ID token, and refreshing one can hang for a minute.
+    const {data} = await withTimeout(sendRequest(request), timeout);
     return data;
   } catch (error) {
     throw convertToAppError(error);

@@ -9,10 +9,13 @@ import {
   onSnapshot,
   query,
   where,
+  type DocumentChange,
   type DocumentReference,
+  type DocumentSnapshot,
   type Firestore,
   type Query,
   type QueryConstraint,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import type {z} from 'zod';
 import {convertToAppError} from './errors';
@@ -52,42 +55,51 @@ export async function countDocuments(documentQuery: Query): Promise<number> {
   return (await getCountFromServer(documentQuery)).data().count;
 }
 
+/** Passes an exception of `handleSnapshot` to `onError`. The SDK would rethrow it, which ends a release build. */
+function createObserver<Snapshot>(handleSnapshot: (snapshot: Snapshot) => void, onError: (error: AppError) => void) {
+  const handleError = (error: unknown) => onError(convertToAppError(error));
+  return {
+    next(snapshot: Snapshot) {
+      try {
+        handleSnapshot(snapshot);
+      } catch (error) {
+        handleError(error);
+      }
+    },
+    error: handleError,
+  };
+}
+
 /** Delivers only what the server has confirmed: offline, the SDK's cache would report an empty result. */
 export function watchDocuments<Value>(documentQuery: Query, schema: z.ZodType<Value>): LiveSource<Value[]> {
-  return (onValue, onError) =>
-    onSnapshot(documentQuery, LISTEN_OPTIONS, {
-      next({docs, metadata}) {
-        if (!metadata.fromCache) onValue(docs.map(snapshot => schema.parse(snapshot.data())));
-      },
-      error: error => onError(convertToAppError(error)),
-    });
+  return (onValue, onError) => {
+    function handleSnapshot({docs, metadata}: QuerySnapshot): void {
+      if (!metadata.fromCache) onValue(docs.map(snapshot => schema.parse(snapshot.data())));
+    }
+    return onSnapshot(documentQuery, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
+  };
 }
 
 /** Like `watchDocuments`, but each value holds only the documents that changed since the previous value. */
 export function watchChangedDocuments<Value>(documentQuery: Query, schema: z.ZodType<Value>): LiveSource<Value[]> {
   return (onValue, onError) => {
-    let changedDocuments: Value[] = [];
-    return onSnapshot(documentQuery, LISTEN_OPTIONS, {
-      next(snapshot) {
-        changedDocuments = changedDocuments.concat(
-          snapshot.docChanges().map(change => schema.parse(change.doc.data())),
-        );
-        if (snapshot.metadata.fromCache) return;
-        onValue(changedDocuments);
-        changedDocuments = [];
-      },
-      error: error => onError(convertToAppError(error)),
-    });
+    let changes: DocumentChange[] = [];
+    function handleSnapshot(snapshot: QuerySnapshot): void {
+      changes = changes.concat(snapshot.docChanges());
+      if (snapshot.metadata.fromCache) return;
+      onValue(changes.map(change => schema.parse(change.doc.data())));
+      changes = [];
+    }
+    return onSnapshot(documentQuery, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
   };
 }
 
 /** Delivers `null` while the document does not exist. */
 export function watchDocument<Value>(reference: DocumentReference, schema: z.ZodType<Value>): LiveSource<Value | null> {
-  return (onValue, onError) =>
-    onSnapshot(reference, LISTEN_OPTIONS, {
-      next(snapshot) {
-        if (!snapshot.metadata.fromCache) onValue(snapshot.exists() ? schema.parse(snapshot.data()) : null);
-      },
-      error: error => onError(convertToAppError(error)),
-    });
+  return (onValue, onError) => {
+    function handleSnapshot(snapshot: DocumentSnapshot): void {
+      if (!snapshot.metadata.fromCache) onValue(snapshot.exists() ? schema.parse(snapshot.data()) : null);
+    }
+    return onSnapshot(reference, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
+  };
 }

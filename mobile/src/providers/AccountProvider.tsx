@@ -1,7 +1,8 @@
+import {focusManager} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {RosterContext, ScopeContext, useRuntime} from '@app/hooks/contexts';
-import {createPersistOptions} from '@app/services/queryCache';
+import {createPersistOptions, removeExcessQueries} from '@app/services/queryCache';
 import {createRosterSync} from '@app/services/rosterSync';
 import {createQueryClient} from './queryClient';
 
@@ -21,6 +22,14 @@ export function AccountProvider({uid, orgId, children}: PropsWithChildren<{uid: 
 
   useEffect(() => rosterSync.start(), [rosterSync]);
   useEffect(() => captureQueue.start(orgId), [captureQueue, orgId]);
+  // In the background no screen is mounting, so a query without observers is really unused.
+  useEffect(
+    () =>
+      focusManager.subscribe(isFocused => {
+        if (!isFocused) removeExcessQueries(queryClient.getQueryCache());
+      }),
+    [queryClient],
+  );
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

@@ -5,7 +5,7 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        // Unused results stay for offline use. A collection timer would also keep them in memory after sign-out.
+        // Unused results stay for offline use; `removeExcessQueries` limits them.
         gcTime: Infinity,
         retry: (failureCount, error) => failureCount < 1 && hasErrorCode(error, 'unknown'),
       },

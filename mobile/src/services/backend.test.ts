@@ -13,6 +13,16 @@ function createTestBackend() {
   return {backend: createBackend({sessionService, sessionStore, connectionStore}), sessionService, connectionStore};
 }
 
+/** A source whose listeners are collected, so that a test can deliver their values and errors. */
+function createTestSource() {
+  const listeners = [];
+  function source(onValue, onError) {
+    listeners.push({onValue, onError});
+    return () => {};
+  }
+  return {source, listeners};
+}
+
 afterEach(() => jest.useRealTimers());
 
 test('one refusal is retried with a fresh token', async () => {
@@ -58,4 +68,44 @@ test('a listener with no value after 10 seconds marks the server as not respondi
   jest.advanceTimersByTime(10_000);
 
   expect(connectionStore.getState().isServerResponding).toBe(false);
+});
+
+test('a failed listener starts again after 5 seconds', () => {
+  jest.useFakeTimers();
+  const {source, listeners} = createTestSource();
+  const onValue = jest.fn();
+  createTestBackend().backend.watch(source, onValue, jest.fn());
+  listeners[0].onError(new AppError('unknown', 'Internal error'));
+
+  jest.advanceTimersByTime(5000);
+  listeners[1].onValue('data');
+
+  expect(onValue).toHaveBeenCalledWith('data');
+});
+
+test('a refused listener whose token refresh failed tries another refresh before it signs out', async () => {
+  jest.useFakeTimers();
+  const {backend, sessionService} = createTestBackend();
+  const {source, listeners} = createTestSource();
+  sessionService.refreshSession.mockRejectedValueOnce(new AppError('offline', 'No network'));
+  backend.watch(source, jest.fn(), jest.fn());
+  listeners[0].onError(REFUSAL);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  listeners[1].onError(REFUSAL);
+
+  expect(sessionService.refreshSession).toHaveBeenCalledTimes(2);
+  expect(sessionService.signOut).not.toHaveBeenCalled();
+});
+
+test('a failed listener does not start again once it is unsubscribed', () => {
+  jest.useFakeTimers();
+  const {source, listeners} = createTestSource();
+  const unsubscribe = createTestBackend().backend.watch(source, jest.fn(), jest.fn());
+  listeners[0].onError(new AppError('unknown', 'Internal error'));
+
+  unsubscribe();
+  jest.runAllTimers();
+
+  expect(listeners).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
 import {AppError, hasErrorCode} from '@postnook/domain/shared/errors';
-import {SECOND_MS} from '@postnook/domain/shared/time';
+import {MINUTE_MS, SECOND_MS} from '@postnook/domain/shared/time';
 import {withTimeout} from '@postnook/domain/shared/timeout';
 import {callFunction} from '@app/firebase/callables';
 import type {FirebaseClient} from '@app/firebase/client';
@@ -11,6 +11,9 @@ import type {SessionStore} from '@app/store/sessionStore';
 import type {SessionService} from './sessionService';
 
 const READ_TIMEOUT_MS = 10 * SECOND_MS;
+/** The delay before a failed listener starts again; it doubles with each further failure. */
+const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
+const MAX_RESUBSCRIBE_DELAY_MS = 5 * MINUTE_MS;
 
 function isRefusal(error: unknown): boolean {
   return hasErrorCode(error, 'permission_denied', 'unauthenticated');
@@ -67,7 +70,10 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
     }
   }
 
-  /** Subscribes to `source`. It reports a `timeout` when the first value is late, and keeps listening. */
+  /**
+   * Subscribes to `source`. It reports a `timeout` when the first value is late, and keeps listening. Firestore ends a
+   * listener at its first error, so it subscribes again after one.
+   */
   function watch<Value>(
     source: LiveSource<Value>,
     onValue: (value: Value) => void,
@@ -76,15 +82,23 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
     const uid = getSessionUid();
     let isActive = true;
     let hasRefreshedToken = false;
+    let failureCount = 0;
 
-    const timer = setTimeout(() => {
+    let timer = setTimeout(() => {
       setServerResponding(false);
       onError(new AppError('timeout', `A listener got no value within ${READ_TIMEOUT_MS} ms`));
     }, READ_TIMEOUT_MS);
 
+    function resubscribe(): void {
+      if (!isActive) return;
+      unsubscribe();
+      unsubscribe = source(handleValue, handleError);
+    }
+
     function handleValue(value: Value): void {
       clearTimeout(timer);
       hasRefreshedToken = false;
+      failureCount = 0;
       setServerResponding(true);
       onValue(value);
     }
@@ -93,13 +107,17 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
       if (!isActive) return;
       if (isRefusal(error) && !hasRefreshedToken) {
         hasRefreshedToken = true;
-        sessionService.refreshSession().then(() => {
-          if (isActive) unsubscribe = source(handleValue, handleError);
-        }, handleError);
+        sessionService.refreshSession().then(resubscribe, handleError);
         return;
       }
       clearTimeout(timer);
-      if (isRefusal(error)) void endRefusedSession(uid);
+      if (isRefusal(error)) {
+        void endRefusedSession(uid);
+      } else {
+        hasRefreshedToken = false;
+        timer = setTimeout(resubscribe, Math.min(RESUBSCRIBE_DELAY_MS * 2 ** failureCount, MAX_RESUBSCRIBE_DELAY_MS));
+        failureCount++;
+      }
       onError(error);
     }
 

@@ -192,5 +192,3 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     },
   };
 }
-
-export type CaptureQueue = ReturnType<typeof createCaptureQueue>;

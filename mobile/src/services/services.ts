@@ -71,8 +71,6 @@ export interface Documents {
 export interface SignaturePadProps {
   /** Gets the drawing as a base64 PNG after each stroke. Remount the pad, with a new `key`, to clear it. */
   onChange(pngBase64: string): void;
-  /** Lets a parent scroll view hold still during a stroke. */
-  onDrawingChange?(isDrawing: boolean): void;
 }
 
 /** Everything that the app needs from outside. An entry point builds it and hands it to `App`. */

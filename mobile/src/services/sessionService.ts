@@ -15,10 +15,28 @@ const storedAccountSchema = z.object({version: z.literal(FORMAT_VERSION), accoun
 export function createSessionService(services: Services, sessionStore: SessionStore) {
   const {secureStorage, storage, cacheFiles, localAlerts, reportError} = services;
   const authentication = createAuthentication(services.firebase.auth);
+  let pendingSignInCount = 0;
 
   async function openSession(account: Account, origin: Session['origin']): Promise<void> {
     await secureStorage.setItem(ACCOUNT_KEY, JSON.stringify({version: FORMAT_VERSION, account}));
     sessionStore.setState({session: {...account, origin}, wasRefused: false});
+  }
+
+  async function signOutUserWithoutSession(): Promise<void> {
+    if (!sessionStore.getState().session && pendingSignInCount === 0) await authentication.signOut();
+  }
+
+  async function completeSignIn(request: Promise<Account>, origin: Session['origin']): Promise<void> {
+    pendingSignInCount++;
+    try {
+      await openSession(await withTimeout(request, SIGN_IN_TIMEOUT_MS), origin);
+    } catch (error) {
+      // The request can succeed after its timeout, which would leave a refresh token on the device with no session.
+      Promise.allSettled([request]).then(signOutUserWithoutSession).catch(reportError);
+      throw error;
+    } finally {
+      pendingSignInCount--;
+    }
   }
 
   /** Ends the session and deletes everything cached for it. Queued captures stay. */
@@ -51,24 +69,23 @@ export function createSessionService(services: Services, sessionStore: SessionSt
   return {
     /** Restores the saved session, and ends it when Firebase no longer has its user. Returns the stop function. */
     start(): () => void {
-      const unsubscribing = restoreSession().then(() =>
+      const subscription = restoreSession().then(() =>
         authentication.watchUserId(uid => {
           const {session} = sessionStore.getState();
           if (session && session.uid !== uid) void signOut({wasRefused: true});
         }),
       );
-      return () => void unsubscribing.then(unsubscribe => unsubscribe());
+      return () => void subscription.then(unsubscribe => unsubscribe());
     },
 
-    async signInWithPassword(email: string, password: string): Promise<void> {
-      await openSession(
-        await withTimeout(authentication.signInWithPassword(email, password), SIGN_IN_TIMEOUT_MS),
-        'password',
-      );
-    },
+    signInWithPassword: (email: string, password: string) =>
+      completeSignIn(authentication.signInWithPassword(email, password), 'password'),
 
-    async signInWithToken(customToken: string): Promise<void> {
-      await openSession(await withTimeout(authentication.signInWithToken(customToken), SIGN_IN_TIMEOUT_MS), 'code');
+    signInWithToken: (customToken: string) => completeSignIn(authentication.signInWithToken(customToken), 'code'),
+
+    /** Makes a reload after a crash count as a launch, so that it cannot bypass the biometric lock. */
+    markSessionRestored(): void {
+      sessionStore.setState(({session}) => ({session: session && {...session, origin: 'restored'}}));
     },
 
     /** Fetches a new token, and moves the session to the organisation that its claims now name. */

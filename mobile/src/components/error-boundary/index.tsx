@@ -4,7 +4,7 @@ import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@app/components/empty-state';
 import {Column} from '@app/components/layout';
-import {useServices} from '@app/hooks/contexts';
+import {useRuntime} from '@app/hooks/contexts';
 import {useTheme} from '@app/theme/ThemeContext';
 
 function ErrorFallback({resetErrorBoundary}: FallbackProps) {
@@ -23,9 +23,13 @@ function ErrorFallback({resetErrorBoundary}: FallbackProps) {
 }
 
 export function AppErrorBoundary({children}: PropsWithChildren) {
-  const {reportError} = useServices();
+  const {services, sessionService} = useRuntime();
   return (
-    <ErrorBoundary FallbackComponent={ErrorFallback} onError={error => reportError(error)}>
+    <ErrorBoundary
+      FallbackComponent={ErrorFallback}
+      onError={error => services.reportError(error)}
+      onReset={sessionService.markSessionRestored}
+    >
       {children}
     </ErrorBoundary>
   );
