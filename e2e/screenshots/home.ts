@@ -1,6 +1,9 @@
 import {SAMPLE_ORGANISATION_FIELDS, seedMailroom} from '@postnook/dev/seed/seedMailroom';
-import {waitForText} from '../support/actions';
+import type {Route} from 'playwright-core';
+import {press, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
+
+const COUNTS_URL_PATTERN = '**/getHomeCounts';
 
 const captureHome: Scenario = async ({createMailroom, openApp, capture, backend}) => {
   const {organisation, admin, staff} = await createMailroom(SAMPLE_ORGANISATION_FIELDS);
@@ -11,11 +14,21 @@ const captureHome: Scenario = async ({createMailroom, openApp, capture, backend}
 
   await seedMailroom(backend.getServer().dependencies, organisation, [staff], {recipientCount: 40, dayCount: 8});
   const page = await openApp(staff);
+  // The counts are requested only after sign-in and two listeners, so the route is in time.
+  const heldRoute = await new Promise<Route>(resolve => void page.route(COUNTS_URL_PATTERN, resolve, {times: 1}));
+  await capture(page, 'home-loading');
+
+  await page.route(COUNTS_URL_PATTERN, route => route.abort());
+  await heldRoute.abort();
+  await waitForText(page, 'This could not be loaded');
+  await capture(page, 'home-error');
+
+  await page.unroute(COUNTS_URL_PATTERN);
+  await press(page, 'Retry');
   await waitForText(page, '2 unmatched');
   await capture(page, 'home');
 
-  await page.getByText('Today').hover();
-  await page.mouse.wheel(0, 600);
+  await page.getByText('Needs attention').evaluate(heading => heading.scrollIntoView());
   await capture(page, 'home-attention');
 
   await page.getByText(organisation.name).scrollIntoViewIfNeeded();

@@ -15,6 +15,8 @@ export const RuntimeContext = createContext<Runtime | null>(null);
 export const ScopeContext = createContext<Scope | null>(null);
 export const RosterContext = createContext<RosterSync | null>(null);
 export const MembershipContext = createContext<Membership | null>(null);
+/** True while the biometric lock covers the screens, which stay mounted under it. */
+export const IsLockedContext = createContext(false);
 
 function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
   const value = useContext(context);

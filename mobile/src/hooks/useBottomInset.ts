@@ -1,14 +1,14 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {TAB_BAR_HUMP_HEIGHT} from '@app/theme/tokens';
+import {TAB_BAR_CURVE_HEIGHT} from '@app/theme/tokens';
 
 export function useIsInTabs(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 
-/** The space to leave at the bottom of a screen: for the tab bar's hump, or else for the home indicator. */
+/** The space to leave at the bottom of a screen: for the tab bar's raised curve, or else for the home indicator. */
 export function useBottomInset(): number {
   const {bottom} = useSafeAreaInsets();
-  return useIsInTabs() ? TAB_BAR_HUMP_HEIGHT : bottom;
+  return useIsInTabs() ? TAB_BAR_CURVE_HEIGHT : bottom;
 }

@@ -5,7 +5,7 @@ export const radius = {thumbnail: 12, control: 16, card: 18, sheet: 24, pill: 99
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 50;
-export const TAB_BAR_HUMP_HEIGHT = 28;
+export const TAB_BAR_CURVE_HEIGHT = 28;
 export const MAX_FONT_SCALE = 2;
 export const MOTION_DURATION_MS = 200;
 

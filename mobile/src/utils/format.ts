@@ -53,10 +53,6 @@ export function formatRecipientDetails({unit, businessName}: Recipient): string 
   return joinParts(unit && i18n.t('common.unit', {unit}), businessName);
 }
 
-export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? '';
-}
-
 export function getInitials(name: string): string {
   const initials = name
     .trim()

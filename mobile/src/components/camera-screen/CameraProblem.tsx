@@ -5,6 +5,7 @@ import {ScrollView} from 'react-native';
 import {EmptyState} from '@app/components/empty-state';
 import {useServices} from '@app/hooks/contexts';
 import type {CameraPermission} from '@app/hooks/useCameraPermission';
+import {useIsShortWindow} from '@app/hooks/useIsShortWindow';
 
 const CONTENT_STYLE = {flexGrow: 1};
 
@@ -12,6 +13,7 @@ const CONTENT_STYLE = {flexGrow: 1};
 export function CameraProblem({permission, onRetry}: {permission: CameraPermission; onRetry: () => void}) {
   const {t} = useTranslation();
   const {openSystemSettings} = useServices();
+  const isCompact = useIsShortWindow();
   if (permission.status === 'pending') return null;
 
   return (
@@ -19,6 +21,7 @@ export function CameraProblem({permission, onRetry}: {permission: CameraPermissi
       {permission.status === 'granted' ? (
         <EmptyState
           icon={CameraOff}
+          isCompact={isCompact}
           title={t('common.camera.unavailable')}
           message={t('common.camera.unavailableMessage')}
           action={{label: t('common.retry'), onPress: onRetry}}
@@ -26,6 +29,7 @@ export function CameraProblem({permission, onRetry}: {permission: CameraPermissi
       ) : (
         <EmptyState
           icon={Camera}
+          isCompact={isCompact}
           title={t('common.camera.permissionTitle')}
           message={t('common.camera.permissionMessage')}
           action={{label: t('common.camera.openSettings'), onPress: () => void openSystemSettings()}}

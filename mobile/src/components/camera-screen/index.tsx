@@ -4,12 +4,13 @@ import {LinearGradient} from 'expo-linear-gradient';
 import {StatusBar} from 'expo-status-bar';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import X from 'lucide-react-native/icons/x';
-import {createContext, useEffect, useState, type ReactNode, type RefObject} from 'react';
+import {createContext, useContext, useEffect, useState, type ReactNode, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@app/components/app-text';
 import {IconButton} from '@app/components/icon-button';
+import {IsLockedContext} from '@app/hooks/contexts';
 import {useCameraPermission} from '@app/hooks/useCameraPermission';
 import {ThemeContext} from '@app/theme/ThemeContext';
 import {darkTheme} from '@app/theme/themes';
@@ -54,7 +55,7 @@ interface CameraScreenProps {
   children?: ReactNode;
 }
 
-/** A full-screen camera with its permission and failure states. It releases the camera when the screen is left. */
+/** A full-screen camera with its permission and failure states. It releases the camera when it is left or locked. */
 export function CameraScreen({
   onClose,
   cameraRef,
@@ -68,7 +69,8 @@ export function CameraScreen({
   const styles = useStyles();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const isLocked = useContext(IsLockedContext);
+  const isInView = useIsFocused() && !isLocked;
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasMountFailed, setHasMountFailed] = useState(false);
@@ -79,9 +81,9 @@ export function CameraScreen({
   return (
     <ThemeContext value={darkTheme}>
       <View style={styles.screen}>
-        {isFocused && <StatusBar style="light" />}
+        {isInView && <StatusBar style="light" />}
         <View style={styles.viewfinder}>
-          {isLive && isFocused && (
+          {isLive && isInView && (
             <LiveCamera
               cameraRef={cameraRef}
               enableTorch={isTorchOn}

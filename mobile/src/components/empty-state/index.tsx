@@ -7,13 +7,14 @@ import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {AppButton, type AppButtonProps} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
+import {IconTile} from '@app/components/icon-tile';
 import {Column} from '@app/components/layout';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {useTheme} from '@app/theme/ThemeContext';
 import {useStyles} from './styles';
 
-/** The logo's arch as a nook on a shelf, holding the subject's icon. */
-function NookArt({icon: Icon}: {icon: LucideIcon}) {
+/** The logo's arch on a shelf, around the subject's icon. */
+function Illustration({icon: Icon}: {icon: LucideIcon}) {
   const styles = useStyles();
   const {colors, tones} = useTheme();
   return (
@@ -42,13 +43,15 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: AppButtonProps;
+  /** Replaces the illustration with a small tile, where height is scarce. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({icon, title, message, action, children}: PropsWithChildren<EmptyStateProps>) {
+export function EmptyState({icon, title, message, action, isCompact, children}: PropsWithChildren<EmptyStateProps>) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <NookArt icon={icon} />
+      {isCompact ? <IconTile icon={icon} tone="accent" size={48} /> : <Illustration icon={icon} />}
       <Column gap="xxs" style={styles.text}>
         <AppText variant="title" align="center" role="heading">
           {title}
@@ -65,11 +68,17 @@ export function EmptyState({icon, title, message, action, children}: PropsWithCh
   );
 }
 
-export function ErrorState({error, onRetry, children}: PropsWithChildren<{error: unknown; onRetry: () => void}>) {
+interface ErrorStateProps extends Pick<EmptyStateProps, 'isCompact'> {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({error, onRetry, isCompact, children}: PropsWithChildren<ErrorStateProps>) {
   const {t} = useTranslation();
   return (
     <EmptyState
       icon={CloudAlert}
+      isCompact={isCompact}
       title={t('common.loadFailed')}
       message={getErrorMessage(error)}
       action={{label: t('common.retry'), icon: RotateCw, onPress: onRetry}}

@@ -6,7 +6,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
   name: FieldPath<Values>;
 }
 
-/** A `TextField` bound to a react-hook-form field, showing its validation error. */
+/** A `TextField` bound to a react-hook-form field, showing its error. A failed submit focuses the first invalid one. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
@@ -16,6 +16,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   return (
     <TextField
       {...props}
+      inputRef={field.ref}
       value={field.value ?? ''}
       onChangeText={text => {
         field.onChange(text);

@@ -28,7 +28,9 @@ export function LaunchState({error, onRetry, onSignOut}: LaunchStateProps) {
       ) : (
         <>
           <BrandLogo />
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} />
+          <View accessible role="progressbar" aria-label={t('common.loading')}>
+            <ActivityIndicator color={colors.accentText} />
+          </View>
         </>
       )}
     </View>

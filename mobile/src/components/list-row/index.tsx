@@ -62,7 +62,8 @@ export function ToggleRow({value, onChange, disabled, ...props}: ToggleRowProps)
   const {colors} = useTheme();
   const toggle = (
     <Switch
-      aria-label={props.title}
+      // Unlike `View`, the native switch ignores `aria-label`.
+      accessibilityLabel={props.title}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

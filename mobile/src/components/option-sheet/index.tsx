@@ -19,11 +19,11 @@ export function OptionSheet<Value>({options, value, onChange, ...sheetProps}: Op
   return (
     <Sheet {...sheetProps}>
       <View role="radiogroup">
-        {options.map(option => {
+        {options.map((option, index) => {
           const isChecked = option.value === value;
           return (
             <Touchable
-              key={option.label}
+              key={index}
               role="radio"
               label={option.label}
               aria-checked={isChecked}

@@ -1,11 +1,12 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useState} from 'react';
-import {Modal} from 'react-native';
 import {CameraScreen} from '@app/components/camera-screen';
+import {FullScreenModal} from '@app/components/full-screen-modal';
 import {Notice} from '@app/components/notice';
 import {ShutterButton} from '@app/components/shutter-button';
 import {useServices} from '@app/hooks/contexts';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useShutter} from '@app/hooks/useShutter';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
 interface PhotoCaptureProps {
   title: string;
@@ -24,13 +25,14 @@ export function PhotoCapture({title, hint, onCapture, onClose}: PhotoCaptureProp
     async uri => onCapture(await photos.shrinkPhoto(uri)),
     setErrorMessage,
   );
+  useAnnouncement(errorMessage);
 
   return (
-    <Modal onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
+    <FullScreenModal onClose={onClose}>
       <CameraScreen header={title} hint={hint} cameraRef={cameraRef} onClose={onClose}>
         {errorMessage && <Notice tone="danger" icon={CircleAlert} title={errorMessage} />}
         <ShutterButton onPress={takePhoto} disabled={pendingCount > 0} />
       </CameraScreen>
-    </Modal>
+    </FullScreenModal>
   );
 }

@@ -83,7 +83,7 @@ export function Sheet({isVisible, onClose, title, isTall = false, children}: Pro
       handleIndicatorStyle={styles.handle}
       accessible={false}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={isTall ? 'on-drag' : 'none'}>
         <Column gap="sm" role="dialog" aria-modal style={[styles.content, {paddingBottom: insets.bottom + space.md}]}>
           <Row justify="space-between" gap="xs">
             <AppText variant="title" role="heading">

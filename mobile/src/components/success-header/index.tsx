@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {ZoomIn} from 'react-native-reanimated';
 import {AppText} from '@app/components/app-text';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useTheme} from '@app/theme/ThemeContext';
 import {MOTION_DURATION_MS} from '@app/theme/tokens';
 import {playHaptic} from '@app/utils/haptics';
@@ -12,10 +13,8 @@ import {useStyles} from './styles';
 export function SuccessHeader({title, message}: {title: string; message: string}) {
   const styles = useStyles();
   const {colors} = useTheme();
-  useEffect(() => {
-    playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useEffect(() => playHaptic('success'), []);
+  useAnnouncement(title);
 
   return (
     <View style={styles.container}>

@@ -10,6 +10,7 @@ import {AppText} from '@app/components/app-text';
 import {IconButton} from '@app/components/icon-button';
 import {Column, Row} from '@app/components/layout';
 import {IsInSheetContext} from '@app/components/sheet';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useTheme} from '@app/theme/ThemeContext';
 import {MAX_FONT_SCALE} from '@app/theme/tokens';
 import {useStyles} from './styles';
@@ -24,10 +25,12 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   icon?: LucideIcon;
   trailing?: ReactNode;
+  inputRef?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
 }
 
 export function FieldError({message}: {message: string}) {
   const {colors} = useTheme();
+  useAnnouncement(message);
   return (
     <Row gap="xs" align="flex-start" role="alert" accessible>
       <CircleAlert size={16} color={colors.error} style={useStyles().errorIcon} />
@@ -46,6 +49,7 @@ export function TextField({
   error,
   icon: Icon,
   trailing,
+  inputRef,
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
@@ -66,7 +70,9 @@ export function TextField({
       <View style={[styles.box, !!warning && styles.warning, isFocused && styles.focused, !!error && styles.invalid]}>
         {Icon && <Icon size={20} color={colors.textSecondary} style={styles.icon} />}
         <Input
+          ref={inputRef}
           aria-label={label}
+          accessibilityHint={error ?? note}
           placeholderTextColor={colors.placeholder}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}

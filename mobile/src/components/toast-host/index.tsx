@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {AppText} from '@app/components/app-text';
 import {Column} from '@app/components/layout';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useTheme} from '@app/theme/ThemeContext';
 import {space} from '@app/theme/tokens';
 import {joinParts} from '@app/utils/format';
@@ -30,10 +30,7 @@ function ToastCard({kind, isVisible, text1, text2}: ToastCardProps) {
   const styles = useStyles();
   const {icon: Icon, color: colorName} = APPEARANCE[kind];
   const color = useTheme().colors[colorName];
-
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility(joinParts(text1, text2));
-  }, [isVisible, text1, text2]);
+  useAnnouncement(isVisible ? joinParts(text1, text2) : null);
 
   if (!text1) return null;
   return (

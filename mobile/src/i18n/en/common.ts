@@ -24,7 +24,6 @@ export const common = {
   unit: 'Unit {{unit}}',
   perishable: 'Perishable',
   movedOut: 'Moved out',
-  labelPhoto: 'Photo of the label',
   packageCount_one: '{{count}} package',
   packageCount_other: '{{count, number}} packages',
   peopleCount_one: '{{count}} person',
@@ -107,7 +106,7 @@ export const common = {
     shutter: 'Take photo',
     torchOn: 'Turn torch on',
     torchOff: 'Turn torch off',
-    shotFailed: 'That photo was not taken. Nothing else was lost; try again.',
+    shotFailed: 'That photo was not taken. Try again, and check that this phone has free storage.',
   },
   recipientSearch: {
     placeholder: 'Name, unit or business',

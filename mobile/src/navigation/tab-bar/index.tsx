@@ -75,7 +75,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   });
 
   return (
-    <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom - space.xs, space.xxs)}]}>
+    <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, space.xxs)}]}>
       <TabBarShape />
       {tabs.slice(0, 2)}
       <Touchable label={t('common.tabs.scanLabel')} onPress={() => navigation.navigate('Scan')} style={styles.scanTab}>

@@ -1,5 +1,5 @@
 import {createStylesHook} from '@app/theme/createStylesHook';
-import {TAB_BAR_HUMP_HEIGHT, radius, space} from '@app/theme/tokens';
+import {TAB_BAR_CURVE_HEIGHT, radius, space} from '@app/theme/tokens';
 
 const SCAN_BUTTON_SIZE = 54;
 
@@ -7,11 +7,11 @@ export const useStyles = createStylesHook(({colors, raisedShadow}) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    marginTop: -TAB_BAR_HUMP_HEIGHT,
+    marginTop: -TAB_BAR_CURVE_HEIGHT,
     paddingHorizontal: space.xxs,
     pointerEvents: 'box-none',
   },
-  tab: {flex: 1, alignItems: 'center', gap: 2, marginTop: TAB_BAR_HUMP_HEIGHT, paddingTop: 11},
+  tab: {flex: 1, alignItems: 'center', gap: 2, marginTop: TAB_BAR_CURVE_HEIGHT, paddingTop: 11},
   scanTab: {flex: 1, alignItems: 'center', gap: 2},
   scanButton: {
     width: SCAN_BUTTON_SIZE,

@@ -3,7 +3,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@app/components/app-text';
@@ -12,10 +12,10 @@ import {DoodlePattern} from '@app/components/doodle-pattern';
 import {IconButton} from '@app/components/icon-button';
 import {IconTile} from '@app/components/icon-tile';
 import {Column} from '@app/components/layout';
+import {useIsShortWindow} from '@app/hooks/useIsShortWindow';
 import {useTheme} from '@app/theme/ThemeContext';
 import {useStyles} from './AuthPage.styles';
 
-const SHORT_WINDOW_HEIGHT = 700;
 /** Keeps a field's error and the button under it above the keyboard. */
 const KEYBOARD_CLEARANCE = 130;
 
@@ -44,8 +44,8 @@ export function AuthPage({
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
   const insets = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const artSize = isShort ? 60 : 84;
+  const isShort = useIsShortWindow();
+  const iconSize = isShort ? 60 : 84;
 
   return (
     <View style={[styles.page, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
@@ -60,7 +60,7 @@ export function AuthPage({
           <IconButton icon={ChevronLeft} color="text" label={t('common.back')} onPress={onBack} style={styles.back} />
         )}
         <Column align="center" gap="sm" style={[!isShort && styles.heading, isCentered && styles.centered]}>
-          {icon ? <IconTile icon={icon} tone="accent" size={artSize} /> : <BrandLogo size={artSize} />}
+          {icon ? <IconTile icon={icon} tone="accent" size={iconSize} /> : <BrandLogo size={iconSize} />}
           <Column gap="xxs" style={styles.headingText}>
             <AppText variant={isShort ? 'heading' : 'display'} align="center" role="heading">
               {title}

@@ -18,7 +18,7 @@ interface PasswordSignInFormProps {
 export function PasswordSignInForm({initialEmail, onEmailChange}: PasswordSignInFormProps) {
   const {t} = useTranslation();
   const {mutate: signIn, reset, isPending, error} = usePasswordSignInMutation();
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(passwordSignInSchema),
     defaultValues: {email: initialEmail, password: ''},
   });
@@ -39,6 +39,9 @@ export function PasswordSignInForm({initialEmail, onEmailChange}: PasswordSignIn
         label={t('auth.signIn.email')}
         placeholder={t('auth.signIn.emailPlaceholder')}
         autoComplete="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
         onChangeText={email => {
           onEmailChange(email);
           clearError();

@@ -2,8 +2,9 @@ import {fillInCredentials} from '@postnook/dev/app/testing/fillInCredentials';
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
 import {getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {beforeAuthStateChanged} from 'firebase/auth';
+import {AccessibilityInfo} from 'react-native';
 
 const HOME_TAB = ['tab', {name: 'Home'}];
 const realSetTimeout = globalThis.setTimeout;
@@ -49,6 +50,18 @@ test('a wrong password is reported beside the field', async () => {
   await press('Sign in');
 
   expect(await screen.findByText('Wrong e-mail or password')).toBeOnTheScreen();
+});
+
+test("a field's error is spoken by a screen reader", async () => {
+  const {staff} = await launchSignedOut();
+  await fillInCredentials(staff.email, 'not-the-password');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await press('Sign in');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Wrong e-mail or password'),
+  );
 });
 
 test('an empty form names what is missing', async () => {

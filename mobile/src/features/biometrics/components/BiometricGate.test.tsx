@@ -78,6 +78,18 @@ test('locks after five minutes in the background, and then returns to the same s
   expect(await screen.findByRole('tab', {name: 'Settings', selected: true})).toBeOnTheScreen();
 });
 
+test('releases the camera when it locks', async () => {
+  await launchWithToggleOn();
+  await press('Scan packages');
+  await screen.findByTestId('camera');
+
+  changeAppState('background', Date.now());
+  changeAppState('active', Date.now() + 5 * MINUTE_MS);
+
+  await screen.findByText('Postnook is locked');
+  expect(screen.queryByTestId('camera', {includeHiddenElements: true})).not.toBeOnTheScreen();
+});
+
 test('accepting the offer after the first sign-in locks the next launch', async () => {
   const {mailroom, device, biometrics} = await launchWithSensor({isSignedIn: false});
   await signIn(mailroom.staff);

@@ -1,6 +1,7 @@
 import {useState, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BrandLogo} from '@app/components/brand-logo';
+import {IsLockedContext} from '@app/hooks/contexts';
 import {BiometricLockContext, useBiometricLock, useCreateBiometricLock} from '../hooks/useBiometricLock';
 import {LockScreen} from '../screens/LockScreen';
 import {useStyles} from './BiometricGate.styles';
@@ -26,7 +27,7 @@ function LockedContent({children}: PropsWithChildren) {
   return (
     <View style={styles.fill}>
       <View aria-hidden={isHidden} style={[styles.fill, isHidden && styles.hidden]}>
-        {hasUnlocked && children}
+        <IsLockedContext value={status === 'locked'}>{hasUnlocked && children}</IsLockedContext>
       </View>
       {isHidden && (
         <View style={StyleSheet.absoluteFill}>

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {TouchableCard} from '@app/components/card';
 import {IconTile} from '@app/components/icon-tile';
@@ -14,6 +15,9 @@ import {useOpenPackages} from '../hooks/useOpenPackages';
 import {Count} from './Count';
 import {useStyles} from './styles';
 
+/** Grows with the text size, so that the tiles wrap before a word breaks. */
+const MIN_TILE_WIDTH = 80;
+
 interface CountTileProps {
   name: string;
   value: number | undefined;
@@ -23,12 +27,14 @@ interface CountTileProps {
 }
 
 function CountTile({name, value, icon, tone, onPress}: CountTileProps) {
+  const styles = useStyles();
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   return (
     <TouchableCard
       label={t('home.countLabel', {name, value: value ?? t('common.loading')})}
       onPress={onPress}
-      style={useStyles().tile}
+      style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}]}
     >
       <Row justify="space-between" wrap>
         <Count value={value} />
@@ -46,7 +52,7 @@ export function CountTiles({counts}: {counts: HomeCounts | undefined}) {
   const navigation = useNavigation();
   const openPackages = useOpenPackages();
   return (
-    <Row gap="xs" align="stretch">
+    <Row gap="xs" align="stretch" wrap>
       <CountTile
         name={t('home.awaitingPickup')}
         value={counts?.awaitingPickup}

@@ -1,6 +1,8 @@
+import {getFirstName} from '@postnook/domain/notifications/template';
 import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Send from 'lucide-react-native/icons/send';
 import {useTranslation} from 'react-i18next';
@@ -17,8 +19,6 @@ import {useUnreadAlertCount} from '@app/features/alerts/hooks/useUnreadAlertCoun
 import {useMembership} from '@app/hooks/contexts';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {useNow} from '@app/hooks/useNow';
-import {getFirstName} from '@app/utils/format';
-import Check from 'lucide-react-native/icons/check';
 import {useOpenPackages} from '../hooks/useOpenPackages';
 import {Count} from './Count';
 import {useStyles} from './styles';
@@ -35,12 +35,12 @@ function getPartOfDay(time: number) {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function NextJobAction({counts, batchId}: HomeHeaderProps) {
+function NotificationAction({counts, batchId}: HomeHeaderProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const notifyAll = useNotifyAllMutation();
-  const buttonProps = {variant: 'accent', size: 'compact', style: styles.jobButton} as const;
+  const buttonProps = {variant: 'accent', size: 'compact', style: styles.notificationButton} as const;
 
   if (counts?.readyToNotify) {
     const onPress = () => notifyAll.mutate({scope: 'ready'});
@@ -68,7 +68,7 @@ function NextJobAction({counts, batchId}: HomeHeaderProps) {
   return counts ? <IconTile icon={Check} tone="success" /> : null;
 }
 
-function NextJobCard({counts, batchId}: HomeHeaderProps) {
+function NotificationCard({counts, batchId}: HomeHeaderProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const openPackages = useOpenPackages();
@@ -76,11 +76,11 @@ function NextJobCard({counts, batchId}: HomeHeaderProps) {
   const inReviewCount = counts ? counts.awaitingNotification - counts.readyToNotify : 0;
 
   return (
-    <Card style={styles.jobCard}>
+    <Card style={styles.notificationCard}>
       <Touchable
         label={t('home.countLabel', {name: t('home.awaitingNotification'), value: count ?? t('common.loading')})}
         onPress={() => openPackages('awaiting_notification')}
-        style={styles.jobCount}
+        style={styles.notificationCount}
       >
         <AppText variant="label" color="textSecondary">
           {t('home.awaitingNotification')}
@@ -95,12 +95,13 @@ function NextJobCard({counts, batchId}: HomeHeaderProps) {
           </AppText>
         )}
       </Touchable>
-      <NextJobAction counts={counts} batchId={batchId} />
+      <NotificationAction counts={counts} batchId={batchId} />
     </Card>
   );
 }
 
-export function HomeHeader(props: HomeHeaderProps) {
+/** `hasError` hides the count's card, which would otherwise show a skeleton without end. */
+export function HomeHeader({hasError, ...props}: HomeHeaderProps & {hasError: boolean}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -131,7 +132,7 @@ export function HomeHeader(props: HomeHeaderProps) {
             <Avatar name={staffUser.displayName} size={44} isProminent />
           </Touchable>
         </Row>
-        <NextJobCard {...props} />
+        {!hasError && <NotificationCard {...props} />}
       </Column>
     </HeaderBackground>
   );

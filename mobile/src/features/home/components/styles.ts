@@ -5,7 +5,7 @@ export const TREND_HEIGHT = 44;
 
 export const useStyles = createStylesHook(({colors}) => ({
   header: {paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.page},
-  jobCard: {
+  notificationCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -13,8 +13,8 @@ export const useStyles = createStylesHook(({colors}) => ({
     gap: space.xs,
     paddingHorizontal: space.md,
   },
-  jobCount: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
-  jobButton: {borderRadius: radius.pill, paddingHorizontal: space.md},
+  notificationCount: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
+  notificationButton: {borderRadius: radius.pill, paddingHorizontal: space.md},
   search: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -26,7 +26,7 @@ export const useStyles = createStylesHook(({colors}) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  tile: {flex: 1, gap: space.xxs, paddingHorizontal: 10},
+  tile: {flexGrow: 1, gap: space.xxs, paddingHorizontal: 10},
   action: {flexGrow: 1, paddingHorizontal: 6, gap: 6},
   today: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md},
   trend: {height: TREND_HEIGHT, gap: 5},

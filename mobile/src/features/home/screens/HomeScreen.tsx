@@ -7,6 +7,7 @@ import {Column} from '@app/components/layout';
 import {useListContentStyle} from '@app/components/screen';
 import {Section} from '@app/components/section';
 import {useMembership} from '@app/hooks/contexts';
+import {useIsShortWindow} from '@app/hooks/useIsShortWindow';
 import {AttentionList} from '../components/AttentionList';
 import {CountTiles} from '../components/CountTiles';
 import {HomeHeader} from '../components/HomeHeader';
@@ -22,6 +23,7 @@ export function HomeScreen() {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
+  const isShortWindow = useIsShortWindow();
   const {isAdmin} = useMembership();
   const {countsQuery, batches, hasNoHistory} = useHomeQueries();
   const counts = countsQuery.data;
@@ -29,7 +31,7 @@ export function HomeScreen() {
   return (
     <View style={styles.screen}>
       <ScrollView bounces={false}>
-        <HomeHeader counts={counts} batchId={batches[0]?.id} />
+        <HomeHeader counts={counts} batchId={batches[0]?.id} hasError={countsQuery.error !== null} />
         <ConnectionBanner savedAt={countsQuery.updatedAt} />
         <Column gap="md" style={[styles.content, contentStyle]}>
           {hasNoHistory && isAdmin && <SetupChecklist />}
@@ -40,7 +42,7 @@ export function HomeScreen() {
           </Column>
           {batches.length > 0 && <UnfinishedBatches batches={batches} />}
           {countsQuery.error ? (
-            <ErrorState error={countsQuery.error} onRetry={countsQuery.retry} />
+            <ErrorState error={countsQuery.error} onRetry={countsQuery.retry} isCompact={isShortWindow} />
           ) : (
             <>
               <Section title={t('home.today')}>

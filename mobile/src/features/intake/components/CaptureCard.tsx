@@ -1,4 +1,6 @@
 import {AppError, type ErrorCode} from '@postnook/domain/shared/errors';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
@@ -16,8 +18,6 @@ import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import type {Capture} from '@app/store/captureQueueStore';
 import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {showErrorToast} from '@app/utils/toast';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash from 'lucide-react-native/icons/trash';
 import {CARD_THUMBNAIL_SIZE, useStyles} from './ReviewCard.styles';
 
 function getRefusalMessage(code: ErrorCode): string {

@@ -5,7 +5,7 @@ export const CARD_THUMBNAIL_SIZE = 64;
 
 export const useStyles = createStylesHook(({colors}) => ({
   attention: {borderColor: colors.attentionBorder},
-  summary: {gap: space.sm},
+  fields: {gap: space.sm},
   pills: {marginTop: space.xxs},
   choices: {marginTop: -space.xs, marginBottom: -space.xs},
 }));

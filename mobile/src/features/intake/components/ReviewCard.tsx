@@ -8,7 +8,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, Pressable} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
 import {Card, Divider} from '@app/components/card';
@@ -81,7 +81,6 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
         )}
         accessibilityHint={t('intake.edit.title')}
         onPress={openItem}
-        style={styles.summary}
       >
         <Row gap="sm" align="flex-start">
           <Thumbnail photoKey={item.photoKey} size={CARD_THUMBNAIL_SIZE} />
@@ -104,8 +103,6 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
           </Column>
           {state === 'reading' && <ActivityIndicator color={colors.accentText} />}
         </Row>
-        {hasFields && <Divider />}
-        {hasFields && <LabelFieldGrid item={item} fieldNames={CARD_FIELD_NAMES} isCompact />}
       </Touchable>
 
       {state === 'duplicate' && <DuplicateNotice item={item} />}
@@ -122,6 +119,14 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
         <RecipientChoices item={item} onChoose={onResolve} />
       )}
       {isResolvedHere && recipient && <AliasButton item={item} recipient={recipient} />}
+
+      {hasFields && (
+        // Screen readers read the fields one by one, and open the item from the summary above.
+        <Pressable accessible={false} tabIndex={-1} onPress={openItem} style={styles.fields}>
+          <Divider />
+          <LabelFieldGrid item={item} fieldNames={CARD_FIELD_NAMES} isCompact />
+        </Pressable>
+      )}
     </Card>
   );
 }

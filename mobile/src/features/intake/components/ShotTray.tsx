@@ -1,3 +1,4 @@
+import {getFirstName} from '@postnook/domain/notifications/template';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
@@ -13,7 +14,7 @@ import {Thumbnail} from '@app/components/media-image';
 import {Touchable} from '@app/components/touchable';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useTheme} from '@app/theme/ThemeContext';
-import {getFirstName, getInitials} from '@app/utils/format';
+import {getInitials} from '@app/utils/format';
 import type {BatchEntry} from '../batchEntries';
 import {SHOT_SIZE, useStyles} from './ShotTray.styles';
 

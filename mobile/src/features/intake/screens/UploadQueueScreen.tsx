@@ -13,14 +13,14 @@ const LIST_STYLE = {flexGrow: 1, gap: space.sm, paddingTop: space.md};
 export function UploadQueueScreen({navigation}: ScreenProps<'UploadQueue'>) {
   const {t} = useTranslation();
   const captures = useCaptures();
-  const refusedFirst = [
+  const sortedCaptures = [
     ...captures.filter(capture => capture.refusalCode),
     ...captures.filter(capture => !capture.refusalCode),
   ];
   return (
     <Screen title={t('intake.queue.title')} isScrollable={false}>
       <FlatList
-        data={refusedFirst}
+        data={sortedCaptures}
         keyExtractor={capture => capture.id}
         renderItem={({item: capture}) => <CaptureCard capture={capture} />}
         contentContainerStyle={[LIST_STYLE, useListContentStyle()]}
