@@ -17,7 +17,7 @@ export function formatCode(code: string): string {
 }
 
 export function formatItemTitle({carrier, retailer, senderName}: Item): string {
-  return [carrier, retailer ?? senderName].filter(Boolean).join(' · ') || 'Package';
+  return [...new Set([carrier, retailer ?? senderName])].filter(Boolean).join(' · ') || 'Package';
 }
 
 export function formatItemDetail({trackingNumber, receivedAt}: Item, timeZone: string): string {

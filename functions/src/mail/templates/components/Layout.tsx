@@ -32,6 +32,7 @@ export function Layout({name, brandColor, logo, preview, children}: LayoutProps)
   return (
     <Html lang="en">
       <Head>
+        <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="color-scheme" content="light only" />
         <meta name="format-detection" content="telephone=no, date=no, address=no" />
