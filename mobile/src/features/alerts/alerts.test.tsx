@@ -2,10 +2,10 @@ import {createMailroom, launchApp, press, startApp} from '@postnook/dev/app/test
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 /** Has another phone notify a recipient whose address the mail server refuses. */
-async function failNotification(mailroom, name = 'Ana Ruiz') {
+async function failNotification(mailroom, name = 'Ana Ruiz', replyCode = 550) {
   const recipient = await mailroom.addRecipient({name});
   const item = await mailroom.addItem({status: 'awaiting_notification', recipientId: recipient.id});
-  await mailroom.setSmtpReplyCode(550);
+  await mailroom.setSmtpReplyCode(replyCode);
   await mailroom.callAs(mailroom.admin.id, 'notifyAll', {scope: 'items', itemIds: [item.id]});
   return item;
 }
@@ -33,7 +33,8 @@ test('a relaunch raises the alert that the phone missed, and not the earlier one
   const device = await launchApp(mailroom);
   await waitForLocalAlerts(device, [firstItem.id]);
   await device.setOnline(false);
-  const secondItem = await failNotification(mailroom, 'Leo Park');
+  // The same reply within an hour raises no second alert.
+  const secondItem = await failNotification(mailroom, 'Leo Park', 553);
 
   startApp(device);
   await device.setOnline(true);
