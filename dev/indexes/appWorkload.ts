@@ -44,7 +44,7 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchStaffUsers(scope, true, 1),
     ...listItemCriteria().map(criteria => watchItemList(scope, criteria).source),
   ];
-  for (const source of sources) await waitForValue(source);
+  await Promise.all(sources.map(source => waitForValue(source)));
 
   await createSearchIndex(scope).findItems(['token'], null, 1);
   await createSearchIndex(scope).countItems(['token'], 1);
