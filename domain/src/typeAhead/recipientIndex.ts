@@ -20,7 +20,7 @@ function getEntry(recipient: Recipient): IndexEntry {
     const {name, unit, businessName, aliases} = recipient;
     const unitKey = splitWords(unit ?? '').join('');
     const words = splitWords([name, ...aliases, businessName ?? '', unit ?? ''].join(' '));
-    entry = {recipient, searchText: ` ${words.join(' ')} ${unitKey}`, unitKey};
+    entry = {recipient, searchText: ['', ...words, unitKey].join(' '), unitKey};
     entryCache.set(recipient, entry);
   }
   return entry;
@@ -36,6 +36,11 @@ export function getRecipientIndex(recipientsById: ReadonlyMap<string, Recipient>
     indexCache.set(recipientsById, index);
   }
   return index;
+}
+
+function includesAll(text: string, parts: string[]): boolean {
+  for (const part of parts) if (!text.includes(part)) return false;
+  return true;
 }
 
 interface SearchOptions {
@@ -60,11 +65,12 @@ export function searchRecipients(
   const byNameStart: Recipient[] = [];
   const others: Recipient[] = [];
 
-  for (const entry of index) {
-    if (entry.recipient.archived && !includeArchived) continue;
-    if (unitKey && entry.unitKey === unitKey) inUnit.push(entry.recipient);
-    else if (entry.searchText.startsWith(namePrefix)) byNameStart.push(entry.recipient);
-    else if (prefixes.every(prefix => entry.searchText.includes(prefix))) others.push(entry.recipient);
+  for (const {recipient, searchText, unitKey: entryUnitKey} of index) {
+    if (recipient.archived && !includeArchived) continue;
+    if (unitKey && entryUnitKey === unitKey) inUnit.push(recipient);
+    else if (byNameStart.length >= maxCount) continue;
+    else if (searchText.startsWith(namePrefix)) byNameStart.push(recipient);
+    else if (others.length < maxCount && includesAll(searchText, prefixes)) others.push(recipient);
   }
   return inUnit.concat(byNameStart, others).slice(0, maxCount);
 }
