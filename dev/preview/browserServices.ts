@@ -55,7 +55,8 @@ export function prepareBrowser(): void {
   HTMLElement.prototype.focus = function focusWithoutScrolling() {
     focus.call(this, {preventScroll: true});
   };
-  // expo-camera mirrors every webcam as if it were a front camera.
-  const textContent = 'input, textarea {outline: none} video {transform: none !important}';
+  // expo-camera mirrors every webcam as if it were a front camera, and react-native-web tints a switch's thumb.
+  const textContent =
+    'input, textarea {outline: none} video {transform: none !important} div:has(+ input[role=switch]) {background-color: white !important}';
   document.head.append(Object.assign(document.createElement('style'), {textContent}));
 }

@@ -15,6 +15,8 @@ async function capture(page: Page, name: string): Promise<void> {
     await setPhoneSize(page, size);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({colorScheme});
+      // A media query's change event fires with the next frame, which a busy machine can delay.
+      await page.evaluate('new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)))');
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({path: `screenshots/${colorScheme}-${size.width}/${name}.png`});
     }

@@ -6,9 +6,9 @@ import {i18n} from '@app/i18n';
 
 const VISIBLE_TRACKING_LENGTH = 8;
 
-/** Joins the parts that are present with a middle dot. */
+/** Joins the distinct parts that are present with a middle dot. */
 export function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return [...new Set(parts)].filter(Boolean).join(' · ');
 }
 
 /** "12 minutes ago". */
