@@ -88,7 +88,7 @@ test('sign-out deletes the saved lists, photos and roster', async () => {
 });
 
 test('a refused photo can be seen and discarded', async () => {
-  const device = await launchApp(await createMailroom());
+  await launchApp(await createMailroom());
   testCamera.photoUri = 'dev/fixtures/labels/recipients.csv';
   await press('Scan packages');
   await press('Take photo');
