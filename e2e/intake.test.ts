@@ -5,7 +5,7 @@ import {createLocalDependencies} from '@postnook/dev/functions/localDependencies
 import {TEST_PASSWORD, createFixtures, readFixture} from '@postnook/dev/testing/fixtures';
 import {parseRoster} from '@postnook/functions/recipients/roster/parseRoster';
 import {expect, onTestFinished, test} from 'vitest';
-import {fillIn, pickFiles, press, waitForText} from './support/actions';
+import {fillIn, pickFiles, press, takePhoto, waitForText} from './support/actions';
 import {launchBrowser, openPreview} from './support/browser';
 
 const LABEL_DIRECTORY = 'dev/fixtures/labels';
@@ -31,7 +31,7 @@ test('ten photographed labels are read, matched and e-mailed through the Functio
   await fillIn(page, 'Password', TEST_PASSWORD);
   await press(page, 'Sign in');
   await press(page, 'Scan packages');
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await waitForText(page, 'Conor O.');
   await pickFiles(
     page,

@@ -5,7 +5,7 @@ import {EMULATOR_ENVIRONMENT, getFunctionUrl} from '@postnook/dev/functions/envi
 import {createUniqueEmail, getSignInCode} from '@postnook/dev/testing/accounts';
 import {startTestBackend} from '@postnook/dev/testing/testBackend';
 import {expect, onTestFinished, test} from 'vitest';
-import {fillIn, press, waitForText} from './support/actions';
+import {fillIn, press, takePhoto, waitForText} from './support/actions';
 import {launchBrowser, openPreview} from './support/browser';
 
 const LABEL_PHOTO_PATH = 'dev/fixtures/labels/013.jpg';
@@ -66,7 +66,7 @@ test('a new customer goes from createOrganisation to the first notification', as
   await press(page, 'Back');
 
   await press(page, 'Scan packages');
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await waitForText(page, 'Conor O.');
   await press(page, 'Done');
   await press(page, 'Notify all · 1 person');

@@ -1,5 +1,5 @@
 import {SAMPLE_ORGANISATION_FIELDS} from '@postnook/dev/seed/seedMailroom';
-import {fillIn, pickFiles, press, waitForText} from '../support/actions';
+import {fillIn, pickFiles, press, takePhoto, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 
 const PEOPLE = [
@@ -28,7 +28,7 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
   await press(page, 'Shelf B2');
   await capture(page, 'scan-empty');
 
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await waitForText(page, 'Conor O.');
   await pickFiles(
     page,
@@ -66,12 +66,12 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
 
   await press(page, 'Scan more');
   await mailroom.enqueueExtractions('failure');
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await waitForText(page, 'Unreadable');
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await waitForText(page, 'Duplicate');
   await page.context().setOffline(true);
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await waitForText(page, '1 waiting');
   await capture(page, 'scan-offline');
   await press(page, 'Done');

@@ -1,4 +1,4 @@
-import {fillIn, pickFiles, press, waitForText} from '../support/actions';
+import {fillIn, pickFiles, press, takePhoto, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 
 const PHOTO_PATH = 'dev/fixtures/labels/006.jpg';
@@ -26,7 +26,7 @@ const captureOutbound: Scenario = async ({createMailroom, openApp, capture}) => 
   await waitForText(page, 'Photograph the outgoing label');
   await capture(page, 'outbound-camera');
 
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await waitForText(page, 'Who is sending it?');
   await capture(page, 'outbound-review');
   await press(page, 'Choose Ana Ruiz');

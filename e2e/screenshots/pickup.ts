@@ -2,7 +2,7 @@ import {requestPickupCode} from '@postnook/dev/testing/pickupCodes';
 import type {Item} from '@postnook/domain/items/item';
 import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
 import type {Page} from 'playwright-core';
-import {fillIn, press, waitForText} from '../support/actions';
+import {fillIn, press, takePhoto, waitForText} from '../support/actions';
 import type {Scenario, ScenarioTools} from '../support/scenario';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
@@ -119,7 +119,7 @@ const capturePickup: Scenario = async tools => {
   await press(page, 'Photo', 'tab');
   await press(page, 'Open camera');
   await capture(page, 'pickup-photo-camera');
-  await press(page, 'Take photo');
+  await takePhoto(page);
   await page.getByText('Retake photo').scrollIntoViewIfNeeded();
   await capture(page, 'pickup-photo');
 

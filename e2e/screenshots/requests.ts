@@ -3,15 +3,8 @@ import {buildActionRequest, type ActionRequest} from '@postnook/domain/requests/
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
-import type {Page} from 'playwright-core';
-import {press, waitForText} from '../support/actions';
+import {press, takePhoto, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
-
-/** In a browser, expo-camera reports that it is ready before the video has enough data for a photo. */
-async function takePhoto(page: Page): Promise<void> {
-  await page.waitForFunction("document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA");
-  await press(page, 'Take photo');
-}
 
 const captureRequests: Scenario = async ({createMailroom, openApp, capture}) => {
   const mailroom = await createMailroom();

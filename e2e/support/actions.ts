@@ -24,3 +24,9 @@ export async function pickFiles(page: Page, buttonName: string | RegExp, filePat
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, buttonName)]);
   await chooser.setFiles(filePaths);
 }
+
+/** In a browser, expo-camera reports that it is ready before the video has enough data for a photo. */
+export async function takePhoto(page: Page): Promise<void> {
+  await page.waitForFunction("document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA");
+  await press(page, 'Take photo');
+}
