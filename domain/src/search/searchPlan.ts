@@ -1,3 +1,4 @@
+import {splitIntoChunks} from '../shared/chunks';
 import {
   getOutboundSenderToken,
   getPrefixToken,
@@ -31,12 +32,6 @@ export function getLabelTokens(query: SearchQuery, term: string): string[] {
   return [...new Set(tokens)];
 }
 
-function splitIntoGroups(tokens: string[]): string[][] {
-  return Array.from({length: Math.ceil(tokens.length / MAX_TOKENS_PER_QUERY)}, (_, index) =>
-    tokens.slice(index * MAX_TOKENS_PER_QUERY, (index + 1) * MAX_TOKENS_PER_QUERY),
-  );
-}
-
 /**
  * Plans the queries for `indexedTerm`, one of the query's terms. People who match every term get groups of their own,
  * so that their items are not queued behind those of everyone who shares one name with them.
@@ -54,8 +49,8 @@ export function planSearch(query: SearchQuery, indexedTerm: string, recipients: 
     (isFullMatch ? fullMatchTokens : partialMatchTokens).push(getToken(recipient.id));
   }
 
-  const fullMatchGroups = splitIntoGroups(fullMatchTokens);
-  const allGroups = [...fullMatchGroups, ...splitIntoGroups(partialMatchTokens)];
+  const fullMatchGroups = splitIntoChunks(fullMatchTokens, MAX_TOKENS_PER_QUERY);
+  const allGroups = [...fullMatchGroups, ...splitIntoChunks(partialMatchTokens, MAX_TOKENS_PER_QUERY)];
   const rosterGroups = [allGroups, fullMatchGroups].find(groups => groups.length <= MAX_ROSTER_QUERY_COUNT) ?? [];
   return {
     tokenGroups: [getLabelTokens(query, indexedTerm), ...rosterGroups],

@@ -1,5 +1,6 @@
 import {itemSchema, type Item} from '@postnook/domain/items/item';
 import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
+import {splitIntoChunks} from '@postnook/domain/shared/chunks';
 import {where} from 'firebase/firestore';
 import {buildQuery, fetchDocuments, watchDocuments, type Scope} from '@app/firebase/documents';
 
@@ -20,10 +21,8 @@ export function watchCollectableItems(scope: Scope, recipientId: string) {
 }
 
 export async function fetchCollectableItems(scope: Scope, recipientIds: string[]): Promise<Item[]> {
-  const requests: Promise<Item[]>[] = [];
-  for (let index = 0; index < recipientIds.length; index += RECIPIENTS_PER_QUERY) {
-    const query = buildCollectableQuery(scope, recipientIds.slice(index, index + RECIPIENTS_PER_QUERY));
-    requests.push(fetchDocuments(query, itemSchema));
-  }
+  const requests = splitIntoChunks(recipientIds, RECIPIENTS_PER_QUERY).map(ids =>
+    fetchDocuments(buildCollectableQuery(scope, ids), itemSchema),
+  );
   return (await Promise.all(requests)).flat();
 }

@@ -1,3 +1,4 @@
+import {splitIntoChunks} from '@postnook/domain/shared/chunks';
 import {
   MAX_RECIPIENT_BATCH_SIZE,
   archiveRecipientsCallable,
@@ -19,12 +20,6 @@ export interface ImportCounts {
   matchedCount: number;
 }
 
-function splitIntoBatches<Value>(values: Value[]): Value[][] {
-  return Array.from({length: Math.ceil(values.length / MAX_RECIPIENT_BATCH_SIZE)}, (_, index) =>
-    values.slice(index * MAX_RECIPIENT_BATCH_SIZE, (index + 1) * MAX_RECIPIENT_BATCH_SIZE),
-  );
-}
-
 /**
  * Saves `changes` a batch at a time, and reports each batch's size and outcome to `onBatchSaved`. After a failure it
  * is safe to run again with the same changes.
@@ -35,10 +30,10 @@ export async function saveRosterChanges(
   onBatchSaved: (batchSize: number, counts: Partial<ImportCounts>) => void,
 ): Promise<void> {
   const sortedRows = [...rows].sort((left, right) => (left.email < right.email ? -1 : 1));
-  for (const batch of splitIntoBatches(sortedRows)) {
+  for (const batch of splitIntoChunks(sortedRows, MAX_RECIPIENT_BATCH_SIZE)) {
     onBatchSaved(batch.length, await backend.call(importRecipientsCallable, {rows: batch}));
   }
-  for (const recipientIds of splitIntoBatches(archivedIds)) {
+  for (const recipientIds of splitIntoChunks(archivedIds, MAX_RECIPIENT_BATCH_SIZE)) {
     onBatchSaved(recipientIds.length, await backend.call(archiveRecipientsCallable, {recipientIds}));
   }
   onBatchSaved(0, await backend.call(finishImportCallable, {}));
