@@ -23,7 +23,7 @@ export default defineConfig({
         extends: true,
         test: {name: 'emulator', include: [EMULATOR_TEST_PATTERN], setupFiles: ['dev/testing/setUpEmulatorTests.ts']},
       },
-      {extends: true, test: {name: 'e2e', include: ['e2e/**/*.test.ts'], testTimeout: 240_000}},
+      {extends: true, test: {name: 'e2e', include: ['e2e/**/*.test.ts'], testTimeout: 720_000}},
     ],
   },
 });

@@ -10,8 +10,9 @@ export const PHONE_SIZES = [
   {width: 320, height: 568, insets: {top: 20, bottom: 0}},
 ] as const;
 
-const ACTION_TIMEOUT_MS = 60_000;
-const LOAD_TIMEOUT_MS = 180_000;
+const ACTION_TIMEOUT_MS = 120_000;
+/** The first load waits for Metro to bundle the app. */
+const LOAD_TIMEOUT_MS = 420_000;
 
 /** Starts Chromium with a camera that shows `cameraPhotoPath`. It can reach no host but this machine. */
 export async function launchBrowser(cameraPhotoPath = 'dev/fixtures/labels/013.jpg'): Promise<Browser> {
