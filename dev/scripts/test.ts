@@ -1,9 +1,11 @@
 import {runCommand, runScript} from './lib/processes';
-import {startEmulators} from './lib/services';
+import {clearFirestore, startEmulators} from './lib/services';
 
 runScript(async () => {
   await runCommand(['vitest', 'run', '--project', 'unit']);
   await startEmulators();
   await runCommand(['vitest', 'run', '--project', 'emulator']);
+  // The emulator scans whole collections, so the earlier tests' documents would slow every screen.
+  await clearFirestore();
   await runCommand(['jest', '--config', 'mobile/jest.config.js']);
 });

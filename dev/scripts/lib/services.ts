@@ -81,6 +81,12 @@ export async function startEmulators({functionsDirectory, bindHost = LOOPBACK_HO
   });
 }
 
+export async function clearFirestore(): Promise<void> {
+  const url = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const response = await fetch(url, {method: 'DELETE'});
+  if (!response.ok) throw new Error(`Clearing the Firestore emulator failed with status ${response.status}`);
+}
+
 export async function startInbox(): Promise<void> {
   await requireFreePorts(LOOPBACK_HOST, [PORTS.smtp, PORTS.inbox]);
   await startService({
