@@ -139,6 +139,17 @@ describe('in another unit', () => {
 });
 
 describe('with several candidates', () => {
+  test("suggests a partly fitting name in the label's unit before a closer one elsewhere", async () => {
+    const roster = [
+      {name: 'Tariq Evert', unit: '804'},
+      {name: 'Tara Ebert', unit: '2109'},
+    ];
+
+    const {suggestions} = await matchLabel({name: 'Tariq Ebert', unit: '2109'}, roster);
+
+    expect(suggestions.map(({recipientId}) => recipientId)).toEqual(['1', '0']);
+  });
+
   test("leaves namesakes unmatched and suggests the one in the label's unit first", async () => {
     const roster = [
       {name: 'Ana Ruiz', unit: '9D'},

@@ -40,10 +40,15 @@ function isPlausible(addressee: ParsedAddressee, {nameScore, unitComparison, sim
   return addressee.name.words.length === 1 && nameScore === HALF_NAME_SCORE;
 }
 
+/** A roommate who shares no part of the name is not the one that the label means. */
+function isNamedInUnit({unitComparison, nameScore}: ScoredRecipient): boolean {
+  return unitComparison === 'equal' && nameScore > 0;
+}
+
 function compareCandidates(left: ScoredRecipient, right: ScoredRecipient): number {
   return (
+    Number(isNamedInUnit(right)) - Number(isNamedInUnit(left)) ||
     right.score - left.score ||
-    Number(right.unitComparison === 'equal') - Number(left.unitComparison === 'equal') ||
     Number(left.recipient.archived) - Number(right.recipient.archived) ||
     right.similarity - left.similarity
   );
@@ -65,7 +70,7 @@ export async function matchAddressee(label: Addressee, findCandidates: Candidate
     .sort(compareCandidates);
   return {
     recipientId: null,
-    score: candidates.find(({recipient}) => !recipient.archived)?.score ?? 0,
+    score: Math.max(0, ...candidates.filter(({recipient}) => !recipient.archived).map(({score}) => score)),
     suggestions: candidates
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(({recipient, score}) => ({recipientId: recipient.id, score})),
