@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
 import {createIdListSchema, idSchema} from '../shared/fields';
 
+/** The most items that one e-mail, or one transaction that enqueues e-mails, covers. */
 export const MAX_NOTIFY_ITEM_COUNT = 200;
 
 /**
@@ -16,12 +17,11 @@ export const notifyAllCallable = defineCallable({
   request: z.discriminatedUnion('scope', [
     /** The batch's matched items. Also finishes the batch's review. */
     z.object({scope: z.literal('batch'), batchId: idSchema}),
-    /** The items that await notification and are not in review. */
+    /** Every item that awaits notification and is not in review. */
     z.object({scope: z.literal('ready')}),
     z.object({scope: z.literal('items'), itemIds: createIdListSchema(MAX_NOTIFY_ITEM_COUNT)}),
   ]),
-  /** `hasMore` is true when scope `ready` stopped at MAX_NOTIFY_ITEM_COUNT items. */
-  response: deliverySummarySchema.extend({hasMore: z.boolean()}),
+  response: deliverySummarySchema,
   timeoutMs: 60_000,
 });
 

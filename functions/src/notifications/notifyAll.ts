@@ -1,3 +1,4 @@
+import type {Item} from '@postnook/domain/items/item';
 import {MAX_NOTIFY_ITEM_COUNT, notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {CallableRequest} from '@postnook/domain/shared/callable';
 import {randomUUID} from 'node:crypto';
@@ -7,42 +8,36 @@ import {deliverEmails} from '../mail/outbox';
 import type {StaffCaller} from '../shared/caller';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
+import {readPages} from '../shared/paging';
 import {enqueueArrivalEmail} from './enqueueArrivalEmail';
-import {groupByRecipient} from './groupByRecipient';
+import {chunkByRecipient, groupByRecipient} from './groupByRecipient';
 
-interface Selection {
-  itemIds: string[];
-  hasMore: boolean;
-}
-
-async function selectReadyItems({database}: Dependencies, orgId: string): Promise<Selection> {
-  const {docs} = await database.items
+/** Reads every ready item, since those whose e-mails keep failing stay ready and would fill any limited selection. */
+async function findReadyItems({database}: Dependencies, orgId: string) {
+  const query = database.items
     .where('orgId', '==', orgId)
     .where('status', '==', 'awaiting_notification')
-    .where('inReview', '==', false)
-    .orderBy('recipientId')
-    .limit(MAX_NOTIFY_ITEM_COUNT + 1)
-    .get();
-  const items = docs.slice(0, MAX_NOTIFY_ITEM_COUNT).map(snapshot => snapshot.data());
-  const nextItem = docs[MAX_NOTIFY_ITEM_COUNT]?.data();
-
-  // The recipient whose items the limit cuts through waits for the next call, and so still gets one e-mail.
-  const uncutItems = items.filter(item => item.recipientId !== nextItem?.recipientId);
-  return {itemIds: (uncutItems.length > 0 ? uncutItems : items).map(item => item.id), hasMore: nextItem !== undefined};
+    .where('inReview', '==', false);
+  const items: Pick<Item, 'id' | 'recipientId'>[] = [];
+  for await (const page of readPages(query, MAX_NOTIFY_ITEM_COUNT)) {
+    items.push(...page.map(({id, recipientId}) => ({id, recipientId})));
+  }
+  return items;
 }
 
-async function selectItems(
+/** Returns the ids of the items to announce, as one list for each transaction. */
+async function selectItemIdChunks(
   dependencies: Dependencies,
   orgId: string,
   request: CallableRequest<typeof notifyAllCallable>,
-): Promise<Selection> {
+): Promise<string[][]> {
   switch (request.scope) {
     case 'batch':
-      return {itemIds: await finishBatchReview(dependencies, orgId, request.batchId), hasMore: false};
+      return [await finishBatchReview(dependencies, orgId, request.batchId)];
     case 'ready':
-      return selectReadyItems(dependencies, orgId);
+      return chunkByRecipient(await findReadyItems(dependencies, orgId), MAX_NOTIFY_ITEM_COUNT);
     case 'items':
-      return {itemIds: request.itemIds, hasMore: false};
+      return [request.itemIds];
   }
 }
 
@@ -64,7 +59,9 @@ function enqueueEmails(dependencies: Dependencies, caller: StaffCaller, itemIds:
 }
 
 export const notifyAll = defineHandler(notifyAllCallable, async (dependencies, caller, request) => {
-  const {itemIds, hasMore} = await selectItems(dependencies, caller.orgId, request);
-  const emailIds = itemIds.length > 0 ? await enqueueEmails(dependencies, caller, itemIds) : [];
-  return {...(await deliverEmails(dependencies, emailIds)), hasMore};
+  const emailIds: string[] = [];
+  for (const itemIds of await selectItemIdChunks(dependencies, caller.orgId, request)) {
+    if (itemIds.length > 0) emailIds.push(...(await enqueueEmails(dependencies, caller, itemIds)));
+  }
+  return deliverEmails(dependencies, emailIds);
 });

@@ -8,16 +8,12 @@ import {useCallableMutation} from './useCallableMutation';
 export function useNotifyAllMutation() {
   const {t} = useTranslation();
   return useCallableMutation(notifyAllCallable, {
-    onSuccess({sentCount, failedCount, hasMore}) {
+    onSuccess({sentCount, failedCount}) {
       playHaptic(failedCount > 0 ? 'failure' : 'success');
       if (failedCount > 0) {
         showToast('error', t('common.notified.failed', {count: failedCount}), t('common.notified.failedHint'));
       } else if (sentCount > 0) {
-        showToast(
-          'success',
-          t('common.notified.sent', {count: sentCount}),
-          hasMore ? t('common.notified.more') : undefined,
-        );
+        showToast('success', t('common.notified.sent', {count: sentCount}));
       } else {
         showToast('info', t('common.notified.nobody'));
       }
