@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
+import type {AddressInfo, Socket} from 'node:net';
 import {simpleParser, type ParsedMail} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import {LOOPBACK_HOST} from '../config';
@@ -9,8 +9,11 @@ export interface ReceivedEmail extends ParsedMail {
   address: string;
 }
 
-/** Returns the SMTP reply code for a message to `address`; 250 accepts it. It may delay, to act as a slow server. */
-export type ReplyPolicy = (address: string) => number | Promise<number>;
+/** An SMTP reply code, of which 250 accepts the message. `lost` accepts it, and disconnects in place of the reply. */
+type Reply = number | 'lost';
+
+/** Returns the reply to a message to `address`. It may delay, to act as a slow server. */
+export type ReplyPolicy = (address: string) => Reply | Promise<Reply>;
 
 const ACCEPTED_REPLY_CODE = 250;
 
@@ -19,6 +22,7 @@ export async function startSmtpInbox() {
   const emails: ReceivedEmail[] = [];
   let getReplyCode: ReplyPolicy = () => ACCEPTED_REPLY_CODE;
   let isLoginRefused = false;
+  const socketsByPort = new Map<number | undefined, Socket>();
 
   const server = new SMTPServer({
     authOptional: true,
@@ -30,13 +34,17 @@ export async function startSmtpInbox() {
     onData(stream, session, reply) {
       const address = session.envelope.rcptTo[0]?.address ?? '';
       Promise.all([simpleParser(stream, {keepCidLinks: true}), getReplyCode(address)]).then(([email, responseCode]) => {
-        if (responseCode !== ACCEPTED_REPLY_CODE) return reply(Object.assign(new Error('Refused'), {responseCode}));
+        if (responseCode !== ACCEPTED_REPLY_CODE && responseCode !== 'lost') {
+          return reply(Object.assign(new Error('Refused'), {responseCode}));
+        }
         emails.push({...email, address});
-        reply();
+        if (responseCode === 'lost') socketsByPort.get(session.remotePort)?.destroy();
+        else reply();
       }, reply);
     },
   });
   const listener = server.listen(0, LOOPBACK_HOST);
+  listener.on('connection', socket => socketsByPort.set(socket.remotePort, socket));
   await once(listener, 'listening');
 
   return {

@@ -1,5 +1,5 @@
 import {MAX_SIGN_IN_CODE_ATTEMPTS, SIGN_IN_CODE_LIFETIME_MS} from '@postnook/domain/auth/credentials';
-import {computeHmac, generateSixDigitCode} from '../shared/codes';
+import {computeHmac, generateSixDigitCode, type IssuedCode} from '../shared/codes';
 import {getCollection} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
@@ -19,11 +19,17 @@ function hashCode({config}: Dependencies, uid: string, code: string): string {
   return computeHmac(config, 'signInCode', uid, code);
 }
 
+/** A newer code may have replaced `code`, and stays. */
+function revokeSignInCode(dependencies: Dependencies, uid: string, code: string): Promise<void> {
+  const reference = getCodeReference(dependencies, uid);
+  return dependencies.database.firestore.runTransaction(async transaction => {
+    const stored = (await transaction.get(reference)).data();
+    if (stored?.codeHash === hashCode(dependencies, uid, code)) transaction.delete(reference);
+  });
+}
+
 /** Creates a code for the account `uid`, which replaces its earlier one. */
-export async function issueSignInCode(
-  dependencies: Dependencies,
-  uid: string,
-): Promise<{code: string; expiresAt: number}> {
+export async function issueSignInCode(dependencies: Dependencies, uid: string): Promise<IssuedCode> {
   const code = generateSixDigitCode();
   const expiresAt = dependencies.getTime() + SIGN_IN_CODE_LIFETIME_MS;
   await getCodeReference(dependencies, uid).set({
@@ -32,7 +38,7 @@ export async function issueSignInCode(
     expiresAt,
     deleteAt: new Date(expiresAt),
   });
-  return {code, expiresAt};
+  return {code, expiresAt, revokeCode: () => revokeSignInCode(dependencies, uid, code)};
 }
 
 /** Deletes the account's code and returns true when `code` matches it. Otherwise counts one wrong attempt. */

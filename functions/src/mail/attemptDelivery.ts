@@ -1,10 +1,12 @@
 import type {EmailFailure, Item} from '@postnook/domain/items/item';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {findEmailItems} from './emailItems';
 import {getOutbox, type OutboxEntry} from './outboxEntry';
 import {recordCompletion, recordFailure} from './recordAttempt';
-import {classifySendError, getLoggableFields} from './sendError';
+import {classifySendError, getLoggableFields, isReplyLost} from './sendError';
+import type {Draft} from './templates/draft';
 
 /** Longer than an attempt can take within the mailer's timeouts. */
 export const LEASE_MS = 5 * MINUTE_MS;
@@ -14,7 +16,7 @@ export interface FailedAttempt {
   /** The entry as it was claimed. */
   entry: OutboxEntry;
   failure: EmailFailure;
-  /** `undefined` when the attempt failed before the e-mail was composed. */
+  /** `undefined` when the attempt failed before the e-mail was drafted. */
   addresseeName: string | undefined;
   /** An open item that the e-mail is about. */
   itemId: string | undefined;
@@ -37,29 +39,29 @@ function claimEntry({database, getTime}: Dependencies, emailId: string): Promise
 
 /** Claims the entry with a lease, sends it outside any transaction, and records the result. */
 export async function attemptDelivery(dependencies: Dependencies, emailId: string): Promise<AttemptResult> {
-  const {mailer, logger} = dependencies;
+  const {config, database, mailer, logger} = dependencies;
   const entry = await claimEntry(dependencies, emailId);
   if (!entry) return {status: 'skipped'};
 
   let items: Item[] = [];
-  let addresseeName: string | undefined;
+  let draft: Draft | null = null;
   try {
     items = await findEmailItems(dependencies, entry);
+    const organisation = entry.orgId ? await getOrganisation(database, entry.orgId) : null;
     // Imported on first use: React and the templates would otherwise slow the cold start of every function.
-    const {composeMessage} = await import('./composeMessage');
-    const message = await composeMessage(dependencies, entry, items);
-    if (message) {
-      addresseeName = message.to.name || message.to.address;
-      await mailer.sendMail(message);
-    }
+    const {composeMessage, draftEmail} = await import('./composeMessage');
+    draft = await draftEmail(dependencies, organisation, items, entry.content);
+    if (draft) await mailer.sendMail(await composeMessage(config, organisation, entry, draft));
   } catch (error) {
     const {kind} = entry.content;
     logger.error('E-mail delivery failed', {kind, attemptCount: entry.attemptCount, ...getLoggableFields(error)});
+    // Each attempt issues a code, and each live code is one more value that a guess can match.
+    if (!isReplyLost(error)) await draft?.revokeCode?.();
     const failure = await recordFailure(dependencies, entry, items, classifySendError(error));
+    const addresseeName = draft?.to.name || draft?.to.email;
     return failure ? {status: 'failed', entry, failure, addresseeName, itemId: items[0]?.id} : {status: 'skipped'};
   }
 
-  const isSent = addresseeName !== undefined;
-  await recordCompletion(dependencies, entry, items, isSent ? 'sent' : 'cancelled');
-  return isSent ? {status: 'sent'} : {status: 'skipped'};
+  await recordCompletion(dependencies, entry, items, draft ? 'sent' : 'cancelled');
+  return draft ? {status: 'sent'} : {status: 'skipped'};
 }

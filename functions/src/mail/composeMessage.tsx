@@ -4,7 +4,6 @@ import type {SendMailOptions} from 'nodemailer';
 import {render, toPlainText} from 'react-email';
 import {computeHmac} from '../shared/codes';
 import type {Config} from '../shared/config';
-import {getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import type {EmailContent} from './emailContent';
 import type {OutboxEntry} from './outboxEntry';
@@ -22,9 +21,9 @@ import {draftRequestResolvedEmail} from './templates/requestResolvedEmail';
 import {draftSupportRequestEmail} from './templates/supportRequestEmail';
 
 type Sender = Pick<Organisation, 'name' | 'senderName' | 'replyToEmail' | 'brandColor' | 'logoUrl'>;
-type Message = SendMailOptions & {to: {name: string; address: string}};
 
-function draftEmail(
+/** Drafts the e-mail from the current documents. Returns `null` when nothing is left to send. */
+export function draftEmail(
   dependencies: Dependencies,
   organisation: Organisation | null,
   items: Item[],
@@ -79,17 +78,13 @@ function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ');
 }
 
-/** Renders the entry from the current documents. Returns `null` when nothing is left to send. */
+/** Renders `draft` in the sender's layout, and adds the headers. */
 export async function composeMessage(
-  dependencies: Dependencies,
-  {id, orgId, content}: OutboxEntry,
-  items: Item[],
-): Promise<Message | null> {
-  const {config, database} = dependencies;
-  const organisation = orgId ? await getOrganisation(database, orgId) : null;
-  const draft = await draftEmail(dependencies, organisation, items, content);
-  if (!draft) return null;
-
+  config: Config,
+  organisation: Organisation | null,
+  {id, content}: OutboxEntry,
+  draft: Draft,
+): Promise<SendMailOptions> {
   const sender = getSender(config, organisation, content);
   const logo = sender.logoUrl ? await createLogo(sender.logoUrl) : null;
   const html = await render(

@@ -1,7 +1,7 @@
 import type {SendMailOptions} from 'nodemailer';
 
 export interface Mailer {
-  /** Resolves when the SMTP server has accepted the message. */
+  /** Resolves when the SMTP server has accepted the message. sendError.ts interprets its errors. */
   sendMail(message: SendMailOptions): Promise<void>;
   close(): void;
 }

@@ -9,6 +9,8 @@ const mailerErrorSchema = z.object({
   command: z.string().optional(),
   responseCode: z.number().optional(),
   response: z.string().optional(),
+  /** Added by the mailer: whether the whole message had been passed to the connection. */
+  isTransmitted: z.boolean().optional(),
 });
 
 /** Every earlier command, from the greeting through the login to MAIL FROM, is the same for all messages. */
@@ -32,6 +34,12 @@ export function classifySendError(error: unknown): SendFailure {
     reason: responseCode >= 500 && isAboutMessage ? 'rejected' : 'deferred',
     serverReply: response.slice(0, MAX_SERVER_REPLY_LENGTH),
   };
+}
+
+/** Whether the server may have accepted the message, because it was transmitted and no reply followed. */
+export function isReplyLost(error: unknown): boolean {
+  const {isTransmitted = false, responseCode} = mailerErrorSchema.safeParse(error).data ?? {};
+  return isTransmitted && !responseCode;
 }
 
 export function isMailboxRefusal(serverReply: string): boolean {

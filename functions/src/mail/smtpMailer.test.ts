@@ -1,5 +1,8 @@
 import {startSmtpInbox} from '@postnook/dev/testing/smtpInbox';
+import {once} from 'node:events';
+import {createServer} from 'node:net';
 import {expect, onTestFinished, test} from 'vitest';
+import {isReplyLost} from './sendError';
 import {createSmtpMailer, getTransportOptions} from './smtpMailer';
 
 const MESSAGE = {from: 'desk@example.com', to: 'ana@example.com', text: 'Hello'};
@@ -36,6 +39,37 @@ test('a server that never replies fails the send with a timeout', async () => {
   inbox.setReplyPolicy(() => new Promise(() => {}));
 
   await expect(mailer.sendMail(MESSAGE)).rejects.toMatchObject({code: 'ETIMEDOUT'});
+});
+
+test.each([
+  ['lost', true],
+  [421, false],
+  [550, false],
+])('when the reply to the message is %s, isReplyLost is %s', async (reply, expectedValue) => {
+  const {inbox, mailer} = await setUpMailer();
+  inbox.setReplyPolicy(() => reply);
+
+  expect(await mailer.sendMail(MESSAGE).catch(isReplyLost)).toBe(expectedValue);
+});
+
+/** Starts a server that disconnects at the first line that starts with `lastCommand`, and returns its URL. */
+async function startDisconnectingServer(lastCommand) {
+  const server = createServer(socket => {
+    socket.write('220 Ready\r\n');
+    socket.on('data', line =>
+      line.toString().startsWith(lastCommand) ? socket.destroy() : socket.write('250 OK\r\n'),
+    );
+  }).listen(0, '127.0.0.1');
+  onTestFinished(() => server.close());
+  await once(server, 'listening');
+  return `smtp://127.0.0.1:${server.address().port}`;
+}
+
+test.each(['EHLO', 'MAIL FROM', 'DATA'])('a disconnection at the %s command is not a lost reply', async command => {
+  const mailer = createSmtpMailer(await startDisconnectingServer(command));
+  onTestFinished(mailer.close);
+
+  expect(await mailer.sendMail(MESSAGE).catch(isReplyLost)).toBe(false);
 });
 
 test('an attachment is not read from a file', async () => {

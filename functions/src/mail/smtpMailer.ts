@@ -23,11 +23,27 @@ export function getTransportOptions(smtpUrl: string) {
   } as const;
 }
 
+declare module 'nodemailer' {
+  interface SendMailOptions {
+    /** Called once the connection has read the whole message. A server cannot accept it earlier. */
+    onTransmitted?: () => void;
+  }
+}
+
 export function createSmtpMailer(smtpUrl: string): Mailer {
   const transport = createTransport(getTransportOptions(smtpUrl));
+  // nodemailer reports a connection that breaks before the message and one that breaks after it with the same error.
+  transport.use('stream', ({message, data}, done) => {
+    message.processFunc(stream => stream.once('end', () => data.onTransmitted?.()));
+    done();
+  });
+
   return {
     async sendMail(message) {
-      await transport.sendMail(message);
+      let isTransmitted = false;
+      await transport.sendMail({...message, onTransmitted: () => (isTransmitted = true)}).catch(error => {
+        throw Object.assign(error, {isTransmitted});
+      });
     },
     close: () => transport.close(),
   };

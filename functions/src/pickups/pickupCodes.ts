@@ -2,7 +2,7 @@ import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {getAddressHash} from '../recipients/addressHash';
-import {computeHmac, generateSixDigitCode} from '../shared/codes';
+import {computeHmac, generateSixDigitCode, type IssuedCode} from '../shared/codes';
 import {getCollection} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
@@ -32,10 +32,11 @@ export async function issuePickupCode(
   dependencies: Dependencies,
   recipient: Recipient,
   itemIds: string[],
-): Promise<{code: string; expiresAt: number}> {
+): Promise<IssuedCode> {
   const code = generateSixDigitCode();
   const expiresAt = dependencies.getTime() + PICKUP_CODE_LIFETIME_MS;
-  await getPickupCodeReference(dependencies, recipient.id, code).set({
+  const reference = getPickupCodeReference(dependencies, recipient.id, code);
+  await reference.set({
     orgId: recipient.orgId,
     recipientId: recipient.id,
     addressHash: getAddressHash(dependencies.config, recipient),
@@ -44,5 +45,11 @@ export async function issuePickupCode(
     spentAt: null,
     deleteAt: new Date(expiresAt + EXPIRED_CODE_RETENTION_MS),
   });
-  return {code, expiresAt};
+  return {
+    code,
+    expiresAt,
+    async revokeCode() {
+      await reference.delete();
+    },
+  };
 }

@@ -1,6 +1,13 @@
 import {createHmac, randomInt} from 'node:crypto';
 import type {Config} from './config';
 
+export interface IssuedCode {
+  code: string;
+  expiresAt: number;
+  /** Deletes the stored code, and no other. */
+  revokeCode(): Promise<void>;
+}
+
 export function generateSixDigitCode(): string {
   return randomInt(1_000_000).toString().padStart(6, '0');
 }

@@ -59,13 +59,14 @@ export async function draftSignInCodeEmail(
   const to = await findSignInAddressee(dependencies, uid);
   if (!to) return null;
 
-  const {code} = await issueSignInCode(dependencies, uid);
+  const {code, revokeCode} = await issueSignInCode(dependencies, uid);
   const subject = 'Your Postnook sign-in code';
   const instruction = `Enter this code in the app within ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.`;
   return {
     to,
     subject,
     preview: instruction,
+    revokeCode,
     body: (
       <>
         <Title>{subject}</Title>

@@ -63,12 +63,13 @@ export async function draftCollectionEmail(context: DraftContext, content: Colle
 
   const recipient = await getRecipient(context, content.recipientId);
   const itemIds = items.map(item => item.id);
-  const [{code, expiresAt}, listedItems, urls, pickupPerson] = await Promise.all([
-    issuePickupCode(dependencies, recipient, itemIds),
+  const [listedItems, urls, pickupPerson] = await Promise.all([
     Promise.all(items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => loadListedItem(context, recipient, item))),
     createRecipientUrls(context, recipient),
     recipient.designatedPickupId ? getRecipient(context, recipient.designatedPickupId) : null,
   ]);
+  // Issued after the reads, so that a failed read leaves no code behind.
+  const {code, expiresAt, revokeCode} = await issuePickupCode(dependencies, recipient, itemIds);
   const qrCode = await createQrCodeImage({recipientId: recipient.id, code});
   const {subject, template} = getWording(context, content.kind);
 
@@ -76,6 +77,7 @@ export async function draftCollectionEmail(context: DraftContext, content: Colle
     to: recipient,
     subject,
     preview: `Show code ${formatCode(code)} at the desk.`,
+    revokeCode,
     attachments: [qrCode, ...listedItems.map(({summary}) => summary.thumbnail)],
     body: (
       <CollectionNotice

@@ -16,6 +16,8 @@ export interface Draft {
   attachments?: (Attachment | null)[];
   /** Replaces the mailroom's address. */
   replyTo?: string;
+  /** Present when the e-mail carries a code. */
+  revokeCode?: () => Promise<void>;
 }
 
 export interface DraftContext {
