@@ -19,7 +19,7 @@ export function createDependencies(app: App, config: Config): Dependencies {
     config,
     database,
     auth: getAuth(app),
-    mediaStore: createFirestoreMediaStore(database.firestore),
+    mediaStore: createFirestoreMediaStore(database.firestore, Date.now),
     labelExtractor: createOcrLabelExtractor(),
     mailer: createSmtpMailer(config.smtpUrl),
     pushGateway: createFirestorePushGateway(database, Date.now),

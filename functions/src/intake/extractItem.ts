@@ -46,11 +46,13 @@ export const extractItem = defineHandler(
       receivedAt: Math.min(takenAt, getTime()),
     });
 
-    const item = await database.firestore.runTransaction(
-      async transaction =>
-        findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId) ??
-        createItem(dependencies, transaction, newItem, {kind: 'scanned', actor: photographer}),
-    );
+    const item = await database.firestore.runTransaction(async transaction => {
+      const storedItem = findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
+      if (storedItem) return storedItem;
+      const createdItem = await createItem(dependencies, transaction, newItem, {kind: 'scanned', actor: photographer});
+      mediaStore.claimMedia(transaction, itemId);
+      return createdItem;
+    });
     if (isAwaitingReading(item))
       await saveReading(dependencies, item, await readLabel(dependencies, itemId, photo.bytes));
     return {};

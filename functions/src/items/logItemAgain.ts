@@ -74,7 +74,7 @@ function buildChanges({direction}: Item, recipient: Recipient | undefined, actor
 }
 
 export const logItemAgain = defineHandler(logItemAgainCallable, async (dependencies, caller, request) => {
-  const {database, getTime} = dependencies;
+  const {database, mediaStore, getTime} = dependencies;
   // A closed item never changes status, so it needs no lock.
   const closedItem = getOwnedDocument(await database.items.doc(request.closedItemId).get(), caller.orgId);
   if (!isClosedStatus(closedItem.status)) {
@@ -90,6 +90,7 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
     // A media key is written once, so a retry of the transaction makes no second copy.
     const photoKey = await copyPhoto(dependencies, closedItem, `${itemId}-photo`);
+    if (photoKey) mediaStore.claimMedia(transaction, photoKey);
     const item = buildCopy(closedItem, {id: itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
     writeItemChanges(dependencies, transaction, item, ...buildChanges(item, recipient, caller));
     return {itemId};

@@ -1,19 +1,38 @@
 import {getThumbnailKey} from '@postnook/domain/media/mediaStore';
+import {DAY_MS} from '@postnook/domain/shared/time';
 import type {Firestore} from 'firebase-admin/firestore';
 import {findOwnedDocument, getCollection} from '../shared/database';
 import type {Media, ServerMediaStore} from './serverMediaStore';
 
-export function createFirestoreMediaStore(firestore: Firestore): ServerMediaStore {
-  const collection = getCollection<Media & {orgId: string}>(firestore, 'media');
+/** The app uploads an image again before each attempt to refer to it, so a phone may stay offline for longer. */
+const UNCLAIMED_MEDIA_LIFETIME_MS = 7 * DAY_MS;
+
+export interface StoredMedia extends Media {
+  orgId: string;
+  /** Read by the collection's TTL policy; `null` once the image is claimed. */
+  deleteAt: Date | null;
+}
+
+export function createFirestoreMediaStore(firestore: Firestore, getTime: () => number): ServerMediaStore {
+  const collection = getCollection<StoredMedia>(firestore, 'media');
+  const getReferences = (key: string) => [collection.doc(key), collection.doc(getThumbnailKey(key))];
 
   return {
     putMedia: (orgId, key, media, thumbnail) =>
       firestore.runTransaction(async transaction => {
-        const thumbnailReference = collection.doc(getThumbnailKey(key));
-        if (findOwnedDocument(await transaction.get(thumbnailReference), orgId)) return;
-        transaction.create(collection.doc(key), {orgId, ...media});
-        transaction.create(thumbnailReference, {orgId, ...thumbnail});
+        const deleteAt = new Date(getTime() + UNCLAIMED_MEDIA_LIFETIME_MS);
+        // The TTL policy deletes the two documents separately, so either can be missing.
+        for (const snapshot of await transaction.getAll(...getReferences(key), {fieldMask: ['orgId', 'deleteAt']})) {
+          const stored = findOwnedDocument(snapshot, orgId);
+          if (!stored)
+            transaction.create(snapshot.ref, {orgId, deleteAt, ...(snapshot.id === key ? media : thumbnail)});
+          else if (stored.deleteAt) transaction.update(snapshot.ref, {deleteAt});
+        }
       }),
+
+    claimMedia(transaction, key) {
+      for (const reference of getReferences(key)) transaction.update(reference, {deleteAt: null});
+    },
 
     async getMedia(orgId, key) {
       const document = findOwnedDocument(await collection.doc(key).get(), orgId);

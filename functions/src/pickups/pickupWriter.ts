@@ -20,6 +20,7 @@ export function writePickup(
   {proof, items, addressees}: Pickup,
 ): string[] {
   transaction.create(dependencies.database.pickupProofs.doc(proof.id), proof);
+  if (proof.evidenceKey) dependencies.mediaStore.claimMedia(transaction, proof.evidenceKey);
 
   const actor = {id: proof.staffId, name: proof.staffName};
   const pickUp: ItemChange = {kind: 'pick_up', actor, fields: {pickupProofId: proof.id}, detail: proof.collectedByName};

@@ -7,6 +7,7 @@ import type {Dependencies} from '../shared/dependencies';
 export function writeRequest(dependencies: Dependencies, transaction: Transaction, request: ActionRequest): string[] {
   const {id: requestId, orgId} = request;
   transaction.set(dependencies.database.actionRequests.doc(requestId), request);
+  if (request.resultPhotoKey) dependencies.mediaStore.claimMedia(transaction, request.resultPhotoKey);
   if (isRequestUnresolved(request)) return [];
 
   const content = {kind: 'request_resolved', requestId} as const;
