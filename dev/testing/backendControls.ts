@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {CALLABLE_HANDLERS} from '@postnook/functions/features';
 import type {FakeExtraction} from '../FakeLabelExtractor';
+import {runRetryJob} from './emails';
 import {createFixtures} from './fixtures';
 import {TEST_PASSWORD} from './password';
 import type {TestServer} from './testServer';
@@ -32,6 +33,8 @@ export function createBackendControls({dependencies, inbox, clock, extractor}: T
 
     getEmails: async () =>
       inbox.emails.map(({address, subject = '', text = '', html}) => ({address, subject, text, html: html || ''})),
+    /** Sends the organisation's queued e-mails, as the scheduled function would. */
+    runRetryJob: () => runRetryJob({dependencies, clock, orgId}),
     setSmtpReplyCode: async (replyCode: number) => inbox.setReplyPolicy(() => replyCode),
     enqueueExtractions: async (...extractions: FakeExtraction[]) => extractor.enqueue(...extractions),
     advanceServerClock: async (durationMs: number) => clock.advance(durationMs),

@@ -20,7 +20,10 @@ export function addDeliveries(mailroom: TestMailroom, count: number, itemFields:
 }
 
 /** Advances the clock, by default past any backoff, and runs the retry job on the mailroom's own e-mails. */
-export function runRetryJob({dependencies, clock, orgId}: TestMailroom, delayMs = MAX_RETRY_DELAY_MS): Promise<void> {
+export function runRetryJob(
+  {dependencies, clock, orgId}: Pick<TestMailroom, 'dependencies' | 'clock' | 'orgId'>,
+  delayMs = MAX_RETRY_DELAY_MS,
+): Promise<void> {
   clock.advance(delayMs);
   return retryDueEmails(dependencies, getOutbox(dependencies.database).where('orgId', '==', orgId));
 }

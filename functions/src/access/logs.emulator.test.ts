@@ -76,6 +76,7 @@ async function pickUpAfterFailures(mailroom, itemId, code) {
   await expect(submitCode(code === '111111' ? '222222' : '111111')).rejects.toMatchObject({code: 'wrong_pickup_code'});
   await mailroom.inbox.stop();
   await submitCode(code);
+  await runRetryJob(mailroom);
 }
 
 test('logs hold no code, token, address or label text after a failure in each step', async () => {

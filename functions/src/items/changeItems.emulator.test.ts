@@ -1,4 +1,4 @@
-import {addDelivery} from '@postnook/dev/testing/emails';
+import {addDelivery, runRetryJob} from '@postnook/dev/testing/emails';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {randomUUID} from 'node:crypto';
@@ -103,15 +103,26 @@ test('refuses another organisation’s item', async () => {
 });
 
 test('marking sent e-mails the sender the tracking number once', async () => {
-  const {call, addItem, addRecipient, inbox} = await createTestMailroom();
+  const mailroom = await createTestMailroom();
+  const {call, addItem, addRecipient, inbox} = mailroom;
   const sender = await addRecipient();
   const item = await addItem({direction: 'outbound', recipientId: sender.id, trackingNumber: '1Z999AA10123456784'});
   const request = buildRequest([item], {action: 'mark_sent'});
 
   await call(changeItems, request);
   await call(changeItems, request);
+  await runRetryJob(mailroom);
 
   expect(inbox.getEmailsTo(sender.email)).toMatchObject([{text: expect.stringContaining('1Z999AA10123456784')}]);
+});
+
+test('marking sent responds without an SMTP attempt', async () => {
+  const {call, addItem, addRecipient, listDocuments} = await createTestMailroom();
+  const item = await addItem({direction: 'outbound', recipientId: (await addRecipient()).id});
+
+  await call(changeItems, buildRequest([item], {action: 'mark_sent'}));
+
+  expect(await listDocuments('outbox')).toMatchObject([{status: 'pending', attemptCount: 0}]);
 });
 
 test('refuses to mark an item sent without a sender', async () => {
@@ -130,6 +141,7 @@ async function changeRequestedItem(requestFields, change) {
   const ids = {id, orgId: mailroom.orgId, itemId: item.id, recipientId: recipient.id};
   await mailroom.setDocument(`actionRequests/${id}`, buildActionRequest({...ids, createdAt: 0, ...requestFields}));
   await mailroom.call(changeItems, {changeId: randomUUID(), itemIds: [item.id], change});
+  await runRetryJob(mailroom);
   const [request] = await mailroom.listDocuments('actionRequests');
   return {request, item: await mailroom.getItem(item.id), emails: mailroom.inbox.emails};
 }

@@ -6,7 +6,7 @@ import {AppError} from '@postnook/domain/shared/errors';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {formatInTimeZone} from 'date-fns-tz';
 import type {Transaction} from 'firebase-admin/firestore';
-import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import {enqueueEmail} from '../mail/outbox';
 import {writeRequest} from '../requests/requestWriter';
 import type {StaffCaller} from '../shared/caller';
 import {getCollection, getOrganisation} from '../shared/database';
@@ -68,14 +68,15 @@ async function readOpenRequests({database}: Dependencies, transaction: Transacti
   return (await transaction.getAll(...references)).flatMap(snapshot => snapshot.data() ?? []);
 }
 
-function enqueueSentEmail(dependencies: Dependencies, transaction: Transaction, {id: itemId, orgId}: Item): string {
-  return enqueueEmail(dependencies, transaction, {
+function enqueueSentEmail(dependencies: Dependencies, transaction: Transaction, {id: itemId, orgId}: Item): void {
+  enqueueEmail(dependencies, transaction, {
     id: `sent-${itemId}`,
     orgId,
     content: {kind: 'outbound_sent', itemId},
   });
 }
 
+/** Leaves its e-mails to the retry job, so that a slow mail server does not delay the response. */
 export const changeItems = defineHandler(changeItemsCallable, async (dependencies, caller, request) => {
   const {database, getTime} = dependencies;
   const {orgId} = caller;
@@ -84,25 +85,24 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
   const appliedChangeReference = appliedChanges.doc(`${orgId}_${changeId}`);
   const itemChange = await buildItemChange(dependencies, caller, change);
 
-  const emailIds = await database.firestore.runTransaction(async transaction => {
-    if ((await transaction.get(appliedChangeReference)).exists) return [];
+  await database.firestore.runTransaction(async transaction => {
+    if ((await transaction.get(appliedChangeReference)).exists) return;
     const items = await readItems(dependencies, transaction, orgId, itemIds);
     if (change.action === 'mark_sent') items.forEach(assertSenderChosen);
     const openRequests = await readOpenRequests(dependencies, transaction, items);
 
     transaction.create(appliedChangeReference, {orgId, deleteAt: new Date(getTime() + APPLIED_CHANGE_LIFETIME_MS)});
-    return items.flatMap(item => {
+    for (const item of items) {
       const openRequest = openRequests.find(({id}) => id === item.openRequestId);
       const completedRequest = openRequest && completeRequestByChange(openRequest, change, caller, getTime());
       if (completedRequest) {
         writeItemChanges(dependencies, transaction, item, buildCompletionChange(completedRequest, caller), itemChange);
-        return writeRequest(dependencies, transaction, completedRequest);
+        writeRequest(dependencies, transaction, completedRequest);
+      } else {
+        writeItemChanges(dependencies, transaction, item, itemChange);
       }
-      writeItemChanges(dependencies, transaction, item, itemChange);
-      return change.action === 'mark_sent' ? enqueueSentEmail(dependencies, transaction, item) : [];
-    });
+      if (change.action === 'mark_sent') enqueueSentEmail(dependencies, transaction, item);
+    }
   });
-
-  await deliverEmails(dependencies, emailIds);
   return {};
 });

@@ -18,7 +18,8 @@ interface DeliverySummary {
 
 /**
  * Adds `email` to the outbox in the transaction of the change that causes it, and returns its id for `deliverEmails`.
- * It only writes. The transaction fails when the id is in use.
+ * Without that call, the retry job sends it within two minutes. It only writes. The transaction fails when the id is
+ * in use.
  */
 export function enqueueEmail({database, getTime}: Dependencies, transaction: Transaction, email: Email): string {
   transaction.create(getOutbox(database).doc(email.id), buildOutboxEntry(email, getTime()));

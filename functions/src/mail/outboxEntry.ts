@@ -51,7 +51,7 @@ export function buildOutboxEntry({id, orgId, content, actor = SYSTEM_ACTOR}: Ema
     status: 'pending',
     attemptCount: 0,
     leaseEndsAt: 0,
-    // The caller makes the first attempt. The retry job makes it only when the caller stopped before that.
+    // Leaves the first attempt to a caller that sends at once and reports the result.
     dueAt: now + FIRST_RETRY_DELAY_MS,
     failingSince: null,
     expiresAt: now + (content.kind === 'sign_in_code' ? SIGN_IN_CODE_RETRY_PERIOD_MS : RETRY_PERIOD_MS),

@@ -13,12 +13,12 @@ interface Pickup {
   addressees: Recipient[];
 }
 
-/** Writes the proof, closes its items, and enqueues a receipt for each absent addressee. Returns the e-mails' ids. */
+/** Writes the proof, closes its items, and enqueues a receipt for each absent addressee. */
 export function writePickup(
   dependencies: Dependencies,
   transaction: Transaction,
   {proof, items, addressees}: Pickup,
-): string[] {
+): void {
   transaction.create(dependencies.database.pickupProofs.doc(proof.id), proof);
   if (proof.evidenceKey) dependencies.mediaStore.claimMedia(transaction, proof.evidenceKey);
 
@@ -30,13 +30,11 @@ export function writePickup(
     writeItemChanges(dependencies, transaction, item, ...changes);
   }
 
-  return addressees
-    .filter(addressee => addressee.id !== proof.collectedById)
-    .map(addressee =>
-      enqueueEmail(dependencies, transaction, {
-        id: `receipt-${proof.id}-${addressee.id}`,
-        orgId: proof.orgId,
-        content: {kind: 'pickup_receipt', recipientId: addressee.id, proofId: proof.id},
-      }),
-    );
+  for (const addressee of addressees.filter(({id}) => id !== proof.collectedById)) {
+    enqueueEmail(dependencies, transaction, {
+      id: `receipt-${proof.id}-${addressee.id}`,
+      orgId: proof.orgId,
+      content: {kind: 'pickup_receipt', recipientId: addressee.id, proofId: proof.id},
+    });
+  }
 }

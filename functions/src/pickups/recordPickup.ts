@@ -8,7 +8,7 @@ import {MINUTE_MS} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {z} from 'zod';
 import {readItems} from '../items/itemWriter';
-import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import {enqueueEmail} from '../mail/outbox';
 import {requireMedia} from '../media/requireMedia';
 import {readRecipients} from '../recipients/recipientWriter';
 import type {StaffCaller} from '../shared/caller';
@@ -22,7 +22,7 @@ import {writePickup} from './pickupWriter';
 type PickupRequest = z.output<typeof recordPickupCallable.request>;
 
 /** A refused code is a result and not an exception, because the transaction must commit its count of wrong entries. */
-type PickupResult = {itemCount: number; emailIds: string[]} | {refusedCode: CodeCheck};
+type PickupResult = {itemCount: number} | {refusedCode: CodeCheck};
 
 function getAddresseeId(item: Item): string {
   if (item.direction === 'inbound' && item.recipientId) return item.recipientId;
@@ -37,7 +37,7 @@ async function applyPickup(
 ): Promise<PickupResult> {
   const {orgId} = caller;
   const storedProof = findOwnedDocument(await transaction.get(dependencies.database.pickupProofs.doc(proofId)), orgId);
-  if (storedProof) return {itemCount: storedProof.itemIds.length, emailIds: []};
+  if (storedProof) return {itemCount: storedProof.itemIds.length};
 
   // Items are checked before the code, so that the loser of a race learns who won and not that the code is spent.
   const items = await readItems(dependencies, transaction, orgId, itemIds);
@@ -46,7 +46,6 @@ async function applyPickup(
   const addressees = await readRecipients(dependencies, transaction, orgId, [...new Set(items.map(getAddresseeId))]);
   addressees.forEach(addressee => assertCanCollect(parties.collector, addressee));
 
-  const emailIds: string[] = [];
   if (proofInput.method === 'code') {
     const check = await checkPickupCode(dependencies, transaction, parties, proofInput.code);
     if (check.result !== 'accepted') return {refusedCode: check};
@@ -57,7 +56,7 @@ async function applyPickup(
     spendPickupCode(dependencies, transaction, holderId, proofInput.code);
     // The outbox cancels this e-mail unless the holder still has an item to collect.
     const content = {kind: 'new_code', recipientId: holderId} as const;
-    emailIds.push(enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content}));
+    enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content});
   }
 
   const proof: PickupProof = {
@@ -72,8 +71,8 @@ async function applyPickup(
     staffName: caller.name,
     at: dependencies.getTime(),
   };
-  emailIds.push(...writePickup(dependencies, transaction, {proof, items, addressees}));
-  return {itemCount: items.length, emailIds};
+  writePickup(dependencies, transaction, {proof, items, addressees});
+  return {itemCount: items.length};
 }
 
 function createCodeError({result, lock}: CodeCheck): AppError {
@@ -90,6 +89,7 @@ function createCodeError({result, lock}: CodeCheck): AppError {
   return new AppError('pickup_code_expired', `The code is ${result}`);
 }
 
+/** Leaves its e-mails to the retry job, so that a slow mail server does not delay the response. */
 export const recordPickup = defineHandler(recordPickupCallable, async (dependencies, caller, request) => {
   if ('evidenceKey' in request.proof) {
     await requireMedia(dependencies.mediaStore, caller.orgId, request.proof.evidenceKey);
@@ -98,7 +98,5 @@ export const recordPickup = defineHandler(recordPickupCallable, async (dependenc
     applyPickup(dependencies, transaction, caller, request),
   );
   if ('refusedCode' in result) throw createCodeError(result.refusedCode);
-
-  await deliverEmails(dependencies, result.emailIds);
-  return {itemCount: result.itemCount};
+  return result;
 });
