@@ -14,7 +14,8 @@ import {deleteApp, initializeApp} from 'firebase/app';
 import {connectAuthEmulator, getAuth, signInWithEmailAndPassword} from 'firebase/auth';
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '../config';
 import {createUniqueEmail} from './accounts';
-import {TEST_PASSWORD, createFixtures, readFixture} from './fixtures';
+import {createFixtures, readFixture} from './fixtures';
+import {TEST_PASSWORD} from './password';
 
 /** Returns the request headers of a client that signs in now. */
 async function getAuthorizationHeaders(email: string) {

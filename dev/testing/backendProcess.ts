@@ -1,9 +1,11 @@
 import {createBackendControls} from './backendControls';
+import {startListenerRefresh} from './listenerRefresh';
 import {startTestBackend} from './testBackend';
 
 /** Runs the test backend for a Jest test file, with its controls over HTTP, until the parent process ends. */
 async function serveBackend(): Promise<void> {
   const backend = await startTestBackend();
+  startListenerRefresh();
 
   backend.app.post('/controls/:orgId/:name', async ({params, body}, response) => {
     if (params.name === 'reset') await backend.reset();

@@ -11,8 +11,6 @@ import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientI
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import {TEST_PASSWORD} from './password';
 
-export {TEST_PASSWORD};
-
 /** Reads a file of dev/fixtures. npm runs every script from the repository's root. */
 export function readFixture(relativePath: string): Promise<Buffer> {
   return readFile(path.resolve('dev/fixtures', relativePath));

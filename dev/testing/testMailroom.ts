@@ -12,7 +12,7 @@ export async function createTestMailroom(organisationFields: Partial<Organisatio
   const server = await startTestServer();
   onTestFinished(server.stop);
 
-  const orgId = randomUUID();
+  const orgId: string = randomUUID();
   const fixtures = createFixtures(server.dependencies, orgId);
   const {organisation, admin, staff} = await fixtures.addMailroom(organisationFields);
 

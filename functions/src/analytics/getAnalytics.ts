@@ -4,6 +4,7 @@ import {getDayRange} from '@postnook/domain/shared/time';
 import pMap from 'p-map';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {resolveProperties} from '../shared/resolveProperties';
 import {countItemsByCarrier, countListedItems, countReceivedItems, getAveragePickupMs} from './analyticsQueries';
 
 const DAY_QUERY_CONCURRENCY = 30;
@@ -18,24 +19,13 @@ export const getAnalytics = defineHandler(getAnalyticsCallable, async ({database
     count: await countReceivedItems(items, getDayRange(date, timeZone)),
   });
 
-  const [days, previousReceivedCount, averagePickupMs, previousAveragePickupMs, staleCount, carriers] =
-    await Promise.all([
-      pMap(dates, countDay, {concurrency: DAY_QUERY_CONCURRENCY}),
-      countReceivedItems(items, previousRange),
-      getAveragePickupMs(items, range),
-      getAveragePickupMs(items, previousRange),
-      countListedItems(items, 'stale', {now, staleDays, timeZone}),
-      countItemsByCarrier(items, range),
-    ]);
-
-  return {
-    days,
-    receivedCount: days.reduce((sum, day) => sum + day.count, 0),
-    previousReceivedCount,
-    averagePickupMs,
-    previousAveragePickupMs,
-    staleCount,
-    staleDays,
-    carriers,
-  };
+  const figures = await resolveProperties({
+    days: pMap(dates, countDay, {concurrency: DAY_QUERY_CONCURRENCY}),
+    previousReceivedCount: countReceivedItems(items, previousRange),
+    averagePickupMs: getAveragePickupMs(items, range),
+    previousAveragePickupMs: getAveragePickupMs(items, previousRange),
+    staleCount: countListedItems(items, 'stale', {now, staleDays, timeZone}),
+    carriers: countItemsByCarrier(items, range),
+  });
+  return {...figures, receivedCount: figures.days.reduce((sum, day) => sum + day.count, 0), staleDays};
 });

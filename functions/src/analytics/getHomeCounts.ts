@@ -1,8 +1,10 @@
 import {TREND_DAY_COUNT, getHomeCountsCallable} from '@postnook/domain/home/callables';
 import type {StatusFilter} from '@postnook/domain/items/itemFilter';
 import {addCalendarDays, getCalendarDate, getDayRange} from '@postnook/domain/shared/time';
+import {buildReadyItemsQuery} from '../items/readyItems';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {resolveProperties} from '../shared/resolveProperties';
 import {countItems, countListedItems, countPickedUpItems, countReceivedItems} from './analyticsQueries';
 
 export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({database, getTime}, {orgId}) => {
@@ -15,39 +17,16 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
   const items = database.items.where('orgId', '==', orgId);
   const countListed = (status: StatusFilter) => countListedItems(items, status, {now, staleDays, timeZone});
 
-  const [
-    awaitingNotification,
-    readyToNotify,
-    awaitingPickup,
-    held,
-    unmatched,
-    stale,
-    emailFailed,
-    perishable,
-    pickedUpToday,
-    receivedByDay,
-  ] = await Promise.all([
-    countListed('awaiting_notification'),
-    countItems(items.where('status', '==', 'awaiting_notification').where('inReview', '==', false)),
-    countListed('awaiting_pickup'),
-    countListed('held'),
-    countListed('unmatched'),
-    countListed('stale'),
-    countListed('email_failed'),
-    countListed('perishable'),
-    countPickedUpItems(items, getDayRange(today, timeZone)),
-    Promise.all(dates.map(date => countReceivedItems(items, getDayRange(date, timeZone)))),
-  ]);
-  return {
-    awaitingNotification,
-    readyToNotify,
-    awaitingPickup,
-    held,
-    unmatched,
-    stale,
-    emailFailed,
-    perishable,
-    pickedUpToday,
-    receivedByDay,
-  };
+  return resolveProperties({
+    awaitingNotification: countListed('awaiting_notification'),
+    readyToNotify: countItems(buildReadyItemsQuery(database, orgId)),
+    awaitingPickup: countListed('awaiting_pickup'),
+    held: countListed('held'),
+    unmatched: countListed('unmatched'),
+    stale: countListed('stale'),
+    emailFailed: countListed('email_failed'),
+    perishable: countListed('perishable'),
+    pickedUpToday: countPickedUpItems(items, getDayRange(today, timeZone)),
+    receivedByDay: Promise.all(dates.map(date => countReceivedItems(items, getDayRange(date, timeZone)))),
+  });
 });

@@ -1,5 +1,5 @@
 import {createUniqueEmail, getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
-import {TEST_PASSWORD} from '@postnook/dev/testing/fixtures';
+import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {decodeJwt} from 'jose';

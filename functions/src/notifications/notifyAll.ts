@@ -4,6 +4,7 @@ import type {CallableRequest} from '@postnook/domain/shared/callable';
 import {randomUUID} from 'node:crypto';
 import {finishBatchReview} from '../intake/finishBatchReview';
 import {readItems} from '../items/itemWriter';
+import {buildReadyItemsQuery} from '../items/readyItems';
 import {deliverEmails} from '../mail/outbox';
 import type {StaffCaller} from '../shared/caller';
 import type {Dependencies} from '../shared/dependencies';
@@ -14,12 +15,8 @@ import {chunkByRecipient, groupByRecipient} from './groupByRecipient';
 
 /** Reads every ready item, since those whose e-mails keep failing stay ready and would fill any limited selection. */
 async function findReadyItems({database}: Dependencies, orgId: string) {
-  const query = database.items
-    .where('orgId', '==', orgId)
-    .where('status', '==', 'awaiting_notification')
-    .where('inReview', '==', false);
   const items: Pick<Item, 'id' | 'recipientId'>[] = [];
-  for await (const page of readPages(query, MAX_NOTIFY_ITEM_COUNT)) {
+  for await (const page of readPages(buildReadyItemsQuery(database, orgId), MAX_NOTIFY_ITEM_COUNT)) {
     items.push(...page.map(({id, recipientId}) => ({id, recipientId})));
   }
   return items;

@@ -1,5 +1,5 @@
 import {createUniqueEmail, isPasswordAccepted} from '@postnook/dev/testing/accounts';
-import {TEST_PASSWORD} from '@postnook/dev/testing/fixtures';
+import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';

@@ -1,9 +1,10 @@
 import {REQUEST_TYPE_LABELS, type RequestType} from '@postnook/domain/requests/actionRequest';
 import {Fragment} from 'react';
-import {Column, Img, Row, Section, Text} from 'react-email';
+import {Column, Row, Section, Text} from 'react-email';
 import {formatCode} from '../format';
-import {getImageSource, type InlineImage} from '../images';
+import type {InlineImage} from '../images';
 import {Caption, Divider, MultilineText, OutlineButton, Panel, Paragraph, PrimaryButton, TextLink} from './elements';
+import {ImageColumn} from './ImageColumn';
 import {ItemSummary, type ItemSummaryData} from './ItemSummary';
 import {TEXT_STYLES} from './theme';
 
@@ -49,15 +50,7 @@ export function CollectionNotice(props: CollectionNoticeProps) {
       </Paragraph>
       <Panel>
         <Row>
-          <Column style={{width: QR_CODE_SIZE, paddingRight: 12}}>
-            <Img
-              src={getImageSource(qrCode)}
-              alt="QR code for pickup"
-              width={QR_CODE_SIZE}
-              height={QR_CODE_SIZE}
-              style={{borderRadius: 8}}
-            />
-          </Column>
+          <ImageColumn image={qrCode} alt="QR code for pickup" size={QR_CODE_SIZE} borderRadius={8} />
           <Column>
             <Caption>Show this at the desk</Caption>
             <Text style={TEXT_STYLES.code}>{formatCode(code)}</Text>

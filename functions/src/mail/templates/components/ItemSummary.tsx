@@ -1,9 +1,10 @@
 import type {Item} from '@postnook/domain/items/item';
-import {Column, Img, Row, Text} from 'react-email';
+import {Column, Row, Text} from 'react-email';
 import type {DraftContext} from '../draft';
 import {formatItemDetail, formatItemTitle} from '../format';
-import {findThumbnail, getImageSource, type InlineImage} from '../images';
+import {findThumbnail, type InlineImage} from '../images';
 import {Caption} from './elements';
+import {ImageColumn} from './ImageColumn';
 import {TEXT_STYLES} from './theme';
 
 const THUMBNAIL_SIZE = 52;
@@ -29,17 +30,7 @@ export async function loadItemSummary(context: DraftContext, item: Item): Promis
 export function ItemSummary({summary: {title, detail, thumbnail, isPerishable}}: {summary: ItemSummaryData}) {
   return (
     <Row>
-      {thumbnail && (
-        <Column style={{width: THUMBNAIL_SIZE, paddingRight: 12}}>
-          <Img
-            src={getImageSource(thumbnail)}
-            alt="Label"
-            width={THUMBNAIL_SIZE}
-            height={THUMBNAIL_SIZE}
-            style={{borderRadius: 12}}
-          />
-        </Column>
-      )}
+      {thumbnail && <ImageColumn image={thumbnail} alt="Label" size={THUMBNAIL_SIZE} borderRadius={12} />}
       <Column>
         <Text style={TEXT_STYLES.title}>{title}</Text>
         <Caption>{detail}</Caption>

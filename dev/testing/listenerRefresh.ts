@@ -1,0 +1,22 @@
+import {COLLECTION_NAMES} from '@postnook/domain/shared/collections';
+import {SECOND_MS} from '@postnook/domain/shared/time';
+import {getFirestore} from 'firebase-admin/firestore';
+import {getEmulatorApp} from '../functions/emulatorApp';
+
+const REFRESH_INTERVAL_MS = 3 * SECOND_MS;
+
+/**
+ * The Firestore emulator drops a write that commits while a listener starts, until the next commit to that collection.
+ * Deleting a document that does not exist is such a commit, and changes no data.
+ */
+export function startListenerRefresh(): void {
+  const firestore = getFirestore(getEmulatorApp());
+
+  function refreshListeners(): void {
+    const batch = firestore.batch();
+    for (const name of COLLECTION_NAMES) batch.delete(firestore.doc(`${name}/nonexistent`));
+    batch.commit().catch(console.error);
+  }
+
+  setInterval(refreshListeners, REFRESH_INTERVAL_MS).unref();
+}
