@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {rmSync} from 'node:fs';
-import {cp, mkdtemp} from 'node:fs/promises';
+import {cp, mkdtemp, readFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {extractItemCallable} from '@postnook/domain/intake/callables';
@@ -16,12 +16,18 @@ import {EMULATOR_FIREBASE_OPTIONS, connectToEmulators} from '../app/emulatorClie
 import {LOOPBACK_HOST, PORTS} from '../config';
 import {EMULATOR_ENVIRONMENT, getLocalSettings} from '../functions/environment';
 import {createLocalDependencies} from '../functions/localDependencies';
-import {TEST_PASSWORD, createFixtures, readFixture} from '../testing/fixtures';
+import {createFixtures, readFixture} from '../testing/fixtures';
 import {getLinkUrls, openPage} from '../testing/pageClient';
+import {TEST_PASSWORD} from '../testing/password';
 import {runCommand, runScript} from './lib/processes';
 import {startEmulators, startInbox, writeLocalSettings} from './lib/services';
 
 const inboxSchema = z.array(z.object({html: z.string(), to: z.array(z.object({address: z.string()}))}));
+
+const manifestSchema = z.object({
+  params: z.array(z.object({name: z.string()})),
+  endpoints: z.record(z.string(), z.object({secretEnvironmentVariables: z.array(z.object({key: z.string()}))})),
+});
 
 /** Builds the deployable directory, and installs a copy where it cannot load the workspace's node_modules. */
 async function installBuild(): Promise<string> {
@@ -39,17 +45,35 @@ async function installBuild(): Promise<string> {
   return functionsDirectory;
 }
 
-function checkMissingSettings(functionsDirectory: string): void {
-  for (const name of Object.keys(getLocalSettings())) {
-    const {status, stderr} = spawnSync(process.execPath, ['--eval', "require('./').putMedia.run({data: {}})"], {
-      cwd: functionsDirectory,
-      env: {...EMULATOR_ENVIRONMENT, ...getLocalSettings(), [name]: undefined},
-      encoding: 'utf8',
-    });
-    assert.equal(status, 1);
-    assert.match(stderr, new RegExp(`Missing or invalid configuration: ${name} `));
+/** Reads the functions' manifest as the Firebase CLI does: with the SDK's own command, and without any setting. */
+async function checkDeclaredSettings(functionsDirectory: string): Promise<void> {
+  const manifestPath = path.join(functionsDirectory, '..', 'manifest.json');
+  await runCommand([path.join(functionsDirectory, 'node_modules/.bin/firebase-functions')], {
+    cwd: functionsDirectory,
+    env: {...EMULATOR_ENVIRONMENT, FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath},
+  });
+  const {params, endpoints} = manifestSchema.parse(JSON.parse(await readFile(manifestPath, 'utf8')));
+  for (const {secretEnvironmentVariables} of Object.values(endpoints)) {
+    const declaredNames = [...params.map(({name}) => name), ...secretEnvironmentVariables.map(({key}) => key)];
+    assert.deepEqual(declaredNames.sort(), Object.keys(getLocalSettings()).sort());
   }
-  console.log('Passed: each missing setting stops start-up with its name');
+  console.log('Passed: the manifest makes the Firebase CLI require each setting');
+}
+
+/** Loads the module as an instance does, and sends it no request. */
+function checkStartUp(functionsDirectory: string): void {
+  for (const name of Object.keys(getLocalSettings())) {
+    for (const value of [undefined, 'invalid']) {
+      const {status, stderr} = spawnSync(process.execPath, ['.'], {
+        cwd: functionsDirectory,
+        env: {...EMULATOR_ENVIRONMENT, ...getLocalSettings(), FUNCTION_TARGET: 'putMedia', [name]: value},
+        encoding: 'utf8',
+      });
+      assert.equal(status, 1);
+      assert.match(stderr, new RegExp(`Missing or invalid configuration: ${name} `));
+    }
+  }
+  console.log('Passed: each missing or invalid setting stops start-up with its name');
 }
 
 async function checkDelivery(): Promise<void> {
@@ -91,7 +115,8 @@ async function checkDelivery(): Promise<void> {
 
 runScript(async () => {
   const functionsDirectory = await installBuild();
-  checkMissingSettings(functionsDirectory);
+  await checkDeclaredSettings(functionsDirectory);
+  checkStartUp(functionsDirectory);
   await writeLocalSettings(functionsDirectory);
   await Promise.all([startEmulators({functionsDirectory}), startInbox()]);
   await checkDelivery();

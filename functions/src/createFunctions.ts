@@ -1,9 +1,10 @@
 import {AppError} from '@postnook/domain/shared/errors';
 import {onInit} from 'firebase-functions/core';
 import {onCall, onRequest} from 'firebase-functions/https';
+import {defineString} from 'firebase-functions/params';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {CALLABLE_HANDLERS, HTTP_HANDLERS, SCHEDULED_JOBS} from './features';
-import {SECRET_NAMES} from './shared/config';
+import {PARAMETER_NAMES, SECRET_NAMES, parseConfig} from './shared/config';
 import type {Dependencies} from './shared/dependencies';
 import {convertToHttpsError} from './shared/httpsError';
 
@@ -17,11 +18,20 @@ const COMMON_OPTIONS = {
   timeoutSeconds: REQUEST_TIMEOUT_SECONDS,
 } as const;
 
+/** Makes a deployment fail on a missing or invalid setting, which `onInit` would report only at the first request. */
+function requireSettings(): void {
+  // The Firebase CLI checks that each declared parameter and secret has a value before it uploads anything.
+  for (const name of PARAMETER_NAMES) defineString(name);
+  // Only an instance has FUNCTION_TARGET. Cloud Run starts one during a deployment, and needs it to load.
+  if (process.env.FUNCTION_TARGET) parseConfig(process.env);
+}
+
 /**
- * Returns every Cloud Function by its name. `createDependencies` runs when an instance starts and not on import,
- * because a deployment imports this module without the secrets.
+ * Returns every Cloud Function by its name. `createDependencies` runs at an instance's first request and not on
+ * import, because the Firebase CLI imports this module without the settings.
  */
 export function createFunctions(createDependencies: () => Dependencies) {
+  requireSettings();
   let dependencies: Dependencies;
   onInit(() => {
     dependencies = createDependencies();

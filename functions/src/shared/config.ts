@@ -11,6 +11,9 @@ const environmentSchema = z.object({
   PAGES_URL: z.url({protocol: /^https?$/}),
 });
 
+/** The settings that are deployed from a `.env` file. */
+export const PARAMETER_NAMES = Object.keys(environmentSchema.shape).filter(name => !SECRET_NAMES.includes(name));
+
 export interface Config {
   /** Signs e-mail links and keys the HMAC of stored codes. */
   signingSecret: string;
