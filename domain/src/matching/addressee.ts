@@ -15,6 +15,7 @@ export interface ParsedAddressee {
   name: PersonName;
   unit: string;
   isUnitConfident: boolean;
+  isNameConfident: boolean;
   /** False when the reader doubts that the name is the addressee's at all, as with two labels in one photo. */
   isNameReliable: boolean;
   /** Normalized, and empty when the label names a person. */
@@ -27,6 +28,7 @@ export function parseAddressee({name, unit, businessName}: Addressee): ParsedAdd
     name: personName,
     unit: unit?.value ?? '',
     isUnitConfident: (unit?.confidence ?? 0) >= LOW_CONFIDENCE_THRESHOLD,
+    isNameConfident: (name?.confidence ?? 0) >= LOW_CONFIDENCE_THRESHOLD,
     isNameReliable: ((name ?? businessName)?.confidence ?? 0) >= MIN_NAME_CONFIDENCE,
     businessName: personName.words.length === 0 ? normalizeBusinessName(businessName?.value) : '',
   };

@@ -24,6 +24,7 @@ describe('without a unit', () => {
     ['Ana Ruiz', 'Ana María Ruiz', 1],
     ['ANARUIZ', 'Ana Ruiz', 1],
     ['Dr. Ana Ruiz, Ph.D.', 'Ana Ruiz', 1],
+    ['SGT Ana Ruiz', 'Ana Ruiz', 1],
     ['ATTN: Ana Ruiz', 'Ana Ruiz', 1],
     ['C/O Ana Ruiz', 'Ana Ruiz', 1],
     ['Ana Ruiz c/o Leo Park', 'Ana Ruiz', 1],
@@ -56,6 +57,8 @@ describe('without a unit', () => {
     ['Ana Martin', 'Ana Martinez'],
     ['John Smyth', 'John Smith'],
     ['Ian Nguyen', 'Lan Nguyen'],
+    ['Ana Ruiz and Leo Park', 'Ana Park'],
+    ['Juan Carlos Garcia Lopez', 'Juan Lopez'],
     ['Ruiz', 'Ana Ruiz'],
   ])('suggests, and does not match, "%s" for %s', async (labelName, name) => {
     const result = await matchLabel({name: labelName}, [{name}]);
@@ -192,6 +195,32 @@ describe('with several candidates', () => {
     const roster = [...Array(500).fill({name: 'Yan Wang', unit: 'North Hall'}), {name: 'Yu Wang', unit: 'North Hall'}];
 
     expect((await matchLabel({name: 'Yu Wang'}, roster)).recipientId).toBe('500');
+  });
+});
+
+describe('a label that may be misread', () => {
+  const roster = [
+    {name: 'Mario Ruiz', unit: '9D'},
+    {name: 'Maria Ruiz', unit: '4B'},
+  ];
+  const unsureName = {value: 'Mario Ruiz', confidence: 0.5};
+
+  test('does not match an unsure name that is nearly another recipient', async () => {
+    expect((await matchLabel({name: unsureName}, roster)).recipientId).toBeNull();
+  });
+
+  test('matches an unsure name when the unit rules out the similar one', async () => {
+    expect((await matchLabel({name: unsureName, unit: '9D'}, roster)).recipientId).toBe('0');
+  });
+
+  test('matches a confident name that is nearly another recipient', async () => {
+    expect((await matchLabel({name: 'Mario Ruiz'}, roster)).recipientId).toBe('0');
+  });
+
+  test('does not match when an unsure unit is that of someone with half of the name', async () => {
+    const result = await matchLabel({name: 'Mario Ruiz', unit: {value: '4B', confidence: 0.5}}, roster);
+
+    expect(result.recipientId).toBeNull();
   });
 });
 

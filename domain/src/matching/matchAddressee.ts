@@ -10,6 +10,7 @@ const SUGGESTION_QUERY_LIMIT = 15;
 const MAX_SUGGESTION_COUNT = 3;
 const HALF_NAME_SCORE = 0.5;
 const MIN_SUGGESTION_SIMILARITY = 0.65;
+const MIN_MISREADING_SIMILARITY = 0.8;
 
 /** Returns up to `limit` recipients, archived ones included, whose match keys contain `matchKey`. */
 export type CandidateFinder = (matchKey: string, limit: number) => Promise<Recipient[]>;
@@ -28,10 +29,18 @@ function scoreCandidates(addressee: ParsedAddressee, candidates: Recipient[]): S
   return [...candidatesById.values()].map(candidate => scoreRecipient(addressee, candidate));
 }
 
+/** Tells whether the label could be a misreading of `other`'s, although only `match` scores enough. */
+function isConfusable(addressee: ParsedAddressee, match: ScoredRecipient, other: ScoredRecipient): boolean {
+  if (match.unitComparison === 'different' && isNamedInUnit(other)) return true;
+  const isRuledOutByUnit = match.unitComparison === 'equal' && other.unitComparison !== 'equal';
+  return !addressee.isNameConfident && other.similarity >= MIN_MISREADING_SIMILARITY && !isRuledOutByUnit;
+}
+
 function findAutomaticMatch(addressee: ParsedAddressee, candidates: ScoredRecipient[]): ScoredRecipient | undefined {
   const [match, ...rivals] = candidates.filter(({score}) => score >= AUTO_MATCH_THRESHOLD);
   if (!match || rivals.length > 0 || match.recipient.archived || !addressee.isNameReliable) return undefined;
-  return addressee.isUnitConfident && match.unitComparison === 'different' ? undefined : match;
+  if (addressee.isUnitConfident && match.unitComparison === 'different') return undefined;
+  return candidates.some(other => other !== match && isConfusable(addressee, match, other)) ? undefined : match;
 }
 
 /** Half a name is not worth a suggestion, unless it is all that the label has or the unit agrees. */

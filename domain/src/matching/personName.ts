@@ -1,6 +1,7 @@
 import {splitWords} from '../text/normalize';
 
-const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'mx', 'dr', 'prof', 'professor', 'rev', 'sir', 'and']);
+/** The words that precede or join names, as in "Mr and Mrs". */
+export const TITLES = new Set('mr mrs ms miss mx dr prof professor rev sir sgt capt pvt lt mme and'.split(' '));
 const GENERATIONS = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
 const QUALIFICATIONS = new Set(['phd', 'md', 'dds', 'esq', 'cpa', 'mba', 'rn']);
 const PARTICLES = new Set(

@@ -1,5 +1,5 @@
 import {CREDIT, getMiddleNames, getNameHalves, getUnspacedForms, listLabelNameHalves, type NameForm} from './nameForms';
-import {hasInitialForName, joinWords, type PersonName} from './personName';
+import {hasInitialForName, isInitial, joinWords, type PersonName} from './personName';
 import {getGivenNameCredit, getSpellingCredit, getSurnameCredit} from './wordCredit';
 
 type CreditFunction = (labelText: string, rosterText: string) => number;
@@ -14,18 +14,27 @@ function scoreHalf(labelForms: NameForm[], rosterForms: NameForm[], getCredit: C
   return Math.max(CREDIT.none, ...credits);
 }
 
-function hasMiddleNameAbsentFrom(name: PersonName, otherName: PersonName): boolean {
+/** Returns the middle names of `name` if `otherName` has none of them, and otherwise an empty array. */
+function listUnsharedMiddleNames(name: PersonName, otherName: PersonName): string[] {
   const otherTexts = otherName.words.flatMap(word => [word.text, ...word.parts]);
   const middleNames = getMiddleNames(name);
   const isPresent = (middleName: string) => otherTexts.some(text => getSurnameCredit(middleName, text) > 0);
-  return middleNames.length > 0 && !middleNames.some(isPresent);
+  return middleNames.some(isPresent) ? [] : middleNames;
 }
 
 /** A missing middle name or generation costs nothing, but two different ones mean two people. */
 function areContradictory(labelName: PersonName, rosterName: PersonName): boolean {
   const generations = new Set([labelName.generation, rosterName.generation]);
   if (generations.size === 2 && !generations.has(null)) return true;
-  return hasMiddleNameAbsentFrom(labelName, rosterName) && hasMiddleNameAbsentFrom(rosterName, labelName);
+  return (
+    listUnsharedMiddleNames(labelName, rosterName).length > 0 &&
+    listUnsharedMiddleNames(rosterName, labelName).length > 0
+  );
+}
+
+/** The first and last words of "Ana Ruiz and Leo Park" or "Ana Ruiz Baker Hall" are not one person's name. */
+function couldBeTwoNames(labelName: PersonName, rosterName: PersonName): boolean {
+  return listUnsharedMiddleNames(labelName, rosterName).filter(text => !isInitial(text)).length >= 2;
 }
 
 function scoreHalves(labelName: PersonName, rosterName: PersonName): number {
@@ -53,6 +62,8 @@ function scoreUnspaced(labelName: PersonName, rosterName: PersonName): number {
 
 /** Returns the overlap of two names from 0 to 1, with the given name and the surname as equal halves. */
 export function scoreName(labelName: PersonName, rosterName: PersonName): number {
-  const score = Math.max(scoreHalves(labelName, rosterName), scoreUnspaced(labelName, rosterName));
+  const maxHalvesScore = couldBeTwoNames(labelName, rosterName) ? (CREDIT.partial + CREDIT.exact) / 2 : 1;
+  const halvesScore = Math.min(scoreHalves(labelName, rosterName), maxHalvesScore);
+  const score = Math.max(halvesScore, scoreUnspaced(labelName, rosterName));
   return areContradictory(labelName, rosterName) ? Math.min(score, (CREDIT.weak + CREDIT.exact) / 2) : score;
 }

@@ -15,7 +15,7 @@ export interface ScoredRecipient {
   score: number;
   nameScore: number;
   unitComparison: ReturnType<typeof compareUnits>;
-  /** From 0 to 1, by edit distance. It orders suggestions and never decides a match. */
+  /** From 0 to 1, by edit distance. It orders suggestions and can prevent a match, but never makes one. */
   similarity: number;
 }
 
