@@ -11,6 +11,7 @@ test.each([
   ['7854 5823 3610', 'FedEx', '785458233610'],
   ['tba333656997000', 'Amazon', 'TBA333656997000'],
   ['1234567891', 'DHL', '1234567891'],
+  ['00340434000000000017', 'DHL', '00340434000000000017'],
   ['C10000000000004', 'OnTrac', 'C10000000000004'],
   ['1LS722735125537', 'LaserShip', '1LS722735125537'],
   ['AA 4731 2482 9GB', 'Royal Mail', 'AA473124829GB'],
@@ -31,6 +32,10 @@ test.each(['1Z999AA10123456785', '9261290283641500004182', 'AA473124828GB', '420
     expect(identifyTrackingNumber(text)).toBeNull();
   },
 );
+
+test('does not take a GS1 container code for a USPS number', () => {
+  expect(identifyTrackingNumber('00123456789012345675')).toBeNull();
+});
 
 test('reports that a format has no check digit', () => {
   expect(identifyTrackingNumber('TBA333656997000').hasValidCheckDigit).toBe(false);

@@ -67,7 +67,10 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
   // A USPS barcode starts with 420 and the ZIP code, which has 5 or 9 digits.
   defineFormat('USPS', /^(?:420\d{5})?(9[1-5]\d{20}(?:\d{4}){0,2})$/, high, verifyGs1),
   defineFormat('USPS', /^420\d{9}(9[1-5]\d{20})$/, high, verifyGs1),
-  defineFormat('USPS', /^(?:420\d{5}(?:\d{4})?)?(\d{20})$/, low, number => [number, `91${number}`].some(verifyGs1)),
+  // Twenty digits that start with 00 are a GS1 container code.
+  defineFormat('USPS', /^(?:420\d{5}(?:\d{4})?)?((?!00)\d{20})$/, low, number =>
+    [number, `91${number}`].some(verifyGs1),
+  ),
 
   defineFormat('FedEx', /^(?!420)\d{20}00(\d{12})$/, high, verifyFedExExpress),
   defineFormat('FedEx', /^96\d{5}(\d{15})$/, high, verifyGs1),
@@ -82,6 +85,7 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
   defineFormat('DHL', /^\d{10,11}$/, low, verifyModulo7),
   defineFormat('DHL', /^GM\d[A-Z\d]{15,19}$/, medium),
   defineFormat('Yodel', /^J?JD0002\d{12}$/, medium),
+  defineFormat('DHL', /^00340434\d{12}$/, medium, verifyGs1),
   // A piece id, printed beside the waybill number that customers track with.
   defineFormat('DHL', /^J(?:J?D|VGL)\d{9,20}$/, low),
   defineFormat('DHL', /^\d{14}$/, needsCarrierHint),

@@ -5,6 +5,7 @@ import {
   isCountryLine,
   isLocalityLine,
   isPhoneLine,
+  isReferenceLine,
   isStreetLine,
   parseUsLocality,
   removeTrailingPhoneNumber,
@@ -34,7 +35,7 @@ function findStreetIndex(lines: TextLine[]): number {
 
 export function splitAddress(blockLines: TextLine[]): AddressParts {
   const lines = blockLines
-    .filter(({text}) => !isPhoneLine(text))
+    .filter(({text}) => !isPhoneLine(text) && !isReferenceLine(text))
     .map(line => ({...line, text: removeTrailingPhoneNumber(line.text)}));
   const streetIndex = findStreetIndex(lines);
   return {nameLines: lines.slice(0, streetIndex), postalLines: lines.slice(streetIndex)};

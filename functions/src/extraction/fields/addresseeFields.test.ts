@@ -27,6 +27,19 @@ describe('the name', () => {
     ['"c/o" with its slash read as a letter', ['Sable Labs', 'Clo Ana Ruiz']],
     ['the person in whose care it is', ['Ana Ruiz', 'c/o Leo Park']],
     ['a company on the same line', ['Sable Labs ATTN Ana Ruiz']],
+    ['a one-word company above "c/o"', ['Quillex', 'c/o Ana Ruiz']],
+    ['a job after a comma', ['Ana Ruiz, Office Manager']],
+    ['a department after a dash', ['Ana Ruiz - Marketing']],
+    ['a company after a slash', ['Ana Ruiz / Sable Labs']],
+    ['a note in parentheses', ['Ana Ruiz (Biology)']],
+    ['a second person on the same line', ['Ana Ruiz and Leo Park']],
+    ['a person with a title below it', ['Ana Ruiz', 'Prof. Leo Park']],
+    ['a building above it that is named after a person', ['Baker Hall', 'Ana Ruiz']],
+    ['a student number after it', ['Ana Ruiz 20481177']],
+    ['a "Name:" caption', ['Name: Ana Ruiz']],
+    ['an unknown caption above it', ['Parcel For Resident:', 'Ana Ruiz']],
+    ['an order number below it', ['Ana Ruiz', 'PO# 448812']],
+    ['an e-mail address below it', ['Ana Ruiz', 'ana@example.com']],
   ])('excludes %s', (_description, nameLines) => {
     expect(parseAddressee([...nameLines, STREET, LOCALITY]).recipientNameRaw?.value).toBe('Ana Ruiz');
   });
@@ -37,6 +50,9 @@ describe('the name', () => {
     ['AnaRuiz', 'Ana Ruiz'],
     ['Ana de la Cruz', 'Ana de la Cruz'],
     ['RUIZ,ANA', 'RUIZ, ANA'],
+    ['Ruiz Lopez, Ana Maria', 'Ruiz Lopez, Ana Maria'],
+    ['Ana Ruiz - Lopez', 'Ana Ruiz-Lopez'],
+    ['Mr. & Mrs. Leo Park', 'Leo Park'],
     ['Mary Lane', 'Mary Lane'],
     ['Coco Chanel', 'Coco Chanel'],
     ['Tom Hall', 'Tom Hall'],
@@ -44,6 +60,13 @@ describe('the name', () => {
     ['CIOBANU, ION', 'CIOBANU, ION'],
   ])('read as "%s" is "%s"', (text, expected) => {
     expect(parseAddressee([text, STREET, LOCALITY]).recipientNameRaw?.value).toBe(expected);
+  });
+
+  test.each([
+    ['Zhanerke Nurlanova', 'c/o Leo Park'],
+    ['Lowell Ryjikh', 'Morgan Stanley'],
+  ])('is %s, although the line below it, "%s", is more familiar', (name, nextLine) => {
+    expect(parseAddressee([name, nextLine, STREET, LOCALITY]).recipientNameRaw?.value).toBe(name);
   });
 
   test('is absent when the label addresses only a business', () => {
@@ -74,6 +97,8 @@ describe('the unit', () => {
     ['1436', ['BOX1436', 'Ana Ruiz', STREET, LOCALITY]],
     ['1436', ['Ana Ruiz', `${STREET} BOX1436`, LOCALITY]],
     ['240', ['Ana Ruiz', '240 NORTH BLDG', STREET, LOCALITY]],
+    ['214', ['Ana Ruiz', STREET, 'Baker Hall 214', LOCALITY]],
+    ['42', ['Ana Ruiz', `${STREET} Apto 42`, LOCALITY]],
     ['4B', ['Ana Ruiz', STREET, 'Apt. 4B', LOCALITY]],
     ['4B', ['Ana Ruiz', `${STREET} 4B`, LOCALITY]],
     ['4B', ['Ana Ruiz', STREET, LOCALITY, 'Apt 4B']],
@@ -93,6 +118,7 @@ describe('the unit', () => {
     [['Ana Ruiz', '45-12 Ditmars Blvd', 'Astoria NY 11105']],
     [['Ana Ruiz', '12 County Road 7', LOCALITY]],
     [['Ana Ruiz', STREET, 'Jackson MS 39201']],
+    [['Ana Ruiz', '10 Rue de la Paix', 'Paris', '75001']],
     [['MS ANA RUIZ', STREET, LOCALITY]],
     [['Stella McLeod', STREET, LOCALITY]],
   ])('is absent from %j', texts => {
@@ -111,4 +137,17 @@ test('a known name is read by itself', () => {
 test('the destination address has its state and ZIP code repaired', () => {
   const {destinationAddress} = parseAddressee(['Ana Ruiz', '9 00 Larkspur Cir', 'Dayton,0H 454O2']);
   expect(destinationAddress?.value).toBe('900 Larkspur Cir, Dayton, OH 45402');
+});
+
+test('a ZIP code on its own line joins the town and state', () => {
+  const {destinationAddress} = parseAddressee(['Ana Ruiz', STREET, 'Tempe, Az', '85281']);
+  expect(destinationAddress?.value).toBe('900 Larkspur Cir, Tempe, AZ 85281');
+});
+
+test('a street whose type is also a plain word needs no locality', () => {
+  expect(parseAddressee(['Ana Ruiz', '22 Old Mill Run']).destinationAddress?.value).toBe('22 Old Mill Run');
+});
+
+test('a business is too uncertain to match when another line may name a person', () => {
+  expect(parseAddressee(['Sable Labs', 'Maria Sales', STREET, LOCALITY]).businessNameRaw?.confidence).toBe(0.2);
 });

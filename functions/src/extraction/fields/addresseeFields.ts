@@ -6,16 +6,21 @@ import {findBest} from '../statistics';
 import {isCanadianLocality, isLocalityLine} from '../wording/addressLines';
 import {isKnownName} from '../wording/lexicon';
 import {parseNameLine, repairPersonName, type NameLine} from '../wording/names';
-import {findBareUnit, findCivicUnit, findDesignatedUnit} from '../wording/units';
+import {endsInBuildingWord, findBareUnit, findCivicUnit, findDesignatedUnit} from '../wording/units';
 import {formatAddress, splitAddress, type AddressParts} from './addressParts';
 
-const PREFIX_SCORES = {attention: 3, title: 2, careOf: 0};
+/** An addressee's line is preferred in this order; lines of equal score keep their order on the label. */
+const PERSON_SCORES = {attention: 5, familiarName: 4, fullName: 3, careOf: 2, other: 1};
 /** A digit or two in a name are misread letters; more in a row are a reference. */
 const NUMBER = /\d{3}/;
+/** A student or order number after a name of two or more words. */
+const TRAILING_REFERENCE = /(?<=\p{L} \p{L}{3,})[ ,(#-]+[A-Z]{0,2}\d{6,}\)?$/u;
 const BARE_UNIT_CONFIDENCE = 0.9;
 /** No lexicon confirms a unit, so it is wrong more often than the rest of an unsure line. */
 const UNIT_CONFIDENCE_EXPONENT = 1.5;
 const DOUBTFUL_NAME_CONFIDENCE = 0.65;
+/** Low enough that the matcher only suggests, and never matches automatically. */
+export const UNCERTAIN_ADDRESSEE_CONFIDENCE = 0.2;
 
 type ReadName = NameLine & {line: TextLine};
 
@@ -36,15 +41,19 @@ function findUnit({nameLines, postalLines}: AddressParts): LabelField | undefine
 
 function readNames(line: TextLine): ReadName[] {
   const unitMatch = findDesignatedUnit(line.text) ?? findBareUnit(line.text, 'name');
-  return parseNameLine(unitMatch?.remainder ?? line.text).map(name => ({...name, line}));
+  return parseNameLine((unitMatch?.remainder ?? line.text).replace(TRAILING_REFERENCE, '')).map(name => ({
+    ...name,
+    line,
+  }));
 }
 
-/** Among several lines that could be a person, the one marked as such wins, then a full and known name, then the first. */
 function scorePerson({name, prefix}: NameLine): number {
+  if (prefix === 'attention' || prefix === 'careOf') return PERSON_SCORES[prefix];
+  if (prefix === 'title') return PERSON_SCORES.familiarName;
   const words = splitWords(repairPersonName(name));
-  const isFullName = words.length >= 2 && words.length <= 4;
-  const isKnown = words.every(word => word.length === 1 || isKnownName(word));
-  return (prefix ? PREFIX_SCORES[prefix] : 0) + (isFullName ? 0.5 : 0) + (isKnown ? 0.25 : 0);
+  if (words.length < 2 || words.length > 4 || name.endsWith(':')) return PERSON_SCORES.other;
+  const isFamiliar = words.some(word => word.length > 2 && isKnownName(word)) && !endsInBuildingWord(name);
+  return isFamiliar ? PERSON_SCORES.familiarName : PERSON_SCORES.fullName;
 }
 
 /** Returns the fields that describe the addressee in `block`. */
@@ -54,6 +63,8 @@ export function readAddresseeFields(block: AddressBlock): LabelFields {
   const people = names.filter(({kind, name}) => kind === 'person' && !NUMBER.test(name));
   const person = findBest(people, scorePerson);
   const business = names.find(({kind}) => kind === 'organisation');
+  // A business alone matches its only recipient, but another line may name a person who was not recognised as one.
+  const mayHidePerson = !person && names.some(other => other.name !== business?.name && other.kind !== 'department');
   const unit = findUnit(parts);
   const hasRival = people.some(
     other => person && other.name !== person.name && scorePerson(other) === scorePerson(person),
@@ -65,7 +76,10 @@ export function readAddresseeFields(block: AddressBlock): LabelFields {
       confidence: Math.min(person.line.confidence, hasRival ? DOUBTFUL_NAME_CONFIDENCE : 1),
     },
     unitRaw: unit && {...unit, confidence: unit.confidence ** UNIT_CONFIDENCE_EXPONENT},
-    businessNameRaw: business && {value: business.name, confidence: business.line.confidence},
+    businessNameRaw: business && {
+      value: business.name,
+      confidence: mayHidePerson ? UNCERTAIN_ADDRESSEE_CONFIDENCE : business.line.confidence,
+    },
     destinationAddress: formatAddress(parts.postalLines),
   };
 }

@@ -132,6 +132,64 @@ test('with the addressee torn off, a marked return address stays the sender', ()
   expect(parseValues([sender, ...LABEL_BODY]).recipientNameRaw).toBeUndefined();
 });
 
+test('a return address below a postage header is too uncertain to match', () => {
+  const header = buildParagraph({left: 600, top: 100, height: 24}, [
+    'US POSTAGE PAID',
+    'Pitney',
+    'ComBas',
+    '028W',
+    'X1',
+  ]);
+  const sender = buildParagraph({left: 120, top: 450, height: 24}, SENDER);
+  const footer = buildParagraph({left: 300, top: 1300}, ['USPS TRACKING #', '9400 1000']);
+  expect(parseLabel(buildScan([header, sender, footer])).recipientNameRaw?.confidence).toBe(0.2);
+});
+
+test("an address with another ZIP code than the routing barcode's is the sender", () => {
+  const fields = parseValues([buildParagraph({left: 300, top: 600}, SENDER)], ['42094305']);
+  expect(fields).toEqual({senderName: 'Jo Park', senderAddress: '12 Maple St, Reno, NV 89501'});
+});
+
+test("the only address is the addressee when it has the routing barcode's ZIP code", () => {
+  const addressee = buildParagraph({left: 120, top: 150, height: 24}, ADDRESSEE);
+  expect(parseLabel(buildScan([addressee, ...LABEL_BODY], ['42094305'])).recipientNameRaw?.confidence).toBe(0.98);
+});
+
+test('a full return address does not win with certainty over a name and a room below it', () => {
+  const sender = buildParagraph({left: 120, top: 300, height: 40}, SENDER);
+  const addressee = buildParagraph({left: 400, top: 800}, ['Ana Ruiz', 'Room 214']);
+  const stamp = buildParagraph({left: 900, top: 200, height: 20}, ['FOREVER', 'USA']);
+  expect(parseLabel(buildScan([sender, addressee, stamp])).recipientNameRaw?.confidence).toBe(0.2);
+});
+
+test('a return address directly above an address with no name does not supply the name', () => {
+  const lines = buildParagraph({left: 120, top: 400}, [...SENDER, ...ADDRESSEE.slice(1)]);
+  expect(parseValues([lines]).recipientNameRaw).toBeUndefined();
+});
+
+test("an addressee who has a retailer's name is not the sender", () => {
+  const addressee = buildParagraph({left: 300, top: 600}, ['John Lewis', '900 Larkspur Cir', 'Palo Alto CA 94305']);
+  expect(parseValues([SMALL_SENDER, addressee]).recipientNameRaw).toBe('John Lewis');
+});
+
+test('a printed "TO:" beside a handwritten name and a little below it does not cut the name off', () => {
+  const marker = buildParagraph({left: 200, top: 624}, ['TO:']);
+  const name = buildParagraph({left: 280, top: 600}, ['Ana Ruiz']);
+  const rest = buildParagraph({left: 240, top: 660}, ADDRESSEE.slice(1));
+  expect(parseValues([SMALL_SENDER, marker, name, rest]).recipientNameRaw).toBe('Ana Ruiz');
+});
+
+test.each(['Sent by:', 'Returns to', 'ABSENDER / SHIPPER:', 'From 7755550100'])('"%s" marks the sender', marker => {
+  const sender = buildParagraph({left: 300, top: 900}, [marker, ...SENDER]);
+  expect(parseValues([buildParagraph({left: 120, top: 300}, ADDRESSEE), sender]).senderName).toBe('Jo Park');
+});
+
+test('"Shipping Address" marks the addressee before a billing address', () => {
+  const shipping = buildParagraph({left: 100, top: 600}, ['Shipping Address', ...ADDRESSEE]);
+  const billing = buildParagraph({left: 700, top: 600}, ['Billing Address', ...SENDER]);
+  expect(parseValues([shipping, billing]).recipientNameRaw).toBe('Ana Ruiz');
+});
+
 test('the only address on an Amazon label is the addressee, and the retailer is Amazon', () => {
   const addressee = buildParagraph({left: 120, top: 150, height: 24}, ADDRESSEE);
   expect(parseLabel(buildScan([addressee, ...LABEL_BODY], ['TBA333656997000']))).toMatchObject({

@@ -5,12 +5,9 @@ import {assignRoles, type AddressRoles} from '../layout/assignRoles';
 import {joinFragments} from '../layout/joinFragments';
 import {getCenter, type TextLine} from '../layout/textLine';
 import {hasReturnAddress} from '../wording/carriers';
-import {readAddresseeFields} from './addresseeFields';
+import {readAddresseeFields, UNCERTAIN_ADDRESSEE_CONFIDENCE} from './addresseeFields';
 import {readSenderFields} from './senderFields';
 import {readShipmentFields} from './shipmentFields';
-
-/** Low enough that the matcher only suggests, and never matches automatically. */
-const UNCERTAIN_ADDRESSEE_CONFIDENCE = 0.2;
 
 /** Drops the fields without a value, and lowers the confidence of the others to `maxConfidence`. */
 function limitConfidence(fields: LabelFields, maxConfidence = 1): LabelFields {
@@ -29,7 +26,7 @@ const joinReadLines = (lines: TextLine[]) => joinFragments(lines.filter(line => 
 export function findAddresses({lines, barcodes, photoSize}: LabelScan): AddressRoles {
   const readLines = joinReadLines(lines);
   const expectsSender = hasReturnAddress(readShipmentFields(barcodes, readLines).carrier?.value);
-  return assignRoles(findAddressBlocks(readLines), {lines, photoSize, expectsSender});
+  return assignRoles(findAddressBlocks(readLines), {lines, barcodes, photoSize, expectsSender});
 }
 
 /** Turns the text lines and the barcodes of a photo into fields. */

@@ -46,3 +46,7 @@ test.each(['Apple Valley Dental', 'Michael Gap', 'Wendell Nike', 'Jo Park'])('"%
 test('an unlisted retailer is inferred from its wording, with a low confidence', () => {
   expect(parseSender(['Fernway Returns', ...POSTAL_LINES]).retailer).toEqual({value: 'Fernway', confidence: 0.6});
 });
+
+test.each(['Granite Outfitters, Inc.', 'Morgan Lewis & Partners LLP'])('the company "%s" is one name', name => {
+  expect(parseSender([name, ...POSTAL_LINES]).senderName?.value).toBe(name);
+});

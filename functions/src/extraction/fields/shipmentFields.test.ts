@@ -67,3 +67,15 @@ test.each([
 test('a carrier with an unknown number format gives the barcode that the label also prints', () => {
   expect(parseShipment(['Veho', 'VH7K 2M9Q 44X1'], ['ROUTE12', 'VH7K2M9Q44X1'])).toEqual(['Veho', 'VH7K2M9Q44X1']);
 });
+
+test("DHL's printed waybill number outranks the barcode of its piece id", () => {
+  const texts = ['EXPRESS WORLDWIDE', 'WAYBILL 12 3456 7891'];
+  expect(parseShipment(texts, ['JJD014600001234567890'])).toEqual(['DHL', '1234567891']);
+});
+
+test('a printed number is not cut short where its beginning passes a check digit', () => {
+  expect(parseShipment(['TRACKING # 9261 2902 8364 1500 0041 81 0000'])).toEqual([
+    'USPS',
+    '92612902836415000041810000',
+  ]);
+});

@@ -15,18 +15,20 @@ const MIN_DIGIT_COUNT = 6;
 const MAX_WORD_COUNT = 14;
 
 const CONFIDENCE = {barcode: 0.99, checkedText: 0.95, namedCarrier: 0.9, doubtful: 0.6};
+/** A waybill number under its caption outranks a piece id in a barcode, by its check digit. */
+const SOURCE_RANKS = {barcode: 1, captionedText: 0.9, text: 0};
 
 interface Candidate extends TrackingIdentification {
-  source: 'barcode' | 'text';
+  source: keyof typeof SOURCE_RANKS;
   confidence: number;
   center: Point;
 }
 
-/** Returns every run of consecutive words, since a number is printed in groups and may share its line with others. */
+/** Returns every run of consecutive words, longest first: a number is printed in groups and may share its line. */
 function listWordRuns(text: string): string[] {
   const words = text.split(/\s+/).slice(0, MAX_WORD_COUNT);
   return words.flatMap((_word, start) =>
-    words.slice(start).map((_next, index) => words.slice(start, start + index + 1).join('')),
+    words.slice(start).map((_next, index) => words.slice(start, words.length - index).join('')),
   );
 }
 
@@ -80,7 +82,7 @@ function listTextCandidates(line: TextLine, namedCarrier: string | undefined): C
         : compactText(run) === compactText(number);
       if (!found || !(isDistinctive(found) || (isWholeLine && found.carrier === namedCarrier))) return [];
       const confidence = found.hasValidCheckDigit ? CONFIDENCE.checkedText : line.confidence;
-      return {...found, source: 'text', center: getCenter(line), confidence};
+      return {...found, source: hasCaption ? 'captionedText' : 'text', center: getCenter(line), confidence};
     }),
   );
 }
@@ -116,7 +118,7 @@ export function readShipmentFields(barcodes: Barcode[], lines: TextLine[], addre
     ...lines.flatMap(line => listTextCandidates(line, namedCarrier)),
   ];
   const rankCandidate = (found: Candidate) =>
-    (isDistinctive(found) ? SPECIFICITY.high : found.specificity) + (found.source === 'barcode' ? 1 : 0);
+    (isDistinctive(found) ? SPECIFICITY.high : found.specificity) + SOURCE_RANKS[found.source];
   const topRank = Math.max(...candidates.map(rankCandidate));
   const best = findBest(
     candidates.filter(found => rankCandidate(found) === topRank),

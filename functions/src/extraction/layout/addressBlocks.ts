@@ -1,6 +1,6 @@
 import {splitWords} from '@postnook/domain/text/normalize';
 import {isLocalityLine, isShippingData, isStreetLine} from '../wording/addressLines';
-import {isKnownName} from '../wording/lexicon';
+import {isKnownFullName} from '../wording/lexicon';
 import type {MarkerRole} from '../wording/markers';
 import {findBareUnit} from '../wording/units';
 import {collectLinesAbove, collectLinesBelow, endsAddress, hasUnit} from './collectLines';
@@ -19,9 +19,9 @@ export interface AddressBlock {
 /** A parcel that is delivered by hand may carry only a name, such as "Ana Ruiz" or "A. Ruiz 4B". */
 function isNameTag(text: string): boolean {
   const unitMatch = findBareUnit(text, 'name');
-  const words = splitWords(unitMatch?.remainder ?? text);
-  const countsAsName = (word: string) => (unitMatch ? !/\d/.test(word) : word.length > 2 && isKnownName(word));
-  return words.length >= 2 && words.length <= 3 && words.every(countsAsName);
+  if (!unitMatch) return isKnownFullName(text);
+  const wordCount = splitWords(unitMatch.remainder).length;
+  return wordCount >= 2 && wordCount <= 3 && !/\d/.test(unitMatch.remainder);
 }
 
 /** Finds the addresses among `textLines`, by growing each from its most recognisable line. */

@@ -1,6 +1,9 @@
+import {distance} from 'fastest-levenshtein';
 import type {LabelScan} from '../labelScan';
 import {computeQuantile, findBest} from '../statistics';
-import {compactText, isLocalityLine, isStreetLine} from '../wording/addressLines';
+import {compactText, isLocalityLine, isStreetLine, parseUsLocality} from '../wording/addressLines';
+import {restoreDigits} from '../wording/confusions';
+import {isKnownFullName} from '../wording/lexicon';
 import {findRetailer} from '../wording/retailers';
 import {findDesignatedUnit} from '../wording/units';
 import type {AddressBlock} from './addressBlocks';
@@ -9,9 +12,13 @@ import {getCenter, type TextLine} from './textLine';
 const MARKER_SCORES = {finalRecipient: 9, recipient: 5, sender: -9};
 const UNIT_SCORE = 0.5;
 const RETAILER_SCORE = -3;
+const OTHER_DESTINATION_SCORE = -3;
+/** Fewer differing digits of a ZIP code may be a misreading. */
+const MIN_ZIP_CODE_DISTANCE = 3;
 const POST_OFFICE = /^(USPS ?\d{5}|POSTMASTER|POST ?OFFICE$|USPS$)/i;
 /** The addressee is certain when its score, and its lead over any other block, reach this. */
 const CLEAR_SCORE = 0.75;
+const DOUBTFUL_SCORE = 0.1;
 
 export interface AddressRoles {
   addressee?: AddressBlock;
@@ -20,7 +27,7 @@ export interface AddressRoles {
   isAddresseeCertain: boolean;
 }
 
-export interface LabelContext extends Pick<LabelScan, 'lines' | 'photoSize'> {
+export interface LabelContext extends Pick<LabelScan, 'lines' | 'barcodes' | 'photoSize'> {
   /** False for a carrier whose labels often have no return address. */
   expectsSender: boolean;
 }
@@ -40,8 +47,18 @@ function countAddressParts({lines}: AddressBlock): number {
 /** Like every score here, it is positive for an addressee and negative for a sender. */
 function scoreWording({lines, marker}: AddressBlock): number {
   const hasUnit = lines.some(({text}) => findDesignatedUnit(text));
-  const hasRetailer = lines.some(({text}) => findRetailer(text));
+  const hasRetailer = lines.some(({text}) => findRetailer(text) && !isKnownFullName(text));
   return (marker ? MARKER_SCORES[marker] : 0) + (hasUnit ? UNIT_SCORE : 0) + (hasRetailer ? RETAILER_SCORE : 0);
+}
+
+/** Compares the ZIP code of `block` with the destination that USPS and UPS barcodes hold after "420". */
+function compareDestination({lines}: AddressBlock, {barcodes}: LabelContext): 'equal' | 'inconclusive' | 'different' {
+  const zipCode = lines.map(({text}) => parseUsLocality(text)?.zipCode).findLast(Boolean);
+  const destinations = barcodes.flatMap(({payload}) => /^420(\d{5})(\d{4})?($|\D|9\d{21})/.exec(payload)?.[1] ?? []);
+  if (!zipCode || destinations.length === 0) return 'inconclusive';
+  const editCount = Math.min(...destinations.map(destination => distance(destination, restoreDigits(zipCode))));
+  if (editCount === 0) return 'equal';
+  return editCount >= MIN_ZIP_CODE_DISTANCE ? 'different' : 'inconclusive';
 }
 
 /** An addressee is larger than the sender and lies below it or to its right, in the main reading direction. */
@@ -56,26 +73,35 @@ function compareLayout(block: AddressBlock, other: AddressBlock): number {
 }
 
 /** The only address of a label may be the sender's, with the addressee torn off, if it is small and at the top. */
-function scoreLoneLayout({lines}: AddressBlock, context: LabelContext): number {
-  const [top] = lines;
-  if (!top || !context.expectsSender) return 1;
+function scoreLoneLayout(block: AddressBlock, context: LabelContext): number {
+  const [top] = block.lines;
+  if (!top || !context.expectsSender || compareDestination(block, context) === 'equal') return 1;
   const labelLines = context.lines.filter(line => line.groupIndex === top.groupIndex);
-  const linesBelow = labelLines.filter(line => line.y > top.y);
-  const isAtTop = linesBelow.length >= Math.max(lines.length + 1, 0.5 * labelLines.length);
-  return isAtTop && getTextHeight(lines) <= 1.05 * getTextHeight(labelLines) ? 0.1 : 1;
+  const offsets = labelLines.map(line => line.y - top.y);
+  const hasLinesBelow = offsets.filter(offset => offset > 0).length > block.lines.length;
+  const isInUpperHalf = Math.max(...offsets) > -Math.min(...offsets);
+  const isSmall = getTextHeight(block.lines) <= 1.1 * getTextHeight(labelLines);
+  return hasLinesBelow && isInUpperHalf && isSmall ? DOUBTFUL_SCORE : 1;
+}
+
+/** Scores an unmarked `block` by how it lies among `others`. */
+function scoreLayout(block: AddressBlock, others: AddressBlock[], context: LabelContext): number {
+  if (others.some(other => other.marker && other.marker !== 'sender')) return -1;
+  const rivals = others.filter(other => !other.marker && countAddressParts(other) >= countAddressParts(block));
+  if (rivals.length > 0) return Math.min(...rivals.map(rival => compareLayout(block, rival)));
+  const hasSender = others.some(
+    other => other.marker === 'sender' || (countAddressParts(other) > 0 && compareLayout(block, other) > 0),
+  );
+  if (hasSender) return 1;
+  // A full return address must not win because the addressee's is short or partly unread.
+  const hasShorterRival = others.some(other => other.lines.length >= 2 && compareLayout(other, block) > 0);
+  return hasShorterRival ? DOUBTFUL_SCORE : scoreLoneLayout(block, context);
 }
 
 function scoreBlock(block: AddressBlock, blocks: AddressBlock[], context: LabelContext): number {
   const others = blocks.filter(other => other !== block);
-  if (block.marker) return scoreWording(block);
-  if (others.some(other => other.marker && other.marker !== 'sender')) return scoreWording(block) - 1;
-
-  const rivals = others.filter(other => !other.marker && countAddressParts(other) >= countAddressParts(block));
-  if (rivals.length > 0) return scoreWording(block) + Math.min(...rivals.map(rival => compareLayout(block, rival)));
-  const hasSender = others.some(
-    other => other.marker === 'sender' || (countAddressParts(other) > 0 && compareLayout(block, other) > 0),
-  );
-  return scoreWording(block) + (hasSender ? 1 : scoreLoneLayout(block, context));
+  const destinationScore = compareDestination(block, context) === 'different' ? OTHER_DESTINATION_SCORE : 0;
+  return scoreWording(block) + destinationScore + (block.marker ? 0 : scoreLayout(block, others, context));
 }
 
 /** Staff aim at the label that they mean. Returns 2 for a block in the middle of the photo, and 0 at its edge. */

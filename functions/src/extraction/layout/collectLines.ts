@@ -3,6 +3,7 @@ import {
   isCountryLine,
   isLocalityLine,
   isPhoneLine,
+  isReferenceLine,
   isShippingData,
   isStreetLine,
   parseUsLocality,
@@ -17,6 +18,11 @@ const MAX_LINE_COUNT = 8;
 export const endsAddress = ({text}: TextLine) => isLocalityLine(text) || isCountryLine(text);
 const hasStreet = (lines: TextLine[]) => lines.some(({text}) => isStreetLine(text));
 export const hasUnit = ({text}: TextLine) => findDesignatedUnit(text) !== null;
+
+/** Tells whether a line is of a kind that follows the name in an address. */
+function isBelowName({text}: TextLine): boolean {
+  return isStreetLine(text) || isLocalityLine(text) || findDesignatedUnit(text)?.remainder === '';
+}
 
 /** A stray piece of a letter must not hide the line that lies beyond it. */
 function removeSpecks(lines: MarkedLine[], reference: TextLine): MarkedLine[] {
@@ -41,18 +47,22 @@ function isWithinReach(above: MarkedLine, block: TextLine[]): boolean {
   return isNeighbor(top, above) || (lacksName && !endsAddress(above) && isAlignedAcrossGap(top, above));
 }
 
-/** Directly above a street or a phone number, what looks like a locality is a name with a unit. */
-function endsPreviousAddress(above: TextLine, block: TextLine[]): boolean {
-  const isBelowName = block.slice(0, 1).some(({text}) => isStreetLine(text) || isPhoneLine(text));
-  return !isBelowName && (parseUsLocality(above.text) !== null || (isLocalityLine(above.text) && hasStreet(block)));
+/** Directly above a street or a phone number, what looks like a locality is a name with a unit, unless it has a street. */
+function endsPreviousAddress(above: TextLine, block: TextLine[], lines: TextLine[]): boolean {
+  const previous = findAdjacentLine(above, lines, -1);
+  if (previous && hasStreet(block) && isLocalityLine(above.text) && isStreetLine(previous.text)) return true;
+  const expectsName = block.slice(0, 1).some(({text}) => isStreetLine(text) || isPhoneLine(text));
+  return !expectsName && (parseUsLocality(above.text) !== null || (isLocalityLine(above.text) && hasStreet(block)));
 }
 
 /** A marker starts its address, except that "SHIP" and "TO:" stacked beside one may join any of its lines. */
 function startsAddress(top: MarkedLine, above: MarkedLine): boolean {
   if (!top.marker || above.marker === top.marker) return false;
-  const isBelowName =
-    isStreetLine(top.text) || isLocalityLine(top.text) || findDesignatedUnit(top.text)?.remainder === '';
-  return !isBelowName || !isNeighbor(top, above) || endsAddress(above);
+  return !isBelowName(top) || !isNeighbor(top, above) || endsAddress(above);
+}
+
+function isReferenceInAddress(above: TextLine, top: TextLine): boolean {
+  return isReferenceLine(above.text) && isBelowName(top) && isNeighbor(top, above);
 }
 
 /** Returns `anchor` and the lines of its address above it. */
@@ -62,8 +72,9 @@ export function collectLinesAbove(anchor: MarkedLine, lines: MarkedLine[], marke
     const above = findAdjacentLine(top, removeSpecks(lines, top), -1);
     if (!above || !isWithinReach(above, block)) break;
     if (startsAddress(top, above)) break;
-    if (isShippingData(above.text) || isCountryLine(above.text) || isParagraphBreak(above, block)) break;
-    if (endsPreviousAddress(above, block)) break;
+    if (isShippingData(above.text) && !isReferenceInAddress(above, top)) break;
+    if (isCountryLine(above.text) || isParagraphBreak(above, block)) break;
+    if (endsPreviousAddress(above, block, lines)) break;
     if (markerLines.some(marker => isHeadingBetween(marker, above, top))) break;
     block.unshift(above);
     top = above;

@@ -1,6 +1,7 @@
-import {isDetachedAddressPart} from '../wording/addressLines';
+import {isDetachedAddressPart, parseUsLocality} from '../wording/addressLines';
 import {parseMarker} from '../wording/markers';
-import {getHeightRatio, getWidth, isInSameRow, type TextLine} from './textLine';
+import {isNeighbor} from './paragraphs';
+import {findAdjacentLine, getHeightRatio, getWidth, isInSameRow, type TextLine} from './textLine';
 
 /** In line heights. */
 const MAX_WORD_GAP = 0.8;
@@ -29,7 +30,20 @@ function appendFragment(line: TextLine, fragment: TextLine): TextLine {
   };
 }
 
-/** Joins the pieces that the detector makes of a line with wide spaces. */
+/** Moves a ZIP code that stands on a line of its own to the town and state above it. */
+function joinWrappedZipCodes(lines: TextLine[]): TextLine[] {
+  let joinedLines = lines;
+  for (const zipLine of lines.filter(({text}) => /^\d{5}(-\d{4})?$/.test(text))) {
+    const town = findAdjacentLine(zipLine, lines, -1);
+    const text = `${town?.text} ${zipLine.text}`;
+    if (!town || !isNeighbor(town, zipLine) || !/\b[A-Z]{2}[.,]?$/i.test(town.text) || !parseUsLocality(text)) continue;
+    const locality = {...town, text, confidence: Math.min(town.confidence, zipLine.confidence)};
+    joinedLines = [...joinedLines.filter(line => line !== town && line !== zipLine), locality];
+  }
+  return joinedLines;
+}
+
+/** Joins the pieces that the detector makes of a line with wide spaces, or that a writer wrapped. */
 export function joinFragments(fragments: TextLine[]): TextLine[] {
   const lines: TextLine[] = [];
   for (const fragment of fragments.toSorted((first, second) => first.left - second.left)) {
@@ -37,5 +51,5 @@ export function joinFragments(fragments: TextLine[]): TextLine[] {
     if (line) lines[lines.indexOf(line)] = appendFragment(line, fragment);
     else lines.push(fragment);
   }
-  return lines;
+  return joinWrappedZipCodes(lines);
 }

@@ -43,7 +43,10 @@ export function isIntroducedBy(line: TextLine, marker: TextLine): boolean {
 
 /** Tells whether `marker` is the heading of `below`, and so ends the address that `above` belongs to. */
 export function isHeadingBetween(marker: TextLine, above: TextLine, below: TextLine): boolean {
-  return findAdjacentLine(below, [marker, above], -1) === marker && getLineSpacing(above, marker) > 0.6;
+  const isBesideAbove = marker.right < above.left && getLineSpacing(above, marker) < 1;
+  return (
+    !isBesideAbove && findAdjacentLine(below, [marker, above], -1) === marker && getLineSpacing(above, marker) > 0.6
+  );
 }
 
 export function findMarkerRole(block: MarkedLine[], markerLines: MarkedLine[]): MarkerRole | null {

@@ -12,6 +12,10 @@ export const STREET_TYPES =
   'STREET|ST|AVENUE|AVE|AV|ROAD|RD|DRIVE|DR|LANE|LN|BOULEVARD|BLVD|COURT|CT|WAY|PARKWAY|PKWY|PKY|PLACE|PL|PLAZA|PLZ|' +
   'CIRCLE|CIR|HIGHWAY|HWY|TERRACE|TER|TRAIL|TRL|SQUARE|SQ|LOOP|PIKE|ROW|CRESCENT|CRES|CLOSE|GARDENS|MEWS|BROADWAY|ROUTE';
 
+/** These are also surnames or plain words, so they show a street only after a house number. */
+const NUMBERED_STREET_TYPES =
+  'ALLEY|COVE|CROSSING|EXPY|FWY|GREEN|GROVE|HILL|HOLLOW|MALL|PARADE|PARK|PATH|POINT|RIDGE|RUN|TPKE|TURNPIKE|VIEW|WALK';
+
 /** Matched against a line without spaces or punctuation. */
 const US_LOCALITY = new RegExp(`^([A-Z][A-Z015]{2,}?)(${STATE})(${DIGIT}{5})(${DIGIT}{4})?(USA?)?$`);
 const CANADIAN_LOCALITY = /^[A-Z015]{3,}[A-Z][\dO][A-Z][\dO][A-Z][\dO](CA|CANADA)?$/;
@@ -27,7 +31,7 @@ const OTHER_LOCALITIES = [
 ];
 
 const NUMBERED_STREET = new RegExp(
-  `^[\\dIOLS]*\\d[\\dIOLS]*.{2,}?(${STREET_TYPES})(\\b|(?=APT|UNIT|STE|SUITE|BOX|RM|\\d))`,
+  `^[\\dIOLS]*\\d[\\dIOLS]*.{2,}?(${STREET_TYPES}| (${NUMBERED_STREET_TYPES}))(\\b|(?=APT|UNIT|STE|SUITE|BOX|RM|\\d{1,5}(?!\\d)))`,
   'i',
 );
 const OTHER_STREETS = [
@@ -46,12 +50,13 @@ const COUNTRY_NAMES = (
 const MIN_FUZZY_COUNTRY_LENGTH = 8;
 
 const PHONE_NUMBER = /^((TEL|PH|PHONE|MOBILE|CONTACT)[.: ]*)?\+?[\d ().-]{9,}(( ?X| ?EXT\.?) ?\d+)?$/i;
+const REFERENCE = /^(REF|REFERENCE|INV|INVOICE|P[O0]|RMA|[O0]RDER|ACCT|ACCOUNT|CUSTOMER REF)\b ?(NO|ID)? ?[.:#\d]|@/i;
 const SHIPPING_DATA = new RegExp(
   [
-    '^(REF|REFERENCE|INV|INVOICE|P[O0]|RMA|[O0]RDER|ACCT|ACCOUNT|CAD|DIMS|DWT|ACTWGT|TRK|CUSTOMER REF)\\b ?(NO|ID)? ?[.:#\\d]',
+    '^(CAD|DIMS|DWT|ACTWGT|TRK|DATE|DEPOT|SHP( ?D?WT)?)\\b ?(NO|ID)? ?[.:#\\d]',
     '^[O0]R[I1]G[I1]N ?([I1]D|:|\\d)|FROM( ZIP)?[ :]*\\d{5}$|^SHIP ?DATE|^DEPT ?:$|^BILL(ING)? ?(SENDER|:)|TRACKING|POSTAGE|PERMIT ?N|PRESORT|PRSRT',
     'PRIORITY ?MAIL|FIRST.?CLASS|GROUND ?ADVANTAGE|PARCEL ?SELECT|LEAVE ?IF ?NO|SERVICE ?REQUESTED|SIGNATURE ?REQ',
-    '^[\\d. ]+(LBS?|KG|OZ)\\b|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|@|WWW\\.',
+    '^[\\d. ]+(LBS?|KG|OZ)\\b|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|WWW\\.',
     '^(FRAGILE|THIS ?SIDE ?UP|HANDLE ?WITH ?CARE|DO ?NOT ?BEND|PLEASE ?RECYCLE|(PAR ?AVION|AIR ?MAIL))',
   ].join('|'),
   'i',
@@ -106,9 +111,14 @@ export function removeTrailingPhoneNumber(text: string): string {
   return text.replace(/[ ,]*\+?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$/, '');
 }
 
-/** Tells whether `text` is a carrier's or shipper's data, which is never a part of an address. */
+/** Tells whether `text` is an order number or an e-mail address, which shippers also put into a spare address line. */
+export function isReferenceLine(text: string): boolean {
+  return REFERENCE.test(text);
+}
+
+/** Tells whether `text` is a carrier's or shipper's data, which is never a name or a postal line. */
 export function isShippingData(text: string): boolean {
-  return SHIPPING_DATA.test(text);
+  return isReferenceLine(text) || SHIPPING_DATA.test(text);
 }
 
 /** Tells whether `text` is a state, a ZIP code or a unit, which labels often set well apart from the rest of its line. */

@@ -2,7 +2,7 @@
 const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
   ['UPS', /^UPS ?(GROUND|NEXT|[23]|SURE|STANDARD|SAVER|WORLD|EXP|MAIL|$)/i],
   ['FedEx', /^FED ?EX(?! ?OFFICE)/i],
-  ['DHL', /^DHL|MYDHL/i],
+  ['DHL', /^DHL|^EXPRESS ?WORLDWIDE|MYDHL/i],
   ['Amazon', /^(AMAZON ?(LOGISTICS|SHIPPING)|AMZL)/i],
   ['OnTrac', /^[O0]N ?TRAC(\b|\.?COM)/i],
   ['LaserShip', /^LASER ?SHIP/i],

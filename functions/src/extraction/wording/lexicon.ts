@@ -1,4 +1,4 @@
-import {normalizeText} from '@postnook/domain/text/normalize';
+import {normalizeText, splitWords} from '@postnook/domain/text/normalize';
 import {requirePackage} from '../packageFiles';
 
 const ADDRESS_WORDS = new Set(
@@ -14,6 +14,12 @@ let knownNames: Set<string> | undefined;
 export function isKnownName(word: string): boolean {
   knownNames ??= new Set(Object.keys(requirePackage('humannames')).map(name => name.toLowerCase()));
   return knownNames.has(normalizeText(word));
+}
+
+/** Tells whether `text` is two or three known names and nothing else. */
+export function isKnownFullName(text: string): boolean {
+  const words = splitWords(text);
+  return words.length >= 2 && words.length <= 3 && words.every(word => word.length > 2 && isKnownName(word));
 }
 
 /** Returns the natural logarithm of how much likelier `word` is in an address than arbitrary characters are. */

@@ -1,11 +1,15 @@
+import {TITLES} from '@postnook/domain/matching/personName';
 import {splitWords} from '@postnook/domain/text/normalize';
 import {countDigits} from './addressLines';
 import {restoreLetters} from './confusions';
 
 const ATTENTION_PREFIX = /^(ATTN|ATTENTION|ATT(?=[.:])|FAO(?=[ .:])|FOR(?=:))[\s.:;,]*/i;
 const CARE_OF_PREFIX = /^(C ?[/|1I] ?[O0](?![a-z]{2})|C\/[O0]|CL[O0](?= )|CARE OF)[\s.:;,]*/i;
-const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|ATTN)/i;
-const TITLE = /^((DR|PROF|MR|MRS|MS|MX|MISS|REV)[. ]+)+(?=\S)/i;
+const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|C[L1][O0] |ATTN)/i;
+const NAME_CAPTION = /^(NAME|CONTACT) ?: ?/i;
+const TITLE = new RegExp(`^((${[...TITLES].join('|')})[. &]+)+(?=\\S)`, 'i');
+/** Two or more words, a separator, and the rest of the line. */
+const SEPARATED_PARTS = /^(\S+ \S.*?)( ?[,/&]| ?\((?=[^)]*\)?$)| -|- | and )(.+?)\)?$/i;
 const OCCUPANT =
   /(\bOR ?)?(CURRENT ?(OCCUPANT|RESIDENT)|POSTAL ?CUSTOMER)|\bOR ?(OCCUPANT|RESIDENT)|^(OCCUPANT|RESIDENT)$/i;
 const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el|and|of|y';
@@ -16,7 +20,7 @@ const DEPARTMENT_WORDS = new Set(
     'accounting accounts admin administration administrator admissions billing care coordinator customer department ' +
     'dept director dispatch division dock facilities finance fulfillment fulfilment hr mailroom manager marketing ' +
     'operations payable payroll processing purchasing receivable receiving reception resources returns sales ' +
-    'service shipping supervisor support team warehouse'
+    'service shipping supervisor support team warehouse analyst assistant ceo cfo cto officer president secretary vp'
   ).split(' '),
 );
 const FILLER_WORDS = new Set('and center centre desk front human of office order online services the'.split(' '));
@@ -32,7 +36,8 @@ const ORGANISATION_WORDS = new Set(
     'llc llp lofts logistics ltd management manufacturing media medical ministries museum networks office partners ' +
     'pharmacy plaza plc press products properties publishing realty research residence residences restaurant ' +
     'robotics salon school sciences services shop society software solutions store studio studios supplies supply ' +
-    'systems tech technologies technology therapeutics tower towers trading union university ventures village works'
+    'systems tech technologies technology therapeutics tower towers trading union university ventures village works ' +
+    'bv ltda oy pty sarl srl'
   ).split(' '),
 );
 /** OCR loses and adds spaces, so a word this long also counts as the last letters of a line. */
@@ -47,8 +52,10 @@ export interface NameLine {
 }
 
 function containsWord(words: string[], vocabulary: Set<string>): boolean {
-  const suffixes = [...vocabulary].filter(word => word.length >= MIN_SUFFIX_LENGTH);
-  return words.some(word => vocabulary.has(word)) || suffixes.some(suffix => words.join('').endsWith(suffix));
+  const text = words.join('');
+  return [...vocabulary].some(
+    word => words.includes(word) || (word.length >= MIN_SUFFIX_LENGTH && text.endsWith(word)),
+  );
 }
 
 function classifyName(name: string): NameKind {
@@ -78,7 +85,7 @@ export function repairPersonName(name: string): string {
 }
 
 function parseName(text: string): NameLine | null {
-  const untitled = text.replace(ATTENTION_PREFIX, '').replace(CARE_OF_PREFIX, '');
+  const untitled = text.replace(NAME_CAPTION, '').replace(ATTENTION_PREFIX, '').replace(CARE_OF_PREFIX, '');
   const name = untitled.replace(TITLE, '').replace(OCCUPANT, '').trim();
   const letterCount = name.match(/\p{L}/gu)?.length ?? 0;
   if (letterCount < 2 || countDigits(name) >= letterCount) return null;
@@ -89,7 +96,26 @@ function parseName(text: string): NameLine | null {
   return {name, kind, prefix: TITLE.test(untitled) ? 'title' : null};
 }
 
+/** False for the rest of "Ruiz Lopez, Ana Maria", "Acme Widgets, Inc" and "Morgan Lewis & Bockius LLP". */
+function isSeparateName(separator: string, rest: string): boolean {
+  const kind = classifyName(rest);
+  const isFullName = splitWords(rest).length >= 2;
+  if (/&|and/i.test(separator)) return isFullName && kind === 'person';
+  if (/[,-]/.test(separator)) return kind === 'department' || (isFullName && kind === 'organisation');
+  return true;
+}
+
+/** Splits a person from the job, company or second person that follows on the line. */
+function splitAfterPerson(text: string): string[] {
+  const [, first = '', separator = '', rest = ''] = SEPARATED_PARTS.exec(text) ?? [];
+  if (splitWords(first.replace(TITLE, '')).length < 2 || classifyName(first) !== 'person') return [text];
+  return isSeparateName(separator, rest) ? [first, rest] : [text];
+}
+
 /** Returns the names on a line above the street: none for a reference number, two for "Acme Inc c/o Ana Ruiz". */
 export function parseNameLine(text: string): NameLine[] {
-  return text.split(INLINE_PREFIX).flatMap(part => parseName(part) ?? []);
+  return text
+    .split(INLINE_PREFIX)
+    .flatMap(splitAfterPerson)
+    .flatMap(part => parseName(part) ?? []);
 }

@@ -2,7 +2,7 @@ import {STREET_TYPES} from './addressLines';
 import {restoreDigits} from './confusions';
 
 const DESIGNATORS =
-  'APARTMENT|APP?T|UN[I1L]T|SU[I1L]TE|STE|R[O0]{2}M|RM|FLAT|(?:CAMPUS ?|MAIL ?)?B[O0]X|MSC|HUB|PMB|CMB|CPO|SPC|' +
+  'APP?ARTE?MENT|APTO(?= )|APP?T|UN[I1L]T|SU[I1L]TE|STE|R[O0]{2}M|RM|FLAT|(?:CAMPUS ?|MAIL ?)?B[O0]X|MSC|HUB|PMB|CMB|CPO|SPC|' +
   'MAIL ?(?:STOP|CODE)|MC|OFFICE|DESK';
 /** "4B", "1203", "N434", "12-B", "PH2", and the same with OCR's confusions or spaces between the characters. */
 const IDENTIFIER = '((?:[A-Z]{1,2}[ -]?)?[\\dOIL|](?: ?[\\dOILSZ|]){0,5}(?:[ -]?[A-Z]|-\\d{1,4})?|[A-Z])(?![A-Z\\d])';
@@ -12,10 +12,12 @@ const DESIGNATED_UNIT = new RegExp(`(?:(?<![A-Z])(?:${DESIGNATORS})[ .:,#]*(?:NO
 /** After a lost space, only a number shows that the designator is not the end of a longer word. */
 const ATTACHED_UNIT = new RegExp(`(?:APT|UNIT|SUITE|STE|ROOM|RM|BOX)[ .#]*(?=[A-Z]?\\d)${IDENTIFIER}`, 'gi');
 const POST_OFFICE_BOX = /P\.? ?[O0]\.? ?B[O0]X/i;
-const BUILDING_WORDS = 'BLDG|BUILDING|HALL|TOWER|HOUSE';
+const BUILDING_WORDS = 'BLDG|BUILDING|HALL|TOWERS?|HOUSE|QUAD|LODGE|MANOR';
 const UNIT_BEFORE_BUILDING = new RegExp(`^${BARE_IDENTIFIER} ?[A-Z][A-Z .'-]*(?:${BUILDING_WORDS})\\.?$`, 'i');
 const UNIT_AFTER_BUILDING = new RegExp(`^[A-Z][A-Z .'-]*(?:BLDG|BUILDING|TOWER)[ .,]*${BARE_IDENTIFIER}$`, 'i');
-const UNIT_ALONE = new RegExp(`^${BARE_IDENTIFIER}$`, 'i');
+/** Above the street this could be a person and a unit: "Tom Hall 214". */
+const UNIT_AFTER_RESIDENCE = new RegExp(`^[A-Z][A-Z .'-]*(?:${BUILDING_WORDS})[ .,]*${BARE_IDENTIFIER}$`, 'i');
+const UNIT_ALONE = new RegExp(`^(?!\\d{5}$)${BARE_IDENTIFIER}$`, 'i');
 const UNIT_AFTER_NAME =
   /(?:[ ,-]+((?:[A-Z]-?)?\d(?: ?\d){0,4}-?[A-Z]?)|(?<=[A-Z]{2})(\d{3,5}|\d{1,2}[A-Z](?<=\d\d[A-Z])))$/i;
 /** A short word between the street and a last number is a misread designator. */
@@ -64,6 +66,11 @@ export function findCivicUnit(text: string): UnitMatch | null {
 
 /** Finds a unit with no designator: alone on its line, after the street, or after a name, as in "A. Ruiz 4B". */
 export function findBareUnit(text: string, lineKind: 'name' | 'street'): UnitMatch | null {
-  const pattern = lineKind === 'name' ? UNIT_AFTER_NAME : UNIT_AFTER_STREET;
-  return createMatch(text, UNIT_ALONE.exec(text) ?? pattern.exec(text));
+  const patterns = lineKind === 'name' ? [UNIT_AFTER_NAME] : [UNIT_AFTER_STREET, UNIT_AFTER_RESIDENCE];
+  return createMatch(text, [UNIT_ALONE, ...patterns].map(pattern => pattern.exec(text)).find(Boolean));
+}
+
+/** Tells whether `name` could be a building that is named after a person: "Baker Hall", "Alder Court". */
+export function endsInBuildingWord(name: string): boolean {
+  return new RegExp(` (${BUILDING_WORDS}|COURT)\\W*$`, 'i').test(name);
 }
