@@ -46,6 +46,19 @@ test('imports with a column that the admin chose, and keeps absent people', asyn
   ]);
 });
 
+test('repeating an import whose rows are already saved matches the unmatched packages', async () => {
+  const mailroom = await createMailroom();
+  const ana = await mailroom.addRecipient({email: 'ana@example.com'});
+  const item = await mailroom.addItem({recipientNameRaw: 'Ana Ruiz', extractionStatus: 'done'});
+  await pickRoster(mailroom, ['Name,Email', 'Ana Ruiz,ana@example.com']);
+
+  await press('Preview import');
+  await press('Match waiting packages');
+
+  await screen.findByText('Import complete');
+  expect(await mailroom.getItem(item.id)).toMatchObject({recipientId: ana.id});
+});
+
 test('archives absent people when the admin chooses to', async () => {
   const mailroom = await createMailroom();
   await mailroom.addRecipient({name: 'Leo Park'});

@@ -74,7 +74,6 @@ export const common = {
     failed_other: '{{count}} e-mails could not be sent',
     failedHint: 'See Needs attention on Home.',
     nobody: 'Everyone here has already been notified',
-    more: 'More packages are waiting. Tap Notify all again.',
   },
   connection: {
     offline: 'Offline',

@@ -134,6 +134,7 @@ export const recipients = {
       confirm_other: 'Import {{count, number}} people',
       confirmArchiveOnly_one: 'Archive {{count}} person',
       confirmArchiveOnly_other: 'Archive {{count, number}} people',
+      confirmMatchOnly: 'Match waiting packages',
       nothingToImport: 'Nothing to import',
       resume: 'Continue import',
       stopped: 'The import stopped part-way',

@@ -44,7 +44,7 @@ export function useRecordPickupMutation(recipientId: string, onError: (error: Er
     },
   });
 
-  // The callable responds only after it has sent the receipts. The proof exists earlier, and also when the response is lost.
+  // The proof also exists when the response is lost.
   const storedProof = useLiveQuery(['pickupProof', proofId], scope => watchPickupProof(scope, proofId), {
     enabled: !isIdle,
     meta: {isPersisted: false},

@@ -65,7 +65,9 @@ export function PreviewStep({
   function getButtonLabel(): string {
     if (importError) return t('resume');
     if (importCount > 0) return t('confirm', {count: importCount});
-    return archiveCount > 0 ? t('confirmArchiveOnly', {count: archiveCount}) : t('nothingToImport');
+    if (archiveCount > 0) return t('confirmArchiveOnly', {count: archiveCount});
+    // An earlier import of this file may have stopped after saving its rows and before matching the packages.
+    return plan.unchangedCount > 0 ? t('confirmMatchOnly') : t('nothingToImport');
   }
 
   const header = (
@@ -126,7 +128,7 @@ export function PreviewStep({
         <AppButton
           label={getButtonLabel()}
           requiresConnection
-          disabled={importCount + archiveCount === 0 && !importError}
+          disabled={roster.recipients.length + archiveCount === 0 && !importError}
           onPress={archiveCount > 0 ? () => setIsConfirming(true) : startImport}
         />
       }
