@@ -29,10 +29,9 @@ export function getPixelSize(image: GrayImage, edgePixels: number): number {
 export async function findTextLines(models: OcrModels, image: GrayImage, view: DetectionView): Promise<TextLayout> {
   const region = getCoveringStrip(image, view.angle);
   const strips = await detectText(models.detector, image, region, getPixelSize(image, view.edgePixels));
-  const largestStrips = strips.toSorted((first, second) => second.height - first.height).slice(0, MAX_LINE_COUNT);
   const lines: TextLine[] = [];
   let mainAngle: number | undefined;
-  for (const [groupIndex, group] of groupByAxis(strips.filter(strip => largestStrips.includes(strip))).entries()) {
+  for (const [groupIndex, group] of groupByAxis(strips.slice(0, MAX_LINE_COUNT)).entries()) {
     const {angle, strips: orientedStrips} = await orientGroup(models, image, group);
     mainAngle ??= angle;
     lines.push(...orientedStrips.map(strip => createTextLine(strip, angle, groupIndex)));
