@@ -53,6 +53,7 @@ describe('the name', () => {
     ['Ruiz Lopez, Ana Maria', 'Ruiz Lopez, Ana Maria'],
     ['Ana Ruiz - Lopez', 'Ana Ruiz-Lopez'],
     ['Mr. & Mrs. Leo Park', 'Leo Park'],
+    ['Ana Martin/ez', 'Ana Martinez'],
     ['Mary Lane', 'Mary Lane'],
     ['Coco Chanel', 'Coco Chanel'],
     ['Tom Hall', 'Tom Hall'],

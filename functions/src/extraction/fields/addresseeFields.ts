@@ -41,10 +41,8 @@ function findUnit({nameLines, postalLines}: AddressParts): LabelField | undefine
 
 function readNames(line: TextLine): ReadName[] {
   const unitMatch = findDesignatedUnit(line.text) ?? findBareUnit(line.text, 'name');
-  return parseNameLine((unitMatch?.remainder ?? line.text).replace(TRAILING_REFERENCE, '')).map(name => ({
-    ...name,
-    line,
-  }));
+  const text = (unitMatch?.remainder ?? line.text).replace(TRAILING_REFERENCE, '');
+  return parseNameLine(text).map(name => ({...name, line}));
 }
 
 function scorePerson({name, prefix}: NameLine): number {

@@ -9,7 +9,7 @@ const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|C[L1][O0] |ATTN)/i;
 const NAME_CAPTION = /^(NAME|CONTACT) ?: ?/i;
 const TITLE = new RegExp(`^((${[...TITLES].join('|')})[. &]+)+(?=\\S)`, 'i');
 /** Two or more words, a separator, and the rest of the line. */
-const SEPARATED_PARTS = /^(\S+ \S.*?)( ?[,/&]| ?\((?=[^)]*\)?$)| -|- | and )(.+?)\)?$/i;
+const SEPARATED_PARTS = /^(\S+ \S.*?)( ?[,/&]| \((?=[^)]*\)?$)| -|- | and )(.+?)\)?$/i;
 const OCCUPANT =
   /(\bOR ?)?(CURRENT ?(OCCUPANT|RESIDENT)|POSTAL ?CUSTOMER)|\bOR ?(OCCUPANT|RESIDENT)|^(OCCUPANT|RESIDENT)$/i;
 const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el|and|of|y';
@@ -102,7 +102,8 @@ function isSeparateName(separator: string, rest: string): boolean {
   const isFullName = splitWords(rest).length >= 2;
   if (/&|and/i.test(separator)) return isFullName && kind === 'person';
   if (/[,-]/.test(separator)) return kind === 'department' || (isFullName && kind === 'organisation');
-  return true;
+  // A slash inside a word is a misread letter.
+  return separator !== '/' || isFullName || kind !== 'person';
 }
 
 /** Splits a person from the job, company or second person that follows on the line. */
