@@ -4,6 +4,7 @@ import {clearFirestore, startEmulators} from './lib/services';
 runScript(async () => {
   await runCommand(['vitest', 'run', '--project', 'unit']);
   await startEmulators();
+  await runCommand(['vitest', 'run', '--project', 'indexes']);
   await runCommand(['vitest', 'run', '--project', 'emulator']);
   // The emulator scans whole collections, so the earlier tests' documents would slow every screen.
   await clearFirestore();

@@ -1,3 +1,4 @@
+import {startListenerRefresh} from '../testing/listenerRefresh';
 import {findChromium} from './lib/prerequisites';
 import {runCommand, runScript} from './lib/processes';
 import {buildDevFunctions, startEmulators, startExpo, startInbox} from './lib/services';
@@ -9,5 +10,6 @@ runScript(async () => {
     startInbox(),
     startExpo('preview'),
   ]);
+  startListenerRefresh();
   await runCommand(['vitest', 'run', '--project', 'e2e', '--no-file-parallelism', ...process.argv.slice(2)]);
 });

@@ -3,7 +3,7 @@ import {SECOND_MS} from '@postnook/domain/shared/time';
 import {getFirestore} from 'firebase-admin/firestore';
 import {getEmulatorApp} from '../functions/emulatorApp';
 
-const REFRESH_INTERVAL_MS = 3 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
 /**
  * The Firestore emulator drops a write that commits while a listener starts, until the next commit to that collection.

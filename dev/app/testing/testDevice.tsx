@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {deleteApp} from 'firebase/app';
 import {inMemoryPersistence} from 'firebase/auth';
-import {disableNetwork, enableNetwork} from 'firebase/firestore';
+import {disableNetwork, doc, enableNetwork, getDocFromServer} from 'firebase/firestore';
 import {Pressable} from 'react-native';
 import {createFirebaseClient} from '@app/firebase/client';
 import {createFirestoreMediaStore} from '@app/repositories/firestoreMediaStore';
@@ -71,7 +71,12 @@ export function createTestDevice(functionsPort: number) {
       await (isOnline ? enableNetwork : disableNetwork)(firebase.firestore);
       services.connectivity.setConnected(isOnline);
     },
-    dispose: () => deleteApp(firebase.app),
+    async dispose(): Promise<void> {
+      // The emulator keeps running the listeners of a closed channel. The reply to this read, a refusal, shows that it
+      // has received the requests to remove them.
+      await Promise.allSettled([getDocFromServer(doc(firebase.firestore, 'nonexistent/nonexistent'))]);
+      await deleteApp(firebase.app);
+    },
   };
 }
 

@@ -6,6 +6,10 @@ const NODE_BUILD_PATTERN = /^(@firebase\/|firebase\/|lucide-react-native|react-e
 
 module.exports = (request, options) => {
   const {defaultResolver} = options;
+  // The browser build talks WebChannel, as the phone does. The Node build talks gRPC, whose streams the emulator corrupts:
+  // https://github.com/firebase/firebase-tools/issues/8654
+  if (request === '@firebase/firestore')
+    return defaultResolver(request, {...options, conditions: ['browser', 'require']});
   if (NODE_BUILD_PATTERN.test(request)) {
     return defaultResolver(request, {...options, conditions: ['node', 'require', 'default']});
   }

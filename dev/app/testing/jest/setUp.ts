@@ -1,14 +1,12 @@
 import {configure} from '@testing-library/react-native';
-import {setLogLevel} from 'firebase/firestore';
 
-declare const nodeFetchGlobals: object;
+declare const networkGlobals: object;
 
-for (const [name, value] of Object.entries(nodeFetchGlobals)) {
+for (const [name, value] of Object.entries(networkGlobals)) {
   Object.defineProperty(globalThis, name, {value, configurable: true, writable: true});
 }
 
 configure({asyncUtilTimeout: 30_000});
-setLogLevel('silent');
 
 // Live listeners update the app at any moment, so updates outside `act` are expected.
 beforeEach(() => {
