@@ -46,7 +46,11 @@ export function useHomeQueries() {
   const batchesQuery = useLiveQuery(['openBatches'], watchOpenBatches);
 
   const version = [eventsQuery.data?.[0]?.id, batchesQuery.data?.length, today, staleDays].join();
-  useEffect(() => void queryClient.invalidateQueries({queryKey: ['homeCounts']}), [queryClient, version]);
+  useEffect(() => {
+    // Invalidation alone lets a first fetch finish, and its counts may be from before the change.
+    void queryClient.cancelQueries({queryKey: ['homeCounts']});
+    void queryClient.invalidateQueries({queryKey: ['homeCounts']});
+  }, [queryClient, version]);
 
   // Waiting for both listeners makes a launch fetch the counts once, and not again for each of their first values.
   const isVersionCurrent = Math.min(eventsQuery.updatedAt, batchesQuery.updatedAt) >= mountedAt;

@@ -17,6 +17,30 @@ test('the counts follow a change made on another phone', async () => {
   expect(await screen.findByRole('button', {name: 'Held: 1'})).toBeOnTheScreen();
 });
 
+test('the counts include a change made while they first load', async () => {
+  const mailroom = await createMailroom();
+  const item = await mailroom.addItem({status: 'awaiting_pickup', recipientId: (await mailroom.addRecipient()).id});
+  const sendRequest = fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+  const firstRequest = new Promise(onRequest => {
+    fetchSpy.mockImplementation((url, options) => {
+      if (!String(url).endsWith('/getHomeCounts')) return sendRequest(url, options);
+      fetchSpy.mockRestore();
+      return new Promise(() => onRequest());
+    });
+  });
+  await launchApp(mailroom);
+  await firstRequest;
+
+  await mailroom.callAs(mailroom.admin.id, 'changeItems', {
+    changeId: item.id,
+    itemIds: [item.id],
+    change: {action: 'hold', holdUntil: null},
+  });
+
+  expect(await screen.findByRole('button', {name: 'Held: 1'})).toBeOnTheScreen();
+});
+
 test("today's totals leave out removed, outbound and older items", async () => {
   const mailroom = await createMailroom();
   await mailroom.addItem();
