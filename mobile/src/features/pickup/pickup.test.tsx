@@ -99,6 +99,18 @@ describe('proofs', () => {
     expect(screen.getByRole('button', {name: 'Add a proof to confirm'})).toBeDisabled();
   });
 
+  test('a signature is no proof for an item that is ticked after it', async () => {
+    const {mailroom} = await setUpMailroom();
+    await launchApp(mailroom);
+    await openPickup('Ana Ruiz');
+    await press(/^FedEx/, 'checkbox');
+    await captureSignature();
+
+    await press(/^FedEx/, 'checkbox');
+
+    expect(screen.getByRole('button', {name: 'Add a proof to confirm'})).toBeDisabled();
+  });
+
   test('going back asks before discarding a signature', async () => {
     const {mailroom} = await setUpMailroom();
     await launchApp(mailroom);

@@ -13,6 +13,8 @@ export interface Evidence {
   key: string;
   base64: string;
   mime: 'image/jpeg' | 'image/png';
+  /** The items that were ticked when it was captured. */
+  itemIds: string[];
 }
 
 type EvidenceByMethod = Partial<Record<EvidenceMethod, Evidence>>;
@@ -23,11 +25,11 @@ const EVIDENCE_MIME_TYPES = {photo: 'image/jpeg', signature: 'image/png'} as con
 
 /**
  * Holds the input of every proof method, so that switching between them loses nothing. A photo, a signature and an
- * attestation count only for the collector they were given for.
+ * attestation count only for the collector they were given for, and a signature only for the items signed for.
  */
 export function useProofDraft(
   recipientId: string,
-  {collector, addressees}: PickupSelection,
+  {collector, addressees, selectedItems}: PickupSelection,
   initialCode: string | undefined,
 ) {
   const {createId} = useServices();
@@ -39,7 +41,10 @@ export function useProofDraft(
 
   const {check, code} = codeEntry;
   const isCodeSufficient = check?.result === 'accepted' && doesCodeCover(check.holderId, collector, addressees);
-  const evidenceByMethod = evidenceByCollectorId[collectorId] ?? {};
+  const itemIds = selectedItems.map(item => item.id);
+  const {photo, signature} = evidenceByCollectorId[collectorId] ?? {};
+  const isSignedFor = (itemId: string) => signature?.itemIds.includes(itemId);
+  const evidenceByMethod: EvidenceByMethod = {photo, signature: itemIds.every(isSignedFor) ? signature : undefined};
   const isAttested = attestedCollectorId === collectorId;
 
   function getCompleteProof(): CompleteProof | undefined {
@@ -49,7 +54,8 @@ export function useProofDraft(
   }
 
   function setEvidence(evidenceMethod: EvidenceMethod, base64: string): void {
-    const evidence = {method: evidenceMethod, key: createId(), base64, mime: EVIDENCE_MIME_TYPES[evidenceMethod]};
+    const mime = EVIDENCE_MIME_TYPES[evidenceMethod];
+    const evidence = {method: evidenceMethod, key: createId(), base64, mime, itemIds};
     setEvidenceByCollectorId(previous => ({
       ...previous,
       [collectorId]: {...previous[collectorId], [evidenceMethod]: evidence},
