@@ -4,6 +4,7 @@ import {ActivityIndicator, View} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {BrandLogo} from '@app/components/brand-logo';
 import {ErrorState} from '@app/components/empty-state';
+import {WaitingPhotosNotice} from '@app/components/waiting-photos-notice';
 import {useTheme} from '@app/theme/ThemeContext';
 import {useStyles} from './styles';
 
@@ -23,6 +24,7 @@ export function LaunchState({error, onRetry, onSignOut}: LaunchStateProps) {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {error ? (
         <ErrorState error={error} onRetry={onRetry}>
+          <WaitingPhotosNotice />
           <AppButton label={t('common.signOut')} variant="link" onPress={onSignOut} />
         </ErrorState>
       ) : (

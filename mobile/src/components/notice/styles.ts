@@ -3,6 +3,7 @@ import {radius, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(() => ({
   notice: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     gap: space.xs,
     paddingHorizontal: space.sm,

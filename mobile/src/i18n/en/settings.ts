@@ -19,7 +19,7 @@ export const settings = {
     waitingTitle_one: '{{count}} photo has not been uploaded',
     waitingTitle_other: '{{count}} photos have not been uploaded',
     waitingMessage:
-      'Waiting photos stay on this phone, but nobody is notified until someone from {{organisation}} signs in here and they upload.',
+      'Waiting photos stay on this phone, but nobody is notified until they upload. That needs someone from this mailroom to be signed in here.',
     confirmAnyway: 'Sign out anyway',
     stay: 'Stay signed in',
   },

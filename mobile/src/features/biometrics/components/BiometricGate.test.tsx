@@ -90,6 +90,19 @@ test('releases the camera when it locks', async () => {
   expect(screen.queryByTestId('camera', {includeHiddenElements: true})).not.toBeOnTheScreen();
 });
 
+test('the lock screen warns of waiting photos', async () => {
+  const {device} = await launchWithToggleOn();
+  device.services.mediaStore.shouldFail = () => true;
+  await press('Scan packages');
+  await press('Take photo');
+  await screen.findByRole('button', {name: /^Photo 1/});
+
+  changeAppState('background', Date.now());
+  changeAppState('active', Date.now() + 5 * MINUTE_MS);
+
+  expect(await screen.findByText('1 photo has not been uploaded')).toBeOnTheScreen();
+});
+
 test('accepting the offer after the first sign-in locks the next launch', async () => {
   const {mailroom, device, biometrics} = await launchWithSensor({isSignedIn: false});
   await signIn(mailroom.staff);

@@ -4,6 +4,7 @@ import {BackHandler, Keyboard} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {Column} from '@app/components/layout';
 import {FieldError} from '@app/components/text-field';
+import {WaitingPhotosNotice} from '@app/components/waiting-photos-notice';
 import {AuthPage} from '@app/features/auth/components/AuthPage';
 import {useRuntime} from '@app/hooks/contexts';
 import {BIOMETRIC_ICONS} from '../biometricIcons';
@@ -51,6 +52,7 @@ export function LockScreen() {
           <FieldError message={t('biometrics.lock.attemptsLeft', {count: remainingAttemptCount})} />
         </Column>
       )}
+      <WaitingPhotosNotice />
     </AuthPage>
   );
 }

@@ -4,13 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '@app/components/confirm-sheet';
 import {IconTile} from '@app/components/icon-tile';
 import {ListRow} from '@app/components/list-row';
-import {useMembership, useRuntime} from '@app/hooks/contexts';
+import {useRuntime} from '@app/hooks/contexts';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
 
 export function SignOutRow() {
   const {t} = useTranslation();
   const {sessionService} = useRuntime();
-  const {organisation} = useMembership();
   const waitingCount = useCaptures().length;
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -18,7 +17,7 @@ export function SignOutRow() {
     waitingCount > 0
       ? {
           title: t('settings.signOut.waitingTitle', {count: waitingCount}),
-          message: t('settings.signOut.waitingMessage', {organisation: organisation.name}),
+          message: t('settings.signOut.waitingMessage'),
           confirmLabel: t('settings.signOut.confirmAnyway'),
         }
       : {title: t('settings.signOut.title'), message: t('settings.signOut.message'), confirmLabel: t('common.signOut')};
