@@ -1,7 +1,7 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, PropsWithChildren} from 'react';
+import {SheetHost} from '@app/components/sheet/SheetHost';
 import {useTheme} from '@app/theme/ThemeContext';
 import type {ScreenMap} from './routes';
 
@@ -14,14 +14,14 @@ export function ScreenStack({screens, children}: PropsWithChildren<{screens: Scr
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer theme={{...baseTheme, colors: {...baseTheme.colors, background: colors.page}}}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component as ComponentType} />
           ))}
         </Stack.Navigator>
         {children}
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import {createMailroom, launchApp} from '@postnook/dev/app/testing/launchApp';
+import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
 import {screen} from '@testing-library/react-native';
 
 test('a saved session opens on the tab bar', async () => {
@@ -18,4 +18,14 @@ test('a demoted admin loses the Analytics tab at once', async () => {
 
   await screen.findByRole('tab', {name: 'Settings'});
   expect(screen.queryByRole('tab', {name: 'Analytics'})).not.toBeOnTheScreen();
+});
+
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await launchApp(await createMailroom());
+  await press('Settings', 'tab');
+
+  await press('Sign out');
+
+  await screen.findByText('Sign out?');
+  expect(screen.queryByRole('tab', {name: 'Home'})).not.toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {createContext, useEffect, useRef, type PropsWithChildren} from 'react';
+import {createContext, useContext, useEffect, useRef, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, useWindowDimensions} from 'react-native';
 import {Easing} from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import {AppText} from '@app/components/app-text';
 import {IconButton} from '@app/components/icon-button';
 import {Column, Row} from '@app/components/layout';
 import {MOTION_DURATION_MS, space} from '@app/theme/tokens';
+import {SetSheetCountContext} from './SheetHost';
 import {useStyles} from './styles';
 
 /** Tells a text field to use the input that moves the sheet above the keyboard. */
@@ -43,6 +44,7 @@ export function Sheet({isVisible, onClose, title, isTall = false, children}: Pro
   const {height: windowHeight} = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const setSheetCount = useContext(SetSheetCountContext);
 
   useEffect(() => {
     if (isVisible === isPresentedRef.current) return;
@@ -60,6 +62,12 @@ export function Sheet({isVisible, onClose, title, isTall = false, children}: Pro
     });
     return () => subscription.remove();
   }, [isVisible, onClose]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    setSheetCount(count => count + 1);
+    return () => setSheetCount(count => count - 1);
+  }, [isVisible, setSheetCount]);
 
   function handleDismiss() {
     if (!isPresentedRef.current) return;
