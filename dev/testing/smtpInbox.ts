@@ -61,5 +61,3 @@ export async function startSmtpInbox() {
     stop: () => new Promise<void>(resolve => server.close(resolve)),
   };
 }
-
-export type SmtpInbox = Awaited<ReturnType<typeof startSmtpInbox>>;

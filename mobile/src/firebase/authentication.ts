@@ -54,5 +54,3 @@ export function createAuthentication(auth: Auth) {
       onAuthStateChanged(auth, user => onUserId(user?.uid ?? null)),
   };
 }
-
-export type Authentication = ReturnType<typeof createAuthentication>;
