@@ -59,6 +59,7 @@ export function searchRecipients(
 ): Recipient[] {
   const words = splitWords(query);
   const prefixes = words.map(word => ` ${word}`);
+  const [firstPrefix = ''] = prefixes;
   const unitKey = words.join('');
   const namePrefix = prefixes.join('');
   const inUnit: Recipient[] = [];
@@ -66,6 +67,8 @@ export function searchRecipients(
   const others: Recipient[] = [];
 
   for (const {recipient, searchText, unitKey: entryUnitKey} of index) {
+    // Every kind of match has a word that starts with the first one, and this check is the cheapest.
+    if (!searchText.includes(firstPrefix)) continue;
     if (recipient.archived && !includeArchived) continue;
     if (unitKey && entryUnitKey === unitKey) inUnit.push(recipient);
     else if (byNameStart.length >= maxCount) continue;
