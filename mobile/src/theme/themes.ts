@@ -11,7 +11,7 @@ const fixedColors = {
   onDarkSecondary: '#C3CDDC',
   onDarkFill: 'rgba(255, 255, 255, 0.16)',
   camera: '#060B14',
-  cameraScrim: 'rgba(6, 11, 20, 0.55)',
+  cameraScrim: 'rgba(6, 11, 20, 0.8)',
   cameraClear: 'rgba(6, 11, 20, 0)',
   successOnDark: '#3DD68C',
   warningOnDark: '#FFC53D',

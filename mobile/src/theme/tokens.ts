@@ -7,6 +7,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 50;
 export const TAB_BAR_CURVE_HEIGHT = 28;
 export const MAX_FONT_SCALE = 2;
+/** The limit for text in a header or another fixed area, which would otherwise be cut off or crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 export const MOTION_DURATION_MS = 200;
 
 export const fontFamily = {regular: 'Cairo_400Regular', medium: 'Cairo_500Medium', bold: 'Cairo_700Bold'} as const;

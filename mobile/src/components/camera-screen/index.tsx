@@ -14,7 +14,7 @@ import {IsLockedContext} from '@app/hooks/contexts';
 import {useCameraPermission} from '@app/hooks/useCameraPermission';
 import {ThemeContext} from '@app/theme/ThemeContext';
 import {darkTheme} from '@app/theme/themes';
-import {space} from '@app/theme/tokens';
+import {MAX_BAR_FONT_SCALE, space} from '@app/theme/tokens';
 import {CameraProblem} from './CameraProblem';
 import {useStyles} from './styles';
 
@@ -97,7 +97,7 @@ export function CameraScreen({
             <LinearGradient colors={[camera, cameraClear]} locations={[0.7, 1]} style={StyleSheet.absoluteFill} />
             <IconButton icon={X} color="onDark" label={t('common.close')} onPress={onClose} />
             {typeof header === 'string' ? (
-              <AppText variant="title" role="heading" numberOfLines={1}>
+              <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {header}
               </AppText>
             ) : (
@@ -111,14 +111,20 @@ export function CameraScreen({
               onPress={() => setIsTorchOn(!isTorchOn)}
             />
           </View>
-          {banner}
+          {banner ? <View style={styles.banner}>{banner}</View> : null}
           {isLive ? (
             <View style={styles.frame}>
               {[styles.topLeft, styles.topRight, styles.bottomLeft, styles.bottomRight].map((corner, index) => (
                 <View key={index} style={[styles.corner, corner]} />
               ))}
               {hint ? (
-                <AppText variant="label" weight="bold" align="center" style={styles.hint}>
+                <AppText
+                  variant="label"
+                  weight="bold"
+                  align="center"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  style={styles.hint}
+                >
                   {hint}
                 </AppText>
               ) : null}

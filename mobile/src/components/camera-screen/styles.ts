@@ -15,6 +15,8 @@ export const useStyles = createStylesHook(({colors}) => ({
     paddingHorizontal: space.xs,
     paddingBottom: space.lg,
   },
+  // It covers the header's fading edge, where a strip of the picture would show.
+  banner: {marginTop: -space.md},
   frame: {
     flex: 1,
     alignItems: 'center',

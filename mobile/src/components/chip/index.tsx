@@ -30,7 +30,7 @@ export function Chip({label, onPress, isSelected = false, icon: Icon, opensSheet
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {Icon && <Icon size={15} color={colors[color]} />}
-        <AppText variant="label" weight="bold" color={color} numberOfLines={1}>
+        <AppText variant="label" weight="bold" color={color}>
           {label}
         </AppText>
         {opensSheet && <ChevronDown size={15} color={colors[color]} />}

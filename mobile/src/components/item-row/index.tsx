@@ -2,21 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {useTranslation} from 'react-i18next';
-import {View, useWindowDimensions} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {TouchableCard} from '@app/components/card';
 import {CheckboxMark} from '@app/components/checkbox';
-import {Column} from '@app/components/layout';
+import {ItemHeading} from '@app/components/item-heading';
 import {Thumbnail} from '@app/components/media-image';
-import {ShelfBadge} from '@app/components/shelf-badge';
 import {useStatusLabel} from '@app/components/status-pill';
+import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {ItemPills, getItemFlags} from './ItemPills';
 import {useStyles} from './styles';
 import {useItemTitle} from './useItemTitle';
-
-/** On a narrower screen, or with larger text, the pills do not fit between the photo and the shelf. */
-const MIN_WIDE_LAYOUT_WIDTH = 350;
 
 interface ItemRowProps {
   item: Item;
@@ -33,8 +30,8 @@ export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}:
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDE_LAYOUT_WIDTH;
+  // In a narrow window, the pills do not fit between the photo and the shelf.
+  const isNarrow = useIsNarrowWindow();
   const pills = <ItemPills item={item} isCompact />;
   const {name, unit} = useItemTitle(item);
   const shelf = isClosedStatus(item.status) ? null : item.location;
@@ -54,6 +51,17 @@ export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}:
     shelf && t('common.shelfName', {shelf}),
   );
 
+  const picture = (
+    <View>
+      <Thumbnail photoKey={item.photoKey} size={isNarrow ? 44 : 52} />
+      {isSelected !== undefined && !disabled && (
+        <View style={styles.checkbox}>
+          <CheckboxMark isChecked={isSelected} />
+        </View>
+      )}
+    </View>
+  );
+
   return (
     <TouchableCard
       label={label}
@@ -64,33 +72,12 @@ export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}:
       onPress={onPress ?? (() => navigation.navigate('ItemDetail', {itemId: item.id}))}
       onLongPress={onLongPress}
     >
-      <View style={styles.main}>
-        <View>
-          <Thumbnail photoKey={item.photoKey} size={isNarrow ? 44 : 52} />
-          {isSelected !== undefined && !disabled && (
-            <View style={styles.checkbox}>
-              <CheckboxMark isChecked={isSelected} />
-            </View>
-          )}
-        </View>
-        <Column fill>
-          <View style={styles.line}>
-            <AppText weight="bold" numberOfLines={2}>
-              {name}
-            </AppText>
-            {unit ? (
-              <AppText variant="label" weight="bold" color="textSecondary" numberOfLines={1}>
-                {unit}
-              </AppText>
-            ) : null}
-          </View>
-          <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.source}>
-            {joinParts(source, timeAgo)}
-          </AppText>
-          {!isNarrow && pills}
-        </Column>
-        <ShelfBadge location={shelf} />
-      </View>
+      <ItemHeading picture={picture} title={name} unit={unit} shelf={shelf}>
+        <AppText variant="label" color="textSecondary" numberOfLines={3} style={styles.source}>
+          {joinParts(source, timeAgo)}
+        </AppText>
+        {!isNarrow && pills}
+      </ItemHeading>
       {isNarrow && pills}
     </TouchableCard>
   );

@@ -4,8 +4,11 @@ import {normalizeText} from '@postnook/domain/text/normalize';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
+import {useFontScale} from '@app/theme/useFontScale';
 import {formatTrackingSuffix} from '@app/utils/format';
 import {useStyles} from './styles';
+
+const MIN_COMPACT_CELL_WIDTH = 110;
 
 interface LabelFieldGridProps {
   item: Item;
@@ -14,10 +17,11 @@ interface LabelFieldGridProps {
   isCompact?: boolean;
 }
 
-/** The item's fields that have a value, in two columns. Those read with low confidence are highlighted. */
+/** The item's fields that have a value, in two columns where they fit. Those read with low confidence are highlighted. */
 export function LabelFieldGrid({item, fieldNames, isCompact = false}: LabelFieldGridProps) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const compactCellStyle = {flexBasis: MIN_COMPACT_CELL_WIDTH * useFontScale()};
   const {senderName, retailer} = item;
   const isRetailerMerged =
     isCompact && !!senderName && !!retailer && normalizeText(senderName).includes(normalizeText(retailer));
@@ -29,7 +33,7 @@ export function LabelFieldGrid({item, fieldNames, isCompact = false}: LabelField
         const needsCheck = isLowConfidence(item.fieldConfidence[name]);
         const field = t(`common.fields.${isRetailerMerged && name === 'senderName' ? 'senderAndRetailer' : name}`);
         return (
-          <View key={name} style={[styles.cell, needsCheck && styles.highlighted]}>
+          <View key={name} style={[styles.cell, isCompact && compactCellStyle, needsCheck && styles.highlighted]}>
             <AppText variant="caption" color="textSecondary" tone={needsCheck ? 'warning' : undefined}>
               {needsCheck ? t('common.fields.needsCheck', {field}) : field}
             </AppText>

@@ -7,11 +7,18 @@ export const useStyles = createStylesHook(({tones}) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     rowGap: 2,
     marginHorizontal: -CELL_PADDING,
     marginVertical: -space.xxs,
   },
-  cell: {width: '49.5%', paddingHorizontal: CELL_PADDING, paddingVertical: space.xxs, borderRadius: space.xs},
+  // A cell takes a row of its own when its content, or its `flexBasis`, exceeds half the grid.
+  cell: {
+    flexGrow: 1,
+    minWidth: '49.5%',
+    maxWidth: '100%',
+    paddingHorizontal: CELL_PADDING,
+    paddingVertical: space.xxs,
+    borderRadius: space.xs,
+  },
   highlighted: {backgroundColor: tones.warning.fill},
 }));

@@ -1,5 +1,9 @@
+import type {PropsWithChildren} from 'react';
 import {View, type ViewProps, type ViewStyle} from 'react-native';
 import {space, type SpaceName} from '@app/theme/tokens';
+import {useFontScale} from '@app/theme/useFontScale';
+
+const MIN_TEXT_COLUMN_WIDTH = 80;
 
 interface StackProps extends ViewProps {
   gap?: SpaceName;
@@ -21,4 +25,11 @@ export function Row({align = 'center', style, ...props}: StackProps) {
 
 export function Column(props: StackProps) {
   return <Stack {...props} />;
+}
+
+/** Fills a wrapping row. Its minimum width grows with the text, so that the next element wraps before a word breaks. */
+export function TextColumn({children}: PropsWithChildren) {
+  return (
+    <View style={{flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_COLUMN_WIDTH * useFontScale()}}>{children}</View>
+  );
 }

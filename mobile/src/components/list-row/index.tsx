@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {Switch, View} from 'react-native';
 import {AppText} from '@app/components/app-text';
-import {Column} from '@app/components/layout';
+import {TextColumn} from '@app/components/layout';
 import {Touchable} from '@app/components/touchable';
 import {useTheme} from '@app/theme/ThemeContext';
 import type {ColorName} from '@app/theme/themes';
@@ -26,7 +26,7 @@ export function ListRow({title, titleColor, subtitle, leading, trailing, onPress
   const content = (
     <>
       {leading}
-      <Column fill>
+      <TextColumn>
         <AppText weight="bold" color={titleColor}>
           {title}
         </AppText>
@@ -35,7 +35,7 @@ export function ListRow({title, titleColor, subtitle, leading, trailing, onPress
             {subtitle}
           </AppText>
         ) : null}
-      </Column>
+      </TextColumn>
       {trailing === undefined && onPress ? <ChevronRight size={18} color={colors.textSecondary} /> : trailing}
     </>
   );

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
+import {LabelIcon} from '@app/components/label-icon';
 import {Column} from '@app/components/layout';
 import {useTheme} from '@app/theme/ThemeContext';
 import type {Tone} from '@app/theme/themes';
@@ -15,12 +16,12 @@ interface NoticeProps {
 }
 
 /** A tinted message inside a screen or a card. */
-export function Notice({tone, icon: Icon, title, message, children}: PropsWithChildren<NoticeProps>) {
+export function Notice({tone, icon, title, message, children}: PropsWithChildren<NoticeProps>) {
   const styles = useStyles();
   const {fill, text} = useTheme().tones[tone];
   return (
     <View style={[styles.notice, {backgroundColor: fill}]}>
-      <Icon size={16} color={text} style={styles.icon} />
+      <LabelIcon icon={icon} color={text} />
       <Column fill>
         <AppText variant="label" weight="bold" tone={tone}>
           {title}

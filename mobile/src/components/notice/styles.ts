@@ -10,5 +10,4 @@ export const useStyles = createStylesHook(() => ({
     paddingVertical: 10,
     borderRadius: radius.thumbnail,
   },
-  icon: {marginTop: 2},
 }));

@@ -23,7 +23,7 @@ export function Pill({tone, icon: Icon, label, isIconOnly = false}: PillProps) {
     >
       {Icon && <Icon size={13} strokeWidth={2.25} color={text} style={styles.icon} />}
       {!isIconOnly && (
-        <AppText variant="caption" weight="bold" tone={tone} numberOfLines={1}>
+        <AppText variant="caption" weight="bold" tone={tone}>
           {label}
         </AppText>
       )}

@@ -11,6 +11,7 @@ import {DoodlePattern} from '@app/components/doodle-pattern';
 import {IconButton} from '@app/components/icon-button';
 import {useIsInTabs} from '@app/hooks/useBottomInset';
 import {useTheme} from '@app/theme/ThemeContext';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {useStyles} from './styles';
 
 /** The navy gradient behind every header, reaching under the status bar. */
@@ -53,7 +54,13 @@ export function ScreenHeader({title, headerLeft, headerRight}: ScreenHeaderProps
               />
             ))}
         </View>
-        <AppText variant="title" color="onDark" role="heading" numberOfLines={1}>
+        <AppText
+          variant="title"
+          color="onDark"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
         <View style={[styles.side, styles.right]}>{headerRight}</View>

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {Touchable} from '@app/components/touchable';
+import {useFontScale} from '@app/theme/useFontScale';
 import {useStyles} from './styles';
 
 interface SegmentedControlProps<Value> {
@@ -15,6 +16,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // The segments are equal at the default font scale. Enlarged labels take the width that each needs, and then wrap.
+  const minWidth = `${Math.floor(99 / options.length / Math.max(1, useFontScale()))}%` as const;
   return (
     <View role="tablist" style={styles.track}>
       {options.map(option => {
@@ -26,7 +29,7 @@ export function SegmentedControl<Value extends string | number>({
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, {minWidth}]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText variant="label" weight="bold" align="center" color={isSelected ? 'onPrimary' : 'textSecondary'}>

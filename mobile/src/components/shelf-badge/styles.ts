@@ -4,7 +4,6 @@ import {radius, space} from '@app/theme/tokens';
 export const useStyles = createStylesHook(({colors}) => ({
   badge: {
     minWidth: 48,
-    maxWidth: 84,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

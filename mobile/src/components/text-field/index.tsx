@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {IconButton} from '@app/components/icon-button';
+import {LabelIcon} from '@app/components/label-icon';
 import {Column, Row} from '@app/components/layout';
 import {IsInSheetContext} from '@app/components/sheet';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
@@ -33,7 +34,7 @@ export function FieldError({message}: {message: string}) {
   useAnnouncement(message);
   return (
     <Row gap="xs" align="flex-start" role="alert" accessible>
-      <CircleAlert size={16} color={colors.error} style={useStyles().errorIcon} />
+      <LabelIcon icon={CircleAlert} color={colors.error} />
       <AppText variant="label" color="error">
         {message}
       </AppText>

@@ -30,5 +30,4 @@ export const useStyles = createStylesHook(({colors, tones}) => ({
     lineHeight: typeScale.body.lineHeight,
     textAlignVertical: 'top',
   },
-  errorIcon: {marginTop: 2, flexShrink: 0},
 }));

@@ -7,6 +7,7 @@ export const pickup = {
   scanner: {
     title: 'Scan pickup code',
     hint: 'Point at the QR code in their e-mail',
+    type: 'Type the code instead',
     notPickupCode: 'That is not a Postnook pickup code',
     unknownPerson: 'That code is not from this mailroom',
     otherPerson: 'That code is for someone else’s packages',

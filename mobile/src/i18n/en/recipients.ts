@@ -7,6 +7,7 @@ export const recipients = {
   archivedFilter: 'Archived · {{count, number}}',
   matched_one: '{{count}} unmatched package now has its recipient and is ready to notify.',
   matched_other: '{{count, number}} unmatched packages now have their recipients and are ready to notify.',
+  syncFailed: 'Check your connection. Postnook keeps trying, and the list will appear here.',
   empty: {
     title: 'No recipients yet',
     message: 'Import the list from your property or student system, or add people one at a time.',

@@ -7,10 +7,13 @@ import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
 import {Card} from '@app/components/card';
 import {Row} from '@app/components/layout';
+import {useFontScale} from '@app/theme/useFontScale';
 import {formatPercent} from '@app/utils/format';
 import {useStyles} from './CarriersCard.styles';
 
 const COLLAPSED_CARRIER_COUNT = 5;
+const NAME_WIDTH = 92;
+const PERCENT_WIDTH = 38;
 
 function sumCounts(carriers: CarrierCount[]): number {
   return carriers.reduce((sum, carrier) => sum + carrier.count, 0);
@@ -25,17 +28,18 @@ interface CarrierRowProps extends CarrierCount {
 function CarrierRow({name, count, totalCount, maxCount}: CarrierRowProps) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const fontScale = useFontScale();
   const fraction = count / totalCount;
   const percent = fraction < 0.01 ? t('analytics.underOnePercent') : formatPercent(fraction);
   return (
     <Row gap="xs" accessible aria-label={`${name}, ${t('common.packageCount', {count})}, ${percent}`}>
-      <AppText numberOfLines={2} style={styles.name}>
+      <AppText numberOfLines={2} style={[styles.name, {width: NAME_WIDTH * fontScale}]}>
         {name}
       </AppText>
       <View style={styles.track}>
         <View style={[styles.bar, {width: `${(count / maxCount) * 100}%`}]} />
       </View>
-      <AppText variant="label" weight="bold" align="right" style={styles.percent}>
+      <AppText variant="label" weight="bold" align="right" style={{minWidth: PERCENT_WIDTH * fontScale}}>
         {percent}
       </AppText>
     </Row>

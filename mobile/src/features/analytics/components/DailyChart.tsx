@@ -8,6 +8,7 @@ import {BarChart} from 'react-native-gifted-charts';
 import {AppText} from '@app/components/app-text';
 import {Column, Row} from '@app/components/layout';
 import {useTheme} from '@app/theme/ThemeContext';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {getAxisMaximum} from '../format';
 import {CHART_HEIGHT, useStyles} from './DailyChart.styles';
 
@@ -17,7 +18,7 @@ const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 function AxisLabel({text}: {text: string | number}) {
   return (
-    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {text}
     </AppText>
   );

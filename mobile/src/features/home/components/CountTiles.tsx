@@ -3,7 +3,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {TouchableCard} from '@app/components/card';
 import {IconTile} from '@app/components/icon-tile';
@@ -11,6 +10,7 @@ import {Row} from '@app/components/layout';
 import {STATUS_APPEARANCE} from '@app/components/status-pill';
 import {useOpenRequestCount} from '@app/features/requests/hooks/useOpenRequestCount';
 import type {Tone} from '@app/theme/themes';
+import {useFontScale} from '@app/theme/useFontScale';
 import {useOpenPackages} from '../hooks/useOpenPackages';
 import {Count} from './Count';
 import {useStyles} from './styles';
@@ -29,7 +29,7 @@ interface CountTileProps {
 function CountTile({name, value, icon, tone, onPress}: CountTileProps) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <TouchableCard
       label={t('home.countLabel', {name, value: value ?? t('common.loading')})}

@@ -19,6 +19,7 @@ import {useUnreadAlertCount} from '@app/features/alerts/hooks/useUnreadAlertCoun
 import {useMembership} from '@app/hooks/contexts';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {useNow} from '@app/hooks/useNow';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {useOpenPackages} from '../hooks/useOpenPackages';
 import {Count} from './Count';
 import {useStyles} from './styles';
@@ -114,10 +115,21 @@ export function HomeHeader({hasError, ...props}: HomeHeaderProps & {hasError: bo
       <Column gap="sm" style={styles.header}>
         <Row gap="xxs">
           <Column fill>
-            <AppText variant="label" color="onDarkSecondary" numberOfLines={1}>
+            <AppText
+              variant="label"
+              color="onDarkSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {organisation.name}
             </AppText>
-            <AppText variant="heading" color="onDark" role="heading" numberOfLines={2}>
+            <AppText
+              variant="heading"
+              color="onDark"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {greeting}
             </AppText>
           </Column>

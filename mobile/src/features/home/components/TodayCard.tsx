@@ -10,7 +10,12 @@ import {TREND_HEIGHT, useStyles} from './styles';
 function Total({name, value}: {name: string; value: number | undefined}) {
   const {t} = useTranslation();
   return (
-    <Column fill accessible role="group" aria-label={t('home.countLabel', {name, value: value ?? t('common.loading')})}>
+    <Column
+      style={useStyles().total}
+      accessible
+      role="group"
+      aria-label={t('home.countLabel', {name, value: value ?? t('common.loading')})}
+    >
       <Count value={value} />
       <AppText variant="label" color="textSecondary">
         {name}

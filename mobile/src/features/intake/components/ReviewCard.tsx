@@ -8,7 +8,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Pressable} from 'react-native';
+import {ActivityIndicator, Pressable, View} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
 import {Card, Divider} from '@app/components/card';
@@ -20,6 +20,7 @@ import {StatusPill, useStatusLabel} from '@app/components/status-pill';
 import {Touchable} from '@app/components/touchable';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useTheme} from '@app/theme/ThemeContext';
+import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import {formatPercent, joinParts} from '@app/utils/format';
 import type {EntryState} from '../batchEntries';
 import {DuplicateNotice} from './DuplicateNotice';
@@ -69,6 +70,14 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
   const openItem = () =>
     navigation.navigate(isClosedStatus(item.status) ? 'ItemDetail' : 'ItemEdit', {itemId: item.id});
   const hasFields = CARD_FIELD_NAMES.some(name => item[name]);
+  const isNarrow = useIsNarrowWindow();
+  const pills = state !== 'reading' && (
+    <Row gap="xxs" wrap style={styles.pills}>
+      {confidence && <Pill tone="success" icon={BadgeCheck} label={confidence} />}
+      <StatusPill item={item} />
+      {item.perishable && <Pill tone="danger" icon={Snowflake} label={t('common.perishable')} isIconOnly />}
+    </Row>
+  );
 
   return (
     <Card style={state !== 'matched' && state !== 'reading' && styles.attention}>
@@ -85,24 +94,19 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
         <Row gap="sm" align="flex-start">
           <Thumbnail photoKey={item.photoKey} size={CARD_THUMBNAIL_SIZE} />
           <Column fill>
-            <AppText variant="title" numberOfLines={2}>
+            <AppText variant="title" numberOfLines={3}>
               {title}
             </AppText>
             {lines.filter(Boolean).map((line, index) => (
-              <AppText key={index} variant="label" color="textSecondary" numberOfLines={1}>
+              <AppText key={index} variant="label" color="textSecondary" numberOfLines={2}>
                 {line}
               </AppText>
             ))}
-            {state !== 'reading' && (
-              <Row gap="xxs" wrap style={styles.pills}>
-                {confidence && <Pill tone="success" icon={BadgeCheck} label={confidence} />}
-                <StatusPill item={item} />
-                {item.perishable && <Pill tone="danger" icon={Snowflake} label={t('common.perishable')} isIconOnly />}
-              </Row>
-            )}
+            {!isNarrow && pills}
           </Column>
           {state === 'reading' && <ActivityIndicator color={colors.accentText} />}
         </Row>
+        {isNarrow && <View style={styles.pills}>{pills}</View>}
       </Touchable>
 
       {state === 'duplicate' && <DuplicateNotice item={item} />}

@@ -5,7 +5,7 @@ export const SHOT_SIZE = 68;
 const TRAY_HEIGHT = 96;
 
 export const useStyles = createStylesHook(() => ({
-  empty: {minHeight: TRAY_HEIGHT},
+  empty: {minHeight: TRAY_HEIGHT, alignContent: 'center'},
   list: {flexGrow: 0, minHeight: TRAY_HEIGHT, marginHorizontal: -space.page},
   listContent: {gap: space.xs, paddingHorizontal: space.page},
   shot: {width: SHOT_SIZE, alignItems: 'center', gap: space.xxs, paddingTop: 6},

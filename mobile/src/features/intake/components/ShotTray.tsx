@@ -9,11 +9,12 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, View} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
-import {Row} from '@app/components/layout';
+import {Row, TextColumn} from '@app/components/layout';
 import {Thumbnail} from '@app/components/media-image';
 import {Touchable} from '@app/components/touchable';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useTheme} from '@app/theme/ThemeContext';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {getInitials} from '@app/utils/format';
 import type {BatchEntry} from '../batchEntries';
 import {SHOT_SIZE, useStyles} from './ShotTray.styles';
@@ -52,7 +53,7 @@ function Shot({entry, number, onPress}: {entry: BatchEntry; number: number; onPr
           <ActivityIndicator color={colors.navy} style={styles.spinner} />
         )}
       </View>
-      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {caption}
       </AppText>
     </Touchable>
@@ -72,10 +73,12 @@ export function ShotTray({entries, onSelect, onAddByHand}: ShotTrayProps) {
 
   if (entries.length === 0) {
     return (
-      <Row gap="sm" justify="space-between" style={styles.empty}>
-        <AppText variant="label" color="textSecondary">
-          {t('intake.scan.emptyTray')}
-        </AppText>
+      <Row gap="sm" wrap style={styles.empty}>
+        <TextColumn>
+          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t('intake.scan.emptyTray')}
+          </AppText>
+        </TextColumn>
         <AppButton
           label={t('intake.scan.addByHand')}
           icon={PenLine}

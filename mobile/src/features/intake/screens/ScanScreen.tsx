@@ -20,6 +20,7 @@ import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
 import {useShutter} from '@app/hooks/useShutter';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useTheme} from '@app/theme/ThemeContext';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {ShotSheet} from '../components/ShotSheet';
 import {ShotTray} from '../components/ShotTray';
 import {useBatchEntries} from '../hooks/useBatchEntries';
@@ -37,7 +38,7 @@ function ShelfButton({location, onPress}: {location: string | null; onPress: () 
       style={useStyles().shelfButton}
     >
       <MapPin size={16} color={colors.accent} />
-      <AppText weight="bold" color="onDark" numberOfLines={1}>
+      <AppText weight="bold" color="onDark" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {location ? t('common.shelfName', {shelf: location}) : t('intake.scan.chooseShelf')}
       </AppText>
       <ChevronDown size={16} color={colors.onDark} />
@@ -97,10 +98,10 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
               aria-label={t('intake.scan.progress', {count: entries.length, max: MAX_BATCH_SIZE})}
               style={styles.counter}
             >
-              <AppText variant="title" color="onDark">
+              <AppText variant="title" color="onDark" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {entries.length}
               </AppText>
-              <AppText variant="label" color="onDarkSecondary">
+              <AppText variant="label" color="onDarkSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {t('intake.scan.ofMax', {max: MAX_BATCH_SIZE})}
               </AppText>
             </View>

@@ -25,7 +25,7 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
   const {photoKey} = item;
 
   const footer = (
-    <Row gap="xs" align="stretch">
+    <Row gap="xs" wrap>
       <AppButton
         label={t('outbound.review.saveDraft')}
         variant="secondary"

@@ -23,7 +23,7 @@ export function SentSummary({item}: {item: Item}) {
   const name = useRecipient(item.recipientId)?.name ?? t('common.fields.senderName');
 
   const footer = (
-    <Row gap="xs" align="stretch">
+    <Row gap="xs" wrap>
       <AppButton
         label={t('outbound.sent.next')}
         icon={Camera}

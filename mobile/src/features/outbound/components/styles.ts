@@ -4,5 +4,5 @@ import {MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
 export const useStyles = createStylesHook(() => ({
   cameraAction: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs, minHeight: MIN_TOUCH_SIZE},
   photo: {height: 180, borderRadius: radius.card},
-  footerButton: {flex: 1, paddingHorizontal: space.xs},
+  footerButton: {flexGrow: 1, minWidth: '48%', paddingHorizontal: space.xs},
 }));

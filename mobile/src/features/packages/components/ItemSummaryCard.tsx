@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {Card, Divider} from '@app/components/card';
-import {Column, Row} from '@app/components/layout';
+import {Column, Row, TextColumn} from '@app/components/layout';
 import {MediaImage} from '@app/components/media-image';
 import {ShelfBadge} from '@app/components/shelf-badge';
 import {Touchable} from '@app/components/touchable';
@@ -76,8 +76,8 @@ export function ItemSummaryCard({item}: {item: Item}) {
     <Card style={styles.card}>
       {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
       <Column gap="sm" style={styles.body}>
-        <Row gap="sm">
-          <Column fill>
+        <Row gap="sm" wrap>
+          <TextColumn>
             <AppText variant="title" role="heading">
               {name}
             </AppText>
@@ -89,7 +89,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
             <View style={styles.pills}>
               <ItemPills item={item} />
             </View>
-          </Column>
+          </TextColumn>
           <ShelfBadge location={isClosed ? null : item.location} />
         </Row>
         {fields.length > 0 && (

@@ -1,5 +1,6 @@
 import {getCodeHolderIds, type Collector} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import Mail from 'lucide-react-native/icons/mail';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import {useState} from 'react';
@@ -71,7 +72,14 @@ export function CodeProof({recipient, collector, entry, isSufficient}: CodeProof
               entry.changeCode(code);
             }}
             onClose={() => setIsScanning(false)}
-          />
+          >
+            <AppButton
+              label={t('pickup.scanner.type')}
+              icon={Keyboard}
+              variant="secondary"
+              onPress={() => setIsScanning(false)}
+            />
+          </QrScanner>
         </FullScreenModal>
       )}
     </>

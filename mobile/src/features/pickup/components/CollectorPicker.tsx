@@ -4,15 +4,18 @@ import {AppText} from '@app/components/app-text';
 import {Row} from '@app/components/layout';
 import {Section} from '@app/components/section';
 import {Touchable} from '@app/components/touchable';
+import {useFontScale} from '@app/theme/useFontScale';
 import type {PickupSelection} from '../hooks/usePickupSelection';
 import {useStyles} from './styles';
 
 /** A longer name takes a row of its own; in half a row it would break inside a word. */
 const MAX_HALF_WIDTH_NAME_LENGTH = 20;
+const MIN_COLLECTOR_WIDTH = 120;
 
 export function CollectorPicker({recipient, selection}: {recipient: Recipient; selection: PickupSelection}) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const flexBasis = MIN_COLLECTOR_WIDTH * useFontScale();
   return (
     <Section title={t('pickup.collector.title')}>
       <Row wrap gap="xs" align="stretch" role="radiogroup">
@@ -28,6 +31,7 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
               onPress={() => selection.setCollectorId(person.id)}
               style={[
                 styles.collector,
+                {flexBasis},
                 person.name.length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidthCollector,
                 isChecked && styles.checkedCollector,
               ]}

@@ -3,10 +3,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/app-text';
+import {ItemHeading} from '@app/components/item-heading';
 import {Column, Row} from '@app/components/layout';
 import {Thumbnail} from '@app/components/media-image';
 import {Pill} from '@app/components/pill';
-import {ShelfBadge} from '@app/components/shelf-badge';
 import {StatusPill} from '@app/components/status-pill';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatTimeAgo, formatTrackingSuffix, joinParts} from '@app/utils/format';
@@ -41,19 +41,12 @@ export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSum
 
   return (
     <Column fill gap="xs">
-      <Row gap="sm">
-        <Thumbnail photoKey={item.photoKey} size={48} />
-        <Column fill>
-          <AppText weight="bold" numberOfLines={2}>
-            {title}
-          </AppText>
-          {addressee ? <AppText variant="label">{addressee}</AppText> : null}
-          <AppText variant="label" color="textSecondary">
-            {details}
-          </AppText>
-        </Column>
-        <ShelfBadge location={item.location} />
-      </Row>
+      <ItemHeading picture={<Thumbnail photoKey={item.photoKey} size={48} />} title={title} shelf={item.location}>
+        {addressee ? <AppText variant="label">{addressee}</AppText> : null}
+        <AppText variant="label" color="textSecondary">
+          {details}
+        </AppText>
+      </ItemHeading>
       {(isHeld || isNotNotified || item.perishable) && (
         <Row wrap gap="xxs">
           {isHeld && <StatusPill item={item} />}

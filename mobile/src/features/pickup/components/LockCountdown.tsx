@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/app-text';
 import {IconTile} from '@app/components/icon-tile';
-import {Column, Row} from '@app/components/layout';
+import {Row, TextColumn} from '@app/components/layout';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useNow} from '@app/hooks/useNow';
 import {useStyles} from './styles';
@@ -20,11 +20,11 @@ export function LockCountdown({startsAt, durationMs}: {startsAt: number; duratio
 
   return (
     <>
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <IconTile icon={Lock} tone="danger" />
-        <Column fill>
+        <TextColumn>
           <AppText weight="bold">{t('pickup.code.locked')}</AppText>
-        </Column>
+        </TextColumn>
         <AppText
           variant="display"
           role="timer"

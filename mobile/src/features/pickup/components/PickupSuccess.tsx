@@ -22,7 +22,7 @@ export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup
   const {collector, items, proof} = pickup;
 
   const footer = (
-    <Row gap="xs" align="stretch">
+    <Row gap="xs" wrap>
       <AppButton
         label={t('pickup.success.next')}
         icon={ScanQrCode}

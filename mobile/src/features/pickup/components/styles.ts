@@ -5,7 +5,6 @@ export const useStyles = createStylesHook(({colors}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm},
   collector: {
     flexGrow: 1,
-    flexBasis: '45%',
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
@@ -22,7 +21,7 @@ export const useStyles = createStylesHook(({colors}) => ({
     paddingHorizontal: space.sm - 1,
     paddingVertical: space.xs - 1,
   },
-  footerButton: {flex: 1, paddingHorizontal: space.xs},
+  footerButton: {flexGrow: 1, minWidth: '48%', paddingHorizontal: space.xs},
   countdown: {flexShrink: 0, fontVariant: ['tabular-nums']},
   preview: {height: 160, borderRadius: radius.thumbnail, backgroundColor: colors.muted},
   paper: {backgroundColor: colors.paper},

@@ -3,12 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@app/components/empty-state';
 import {SkeletonList} from '@app/components/skeleton';
 import {useRoster} from '@app/hooks/useRoster';
-import {getErrorMessage} from '@app/i18n/getErrorMessage';
 
 /** Shows until the roster is on the device. It has no Retry, because the roster's synchronisation retries by itself. */
 export function RosterLoadingState() {
   const {t} = useTranslation();
   const {error} = useRoster();
   if (!error) return <SkeletonList rowCount={7} pictureSize={40} />;
-  return <EmptyState icon={CloudAlert} title={t('common.loadFailed')} message={getErrorMessage(error)} />;
+  return <EmptyState icon={CloudAlert} title={t('common.loadFailed')} message={t('recipients.syncFailed')} />;
 }

@@ -1,11 +1,9 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {AppText} from '@app/components/app-text';
-import {Column, Row} from '@app/components/layout';
+import {ItemHeading} from '@app/components/item-heading';
 import {Thumbnail} from '@app/components/media-image';
-import {ShelfBadge} from '@app/components/shelf-badge';
 import {useRecipient} from '@app/hooks/useRoster';
-import {space} from '@app/theme/tokens';
 import {formatTrackingSuffix, joinParts} from '@app/utils/format';
 import {useRequesterName} from '../hooks/useRequesterName';
 
@@ -22,26 +20,17 @@ export function RequestedItem({request, item}: {request: ActionRequest; item: It
   );
 
   return (
-    <Row gap="sm">
-      <Thumbnail photoKey={item?.photoKey ?? null} />
-      <Column fill>
-        <Row wrap align="baseline" style={{columnGap: space.xxs}}>
-          <AppText weight="bold" numberOfLines={2}>
-            {name}
-          </AppText>
-          {unit ? (
-            <AppText variant="label" weight="bold" color="textSecondary" numberOfLines={1}>
-              {unit}
-            </AppText>
-          ) : null}
-        </Row>
-        {details ? (
-          <AppText variant="label" color="textSecondary" numberOfLines={2}>
-            {details}
-          </AppText>
-        ) : null}
-      </Column>
-      <ShelfBadge location={item?.location ?? null} />
-    </Row>
+    <ItemHeading
+      picture={<Thumbnail photoKey={item?.photoKey ?? null} />}
+      title={name}
+      unit={unit}
+      shelf={item?.location ?? null}
+    >
+      {details ? (
+        <AppText variant="label" color="textSecondary" numberOfLines={3}>
+          {details}
+        </AppText>
+      ) : null}
+    </ItemHeading>
   );
 }

@@ -38,7 +38,7 @@ export function LogoRow() {
           </AppText>
         </Column>
       </Row>
-      <Row gap="xs" wrap>
+      <Row gap="xs" wrap justify="center">
         <AppButton
           variant="secondary"
           size="compact"

@@ -59,9 +59,7 @@ export function ProfileCard() {
         <Row gap="sm">
           <Avatar name={staffUser.displayName} size={64} isProminent />
           <Column fill>
-            <AppText variant="title" numberOfLines={2}>
-              {staffUser.displayName}
-            </AppText>
+            <AppText variant="title">{staffUser.displayName}</AppText>
             <AppText variant="label" color="textSecondary" numberOfLines={1}>
               {staffUser.email}
             </AppText>

@@ -23,9 +23,7 @@ export function StaffCard({staffUser, onPress}: {staffUser: StaffUser; onPress: 
         <Avatar name={staffUser.displayName} size={48} isProminent={isSelf} />
         <Column fill gap="xxs">
           <Column>
-            <AppText weight="bold" numberOfLines={2}>
-              {name}
-            </AppText>
+            <AppText weight="bold">{name}</AppText>
             <AppText variant="label" color="textSecondary" numberOfLines={1}>
               {staffUser.email}
             </AppText>

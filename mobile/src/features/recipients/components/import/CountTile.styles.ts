@@ -3,7 +3,7 @@ import {radius, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(({colors}) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     paddingVertical: space.xs,
     borderRadius: radius.control,

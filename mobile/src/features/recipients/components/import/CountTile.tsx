@@ -2,7 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {Touchable} from '@app/components/touchable';
+import {useFontScale} from '@app/theme/useFontScale';
 import {useStyles} from './CountTile.styles';
+
+/** Grows with the text size, so that the tiles wrap before a label overflows. */
+const MIN_TILE_WIDTH = 62;
 
 interface CountTileProps {
   label: string;
@@ -17,7 +21,7 @@ export function CountTile({label, count, isSelected = false, onPress}: CountTile
   const {i18n} = useTranslation();
   const countText = count.toLocaleString(i18n.language);
   const accessibilityLabel = `${label}: ${countText}`;
-  const style = [styles.tile, isSelected && styles.selected];
+  const style = [styles.tile, {flexBasis: MIN_TILE_WIDTH * useFontScale()}, isSelected && styles.selected];
   const content = (
     <>
       <AppText variant="title" color={isSelected ? 'onPrimary' : 'text'}>

@@ -101,7 +101,7 @@ export function PreviewStep({
           />
         </ListCard>
       )}
-      <Row gap="xs" align="stretch" role="tablist">
+      <Row gap="xs" align="stretch" wrap role="tablist">
         {groupNames.map(name => (
           <CountTile
             key={name}

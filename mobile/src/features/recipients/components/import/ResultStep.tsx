@@ -22,7 +22,7 @@ export function ResultStep({counts, skippedCount, onDone}: ResultStepProps) {
       {counts.matchedCount > 0 && (
         <Notice tone="success" icon={PackageCheck} title={t('recipients.matched', {count: counts.matchedCount})} />
       )}
-      <Row gap="xs" align="stretch">
+      <Row gap="xs" align="stretch" wrap>
         <CountTile label={t('recipients.import.result.added')} count={counts.addedCount} />
         <CountTile label={t('recipients.import.preview.updates')} count={counts.updatedCount} />
         <CountTile label={t('recipients.import.preview.skippedRows')} count={skippedCount} />
