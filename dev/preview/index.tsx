@@ -13,6 +13,7 @@ import {createToastAlerts} from '../app/toastAlerts';
 import {PORTS} from '../config';
 import {browserConnectivity, browserDocuments, createBrowserFileStore, prepareBrowser} from './browserServices';
 import {CanvasSignaturePad} from './CanvasSignaturePad';
+import {installFontScale} from './fontScale';
 import type {PreviewSettings} from './previewSettings';
 
 const settings: PreviewSettings = window.previewSettings ?? {};
@@ -41,6 +42,7 @@ const services: Services = {
 
 async function startPreview(): Promise<void> {
   prepareBrowser();
+  installFontScale();
   // An automated run signs in once; a reload then restores whatever state the app left.
   if (settings.login && !sessionStorage.getItem('hasSignedIn')) {
     sessionStorage.setItem('hasSignedIn', 'true');

@@ -42,6 +42,10 @@ const captureAlerts: Scenario = async ({createMailroom, openApp, capture}) => {
   // The preview shows the notification as a toast, which covers the list until it hides.
   await page.locator('[aria-hidden=true]', {hasText: 'An e-mail was not delivered'}).waitFor({state: 'attached'});
   await capture(page, 'alerts-list');
+
+  await press(page, /New request/);
+  await waitForText(page, 'Go back');
+  await capture(page, 'item-not-found');
 };
 
 export default captureAlerts;

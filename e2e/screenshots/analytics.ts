@@ -69,7 +69,7 @@ const captureAnalytics: Scenario = async ({backend, createMailroom, openApp, cap
   }
 
   await press(filledPage, /^Show all/);
-  await capture(filledPage, 'analytics-carriers');
+  await capture(filledPage, 'analytics-carriers', 'DHL');
 
   await press(filledPage, 'Export');
   await waitForText(filledPage, 'Export CSV');

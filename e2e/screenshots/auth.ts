@@ -1,18 +1,10 @@
 import {getSignInCode} from '@postnook/dev/testing/accounts';
-import type {Page} from 'playwright-core';
 import {fillIn, press, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 
 const AUTH_REQUEST_PATTERN = /accounts:signInWithPassword/;
-const RESIZE_DELAY_MS = 500;
 
-const captureAuth: Scenario = async ({createMailroom, openApp, capture: captureAllSizes}) => {
-  // These screens change their layout with the window's height, so a press must wait for the last resize.
-  async function capture(page: Page, name: string) {
-    await captureAllSizes(page, name);
-    await page.waitForTimeout(RESIZE_DELAY_MS);
-  }
-
+const captureAuth: Scenario = async ({createMailroom, openApp, capture}) => {
   const mailroom = await createMailroom();
   const {email} = await mailroom.addStaffUser({email: `jo.${mailroom.orgId.slice(0, 6)}@harlow.example`});
   const page = await openApp(null, {biometrics: {kind: 'face', results: ['success']}});

@@ -28,8 +28,8 @@ const captureHome: Scenario = async ({createMailroom, openApp, capture, backend}
   await waitForText(page, '2 unmatched');
   await capture(page, 'home');
 
-  await page.getByText('Needs attention').evaluate(heading => heading.scrollIntoView());
-  await capture(page, 'home-attention');
+  await capture(page, 'home-today', 'Received');
+  await capture(page, 'home-attention', 'Needs attention');
 
   await page.getByText(organisation.name).scrollIntoViewIfNeeded();
   await page.context().setOffline(true);

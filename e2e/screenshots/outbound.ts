@@ -47,7 +47,7 @@ const captureOutbound: Scenario = async ({createMailroom, openApp, capture}) => 
   await capture(page, 'outbound-review-sender');
   await press(page, 'Mark sent');
   await waitForText(page, 'Marked as sent');
-  await capture(page, 'outbound-sent');
+  await capture(page, 'outbound-sent', LABEL.trackingNumber.value);
 };
 
 export default captureOutbound;

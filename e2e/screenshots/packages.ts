@@ -129,6 +129,7 @@ async function captureDetail({capture}: ScenarioTools, page: Page): Promise<void
   await press(page, /^Vanessa/);
   await waitForText(page, 'E-mail sent');
   await capture(page, 'item-detail');
+  await capture(page, 'item-history', 'E-mail sent');
   await press(page, 'Open the photo of the label');
   await capture(page, 'item-photo');
   await press(page, 'Back');
@@ -144,14 +145,14 @@ async function captureDetail({capture}: ScenarioTools, page: Page): Promise<void
   await press(page, 'Back');
 
   for (const [rowName, text, name] of [
-    [/^Conor/, 'E-mail not delivered', 'item-email-failed'],
+    [/^Conor/, 'The e-mail was not delivered', 'item-email-failed'],
     [/^María/, 'Open request: Forward', 'item-request'],
     [/^C\. Keefe/, 'Could it be for', 'item-unmatched'],
     [/^Leila/, 'Collected by Leila Friesen', 'item-proof'],
   ] as const) {
     await press(page, rowName);
     await waitForText(page, text);
-    await capture(page, name);
+    await capture(page, name, text);
     await press(page, 'Back');
   }
 }

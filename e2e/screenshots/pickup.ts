@@ -87,12 +87,18 @@ const capturePickup: Scenario = async tools => {
   await capture(page, 'pickup-start');
 
   await findPerson(page, 'Ana Ruiz');
+  await waitForText(page, 'Who is collecting?');
+  await capture(page, 'pickup');
+  await press(page, 'Scan QR code');
+  await waitForText(page, 'Scan pickup code');
+  await capture(page, 'pickup-code-scanner');
+  await press(page, 'Type the code instead');
   await fillIn(page, 'Pickup code', expiredCode);
   await waitForText(page, 'This code has expired.');
-  await capture(page, 'pickup-code-expired');
+  await capture(page, 'pickup-code-expired', 'This code has expired.');
   await fillIn(page, 'Pickup code', code);
   await waitForText(page, 'Code accepted');
-  await capture(page, 'pickup-code-accepted');
+  await capture(page, 'pickup-code-accepted', 'Code accepted');
   await press(page, 'Confirm pickup of 2');
   await waitForText(page, '2 packages picked up');
   await capture(page, 'pickup-success');
@@ -110,32 +116,29 @@ const capturePickup: Scenario = async tools => {
     await fillIn(page, 'Pickup code', '000000');
     await waitForText(page, `Wrong code. ${remainingCount}`);
   }
-  await page.getByText('Send a new code').scrollIntoViewIfNeeded();
-  await capture(page, 'pickup-code-wrong');
+  await capture(page, 'pickup-code-wrong', 'Wrong code.');
   await fillIn(page, 'Pickup code', '000000');
   await waitForText(page, 'Code entry is locked');
-  await capture(page, 'pickup-code-locked');
+  await capture(page, 'pickup-code-locked', 'Code entry is locked');
 
   await press(page, 'Photo', 'tab');
   await press(page, 'Open camera');
   await capture(page, 'pickup-photo-camera');
   await takePhoto(page);
-  await page.getByText('Retake photo').scrollIntoViewIfNeeded();
-  await capture(page, 'pickup-photo');
+  await capture(page, 'pickup-photo', 'Retake photo');
 
   await press(page, 'Signature', 'tab');
   await press(page, 'Get signature');
   await drawSignature(page);
   await capture(page, 'pickup-signature-pad');
   await press(page, 'Done');
-  await page.getByText('Sign again').scrollIntoViewIfNeeded();
-  await capture(page, 'pickup-signature');
+  await capture(page, 'pickup-signature', 'Sign again');
 
   await press(page, 'Attest', 'tab');
   await press(page, /^I know /, 'checkbox');
   await page.context().setOffline(true);
   await waitForText(page, /^Offline/);
-  await capture(page, 'pickup-attestation-offline');
+  await capture(page, 'pickup-attestation-offline', /^I know /);
 };
 
 export default capturePickup;

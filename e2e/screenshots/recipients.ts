@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type {Page} from 'playwright-core';
 import {fillIn, pickFiles, press, waitForText} from '../support/actions';
+import {holdFirestoreRequests} from '../support/network';
 import type {Scenario, ScenarioTools} from '../support/scenario';
 
 type Capture = ScenarioTools['capture'];
@@ -96,7 +97,7 @@ async function captureImport(page: Page, capture: Capture) {
   await capture(page, 'import-preview');
   await press(page, /^Archive 3 people/, 'switch');
   await press(page, /^Skipped/, 'tab');
-  await capture(page, 'import-skipped');
+  await capture(page, 'import-skipped', /^Skipped/);
 
   await page.route('**/importRecipients', route => route.abort(), {times: 1});
   await press(page, 'Import 6 people');
@@ -114,11 +115,32 @@ async function captureImport(page: Page, capture: Capture) {
   await capture(page, 'import-complete');
 }
 
+async function openRecipients(page: Page) {
+  await press(page, /^Settings/);
+  await press(page, /^Recipients/);
+}
+
+/** Restarts the app without its roster file, while the server does not answer. */
+async function captureFirstSync(page: Page, capture: Capture) {
+  await page.addInitScript("indexedDB.deleteDatabase('cache')");
+  const releaseRequests = await holdFirestoreRequests(page);
+  await page.reload();
+  await openRecipients(page);
+  await capture(page, 'recipients-loading');
+  await waitForText(page, 'This could not be loaded');
+  await capture(page, 'recipients-timeout');
+
+  await releaseRequests();
+  await waitForText(page, /^Current/);
+  await page.context().setOffline(true);
+  await waitForText(page, /^Offline/);
+  await capture(page, 'recipients-saved');
+}
+
 const captureRecipients: Scenario = async ({createMailroom, openApp, capture}) => {
   const mailroom = await createMailroom();
   const page = await openApp(mailroom.admin);
-  await press(page, /^Settings/);
-  await press(page, /^Recipients/);
+  await openRecipients(page);
   await waitForText(page, 'No recipients yet');
   await capture(page, 'recipients-empty');
 
@@ -126,6 +148,7 @@ const captureRecipients: Scenario = async ({createMailroom, openApp, capture}) =
   await captureList(page, capture);
   await captureDetail(page, capture);
   await captureImport(page, capture);
+  await captureFirstSync(page, capture);
 };
 
 export default captureRecipients;

@@ -1,5 +1,6 @@
 import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
 import {fillIn, press, waitForText} from '../support/actions';
+import {holdFirestoreRequests} from '../support/network';
 import type {Scenario} from '../support/scenario';
 
 const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
@@ -32,6 +33,13 @@ const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
   await waitForText(page, 'Point at the tracking barcode');
   await capture(page, 'search-scanner');
   await press(page, 'Type it instead');
+
+  const releaseRequests = await holdFirestoreRequests(page);
+  await fillIn(page, placeholder, 'fedex');
+  await capture(page, 'search-loading');
+  await waitForText(page, 'The server is taking too long');
+  await capture(page, 'search-timeout');
+  await releaseRequests();
 
   await page.context().setOffline(true);
   await fillIn(page, placeholder, 'ups');

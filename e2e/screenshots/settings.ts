@@ -20,8 +20,7 @@ async function captureBranding(page: Page, capture: ScenarioTools['capture']) {
   await fillIn(page, 'Message', 'Hello {nickname}, you have {packages} at the front desk. We are open until 8 pm.');
   await page.keyboard.press('Tab');
   await waitForText(page, /is not a placeholder/);
-  await page.getByText('Preview', {exact: true}).scrollIntoViewIfNeeded();
-  await capture(page, 'branding-invalid');
+  await capture(page, 'branding-invalid', /is not a placeholder/);
   await press(page, 'Back');
   await press(page, 'Discard changes');
 }
@@ -33,7 +32,7 @@ async function captureMailroomSettings(page: Page, capture: ScenarioTools['captu
 
   await fillIn(page, 'Add shelves', 'A1, A2, B1, B2, Fridge, Oversize cage by the loading dock');
   await press(page, 'Add');
-  await capture(page, 'mailroom-shelves');
+  await capture(page, 'mailroom-shelves', 'Oversize cage');
 
   await press(page, /^Time zone/);
   await waitForText(page, 'Chicago');
@@ -57,6 +56,9 @@ const captureSettings: Scenario = async ({createMailroom, openApp, capture}) => 
   await capture(staffPage, 'settings-staff');
   await press(staffPage, /^Edit your name/);
   await capture(staffPage, 'settings-name');
+  await press(staffPage, 'Close');
+  await press(staffPage, /^Appearance/);
+  await capture(staffPage, 'settings-appearance');
   await press(staffPage, 'Close');
   await press(staffPage, 'Sign out');
   await capture(staffPage, 'settings-sign-out');

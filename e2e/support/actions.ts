@@ -19,6 +19,10 @@ export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return getTopmost(page.getByText(text)).waitFor();
 }
 
+export function scrollToText(page: Page, text: string | RegExp): Promise<void> {
+  return getTopmost(page.getByText(text)).evaluate(element => element.scrollIntoView({block: 'center'}));
+}
+
 /** Presses a button that opens the photo library or the document picker, and picks the files at `filePaths`. */
 export async function pickFiles(page: Page, buttonName: string | RegExp, filePaths: string[]): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, buttonName)]);

@@ -10,6 +10,8 @@ export const PHONE_SIZES = [
   {width: 320, height: 568, insets: {top: 20, bottom: 0}},
 ] as const;
 
+/** react-native-safe-area-context reads a browser's insets at the end of a 50 ms transition. */
+const INSET_DELAY_MS = 150;
 const ACTION_TIMEOUT_MS = 120_000;
 /** The first load waits for Metro to bundle the app. */
 const LOAD_TIMEOUT_MS = 420_000;
@@ -35,9 +37,11 @@ export async function launchBrowser(cameraPhotoPath = 'dev/fixtures/labels/013.j
 }
 
 export async function setPhoneSize(page: Page, {width, height, insets}: (typeof PHONE_SIZES)[number]): Promise<void> {
-  await page.setViewportSize({width, height});
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  // react-native-web reports no layout for a change of padding alone, so the insets must arrive before the resize.
+  await page.waitForTimeout(INSET_DELAY_MS);
+  await page.setViewportSize({width, height});
 }
 
 export interface PreviewOptions extends PreviewSettings {
