@@ -1,6 +1,7 @@
+import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {searchRecipients} from '@postnook/domain/typeAhead/recipientIndex';
-import {useMemo, useState, type PropsWithChildren} from 'react';
+import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/app-text';
 import {Avatar} from '@app/components/avatar';
@@ -11,6 +12,7 @@ import {Sheet, type SheetProps} from '@app/components/sheet';
 import {useRecipientIndex, useRoster} from '@app/hooks/useRoster';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
+import {AddRecipientOffer} from './AddRecipientOffer';
 
 const MAX_RESULT_COUNT = 20;
 
@@ -20,6 +22,8 @@ interface RecipientSearchProps {
   includeArchived?: boolean;
   excludedId?: string;
   autoFocus?: boolean;
+  /** Shows while the loaded roster gives no result. */
+  emptyFooter?: ReactNode;
 }
 
 /** A type-ahead over the roster on the device. `children` show until something is typed. */
@@ -28,6 +32,7 @@ export function RecipientSearch({
   includeArchived,
   excludedId,
   autoFocus,
+  emptyFooter,
   children,
 }: PropsWithChildren<RecipientSearchProps>) {
   const {t} = useTranslation();
@@ -74,20 +79,31 @@ export function RecipientSearch({
         ))}
       </Column>
       {recipients.length === 0 && ((!query && children) || <AppText color="textSecondary">{getEmptyText()}</AppText>)}
+      {recipients.length === 0 && isLoaded && emptyFooter}
     </Column>
   );
 }
 
-type RecipientPickerSheetProps = PropsWithChildren<
-  Omit<SheetProps, 'isTall'> & Omit<RecipientSearchProps, 'autoFocus'>
->;
+interface RecipientPickerSheetProps
+  extends Omit<SheetProps, 'isTall'>, Omit<RecipientSearchProps, 'autoFocus' | 'emptyFooter'> {
+  /** Offers to add this item's addressee when nobody is found. */
+  unmatchedItem?: Item;
+}
 
-export function RecipientPickerSheet({isVisible, onClose, title, onSelect, ...searchProps}: RecipientPickerSheetProps) {
+export function RecipientPickerSheet({
+  isVisible,
+  onClose,
+  title,
+  onSelect,
+  unmatchedItem,
+  ...searchProps
+}: PropsWithChildren<RecipientPickerSheetProps>) {
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={title} isTall>
       <RecipientSearch
         {...searchProps}
         autoFocus
+        emptyFooter={unmatchedItem && <AddRecipientOffer item={unmatchedItem} onLeave={onClose} />}
         onSelect={recipient => {
           onClose();
           onSelect(recipient);

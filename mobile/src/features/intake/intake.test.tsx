@@ -196,3 +196,28 @@ test('an unfinished batch is resumed from Home after a relaunch', async () => {
 
   expect(await screen.findByText('Review 1 package')).toBeOnTheScreen();
 });
+
+test("an admin adds an unknown addressee from the review, starting from the label's name and unit", async () => {
+  const mailroom = await createMailroom();
+  await launchApp(mailroom, mailroom.admin);
+  await scanLabels(mailroom, buildLabel('Ana Ruiz', {unitRaw: {value: '4B', confidence: 0.98}}));
+  await press('Done');
+  await press('Choose recipient');
+
+  await press('Add a new recipient');
+  await fillIn('E-mail', 'ana@example.com');
+  await press('Save');
+
+  expect(await screen.findByRole('button', {name: /^Ana Ruiz · Unit 4B · Awaiting notification/})).toBeOnTheScreen();
+});
+
+test('staff are told that an admin adds an unknown addressee', async () => {
+  const mailroom = await createMailroom();
+  await launchApp(mailroom);
+  await scanLabels(mailroom, buildLabel('Ana Ruiz'));
+  await press('Done');
+
+  await press('Choose recipient');
+
+  expect(await screen.findByText(/^Someone new\?/)).toBeOnTheScreen();
+});

@@ -113,6 +113,8 @@ export const common = {
     noResults: 'Nobody matches “{{query}}”. Check the spelling, or try their unit.',
     emptyRoster: 'There are no recipients yet. An admin can add them in Settings.',
     loading: 'Fetching the recipient list…',
+    add: 'Add a new recipient',
+    askAdmin: 'Someone new? The package waits in Unmatched until an admin adds them.',
   },
   suggestion: {choose: 'Choose', chooseName: 'Choose {{name}}', score: '{{percent}} match'},
   shelfPicker: {

@@ -56,6 +56,7 @@ export function RecipientChoices({item, onChoose}: {item: Item; onChoose: () => 
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
         title={t('intake.edit.chooseRecipient')}
+        unmatchedItem={item}
         onSelect={chooseRecipient}
       />
     </>

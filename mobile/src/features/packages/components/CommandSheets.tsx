@@ -68,6 +68,7 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
       <RecipientPickerSheet
         {...getSheetProps('set_recipient')}
         title={t('packages.commands.set_recipient')}
+        unmatchedItem={item}
         onSelect={commands.setRecipient}
       />
       <RecipientPickerSheet
