@@ -56,6 +56,8 @@ export const home = {
     shelvesHint: 'So anyone can find a package',
     branding: 'Brand your e-mails',
     brandingHint: 'Your logo, colour and wording',
+    staff: 'Invite your team',
+    staffHint: 'So each package shows who handled it',
     scan: 'Scan your first package',
     scanHint: 'Photograph the label, then tap Notify all',
     done: 'Done',

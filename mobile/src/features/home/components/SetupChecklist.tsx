@@ -4,12 +4,14 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Palette from 'lucide-react-native/icons/palette';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {ListCard} from '@app/components/card';
 import {IconTile} from '@app/components/icon-tile';
 import {ListRow} from '@app/components/list-row';
 import {Section} from '@app/components/section';
+import {useStaffListQuery} from '@app/features/staff/hooks/useStaffQueries';
 import {useMembership} from '@app/hooks/contexts';
 import {useRoster} from '@app/hooks/useRoster';
 
@@ -18,6 +20,7 @@ export function SetupChecklist() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {shelves, logoUrl, brandColor} = useMembership().organisation;
+  const {data: staffUsers = []} = useStaffListQuery(true);
   const steps = [
     {name: 'recipients', route: 'Recipients', icon: Users, isDone: useRoster().recipientsById.size > 0},
     {name: 'shelves', route: 'MailroomSettings', icon: MapPin, isDone: shelves.length > 0},
@@ -27,6 +30,7 @@ export function SetupChecklist() {
       icon: Palette,
       isDone: logoUrl !== null || brandColor !== DEFAULT_BRAND_COLOR,
     },
+    {name: 'staff', route: 'Staff', icon: UserPlus, isDone: staffUsers.length > 1},
     {name: 'scan', route: 'Scan', icon: ScanLine, isDone: false},
   ] as const;
 

@@ -93,6 +93,14 @@ test("an empty organisation's admin gets a checklist", async () => {
   expect(await screen.findByText('Get your mailroom ready')).toBeOnTheScreen();
 });
 
+test('the checklist counts a colleague as an invited team', async () => {
+  const mailroom = await createMailroom();
+
+  await launchApp(mailroom, mailroom.admin);
+
+  expect(await screen.findByRole('button', {name: 'Invite your team, Done'})).toBeOnTheScreen();
+});
+
 test('a deactivated staff member is signed out at once', async () => {
   const mailroom = await createMailroom();
   await launchApp(mailroom);
