@@ -18,7 +18,10 @@ export function isAwaitingReading(item: Item): boolean {
 /** Stores what was read from the label of `item`, and its match. What staff have set meanwhile stays. */
 export async function saveReading(dependencies: Dependencies, item: Item, labelFields: LabelFields): Promise<void> {
   const matchedItem = {...item, ...getReadFields(item, labelFields)};
-  const match = await matchItem(dependencies, matchedItem);
+  const [match, duplicateId] = await Promise.all([
+    matchItem(dependencies, matchedItem),
+    findDuplicateId(dependencies, matchedItem),
+  ]);
 
   await dependencies.database.firestore.runTransaction(async transaction => {
     const currentItem = await readItem(dependencies, transaction, item.orgId, item.id);
@@ -26,7 +29,7 @@ export async function saveReading(dependencies: Dependencies, item: Item, labelF
 
     const fields = getReadFields(currentItem, labelFields);
     const readItemState = {...currentItem, ...fields};
-    fields.duplicateOfItemId = await findDuplicateId(dependencies, readItemState);
+    if (readItemState.trackingNumber === matchedItem.trackingNumber) fields.duplicateOfItemId = duplicateId;
     const kind = fields.extractionStatus === 'done' ? 'label_read' : 'label_unreadable';
     const changes: ItemChange[] = [{kind, actor: SYSTEM_ACTOR, fields}];
 
