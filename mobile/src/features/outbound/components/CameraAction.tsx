@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {AppText} from '@app/components/app-text';
 import {Touchable} from '@app/components/touchable';
 import {useTheme} from '@app/theme/ThemeContext';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {useStyles} from './styles';
 
 interface CameraActionProps {
@@ -19,7 +20,7 @@ export function CameraAction({icon: Icon, label, isHighlighted = false, onPress}
   return (
     <Touchable label={label} onPress={onPress} style={styles.cameraAction}>
       <Icon size={24} color={colors[color]} />
-      <AppText variant="label" weight="bold" align="center" color={color}>
+      <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="label" weight="bold" align="center" color={color}>
         {label}
       </AppText>
     </Touchable>
