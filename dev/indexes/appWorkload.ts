@@ -6,6 +6,7 @@ import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
 import {watchNewestEvent} from '@app/repositories/item';
 import {watchItemEvents} from '@app/repositories/itemHistory';
 import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
+import {watchConnectionProbe} from '@app/repositories/membership';
 import {watchNewestDrafts} from '@app/repositories/outbound';
 import {watchCollectableItems} from '@app/repositories/pickup';
 import {fetchClosedRecipientItems, watchOpenRecipientItems} from '@app/repositories/recipientItems';
@@ -34,6 +35,7 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchAlerts(scope, staffUser.id, {createdAfter: 0, maxCount: 1}),
     watchBatchItems(scope, 'batch'),
     watchOpenBatches(scope),
+    watchConnectionProbe(scope),
     watchNewestEvent(scope),
     watchItemEvents(scope, 'item'),
     watchNewestDrafts(scope, 1),

@@ -1,14 +1,11 @@
-import {SECOND_MS} from '@postnook/domain/shared/time';
 import {useIsRestoring} from '@tanstack/react-query';
 import {useMemo, type PropsWithChildren} from 'react';
 import {LaunchState} from '@app/components/launch-state';
 import {MembershipContext, useRuntime} from '@app/hooks/contexts';
 import {useIsServerResponding} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
-import {useServerQuery} from '@app/hooks/useServerQuery';
-import {fetchOrganisation, watchOrganisation, watchStaffUser} from '@app/repositories/membership';
+import {watchConnectionProbe, watchOrganisation, watchStaffUser} from '@app/repositories/membership';
 
-const PROBE_INTERVAL_MS = 10 * SECOND_MS;
 const ESSENTIAL = {meta: {isEssential: true}};
 
 /** Renders its children once the staff member and their organisation are known, from the device or the server. */
@@ -18,10 +15,9 @@ export function MembershipProvider({uid, children}: PropsWithChildren<{uid: stri
   const staffUserQuery = useLiveQuery(['staffUser'], scope => watchStaffUser(scope, uid), ESSENTIAL);
   const organisationQuery = useLiveQuery(['organisation'], watchOrganisation, ESSENTIAL);
 
-  // After a timeout, the first answer to this small request takes the banner down.
-  useServerQuery(['connectionProbe'], fetchOrganisation, {
+  // After a timeout, this listener's first value takes the banner down.
+  useLiveQuery(['connectionProbe'], watchConnectionProbe, {
     enabled: !useIsServerResponding(),
-    refetchInterval: PROBE_INTERVAL_MS,
     meta: {isPersisted: false},
   });
 

@@ -70,6 +70,15 @@ test('a listener with no value after 10 seconds marks the server as not respondi
   expect(connectionStore.getState().isServerResponding).toBe(false);
 });
 
+test("a callable's response does not mark the server as responding", async () => {
+  const {backend, connectionStore} = createTestBackend();
+  connectionStore.setState({isServerResponding: false});
+
+  await backend.run(async () => 'data');
+
+  expect(connectionStore.getState().isServerResponding).toBe(false);
+});
+
 test('a failed listener starts again after 5 seconds', () => {
   jest.useFakeTimers();
   const {source, listeners} = createTestSource();

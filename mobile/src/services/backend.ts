@@ -43,9 +43,7 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
   async function runOnce<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
     if (!connectionStore.getState().isConnected) throw new AppError('offline', 'The device has no connection');
     try {
-      const value = await sendRequest();
-      setServerResponding(true);
-      return value;
+      return await sendRequest();
     } catch (error) {
       const appError = convertToAppError(error);
       if (appError.code === 'timeout') setServerResponding(false);
@@ -99,6 +97,7 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
       clearTimeout(timer);
       hasRefreshedToken = false;
       failureCount = 0;
+      // No other response counts: a callable or a count can be answered while the listeners are stalled.
       setServerResponding(true);
       onValue(value);
     }

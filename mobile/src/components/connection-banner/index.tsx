@@ -14,6 +14,7 @@ import {useCaptures} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
 import {useNow} from '@app/hooks/useNow';
 import {useTheme} from '@app/theme/ThemeContext';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {useStyles} from './styles';
 
@@ -64,17 +65,17 @@ export function ConnectionBanner({savedAt}: {savedAt?: number}) {
     <>
       <Icon size={17} color={tones[tone].text} />
       <Column fill>
-        <AppText variant="label" weight="bold" tone={tone}>
+        <AppText variant="label" weight="bold" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </AppText>
         {note && (
-          <AppText variant="caption" tone={tone}>
+          <AppText variant="caption" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {note}
           </AppText>
         )}
       </Column>
       {waitingText && (
-        <AppText variant="label" weight="bold" tone={tone}>
+        <AppText variant="label" weight="bold" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {waitingText}
         </AppText>
       )}

@@ -2,12 +2,26 @@ import {createMailroom, launchApp, press, startApp, testCamera} from '@postnook/
 import {signInDevice} from '@postnook/dev/app/signInDevice';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {screen, waitFor} from '@testing-library/react-native';
-import {disableNetwork} from 'firebase/firestore';
+import {disableNetwork, enableNetwork} from 'firebase/firestore';
 
 const LABEL = {recipientNameRaw: {value: 'Ana Ruiz', confidence: 0.98}};
 
 async function waitUntilCacheHolds(device, text) {
   await waitFor(() => expect(device.services.storage.values.get('queryCache')).toContain(text));
+}
+
+/** Leaves Firestore's new requests unanswered. Returns the function that sends them. */
+function holdFirestoreRequests() {
+  const sendRequest = fetch;
+  const heldRequests = [];
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (request, options) => {
+    if (request.url?.includes('Firestore/Listen')) await new Promise(release => heldRequests.push(release));
+    return sendRequest(request, options);
+  });
+  return () => {
+    fetchSpy.mockRestore();
+    heldRequests.forEach(release => release());
+  };
 }
 
 async function captureTwoPhotosOffline() {
@@ -147,4 +161,30 @@ test('a connection that is up but hangs gets the saved data and a banner', async
 
   expect(await screen.findByText(/^Not responding · saved/)).toBeOnTheScreen();
   expect(screen.getByText('Harlow Commons')).toBeOnTheScreen();
+});
+
+test('a connection that hangs after the launch keeps its banner', async () => {
+  await launchApp(await createMailroom());
+  await screen.findByRole('button', {name: 'Awaiting pickup: 0'});
+  const releaseRequests = holdFirestoreRequests();
+  await press('Packages', 'tab');
+  await screen.findByText('This could not be loaded');
+
+  await press('Home', 'tab');
+  const banner = screen.queryByText(/^Not responding/);
+  releaseRequests();
+
+  expect(banner).not.toBeNull();
+});
+
+test('the banner goes when a hanging connection answers again', async () => {
+  const device = await launchApp(await createMailroom());
+  await waitUntilCacheHolds(device, 'homeCounts');
+  await disableNetwork(device.services.firebase.firestore);
+  startApp(device);
+  await screen.findByText(/^Not responding/);
+
+  await enableNetwork(device.services.firebase.firestore);
+
+  await waitFor(() => expect(screen.queryByText(/^Not responding/)).not.toBeOnTheScreen());
 });
