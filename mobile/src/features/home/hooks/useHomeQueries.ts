@@ -2,8 +2,8 @@ import {getHomeCountsCallable} from '@postnook/domain/home/callables';
 import type {Batch} from '@postnook/domain/intake/batch';
 import {getCalendarDate} from '@postnook/domain/shared/time';
 import {useIsFocused} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {useIsFetching, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useRef, useState} from 'react';
 import {useMembership} from '@app/hooks/contexts';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
@@ -46,11 +46,14 @@ export function useHomeQueries() {
   const batchesQuery = useLiveQuery(['openBatches'], watchOpenBatches);
 
   const version = [eventsQuery.data?.[0]?.id, batchesQuery.data?.length, today, staleDays].join();
+  const invalidatedVersionRef = useRef<string>(null);
+  const isFetching = useIsFetching({queryKey: ['homeCounts']}) > 0;
+  // A running fetch finishes first. Restarting it at each change would show no counts while staff keep scanning.
   useEffect(() => {
-    // Invalidation alone lets a first fetch finish, and its counts may be from before the change.
-    void queryClient.cancelQueries({queryKey: ['homeCounts']});
+    if (isFetching || invalidatedVersionRef.current === version) return;
+    invalidatedVersionRef.current = version;
     void queryClient.invalidateQueries({queryKey: ['homeCounts']});
-  }, [queryClient, version]);
+  }, [queryClient, version, isFetching]);
 
   // Waiting for both listeners makes a launch fetch the counts once, and not again for each of their first values.
   const isVersionCurrent = Math.min(eventsQuery.updatedAt, batchesQuery.updatedAt) >= mountedAt;

@@ -1,6 +1,20 @@
 import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
 import {DAY_MS} from '@postnook/domain/shared/time';
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+
+/** Holds the response to the next getHomeCounts call. Resolves, once it has arrived, to the function that releases it. */
+function holdNextCounts() {
+  const sendRequest = fetch;
+  return new Promise(onHold => {
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+      const response = await sendRequest(url, options);
+      if (!response.url.endsWith('/getHomeCounts')) return response;
+      fetchSpy.mockRestore();
+      await new Promise(onHold);
+      return response;
+    });
+  });
+}
 
 test('the counts follow a change made on another phone', async () => {
   const mailroom = await createMailroom();
@@ -20,23 +34,17 @@ test('the counts follow a change made on another phone', async () => {
 test('the counts include a change made while they first load', async () => {
   const mailroom = await createMailroom();
   const item = await mailroom.addItem({status: 'awaiting_pickup', recipientId: (await mailroom.addRecipient()).id});
-  const sendRequest = fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch');
-  const firstRequest = new Promise(onRequest => {
-    fetchSpy.mockImplementation((url, options) => {
-      if (!String(url).endsWith('/getHomeCounts')) return sendRequest(url, options);
-      fetchSpy.mockRestore();
-      return new Promise(() => onRequest());
-    });
-  });
-  await launchApp(mailroom);
-  await firstRequest;
+  const heldCounts = holdNextCounts();
+  const device = await launchApp(mailroom);
+  const releaseCounts = await heldCounts;
 
   await mailroom.callAs(mailroom.admin.id, 'changeItems', {
     changeId: item.id,
     itemIds: [item.id],
     change: {action: 'hold', holdUntil: null},
   });
+  await waitFor(() => expect(device.services.storage.values.get('queryCache')).toContain('"kind":"hold"'));
+  releaseCounts();
 
   expect(await screen.findByRole('button', {name: 'Held: 1'})).toBeOnTheScreen();
 });
