@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 
 interface ConnectionState {
   isConnected: boolean;
-  /** False from a timeout until the next response. */
+  /** False from a timeout until a listener's next value. */
   isServerResponding: boolean;
 }
 

@@ -31,7 +31,8 @@ function useBannerContent(savedAt: number | undefined) {
   const waitingText = waitingCount > 0 ? t('common.connection.waiting', {count: waitingCount}) : null;
   const common = {waitingText, hasCaptures: captures.length > 0, note: null};
 
-  if (!isOnline || !isServerResponding) {
+  // Only a member has listeners, whose next value ends "Not responding".
+  if (!isOnline || (isMember && !isServerResponding)) {
     const state = t(isOnline ? 'common.connection.slow' : 'common.connection.offline');
     const time = savedAt || cacheSavedAt;
     const title = isMember && time ? t('common.connection.savedAt', {state, time: formatTimeAgo(time, now)}) : state;

@@ -148,7 +148,7 @@ test('offline, the app starts into its saved counts, says their age and disables
   startApp(device);
 
   expect(await screen.findByRole('button', {name: 'Awaiting notification: 1'})).toBeOnTheScreen();
-  expect(screen.getByText('Offline · saved just now')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · last synced just now')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Notify all'})).toBeDisabled();
 });
 
@@ -159,7 +159,7 @@ test('a connection that is up but hangs gets the saved data and a banner', async
 
   startApp(device);
 
-  expect(await screen.findByText(/^Not responding · saved/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not responding · last synced/)).toBeOnTheScreen();
   expect(screen.getByText('Harlow Commons')).toBeOnTheScreen();
 });
 
@@ -167,14 +167,16 @@ test('a connection that hangs after the launch keeps its banner', async () => {
   await launchApp(await createMailroom());
   await screen.findByRole('button', {name: 'Awaiting pickup: 0'});
   const releaseRequests = holdFirestoreRequests();
-  await press('Packages', 'tab');
-  await screen.findByText('This could not be loaded');
 
-  await press('Home', 'tab');
-  const banner = screen.queryByText(/^Not responding/);
-  releaseRequests();
+  try {
+    await press('Packages', 'tab');
+    await screen.findByText('This could not be loaded');
+    await press('Home', 'tab');
 
-  expect(banner).not.toBeNull();
+    expect(screen.getByText(/^Not responding/)).toBeOnTheScreen();
+  } finally {
+    releaseRequests();
+  }
 });
 
 test('the banner goes when a hanging connection answers again', async () => {

@@ -78,7 +78,7 @@ export const common = {
   connection: {
     offline: 'Offline',
     slow: 'Not responding',
-    savedAt: '{{state}} · saved {{time}}',
+    savedAt: '{{state}} · last synced {{time}}',
     changesPaused: 'Changes need a connection. Scanning still works.',
     uploading: 'Uploading photos',
     waiting: '{{count}} waiting',
