@@ -4,6 +4,8 @@ import {i18n} from '@app/i18n';
 import type {LocalAlerts} from '@app/services/services';
 
 const CHANNEL_ID = 'mailroom';
+/** Expo generates it from `monochromeImage`. Android would draw the default, opaque icon as a blank shape. */
+const STATUS_BAR_ICON = 'ic_launcher_monochrome';
 
 function getItemId(notification: Notification | undefined): string | null {
   const itemId = notification?.data?.itemId;
@@ -43,7 +45,7 @@ export function createNotifeeAlerts(): LocalAlerts {
         title: escapeText(title),
         body: escapeText(body),
         data: itemId ? {itemId} : {},
-        android: {channelId: CHANNEL_ID, pressAction: {id: 'default'}},
+        android: {channelId: CHANNEL_ID, smallIcon: STATUS_BAR_ICON, pressAction: {id: 'default'}},
       });
     },
     subscribeToPresses(onPress) {
