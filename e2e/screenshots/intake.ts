@@ -21,7 +21,7 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
   await capture(deniedPage, 'scan-permission');
   await deniedPage.close();
 
-  const page = await openApp(mailroom.staff);
+  const page = await openApp(mailroom.admin);
   await press(page, 'Scan packages');
   await press(page, 'Choose shelf');
   await capture(page, 'scan-shelf');
@@ -49,6 +49,10 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
   await capture(page, 'review-ready');
   await press(page, /^All/);
   await press(page, /Find someone else|Choose recipient/);
+  await page.locator('input:focus').waitFor();
+  await fillIn(page, 'Name, unit or business', 'Zoe');
+  await waitForText(page, 'Add a new recipient');
+  await capture(page, 'review-picker-no-results');
   await fillIn(page, 'Name, unit or business', 'ta');
   await capture(page, 'review-picker');
   await press(page, /^Tara Ebert/);

@@ -1,14 +1,16 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {searchRecipients} from '@postnook/domain/typeAhead/recipientIndex';
-import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {Avatar} from '@app/components/avatar';
 import {Column} from '@app/components/layout';
 import {ListRow} from '@app/components/list-row';
 import {SearchField} from '@app/components/search-field';
 import {Sheet, type SheetProps} from '@app/components/sheet';
+import type {TextFieldProps} from '@app/components/text-field';
 import {useRecipientIndex, useRoster} from '@app/hooks/useRoster';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
@@ -16,13 +18,12 @@ import {AddRecipientOffer} from './AddRecipientOffer';
 
 const MAX_RESULT_COUNT = 20;
 
-interface RecipientSearchProps {
+interface RecipientSearchProps extends Pick<TextFieldProps, 'inputRef'> {
   onSelect: (recipient: Recipient) => void;
   /** Also finds people who have moved out, whose packages may still be here. */
   includeArchived?: boolean;
   excludedId?: string;
-  autoFocus?: boolean;
-  /** Shows while the loaded roster gives no result. */
+  /** Shows when a search finds nobody, or the roster is empty. */
   emptyFooter?: ReactNode;
 }
 
@@ -31,7 +32,7 @@ export function RecipientSearch({
   onSelect,
   includeArchived,
   excludedId,
-  autoFocus,
+  inputRef,
   emptyFooter,
   children,
 }: PropsWithChildren<RecipientSearchProps>) {
@@ -49,6 +50,7 @@ export function RecipientSearch({
         : [],
     [index, query, includeArchived, excludedId],
   );
+  const isNobodyFound = isLoaded && recipients.length === 0 && (query !== '' || index.length === 0);
 
   function getEmptyText(): string {
     if (!isLoaded) return error ? getErrorMessage(error) : t('common.recipientSearch.loading');
@@ -62,7 +64,7 @@ export function RecipientSearch({
         placeholder={t('common.recipientSearch.placeholder')}
         value={text}
         onChangeText={setText}
-        autoFocus={autoFocus}
+        inputRef={inputRef}
       />
       <Column>
         {recipients.map(recipient => (
@@ -79,13 +81,13 @@ export function RecipientSearch({
         ))}
       </Column>
       {recipients.length === 0 && ((!query && children) || <AppText color="textSecondary">{getEmptyText()}</AppText>)}
-      {recipients.length === 0 && isLoaded && emptyFooter}
+      {isNobodyFound && emptyFooter}
     </Column>
   );
 }
 
 interface RecipientPickerSheetProps
-  extends Omit<SheetProps, 'isTall'>, Omit<RecipientSearchProps, 'autoFocus' | 'emptyFooter'> {
+  extends Omit<SheetProps, 'isTall' | 'onOpened'>, Omit<RecipientSearchProps, 'inputRef' | 'emptyFooter'> {
   /** Offers to add this item's addressee when nobody is found. */
   unmatchedItem?: Item;
 }
@@ -98,11 +100,14 @@ export function RecipientPickerSheet({
   unmatchedItem,
   ...searchProps
 }: PropsWithChildren<RecipientPickerSheetProps>) {
+  const inputRef = useRef<Pick<TextInput, 'focus'> | null | undefined>(null);
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={title} isTall>
+    <Sheet isVisible={isVisible} onClose={onClose} onOpened={() => inputRef.current?.focus()} title={title} isTall>
       <RecipientSearch
         {...searchProps}
-        autoFocus
+        inputRef={input => {
+          inputRef.current = input;
+        }}
         emptyFooter={unmatchedItem && <AddRecipientOffer item={unmatchedItem} onLeave={onClose} />}
         onSelect={recipient => {
           onClose();

@@ -6,7 +6,7 @@ import {TextField, type TextFieldProps} from '@app/components/text-field';
 
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchFieldProps extends Pick<TextFieldProps, 'autoFocus' | 'trailing' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<TextFieldProps, 'autoFocus' | 'inputRef' | 'trailing' | 'onSubmitEditing'> {
   /** Also the field's label for screen readers. */
   placeholder: string;
   value: string;

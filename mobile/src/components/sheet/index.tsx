@@ -29,6 +29,8 @@ export interface SheetProps {
   title: string;
   /** Takes the full height instead of its content's, for content that changes as the user types. */
   isTall?: boolean;
+  /** Called when the opening animation ends. A field that takes focus any earlier scrolls the title out of view. */
+  onOpened?: () => void;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -36,7 +38,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 /** The content is mounted only while the sheet shows, so its state starts afresh each time. */
-export function Sheet({isVisible, onClose, title, isTall = false, children}: PropsWithChildren<SheetProps>) {
+export function Sheet({isVisible, onClose, title, isTall = false, onOpened, children}: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
@@ -78,6 +80,7 @@ export function Sheet({isVisible, onClose, title, isTall = false, children}: Pro
   return (
     <BottomSheetModal
       ref={sheetRef}
+      onChange={snapPointIndex => snapPointIndex >= 0 && onOpened?.()}
       onDismiss={handleDismiss}
       stackBehavior="push"
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
