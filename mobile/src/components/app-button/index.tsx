@@ -16,10 +16,15 @@ const LABEL_COLORS = {
   dangerLink: 'error',
 } as const satisfies Record<string, ColorName>;
 
+type Variant = keyof typeof LABEL_COLORS;
+
+/** These turn grey when disabled instead of fading, because their label may say what is missing. */
+const FILLED_VARIANTS: Variant[] = ['primary', 'accent', 'danger'];
+
 export interface AppButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof LABEL_COLORS;
+  variant?: Variant;
   size?: 'regular' | 'compact';
   icon?: LucideIcon;
   iconColor?: ColorName;
@@ -43,7 +48,9 @@ export function AppButton({
   const {colors} = useTheme();
   const isOnline = useIsOnline();
   const isUnavailable = props.disabled === true || (props.requiresConnection === true && !isOnline);
-  const labelColor = LABEL_COLORS[variant];
+  const isFilled = FILLED_VARIANTS.includes(variant);
+  const labelColor = isUnavailable && isFilled ? 'textSecondary' : LABEL_COLORS[variant];
+  const unavailableStyle = isFilled ? styles.muted : styles.faded;
 
   return (
     <Touchable
@@ -51,7 +58,7 @@ export function AppButton({
       onPress={() => props.onPress()}
       disabled={isUnavailable || isLoading}
       aria-busy={isLoading}
-      style={[styles.base, styles[size], styles[variant], isUnavailable && styles.unavailable, props.style]}
+      style={[styles.base, styles[size], styles[variant], isUnavailable && unavailableStyle, props.style]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
       {!isLoading && Icon && <Icon size={18} color={colors[props.iconColor ?? labelColor]} style={styles.icon} />}

@@ -18,6 +18,7 @@ export const useStyles = createStylesHook(({colors}) => ({
   danger: {backgroundColor: colors.dangerFill},
   link: {},
   dangerLink: {},
-  unavailable: {opacity: 0.4},
+  muted: {backgroundColor: colors.muted, boxShadow: `inset 0 0 0 1px ${colors.border}`},
+  faded: {opacity: 0.4},
   icon: {flexShrink: 0},
 }));

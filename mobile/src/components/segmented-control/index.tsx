@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {Touchable} from '@app/components/touchable';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {useFontScale} from '@app/theme/useFontScale';
 import {useStyles} from './styles';
 
@@ -16,8 +17,9 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const fontScale = Math.min(useFontScale(), MAX_BAR_FONT_SCALE);
   // The segments are equal at the default font scale. Enlarged labels take the width that each needs, and then wrap.
-  const minWidth = `${Math.floor(99 / options.length / Math.max(1, useFontScale()))}%` as const;
+  const minWidth = `${Math.floor(99 / options.length / Math.max(1, fontScale))}%` as const;
   return (
     <View role="tablist" style={styles.track}>
       {options.map(option => {
@@ -32,7 +34,13 @@ export function SegmentedControl<Value extends string | number>({
             style={[styles.target, {minWidth}]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" weight="bold" align="center" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+              <AppText
+                variant="label"
+                weight="bold"
+                align="center"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -12,5 +12,6 @@ export const useStyles = createStylesHook(({colors}) => ({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.muted,
   },
+  longBadge: {paddingBottom: space.xxs},
   name: {marginTop: -space.xxs},
 }));

@@ -9,9 +9,12 @@ import {Thumbnail} from '@app/components/media-image';
 import {Pill} from '@app/components/pill';
 import {StatusPill} from '@app/components/status-pill';
 import {useRecipient} from '@app/hooks/useRoster';
+import {useFontScale} from '@app/theme/useFontScale';
 import {formatTimeAgo, formatTrackingSuffix, joinParts} from '@app/utils/format';
 
 const TRACKING_SUFFIX_LENGTH = 4;
+/** Above this font scale, the text needs the thumbnail's width. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.3;
 
 /** The lines that identify an item. `addressee` is set only for an item that is not `recipientId`'s own. */
 export function useItemText(item: Item, recipientId: string) {
@@ -36,12 +39,17 @@ interface ItemSummaryProps {
 export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSummaryProps) {
   const {t} = useTranslation();
   const {title, addressee, details} = useItemText(item, recipientId);
+  const hasThumbnail = useFontScale() <= MAX_THUMBNAIL_FONT_SCALE;
   const isHeld = !isStatusHidden && item.status === 'held';
   const isNotNotified = !isStatusHidden && item.status === 'awaiting_notification';
 
   return (
     <Column fill gap="xs">
-      <ItemHeading picture={<Thumbnail photoKey={item.photoKey} size={48} />} title={title} shelf={item.location}>
+      <ItemHeading
+        picture={hasThumbnail && <Thumbnail photoKey={item.photoKey} size={48} />}
+        title={title}
+        shelf={item.location}
+      >
         {addressee ? <AppText variant="label">{addressee}</AppText> : null}
         <AppText variant="label" color="textSecondary">
           {details}
