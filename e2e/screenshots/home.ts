@@ -31,10 +31,10 @@ const captureHome: Scenario = async ({createMailroom, openApp, capture, backend}
   await capture(page, 'home-today', 'Received');
   await capture(page, 'home-attention', 'Needs attention');
 
-  await page.getByText(organisation.name).scrollIntoViewIfNeeded();
   await page.context().setOffline(true);
   await waitForText(page, /^Offline/);
-  await capture(page, 'home-offline');
+  await capture(page, 'home-offline', organisation.name);
+  await capture(page, 'home-offline-scrolled', 'Needs attention');
 };
 
 export default captureHome;

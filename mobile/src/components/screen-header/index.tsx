@@ -14,12 +14,12 @@ import {useTheme} from '@app/theme/ThemeContext';
 import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {useStyles} from './styles';
 
-/** The navy gradient behind every header, reaching under the status bar. */
-export function HeaderBackground({children}: PropsWithChildren) {
+/** The navy gradient behind every header, reaching under the status bar unless `isBelowStatusBar` is set. */
+export function HeaderBackground({isBelowStatusBar, children}: PropsWithChildren<{isBelowStatusBar?: boolean}>) {
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
   return (
-    <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{paddingTop: top}}>
+    <LinearGradient colors={[colors.headerTop, colors.headerBottom]} style={{paddingTop: isBelowStatusBar ? 0 : top}}>
       {useIsFocused() && <StatusBar style="light" />}
       <DoodlePattern color={colors.onDark} opacity={0.08} />
       {children}

@@ -111,7 +111,7 @@ export function HomeHeader({hasError, ...props}: HomeHeaderProps & {hasError: bo
   const greeting = t(`home.greeting.${getPartOfDay(useNow())}`, {name: getFirstName(staffUser.displayName)});
 
   return (
-    <HeaderBackground>
+    <HeaderBackground isBelowStatusBar>
       <Column gap="sm" style={styles.header}>
         <Row gap="xxs">
           <Column fill>

@@ -5,5 +5,5 @@ export const useStyles = createStylesHook(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.page},
   content: {paddingTop: space.md},
   // The header scrolls away, and the light status bar needs a dark ground without it.
-  statusBarCover: {position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.headerTop},
+  statusBarCover: {backgroundColor: colors.headerTop},
 }));

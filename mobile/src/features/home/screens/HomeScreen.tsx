@@ -18,6 +18,9 @@ import {UnfinishedBatches} from '../components/UnfinishedBatches';
 import {useHomeQueries} from '../hooks/useHomeQueries';
 import {useStyles} from './HomeScreen.styles';
 
+/** The index of the connection banner's wrapper among the scroll view's children. */
+const BANNER_INDEX = 1;
+
 export function HomeScreen() {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -30,9 +33,12 @@ export function HomeScreen() {
 
   return (
     <View style={styles.screen}>
-      <ScrollView bounces={false}>
+      <View style={[styles.statusBarCover, {height: top}]} />
+      <ScrollView bounces={false} stickyHeaderIndices={[BANNER_INDEX]}>
         <HomeHeader counts={counts} batchId={batches[0]?.id} hasError={countsQuery.error !== null} />
-        <ConnectionBanner savedAt={countsQuery.updatedAt} />
+        <View>
+          <ConnectionBanner savedAt={countsQuery.updatedAt} />
+        </View>
         <Column gap="md" style={[styles.content, contentStyle]}>
           {hasNoHistory && isAdmin && <SetupChecklist />}
           <Column gap="sm">
@@ -55,7 +61,6 @@ export function HomeScreen() {
           )}
         </Column>
       </ScrollView>
-      <View style={[styles.statusBarCover, {height: top}]} />
     </View>
   );
 }

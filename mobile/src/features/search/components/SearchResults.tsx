@@ -7,7 +7,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
-import {EmptyState} from '@app/components/empty-state';
+import {EmptyState, ErrorState} from '@app/components/empty-state';
 import {Column} from '@app/components/layout';
 import {Notice} from '@app/components/notice';
 import {SkeletonList} from '@app/components/skeleton';
@@ -33,6 +33,7 @@ function ResultsFooter({query, onChange, result}: SearchResultsProps & {result: 
   const {timeZone} = useMembership().organisation;
   const {items, searchedBackTo, error} = result;
   if (!items) return <SkeletonList rowCount={4} />;
+  if (error && items.length === 0) return <ErrorState error={error} onRetry={result.retry} isCompact />;
 
   const searchAllAction = {label: t('search.noResults.searchAll'), onPress: () => onChange({mode: 'all'})};
   return (
@@ -52,7 +53,7 @@ function ResultsFooter({query, onChange, result}: SearchResultsProps & {result: 
           />
         </>
       )}
-      {searchedBackTo === null && items.length === 0 && !error && (
+      {searchedBackTo === null && items.length === 0 && (
         <EmptyState
           icon={PackageSearch}
           title={t('search.noResults.title', {text: query.text})}
@@ -86,10 +87,11 @@ export function SearchResults({query, onChange}: SearchResultsProps) {
     [recipientIndex, query],
   );
 
+  const isErrorStateShown = result.error !== null && result.items?.length === 0;
   const header = (
     <Column gap="xs" style={{paddingBottom: space.xs}}>
       <PeopleCard people={people} />
-      {result.isSavedOnly && (
+      {result.isSavedOnly && !isErrorStateShown && (
         <Notice
           tone="warning"
           icon={CloudOff}
