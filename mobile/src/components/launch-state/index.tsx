@@ -1,12 +1,12 @@
-import {StatusBar} from 'expo-status-bar';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {AppButton} from '@app/components/app-button';
 import {BrandLogo} from '@app/components/brand-logo';
 import {ErrorState} from '@app/components/empty-state';
+import {Column} from '@app/components/layout';
+import {PlainPage} from '@app/components/plain-page';
 import {WaitingPhotosNotice} from '@app/components/waiting-photos-notice';
 import {useTheme} from '@app/theme/ThemeContext';
-import {useStyles} from './styles';
 
 interface LaunchStateProps {
   error: Error | null;
@@ -16,25 +16,23 @@ interface LaunchStateProps {
 
 /** Fills the screen while the account loads, or says why it could not. */
 export function LaunchState({error, onRetry, onSignOut}: LaunchStateProps) {
-  const styles = useStyles();
-  const {colors, isDark} = useTheme();
+  const {colors} = useTheme();
   const {t} = useTranslation();
   return (
-    <View style={styles.page}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+    <PlainPage>
       {error ? (
         <ErrorState error={error} onRetry={onRetry}>
           <WaitingPhotosNotice />
           <AppButton label={t('common.signOut')} variant="link" onPress={onSignOut} />
         </ErrorState>
       ) : (
-        <>
+        <Column fill align="center" justify="center" gap="lg">
           <BrandLogo />
           <View accessible role="progressbar" aria-label={t('common.loading')}>
             <ActivityIndicator color={colors.accentText} />
           </View>
-        </>
+        </Column>
       )}
-    </View>
+    </PlainPage>
   );
 }
