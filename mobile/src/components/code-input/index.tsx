@@ -49,6 +49,7 @@ export function CodeInput({
       textInputProps={{
         'aria-label': label,
         keyboardAppearance: isDark ? 'dark' : 'light',
+        style: styles.hiddenInput,
         maxLength: MAX_PASTE_LENGTH,
         onChangeText: text => inputRef.current?.setValue(text.replace(/\D/g, '')),
       }}

@@ -13,5 +13,7 @@ export const useStyles = createStylesHook(({colors}) => ({
   focused: {borderWidth: 2},
   invalid: {borderColor: colors.error},
   disabled: {backgroundColor: colors.muted},
+  // The library's values for iOS. On Android it sets an opacity of 0, and TalkBack skips such a view.
+  hiddenInput: {opacity: 0.02, color: 'transparent'},
   digit: {...typeScale.heading, fontFamily: fontFamily.bold, color: colors.text},
 }));

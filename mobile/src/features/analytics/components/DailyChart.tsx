@@ -64,7 +64,8 @@ export function DailyChart({days}: Pick<Analytics, 'days'>) {
         <Column fill gap="xxs">
           <View
             accessible
-            role="slider"
+            // On iOS, role="slider" does not set the Adjustable trait that VoiceOver's swipes need.
+            accessibilityRole="adjustable"
             aria-label={t('analytics.chart')}
             aria-valuetext={selectedText}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
