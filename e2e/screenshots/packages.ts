@@ -147,7 +147,7 @@ async function captureDetail({capture}: ScenarioTools, page: Page): Promise<void
   for (const [rowName, text, name] of [
     [/^Conor/, 'The e-mail was not delivered', 'item-email-failed'],
     [/^María/, 'Open request: Forward', 'item-request'],
-    [/^C\. Keefe/, 'Could it be for', 'item-unmatched'],
+    [/^C\. Keefe/, 'Possible recipients', 'item-unmatched'],
     [/^Leila/, 'Collected by Leila Friesen', 'item-proof'],
   ] as const) {
     await press(page, rowName);
@@ -167,6 +167,12 @@ const capturePackages: Scenario = async tools => {
   await addPackages(mailroom);
   await captureList(tools, page);
   await captureDetail(tools, page);
+
+  const adminPage = await tools.openApp(mailroom.admin);
+  await press(adminPage, 'Packages', 'tab');
+  await press(adminPage, /^Conor/);
+  await waitForText(adminPage, 'Edit address');
+  await tools.capture(adminPage, 'item-email-failed-admin');
 };
 
 export default capturePackages;

@@ -203,6 +203,7 @@ test("an admin adds an unknown addressee from the review, starting from the labe
   await scanLabels(mailroom, buildLabel('Ana Ruiz', {unitRaw: {value: '4B', confidence: 0.98}}));
   await press('Done');
   await press('Choose recipient');
+  await fillIn('Name, unit or business', 'Ana');
 
   await press('Add a new recipient');
   await fillIn('E-mail', 'ana@example.com');
@@ -216,8 +217,36 @@ test('staff are told that an admin adds an unknown addressee', async () => {
   await launchApp(mailroom);
   await scanLabels(mailroom, buildLabel('Ana Ruiz'));
   await press('Done');
+  await press('Choose recipient');
+
+  await fillIn('Name, unit or business', 'Ana');
+
+  expect(await screen.findByText(/^Someone new\?/)).toBeOnTheScreen();
+});
+
+test('the picker does not offer to add a recipient before a search', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({name: 'Leo Park'});
+  await launchApp(mailroom, mailroom.admin);
+  await scanLabels(mailroom, buildLabel('Ana Ruiz'));
+  await press('Done');
 
   await press('Choose recipient');
 
-  expect(await screen.findByText(/^Someone new\?/)).toBeOnTheScreen();
+  await screen.findByLabelText('Name, unit or business');
+  expect(screen.queryByText('Add a new recipient')).not.toBeOnTheScreen();
+});
+
+test("a suggestion says when it has the label's unit", async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({name: 'Tara Ebert', unit: '2109'});
+  await mailroom.addRecipient({name: 'Tariq Evert', unit: '804'});
+  await launchApp(mailroom);
+  await scanLabels(mailroom, buildLabel('Tariq Ebert', {unitRaw: {value: 'Apt 2109', confidence: 0.98}}));
+
+  await press('Done');
+
+  const subtitles = await screen.findAllByText(/% match$/);
+  expect(subtitles[0]).toHaveTextContent(/^Same unit \(2109\)/);
+  expect(subtitles[1]).toHaveTextContent(/^Unit 804/);
 });

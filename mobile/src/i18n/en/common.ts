@@ -116,7 +116,13 @@ export const common = {
     add: 'Add a new recipient',
     askAdmin: 'Someone new? The package waits in Unmatched until an admin adds them.',
   },
-  suggestion: {choose: 'Choose', chooseName: 'Choose {{name}}', score: '{{percent}} match'},
+  openLabelPhoto: 'Open the photo of the label',
+  suggestion: {
+    choose: 'Choose',
+    chooseName: 'Choose {{name}}',
+    score: '{{percent}} match',
+    sameUnit: 'Same unit ({{unit}})',
+  },
   shelfPicker: {
     title: 'Choose a shelf',
     none: 'No shelf',

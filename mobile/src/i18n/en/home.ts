@@ -44,7 +44,7 @@ export const home = {
     stale: '{{count, number}} waiting over {{days}}',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    staleHint: 'Each gets one reminder by e-mail',
+    staleHint: 'Each gets one reminder',
     none: 'Nothing needs you',
     noneHint: 'Unmatched, overdue and failed packages show here',
   },

@@ -84,7 +84,6 @@ export const intake = {
     perishableHint: 'Flagged on Home after a day',
     notes: 'Notes',
     label: 'Label',
-    viewPhoto: 'View the photo',
     nothingEntered: 'Choose a recipient, or enter the label’s name or tracking number.',
     remove: 'Remove package',
     removeTitle: 'Remove this package?',

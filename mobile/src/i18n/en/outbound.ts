@@ -26,7 +26,6 @@ export const outbound = {
     seeUploads: 'See waiting photos',
     enterManually: 'Enter details manually',
     unreadable: 'The label could not be read.',
-    zoom: 'Zoom in on the label',
     removedTitle: 'Draft removed',
     removedMessage: '{{name}} removed it. Nobody was e-mailed.',
     photoDiscarded: 'Its photo was discarded before it uploaded.',

@@ -11,7 +11,7 @@ export const support = {
     setUpSubject: 'Set up my account',
     intro: 'Write to us at any hour',
     introMessage: 'We answer by e-mail, and you get a reference number straight away.',
-    replyTo: 'We will answer to {{email}}.',
+    replyTo: 'We will reply to {{email}}.',
     email: 'Your e-mail',
     subject: 'Subject',
     message: 'Message',

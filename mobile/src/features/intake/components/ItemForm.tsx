@@ -54,7 +54,12 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
         />
         {!recipientId &&
           item.suggestions.map(suggestion => (
-            <SuggestionRow key={suggestion.recipientId} suggestion={suggestion} onChoose={chooseRecipient} />
+            <SuggestionRow
+              key={suggestion.recipientId}
+              item={item}
+              suggestion={suggestion}
+              onChoose={chooseRecipient}
+            />
           ))}
         {isInbound && isChanged && recipient && labelName && canSaveAlias(labelName, recipient) ? (
           <ToggleRow

@@ -37,6 +37,7 @@ export function RecipientChoices({item, onChoose}: {item: Item; onChoose: () => 
         {item.suggestions.map(suggestion => (
           <SuggestionRow
             key={suggestion.recipientId}
+            item={item}
             suggestion={suggestion}
             isLoading={suggestion.recipientId === pendingId}
             onChoose={chooseRecipient}

@@ -1,7 +1,6 @@
 import {updateItemCallable} from '@postnook/domain/intake/callables';
 import type {Item} from '@postnook/domain/items/item';
 import {isActionAllowed, isClosedStatus} from '@postnook/domain/items/status';
-import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
@@ -9,12 +8,11 @@ import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
 import {ConfirmSheet} from '@app/components/confirm-sheet';
 import {ErrorState} from '@app/components/empty-state';
-import {MediaImage} from '@app/components/media-image';
+import {LabelPhoto} from '@app/components/label-photo';
 import {Notice} from '@app/components/notice';
 import {Screen} from '@app/components/screen';
 import {SkeletonList} from '@app/components/skeleton';
 import {FieldError} from '@app/components/text-field';
-import {Touchable} from '@app/components/touchable';
 import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useItemQuery} from '@app/hooks/useItemQuery';
@@ -23,16 +21,12 @@ import {ItemForm} from '../components/ItemForm';
 import {useItemForm} from '../hooks/useItemForm';
 import {useRemoveEntryMutation} from '../hooks/useRemoveEntryMutation';
 
-const PHOTO_STYLE = {height: 200};
-
 function ItemEditor({item}: {item: Item}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {form, isDirty, getEnteredDetails} = useItemForm(item);
   const updateItem = useCallableMutation(updateItemCallable);
   const removeEntry = useRemoveEntryMutation();
   const [isRemoveVisible, setIsRemoveVisible] = useState(false);
-  const {photoKey} = item;
   const isClosed = isClosedStatus(item.status) && removeEntry.isIdle;
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
 
@@ -58,11 +52,7 @@ function ItemEditor({item}: {item: Item}) {
         </>
       }
     >
-      {photoKey && (
-        <Touchable label={t('intake.edit.viewPhoto')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
-          <MediaImage mediaKey={photoKey} contentPosition="top" style={PHOTO_STYLE} />
-        </Touchable>
-      )}
+      {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
       <ItemForm form={form} item={item} />
       {isActionAllowed(item.status, 'remove') && (
         <AppButton

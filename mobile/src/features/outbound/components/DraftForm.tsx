@@ -1,15 +1,13 @@
 import type {Item} from '@postnook/domain/items/item';
-import {useNavigation} from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/app-button';
+import {LabelPhoto} from '@app/components/label-photo';
 import {Row} from '@app/components/layout';
-import {MediaImage} from '@app/components/media-image';
 import {Notice} from '@app/components/notice';
 import {Screen} from '@app/components/screen';
 import {Section} from '@app/components/section';
-import {Touchable} from '@app/components/touchable';
 import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
 import {ItemFieldsForm} from '@app/features/intake/components/ItemFieldsForm';
 import {useDraftForm} from '../hooks/useDraftForm';
@@ -20,9 +18,7 @@ import {useStyles} from './styles';
 export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {control, isDirty, isSaving, isSaved, isSending, saveDraft, markSent} = useDraftForm(item);
-  const {photoKey} = item;
 
   const footer = (
     <Row gap="xs" wrap>
@@ -54,11 +50,7 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
       savedAt={savedAt}
       footer={footer}
     >
-      {photoKey && (
-        <Touchable label={t('outbound.review.zoom')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
-          <MediaImage mediaKey={photoKey} contentPosition={{top: '30%'}} style={styles.photo} />
-        </Touchable>
-      )}
+      {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
       {item.extractionStatus === 'failed' && (
         <Notice
           tone="warning"

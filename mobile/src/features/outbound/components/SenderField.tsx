@@ -47,7 +47,7 @@ export function SenderField({item, control}: {item: Item; control: DraftFormCont
       ) : (
         <ListCard>
           {item.suggestions.map(suggestion => (
-            <SuggestionRow key={suggestion.recipientId} suggestion={suggestion} onChoose={chooseSender} />
+            <SuggestionRow key={suggestion.recipientId} item={item} suggestion={suggestion} onChoose={chooseSender} />
           ))}
           <ListRow
             leading={<IconTile icon={UserSearch} tone="accent" />}

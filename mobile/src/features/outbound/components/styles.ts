@@ -1,8 +1,7 @@
 import {createStylesHook} from '@app/theme/createStylesHook';
-import {MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
+import {MIN_TOUCH_SIZE, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(() => ({
   cameraAction: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs, minHeight: MIN_TOUCH_SIZE},
-  photo: {height: 180, borderRadius: radius.card},
   footerButton: {flexGrow: 1, minWidth: '48%', paddingHorizontal: space.xs},
 }));

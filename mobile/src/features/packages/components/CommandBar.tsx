@@ -14,7 +14,7 @@ import {COMMAND_ICONS} from './commandIcons';
 
 const DESTRUCTIVE_COMMANDS: ItemCommand[] = ['return_to_sender', 'discard', 'remove'];
 /** On a small phone, these labels are too long to share the row with two other buttons. */
-const WIDE_COMMANDS: ItemCommand[] = ['tell_in_person', 'release'];
+const WIDE_COMMANDS: ItemCommand[] = ['tell_in_person', 'release', 'move'];
 
 /** The commands that the item allows: the main one, one or two beside More, and the rest in a sheet. */
 export function CommandBar({item, commands}: {item: Item; commands: ItemCommands}) {

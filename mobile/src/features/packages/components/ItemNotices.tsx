@@ -5,6 +5,7 @@ import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Copy from 'lucide-react-native/icons/copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailX from 'lucide-react-native/icons/mail-x';
+import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {AppButton, type AppButtonProps} from '@app/components/app-button';
 import {AppText} from '@app/components/app-text';
@@ -31,29 +32,44 @@ function NoticeButton(props: AppButtonProps) {
   );
 }
 
+function getAdviceKey({reason, willRetry}: EmailFailure, isAdmin: boolean) {
+  if (willRetry) return 'willRetry';
+  if (reason !== 'rejected') return 'resendLater';
+  return isAdmin ? 'checkAddress' : 'askAdmin';
+}
+
 function EmailFailureNotice({item, commands, failure}: ItemNoticesProps & {failure: EmailFailure}) {
   const {t} = useTranslation();
-  const address = useRecipient(item.recipientId)?.email ?? t('packages.failure.theRecipient');
+  const navigation = useNavigation();
+  const {isAdmin} = useMembership();
+  const recipient = useRecipient(item.recipientId);
+  const address = recipient?.email ?? t('packages.failure.theRecipient');
   const reason = t(`packages.failure.${failure.reason}`, {address});
+  const advice = t(`packages.failure.${getAdviceKey(failure, isAdmin)}`);
   return (
-    <Notice
-      tone="danger"
-      icon={MailX}
-      title={t('packages.failure.title')}
-      message={`${reason} ${t(failure.willRetry ? 'packages.failure.willRetry' : 'packages.failure.final')}`}
-    >
+    <Notice tone="danger" icon={MailX} title={t('packages.failure.title')} message={`${reason} ${advice}`}>
       {failure.serverReply ? (
         <AppText variant="caption" tone="danger" selectable>
           {t('packages.failure.reply', {reply: failure.serverReply})}
         </AppText>
       ) : null}
-      <NoticeButton
-        label={t('packages.commands.resend')}
-        icon={COMMAND_ICONS.resend}
-        requiresConnection
-        isLoading={commands.pendingCommand === 'resend'}
-        onPress={() => commands.runCommand('resend')}
-      />
+      <Row wrap style={{columnGap: space.xs}}>
+        {isAdmin && recipient && failure.reason === 'rejected' && (
+          <NoticeButton
+            label={t('packages.failure.editAddress')}
+            icon={Pencil}
+            requiresConnection
+            onPress={() => navigation.navigate('RecipientForm', {recipientId: recipient.id})}
+          />
+        )}
+        <NoticeButton
+          label={t('packages.commands.resend')}
+          icon={COMMAND_ICONS.resend}
+          requiresConnection
+          isLoading={commands.pendingCommand === 'resend'}
+          onPress={() => commands.runCommand('resend')}
+        />
+      </Row>
     </Notice>
   );
 }

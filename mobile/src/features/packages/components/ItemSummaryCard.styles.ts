@@ -3,21 +3,13 @@ import {radius, space} from '@app/theme/tokens';
 
 export const PHOTO_HEIGHT = 160;
 
-export const useStyles = createStylesHook(({colors}) => ({
+export const useStyles = createStylesHook(() => ({
   card: {padding: 0, gap: 0},
   photo: {
     height: PHOTO_HEIGHT,
     borderRadius: 0,
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
-  },
-  zoomBadge: {
-    position: 'absolute',
-    right: space.xs,
-    bottom: space.xs,
-    padding: space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.cameraScrim,
   },
   body: {padding: 14},
   pills: {marginTop: space.xxs},

@@ -1,18 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import type {LabelFieldName} from '@postnook/domain/labels/labelFields';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/app-text';
 import {Card, Divider} from '@app/components/card';
+import {LabelPhoto} from '@app/components/label-photo';
 import {Column, Row, TextColumn} from '@app/components/layout';
-import {MediaImage} from '@app/components/media-image';
 import {ShelfBadge} from '@app/components/shelf-badge';
-import {Touchable} from '@app/components/touchable';
 import {useRecipient} from '@app/hooks/useRoster';
-import {useTheme} from '@app/theme/ThemeContext';
 import {joinParts} from '@app/utils/format';
 import {useItemTitle} from '@app/components/item-row/useItemTitle';
 import {ItemPills} from '@app/components/item-row/ItemPills';
@@ -33,21 +29,6 @@ const LABEL_FIELDS: LabelFieldName[] = [
 /** A tracking number shows in groups of four, which are easier to compare with the label. */
 function formatField(item: Item, field: LabelFieldName): string | null | undefined {
   return field === 'trackingNumber' ? item.trackingNumber?.match(/.{1,4}/g)?.join(' ') : item[field];
-}
-
-function LabelPhoto({photoKey}: {photoKey: string}) {
-  const styles = useStyles();
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  const navigation = useNavigation();
-  return (
-    <Touchable label={t('packages.detail.openPhoto')} onPress={() => navigation.navigate('PhotoViewer', {photoKey})}>
-      <MediaImage mediaKey={photoKey} contentPosition={{top: '30%'}} style={styles.photo} />
-      <View style={styles.zoomBadge}>
-        <Maximize2 size={16} color={colors.onDark} />
-      </View>
-    </Touchable>
-  );
 }
 
 export function ItemSummaryCard({item}: {item: Item}) {
@@ -74,7 +55,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
 
   return (
     <Card style={styles.card}>
-      {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
+      {item.photoKey && <LabelPhoto photoKey={item.photoKey} style={styles.photo} />}
       <Column gap="sm" style={styles.body}>
         <Row gap="sm" wrap>
           <TextColumn>

@@ -2,12 +2,17 @@ import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testin
 import {getCalendarDate} from '@postnook/domain/shared/time';
 import {screen} from '@testing-library/react-native';
 
+const REJECTED_EMAIL_FIELDS = {
+  status: 'awaiting_notification',
+  emailFailure: {reason: 'rejected', serverReply: null, willRetry: false, at: 0},
+};
+
 /** Stores a package for Ana Ruiz, and opens its detail from the list. */
-async function openItem(fields) {
+async function openItem(fields, role: 'staff' | 'admin' = 'staff') {
   const mailroom = await createMailroom({timeZone: 'Pacific/Auckland'});
   const recipient = await mailroom.addRecipient({name: 'Ana Ruiz'});
   const item = await mailroom.addItem({recipientId: recipient.id, ...fields});
-  const device = await launchApp(mailroom);
+  const device = await launchApp(mailroom, mailroom[role]);
   await press('Packages', 'tab');
   await press(/^Status/);
   await press('Any status');
@@ -84,6 +89,25 @@ test('a failed e-mail shows its reason, and Resend delivers it', async () => {
   expect(await mailroom.getEmails()).toMatchObject([{address: recipient.email}]);
 });
 
+test('an admin corrects a refused address from the notice, and Resend uses it', async () => {
+  const {mailroom} = await openItem(REJECTED_EMAIL_FIELDS, 'admin');
+  await press('Edit address');
+  await fillIn('E-mail', 'ana.ruiz@example.com');
+  await press('Save');
+
+  await press('Resend');
+
+  await screen.findByRole('button', {name: 'Record pickup'});
+  expect(await mailroom.getEmails()).toContainEqual(expect.objectContaining({address: 'ana.ruiz@example.com'}));
+});
+
+test('staff are told to ask an admin about a refused address', async () => {
+  await openItem(REJECTED_EMAIL_FIELDS);
+
+  expect(await screen.findByText(/Ask an admin to check the address/)).toBeOnTheScreen();
+  expect(screen.queryByText('Edit address')).not.toBeOnTheScreen();
+});
+
 test('changing the recipient makes the package await notification again', async () => {
   const {mailroom, item} = await openItem({status: 'awaiting_pickup'});
   const newRecipient = await mailroom.addRecipient({name: 'Leo Park'});
@@ -114,5 +138,5 @@ test('offline, status changes are blocked', async () => {
 
   await device.setOnline(false);
 
-  expect(await screen.findByRole('button', {name: 'Release', disabled: true})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'End hold', disabled: true})).toBeOnTheScreen();
 });

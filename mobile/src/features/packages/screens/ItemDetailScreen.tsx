@@ -53,6 +53,7 @@ function ItemDetail({item, savedAt}: {item: Item; savedAt: number}) {
             {item.suggestions.map(suggestion => (
               <SuggestionRow
                 key={suggestion.recipientId}
+                item={item}
                 suggestion={suggestion}
                 isLoading={commands.pendingCommand === 'set_recipient'}
                 onChoose={commands.setRecipient}

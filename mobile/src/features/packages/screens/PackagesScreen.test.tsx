@@ -55,7 +55,7 @@ test.each([
   [/^Status/, 'Any status', 'button', ['Ana', 'Ben', 'Cy', 'Dee', 'Eve']],
   [/^Status/, 'Removed', 'button', ['Fay']],
   [/^Status/, 'Waiting over 7 days', 'button', ['Ana']],
-  [/^Status/, 'Failed e-mail', 'button', ['Ben']],
+  [/^Status/, 'E-mail failed', 'button', ['Ben']],
   [/^Status/, 'Perishable, over a day', 'button', ['Cy']],
   [/^Direction/, 'Outbound', 'radio', ['Dee']],
   [/^Date received/, '7 days', 'button', ['Ben', 'Cy', 'Dee']],
