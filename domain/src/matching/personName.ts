@@ -2,7 +2,7 @@ import {splitWords} from '../text/normalize';
 
 /** The words that precede or join names, as in "Mr and Mrs". */
 export const TITLES = new Set('mr mrs ms miss mx dr prof professor rev sir sgt capt pvt lt mme and'.split(' '));
-const GENERATIONS = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
+export const GENERATIONS = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
 const QUALIFICATIONS = new Set(['phd', 'md', 'dds', 'esq', 'cpa', 'mba', 'rn']);
 const PARTICLES = new Set(
   'al bin da das de del della den der di dos du el la las le los mac mc st ten ter van von'.split(' '),

@@ -29,6 +29,7 @@ describe('the name', () => {
     ['a company on the same line', ['Sable Labs ATTN Ana Ruiz']],
     ['a one-word company above "c/o"', ['Quillex', 'c/o Ana Ruiz']],
     ['a job after a comma', ['Ana Ruiz, Office Manager']],
+    ['a job that starts with "Sr."', ['Ana Ruiz - Sr. Analyst']],
     ['a department after a dash', ['Ana Ruiz - Marketing']],
     ['a company after a slash', ['Ana Ruiz / Sable Labs']],
     ['a note in parentheses', ['Ana Ruiz (Biology)']],
@@ -66,8 +67,66 @@ describe('the name', () => {
   test.each([
     ['Zhanerke Nurlanova', 'c/o Leo Park'],
     ['Lowell Ryjikh', 'Morgan Stanley'],
+    ['Li Wu', 'John Smith'],
+    ['Li Wu', 'Prof. Leo Park'],
+    ['Ana Maria de la Cruz', 'c/o Leo Park'],
+    ['Maria del Carmen Garcia Lopez', 'c/o Leo Park'],
   ])('is %s, although the line below it, "%s", is more familiar', (name, nextLine) => {
     expect(parseAddressee([name, nextLine, STREET, LOCALITY]).recipientNameRaw?.value).toBe(name);
+  });
+
+  test.each([
+    ['Sarah Hall and John Smith', 'Sarah Hall'],
+    ['Xu Yi (Amy Chen)', 'Xu Yi'],
+  ])('is the first of the two people in "%s"', (text, expected) => {
+    expect(parseAddressee([text, STREET, LOCALITY]).recipientNameRaw?.value).toBe(expected);
+  });
+
+  test.each([
+    'John Smith (Jr.)',
+    'John Smith - Jr.',
+    'John Smith/Jr.',
+    'John Smith, Jr.',
+    'John Smith, Jr., Sable Labs',
+    'John Smith (Jr.) and Leo Park',
+  ])('keeps the generation of "%s"', text => {
+    expect(parseAddressee([text, STREET, LOCALITY]).recipientNameRaw?.value).toBe('John Smith, Jr.');
+  });
+
+  test.each([
+    ['a surname that is a building word', 'Sarah Hall', 'John Smith'],
+    ['an unfamiliar name', 'Quillex Nimbara', 'John Smith'],
+    ['a name of five words', 'Juan Carlos Maria Garcia Lopez', 'c/o Leo Park'],
+    ['a surname that is a department word', 'Maria Sales', 'c/o Leo Park'],
+    ['a surname that is an organisation word', 'Eva Plaza', 'John Smith'],
+    ['a name with a job and no comma', 'Ana Ruiz Director', 'John Smith'],
+    ['a couple', 'Ana & Leo Ruiz', 'c/o John Smith'],
+    ['a given name alone', 'Sarah', 'c/o Leo Park'],
+    ['a name without its space', 'SARAHHALL', 'JOHN SMITH'],
+    ['a name with a reference', 'Ana Ruiz A881234B', 'c/o Leo Park'],
+    ['a name and a company with no separator', 'Ana Ruiz Lumen Labs', 'c/o Leo Park'],
+    ['a title and a surname that is an organisation word', 'Dr. Plaza', 'c/o Leo Park'],
+  ])('is too uncertain to match below %s', (_description, ...nameLines) => {
+    expect(parseAddressee([...nameLines, STREET, LOCALITY]).recipientNameRaw?.confidence).toBe(0.2);
+  });
+
+  test('is too uncertain to match when it could be a building above an unfamiliar name', () => {
+    expect(parseAddressee(['Baker Hall', 'Quillex Nimbara', STREET, LOCALITY]).recipientNameRaw?.confidence).toBe(0.2);
+  });
+
+  test.each([
+    ['Lumen Labs', 'Ana Ruiz'],
+    ['Lumen Labs', 'c/o Ana Ruiz'],
+    ['Quillex', 'Ana Ruiz'],
+    ['AT&T', 'Ana Ruiz'],
+    ['Dept of Chemistry', 'Ana Ruiz'],
+    ['REF: 88123', 'Ana Ruiz'],
+    ['Baker Hall', 'ATTN: Ana Ruiz'],
+  ])('keeps its confidence in "%s" / "%s"', (...nameLines) => {
+    expect(parseAddressee([...nameLines, STREET, LOCALITY]).recipientNameRaw).toEqual({
+      value: 'Ana Ruiz',
+      confidence: 0.98,
+    });
   });
 
   test('is absent when the label addresses only a business', () => {

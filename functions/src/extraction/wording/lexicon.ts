@@ -22,6 +22,11 @@ export function isKnownFullName(text: string): boolean {
   return words.length >= 2 && words.length <= 3 && words.every(word => word.length > 2 && isKnownName(word));
 }
 
+/** Tells whether `word` is two known names with the space between them lost, as in "SARAHHALL". */
+export function isUnspacedFullName(word: string): boolean {
+  return [...word].some((_letter, index) => isKnownFullName(`${word.slice(0, index)} ${word.slice(index)}`));
+}
+
 /** Returns the natural logarithm of how much likelier `word` is in an address than arbitrary characters are. */
 export function scoreWord(word: string): number {
   if (/^\d*$/.test(word)) return 0;

@@ -1,4 +1,4 @@
-import {TITLES} from '@postnook/domain/matching/personName';
+import {GENERATIONS, TITLES} from '@postnook/domain/matching/personName';
 import {splitWords} from '@postnook/domain/text/normalize';
 import {countDigits} from './addressLines';
 import {restoreLetters} from './confusions';
@@ -8,8 +8,15 @@ const CARE_OF_PREFIX = /^(C ?[/|1I] ?[O0](?![a-z]{2})|C\/[O0]|CL[O0](?= )|CARE O
 const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|C[L1][O0] |ATTN)/i;
 const NAME_CAPTION = /^(NAME|CONTACT) ?: ?/i;
 const TITLE = new RegExp(`^((${[...TITLES].join('|')})[. &]+)+(?=\\S)`, 'i');
-/** Two or more words, a separator, and the rest of the line. */
-const SEPARATED_PARTS = /^(\S+ \S.*?)( ?[,/&]| \((?=[^)]*\)?$)| -|- | and )(.+?)\)?$/i;
+/** "Jr." or "III" at the end of a name, and not the "Sr." of "Sr. Analyst". */
+const GENERATION = `((?:${[...GENERATIONS].join('|')})\\.?)\\)?(?= ?(?:$|[,/&(-])| and )`;
+const SEPARATED_GENERATION = new RegExp(` ?[,/(-] ?${GENERATION}`, 'i');
+const SEPARATOR = ' ?[,/&]| \\((?=[^)]*\\)?$)| -|- | and ';
+/** Two or more words, a separator that no generation follows, and the rest of the line. */
+const SEPARATED_PARTS = new RegExp(
+  `^(?<first>\\S+ \\S.*?)(?<separator>${SEPARATOR})(?! ?${GENERATION})(?<rest>.+?)\\)?$`,
+  'i',
+);
 const OCCUPANT =
   /(\bOR ?)?(CURRENT ?(OCCUPANT|RESIDENT)|POSTAL ?CUSTOMER)|\bOR ?(OCCUPANT|RESIDENT)|^(OCCUPANT|RESIDENT)$/i;
 const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el|and|of|y';
@@ -40,6 +47,8 @@ const ORGANISATION_WORDS = new Set(
     'bv ltda oy pty sarl srl'
   ).split(' '),
 );
+/** The `ORGANISATION_WORDS` that are also surnames. */
+const SURNAME_ENDING = / (bank|plaza|press|towers)$/i;
 /** OCR loses and adds spaces, so a word this long also counts as the last letters of a line. */
 const MIN_SUFFIX_LENGTH = 7;
 
@@ -67,6 +76,12 @@ function classifyName(name: string): NameKind {
     return otherText.length <= 1 || /\b(dept|department)/i.test(name) ? 'department' : 'organisation';
   }
   return containsWord(words, ORGANISATION_WORDS) || /&|\.com\b/i.test(name) ? 'organisation' : 'person';
+}
+
+/** Tells whether an organisation's `name` could be a person's: "Maria Sales", "Eva Plaza", "Ana & Leo Ruiz". */
+export function isAmbiguousOrganisation(name: string): boolean {
+  const words = splitWords(name.replace(SURNAME_ENDING, ''));
+  return name.includes(' ') && !containsWord(words, ORGANISATION_WORDS);
 }
 
 /** Repairs what OCR does to a person's name: digits for letters, and spaces lost or added. */
@@ -108,7 +123,7 @@ function isSeparateName(separator: string, rest: string): boolean {
 
 /** Splits a person from the job, company or second person that follows on the line. */
 function splitAfterPerson(text: string): string[] {
-  const [, first = '', separator = '', rest = ''] = SEPARATED_PARTS.exec(text) ?? [];
+  const {first = '', separator = '', rest = ''} = SEPARATED_PARTS.exec(text)?.groups ?? {};
   if (splitWords(first.replace(TITLE, '')).length < 2 || classifyName(first) !== 'person') return [text];
   return isSeparateName(separator, rest) ? [first, rest] : [text];
 }
@@ -117,6 +132,7 @@ function splitAfterPerson(text: string): string[] {
 export function parseNameLine(text: string): NameLine[] {
   return text
     .split(INLINE_PREFIX)
+    .map(part => part.replace(SEPARATED_GENERATION, ', $1'))
     .flatMap(splitAfterPerson)
     .flatMap(part => parseName(part) ?? []);
 }
