@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {buildRecipient} from '../recipients/recipient';
-import {CANDIDATE_QUERY_LIMIT, matchAddressee} from './matchAddressee';
+import {CANDIDATE_QUERY_LIMIT, matchAddressee, SUGGESTION_QUERY_LIMIT} from './matchAddressee';
 import {createMemoryCandidateFinder} from './memoryCandidates';
 
 /** Matches against a roster whose ids are its indexes. A label field given as a string is read confidently. */
@@ -207,6 +207,41 @@ describe('a label that may be misread', () => {
 
   test('does not match an unsure name that is nearly another recipient', async () => {
     expect((await matchLabel({name: unsureName}, roster)).recipientId).toBeNull();
+  });
+
+  test.each([
+    ['Daniel Chen', 'Daniel Chan'],
+    ['Jessica Wang', 'Jessica Wong'],
+    ['Jessica Wang', 'Jessica Yang'],
+    ['Maria Fernandez', 'Maria Hernandez'],
+    ['Jason Miller', 'Mason Miller'],
+    ['Li Wu', 'Li Xu'],
+    ['CHEN DANIEL', 'Daniel Chan'],
+    ['Daniel Chen', 'Daniel Joseph Chan'],
+  ])('suggests both an unsure "%s" and %s', async (name, similarName) => {
+    const result = await matchLabel({name: {value: name, confidence: 0.4}}, [{name}, {name: similarName}]);
+
+    expect(result).toMatchObject({recipientId: null, suggestions: [{recipientId: '0'}, {recipientId: '1'}]});
+  });
+
+  test('does not match an unsure name when a similar one is in the same unit', async () => {
+    const roommates = ['Daniel Chen', 'Daniel Chan'].map(name => ({name, unit: '4B'}));
+
+    const result = await matchLabel({name: {value: 'Daniel Chen', confidence: 0.4}, unit: '4B'}, roommates);
+
+    expect(result.recipientId).toBeNull();
+  });
+
+  test('does not match an unsure name when a query for similar ones reaches its limit', async () => {
+    const largeRoster = [{name: 'Mario Ruiz'}, ...Array(SUGGESTION_QUERY_LIMIT).fill({name: 'Mario Thompson'})];
+
+    expect((await matchLabel({name: unsureName}, largeRoster)).recipientId).toBeNull();
+  });
+
+  test('matches an unsure name that is like no other', async () => {
+    const result = await matchLabel({name: unsureName}, [{name: 'Mario Ruiz'}, {name: 'Mario Thompson'}]);
+
+    expect(result.recipientId).toBe('0');
   });
 
   test('matches an unsure name when the unit rules out the similar one', async () => {

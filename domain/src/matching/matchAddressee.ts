@@ -6,11 +6,12 @@ import {scoreRecipient, type ScoredRecipient} from './scoreRecipient';
 
 export const AUTO_MATCH_THRESHOLD = 0.85;
 export const CANDIDATE_QUERY_LIMIT = 60;
-const SUGGESTION_QUERY_LIMIT = 15;
+export const SUGGESTION_QUERY_LIMIT = 15;
 const MAX_SUGGESTION_COUNT = 3;
 const HALF_NAME_SCORE = 0.5;
 const MIN_SUGGESTION_SIMILARITY = 0.65;
-const MIN_MISREADING_SIMILARITY = 0.8;
+/** One letter in four, as between Li Wu and Li Xu. */
+const MIN_MISREADING_SIMILARITY = 0.75;
 
 /** Returns up to `limit` recipients, archived ones included, whose match keys contain `matchKey`. */
 export type CandidateFinder = (matchKey: string, limit: number) => Promise<Recipient[]>;
@@ -43,6 +44,20 @@ function findAutomaticMatch(addressee: ParsedAddressee, candidates: ScoredRecipi
   return candidates.some(other => other !== match && isConfusable(addressee, match, other)) ? undefined : match;
 }
 
+/** An unsure name could be a misreading of one that no decisive key finds (Chen for Chan), unless the unit agrees. */
+function needsMisreadingCheck({name, isNameConfident}: ParsedAddressee, match: ScoredRecipient): boolean {
+  return name.words.length > 0 && !isNameConfident && match.unitComparison !== 'equal';
+}
+
+/** A query that reaches its `limit` could hide a namesake or a similar name. */
+function isAnyTruncated(queryResults: Recipient[][], limit: number): boolean {
+  return queryResults.some(candidates => candidates.length >= limit);
+}
+
+function createAutomaticResult({recipient, score}: ScoredRecipient): MatchResult {
+  return {recipientId: recipient.id, score, suggestions: []};
+}
+
 /** Half a name is not worth a suggestion, unless it is all that the label has or the unit agrees. */
 function isPlausible(addressee: ParsedAddressee, {nameScore, unitComparison, similarity}: ScoredRecipient): boolean {
   if (nameScore > HALF_NAME_SCORE || unitComparison === 'equal' || similarity >= MIN_SUGGESTION_SIMILARITY) return true;
@@ -69,14 +84,22 @@ export async function matchAddressee(label: Addressee, findCandidates: Candidate
   const queryKeys = (keys: string[], limit: number) => Promise.all(keys.map(key => findCandidates(key, limit)));
 
   const decisiveResults = await queryKeys(getDecisiveKeys(addressee), CANDIDATE_QUERY_LIMIT);
-  const couldHideNamesake = decisiveResults.some(candidates => candidates.length >= CANDIDATE_QUERY_LIMIT);
-  const match = findAutomaticMatch(addressee, scoreCandidates(addressee, decisiveResults.flat()));
-  if (match && !couldHideNamesake) return {recipientId: match.recipient.id, score: match.score, suggestions: []};
+  const match = isAnyTruncated(decisiveResults, CANDIDATE_QUERY_LIMIT)
+    ? undefined
+    : findAutomaticMatch(addressee, scoreCandidates(addressee, decisiveResults.flat()));
+  if (match && !needsMisreadingCheck(addressee, match)) return createAutomaticResult(match);
 
   const suggestionResults = await queryKeys(getSuggestionKeys(addressee), SUGGESTION_QUERY_LIMIT);
-  const candidates = scoreCandidates(addressee, [...decisiveResults, ...suggestionResults].flat())
-    .filter(candidate => isPlausible(addressee, candidate))
-    .sort(compareCandidates);
+  const allCandidates = scoreCandidates(addressee, [...decisiveResults, ...suggestionResults].flat());
+  if (
+    match &&
+    !isAnyTruncated(suggestionResults, SUGGESTION_QUERY_LIMIT) &&
+    findAutomaticMatch(addressee, allCandidates)
+  ) {
+    return createAutomaticResult(match);
+  }
+
+  const candidates = allCandidates.filter(candidate => isPlausible(addressee, candidate)).sort(compareCandidates);
   return {
     recipientId: null,
     score: Math.max(0, ...candidates.filter(({recipient}) => !recipient.archived).map(({score}) => score)),

@@ -2,7 +2,8 @@ import {distance} from 'fastest-levenshtein';
 import type {Recipient} from '../recipients/recipient';
 import type {ParsedAddressee} from './addressee';
 import {getBusinessNames} from './businessName';
-import {joinWords, parsePersonName} from './personName';
+import {CREDIT, getUnspacedForms} from './nameForms';
+import {parsePersonName, type PersonName} from './personName';
 import {scoreName} from './scoreName';
 import {compareUnits} from './unit';
 import {getSpellingCredit} from './wordCredit';
@@ -23,6 +24,19 @@ function getSimilarity(left: string, right: string): number {
   return 1 - distance(left, right) / Math.max(left.length, right.length, 1);
 }
 
+function listCompleteTexts(name: PersonName): string[] {
+  return getUnspacedForms(name).flatMap(({text, maxCredit}) => (maxCredit === CREDIT.exact ? [text] : []));
+}
+
+/** Compares the names with and without their middle names, and in either order. */
+function getNameSimilarity(labelName: PersonName, rosterNames: PersonName[]): number {
+  const rosterTexts = rosterNames.flatMap(listCompleteTexts);
+  const similarities = listCompleteTexts(labelName).flatMap(labelText =>
+    rosterTexts.map(rosterText => getSimilarity(labelText, rosterText)),
+  );
+  return Math.max(0, ...similarities);
+}
+
 function scoreBusiness({businessName}: ParsedAddressee, recipient: Recipient): number {
   if (!businessName) return 0;
   return Math.max(...getBusinessNames(recipient).map(text => getSpellingCredit(businessName, text)));
@@ -36,13 +50,12 @@ export function scoreRecipient(addressee: ParsedAddressee, recipient: Recipient)
   );
   const unitComparison = compareUnits(addressee.unit, recipient.unit ?? '');
   const score = Math.min(1, nameScore + (unitComparison === 'equal' ? UNIT_BONUS : 0));
-  const labelText = joinWords(addressee.name.words);
   return {
     recipient,
     // Rounded, so that floating-point error cannot decide a comparison with the threshold.
     score: Math.round(score * 100) / 100,
     nameScore,
     unitComparison,
-    similarity: Math.max(...names.map(name => getSimilarity(labelText, joinWords(name.words)))),
+    similarity: getNameSimilarity(addressee.name, names),
   };
 }
