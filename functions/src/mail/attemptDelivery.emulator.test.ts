@@ -3,7 +3,7 @@ import {addDelivery, runRetryJob} from '@postnook/dev/testing/emails';
 import {parsePickupCode} from '@postnook/dev/testing/pickupCodes';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {randomUUID} from 'node:crypto';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {issueSignInCode, redeemSignInCode} from '../auth/signInCodes';
 import {notifyAll} from '../notifications/notifyAll';
 import {verifyPickupCode} from '../pickups/verifyPickupCode';
@@ -65,6 +65,20 @@ test('a refused e-mail leaves no sign-in code', async () => {
 
   const snapshot = await mailroom.dependencies.database.firestore.doc(`signInCodes/${mailroom.staff.id}`).get();
   expect(snapshot.exists).toBe(false);
+});
+
+test('a failure is recorded when revoking its code throws', async () => {
+  const mailroom = await createTestMailroom();
+  const {firestore} = mailroom.dependencies.database;
+  mailroom.inbox.setReplyPolicy(() => {
+    // The first transaction after the reply is the one that revokes the sign-in code.
+    vi.spyOn(firestore, 'runTransaction').mockRejectedValueOnce(new Error('Firestore is unavailable'));
+    return 550;
+  });
+
+  await sendSignInCode(mailroom);
+
+  expect(await mailroom.listDocuments('outbox')).toMatchObject([{status: 'failed'}]);
 });
 
 test('the sign-in code of an attempt whose reply was lost stays valid', async () => {

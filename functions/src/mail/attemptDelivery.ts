@@ -37,6 +37,18 @@ function claimEntry({database, getTime}: Dependencies, emailId: string): Promise
   });
 }
 
+/**
+ * Each attempt issues a code, and each live code is one more value that a guess can match. An error is only logged, so
+ * that the caller still records the attempt.
+ */
+async function revokeUnsentCode({logger}: Dependencies, draft: Draft): Promise<void> {
+  try {
+    await draft.revokeCode?.();
+  } catch (error) {
+    logger.error('Revoking the code of an unsent e-mail failed', getLoggableFields(error));
+  }
+}
+
 /** Claims the entry with a lease, sends it outside any transaction, and records the result. */
 export async function attemptDelivery(dependencies: Dependencies, emailId: string): Promise<AttemptResult> {
   const {config, database, mailer, logger} = dependencies;
@@ -55,8 +67,7 @@ export async function attemptDelivery(dependencies: Dependencies, emailId: strin
   } catch (error) {
     const {kind} = entry.content;
     logger.error('E-mail delivery failed', {kind, attemptCount: entry.attemptCount, ...getLoggableFields(error)});
-    // Each attempt issues a code, and each live code is one more value that a guess can match.
-    if (!isReplyLost(error)) await draft?.revokeCode?.();
+    if (draft && !isReplyLost(error)) await revokeUnsentCode(dependencies, draft);
     const failure = await recordFailure(dependencies, entry, items, classifySendError(error));
     const addresseeName = draft?.to.name || draft?.to.email;
     return failure ? {status: 'failed', entry, failure, addresseeName, itemId: items[0]?.id} : {status: 'skipped'};
