@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import type {Item} from '@postnook/domain/items/item';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {CALLABLE_HANDLERS} from '@postnook/functions/features';
 import type {FakeExtraction} from '../FakeLabelExtractor';
+import {addItemsInBatch} from './addItemsInBatch';
 import {runRetryJob} from './emails';
 import {createFixtures} from './fixtures';
 import {TEST_PASSWORD} from './password';
@@ -11,6 +13,7 @@ import type {TestServer} from './testServer';
 export function createBackendControls({dependencies, inbox, clock, extractor}: TestServer, orgId: string) {
   return {
     ...createFixtures(dependencies, orgId),
+    addItemsInBatch: (items: Partial<Item>[]) => addItemsInBatch(dependencies, orgId, items),
 
     /** Creates an account with TEST_PASSWORD and no organisation, and returns its address. */
     async addAccount(claims: object = {}): Promise<{email: string}> {

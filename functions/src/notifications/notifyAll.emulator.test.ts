@@ -1,3 +1,4 @@
+import {addItemsInBatch} from '@postnook/dev/testing/addItemsInBatch';
 import {addDeliveries, addDelivery} from '@postnook/dev/testing/emails';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {randomUUID} from 'node:crypto';
@@ -99,7 +100,7 @@ test('a tap during a backoff sends the waiting e-mail at once', async () => {
 async function addRecipientWithItems(mailroom, itemCount, recipientFields = {}) {
   const recipient = await mailroom.addRecipient(recipientFields);
   const fields = {status: 'awaiting_notification', recipientId: recipient.id};
-  await Promise.all(Array.from({length: itemCount}, () => mailroom.addItem(fields)));
+  await addItemsInBatch(mailroom.dependencies, mailroom.orgId, Array(itemCount).fill(fields));
   return recipient;
 }
 

@@ -82,7 +82,7 @@ test('a removed package shows only when asked for', async () => {
 test('Search older reaches a match behind a page of near misses', async () => {
   const mailroom = await createMailroom();
   await mailroom.addItem({recipientNameRaw: 'Ana Ruiz', senderName: 'Internationale', receivedAt: 1000});
-  for (let index = 0; index < 200; index++) await mailroom.addItem({senderName: 'International'});
+  await mailroom.addItemsInBatch(Array(200).fill({senderName: 'International'}));
   await openSearch(mailroom);
   await fillIn(ALL_FIELDS_LABEL, 'internationale');
 
