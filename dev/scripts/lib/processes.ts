@@ -1,4 +1,4 @@
-import {spawn} from 'node:child_process';
+import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdirSync, openSync} from 'node:fs';
 import {connect} from 'node:net';
@@ -36,6 +36,24 @@ export function isListening(port: number): Promise<boolean> {
   });
 }
 
+/** Sends `signal` to the process group that `leader` started, which can outlive `leader`. */
+function signalProcessGroup(leader: ChildProcess, signal: NodeJS.Signals): void {
+  try {
+    if (leader.pid) process.kill(-leader.pid, signal);
+  } catch (error) {
+    const isGroupEmpty = (error as NodeJS.ErrnoException).code === 'ESRCH';
+    if (!isGroupEmpty) throw error;
+  }
+}
+
+/** Sends `signal` to `child` if it is running, and waits until it exits. After `STOP_TIMEOUT_MS` it sends SIGKILL. */
+async function stopProcess(child: ChildProcess, signal: NodeJS.Signals): Promise<void> {
+  if (!child.kill(signal)) return;
+  const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
+  await once(child, 'exit');
+  clearTimeout(timer);
+}
+
 /** Starts a background process that logs to .cache/logs, and waits until it is ready. `runScript` stops it. */
 export async function startService({name, command: [program, ...parameters], isReady, cwd, env}: ServiceOptions) {
   const logPath = path.join('.cache/logs', `${name}.log`);
@@ -48,15 +66,14 @@ export async function startService({name, command: [program, ...parameters], isR
     stdio: ['ignore', log, log],
     detached: true,
   });
-  const exit = once(child, 'exit');
-  void exit.then(() => exitScript(new SetupError(`The ${name} process stopped. See ${logPath}.`)), exitScript);
+  void once(child, 'exit').then(
+    () => exitScript(new SetupError(`The ${name} process stopped. See ${logPath}.`)),
+    exitScript,
+  );
 
   stopFunctions.push(async () => {
-    if (child.exitCode !== null || child.signalCode !== null) return;
-    child.kill('SIGINT');
-    const timer = setTimeout(() => child.pid && process.kill(-child.pid, 'SIGKILL'), STOP_TIMEOUT_MS);
-    await exit;
-    clearTimeout(timer);
+    await stopProcess(child, 'SIGINT');
+    signalProcessGroup(child, 'SIGKILL');
   });
 
   const deadline = Date.now() + START_TIMEOUT_MS;
@@ -66,12 +83,11 @@ export async function startService({name, command: [program, ...parameters], isR
   }
 }
 
-/** Runs a command in the foreground, and throws when it fails. */
+/** Runs a command in the foreground, and throws when it fails. `runScript` stops it if it is still running. */
 export async function runCommand([program, ...parameters]: [string, ...string[]], {cwd, env}: CommandOptions = {}) {
-  const [exitCode] = await once(
-    spawn(program, parameters, {cwd, env: {...BASE_ENVIRONMENT, ...env}, stdio: 'inherit'}),
-    'exit',
-  );
+  const child = spawn(program, parameters, {cwd, env: {...BASE_ENVIRONMENT, ...env}, stdio: 'inherit'});
+  stopFunctions.push(() => stopProcess(child, 'SIGTERM'));
+  const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) throw new SetupError(`${[program, ...parameters].join(' ')} failed.`);
 }
 
@@ -83,7 +99,7 @@ async function exitScript(error?: unknown): Promise<void> {
   process.exit(error ? 1 : (process.exitCode ?? 0));
 }
 
-/** Runs `main`, then stops every service that it started, also after an error or Ctrl-C. */
+/** Runs `main`, then stops every process that it started, also after an error or Ctrl-C. */
 export function runScript(main: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => {
