@@ -172,6 +172,7 @@ const capturePackages: Scenario = async tools => {
   await press(adminPage, 'Packages', 'tab');
   await press(adminPage, /^Conor/);
   await waitForText(adminPage, 'Edit address');
+  await adminPage.waitForTimeout(ALERT_TOAST_DURATION_MS);
   await tools.capture(adminPage, 'item-email-failed-admin');
 };
 
