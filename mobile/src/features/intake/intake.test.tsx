@@ -190,6 +190,7 @@ test('an unfinished batch is resumed from Home after a relaunch', async () => {
   const mailroom = await createMailroom();
   const device = await launchApp(mailroom);
   await scanLabels(mailroom, buildLabel('Ana Ruiz'));
+  await waitFor(() => expect(device.services.captureFiles.files.size).toBe(0));
 
   startApp(device);
   await press(/^Resume batch of 1 package/);

@@ -97,7 +97,7 @@ test('a result shows a change that was made from its detail', async () => {
   await openSearch(mailroom);
   await fillIn(ALL_FIELDS_LABEL, 'ruiz');
   await press(/^Ana Ruiz .* Held/);
-  await press('Release');
+  await press('End hold');
   await screen.findByText('Hold ended');
 
   await press('Back');
