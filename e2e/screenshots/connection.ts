@@ -61,7 +61,10 @@ async function createStockedMailroom({createMailroom}: ScenarioTools) {
   const {orgId, admin} = mailroom;
   const {id: recipientId} = await mailroom.addRecipient({name: 'Ana Ruiz', unit: '4B'});
   const fields = {recipientId, carrier: 'UPS', photoKey: await mailroom.addPhoto()};
-  const {id: itemId} = await mailroom.addItem({...fields, status: 'awaiting_pickup', location: 'B2'});
+  const {id: itemId} = await mailroom.addItem({...fields, status: 'awaiting_pickup'});
+  // Without an item event, Home shows the first-day checklist, which loads the staff list in advance.
+  const change = {action: 'move', location: 'B2'};
+  await mailroom.callAs(admin.id, 'changeItems', {changeId: itemId, itemIds: [itemId], change});
   await mailroom.addItem({
     ...fields,
     status: 'draft',
