@@ -9,7 +9,7 @@ import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {createItem} from './createItem';
 import {getPhotographer} from './photographer';
-import {isAwaitingReading, saveReading} from './saveReading';
+import {isAwaitingExtraction, saveExtractionResult} from './saveExtractionResult';
 
 /** Returns no fields when the extractor fails or runs out of time; staff then enter the details. */
 async function readLabel(
@@ -53,8 +53,8 @@ export const extractItem = defineHandler(
       mediaStore.claimMedia(transaction, itemId);
       return createdItem;
     });
-    if (isAwaitingReading(item))
-      await saveReading(dependencies, item, await readLabel(dependencies, itemId, photo.bytes));
+    if (isAwaitingExtraction(item))
+      await saveExtractionResult(dependencies, item, await readLabel(dependencies, itemId, photo.bytes));
     return {};
   },
   EXTRACTION_RUNTIME_OPTIONS,

@@ -1,7 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, PropsWithChildren} from 'react';
-import {SheetHost} from '@app/components/sheet/SheetHost';
+import {SheetHost} from '@app/components/primitives/sheet/SheetHost';
 import {useTheme} from '@app/theme/ThemeContext';
 import type {ScreenMap} from './routes';
 

@@ -1,6 +1,6 @@
 import {useIsRestoring} from '@tanstack/react-query';
 import {useMemo, type PropsWithChildren} from 'react';
-import {LaunchState} from '@app/components/launch-state';
+import {LaunchState} from '@app/components/mailroom/launch-state';
 import {MembershipContext, useRuntime} from '@app/hooks/contexts';
 import {useIsServerResponding} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';

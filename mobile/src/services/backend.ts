@@ -15,7 +15,7 @@ const READ_TIMEOUT_MS = 10 * SECOND_MS;
 const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
 const MAX_RESUBSCRIBE_DELAY_MS = 5 * MINUTE_MS;
 
-function isRefusal(error: unknown): boolean {
+function isAuthError(error: unknown): boolean {
   return hasErrorCode(error, 'permission_denied', 'unauthenticated');
 }
 
@@ -57,13 +57,13 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
     try {
       return await runOnce(sendRequest);
     } catch (error) {
-      if (!isRefusal(error) || !uid || uid !== getSessionUid()) throw error;
+      if (!isAuthError(error) || !uid || uid !== getSessionUid()) throw error;
     }
     try {
       await sessionService.refreshSession();
       return await runOnce(sendRequest);
     } catch (error) {
-      if (isRefusal(error)) await endRefusedSession(uid);
+      if (isAuthError(error)) await endRefusedSession(uid);
       throw error;
     }
   }
@@ -104,13 +104,13 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
 
     function handleError(error: AppError): void {
       if (!isActive) return;
-      if (isRefusal(error) && !hasRefreshedToken) {
+      if (isAuthError(error) && !hasRefreshedToken) {
         hasRefreshedToken = true;
         sessionService.refreshSession().then(resubscribe, handleError);
         return;
       }
       clearTimeout(timer);
-      if (isRefusal(error)) {
+      if (isAuthError(error)) {
         void endRefusedSession(uid);
       } else {
         hasRefreshedToken = false;

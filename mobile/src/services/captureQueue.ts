@@ -12,7 +12,13 @@ const MAX_PARALLEL_UPLOADS = 2;
 const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 
 /** Errors that the same capture would get again. Every other failure is retried. */
-const REFUSAL_CODES: ErrorCode[] = ['not_an_image', 'image_too_large', 'invalid_request', 'not_found', 'batch_full'];
+const NON_RETRYABLE_ERROR_CODES: ErrorCode[] = [
+  'not_an_image',
+  'image_too_large',
+  'invalid_request',
+  'not_found',
+  'batch_full',
+];
 
 export type CaptureDetails = Pick<
   Capture,
@@ -119,7 +125,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
       if (findCapture(capture.id)?.isDiscarded) await removeItem(capture);
       await deleteCapture(capture.id);
     } catch (error) {
-      if (!hasErrorCode(error, ...REFUSAL_CODES)) throw error;
+      if (!hasErrorCode(error, ...NON_RETRYABLE_ERROR_CODES)) throw error;
       if (findCapture(capture.id)?.isDiscarded) await deleteCapture(capture.id);
       else await queueStore.changeCapture(capture.id, {refusalCode: error.code});
     }

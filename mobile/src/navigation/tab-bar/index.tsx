@@ -7,14 +7,14 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '@app/components/app-text';
-import {Touchable} from '@app/components/touchable';
+import {AppText} from '@app/components/primitives/app-text';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useOpenRequestCount} from '@app/features/requests/hooks/useOpenRequestCount';
 import {useTheme} from '@app/theme/ThemeContext';
 import {space} from '@app/theme/tokens';
 import type {TabRoutes} from '../routes';
 import {useStyles} from './styles';
-import {TabBarShape} from './TabBarShape';
+import {CurvedBackground} from './CurvedBackground';
 
 const TAB_ICONS = {Home: House, Packages: Package, Requests: Inbox, Analytics: ChartColumn, SettingsTab: Settings};
 const MAX_BADGE_COUNT = 99;
@@ -76,7 +76,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 
   return (
     <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, space.xxs)}]}>
-      <TabBarShape />
+      <CurvedBackground />
       {tabs.slice(0, 2)}
       <Touchable label={t('common.tabs.scanLabel')} onPress={() => navigation.navigate('Scan')} style={styles.scanTab}>
         <View style={styles.scanButton}>

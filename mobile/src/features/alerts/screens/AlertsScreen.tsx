@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {EmptyState, ErrorState} from '@app/components/empty-state';
-import {Column} from '@app/components/layout';
-import {Screen} from '@app/components/screen';
-import {SkeletonList} from '@app/components/skeleton';
+import {AppText} from '@app/components/primitives/app-text';
+import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
+import {Column} from '@app/components/primitives/layout';
+import {Screen} from '@app/components/mailroom/screen';
+import {SkeletonList} from '@app/components/primitives/skeleton';
 import {useMembership} from '@app/hooks/contexts';
 import type {ScreenProps} from '@app/navigation/routes';
 import {AlertCard} from '../components/AlertCard';

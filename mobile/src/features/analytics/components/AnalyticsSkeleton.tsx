@@ -1,6 +1,6 @@
-import {Card} from '@app/components/card';
-import {Row} from '@app/components/layout';
-import {Skeleton, SkeletonGroup} from '@app/components/skeleton';
+import {Card} from '@app/components/primitives/card';
+import {Row} from '@app/components/primitives/layout';
+import {Skeleton, SkeletonGroup} from '@app/components/primitives/skeleton';
 
 export function AnalyticsSkeleton() {
   return (

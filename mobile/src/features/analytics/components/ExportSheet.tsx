@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {Sheet} from '@app/components/sheet';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {Sheet} from '@app/components/primitives/sheet';
 import {useExportMutation} from '../hooks/useExportMutation';
 
 interface ExportProps {

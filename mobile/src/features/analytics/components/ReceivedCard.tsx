@@ -4,10 +4,10 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '@app/components/app-text';
-import {Card} from '@app/components/card';
-import {Column, Row} from '@app/components/layout';
-import {Pill} from '@app/components/pill';
+import {AppText} from '@app/components/primitives/app-text';
+import {Card} from '@app/components/primitives/card';
+import {Column, Row} from '@app/components/primitives/layout';
+import {Pill} from '@app/components/primitives/pill';
 import {space} from '@app/theme/tokens';
 import {DailyChart} from './DailyChart';
 

@@ -1,6 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import {View} from 'react-native';
-import {Notice} from '@app/components/notice';
+import {Notice} from '@app/components/primitives/notice';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {joinParts} from '@app/utils/format';
 

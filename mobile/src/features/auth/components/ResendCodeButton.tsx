@@ -1,9 +1,9 @@
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {Column} from '@app/components/layout';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {Column} from '@app/components/primitives/layout';
 import {useNow} from '@app/hooks/useNow';
 import {MIN_TOUCH_SIZE} from '@app/theme/tokens';
 import {showErrorToast, showToast} from '@app/utils/toast';

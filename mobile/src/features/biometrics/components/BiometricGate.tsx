@@ -1,6 +1,6 @@
 import {useState, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {BrandLogo} from '@app/components/brand-logo';
+import {BrandLogo} from '@app/components/primitives/brand-logo';
 import {IsLockedContext} from '@app/hooks/contexts';
 import {BiometricLockContext, useBiometricLock, useCreateBiometricLock} from '../hooks/useBiometricLock';
 import {LockScreen} from '../screens/LockScreen';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {IconTile} from '@app/components/icon-tile';
-import {ToggleRow} from '@app/components/list-row';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ToggleRow} from '@app/components/primitives/list-row';
 import {BIOMETRIC_ICONS} from '../biometricIcons';
 import {useBiometricLock, useBiometricSettingMutation} from '../hooks/useBiometricLock';
 

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard} from 'react-native';
-import {AppButton} from '@app/components/app-button';
-import {Column} from '@app/components/layout';
-import {FieldError} from '@app/components/text-field';
-import {WaitingPhotosNotice} from '@app/components/waiting-photos-notice';
+import {AppButton} from '@app/components/primitives/app-button';
+import {Column} from '@app/components/primitives/layout';
+import {FieldError} from '@app/components/primitives/text-field';
+import {WaitingPhotosNotice} from '@app/components/mailroom/waiting-photos-notice';
 import {AuthPage} from '@app/features/auth/components/AuthPage';
 import {useRuntime} from '@app/hooks/contexts';
 import {BIOMETRIC_ICONS} from '../biometricIcons';

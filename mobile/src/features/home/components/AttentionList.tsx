@@ -5,10 +5,10 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import {useTranslation} from 'react-i18next';
-import {ListCard} from '@app/components/card';
-import {IconTile} from '@app/components/icon-tile';
-import {ListRow} from '@app/components/list-row';
-import {SkeletonList} from '@app/components/skeleton';
+import {ListCard} from '@app/components/primitives/card';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ListRow} from '@app/components/primitives/list-row';
+import {SkeletonList} from '@app/components/primitives/skeleton';
 import {useMembership} from '@app/hooks/contexts';
 import {useOpenPackages} from '../hooks/useOpenPackages';
 

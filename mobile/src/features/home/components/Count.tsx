@@ -1,6 +1,6 @@
-import {AppText} from '@app/components/app-text';
-import {Column} from '@app/components/layout';
-import {Skeleton} from '@app/components/skeleton';
+import {AppText} from '@app/components/primitives/app-text';
+import {Column} from '@app/components/primitives/layout';
+import {Skeleton} from '@app/components/primitives/skeleton';
 import {typeScale} from '@app/theme/tokens';
 
 /** A large number, or its skeleton while it loads. */

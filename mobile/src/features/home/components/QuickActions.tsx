@@ -4,10 +4,10 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {Row} from '@app/components/layout';
-import {Touchable} from '@app/components/touchable';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {Row} from '@app/components/primitives/layout';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useTheme} from '@app/theme/ThemeContext';
 import {useStyles} from './styles';
 

@@ -1,9 +1,9 @@
 import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '@app/components/app-text';
-import {Card} from '@app/components/card';
-import {Column, Row} from '@app/components/layout';
+import {AppText} from '@app/components/primitives/app-text';
+import {Card} from '@app/components/primitives/card';
+import {Column, Row} from '@app/components/primitives/layout';
 import {Count} from './Count';
 import {TREND_HEIGHT, useStyles} from './styles';
 

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import {useTranslation} from 'react-i18next';
-import {ListCard} from '@app/components/card';
-import {IconTile} from '@app/components/icon-tile';
-import {ListRow} from '@app/components/list-row';
-import {Section} from '@app/components/section';
+import {ListCard} from '@app/components/primitives/card';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ListRow} from '@app/components/primitives/list-row';
+import {Section} from '@app/components/primitives/section';
 import {useNow} from '@app/hooks/useNow';
 import {formatTimeAgo, joinParts} from '@app/utils/format';
 import type {UnfinishedBatch} from '../hooks/useHomeQueries';

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ConnectionBanner} from '@app/components/connection-banner';
-import {ErrorState} from '@app/components/empty-state';
-import {Column} from '@app/components/layout';
-import {useListContentStyle} from '@app/components/screen';
-import {Section} from '@app/components/section';
+import {ConnectionBanner} from '@app/components/mailroom/connection-banner';
+import {ErrorState} from '@app/components/primitives/empty-state';
+import {Column} from '@app/components/primitives/layout';
+import {useListContentStyle} from '@app/components/mailroom/screen';
+import {Section} from '@app/components/primitives/section';
 import {useMembership} from '@app/hooks/contexts';
 import {useIsShortWindow} from '@app/hooks/useIsShortWindow';
 import {AttentionList} from '../components/AttentionList';

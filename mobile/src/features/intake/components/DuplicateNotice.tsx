@@ -3,8 +3,8 @@ import {isActionAllowed} from '@postnook/domain/items/status';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {Notice} from '@app/components/notice';
+import {AppButton} from '@app/components/primitives/app-button';
+import {Notice} from '@app/components/primitives/notice';
 import {useRemoveEntryMutation} from '../hooks/useRemoveEntryMutation';
 
 export function DuplicateNotice({item}: {item: Item}) {

@@ -3,8 +3,8 @@ import {isLowConfidence, type LabelFieldName} from '@postnook/domain/labels/labe
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
-import {FormTextField} from '@app/components/form-text-field';
-import {Column} from '@app/components/layout';
+import {FormTextField} from '@app/components/primitives/form-text-field';
+import {Column} from '@app/components/primitives/layout';
 import type {ItemFormInput, ItemFormValues} from '../hooks/useItemForm';
 
 type EditableFieldName = LabelFieldName & keyof ItemFormInput;

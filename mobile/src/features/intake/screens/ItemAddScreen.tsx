@@ -1,10 +1,10 @@
 import {buildItem} from '@postnook/domain/items/item';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {Screen} from '@app/components/screen';
-import {FieldError} from '@app/components/text-field';
-import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {AppButton} from '@app/components/primitives/app-button';
+import {Screen} from '@app/components/mailroom/screen';
+import {FieldError} from '@app/components/primitives/text-field';
+import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import type {ScreenProps} from '@app/navigation/routes';
 import {ItemForm} from '../components/ItemForm';
 import {useAddItemMutation} from '../hooks/useAddItemMutation';

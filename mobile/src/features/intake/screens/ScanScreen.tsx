@@ -5,15 +5,15 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {CameraScreen} from '@app/components/camera-screen';
-import {ConnectionBanner} from '@app/components/connection-banner';
-import {IconButton} from '@app/components/icon-button';
-import {Row} from '@app/components/layout';
-import {ShelfPickerSheet} from '@app/components/shelf-picker';
-import {ShutterButton} from '@app/components/shutter-button';
-import {Touchable} from '@app/components/touchable';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {CameraScreen} from '@app/components/mailroom/camera-screen';
+import {ConnectionBanner} from '@app/components/mailroom/connection-banner';
+import {IconButton} from '@app/components/primitives/icon-button';
+import {Row} from '@app/components/primitives/layout';
+import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
+import {ShutterButton} from '@app/components/mailroom/shutter-button';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useServices} from '@app/hooks/contexts';
 import {useCaptureActions} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
@@ -21,8 +21,8 @@ import {useShutter} from '@app/hooks/useShutter';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useTheme} from '@app/theme/ThemeContext';
 import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
-import {ShotSheet} from '../components/ShotSheet';
-import {ShotTray} from '../components/ShotTray';
+import {CaptureSheet} from '../components/CaptureSheet';
+import {CaptureList} from '../components/CaptureList';
 import {useBatchEntries} from '../hooks/useBatchEntries';
 import {useLibraryImportMutation} from '../hooks/useLibraryImportMutation';
 import {useMatchHaptics} from '../hooks/useMatchHaptics';
@@ -77,7 +77,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
         banner={!(isOnline && isServerResponding) && <ConnectionBanner />}
         hint={freeCount <= 0 ? t('intake.scan.full') : emptyHint}
       >
-        <ShotTray
+        <CaptureList
           entries={entries}
           onSelect={setSelectedId}
           onAddByHand={() => navigation.navigate('ItemAdd', {batchId, location})}
@@ -124,7 +124,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
         value={location}
         onChange={setLocation}
       />
-      <ShotSheet entries={entries} selectedId={selectedId} onClose={() => setSelectedId(null)} />
+      <CaptureSheet entries={entries} selectedId={selectedId} onClose={() => setSelectedId(null)} />
     </>
   );
 }

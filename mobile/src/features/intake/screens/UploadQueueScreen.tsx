@@ -1,8 +1,8 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
-import {EmptyState} from '@app/components/empty-state';
-import {Screen, useListContentStyle} from '@app/components/screen';
+import {EmptyState} from '@app/components/primitives/empty-state';
+import {Screen, useListContentStyle} from '@app/components/mailroom/screen';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
 import type {ScreenProps} from '@app/navigation/routes';
 import {space} from '@app/theme/tokens';

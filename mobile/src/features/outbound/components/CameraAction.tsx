@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {AppText} from '@app/components/app-text';
-import {Touchable} from '@app/components/touchable';
+import {AppText} from '@app/components/primitives/app-text';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useTheme} from '@app/theme/ThemeContext';
 import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {useStyles} from './styles';

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '@app/components/confirm-sheet';
-import {IconButton} from '@app/components/icon-button';
+import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
+import {IconButton} from '@app/components/primitives/icon-button';
 import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 
 export function RemoveDraftButton({itemId}: {itemId: string}) {

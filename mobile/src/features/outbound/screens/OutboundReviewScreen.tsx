@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, ErrorState} from '@app/components/empty-state';
-import {Screen} from '@app/components/screen';
+import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
+import {Screen} from '@app/components/mailroom/screen';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import type {ScreenProps} from '@app/navigation/routes';

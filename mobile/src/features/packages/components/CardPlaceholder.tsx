@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {Row} from '@app/components/layout';
-import {Skeleton, SkeletonGroup} from '@app/components/skeleton';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {Row} from '@app/components/primitives/layout';
+import {Skeleton, SkeletonGroup} from '@app/components/primitives/skeleton';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 
 /** The loading or error state of one card, while the rest of the screen shows. */

@@ -3,11 +3,11 @@ import {getItemCommands, type ItemCommand} from '@postnook/domain/items/itemComm
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppButton} from '@app/components/app-button';
-import {IconTile} from '@app/components/icon-tile';
-import {Row} from '@app/components/layout';
-import {ListRow} from '@app/components/list-row';
-import {Sheet} from '@app/components/sheet';
+import {AppButton} from '@app/components/primitives/app-button';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {Row} from '@app/components/primitives/layout';
+import {ListRow} from '@app/components/primitives/list-row';
+import {Sheet} from '@app/components/primitives/sheet';
 import type {ItemCommands} from '../hooks/useItemCommands';
 import {useStyles} from './ButtonRow.styles';
 import {COMMAND_ICONS} from './commandIcons';

@@ -4,12 +4,12 @@ import type {Item} from '@postnook/domain/items/item';
 import type {ItemCommand} from '@postnook/domain/items/itemCommands';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {ConfirmSheet} from '@app/components/confirm-sheet';
-import {FormTextField} from '@app/components/form-text-field';
-import {RecipientPickerSheet} from '@app/components/recipient-picker';
-import {Sheet} from '@app/components/sheet';
-import {ShelfPickerSheet} from '@app/components/shelf-picker';
+import {AppText} from '@app/components/primitives/app-text';
+import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
+import {FormTextField} from '@app/components/primitives/form-text-field';
+import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
+import {Sheet} from '@app/components/primitives/sheet';
+import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import type {ItemCommands} from '../hooks/useItemCommands';
 import {HoldForm} from './HoldForm';
 

@@ -3,13 +3,13 @@ import {addCalendarDays} from '@postnook/domain/shared/time';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {Chip} from '@app/components/chip';
-import {Row} from '@app/components/layout';
-import {Sheet} from '@app/components/sheet';
+import {AppButton} from '@app/components/primitives/app-button';
+import {Chip} from '@app/components/primitives/chip';
+import {Row} from '@app/components/primitives/layout';
+import {Sheet} from '@app/components/primitives/sheet';
 import {space} from '@app/theme/tokens';
 import {useCalendarDates} from '../hooks/useCalendarDates';
-import {DatePicker} from '@app/components/date-picker';
+import {DatePicker} from '@app/components/primitives/date-picker';
 
 interface DateRangeProps {
   value: DateRange | null;

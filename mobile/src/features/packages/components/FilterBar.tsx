@@ -3,11 +3,11 @@ import {ATTENTION_FILTERS, type ItemFilter, type StatusFilter} from '@postnook/d
 import {CLOSED_STATUSES, OPEN_STATUSES, itemStatusSchema, type ItemStatus} from '@postnook/domain/items/status';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {Chip, ChipBar} from '@app/components/chip';
-import {Column, Row} from '@app/components/layout';
-import {OptionSheet} from '@app/components/option-sheet';
-import {Sheet} from '@app/components/sheet';
+import {AppText} from '@app/components/primitives/app-text';
+import {Chip, ChipBar} from '@app/components/primitives/chip';
+import {Column, Row} from '@app/components/primitives/layout';
+import {OptionSheet} from '@app/components/primitives/option-sheet';
+import {Sheet} from '@app/components/primitives/sheet';
 import {useMembership} from '@app/hooks/contexts';
 import {space} from '@app/theme/tokens';
 import {DateRangeFilter} from './DateRangeFilter';

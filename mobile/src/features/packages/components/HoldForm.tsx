@@ -2,11 +2,11 @@ import {MAX_HOLD_DAYS} from '@postnook/domain/items/callables';
 import {addCalendarDays, getDayRange} from '@postnook/domain/shared/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
 import {formatDate} from '@app/utils/format';
 import {useCalendarDates} from '../hooks/useCalendarDates';
-import {DatePicker} from '@app/components/date-picker';
+import {DatePicker} from '@app/components/primitives/date-picker';
 
 export function HoldForm({isLoading, onSubmit}: {isLoading: boolean; onSubmit: (holdUntil: number | null) => void}) {
   const {t} = useTranslation();

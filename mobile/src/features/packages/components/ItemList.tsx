@@ -4,14 +4,14 @@ import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {AppText} from '@app/components/app-text';
-import {useListContentStyle} from '@app/components/screen';
+import {AppText} from '@app/components/primitives/app-text';
+import {useListContentStyle} from '@app/components/mailroom/screen';
 import {useMembership} from '@app/hooks/contexts';
 import {useNow} from '@app/hooks/useNow';
 import {formatDay} from '@app/utils/format';
 import type {ItemSelection} from '../hooks/useItemSelection';
 import {useStyles} from './ItemList.styles';
-import {ItemRow} from '@app/components/item-row';
+import {ItemRow} from '@app/components/mailroom/item-row';
 
 /** A day heading, or an item. */
 type ListEntry = string | Item;

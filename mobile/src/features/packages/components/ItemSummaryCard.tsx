@@ -3,15 +3,15 @@ import {isClosedStatus} from '@postnook/domain/items/status';
 import type {LabelFieldName} from '@postnook/domain/labels/labelFields';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '@app/components/app-text';
-import {Card, Divider} from '@app/components/card';
-import {LabelPhoto} from '@app/components/label-photo';
-import {Column, Row, TextColumn} from '@app/components/layout';
-import {ShelfBadge} from '@app/components/shelf-badge';
+import {AppText} from '@app/components/primitives/app-text';
+import {Card, Divider} from '@app/components/primitives/card';
+import {LabelPhoto} from '@app/components/mailroom/label-photo';
+import {Column, Row, TextColumn} from '@app/components/primitives/layout';
+import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
 import {useRecipient} from '@app/hooks/useRoster';
 import {joinParts} from '@app/utils/format';
-import {useItemTitle} from '@app/components/item-row/useItemTitle';
-import {ItemPills} from '@app/components/item-row/ItemPills';
+import {useItemTitle} from '@app/components/mailroom/item-row/useItemTitle';
+import {ItemPills} from '@app/components/mailroom/item-row/ItemPills';
 import {useStyles} from './ItemSummaryCard.styles';
 
 /** A longer value takes a row of its own, after the shorter ones so that their grid has no gaps. */

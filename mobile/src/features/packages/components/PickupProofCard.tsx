@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {Avatar} from '@app/components/avatar';
-import {Card} from '@app/components/card';
-import {Column, Row} from '@app/components/layout';
-import {MediaImage} from '@app/components/media-image';
-import {Touchable} from '@app/components/touchable';
+import {AppText} from '@app/components/primitives/app-text';
+import {Avatar} from '@app/components/primitives/avatar';
+import {Card} from '@app/components/primitives/card';
+import {Column, Row} from '@app/components/primitives/layout';
+import {MediaImage} from '@app/components/mailroom/media-image';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useMembership} from '@app/hooks/contexts';
 import {formatDayAndTime, joinParts} from '@app/utils/format';
 import {usePickupProofQuery} from '../hooks/useItemDetailQueries';

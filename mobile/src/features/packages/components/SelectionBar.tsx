@@ -1,10 +1,10 @@
 import {isCommandAllowed, type ItemCommand} from '@postnook/domain/items/itemCommands';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {ConfirmSheet} from '@app/components/confirm-sheet';
-import {Row} from '@app/components/layout';
-import {ShelfPickerSheet} from '@app/components/shelf-picker';
+import {AppButton} from '@app/components/primitives/app-button';
+import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
+import {Row} from '@app/components/primitives/layout';
+import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 import type {ItemSelection} from '../hooks/useItemSelection';

@@ -7,7 +7,7 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import UserPen from 'lucide-react-native/icons/user-pen';
-import {STATUS_APPEARANCE} from '@app/components/status-pill';
+import {STATUS_APPEARANCE} from '@app/components/mailroom/status-pill';
 
 export const COMMAND_ICONS: Record<ItemCommand, LucideIcon> = {
   set_recipient: STATUS_APPEARANCE.unmatched.icon,

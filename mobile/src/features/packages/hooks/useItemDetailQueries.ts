@@ -1,14 +1,14 @@
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {MAX_EVENT_COUNT, watchActionRequest, watchItemEvents, watchPickupProof} from '@app/repositories/itemHistory';
-import {useSavedItems} from './useSavedItems';
+import {useCachedItems} from './useCachedItems';
 
 /** The item, live. Until the server answers, and offline, it is the copy in a saved list. */
 export function useItemDetailQuery(itemId: string) {
   const itemQuery = useItemQuery(itemId);
   const isMissing = itemQuery.data === undefined;
-  const savedItem = useSavedItems(isMissing).find(item => item.id === itemId);
-  return {...itemQuery, data: isMissing ? savedItem : itemQuery.data};
+  const cachedItem = useCachedItems(isMissing).find(item => item.id === itemId);
+  return {...itemQuery, data: isMissing ? cachedItem : itemQuery.data};
 }
 
 /** The item's events, oldest first. */

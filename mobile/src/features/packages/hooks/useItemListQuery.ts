@@ -5,7 +5,7 @@ import {useMembership} from '@app/hooks/contexts';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {useNow} from '@app/hooks/useNow';
 import {watchItemList} from '@app/repositories/itemLists';
-import {useSavedItems} from './useSavedItems';
+import {useCachedItems} from './useCachedItems';
 
 /** The live list for `filter`. When that cannot be loaded, the saved items that match the filter stand in. */
 export function useItemListQuery(filter: ItemFilter) {
@@ -22,7 +22,7 @@ export function useItemListQuery(filter: ItemFilter) {
     return source;
   });
 
-  const savedItems = useSavedItems(listQuery.error !== null).filter(item => matchesCriteria(item, criteria));
-  const savedList = savedItems.length > 0 ? {items: savedItems, hasMore: true} : undefined;
+  const cachedItems = useCachedItems(listQuery.error !== null).filter(item => matchesCriteria(item, criteria));
+  const savedList = cachedItems.length > 0 ? {items: cachedItems, hasMore: true} : undefined;
   return {...listQuery, data: listQuery.data ?? savedList, loadMore: () => loadMoreRef.current()};
 }

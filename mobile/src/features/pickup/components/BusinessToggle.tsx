@@ -1,10 +1,10 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import Building from 'lucide-react-native/icons/building';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {ListCard} from '@app/components/card';
-import {IconTile} from '@app/components/icon-tile';
-import {ToggleRow} from '@app/components/list-row';
+import {AppButton} from '@app/components/primitives/app-button';
+import {ListCard} from '@app/components/primitives/card';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ToggleRow} from '@app/components/primitives/list-row';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import type {PickupSelection} from '../hooks/usePickupSelection';
 

@@ -2,7 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '@app/components/notice';
+import {Notice} from '@app/components/primitives/notice';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import {joinParts} from '@app/utils/format';
 

@@ -1,9 +1,9 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {Row} from '@app/components/layout';
-import {Section} from '@app/components/section';
-import {Touchable} from '@app/components/touchable';
+import {AppText} from '@app/components/primitives/app-text';
+import {Row} from '@app/components/primitives/layout';
+import {Section} from '@app/components/primitives/section';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useFontScale} from '@app/theme/useFontScale';
 import type {PickupSelection} from '../hooks/usePickupSelection';
 import {useStyles} from './styles';

@@ -2,10 +2,10 @@ import {getFirstName} from '@postnook/domain/notifications/template';
 import type {Collector} from '@postnook/domain/pickups/eligibility';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '@app/components/avatar';
-import {ListCard} from '@app/components/card';
-import {ListRow} from '@app/components/list-row';
-import {Section} from '@app/components/section';
+import {Avatar} from '@app/components/primitives/avatar';
+import {ListCard} from '@app/components/primitives/card';
+import {ListRow} from '@app/components/primitives/list-row';
+import {Section} from '@app/components/primitives/section';
 import {formatRecipientDetails} from '@app/utils/format';
 
 /** Links to the pickups of the people who designated `collector`, other than `excludedId`. */

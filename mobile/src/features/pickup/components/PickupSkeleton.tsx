@@ -1,5 +1,5 @@
-import {Column, Row} from '@app/components/layout';
-import {Skeleton, SkeletonGroup} from '@app/components/skeleton';
+import {Column, Row} from '@app/components/primitives/layout';
+import {Skeleton, SkeletonGroup} from '@app/components/primitives/skeleton';
 import {radius} from '@app/theme/tokens';
 
 export function PickupSkeleton() {

@@ -2,8 +2,8 @@ import {parseQrPayload, type QrPayload} from '@postnook/domain/pickups/qrPayload
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CameraScreen} from '@app/components/camera-screen';
-import {Notice} from '@app/components/notice';
+import {CameraScreen} from '@app/components/mailroom/camera-screen';
+import {Notice} from '@app/components/primitives/notice';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {playHaptic} from '@app/utils/haptics';
 

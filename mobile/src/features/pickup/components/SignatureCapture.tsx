@@ -4,12 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {FullScreenModal} from '@app/components/full-screen-modal';
-import {IconButton} from '@app/components/icon-button';
-import {Column} from '@app/components/layout';
-import {Screen} from '@app/components/screen';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {FullScreenModal} from '@app/components/primitives/full-screen-modal';
+import {IconButton} from '@app/components/primitives/icon-button';
+import {Column} from '@app/components/primitives/layout';
+import {Screen} from '@app/components/mailroom/screen';
 import {useServices} from '@app/hooks/contexts';
 import {useStyles} from './styles';
 

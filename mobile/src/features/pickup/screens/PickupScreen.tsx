@@ -1,7 +1,7 @@
 import UserSearch from 'lucide-react-native/icons/user-search';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, ErrorState} from '@app/components/empty-state';
-import {Screen} from '@app/components/screen';
+import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
+import {Screen} from '@app/components/mailroom/screen';
 import {useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';
 import {PickupForm} from '../components/PickupForm';

@@ -1,9 +1,9 @@
 import UserSearch from 'lucide-react-native/icons/user-search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {RecipientPickerSheet} from '@app/components/recipient-picker';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';
 import {QrScanner} from '../components/QrScanner';

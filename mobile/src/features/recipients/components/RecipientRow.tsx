@@ -1,7 +1,7 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useNavigation, StackActions} from '@react-navigation/native';
-import {Avatar} from '@app/components/avatar';
-import {ListRow} from '@app/components/list-row';
+import {Avatar} from '@app/components/primitives/avatar';
+import {ListRow} from '@app/components/primitives/list-row';
 import {formatRecipientDetails} from '@app/utils/format';
 
 /** Opens the recipient on top of the current screen, which may be another recipient's. */

@@ -3,10 +3,10 @@ import {recipientDetailsSchema} from '@postnook/domain/recipients/recipientField
 import {hasErrorCode} from '@postnook/domain/shared/errors';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {FormTextField} from '@app/components/form-text-field';
-import {Screen} from '@app/components/screen';
-import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {AppButton} from '@app/components/primitives/app-button';
+import {FormTextField} from '@app/components/primitives/form-text-field';
+import {Screen} from '@app/components/mailroom/screen';
+import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
 import {useRecipient, useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';

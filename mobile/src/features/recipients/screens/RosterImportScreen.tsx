@@ -1,7 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '@app/components/screen';
+import {Screen} from '@app/components/mailroom/screen';
 import {useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';
 import {showToast} from '@app/utils/toast';

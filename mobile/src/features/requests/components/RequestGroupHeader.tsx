@@ -1,8 +1,8 @@
 import {REQUEST_TYPE_LABELS, type RequestType} from '@postnook/domain/requests/actionRequest';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {IconTile} from '@app/components/icon-tile';
-import {Row} from '@app/components/layout';
+import {AppText} from '@app/components/primitives/app-text';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {Row} from '@app/components/primitives/layout';
 import {REQUEST_TYPE_APPEARANCE} from '../requestTypeAppearance';
 import {useStyles} from './RequestGroupHeader.styles';
 

@@ -2,7 +2,7 @@ import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {hasHoldDatePassed} from '@postnook/domain/requests/resolution';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '@app/components/notice';
+import {Notice} from '@app/components/primitives/notice';
 import {useMembership} from '@app/hooks/contexts';
 import {formatDate} from '@app/utils/format';
 import {REQUEST_TYPE_APPEARANCE} from '../requestTypeAppearance';

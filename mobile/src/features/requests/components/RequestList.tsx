@@ -2,8 +2,8 @@ import {requestTypeSchema, type ActionRequest, type RequestType} from '@postnook
 import {FlashList} from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '@app/components/notice';
-import {useListContentStyle} from '@app/components/screen';
+import {Notice} from '@app/components/primitives/notice';
+import {useListContentStyle} from '@app/components/mailroom/screen';
 import {useNow} from '@app/hooks/useNow';
 import {RequestCard} from './RequestCard';
 import {RequestGroupHeader} from './RequestGroupHeader';

@@ -1,6 +1,6 @@
-import {Card} from '@app/components/card';
-import {Column, Row} from '@app/components/layout';
-import {Skeleton, SkeletonGroup} from '@app/components/skeleton';
+import {Card} from '@app/components/primitives/card';
+import {Column, Row} from '@app/components/primitives/layout';
+import {Skeleton, SkeletonGroup} from '@app/components/primitives/skeleton';
 import {MIN_TOUCH_SIZE, radius} from '@app/theme/tokens';
 
 const CARD_COUNT = 2;

@@ -1,8 +1,8 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
-import {AppText} from '@app/components/app-text';
-import {ItemHeading} from '@app/components/item-heading';
-import {Thumbnail} from '@app/components/media-image';
+import {AppText} from '@app/components/primitives/app-text';
+import {ItemHeading} from '@app/components/mailroom/item-heading';
+import {Thumbnail} from '@app/components/mailroom/media-image';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatTrackingSuffix, joinParts} from '@app/utils/format';
 import {useRequesterName} from '../hooks/useRequesterName';

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {Avatar} from '@app/components/avatar';
-import {ListCard} from '@app/components/card';
-import {ListRow} from '@app/components/list-row';
+import {AppButton} from '@app/components/primitives/app-button';
+import {Avatar} from '@app/components/primitives/avatar';
+import {ListCard} from '@app/components/primitives/card';
+import {ListRow} from '@app/components/primitives/list-row';
 import {formatRecipientDetails} from '@app/utils/format';
 
 /** The people whom the search text names, each one tap from their pickup. */

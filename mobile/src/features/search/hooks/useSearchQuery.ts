@@ -10,7 +10,7 @@ import {
 import type {SearchQuery} from '@postnook/domain/search/searchQuery';
 import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
-import {useSavedItems} from '@app/features/packages/hooks/useSavedItems';
+import {useCachedItems} from '@app/features/packages/hooks/useCachedItems';
 import {useRuntime, useScope} from '@app/hooks/contexts';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useRoster} from '@app/hooks/useRoster';
@@ -42,11 +42,11 @@ export function useSearchQuery(query: SearchQuery) {
 
   const failure = !data && !isFetching ? error : null;
   const isSavedOnly = !data && (!isOnline || failure !== null);
-  const savedItems = useSavedItems(isSavedOnly);
+  const cachedItems = useCachedItems(isSavedOnly);
   const items: Item[] | undefined = useMemo(() => {
-    if (isSavedOnly) return filterSearchResults(savedItems, recipientsById, query);
+    if (isSavedOnly) return filterSearchResults(cachedItems, recipientsById, query);
     return data && mergeItems(data.pages.flatMap(page => page.items));
-  }, [data, isSavedOnly, savedItems, recipientsById, query]);
+  }, [data, isSavedOnly, cachedItems, recipientsById, query]);
   const lastPage = data?.pages.at(-1);
 
   return {

@@ -1,9 +1,9 @@
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconTile} from '@app/components/icon-tile';
-import {ListRow} from '@app/components/list-row';
-import {OptionSheet} from '@app/components/option-sheet';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ListRow} from '@app/components/primitives/list-row';
+import {OptionSheet} from '@app/components/primitives/option-sheet';
 import {useAppearance} from '@app/hooks/useAppearance';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;

@@ -4,9 +4,9 @@ import Check from 'lucide-react-native/icons/check';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FormTextField} from '@app/components/form-text-field';
-import {Column, Row} from '@app/components/layout';
-import {Touchable} from '@app/components/touchable';
+import {FormTextField} from '@app/components/primitives/form-text-field';
+import {Column, Row} from '@app/components/primitives/layout';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useStyles} from './BrandColorField.styles';
 
 export function BrandColorField({control}: {control: Control<Branding>}) {

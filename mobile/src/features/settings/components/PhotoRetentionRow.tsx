@@ -2,9 +2,9 @@ import {PHOTO_RETENTION_DAY_COUNTS} from '@postnook/domain/organisations/mailroo
 import Images from 'lucide-react-native/icons/images';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconTile} from '@app/components/icon-tile';
-import {ListRow} from '@app/components/list-row';
-import {OptionSheet} from '@app/components/option-sheet';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ListRow} from '@app/components/primitives/list-row';
+import {OptionSheet} from '@app/components/primitives/option-sheet';
 
 interface PhotoRetentionRowProps {
   value: number | null;

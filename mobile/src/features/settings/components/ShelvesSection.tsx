@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {Chip} from '@app/components/chip';
-import {FormTextField} from '@app/components/form-text-field';
-import {IconButton} from '@app/components/icon-button';
-import {Row} from '@app/components/layout';
-import {Section} from '@app/components/section';
+import {AppText} from '@app/components/primitives/app-text';
+import {Chip} from '@app/components/primitives/chip';
+import {FormTextField} from '@app/components/primitives/form-text-field';
+import {IconButton} from '@app/components/primitives/icon-button';
+import {Row} from '@app/components/primitives/layout';
+import {Section} from '@app/components/primitives/section';
 import {space} from '@app/theme/tokens';
 import type {MailroomFormControl} from '../hooks/useMailroomForm';
 

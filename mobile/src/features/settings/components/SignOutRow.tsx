@@ -1,9 +1,9 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '@app/components/confirm-sheet';
-import {IconTile} from '@app/components/icon-tile';
-import {ListRow} from '@app/components/list-row';
+import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ListRow} from '@app/components/primitives/list-row';
 import {useRuntime} from '@app/hooks/contexts';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
 

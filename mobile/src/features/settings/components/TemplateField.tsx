@@ -3,9 +3,9 @@ import type {Branding} from '@postnook/domain/organisations/branding';
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip} from '@app/components/chip';
-import {FormTextField} from '@app/components/form-text-field';
-import {Column, Row} from '@app/components/layout';
+import {Chip} from '@app/components/primitives/chip';
+import {FormTextField} from '@app/components/primitives/form-text-field';
+import {Column, Row} from '@app/components/primitives/layout';
 import {space} from '@app/theme/tokens';
 
 export function TemplateField({control}: {control: Control<Branding>}) {

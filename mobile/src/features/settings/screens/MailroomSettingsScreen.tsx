@@ -3,12 +3,12 @@ import type {MailroomSettings} from '@postnook/domain/organisations/mailroomSett
 import {useState} from 'react';
 import {Controller, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {ListCard} from '@app/components/card';
-import {ConfirmSheet} from '@app/components/confirm-sheet';
-import {FormTextField} from '@app/components/form-text-field';
-import {Screen} from '@app/components/screen';
-import {UnsavedChangesGuard} from '@app/components/unsaved-changes-guard';
+import {AppButton} from '@app/components/primitives/app-button';
+import {ListCard} from '@app/components/primitives/card';
+import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
+import {FormTextField} from '@app/components/primitives/form-text-field';
+import {Screen} from '@app/components/mailroom/screen';
+import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {useMembership} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {showToast} from '@app/utils/toast';

@@ -2,7 +2,7 @@ import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import type {Role, StaffUser} from '@postnook/domain/staff/staffUser';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '@app/components/confirm-sheet';
+import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {useMembership} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {showToast} from '@app/utils/toast';

@@ -2,10 +2,10 @@ import type {Role} from '@postnook/domain/staff/staffUser';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/app-text';
-import {TouchableCard} from '@app/components/card';
-import {IconTile} from '@app/components/icon-tile';
-import {Column, Row} from '@app/components/layout';
+import {AppText} from '@app/components/primitives/app-text';
+import {TouchableCard} from '@app/components/primitives/card';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {Column, Row} from '@app/components/primitives/layout';
 import {useTheme} from '@app/theme/ThemeContext';
 import {ROLE_APPEARANCE} from './StaffPills';
 

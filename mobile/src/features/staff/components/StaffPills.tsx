@@ -5,8 +5,8 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
-import {Row} from '@app/components/layout';
-import {Pill} from '@app/components/pill';
+import {Row} from '@app/components/primitives/layout';
+import {Pill} from '@app/components/primitives/pill';
 
 export const ROLE_APPEARANCE = {
   staff: {icon: ScanLine, tone: 'info'},

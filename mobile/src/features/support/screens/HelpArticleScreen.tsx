@@ -1,12 +1,12 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {ListCard} from '@app/components/card';
-import {Column, Row} from '@app/components/layout';
-import {Notice} from '@app/components/notice';
-import {Screen} from '@app/components/screen';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {ListCard} from '@app/components/primitives/card';
+import {Column, Row} from '@app/components/primitives/layout';
+import {Notice} from '@app/components/primitives/notice';
+import {Screen} from '@app/components/mailroom/screen';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useStyles} from './HelpArticleScreen.styles';
 

@@ -1,12 +1,12 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {AppText} from '@app/components/app-text';
-import {ListCard} from '@app/components/card';
-import {IconTile} from '@app/components/icon-tile';
-import {ListRow} from '@app/components/list-row';
-import {Screen} from '@app/components/screen';
-import {Section} from '@app/components/section';
+import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
+import {ListCard} from '@app/components/primitives/card';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ListRow} from '@app/components/primitives/list-row';
+import {Screen} from '@app/components/mailroom/screen';
+import {Section} from '@app/components/primitives/section';
 import type {ScreenProps} from '@app/navigation/routes';
 import {HELP_ARTICLES} from '../helpArticles';
 

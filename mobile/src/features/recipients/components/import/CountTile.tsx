@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '@app/components/app-text';
-import {Touchable} from '@app/components/touchable';
+import {AppText} from '@app/components/primitives/app-text';
+import {Touchable} from '@app/components/primitives/touchable';
 import {useFontScale} from '@app/theme/useFontScale';
 import {useStyles} from './CountTile.styles';
 

@@ -5,12 +5,12 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {ListCard} from '@app/components/card';
-import {EmptyState} from '@app/components/empty-state';
-import {IconTile} from '@app/components/icon-tile';
-import {ListRow} from '@app/components/list-row';
-import {Screen} from '@app/components/screen';
+import {AppButton} from '@app/components/primitives/app-button';
+import {ListCard} from '@app/components/primitives/card';
+import {EmptyState} from '@app/components/primitives/empty-state';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ListRow} from '@app/components/primitives/list-row';
+import {Screen} from '@app/components/mailroom/screen';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 
 const FACTS = [

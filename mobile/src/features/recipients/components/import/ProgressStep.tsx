@@ -1,10 +1,10 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '@app/components/app-text';
-import {EmptyState} from '@app/components/empty-state';
-import {Column} from '@app/components/layout';
-import {Screen} from '@app/components/screen';
+import {AppText} from '@app/components/primitives/app-text';
+import {EmptyState} from '@app/components/primitives/empty-state';
+import {Column} from '@app/components/primitives/layout';
+import {Screen} from '@app/components/mailroom/screen';
 import {useStyles} from './ProgressStep.styles';
 
 export function ProgressStep({savedCount, totalCount}: {savedCount: number; totalCount: number}) {

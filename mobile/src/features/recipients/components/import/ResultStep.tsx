@@ -1,10 +1,10 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/app-button';
-import {Row} from '@app/components/layout';
-import {Notice} from '@app/components/notice';
-import {Screen} from '@app/components/screen';
-import {SuccessHeader} from '@app/components/success-header';
+import {AppButton} from '@app/components/primitives/app-button';
+import {Row} from '@app/components/primitives/layout';
+import {Notice} from '@app/components/primitives/notice';
+import {Screen} from '@app/components/mailroom/screen';
+import {SuccessHeader} from '@app/components/primitives/success-header';
 import type {ImportCounts} from '@app/services/rosterImport';
 import {CountTile} from './CountTile';
 

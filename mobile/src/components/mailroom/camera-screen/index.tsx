@@ -1,0 +1,142 @@
+import {useIsFocused} from '@react-navigation/native';
+import {CameraView, type BarcodeType, type CameraViewProps} from 'expo-camera';
+import {LinearGradient} from 'expo-linear-gradient';
+import {StatusBar} from 'expo-status-bar';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import X from 'lucide-react-native/icons/x';
+import {createContext, useContext, useEffect, useState, type ReactNode, type RefObject} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText} from '@app/components/primitives/app-text';
+import {IconButton} from '@app/components/primitives/icon-button';
+import {IsLockedContext} from '@app/hooks/contexts';
+import {useCameraPermission} from '@app/hooks/useCameraPermission';
+import {ThemeContext} from '@app/theme/ThemeContext';
+import {darkTheme} from '@app/theme/themes';
+import {MAX_BAR_FONT_SCALE, space} from '@app/theme/tokens';
+import {CameraProblem} from './CameraProblem';
+import {useStyles} from './styles';
+
+/** Whether the camera can take a photo yet; the shutter button is disabled until then. */
+export const IsCameraReadyContext = createContext(false);
+
+interface LiveCameraProps extends CameraViewProps {
+  cameraRef?: RefObject<CameraView | null>;
+  onReadyChange: (isReady: boolean) => void;
+}
+
+function LiveCamera({cameraRef, onReadyChange, ...props}: LiveCameraProps) {
+  useEffect(() => () => onReadyChange(false), [onReadyChange]);
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={useStyles().camera}
+      facing="back"
+      onCameraReady={() => onReadyChange(true)}
+      {...props}
+    />
+  );
+}
+
+interface CameraScreenProps {
+  onClose: () => void;
+  /** From `useShutter`, for a screen that takes photos. */
+  cameraRef?: RefObject<CameraView | null>;
+  /** A title, or a control such as the shelf chip. */
+  header: ReactNode;
+  /** Shows under the header. */
+  banner?: ReactNode;
+  hint?: string;
+  barcodeTypes?: BarcodeType[];
+  /** Called many times a second while a code is in view. */
+  onBarcode?: (text: string) => void;
+  /** The bottom panel. It is dark in both themes, and stays usable without the camera. */
+  children?: ReactNode;
+}
+
+/** A full-screen camera with its permission and failure states. It releases the camera when it is left or locked. */
+export function CameraScreen({
+  onClose,
+  cameraRef,
+  header,
+  banner,
+  hint,
+  barcodeTypes,
+  onBarcode,
+  children,
+}: CameraScreenProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isLocked = useContext(IsLockedContext);
+  const isInView = useIsFocused() && !isLocked;
+  const permission = useCameraPermission();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasMountFailed, setHasMountFailed] = useState(false);
+  const [isReady, setIsReady] = useState(false);
+  const isLive = permission.status === 'granted' && !hasMountFailed;
+  const {camera, cameraClear} = darkTheme.colors;
+
+  return (
+    <ThemeContext value={darkTheme}>
+      <View style={styles.screen}>
+        {isInView && <StatusBar style="light" />}
+        <View style={styles.viewfinder}>
+          {isLive && isInView && (
+            <LiveCamera
+              cameraRef={cameraRef}
+              enableTorch={isTorchOn}
+              onReadyChange={setIsReady}
+              onMountError={() => setHasMountFailed(true)}
+              barcodeScannerSettings={barcodeTypes && {barcodeTypes}}
+              onBarcodeScanned={onBarcode && (({data}) => onBarcode(data))}
+            />
+          )}
+          <View style={[styles.header, {paddingTop: insets.top + space.xxs}]}>
+            <LinearGradient colors={[camera, cameraClear]} locations={[0.7, 1]} style={StyleSheet.absoluteFill} />
+            <IconButton icon={X} color="onDark" label={t('common.close')} onPress={onClose} />
+            {typeof header === 'string' ? (
+              <AppText variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {header}
+              </AppText>
+            ) : (
+              header
+            )}
+            <IconButton
+              icon={Flashlight}
+              color={isTorchOn ? 'accent' : 'onDark'}
+              label={t(isTorchOn ? 'common.camera.torchOff' : 'common.camera.torchOn')}
+              disabled={!isLive}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          </View>
+          {banner ? <View style={styles.banner}>{banner}</View> : null}
+          {isLive ? (
+            <View style={styles.frame}>
+              {[styles.topLeft, styles.topRight, styles.bottomLeft, styles.bottomRight].map((corner, index) => (
+                <View key={index} style={[styles.corner, corner]} />
+              ))}
+              {hint ? (
+                <AppText
+                  variant="label"
+                  weight="bold"
+                  align="center"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  style={styles.hint}
+                >
+                  {hint}
+                </AppText>
+              ) : null}
+            </View>
+          ) : (
+            <CameraProblem permission={permission} onRetry={() => setHasMountFailed(false)} />
+          )}
+        </View>
+        <View style={[styles.panel, {paddingBottom: insets.bottom + space.xs}]}>
+          <IsCameraReadyContext value={isReady}>{children}</IsCameraReadyContext>
+        </View>
+      </View>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,37 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '@app/components/primitives/app-text';
+import {TextColumn} from '@app/components/primitives/layout';
+import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
+import {useStyles} from './styles';
+
+interface ItemHeadingProps {
+  picture: ReactNode;
+  title: string;
+  unit?: string | null;
+  shelf: string | null;
+}
+
+/** A package's picture, title and shelf, with `children` under the title. With large text the shelf wraps. */
+export function ItemHeading({picture, title, unit, shelf, children}: PropsWithChildren<ItemHeadingProps>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {picture}
+      <TextColumn>
+        <View style={styles.title}>
+          <AppText weight="bold" numberOfLines={3}>
+            {title}
+          </AppText>
+          {unit ? (
+            <AppText variant="label" weight="bold" color="textSecondary">
+              {unit}
+            </AppText>
+          ) : null}
+        </View>
+        {children}
+      </TextColumn>
+      <ShelfBadge location={shelf} />
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type {Item} from '@postnook/domain/items/item';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MailX from 'lucide-react-native/icons/mail-x';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import {useTranslation} from 'react-i18next';
+import {Row} from '@app/components/primitives/layout';
+import {Pill} from '@app/components/primitives/pill';
+import {StatusPill} from '@app/components/mailroom/status-pill';
+
+/** What staff should notice about an open item, besides its status. */
+export function getItemFlags(item: Item) {
+  const flags = [
+    {isSet: item.perishable, labelKey: 'common.perishable', tone: 'danger', icon: Snowflake},
+    {isSet: item.emailFailure !== null, labelKey: 'packages.emailFailed', tone: 'danger', icon: MailX},
+    {isSet: item.openRequestId !== null, labelKey: 'packages.openRequest', tone: 'accent', icon: Inbox},
+  ] as const;
+  return isClosedStatus(item.status) ? [] : flags.filter(flag => flag.isSet);
+}
+
+export function ItemPills({item, isCompact = false}: {item: Item; isCompact?: boolean}) {
+  const {t} = useTranslation();
+  return (
+    <Row gap="xxs" wrap>
+      <StatusPill item={item} />
+      {getItemFlags(item).map(({labelKey, tone, icon}) => (
+        <Pill key={labelKey} tone={tone} icon={icon} label={t(labelKey)} isIconOnly={isCompact} />
+      ))}
+    </Row>
+  );
+}

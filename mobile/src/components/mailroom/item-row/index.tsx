@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Item} from '@postnook/domain/items/item';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@app/components/primitives/app-text';
+import {TouchableCard} from '@app/components/primitives/card';
+import {CheckboxMark} from '@app/components/primitives/checkbox';
+import {ItemHeading} from '@app/components/mailroom/item-heading';
+import {Thumbnail} from '@app/components/mailroom/media-image';
+import {useStatusLabel} from '@app/components/mailroom/status-pill';
+import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
+import {formatTimeAgo, joinParts} from '@app/utils/format';
+import {ItemPills, getItemFlags} from './ItemPills';
+import {useStyles} from './styles';
+import {useItemTitle} from './useItemTitle';
+
+interface ItemRowProps {
+  item: Item;
+  now?: number;
+  /** Defaults to opening Item detail. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Either value turns the row into a checkbox. */
+  isSelected?: boolean;
+  disabled?: boolean;
+}
+
+export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}: ItemRowProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  // In a narrow window, the pills do not fit between the photo and the shelf.
+  const isNarrow = useIsNarrowWindow();
+  const pills = <ItemPills item={item} isCompact />;
+  const {name, unit} = useItemTitle(item);
+  const shelf = isClosedStatus(item.status) ? null : item.location;
+  const source = joinParts(
+    item.direction === 'outbound' && t('packages.directions.outbound'),
+    item.carrier,
+    item.retailer !== item.carrier && item.retailer,
+  );
+  const timeAgo = formatTimeAgo(item.receivedAt, now);
+  const label = joinParts(
+    name,
+    unit,
+    source,
+    timeAgo,
+    useStatusLabel(item),
+    ...getItemFlags(item).map(flag => t(flag.labelKey)),
+    shelf && t('common.shelfName', {shelf}),
+  );
+
+  const picture = (
+    <View>
+      <Thumbnail photoKey={item.photoKey} size={isNarrow ? 44 : 52} />
+      {isSelected !== undefined && !disabled && (
+        <View style={styles.checkbox}>
+          <CheckboxMark isChecked={isSelected} />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <TouchableCard
+      label={label}
+      style={[styles.card, isSelected && styles.selected, disabled && styles.disabled]}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={onPress ?? (() => navigation.navigate('ItemDetail', {itemId: item.id}))}
+      onLongPress={onLongPress}
+    >
+      <ItemHeading picture={picture} title={name} unit={unit} shelf={shelf}>
+        <AppText variant="label" color="textSecondary" numberOfLines={3} style={styles.source}>
+          {joinParts(source, timeAgo)}
+        </AppText>
+        {!isNarrow && pills}
+      </ItemHeading>
+      {isNarrow && pills}
+    </TouchableCard>
+  );
+}

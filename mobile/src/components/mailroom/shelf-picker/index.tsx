@@ -1,0 +1,71 @@
+import {MAX_SHORT_TEXT_LENGTH} from '@postnook/domain/shared/fields';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '@app/components/primitives/app-button';
+import {Chip} from '@app/components/primitives/chip';
+import {Row} from '@app/components/primitives/layout';
+import {Sheet} from '@app/components/primitives/sheet';
+import {TextField} from '@app/components/primitives/text-field';
+import {useMembership} from '@app/hooks/contexts';
+import {space} from '@app/theme/tokens';
+
+interface ShelfChoiceProps {
+  /** `undefined` when no one shelf is current, as for several packages. */
+  value: string | null | undefined;
+  onChange: (location: string | null) => void;
+}
+
+function ShelfChoices({value, onChange}: ShelfChoiceProps) {
+  const {t} = useTranslation();
+  const {shelves} = useMembership().organisation;
+  const [text, setText] = useState('');
+  const choices = value && !shelves.includes(value) ? [...shelves, value] : shelves;
+  const typedShelf = text.trim();
+
+  return (
+    <>
+      <Row wrap style={{columnGap: space.xs}}>
+        {choices.map(shelf => (
+          <Chip
+            key={shelf}
+            label={shelf}
+            accessibilityLabel={t('common.shelfName', {shelf})}
+            isSelected={shelf === value}
+            onPress={() => onChange(shelf)}
+          />
+        ))}
+        <Chip label={t('common.shelfPicker.none')} isSelected={value === null} onPress={() => onChange(null)} />
+      </Row>
+      <TextField
+        label={t('common.shelfPicker.other')}
+        placeholder={t('common.shelfPicker.otherPlaceholder')}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        autoCorrect={false}
+        onSubmitEditing={() => typedShelf && onChange(typedShelf)}
+      />
+      <AppButton label={t('common.shelfPicker.use')} disabled={!typedShelf} onPress={() => onChange(typedShelf)} />
+    </>
+  );
+}
+
+export function ShelfPickerSheet({
+  isVisible,
+  onClose,
+  value,
+  onChange,
+}: ShelfChoiceProps & {isVisible: boolean; onClose: () => void}) {
+  const {t} = useTranslation();
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('common.shelfPicker.title')}>
+      <ShelfChoices
+        value={value}
+        onChange={location => {
+          onClose();
+          onChange(location);
+        }}
+      />
+    </Sheet>
+  );
+}

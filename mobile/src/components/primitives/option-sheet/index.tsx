@@ -1,0 +1,44 @@
+import Check from 'lucide-react-native/icons/check';
+import {View} from 'react-native';
+import {AppText} from '@app/components/primitives/app-text';
+import {Sheet, type SheetProps} from '@app/components/primitives/sheet';
+import {Touchable} from '@app/components/primitives/touchable';
+import {useTheme} from '@app/theme/ThemeContext';
+import {useStyles} from './styles';
+
+interface OptionSheetProps<Value> extends Omit<SheetProps, 'isTall'> {
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Picks one of a few values, and closes. */
+export function OptionSheet<Value>({options, value, onChange, ...sheetProps}: OptionSheetProps<Value>) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <Sheet {...sheetProps}>
+      <View role="radiogroup">
+        {options.map((option, index) => {
+          const isChecked = option.value === value;
+          return (
+            <Touchable
+              key={index}
+              role="radio"
+              label={option.label}
+              aria-checked={isChecked}
+              style={[styles.option, isChecked && styles.checked]}
+              onPress={() => {
+                sheetProps.onClose();
+                onChange(option.value);
+              }}
+            >
+              <AppText weight={isChecked ? 'bold' : 'regular'}>{option.label}</AppText>
+              {isChecked && <Check size={20} color={colors.accentText} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </Sheet>
+  );
+}

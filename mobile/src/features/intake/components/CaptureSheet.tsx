@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
+import {Row} from '@app/components/primitives/layout';
+import {Thumbnail} from '@app/components/mailroom/media-image';
+import {useRecipient} from '@app/hooks/useRoster';
+import {joinParts} from '@app/utils/format';
+import type {BatchEntry} from '../batchEntries';
+import {useRemoveEntryMutation} from '../hooks/useRemoveEntryMutation';
+
+interface CaptureSheetProps {
+  entries: BatchEntry[];
+  selectedId: string | null;
+  onClose: () => void;
+}
+
+/** Shows one photo of the tray, and offers to remove it. */
+export function CaptureSheet({entries, selectedId, onClose}: CaptureSheetProps) {
+  const {t} = useTranslation();
+  const removeEntry = useRemoveEntryMutation();
+  const index = entries.findIndex(({id}) => id === selectedId);
+  const entry = entries[index];
+  const recipient = useRecipient(entry?.item?.recipientId);
+  if (!entry) return null;
+
+  const {id, item, state} = entry;
+  return (
+    <ConfirmSheet
+      isVisible
+      onClose={onClose}
+      title={t('intake.scan.shotTitle', {number: index + 1})}
+      message={joinParts(recipient?.name ?? item?.recipientNameRaw, item?.carrier) || t(`intake.state.${state}`)}
+      confirmLabel={t('intake.scan.removeShot')}
+      cancelLabel={t('intake.scan.keepShot')}
+      isDestructive
+      isLoading={removeEntry.isPending}
+      requiresConnection={!entry.capture}
+      onConfirm={() => removeEntry.mutate(id, {onSuccess: onClose})}
+    >
+      <Row justify="center">
+        <Thumbnail photoKey={item ? item.photoKey : id} isQueued={!item} size={160} />
+      </Row>
+    </ConfirmSheet>
+  );
+}
