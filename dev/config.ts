@@ -15,3 +15,5 @@ export const PORTS = {
   preview: 8081,
   phone: 8082,
 } as const;
+
+export const PRIVACY_POLICY_URL = 'https://provider.example/privacy';

@@ -10,7 +10,7 @@ import {EMULATOR_FIREBASE_OPTIONS, connectToEmulators} from '../app/emulatorClie
 import {FakeBiometrics} from '../app/FakeBiometrics';
 import {signInDevice} from '../app/signInDevice';
 import {createToastAlerts} from '../app/toastAlerts';
-import {PORTS} from '../config';
+import {PORTS, PRIVACY_POLICY_URL} from '../config';
 import {browserConnectivity, browserDocuments, createBrowserFileStore, prepareBrowser} from './browserServices';
 import {CanvasSignaturePad} from './CanvasSignaturePad';
 import {installFontScale} from './fontScale';
@@ -38,6 +38,7 @@ const services: Services = {
   reportError: console.error,
   createId: randomUUID,
   version: '1.0.0',
+  privacyPolicyUrl: PRIVACY_POLICY_URL,
 };
 
 async function startPreview(): Promise<void> {

@@ -4,6 +4,7 @@ const ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://provider.example/privacy',
 };
 
 test.each(Object.keys(ENVIRONMENT))('a missing %s stops start-up with its name', name => {

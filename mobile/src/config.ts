@@ -5,6 +5,7 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_APP_ID: z.string().min(1),
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: z.url({protocol: /^https$/}),
   EXPO_PUBLIC_SENTRY_DSN: z.union([z.url(), z.literal('')]).optional(),
 });
 
@@ -18,6 +19,7 @@ export function parseAppConfig(environment: Record<string, string | undefined>):
       projectId: data.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       appId: data.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
+    privacyPolicyUrl: data.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     sentryDsn: data.EXPO_PUBLIC_SENTRY_DSN || undefined,
   };
 }

@@ -7,7 +7,7 @@ import {Pressable} from 'react-native';
 import {createFirebaseClient} from '@app/firebase/client';
 import {createFirestoreMediaStore} from '@app/repositories/firestoreMediaStore';
 import type {PickedDocument, Services, SignaturePadProps} from '@app/services/services';
-import {LOOPBACK_HOST} from '../../config';
+import {LOOPBACK_HOST, PRIVACY_POLICY_URL} from '../../config';
 import {FakeMediaStore} from '../../FakeMediaStore';
 import {EMULATOR_FIREBASE_OPTIONS, connectToEmulators} from '../emulatorClient';
 import {FakeBiometrics} from '../FakeBiometrics';
@@ -62,6 +62,7 @@ export function createTestDevice(functionsPort: number) {
     reportError: error => void state.reportedErrors.push(error),
     createId: randomUUID,
     version: '1.0.0',
+    privacyPolicyUrl: PRIVACY_POLICY_URL,
   } satisfies Services;
 
   return {

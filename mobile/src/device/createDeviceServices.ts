@@ -23,6 +23,7 @@ const MAX_IMAGE_AGE_MS = 30 * DAY_MS;
 
 export interface AppConfig {
   firebase: FirebaseOptions;
+  privacyPolicyUrl: string;
   sentryDsn?: string;
 }
 
@@ -65,5 +66,6 @@ export function createDeviceServices(config: AppConfig): Omit<Services, 'localAl
     reportError,
     createId: randomUUID,
     version,
+    privacyPolicyUrl: config.privacyPolicyUrl,
   };
 }

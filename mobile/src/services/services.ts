@@ -94,4 +94,5 @@ export interface Services {
   createId(): string;
   /** The app's version, as shown to users. */
   version: string;
+  privacyPolicyUrl: string;
 }
