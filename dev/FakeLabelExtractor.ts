@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import type {LabelExtractor} from '@postnook/functions/extraction/labelExtractor';
 
 export type FakeExtraction = LabelFields | 'timeout' | 'failure';
@@ -14,7 +15,7 @@ export class FakeLabelExtractor implements LabelExtractor {
     this.queue.push(...extractions);
   }
 
-  async extractLabel(photo: Buffer, signal: AbortSignal): Promise<LabelFields> {
+  async extractLabel(photo: Buffer, signal: AbortSignal): Promise<LabelReading> {
     const extraction = this.queue.shift();
     if (extraction === undefined) return this.fallback.extractLabel(photo, signal);
     if (extraction === 'failure') throw new Error('FakeLabelExtractor is set to fail this extraction');
@@ -22,6 +23,6 @@ export class FakeLabelExtractor implements LabelExtractor {
       await once(signal, 'abort');
       throw signal.reason;
     }
-    return extraction;
+    return {fields: extraction};
   }
 }

@@ -27,7 +27,7 @@ let dependencies;
 beforeAll(async () => {
   backend = await startTestBackend();
   ({dependencies} = backend.getServer());
-  dependencies.labelExtractor = {extractLabel: async () => ({})};
+  dependencies.labelExtractor = {extractLabel: async () => ({fields: {}})};
   backend.getServer().clock.setTime(Date.parse('2027-01-11T15:00:00Z'));
   return backend.stop;
 });

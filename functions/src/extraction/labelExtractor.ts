@@ -1,6 +1,6 @@
-import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import type {LabelReading} from '@postnook/domain/labels/labelReading';
 
 export interface LabelExtractor {
   /** Reads a JPEG or PNG photo of a label. Stops working and rejects when `signal` aborts. */
-  extractLabel(photo: Buffer, signal: AbortSignal): Promise<LabelFields>;
+  extractLabel(photo: Buffer, signal: AbortSignal): Promise<LabelReading>;
 }

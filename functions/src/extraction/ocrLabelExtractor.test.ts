@@ -15,7 +15,7 @@ const readOnTracPhoto = () => readFixture('labels/015.jpg');
 const createBlankImage = (width, height) => sharp({create: {width, height, channels: 3, background: '#a89878'}});
 
 async function extractValues(photo) {
-  const fields = await extractor.extractLabel(photo, new AbortController().signal);
+  const {fields} = await extractor.extractLabel(photo, new AbortController().signal);
   return Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.value]));
 }
 

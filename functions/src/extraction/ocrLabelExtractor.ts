@@ -1,5 +1,5 @@
 import {loadBarcodeReader} from './barcodes/readBarcodes';
-import {parseLabel} from './fields/parseLabel';
+import {readLabel} from './fields/parseLabel';
 import {decodePhoto} from './image/grayImage';
 import type {LabelExtractor} from './labelExtractor';
 import {bindAbortSignal, loadOcrModels} from './ocr/models';
@@ -19,7 +19,7 @@ export function createOcrLabelExtractor(): LabelExtractor {
         throw error;
       });
       const [models, barcodeReader] = await engines;
-      return parseLabel(await scanLabel(bindAbortSignal(models, signal), barcodeReader, image));
+      return readLabel(await scanLabel(bindAbortSignal(models, signal), barcodeReader, image));
     },
   };
 }

@@ -1,9 +1,8 @@
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
-import {findAddresses, parseLabel} from './fields/parseLabel';
+import {locateAddresses, parseLabel} from './fields/parseLabel';
 import {hasTrackingBarcode} from './fields/shipmentFields';
 import type {GrayImage} from './image/grayImage';
 import type {LabelScan} from './labelScan';
-import type {AddressBlock} from './layout/addressBlocks';
 import {selectParagraphLines} from './layout/paragraphs';
 import type {TextLine} from './layout/textLine';
 import {chooseReading} from './ocr/chooseReading';
@@ -32,8 +31,8 @@ export async function readLines(models: OcrModels, image: GrayImage, unreadScan:
   const readLine = async (line: TextLine, view: LineView) => {
     for (const strip of line.strips) decodingsByLine.get(line)?.push(await recognizeText(models, image, strip, view));
   };
-  const rereadBlock = async (block: AddressBlock | undefined, minConfidence: number) => {
-    const blockStrips = block?.lines.flatMap(line => line.strips) ?? [];
+  const rereadBlock = async (blockLines: TextLine[], minConfidence: number) => {
+    const blockStrips = blockLines.flatMap(line => line.strips);
     for (const line of unreadScan.lines.filter(({strips}) => strips.some(strip => blockStrips.includes(strip)))) {
       for (const view of FURTHER_VIEWS) if (getReading(line).confidence < minConfidence) await readLine(line, view);
     }
@@ -44,8 +43,8 @@ export async function readLines(models: OcrModels, image: GrayImage, unreadScan:
   if (!hasTrackingBarcode(unreadScan.barcodes) || !hasBothNames(parseLabel(getScan()))) {
     for (const line of unreadScan.lines) if (!paragraphLines.includes(line)) await readLine(line, DEFAULT_VIEW);
   }
-  const {addressee, sender} = findAddresses(getScan());
-  await rereadBlock(addressee, MIN_ADDRESSEE_CONFIDENCE);
-  await rereadBlock(sender, MIN_SENDER_CONFIDENCE);
+  const {addresseeLines, senderLines} = locateAddresses(getScan());
+  await rereadBlock(addresseeLines, MIN_ADDRESSEE_CONFIDENCE);
+  await rereadBlock(senderLines, MIN_SENDER_CONFIDENCE);
   return getScan();
 }

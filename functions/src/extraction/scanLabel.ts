@@ -9,7 +9,7 @@ import {findTextLines, getPixelSize, type TextLayout} from './ocr/findTextLines'
 import type {OcrModels} from './ocr/models';
 import {readLines} from './readLines';
 import {computeSum} from './statistics';
-import {hasReturnAddress} from './wording/carriers';
+import {hasReturnAddress} from './patterns/carriers';
 
 /** The long edge of the photo as the detector sees it: by default, and for small print. */
 const COARSE_EDGE_PIXELS = 960;

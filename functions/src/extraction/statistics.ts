@@ -11,9 +11,3 @@ export function computeMean(values: number[]): number {
 export function computeQuantile(values: number[], fraction: number): number {
   return values.toSorted((left, right) => left - right)[Math.max(0, Math.ceil(fraction * values.length) - 1)] ?? 0;
 }
-
-/** Returns the first of `items` with the highest score. */
-export function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
-}

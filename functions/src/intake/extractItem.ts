@@ -1,6 +1,6 @@
 import {extractItemCallable} from '@postnook/domain/intake/callables';
 import {buildItem} from '@postnook/domain/items/item';
-import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {withTimeout} from '@postnook/domain/shared/timeout';
 import {EXTRACTION_RUNTIME_OPTIONS} from '../extraction/runtimeOptions';
 import {requireMedia} from '../media/requireMedia';
@@ -16,13 +16,13 @@ async function readLabel(
   {labelExtractor, extractionTimeoutMs, logger}: Dependencies,
   itemId: string,
   photo: Buffer,
-): Promise<LabelFields> {
+): Promise<LabelReading> {
   try {
     const extraction = labelExtractor.extractLabel(photo, AbortSignal.timeout(extractionTimeoutMs));
     return await withTimeout(extraction, extractionTimeoutMs);
   } catch (error) {
     logger.warn('Label extraction failed', {itemId, error: String(error)});
-    return {};
+    return {fields: {}};
   }
 }
 

@@ -4,7 +4,7 @@ import type {Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
 import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
 import {isClosedStatus} from '@postnook/domain/items/status';
-import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {getAddressee, matchItem} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
@@ -19,7 +19,7 @@ export function isAwaitingExtraction(item: Item): boolean {
 export async function saveExtractionResult(
   dependencies: Dependencies,
   item: Item,
-  labelFields: LabelFields,
+  {fields: labelFields}: LabelReading,
 ): Promise<void> {
   const matchedItem = {...item, ...getReadFields(item, labelFields)};
   const [match, duplicateId] = await Promise.all([

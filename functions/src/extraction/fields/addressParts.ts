@@ -9,9 +9,9 @@ import {
   isStreetLine,
   parseUsLocality,
   removeTrailingPhoneNumber,
-} from '../wording/addressLines';
-import {restoreDigits, restoreLetters} from '../wording/confusions';
-import {findDesignatedUnit} from '../wording/units';
+} from '../patterns/addressLines';
+import {restoreDigits, restoreLetters} from '../patterns/confusions';
+import {findDesignatedUnit} from '../patterns/units';
 
 export interface AddressParts {
   /** The lines above the street. */

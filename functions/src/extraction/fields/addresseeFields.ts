@@ -1,13 +1,13 @@
 import type {LabelField, LabelFields} from '@postnook/domain/labels/labelFields';
 import {parsePersonName} from '@postnook/domain/matching/personName';
+import {findBest} from '@postnook/domain/shared/findBest';
 import {splitWords} from '@postnook/domain/text/normalize';
 import type {AddressBlock} from '../layout/addressBlocks';
 import type {TextLine} from '../layout/textLine';
-import {findBest} from '../statistics';
-import {isCanadianLocality, isLocalityLine} from '../wording/addressLines';
-import {isKnownFullName, isKnownName, isUnspacedFullName} from '../wording/lexicon';
-import {isAmbiguousOrganisation, parseNameLine, repairPersonName, type NameLine} from '../wording/names';
-import {endsInBuildingWord, findBareUnit, findCivicUnit, findDesignatedUnit} from '../wording/units';
+import {isCanadianLocality, isLocalityLine} from '../patterns/addressLines';
+import {isKnownFullName, isKnownName, isUnspacedFullName} from '../patterns/lexicon';
+import {isAmbiguousOrganisation, parseNameLine, repairPersonName, type NameLine} from '../patterns/names';
+import {endsInBuildingWord, findBareUnit, findCivicUnit, findDesignatedUnit} from '../patterns/units';
 import {formatAddress, splitAddress, type AddressParts} from './addressParts';
 
 /** An addressee's line is preferred in this order; lines of equal score keep their order on the label. */

@@ -1,8 +1,8 @@
 import type {LabelField, LabelFields} from '@postnook/domain/labels/labelFields';
 import type {AddressBlock} from '../layout/addressBlocks';
-import {countDigits} from '../wording/addressLines';
-import {parseNameLine, repairPersonName} from '../wording/names';
-import {findRetailer, inferRetailer} from '../wording/retailers';
+import {countDigits} from '../patterns/addressLines';
+import {parseNameLine, repairPersonName} from '../patterns/names';
+import {findRetailer, inferRetailer} from '../patterns/retailers';
 import {formatAddress, splitAddress} from './addressParts';
 
 const KNOWN_RETAILER_CONFIDENCE = 0.95;

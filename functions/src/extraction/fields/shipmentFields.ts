@@ -1,13 +1,13 @@
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import {findBest} from '@postnook/domain/shared/findBest';
 import {identifyTrackingNumber, type TrackingIdentification} from '@postnook/domain/tracking/identifyTrackingNumber';
 import {SPECIFICITY} from '@postnook/domain/tracking/trackingFormats';
 import type {Barcode} from '../barcodes/readBarcodes';
 import type {Point} from '../image/strip';
 import {getCenter, type TextLine} from '../layout/textLine';
-import {findBest} from '../statistics';
-import {compactText, countDigits} from '../wording/addressLines';
-import {findNamedCarrier} from '../wording/carriers';
-import {restoreDigits} from '../wording/confusions';
+import {compactText, countDigits} from '../patterns/addressLines';
+import {findNamedCarrier} from '../patterns/carriers';
+import {restoreDigits} from '../patterns/confusions';
 
 const TRACKING_CAPTION = /^.*?(TRACKING|TRK|WAYBILL|AWB|PARCEL|SHIPMENT) ?(NUMBER|NO\b|ID\b)?[ #:.]*/i;
 const OTHER_NUMBER_CAPTION = /^(REF|INV|ORDER|P\.?O\b|TEL|PH|CAD|ACC|RMA|CUST)|^\(?\d{3}\)? ?\d{3}-\d{4}/i;

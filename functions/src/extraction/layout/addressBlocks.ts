@@ -1,8 +1,8 @@
 import {splitWords} from '@postnook/domain/text/normalize';
-import {isLocalityLine, isShippingData, isStreetLine} from '../wording/addressLines';
-import {isKnownFullName} from '../wording/lexicon';
-import type {MarkerRole} from '../wording/markers';
-import {findBareUnit} from '../wording/units';
+import {isLocalityLine, isShippingData, isStreetLine} from '../patterns/addressLines';
+import {isKnownFullName} from '../patterns/lexicon';
+import type {MarkerRole} from '../patterns/markers';
+import {findBareUnit} from '../patterns/units';
 import {collectLinesAbove, collectLinesBelow, endsAddress, hasUnit} from './collectLines';
 import {findMarkerRole, isIntroducedBy, separateJoinedMarker, separateMarker, type MarkedLine} from './markedLines';
 import {findAdjacentLine, getLineSpacing, type TextLine} from './textLine';

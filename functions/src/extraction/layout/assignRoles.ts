@@ -1,11 +1,12 @@
+import {findBest} from '@postnook/domain/shared/findBest';
 import {distance} from 'fastest-levenshtein';
 import type {LabelScan} from '../labelScan';
-import {computeQuantile, findBest} from '../statistics';
-import {compactText, isLocalityLine, isStreetLine, parseUsLocality} from '../wording/addressLines';
-import {restoreDigits} from '../wording/confusions';
-import {isKnownFullName} from '../wording/lexicon';
-import {findRetailer} from '../wording/retailers';
-import {findDesignatedUnit} from '../wording/units';
+import {computeQuantile} from '../statistics';
+import {compactText, isLocalityLine, isStreetLine, parseUsLocality} from '../patterns/addressLines';
+import {restoreDigits} from '../patterns/confusions';
+import {isKnownFullName} from '../patterns/lexicon';
+import {findRetailer} from '../patterns/retailers';
+import {findDesignatedUnit} from '../patterns/units';
 import type {AddressBlock} from './addressBlocks';
 import {getCenter, type TextLine} from './textLine';
 

@@ -7,8 +7,8 @@ import {
   isShippingData,
   isStreetLine,
   parseUsLocality,
-} from '../wording/addressLines';
-import {findDesignatedUnit} from '../wording/units';
+} from '../patterns/addressLines';
+import {findDesignatedUnit} from '../patterns/units';
 import {isHeadingBetween, type MarkedLine} from './markedLines';
 import {isAlignedAcrossGap, isNeighbor, MAX_SPACING_ABOVE_LOCALITY} from './paragraphs';
 import {findAdjacentLine, getVerticalDistance, type TextLine} from './textLine';

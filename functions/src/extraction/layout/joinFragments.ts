@@ -1,5 +1,5 @@
-import {isDetachedAddressPart, parseUsLocality} from '../wording/addressLines';
-import {parseMarker} from '../wording/markers';
+import {isDetachedAddressPart, parseUsLocality} from '../patterns/addressLines';
+import {parseMarker} from '../patterns/markers';
 import {isNeighbor} from './paragraphs';
 import {findAdjacentLine, getHeightRatio, getWidth, isInSameRow, type TextLine} from './textLine';
 

@@ -1,5 +1,5 @@
-import {isKnownName} from '../wording/lexicon';
-import {parseMarker, type MarkerRole} from '../wording/markers';
+import {isKnownName} from '../patterns/lexicon';
+import {parseMarker, type MarkerRole} from '../patterns/markers';
 import {findAdjacentLine, getLineSpacing, getVerticalDistance, getWidth, type TextLine} from './textLine';
 
 /** In line heights. */

@@ -22,6 +22,7 @@ export function createTextLine(strip: Strip, groupAngle: number, groupIndex: num
   return {
     text: '',
     confidence: 0,
+    alternatives: [],
     left: x - strip.length / 2,
     right: x + strip.length / 2,
     y,

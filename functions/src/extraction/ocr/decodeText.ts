@@ -1,5 +1,5 @@
 import {computeMean, computeSum} from '../statistics';
-import {scoreWord} from '../wording/lexicon';
+import {scoreWord} from '../patterns/lexicon';
 
 /** The characters of addresses and tracking numbers, including the full-width punctuation that the network prefers. */
 const LABEL_CHARACTER = /^[A-Za-z\dÀ-ÖØ-öø-ž#&'()*,./:@ （），：-]?$/;

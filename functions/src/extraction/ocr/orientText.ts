@@ -1,6 +1,7 @@
+import {findBest} from '@postnook/domain/shared/findBest';
 import type {GrayImage} from '../image/grayImage';
 import {getAspectRatio, reverseStrip, type Strip} from '../image/strip';
-import {computeMean, computeQuantile, computeSum, findBest} from '../statistics';
+import {computeMean, computeQuantile, computeSum} from '../statistics';
 import type {OcrModels} from './models';
 import {classifyDirection, recognizeText} from './recognizeText';
 

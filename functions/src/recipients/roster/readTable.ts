@@ -1,3 +1,4 @@
+import {findBest} from '@postnook/domain/shared/findBest';
 import {
   MAX_ROSTER_BYTES,
   MAX_ROSTER_COLUMN_COUNT,
@@ -75,12 +76,6 @@ function parseRows(text: string, delimiter: string, maxRowCount: number) {
   return {rows, unclosedQuoteRowNumber};
 }
 
-/** Returns the first of the `values` with the highest score. */
-function findHighest<Value>(values: Value[], getScore: (value: Value) => number): Value | undefined {
-  const scores = values.map(getScore);
-  return values[scores.indexOf(Math.max(...scores))];
-}
-
 /** Ranks a row as the header: by its known column names, and then by its width. */
 function scoreHeader(row: TableRow): number {
   return hasEmail(row) ? 0 : countKnownHeaders(row.cells) * MAX_ROSTER_COLUMN_COUNT + countFilledCells(row);
@@ -88,7 +83,7 @@ function scoreHeader(row: TableRow): number {
 
 /** Papa Parse's own guess compares the widths of the first rows, which title rows mislead. */
 function detectDelimiter(text: string): string | undefined {
-  return findHighest(DELIMITERS, delimiter => {
+  return findBest(DELIMITERS, delimiter => {
     const {rows} = parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT);
     return Math.max(0, ...rows.map(row => Math.max(scoreHeader(row), countFilledCells(row))));
   });
@@ -96,11 +91,11 @@ function detectDelimiter(text: string): string | undefined {
 
 function findHeaderRow(rows: TableRow[]): TableRow | undefined {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const bestRow = findHighest(topRows, scoreHeader);
+  const bestRow = findBest(topRows, scoreHeader);
   if (bestRow && !hasEmail(bestRow) && countKnownHeaders(bestRow.cells) >= 2) return bestRow;
   // Headers in other words can only be told from data by standing above the first e-mail address.
   const firstEmailIndex = topRows.findIndex(hasEmail);
-  return findHighest(firstEmailIndex < 0 ? topRows : topRows.slice(0, firstEmailIndex), scoreHeader);
+  return findBest(firstEmailIndex < 0 ? topRows : topRows.slice(0, firstEmailIndex), scoreHeader);
 }
 
 export function readTable(bytes: Buffer): Table {
