@@ -1,29 +1,75 @@
-/** The first element of every query key. A hook appends the arguments that its result depends on. */
-type QuerySubject =
-  | 'alerts'
-  | 'analytics'
-  | 'batchItems'
-  | 'captureUri'
-  | 'connectionProbe'
-  | 'homeCounts'
-  | 'item'
-  | 'itemEvents'
-  | 'itemList'
-  | 'mediaUri'
-  | 'newestEvent'
-  | 'openBatches'
-  | 'organisation'
-  | 'outboundDrafts'
-  | 'pickupItems'
-  | 'pickupLock'
-  | 'pickupProof'
-  | 'recipientItems'
-  | 'requests'
-  | 'search'
-  | 'staffList'
-  | 'staffUser';
+import type {PeriodDayCount} from '@postnook/domain/analytics/period';
+import type {ItemCriteria} from '@postnook/domain/items/itemFilter';
+import type {PickupPartyIds} from '@postnook/domain/pickups/callables';
+import type {SearchQuery} from '@postnook/domain/search/searchQuery';
 
-export type AppQueryKey = readonly [QuerySubject, ...unknown[]];
+/**
+ * Every query key. A key holds each argument that its result depends on, and a plural constant is the prefix of a group.
+ * The cache on the device is stored under these keys, so changing one discards its saved result.
+ */
+export const queryKeys = {
+  alerts: {
+    list: (createdAfter: number, maxCount: number) => ['alerts', createdAfter, maxCount] as const,
+  },
+  analytics: {
+    homeCounts: ['homeCounts'] as const,
+    period: (dayCount: PeriodDayCount, timeZone: string, staleDays: number) =>
+      ['analytics', dayCount, timeZone, staleDays] as const,
+  },
+  batches: {
+    open: ['openBatches'] as const,
+    items: (batchId: string) => ['batchItems', batchId] as const,
+  },
+  connectionProbe: ['connectionProbe'] as const,
+  events: {
+    newest: ['newestEvent'] as const,
+    byItem: (itemId: string) => ['itemEvents', itemId] as const,
+  },
+  items: {
+    details: ['item'] as const,
+    detail: (itemId: string) => ['item', itemId] as const,
+    lists: ['itemList'] as const,
+    list: (criteria: ItemCriteria) => ['itemList', criteria] as const,
+    outboundDrafts: ['outboundDrafts'] as const,
+    openByRecipient: (recipientId: string) => ['recipientItems', recipientId, 'open'] as const,
+    closedByRecipient: (recipientId: string, openItemIds: string[]) =>
+      ['recipientItems', recipientId, 'closed', openItemIds] as const,
+  },
+  media: {
+    storedUri: (mediaKey: string | null | undefined) => ['mediaUri', mediaKey] as const,
+    captureUri: (captureId: string | null | undefined) => ['captureUri', captureId] as const,
+  },
+  organisation: ['organisation'] as const,
+  pickups: {
+    items: (recipientId: string) => ['pickupItems', recipientId] as const,
+    colleagueItems: (colleagueIds: string[]) => ['pickupItems', colleagueIds] as const,
+    codeLock: ({recipientId, collectorId}: PickupPartyIds) => ['pickupLock', recipientId, collectorId] as const,
+    proof: (proofId: string) => ['pickupProof', proofId] as const,
+  },
+  requests: {
+    unresolved: ['requests', 'list'] as const,
+    unresolvedCount: (newestEventId: string | undefined) => ['requests', 'count', newestEventId] as const,
+    detail: (requestId: string) => ['requests', {requestId}] as const,
+  },
+  search: {
+    results: ['search'] as const,
+    result: (query: SearchQuery, isRosterLoaded: boolean) => ['search', query, isRosterLoaded] as const,
+  },
+  staff: {
+    currentUser: ['staffUser'] as const,
+    detail: (staffId: string) => ['staffUser', staffId] as const,
+    list: (isActive: boolean, maxCount: number) => ['staffList', isActive, maxCount] as const,
+  },
+};
+
+/** The union of the keys in `Node`, which is a key, a function that returns one, or a group of those. */
+type KeysIn<Node> = Node extends readonly unknown[]
+  ? Node
+  : Node extends (...parameters: never[]) => infer Key
+    ? Key
+    : {[Name in keyof Node]: KeysIn<Node[Name]>}[keyof Node];
+
+export type AppQueryKey = readonly [KeysIn<typeof queryKeys>[0], ...unknown[]];
 
 declare module '@tanstack/react-query' {
   interface Register {

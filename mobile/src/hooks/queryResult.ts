@@ -6,6 +6,8 @@ export interface QueryResult<Data> {
   /** Set only while there is no data to show. */
   error: Error | null;
   retry: () => void;
+  /** Reads from the server again, and settles with its response. */
+  refresh: () => Promise<unknown>;
   /** When the server last confirmed `data`. */
   updatedAt: number;
 }

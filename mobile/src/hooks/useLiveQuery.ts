@@ -24,24 +24,33 @@ export function useLiveQuery<Data>(
   const isListening = useIsRestoring() === false && enabled && isOnline;
   const {data, dataUpdatedAt} = useQuery<Data>({queryKey, queryFn: skipToken, meta});
 
-  const [retryCount, setRetryCount] = useState(0);
-  const subscriptionId = `${hashKey(queryKey)}:${retryCount}`;
+  const [restart, setRestart] = useState({count: 0, onResponse: () => {}});
+  const subscriptionId = `${hashKey(queryKey)}:${restart.count}`;
   const [failure, setFailure] = useState<{subscriptionId: string; error: Error} | null>(null);
 
   const subscribe = useEffectEvent(() =>
     backend.watch(
       getSource(scope),
-      value => queryClient.setQueryData<Data>(queryKey, () => value),
-      error => setFailure({subscriptionId, error}),
+      value => {
+        queryClient.setQueryData<Data>(queryKey, () => value);
+        restart.onResponse();
+      },
+      error => {
+        setFailure({subscriptionId, error});
+        restart.onResponse();
+      },
     ),
   );
   useEffect(() => (isListening ? subscribe() : undefined), [isListening, subscriptionId]);
+
+  const refresh = () => new Promise<void>(onResponse => setRestart(({count}) => ({count: count + 1, onResponse})));
 
   const error = failure?.subscriptionId === subscriptionId ? failure.error : null;
   return {
     data,
     error: enabled ? getVisibleError(data, error, isOnline) : null,
-    retry: () => setRetryCount(count => count + 1),
+    retry: () => void refresh(),
+    refresh,
     updatedAt: dataUpdatedAt,
   };
 }

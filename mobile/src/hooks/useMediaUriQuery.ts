@@ -2,6 +2,7 @@ import {hasErrorCode} from '@postnook/domain/shared/errors';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useServices} from './contexts';
+import {queryKeys} from './queryKeys';
 
 const FILE_QUERY_OPTIONS = {
   networkMode: 'offlineFirst',
@@ -14,7 +15,7 @@ const FILE_QUERY_OPTIONS = {
 export function useMediaUriQuery(key: string | null) {
   const {mediaStore} = useServices();
   return useQuery({
-    queryKey: ['mediaUri', key],
+    queryKey: queryKeys.media.storedUri(key),
     queryFn: key ? () => mediaStore.url(key) : skipToken,
     retry: (failureCount, error) => failureCount < 3 && !hasErrorCode(error, 'not_found'),
     ...FILE_QUERY_OPTIONS,
@@ -25,7 +26,7 @@ export function useMediaUriQuery(key: string | null) {
 export function useCaptureUriQuery(captureId: string | null) {
   const {captureFiles} = useServices();
   return useQuery({
-    queryKey: ['captureUri', captureId],
+    queryKey: queryKeys.media.captureUri(captureId),
     queryFn: captureId ? () => captureFiles.getFileUri(captureId) : skipToken,
     ...FILE_QUERY_OPTIONS,
   });

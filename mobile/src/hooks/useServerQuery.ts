@@ -26,6 +26,7 @@ function useRequestQuery<Data>(
     data,
     error: options?.enabled === false ? null : getVisibleError(data, isFetching ? null : error, isOnline),
     retry: () => void refetch(),
+    refresh: () => refetch({throwOnError: true}),
     updatedAt: dataUpdatedAt,
   };
 }

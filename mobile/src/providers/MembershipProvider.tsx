@@ -2,6 +2,7 @@ import {useIsRestoring} from '@tanstack/react-query';
 import {useMemo, type PropsWithChildren} from 'react';
 import {LaunchState} from '@app/components/mailroom/launch-state';
 import {MembershipContext, useRuntime} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useIsServerResponding} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {watchConnectionProbe, watchOrganisation, watchStaffUser} from '@app/repositories/membership';
@@ -12,11 +13,11 @@ const ESSENTIAL = {meta: {isEssential: true}};
 export function MembershipProvider({uid, children}: PropsWithChildren<{uid: string}>) {
   const {sessionService} = useRuntime();
   const isRestoring = useIsRestoring();
-  const staffUserQuery = useLiveQuery(['staffUser'], scope => watchStaffUser(scope, uid), ESSENTIAL);
-  const organisationQuery = useLiveQuery(['organisation'], watchOrganisation, ESSENTIAL);
+  const staffUserQuery = useLiveQuery(queryKeys.staff.currentUser, scope => watchStaffUser(scope, uid), ESSENTIAL);
+  const organisationQuery = useLiveQuery(queryKeys.organisation, watchOrganisation, ESSENTIAL);
 
   // After a timeout, this listener's first value takes the banner down.
-  useLiveQuery(['connectionProbe'], watchConnectionProbe, {
+  useLiveQuery(queryKeys.connectionProbe, watchConnectionProbe, {
     enabled: !useIsServerResponding(),
     meta: {isPersisted: false},
   });

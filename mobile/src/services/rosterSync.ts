@@ -88,6 +88,11 @@ export function createRosterSync({
     }
   }
 
+  async function refresh(): Promise<void> {
+    const readAt = getTime();
+    applyChanges(await fetchAllChanges(), readAt);
+  }
+
   /** Loads the saved roster, catches up and then listens for changes. Returns the function that stops it. */
   function start(): () => void {
     let isActive = true;
@@ -119,7 +124,7 @@ export function createRosterSync({
     };
   }
 
-  return {store, start};
+  return {store, start, refresh};
 }
 
 export type RosterSync = ReturnType<typeof createRosterSync>;

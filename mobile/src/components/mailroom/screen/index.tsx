@@ -2,6 +2,7 @@ import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {View, type ViewStyle} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {ConnectionBanner} from '@app/components/mailroom/connection-banner';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {ScreenHeader, type ScreenHeaderProps} from '@app/components/primitives/screen-header';
 import {useBottomInset} from '@app/hooks/useBottomInset';
 import {space} from '@app/theme/tokens';
@@ -14,6 +15,8 @@ interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** When the server last confirmed the screen's data, for the offline banner. */
   savedAt?: number;
+  /** Adds pull-to-refresh to a scrollable screen. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** The `contentContainerStyle` for a screen's own list. */
@@ -25,6 +28,7 @@ export function Screen({
   footer,
   isScrollable = true,
   savedAt,
+  onRefresh,
   children,
   ...headerProps
 }: PropsWithChildren<ScreenProps>) {
@@ -40,6 +44,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + space.xl}
           keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           contentContainerStyle={[styles.content, {paddingBottom: (footer ? 0 : bottomInset) + space.md}]}
         >
           {children}

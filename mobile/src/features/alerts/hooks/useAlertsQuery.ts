@@ -1,4 +1,5 @@
 import {useMembership} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {watchAlerts} from '@app/repositories/alerts';
 
@@ -9,7 +10,7 @@ const MAX_UNREAD_ALERT_COUNT = 10;
 
 function useAlertRangeQuery(createdAfter: number, maxCount: number) {
   const {staffUser} = useMembership();
-  return useLiveQuery(['alerts', createdAfter, maxCount], scope =>
+  return useLiveQuery(queryKeys.alerts.list(createdAfter, maxCount), scope =>
     watchAlerts(scope, staffUser.id, {createdAfter, maxCount}),
   );
 }

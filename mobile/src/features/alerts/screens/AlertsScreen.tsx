@@ -14,7 +14,7 @@ import {useMarkAlertsRead} from '../hooks/useMarkAlertsRead';
 
 export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
   const {t} = useTranslation();
-  const {data: alerts, error, retry, updatedAt} = useAlertsQuery();
+  const {data: alerts, error, retry, refresh, updatedAt} = useAlertsQuery();
   // Opening the screen marks the alerts as read; they keep their "New" label until it closes.
   const [initialReadAt] = useState(useMembership().staffUser.alertsReadAt);
   useMarkAlertsRead(alerts?.[0]?.createdAt);
@@ -52,7 +52,7 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
   }
 
   return (
-    <Screen title={t('alerts.title')} savedAt={updatedAt}>
+    <Screen title={t('alerts.title')} savedAt={updatedAt} onRefresh={refresh}>
       {renderContent()}
     </Screen>
   );

@@ -21,7 +21,7 @@ export function AnalyticsScreen() {
   const navigation = useNavigation();
   const [dayCount, setDayCount] = useState<PeriodDayCount>(30);
   const [isExportVisible, setIsExportVisible] = useState(false);
-  const {data: analytics, error, retry, updatedAt} = useAnalyticsQuery(dayCount);
+  const {data: analytics, error, retry, refresh, updatedAt} = useAnalyticsQuery(dayCount);
 
   function renderContent() {
     if (error) return <ErrorState error={error} onRetry={retry} />;
@@ -49,6 +49,7 @@ export function AnalyticsScreen() {
     <Screen
       title={t('analytics.title')}
       savedAt={updatedAt}
+      onRefresh={refresh}
       headerRight={
         <IconButton
           icon={Share}

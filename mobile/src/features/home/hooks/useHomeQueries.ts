@@ -5,6 +5,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useIsFetching, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {useMembership} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
@@ -42,26 +43,32 @@ export function useHomeQueries() {
   const isServerResponding = useIsServerResponding();
   const [mountedAt] = useState(Date.now);
   const today = getCalendarDate(useNow(), timeZone);
-  const eventsQuery = useLiveQuery(['newestEvent'], watchNewestEvent);
-  const batchesQuery = useLiveQuery(['openBatches'], watchOpenBatches);
+  const eventsQuery = useLiveQuery(queryKeys.events.newest, watchNewestEvent);
+  const batchesQuery = useLiveQuery(queryKeys.batches.open, watchOpenBatches);
 
   const version = [eventsQuery.data?.[0]?.id, batchesQuery.data?.length, today, staleDays].join();
   const invalidatedVersionRef = useRef<string>(null);
-  const isFetching = useIsFetching({queryKey: ['homeCounts']}) > 0;
+  const isFetching = useIsFetching({queryKey: queryKeys.analytics.homeCounts}) > 0;
   // A running fetch finishes first. Restarting it at each change would show no counts while staff keep scanning.
   useEffect(() => {
     if (isFetching || invalidatedVersionRef.current === version) return;
     invalidatedVersionRef.current = version;
-    void queryClient.invalidateQueries({queryKey: ['homeCounts']});
+    void queryClient.invalidateQueries({queryKey: queryKeys.analytics.homeCounts});
   }, [queryClient, version, isFetching]);
 
   // Waiting for both listeners makes a launch fetch the counts once, and not again for each of their first values.
   const isVersionCurrent = Math.min(eventsQuery.updatedAt, batchesQuery.updatedAt) >= mountedAt;
   const enabled = isFocused && (isVersionCurrent || !isOnline || !isServerResponding);
-  const countsQuery = useCallableQuery(['homeCounts'], getHomeCountsCallable, {}, {enabled, meta: {isEssential: true}});
+  const countsQuery = useCallableQuery(
+    queryKeys.analytics.homeCounts,
+    getHomeCountsCallable,
+    {},
+    {enabled, meta: {isEssential: true}},
+  );
 
   return {
     countsQuery,
+    refresh: () => Promise.all([countsQuery.refresh(), batchesQuery.refresh()]),
     batches: useUnfinishedBatches(batchesQuery.data ?? []),
     hasNoHistory: eventsQuery.data?.length === 0,
   };

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ConnectionBanner} from '@app/components/mailroom/connection-banner';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {ErrorState} from '@app/components/primitives/empty-state';
 import {Column} from '@app/components/primitives/layout';
 import {useListContentStyle} from '@app/components/mailroom/screen';
@@ -28,13 +29,18 @@ export function HomeScreen() {
   const contentStyle = useListContentStyle();
   const isShortWindow = useIsShortWindow();
   const {isAdmin} = useMembership();
-  const {countsQuery, batches, hasNoHistory} = useHomeQueries();
+  const {countsQuery, refresh, batches, hasNoHistory} = useHomeQueries();
   const counts = countsQuery.data;
 
   return (
     <View style={styles.screen}>
+      <View style={styles.overscrollBackground} />
       <View style={[styles.statusBarCover, {height: top}]} />
-      <ScrollView bounces={false} stickyHeaderIndices={[BANNER_INDEX]}>
+      <ScrollView
+        stickyHeaderIndices={[BANNER_INDEX]}
+        refreshControl={<PullToRefresh onRefresh={refresh} isOnDark />}
+        contentContainerStyle={styles.scrollContent}
+      >
         <HomeHeader counts={counts} batchId={batches[0]?.id} hasError={countsQuery.error !== null} />
         <View>
           <ConnectionBanner savedAt={countsQuery.updatedAt} />

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {useRuntime} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {watchBatchItems} from '@app/repositories/batches';
@@ -8,7 +9,7 @@ import {getBatchEntries} from '../batchEntries';
 
 export function useBatchEntries(batchId: string) {
   const isOnline = useIsOnline();
-  const itemsQuery = useLiveQuery(['batchItems', batchId], scope => watchBatchItems(scope, batchId));
+  const itemsQuery = useLiveQuery(queryKeys.batches.items(batchId), scope => watchBatchItems(scope, batchId));
   const captures = useStore(useRuntime().captureQueue.store, state => state.captures);
   const entries = useMemo(
     () =>

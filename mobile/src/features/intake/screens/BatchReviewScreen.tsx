@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {MAX_BATCH_SIZE} from '@postnook/domain/intake/batch';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Chip, ChipBar} from '@app/components/primitives/chip';
 import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
@@ -115,6 +116,7 @@ export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'
         data={lists[filterName]}
         keyExtractor={entry => entry.id}
         renderItem={({item: entry}) => renderEntry(entry)}
+        refreshControl={<PullToRefresh onRefresh={itemsQuery.refresh} />}
         contentContainerStyle={styles.list}
         ListFooterComponent={filterName === 'all' && !isFull ? addByHandButton : null}
         ListEmptyComponent={

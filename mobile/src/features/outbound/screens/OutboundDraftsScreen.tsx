@@ -33,7 +33,7 @@ function DraftRow({draft, onPress}: {draft: Item; onPress: () => void}) {
 
 export function OutboundDraftsScreen({navigation}: ScreenProps<'OutboundDrafts'>) {
   const {t} = useTranslation();
-  const {data: drafts, error, retry, updatedAt} = useDraftsQuery();
+  const {data: drafts, error, retry, refresh, updatedAt} = useDraftsQuery();
 
   function renderContent() {
     if (error) return <ErrorState error={error} onRetry={retry} />;
@@ -62,7 +62,7 @@ export function OutboundDraftsScreen({navigation}: ScreenProps<'OutboundDrafts'>
   }
 
   return (
-    <Screen title={t('outbound.drafts.title')} savedAt={updatedAt}>
+    <Screen title={t('outbound.drafts.title')} savedAt={updatedAt} onRefresh={refresh}>
       {renderContent()}
       {drafts?.length === MAX_DRAFT_COUNT && (
         <AppButton

@@ -4,6 +4,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {useMemo} from 'react';
 import {View} from 'react-native';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {AppText} from '@app/components/primitives/app-text';
 import {useListContentStyle} from '@app/components/mailroom/screen';
 import {useMembership} from '@app/hooks/contexts';
@@ -26,6 +27,7 @@ interface ItemListProps extends Pick<
   /** Newest first. */
   items: Item[];
   selection?: ItemSelection;
+  onRefresh: () => Promise<unknown>;
 }
 
 /** Converts time zones once a day instead of once an item, because each conversion is a native call in Hermes. */
@@ -51,7 +53,7 @@ function getSelectionProps(item: Item, {isActive, selectedItems, toggle}: ItemSe
   return {isSelected: selectedItems.includes(item), disabled: isClosed, onPress: () => toggle(item), onLongPress};
 }
 
-export function ItemList({items, selection, ...listProps}: ItemListProps) {
+export function ItemList({items, selection, onRefresh, ...listProps}: ItemListProps) {
   const styles = useStyles();
   const now = useNow();
   const {timeZone} = useMembership().organisation;
@@ -74,6 +76,7 @@ export function ItemList({items, selection, ...listProps}: ItemListProps) {
           </View>
         )
       }
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={useListContentStyle()}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"

@@ -3,10 +3,11 @@ import {mergeItems} from '@postnook/domain/items/itemOrder';
 import type {ItemList} from '@postnook/domain/items/itemPager';
 import {useQueryClient, type QueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {queryKeys} from '@app/hooks/queryKeys';
 
-function getSavedItems(queryClient: QueryClient): Item[] {
-  const lists = queryClient.getQueriesData<ItemList>({queryKey: ['itemList']});
-  const details = queryClient.getQueriesData<Item | null>({queryKey: ['item']});
+function getCachedItems(queryClient: QueryClient): Item[] {
+  const lists = queryClient.getQueriesData<ItemList>({queryKey: queryKeys.items.lists});
+  const details = queryClient.getQueriesData<Item | null>({queryKey: queryKeys.items.details});
   const entries = [
     ...lists.map(([queryKey, list]) => ({queryKey, items: list?.items ?? []})),
     ...details.map(([queryKey, item]) => ({queryKey, items: item ? [item] : []})),
@@ -20,5 +21,5 @@ function getSavedItems(queryClient: QueryClient): Item[] {
 /** Every item in the lists and details that this phone has shown, newest first. It is empty unless `isNeeded`. */
 export function useCachedItems(isNeeded: boolean): Item[] {
   const queryClient = useQueryClient();
-  return useMemo(() => (isNeeded ? getSavedItems(queryClient) : []), [isNeeded, queryClient]);
+  return useMemo(() => (isNeeded ? getCachedItems(queryClient) : []), [isNeeded, queryClient]);
 }

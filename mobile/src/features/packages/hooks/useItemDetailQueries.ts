@@ -1,3 +1,4 @@
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {MAX_EVENT_COUNT, watchActionRequest, watchItemEvents, watchPickupProof} from '@app/repositories/itemHistory';
@@ -13,7 +14,7 @@ export function useItemDetailQuery(itemId: string) {
 
 /** The item's events, oldest first. */
 export function useItemEventsQuery(itemId: string) {
-  const {data, ...result} = useLiveQuery(['itemEvents', itemId], scope => watchItemEvents(scope, itemId));
+  const {data, ...result} = useLiveQuery(queryKeys.events.byItem(itemId), scope => watchItemEvents(scope, itemId));
   return {
     ...result,
     data: data && [...data].sort((first, second) => first.at - second.at || first.sequence - second.sequence),
@@ -22,9 +23,9 @@ export function useItemEventsQuery(itemId: string) {
 }
 
 export function usePickupProofQuery(proofId: string) {
-  return useLiveQuery(['pickupProof', proofId], scope => watchPickupProof(scope, proofId));
+  return useLiveQuery(queryKeys.pickups.proof(proofId), scope => watchPickupProof(scope, proofId));
 }
 
 export function useActionRequestQuery(requestId: string) {
-  return useLiveQuery(['requests', {requestId}], scope => watchActionRequest(scope, requestId));
+  return useLiveQuery(queryKeys.requests.detail(requestId), scope => watchActionRequest(scope, requestId));
 }

@@ -2,6 +2,7 @@ import {getItemCriteria, matchesCriteria, type ItemFilter} from '@postnook/domai
 import {HOUR_MS} from '@postnook/domain/shared/time';
 import {useRef} from 'react';
 import {useMembership} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {useNow} from '@app/hooks/useNow';
 import {watchItemList} from '@app/repositories/itemLists';
@@ -16,7 +17,7 @@ export function useItemListQuery(filter: ItemFilter) {
 
   // The cut-off of an age filter moves with the clock. Following it by the hour avoids a new query every minute.
   const cutOffHour = criteria.receivedBefore && Math.floor(criteria.receivedBefore / HOUR_MS);
-  const listQuery = useLiveQuery(['itemList', {...criteria, receivedBefore: cutOffHour}], scope => {
+  const listQuery = useLiveQuery(queryKeys.items.list({...criteria, receivedBefore: cutOffHour}), scope => {
     const {source, loadMore} = watchItemList(scope, criteria);
     loadMoreRef.current = loadMore;
     return source;

@@ -10,6 +10,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {AppText} from '@app/components/primitives/app-text';
 import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
 import {IconButton} from '@app/components/primitives/icon-button';
@@ -55,7 +56,7 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
   const contentStyle = useListContentStyle();
   const filter = {...DEFAULT_ITEM_FILTER, ...route.params?.filter};
   const setFilter = (nextFilter: ItemFilter) => tabNavigation.setParams({filter: nextFilter});
-  const {data: list, error, retry, updatedAt, loadMore} = useItemListQuery(filter);
+  const {data: list, error, retry, refresh, updatedAt, loadMore} = useItemListQuery(filter);
   const selection = useItemSelection(list?.items ?? []);
 
   const header = selection.isActive
@@ -115,11 +116,15 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
           key={JSON.stringify(filter)}
           items={list.items}
           selection={selection}
+          onRefresh={refresh}
           onEndReached={loadMore}
           ListFooterComponent={list.hasMore ? nextPage : null}
         />
       ) : (
-        <ScrollView contentContainerStyle={[contentStyle, {flexGrow: 1}]}>
+        <ScrollView
+          contentContainerStyle={[contentStyle, {flexGrow: 1}]}
+          refreshControl={<PullToRefresh onRefresh={refresh} />}
+        >
           {list && <EmptyList filter={filter} onShowAll={() => setFilter({...DEFAULT_ITEM_FILTER, status: 'all'})} />}
           {!list && (error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonList rowCount={6} />)}
         </ScrollView>

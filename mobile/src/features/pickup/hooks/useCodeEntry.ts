@@ -9,14 +9,11 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useCallableQuery} from '@app/hooks/useServerQuery';
 import {playHaptic} from '@app/utils/haptics';
 import {showToast} from '@app/utils/toast';
-
-function getLockQueryKey({recipientId, collectorId}: PickupPartyIds) {
-  return ['pickupLock', recipientId, collectorId] as const;
-}
 
 /** Holds the entered code, has the server check it once it is complete, and follows the server's lock. */
 export function useCodeEntry(partyIds: PickupPartyIds, initialCode: string | undefined) {
@@ -24,14 +21,14 @@ export function useCodeEntry(partyIds: PickupPartyIds, initialCode: string | und
   const queryClient = useQueryClient();
   const [code, setCode] = useState(initialCode ?? '');
 
-  const lockQuery = useCallableQuery(getLockQueryKey(partyIds), getPickupCodeLockCallable, partyIds, {
+  const lockQuery = useCallableQuery(queryKeys.pickups.codeLock(partyIds), getPickupCodeLockCallable, partyIds, {
     refetchInterval: ({state}) => state.data?.remainingLockMs || false,
     gcTime: 0,
     meta: {isPersisted: false},
   });
 
   const verification = useCallableMutation(verifyPickupCodeCallable, {
-    onSuccess: ({lock}, request) => queryClient.setQueryData<CodeLockState>(getLockQueryKey(request), lock),
+    onSuccess: ({lock}, request) => queryClient.setQueryData<CodeLockState>(queryKeys.pickups.codeLock(request), lock),
     onError: () => playHaptic('failure'),
   });
 

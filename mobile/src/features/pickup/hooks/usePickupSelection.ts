@@ -8,6 +8,7 @@ import {
 } from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useMemo, useState} from 'react';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useRoster} from '@app/hooks/useRoster';
 import {useServerQuery} from '@app/hooks/useServerQuery';
 import {fetchCollectableItems} from '@app/repositories/pickup';
@@ -43,7 +44,7 @@ export function usePickupSelection(recipient: Recipient, ownItems: Item[], initi
 
   const colleagueIds = colleagues.map(colleague => colleague.id);
   const colleagueItemsQuery = useServerQuery(
-    ['pickupItems', colleagueIds],
+    queryKeys.pickups.colleagueItems(colleagueIds),
     scope => fetchCollectableItems(scope, colleagueIds),
     {
       enabled: isBusinessOffered,

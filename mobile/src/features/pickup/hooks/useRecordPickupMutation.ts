@@ -5,6 +5,7 @@ import {useMutation} from '@tanstack/react-query';
 import {toByteArray} from 'base64-js';
 import {useState} from 'react';
 import {useRuntime} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {watchPickupProof} from '@app/repositories/itemHistory';
 import {playHaptic} from '@app/utils/haptics';
@@ -45,7 +46,7 @@ export function useRecordPickupMutation(recipientId: string, onError: (error: Er
   });
 
   // The proof also exists when the response is lost.
-  const storedProof = useLiveQuery(['pickupProof', proofId], scope => watchPickupProof(scope, proofId), {
+  const storedProof = useLiveQuery(queryKeys.pickups.proof(proofId), scope => watchPickupProof(scope, proofId), {
     enabled: !isIdle,
     meta: {isPersisted: false},
   });

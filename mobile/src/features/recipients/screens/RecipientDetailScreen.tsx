@@ -41,6 +41,7 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
     <Screen
       title={t('recipients.detail.title')}
       savedAt={openItemsQuery.updatedAt}
+      onRefresh={openItemsQuery.refresh}
       headerRight={
         <IconButton
           icon={Pencil}

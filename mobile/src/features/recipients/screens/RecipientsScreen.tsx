@@ -7,12 +7,14 @@ import Users from 'lucide-react-native/icons/users';
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Chip, ChipBar} from '@app/components/primitives/chip';
 import {EmptyState} from '@app/components/primitives/empty-state';
 import {IconButton} from '@app/components/primitives/icon-button';
 import {Screen, useListContentStyle} from '@app/components/mailroom/screen';
 import {SearchField} from '@app/components/primitives/search-field';
+import {useRosterSync} from '@app/hooks/contexts';
 import {useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';
 import {CardRow} from '../components/CardRow';
@@ -24,6 +26,7 @@ import {useStyles} from './RecipientsScreen.styles';
 export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const rosterSync = useRosterSync();
   const contentStyle = useListContentStyle();
   const {isLoaded, recipientsById} = useRoster();
   const [text, setText] = useState('');
@@ -93,6 +96,7 @@ export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
     <Screen
       title={t('recipients.title')}
       isScrollable={!hasRecipients}
+      onRefresh={rosterSync.refresh}
       headerRight={hasRecipients && <IconButton {...importAction} color="onDark" />}
       // During a search, a footer above the keyboard would cover the results on a small phone.
       footer={query === '' && <AppButton {...addAction} />}
@@ -125,6 +129,7 @@ export function RecipientsScreen({navigation}: ScreenProps<'Recipients'>) {
             maintainVisibleContentPosition={{disabled: true}}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
+            refreshControl={<PullToRefresh onRefresh={rosterSync.refresh} />}
             contentContainerStyle={contentStyle}
           />
         </>

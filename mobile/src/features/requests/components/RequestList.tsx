@@ -2,6 +2,7 @@ import {requestTypeSchema, type ActionRequest, type RequestType} from '@postnook
 import {FlashList} from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useTranslation} from 'react-i18next';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {Notice} from '@app/components/primitives/notice';
 import {useListContentStyle} from '@app/components/mailroom/screen';
 import {useNow} from '@app/hooks/useNow';
@@ -24,10 +25,11 @@ interface RequestListProps {
   requests: ActionRequest[];
   /** True when the list reached its limit, so that newer requests may be missing from it. */
   isTruncated: boolean;
+  onRefresh: () => Promise<unknown>;
   onOpenSheet: (request: ActionRequest, action: SheetAction) => void;
 }
 
-export function RequestList({requests, isTruncated, onOpenSheet}: RequestListProps) {
+export function RequestList({requests, isTruncated, onRefresh, onOpenSheet}: RequestListProps) {
   const {t} = useTranslation();
   const now = useNow();
   return (
@@ -55,6 +57,7 @@ export function RequestList({requests, isTruncated, onOpenSheet}: RequestListPro
       }
       // A new request at the top would otherwise arrive above the visible area.
       maintainVisibleContentPosition={{autoscrollToTopThreshold: 0}}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={useListContentStyle()}
     />
   );

@@ -1,4 +1,5 @@
 import {keepPreviousData} from '@tanstack/react-query';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {useServerQuery} from '@app/hooks/useServerQuery';
 import {watchNewestEvent} from '@app/repositories/item';
@@ -6,8 +7,8 @@ import {countUnresolvedRequests} from '@app/repositories/requests';
 
 /** The number of requests that still need staff. Every change to a request writes an item event, which refetches it. */
 export function useOpenRequestCount(): number | undefined {
-  const newestEvents = useLiveQuery(['newestEvent'], watchNewestEvent).data;
-  return useServerQuery(['requests', 'count', newestEvents?.[0]?.id], countUnresolvedRequests, {
+  const newestEvents = useLiveQuery(queryKeys.events.newest, watchNewestEvent).data;
+  return useServerQuery(queryKeys.requests.unresolvedCount(newestEvents?.[0]?.id), countUnresolvedRequests, {
     enabled: newestEvents !== undefined,
     placeholderData: keepPreviousData,
     gcTime: 0,

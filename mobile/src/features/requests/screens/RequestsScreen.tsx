@@ -13,7 +13,7 @@ import {useRequestsQuery} from '../hooks/useRequestsQuery';
 export function RequestsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: requests, isTruncated, error, retry, updatedAt} = useRequestsQuery();
+  const {data: requests, isTruncated, error, retry, refresh, updatedAt} = useRequestsQuery();
   const [selection, setSelection] = useState<{request: ActionRequest; action: SheetAction | null} | null>(null);
   // A sheet closes when its request leaves the list, whether this phone or another resolved it.
   const isSelectionListed = requests?.some(request => request.id === selection?.request.id);
@@ -39,6 +39,7 @@ export function RequestsScreen() {
       <RequestList
         requests={requests}
         isTruncated={isTruncated}
+        onRefresh={refresh}
         onOpenSheet={(request, action) => setSelection({request, action})}
       />
     );
@@ -46,7 +47,7 @@ export function RequestsScreen() {
 
   return (
     <>
-      <Screen title={t('requests.title')} isScrollable={!requests?.length} savedAt={updatedAt}>
+      <Screen title={t('requests.title')} isScrollable={!requests?.length} savedAt={updatedAt} onRefresh={refresh}>
         {renderContent()}
       </Screen>
       {selection && (

@@ -114,6 +114,7 @@ export function SearchResults({query, onChange}: SearchResultsProps) {
     <ItemList
       key={JSON.stringify(query)}
       items={result.items ?? []}
+      onRefresh={result.refresh}
       ListHeaderComponent={header}
       ListFooterComponent={<ResultsFooter query={query} onChange={onChange} result={result} />}
     />

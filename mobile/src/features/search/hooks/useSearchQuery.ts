@@ -12,6 +12,7 @@ import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 import {useCachedItems} from '@app/features/packages/hooks/useCachedItems';
 import {useRuntime, useScope} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useRoster} from '@app/hooks/useRoster';
 import {createSearchIndex} from '@app/repositories/itemLists';
@@ -26,7 +27,7 @@ export function useSearchQuery(query: SearchQuery) {
   const {recipientsById, isLoaded: isRosterLoaded} = useRoster();
 
   const {data, error, isFetching, isFetchingNextPage, fetchNextPage, refetch} = useInfiniteQuery({
-    queryKey: ['search', query, isRosterLoaded],
+    queryKey: queryKeys.search.result(query, isRosterLoaded),
     queryFn: ({pageParam}: {pageParam: SearchProgress | null}) =>
       backend.runWithTimeout(() => searchItems(createSearchIndex(scope), recipientsById, query, pageParam)),
     initialPageParam: null,
@@ -37,7 +38,10 @@ export function useSearchQuery(query: SearchQuery) {
 
   // Results are not live, so they are read again after staff come back from changing a package.
   useFocusEffect(
-    useCallback(() => void queryClient.refetchQueries({queryKey: ['search']}, {cancelRefetch: false}), [queryClient]),
+    useCallback(
+      () => void queryClient.refetchQueries({queryKey: queryKeys.search.results}, {cancelRefetch: false}),
+      [queryClient],
+    ),
   );
 
   const failure = !data && !isFetching ? error : null;
@@ -55,6 +59,7 @@ export function useSearchQuery(query: SearchQuery) {
     isSavedOnly,
     error: isOnline ? failure : null,
     retry: () => void refetch(),
+    refresh: () => refetch({throwOnError: true}),
     isRosterSkipped: lastPage?.isRosterSkipped ?? false,
     searchedBackTo: lastPage ? getSearchedBackTo(lastPage) : null,
     isSearchingOlder: isFetchingNextPage,

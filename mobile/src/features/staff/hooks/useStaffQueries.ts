@@ -1,5 +1,6 @@
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import {useState} from 'react';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {watchStaffUser} from '@app/repositories/membership';
 import {watchStaffUsers} from '@app/repositories/staff';
@@ -11,7 +12,7 @@ export function useStaffListQuery(active: boolean) {
   const [previousList, setPreviousList] = useState<{active: boolean; staffUsers: StaffUser[]} | null>(null);
   const previousStaffUsers = previousList?.active === active ? previousList.staffUsers : undefined;
   const maxCount = (previousStaffUsers?.length ?? 0) + PAGE_SIZE;
-  const query = useLiveQuery(['staffList', active, maxCount], scope => watchStaffUsers(scope, active, maxCount));
+  const query = useLiveQuery(queryKeys.staff.list(active, maxCount), scope => watchStaffUsers(scope, active, maxCount));
   const data = query.data ?? previousStaffUsers;
 
   return {
@@ -23,5 +24,5 @@ export function useStaffListQuery(active: boolean) {
 }
 
 export function useStaffUserQuery(staffId: string) {
-  return useLiveQuery(['staffUser', staffId], scope => watchStaffUser(scope, staffId));
+  return useLiveQuery(queryKeys.staff.detail(staffId), scope => watchStaffUser(scope, staffId));
 }

@@ -16,12 +16,13 @@ import {useStaffListQuery} from '../hooks/useStaffQueries';
 export function StaffScreen({navigation}: ScreenProps<'Staff'>) {
   const {t} = useTranslation();
   const [tab, setTab] = useState<'current' | 'deactivated'>('current');
-  const {data: staffUsers, error, retry, updatedAt, hasMore, loadMore} = useStaffListQuery(tab === 'current');
+  const {data: staffUsers, error, retry, refresh, updatedAt, hasMore, loadMore} = useStaffListQuery(tab === 'current');
 
   return (
     <Screen
       title={t('staff.title')}
       savedAt={updatedAt}
+      onRefresh={refresh}
       footer={
         <AppButton
           label={t('staff.invitation.title')}
