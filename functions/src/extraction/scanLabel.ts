@@ -1,4 +1,5 @@
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import {sum} from 'es-toolkit';
 import type {Barcode, BarcodeReader} from './barcodes/readBarcodes';
 import {parseLabel} from './fields/parseLabel';
 import {hasTrackingBarcode} from './fields/shipmentFields';
@@ -8,7 +9,6 @@ import {listLinePitches} from './layout/paragraphs';
 import {findTextLines, getPixelSize, type TextLayout} from './ocr/findTextLines';
 import type {OcrModels} from './ocr/models';
 import {readLines} from './readLines';
-import {computeSum} from './statistics';
 import {hasReturnAddress} from './patterns/carriers';
 
 /** The long edge of the photo as the detector sees it: by default, and for small print. */
@@ -42,7 +42,7 @@ function isIncomplete(fields: LabelFields): boolean {
 }
 
 function sumConfidences(scan: LabelScan): number {
-  return computeSum(Object.values(parseLabel(scan)).map(field => field.confidence));
+  return sum(Object.values(parseLabel(scan)).map(field => field.confidence));
 }
 
 /** Finds the text and the barcodes of a photo. It looks a second time, upright or closer, only when the photo needs it. */

@@ -1,6 +1,6 @@
 import type {LabelField} from '@postnook/domain/labels/labelFields';
+import {mean} from 'es-toolkit';
 import type {TextLine} from '../layout/textLine';
-import {computeMean} from '../statistics';
 import {
   isCountryLine,
   isLocalityLine,
@@ -62,6 +62,6 @@ export function formatAddress(postalLines: TextLine[]): LabelField | undefined {
   const isComplete = lines.length >= 2 && lines.some(({text}) => isLocalityLine(text));
   return {
     value: lines.map(({text}) => repairPostalLine(text)).join(', '),
-    confidence: computeMean(lines.map(line => line.confidence)) * (isComplete ? 1 : 0.6),
+    confidence: mean(lines.map(line => line.confidence)) * (isComplete ? 1 : 0.6),
   };
 }

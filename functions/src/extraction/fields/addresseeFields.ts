@@ -1,7 +1,7 @@
 import type {LabelField, LabelFields} from '@postnook/domain/labels/labelFields';
 import {parsePersonName} from '@postnook/domain/matching/personName';
-import {findBest} from '@postnook/domain/shared/findBest';
 import {splitWords} from '@postnook/domain/text/normalize';
+import {maxBy} from 'es-toolkit';
 import type {AddressBlock} from '../layout/addressBlocks';
 import type {TextLine} from '../layout/textLine';
 import {isCanadianLocality, isLocalityLine} from '../patterns/addressLines';
@@ -102,7 +102,7 @@ function getMaxNameConfidence(person: ReadName, names: ReadName[]): number {
 export function readAddresseeFields(block: AddressBlock): LabelFields {
   const parts = splitAddress(block.lines);
   const names = parts.nameLines.flatMap(readNames);
-  const person = findBest(names.filter(isPersonName), scorePerson);
+  const person = maxBy(names.filter(isPersonName), scorePerson);
   const business = names.find(({kind}) => kind === 'organisation');
   // A business alone matches its only recipient, but another line may name a person who was not recognised as one.
   const mayHidePerson = !person && names.some(other => other.name !== business?.name && other.kind !== 'department');

@@ -1,7 +1,7 @@
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
-import {findBest} from '@postnook/domain/shared/findBest';
 import {identifyTrackingNumber, type TrackingIdentification} from '@postnook/domain/tracking/identifyTrackingNumber';
 import {SPECIFICITY} from '@postnook/domain/tracking/trackingFormats';
+import {maxBy} from 'es-toolkit';
 import type {Barcode} from '../barcodes/readBarcodes';
 import type {Point} from '../image/strip';
 import {getCenter, type TextLine} from '../layout/textLine';
@@ -98,7 +98,7 @@ function findUnknownFormatNumber(barcodes: Barcode[], lines: TextLine[], hasCarr
     .filter(payload =>
       printedLines.some(({text}) => restoreDigits(compactText(text)).endsWith(restoreDigits(payload))),
     );
-  return findBest(payloads, payload => payload.length);
+  return maxBy(payloads, payload => payload.length);
 }
 
 /** Tells whether a barcode holds a number that can only be a tracking number, and names its carrier. */
@@ -120,7 +120,7 @@ export function readShipmentFields(barcodes: Barcode[], lines: TextLine[], addre
   const rankCandidate = (found: Candidate) =>
     (isDistinctive(found) ? SPECIFICITY.high : found.specificity) + SOURCE_RANKS[found.source];
   const topRank = Math.max(...candidates.map(rankCandidate));
-  const best = findBest(
+  const best = maxBy(
     candidates.filter(found => rankCandidate(found) === topRank),
     ({center, specificity}) =>
       addresseeCenter ? -Math.hypot(center.x - addresseeCenter.x, center.y - addresseeCenter.y) : specificity,

@@ -1,7 +1,6 @@
-import {findBest} from '@postnook/domain/shared/findBest';
 import {distance} from 'fastest-levenshtein';
+import {maxBy, percentile} from 'es-toolkit';
 import type {LabelScan} from '../labelScan';
-import {computeQuantile} from '../statistics';
 import {compactText, isLocalityLine, isStreetLine, parseUsLocality} from '../patterns/addressLines';
 import {restoreDigits} from '../patterns/confusions';
 import {isKnownFullName} from '../patterns/lexicon';
@@ -35,7 +34,7 @@ export interface LabelContext extends Pick<LabelScan, 'lines' | 'barcodes' | 'ph
 
 function getTextHeight(lines: TextLine[]): number {
   const heights = lines.map(line => line.height);
-  return computeQuantile(heights, 0.5);
+  return percentile(heights, 50);
 }
 
 const getFirstText = (block?: AddressBlock) => compactText(block?.lines[0]?.text ?? '');
@@ -134,7 +133,7 @@ export function assignRoles(blocks: AddressBlock[], context: LabelContext): Addr
   );
   return {
     addressee: best?.block,
-    sender: findBest(possibleSenders, block => 2 * countAddressParts(block) - scoreWording(block)),
+    sender: maxBy(possibleSenders, block => 2 * countAddressParts(block) - scoreWording(block)),
     isAddresseeCertain: best !== undefined && Math.min(best.score, best.rank - (runnerUp?.rank ?? 0)) >= CLEAR_SCORE,
   };
 }

@@ -1,4 +1,4 @@
-import {computeQuantile} from '../statistics';
+import {percentile} from 'es-toolkit';
 import {
   isCountryLine,
   isLocalityLine,
@@ -35,7 +35,7 @@ function isParagraphBreak(above: TextLine, block: TextLine[]): boolean {
   if (!top || block.length < 3 || !hasStreet(block)) return false;
   if (isStreetLine(top.text) || hasUnit(top) || isPhoneLine(top.text)) return false;
   const distances = block.slice(1).map((line, index) => getVerticalDistance(block[index] ?? line, line));
-  return getVerticalDistance(above, top) > 1.5 * computeQuantile(distances, 0.5);
+  return getVerticalDistance(above, top) > 1.5 * percentile(distances, 50);
 }
 
 /** An address may have empty lines below its name and below its street, but not above its name. */

@@ -1,5 +1,5 @@
+import {mean} from 'es-toolkit';
 import {projectPoint, type Point, type Strip} from '../image/strip';
-import {computeMean} from '../statistics';
 import type {RecognizedText} from '../ocr/chooseReading';
 
 /** A line of text in the upright coordinates of its group. Its `text` is empty until it has been read. */
@@ -35,7 +35,7 @@ export function createTextLine(strip: Strip, groupAngle: number, groupIndex: num
 
 /** Returns the position of a line in the photo. */
 export function getCenter({strips}: Pick<TextLine, 'strips'>): Point {
-  return {x: computeMean(strips.map(({center}) => center.x)), y: computeMean(strips.map(({center}) => center.y))};
+  return {x: mean(strips.map(({center}) => center.x)), y: mean(strips.map(({center}) => center.y))};
 }
 
 export function getWidth(line: TextLine): number {

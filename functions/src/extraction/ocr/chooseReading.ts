@@ -1,5 +1,5 @@
 import {splitWords} from '@postnook/domain/text/normalize';
-import {computeMean, computeSum} from '../statistics';
+import {mean, sum} from 'es-toolkit';
 import type {DecodedText, Reading} from './decodeText';
 
 const MAX_ALTERNATIVE_COUNT = 4;
@@ -35,7 +35,7 @@ function groupReadings(readings: Reading[], getKey: (text: string) => string): R
 }
 
 function sumWeights(readings: Reading[]): number {
-  return computeSum(readings.map(({weight}) => weight));
+  return sum(readings.map(({weight}) => weight));
 }
 
 function getLikeliestText(readings: Reading[]): string {
@@ -53,6 +53,6 @@ export function chooseReading(decodings: DecodedText[]): RecognizedText {
     .map(group => ({text: getLikeliestText(group), likelihood: sumWeights(group) / sumWeights(equivalents)}))
     .filter(({likelihood}) => likelihood >= MIN_ALTERNATIVE_LIKELIHOOD);
   const agreement = sumWeights(equivalents) / sumWeights(readings);
-  const legibility = computeMean(decodings.map(decoding => decoding.legibility));
+  const legibility = mean(decodings.map(decoding => decoding.legibility));
   return {text, confidence: legibility * Math.sqrt(agreement), alternatives};
 }

@@ -1,4 +1,4 @@
-import {computeMean, computeSum} from '../statistics';
+import {mean, sum} from 'es-toolkit';
 import {scoreWord} from '../patterns/lexicon';
 
 /** The characters of addresses and tracking numbers, including the full-width punctuation that the network prefers. */
@@ -70,7 +70,7 @@ function listOptions(stepProbabilities: Float32Array, characters: [number, strin
     if (probability >= MIN_CHARACTER_PROBABILITY) options.push({character, probability});
   }
   if (options.length === 0) return [{character: '', probability: 1}];
-  const total = Math.max(1, computeSum(options.map(({probability}) => probability)));
+  const total = Math.max(1, sum(options.map(({probability}) => probability)));
   return options
     .sort((first, second) => second.probability - first.probability)
     .slice(0, MAX_BRANCH_COUNT)
@@ -95,9 +95,10 @@ export function createTextDecoder(alphabet: string[]): (probabilities: Float32Ar
     for (const options of steps) {
       beam = pruneBeam(beam.flatMap(hypothesis => options.map(option => extendHypothesis(hypothesis, option))));
     }
+    const characterProbabilities = steps.flatMap(([best]) => (best?.character.trim() ? best.probability : []));
     return {
       readings: beam.map(({text, word, weight}) => ({text: text.trim(), weight: weight * Math.exp(scoreWord(word))})),
-      legibility: computeMean(steps.flatMap(([best]) => (best?.character.trim() ? best.probability : []))),
+      legibility: characterProbabilities.length > 0 ? mean(characterProbabilities) : 0,
     };
   };
 }

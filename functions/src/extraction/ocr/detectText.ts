@@ -1,6 +1,6 @@
+import {mean} from 'es-toolkit';
 import {openImage, renderImage, type GrayImage} from '../image/grayImage';
 import {getStripPoint, projectPoint, sampleStrip, type Strip} from '../image/strip';
-import {computeMean} from '../statistics';
 import {fitStrip} from './fitStrip';
 import type {Model} from './models';
 
@@ -59,7 +59,7 @@ async function detectInBand(detector: Model, image: GrayImage, region: Strip, pi
     getStripPoint(region, ((index % width) + 0.5) / width, (Math.floor(index / width) + 0.5) / height);
   return findComponents(probabilities, width)
     .filter(component => component.length >= MIN_CORE_PIXEL_COUNT)
-    .filter(component => computeMean(component.map(index => probabilities[index] ?? 0)) >= MIN_MEAN_PROBABILITY)
+    .filter(component => mean(component.map(index => probabilities[index] ?? 0)) >= MIN_MEAN_PROBABILITY)
     .map(component => fitStrip(component.map(convertToPoint), pixelSize));
 }
 

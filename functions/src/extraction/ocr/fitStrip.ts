@@ -1,27 +1,26 @@
+import {mean} from 'es-toolkit';
 import {projectPoint, type Point, type Strip} from '../image/strip';
-import {computeMean} from '../statistics';
 
 /** The detector marks a shrunken core of each line; PaddleOCR restores it by `area * ratio / perimeter` a side. */
 const UNCLIP_RATIO = 1.7;
 const MIN_BENT_ASPECT_RATIO = 8;
 
 function computeCentroid(points: Point[]): Point {
-  return {x: computeMean(points.map(({x}) => x)), y: computeMean(points.map(({y}) => y))};
+  return {x: mean(points.map(({x}) => x)), y: mean(points.map(({y}) => y))};
 }
 
 /** Returns the direction of the principal axis of `offsets`, which are relative to their centroid. */
 function computePrincipalAngle(offsets: Point[]): number {
-  const covariance = computeMean(offsets.map(({x, y}) => x * y));
-  const varianceDifference = computeMean(offsets.map(({x, y}) => x * x - y * y));
+  const covariance = mean(offsets.map(({x, y}) => x * y));
+  const varianceDifference = mean(offsets.map(({x, y}) => x * x - y * y));
   return Math.atan2(2 * covariance, varianceDifference) / 2;
 }
 
 /** Returns the least-squares `bend` and `offset` of the parabola `y = bend * x² + offset`. */
 function fitParabola(points: Point[]) {
-  const meanSquare = computeMean(points.map(({x}) => x * x));
+  const meanSquare = mean(points.map(({x}) => x * x));
   const bend =
-    computeMean(points.map(({x, y}) => (x * x - meanSquare) * y)) /
-    computeMean(points.map(({x}) => (x * x - meanSquare) ** 2));
+    mean(points.map(({x, y}) => (x * x - meanSquare) * y)) / mean(points.map(({x}) => (x * x - meanSquare) ** 2));
   return {bend, offset: -bend * meanSquare};
 }
 

@@ -1,7 +1,6 @@
-import {findBest} from '@postnook/domain/shared/findBest';
+import {maxBy, mean, percentile, sum} from 'es-toolkit';
 import type {GrayImage} from '../image/grayImage';
 import {getAspectRatio, reverseStrip, type Strip} from '../image/strip';
-import {computeMean, computeQuantile, computeSum} from '../statistics';
 import type {OcrModels} from './models';
 import {classifyDirection, recognizeText} from './recognizeText';
 
@@ -31,13 +30,11 @@ export function groupByAxis(strips: Strip[]): TextGroup[] {
   const groups: TextGroup[] = [];
   let remaining = strips.filter(strip => getAspectRatio(strip) >= MIN_ASPECT_RATIO);
   while (groups.length < MAX_GROUP_COUNT) {
-    const seed = findBest(remaining, ({angle}) =>
-      computeSum(selectParallelStrips(remaining, angle).map(getAspectRatio)),
-    );
+    const seed = maxBy(remaining, ({angle}) => sum(selectParallelStrips(remaining, angle).map(getAspectRatio)));
     if (!seed) break;
     const members = selectParallelStrips(remaining, seed.angle);
     const deviations = members.map(strip => getDeviation(strip, seed.angle));
-    const angle = seed.angle + computeQuantile(deviations, 0.5);
+    const angle = seed.angle + percentile(deviations, 50);
     groups.push({
       angle,
       strips: members.map(strip => (Math.cos(strip.angle - angle) < 0 ? reverseStrip(strip) : strip)),
@@ -57,7 +54,7 @@ async function isUpright(models: OcrModels, image: GrayImage, strips: Strip[]): 
   for (const strip of longestStrips.slice(0, CLASSIFIED_STRIP_COUNT)) {
     probabilities.push(await classifyDirection(models, image, strip));
   }
-  const margin = computeMean(probabilities) - 0.5;
+  const margin = mean(probabilities) - 0.5;
   if (Math.abs(margin) >= MIN_CLASSIFIER_MARGIN) return margin > 0;
 
   // The classifier is unsure of handwriting. The recogniser is slower, but reads upside-down text far worse.

@@ -1,6 +1,6 @@
+import {percentile} from 'es-toolkit';
 import type {GrayImage} from '../image/grayImage';
 import {sampleStrip, type Strip} from '../image/strip';
-import {computeQuantile} from '../statistics';
 import type {DecodedText} from './decodeText';
 import type {OcrModels} from './models';
 
@@ -31,8 +31,8 @@ function stretchContrast(image: GrayImage): GrayImage {
   for (let index = 0; index < image.pixels.length; index += CONTRAST_SAMPLE_STEP) {
     samples.push(image.pixels[index] ?? 0);
   }
-  const darkLevel = computeQuantile(samples, 0.01);
-  const gain = 255 / Math.max(computeQuantile(samples, 0.99) - darkLevel, MIN_CONTRAST_RANGE);
+  const darkLevel = percentile(samples, 1);
+  const gain = 255 / Math.max(percentile(samples, 99) - darkLevel, MIN_CONTRAST_RANGE);
   return {...image, pixels: image.pixels.map(level => Math.min(255, Math.max(0, (level - darkLevel) * gain)))};
 }
 

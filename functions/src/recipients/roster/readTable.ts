@@ -1,4 +1,3 @@
-import {findBest} from '@postnook/domain/shared/findBest';
 import {
   MAX_ROSTER_BYTES,
   MAX_ROSTER_COLUMN_COUNT,
@@ -6,6 +5,7 @@ import {
   ROSTER_TOO_LARGE_MESSAGE,
 } from '@postnook/domain/recipients/roster';
 import chardet from 'chardet';
+import {maxBy} from 'es-toolkit';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import {cleanCell} from './cells';
@@ -83,7 +83,7 @@ function scoreHeader(row: TableRow): number {
 
 /** Papa Parse's own guess compares the widths of the first rows, which title rows mislead. */
 function detectDelimiter(text: string): string | undefined {
-  return findBest(DELIMITERS, delimiter => {
+  return maxBy(DELIMITERS, delimiter => {
     const {rows} = parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT);
     return Math.max(0, ...rows.map(row => Math.max(scoreHeader(row), countFilledCells(row))));
   });
@@ -91,11 +91,11 @@ function detectDelimiter(text: string): string | undefined {
 
 function findHeaderRow(rows: TableRow[]): TableRow | undefined {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const bestRow = findBest(topRows, scoreHeader);
+  const bestRow = maxBy(topRows, scoreHeader);
   if (bestRow && !hasEmail(bestRow) && countKnownHeaders(bestRow.cells) >= 2) return bestRow;
   // Headers in other words can only be told from data by standing above the first e-mail address.
   const firstEmailIndex = topRows.findIndex(hasEmail);
-  return findBest(firstEmailIndex < 0 ? topRows : topRows.slice(0, firstEmailIndex), scoreHeader);
+  return maxBy(firstEmailIndex < 0 ? topRows : topRows.slice(0, firstEmailIndex), scoreHeader);
 }
 
 export function readTable(bytes: Buffer): Table {
