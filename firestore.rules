@@ -60,6 +60,11 @@ service cloud.firestore {
       allow update: if isMemberOf(resource.data.orgId) && request.auth.uid == uid && changesOnlyValidPreferences();
     }
 
+    // Two version numbers, which tell an outdated app to update even when it can no longer sign in.
+    match /deployment/dataVersion {
+      allow get: if true;
+    }
+
     // Everything else is denied, including codes, locks, the outbox, spent tokens, rate limits and support requests.
   }
 }

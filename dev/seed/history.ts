@@ -87,7 +87,7 @@ function writeDelivery(dependencies: Dependencies, transaction: Transaction, del
     kind: 'set_recipient',
     actor: SYSTEM_ACTOR,
     fields: {recipientId: recipient.id, matchConfidence: 1},
-    detail: recipient.name,
+    parameters: {personName: recipient.name},
   });
   if (outcome === 'matched') return;
   applyAt(receivedAt + 10 * MINUTE_MS, {kind: 'notify', actor});
@@ -122,7 +122,12 @@ function writeDelivery(dependencies: Dependencies, transaction: Transaction, del
       staffName: actor.name,
       at: pickupAt,
     });
-    applyAt(pickupAt, {kind: 'pick_up', actor, fields: {pickupProofId: itemId}, detail: recipient.name});
+    applyAt(pickupAt, {
+      kind: 'pick_up',
+      actor,
+      fields: {pickupProofId: itemId},
+      parameters: {personName: recipient.name},
+    });
   }
 }
 

@@ -14,7 +14,7 @@ import {deleteApp, initializeApp} from 'firebase/app';
 import {connectAuthEmulator, getAuth, signInWithEmailAndPassword} from 'firebase/auth';
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '../config';
 import {createUniqueEmail} from './accounts';
-import {createFixtures, readFixture} from './fixtures';
+import {buildPickupProof, createFixtures, readFixture} from './fixtures';
 import {TEST_PASSWORD} from './password';
 
 /** Returns the request headers of a client that signs in now. */
@@ -57,8 +57,14 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
     const requestedItemId = addItem({status: 'awaiting_pickup', openRequestId: id});
     return buildActionRequest({id, orgId, recipientId, itemId: requestedItemId, type: 'snap_send', createdAt: now});
   });
-  const batchId = addDocument('batches', () => ({itemCount: 0, open: true, createdAt: now}));
-  const proofId = addDocument('pickupProofs', () => ({itemIds: [closedItemId], method: 'attestation', at: now}));
+  const batchId = addDocument('batches', () => ({
+    staffId: 'fixture',
+    staffName: 'Jo Marsh',
+    itemCount: 0,
+    open: true,
+    createdAt: now,
+  }));
+  const proofId = addDocument('pickupProofs', id => buildPickupProof({id, orgId, itemIds: [closedItemId], at: now}));
 
   const photoKey = randomUUID();
   const {media, thumbnail} = await prepareUpload(await readFixture('logo.png'));

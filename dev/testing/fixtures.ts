@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import type {Batch} from '@postnook/domain/intake/batch';
 import {buildItem, type Item} from '@postnook/domain/items/item';
 import {buildOrganisation, type Organisation} from '@postnook/domain/organisations/organisation';
+import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {buildRecipient, type Recipient} from '@postnook/domain/recipients/recipient';
 import {buildStaffUser, type StaffUser} from '@postnook/domain/staff/staffUser';
 import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
@@ -14,6 +16,11 @@ import {TEST_PASSWORD} from './password';
 /** Reads a file of dev/fixtures. npm runs every script from the repository's root. */
 export function readFixture(relativePath: string): Promise<Buffer> {
   return readFile(path.resolve('dev/fixtures', relativePath));
+}
+
+export function buildPickupProof(fields: Pick<PickupProof, 'id' | 'orgId' | 'at'> & Partial<PickupProof>): PickupProof {
+  const people = {collectedById: 'fixture', collectedByName: 'Ana Ruiz', staffId: 'fixture', staffName: 'Jo Marsh'};
+  return {itemIds: [], method: 'attestation', evidenceKey: null, ...people, ...fields};
 }
 
 /** Returns functions that store documents for the organisation `orgId`, with a default for every field. */
@@ -51,6 +58,19 @@ export function createFixtures({database, auth, mediaStore, getTime}: Dependenci
       const item = buildItem({id: randomUUID(), orgId, ...defaults, ...fields});
       await database.items.doc(item.id).set(addItemIndexFields(item));
       return item;
+    },
+
+    async addBatch(fields: Partial<Batch> = {}): Promise<Batch> {
+      const defaults = {staffId: 'fixture', staffName: 'Jo Marsh', itemCount: 0, open: true, createdAt: getTime()};
+      const batch = {id: randomUUID(), orgId, ...defaults, ...fields};
+      await database.batches.doc(batch.id).set(batch);
+      return batch;
+    },
+
+    async addPickupProof(fields: Partial<PickupProof> = {}): Promise<PickupProof> {
+      const proof = buildPickupProof({id: randomUUID(), orgId, at: getTime(), ...fields});
+      await database.pickupProofs.doc(proof.id).set(proof);
+      return proof;
     },
 
     /** Stores a photo of dev/fixtures/labels and returns its key. */

@@ -1,6 +1,6 @@
 import {AppError} from '../shared/errors';
 import type {Item} from './item';
-import type {Actor, ItemEventKind} from './itemEvent';
+import type {Actor, EventParameters, ItemEventKind} from './itemEvent';
 import {ITEM_ACTIONS, getTargetStatus, isActionAllowed, isClosedStatus, type ItemAction} from './status';
 
 /** One entry of an item's history, and the fields that change with it. */
@@ -8,7 +8,7 @@ export interface ItemChange {
   kind: ItemEventKind;
   actor: Actor;
   fields?: Partial<Omit<Item, 'id' | 'orgId' | 'direction' | 'status' | 'closedAt'>>;
-  detail?: string | null;
+  parameters?: EventParameters;
 }
 
 function isItemAction(kind: ItemEventKind): kind is ItemAction {

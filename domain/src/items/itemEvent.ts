@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {requestTypeSchema} from '../requests/actionRequest';
 import {documentSchema, timeSchema} from '../shared/fields';
 import {ITEM_ACTIONS} from './status';
 
@@ -23,6 +24,22 @@ const ANNOTATION_KINDS = [
 export const itemEventKindSchema = z.enum([...ITEM_ACTIONS, ...ANNOTATION_KINDS]);
 export type ItemEventKind = z.infer<typeof itemEventKindSchema>;
 
+/** The values that the app words an event with. Each kind uses one at most. */
+const eventParametersSchema = z.object({
+  /** The recipient or the collector, as named at the time. */
+  personName: z.string().nullish(),
+  location: z.string().nullish(),
+  forwardAddress: z.string().nullish(),
+  /** The last day of a hold, as `yyyy-MM-dd` in the organisation's time zone. */
+  holdDate: z.iso.date().nullish(),
+  requestType: requestTypeSchema.nullish(),
+  /** Text that a staff member typed. */
+  reason: z.string().nullish(),
+  serverReply: z.string().nullish(),
+});
+
+export type EventParameters = z.infer<typeof eventParametersSchema>;
+
 export const itemEventSchema = documentSchema.extend({
   itemId: z.string(),
   kind: itemEventKindSchema,
@@ -31,8 +48,7 @@ export const itemEventSchema = documentSchema.extend({
   at: timeSchema,
   /** Orders the events that one transaction writes for an item, which share `at`. */
   sequence: z.number(),
-  /** Text to show under the event, such as a recipient's name, a shelf or a reason. */
-  detail: z.string().nullable(),
+  parameters: eventParametersSchema,
 });
 
 export type ItemEvent = z.infer<typeof itemEventSchema>;

@@ -3,7 +3,7 @@ import type {Item} from '../items/item';
 import type {ItemChange} from '../items/itemChange';
 import type {Actor} from '../items/itemEvent';
 import {AppError} from '../shared/errors';
-import {REQUEST_TYPE_LABELS, isRequestUnresolved, type ActionRequest} from './actionRequest';
+import {isRequestUnresolved, type ActionRequest} from './actionRequest';
 import type {Resolution} from './callables';
 
 type Outcome = Pick<ActionRequest, 'status' | 'reason' | 'resultPhotoKey'>;
@@ -65,7 +65,7 @@ export function completeRequestByChange(
 }
 
 export function buildCompletionChange({type}: ActionRequest, actor: Actor): ItemChange {
-  return {kind: 'request_completed', actor, fields: {openRequestId: null}, detail: REQUEST_TYPE_LABELS[type]};
+  return {kind: 'request_completed', actor, fields: {openRequestId: null}, parameters: {requestType: type}};
 }
 
 function getCompletionChanges(request: ActionRequest, item: Item, actor: Actor): ItemChange[] {
@@ -78,7 +78,7 @@ function getCompletionChanges(request: ActionRequest, item: Item, actor: Actor):
         ? [{...completion, fields: {openRequestId: null, holdUntil}}]
         : [completion, {kind: 'hold', actor, fields: {holdUntil}}];
     case 'forward':
-      return [completion, {kind: 'forward', actor, fields: {forwardAddress}, detail: forwardAddress}];
+      return [completion, {kind: 'forward', actor, fields: {forwardAddress}, parameters: {forwardAddress}}];
     case 'discard':
       return [completion, {kind: 'discard', actor}];
     case 'snap_send':
@@ -90,7 +90,7 @@ function getCompletionChanges(request: ActionRequest, item: Item, actor: Actor):
 export function getResolutionChanges(request: ActionRequest, item: Item, actor: Actor): ItemChange[] {
   if (request.status === 'completed') return getCompletionChanges(request, item, actor);
   if (request.status === 'declined') {
-    return [{kind: 'request_declined', actor, fields: {openRequestId: null}, detail: request.reason}];
+    return [{kind: 'request_declined', actor, fields: {openRequestId: null}, parameters: {reason: request.reason}}];
   }
-  return [{kind: 'request_accepted', actor, detail: REQUEST_TYPE_LABELS[request.type]}];
+  return [{kind: 'request_accepted', actor, parameters: {requestType: request.type}}];
 }

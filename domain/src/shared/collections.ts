@@ -18,6 +18,7 @@ export const COLLECTION_NAMES = [
   'supportRequests',
   'appliedChanges',
   'organisationLocks',
+  'deployment',
 ] as const;
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number];

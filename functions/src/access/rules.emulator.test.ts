@@ -34,6 +34,7 @@ const EXPECTED_ACCESS = {
   supportRequests: NO_ACCESS,
   appliedChanges: NO_ACCESS,
   organisationLocks: NO_ACCESS,
+  deployment: NO_ACCESS,
 };
 
 /** Each account's token claims, and the fields of its staff document if it has one. Its uid is its name. */
@@ -147,6 +148,10 @@ test('members read the alerts that are addressed to them, and write none', async
   );
 
   expect(access).toEqual(MEMBERS_READ);
+});
+
+test('everyone reads the data version, and nobody writes it', async () => {
+  expect(await getAccess('deployment', () => 'dataVersion')).toEqual({...NO_ACCESS, get: CALLER_NAMES});
 });
 
 test('only an active member of an organisation can find that a document is missing', async () => {

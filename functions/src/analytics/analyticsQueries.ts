@@ -60,7 +60,7 @@ async function listCarrierSpellings(items: ItemQuery, range: TimeRange): Promise
   const spellings: string[] = [];
   for (;;) {
     const {docs} = await query.where('carrier', '>', spellings.at(-1) ?? '').get();
-    const carrier = docs[0]?.data().carrier;
+    const carrier: string | undefined = docs[0]?.get('carrier');
     if (!carrier) return spellings;
     spellings.push(carrier);
   }

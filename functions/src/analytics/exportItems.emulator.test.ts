@@ -1,6 +1,5 @@
 import {addItemsInBatch} from '@postnook/dev/testing/addItemsInBatch';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
-import {randomUUID} from 'node:crypto';
 import Papa from 'papaparse';
 import {expect, test} from 'vitest';
 import {exportItems} from './exportItems';
@@ -11,10 +10,9 @@ const RECEIVED_AT = Date.parse('2026-03-07T17:00:00Z');
 const parseRows = csv => Papa.parse(csv, {header: true, skipEmptyLines: true}).data;
 
 test('exports an item with its recipient and pickup, in local time', async () => {
-  const {addItem, addRecipient, admin, call, orgId, setDocument} = await createTestMailroom();
+  const {addItem, addPickupProof, addRecipient, admin, call} = await createTestMailroom();
   const recipient = await addRecipient({name: 'Zoë Núñez', unit: '4B'});
-  const pickupProofId = randomUUID();
-  await setDocument(`pickupProofs/${pickupProofId}`, {orgId, method: 'code', collectedByName: 'Sam Lee'});
+  const {id: pickupProofId} = await addPickupProof({method: 'code', collectedByName: 'Sam Lee'});
   await addItem({
     status: 'picked_up',
     recipientId: recipient.id,

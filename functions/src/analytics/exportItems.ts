@@ -1,13 +1,14 @@
 import {exportItemsCallable} from '@postnook/domain/analytics/callables';
 import {getDateSpanRange} from '@postnook/domain/analytics/period';
 import {FieldPath, type CollectionReference} from 'firebase-admin/firestore';
-import {findOwnedDocument, getOrganisation} from '../shared/database';
+import {getReadableDocuments} from '../shared/collection';
+import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {formatCsvHeader, formatCsvRows} from './itemsCsv';
 
 const PAGE_SIZE = 1000;
 
-async function readDocumentsById<Document extends {orgId: string}>(
+async function readDocumentsById<Document extends {id: string; orgId: string}>(
   collection: CollectionReference<Document, Document>,
   orgId: string,
   ids: (string | null)[],
@@ -18,7 +19,8 @@ async function readDocumentsById<Document extends {orgId: string}>(
   const snapshots = await collection.firestore.runTransaction(transaction => transaction.getAll(...references), {
     readOnly: true,
   });
-  return new Map(snapshots.map(snapshot => [snapshot.id, findOwnedDocument(snapshot, orgId)]));
+  const documents = getReadableDocuments(snapshots).filter(document => document.orgId === orgId);
+  return new Map(documents.map(document => [document.id, document]));
 }
 
 export const exportItems = defineHandler(
@@ -34,9 +36,8 @@ export const exportItems = defineHandler(
       .orderBy(FieldPath.documentId())
       .limit(PAGE_SIZE);
     const {docs} = await (cursor ? query.startAfter(cursor.receivedAt, cursor.itemId) : query).get();
-    const page = docs.map(snapshot => snapshot.data());
 
-    const items = page.filter(item => item.status !== 'voided');
+    const items = getReadableDocuments(docs).filter(item => item.status !== 'voided');
     const recipientIds = items.map(item => item.recipientId);
     const proofIds = items.map(item => item.pickupProofId);
     const [recipients, proofs] = await Promise.all([
@@ -49,12 +50,12 @@ export const exportItems = defineHandler(
       proof: proofs.get(item.pickupProofId),
     }));
 
-    const lastItemOfFullPage = page[PAGE_SIZE - 1];
+    const lastItemOfFullPage = docs[PAGE_SIZE - 1];
     return {
       csv: (cursor ? '' : formatCsvHeader()) + formatCsvRows(rows, timeZone),
       rowCount: rows.length,
       nextCursor: lastItemOfFullPage
-        ? {receivedAt: lastItemOfFullPage.receivedAt, itemId: lastItemOfFullPage.id}
+        ? {receivedAt: lastItemOfFullPage.get('receivedAt'), itemId: lastItemOfFullPage.id}
         : null,
     };
   },

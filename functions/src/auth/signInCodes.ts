@@ -1,18 +1,18 @@
 import {MAX_SIGN_IN_CODE_ATTEMPTS, SIGN_IN_CODE_LIFETIME_MS} from '@postnook/domain/auth/credentials';
+import {z} from 'zod';
 import {computeHmac, generateSixDigitCode, type IssuedCode} from '../shared/codes';
-import {getCollection} from '../shared/database';
+import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 
-interface SignInCode {
-  codeHash: string;
-  wrongAttemptCount: number;
-  expiresAt: number;
-  /** Read by the collection's TTL policy. */
-  deleteAt: Date;
-}
+const signInCodeSchema = z.object({
+  codeHash: z.string(),
+  wrongAttemptCount: z.number(),
+  expiresAt: z.number(),
+  deleteAt: deleteAtSchema,
+});
 
 function getCodeReference({database}: Dependencies, uid: string) {
-  return getCollection<SignInCode>(database.firestore, 'signInCodes').doc(uid);
+  return getCollection(database.firestore, 'signInCodes', signInCodeSchema).doc(uid);
 }
 
 function hashCode({config}: Dependencies, uid: string, code: string): string {

@@ -1,3 +1,4 @@
+import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
@@ -10,9 +11,10 @@ export function finishBatchReview({database}: Dependencies, orgId: string, batch
     const {docs} = await database.items.where('orgId', '==', orgId).where('batchId', '==', batchId).get();
 
     transaction.update(batchReference, {open: false});
-    for (const snapshot of docs) {
-      if (snapshot.data().inReview) transaction.update(snapshot.ref, {inReview: false});
+    const items = getReadableDocuments(docs);
+    for (const {id, inReview} of items) {
+      if (inReview) transaction.update(database.items.doc(id), {inReview: false});
     }
-    return docs.map(snapshot => snapshot.id);
+    return items.map(item => item.id);
   });
 }

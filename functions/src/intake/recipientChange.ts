@@ -7,7 +7,11 @@ import {AppError} from '@postnook/domain/shared/errors';
 /** Returns the change by which staff give `item` to `recipient`, or name them as an outbound item's sender. */
 export function buildRecipientChange(item: Item, recipient: Recipient, actor: Actor): ItemChange {
   if (recipient.archived) throw new AppError('recipient_archived', `Recipient ${recipient.id} is archived`);
-  const change = {actor, fields: {recipientId: recipient.id, matchConfidence: 1}, detail: recipient.name};
+  const change = {
+    actor,
+    fields: {recipientId: recipient.id, matchConfidence: 1},
+    parameters: {personName: recipient.name},
+  };
   if (item.direction === 'outbound') return {kind: 'edited', ...change};
   return {kind: item.status === 'unmatched' ? 'set_recipient' : 'change_recipient', ...change};
 }

@@ -47,7 +47,7 @@ export async function saveExtractionResult(
           kind: 'set_recipient',
           actor: SYSTEM_ACTOR,
           fields: {recipientId: recipient.id},
-          detail: recipient.name,
+          parameters: {personName: recipient.name},
         });
       }
     }

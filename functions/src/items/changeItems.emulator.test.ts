@@ -35,7 +35,7 @@ test('records a hold’s end date in the organisation’s time zone', async () =
 
   await call(changeItems, buildRequest([item], {action: 'hold', holdUntil: Date.parse('2027-01-19T04:59:59Z')}));
 
-  expect(await listDocuments('itemEvents')).toMatchObject([{kind: 'hold', detail: 'Until 18 Jan 2027'}]);
+  expect(await listDocuments('itemEvents')).toMatchObject([{kind: 'hold', parameters: {holdDate: '2027-01-18'}}]);
 });
 
 test.each([

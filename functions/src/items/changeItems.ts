@@ -3,34 +3,34 @@ import type {Item} from '@postnook/domain/items/item';
 import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
 import {buildCompletionChange, completeRequestByChange} from '@postnook/domain/requests/resolution';
 import {AppError} from '@postnook/domain/shared/errors';
-import {DAY_MS} from '@postnook/domain/shared/time';
-import {formatInTimeZone} from 'date-fns-tz';
+import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
+import {z} from 'zod';
 import {enqueueEmail} from '../mail/outbox';
 import {writeRequest} from '../requests/requestWriter';
 import type {StaffCaller} from '../shared/caller';
-import {getCollection, getOrganisation} from '../shared/database';
+import {deleteAtSchema, getCollection} from '../shared/collection';
+import {getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {readItems, writeItemChanges} from './itemWriter';
 
 /** Records that a `changeId` has been applied, so that a late repeat cannot undo a newer change. */
-interface AppliedChange {
-  orgId: string;
-  /** Read by the collection's TTL policy. */
-  deleteAt: Date;
-}
+const appliedChangeSchema = z.object({
+  orgId: z.string(),
+  deleteAt: deleteAtSchema,
+});
 
 const APPLIED_CHANGE_LIFETIME_MS = 7 * DAY_MS;
 
-async function describeHold({database, getTime}: Dependencies, orgId: string, holdUntil: number): Promise<string> {
+async function getHoldDate({database, getTime}: Dependencies, orgId: string, holdUntil: number): Promise<string> {
   if (holdUntil <= getTime() || holdUntil > getTime() + (MAX_HOLD_DAYS + 1) * DAY_MS) {
     throw new AppError('invalid_request', `holdUntil ${holdUntil} is not within the next ${MAX_HOLD_DAYS} days`, {
       problem: `Choose a date within the next ${MAX_HOLD_DAYS} days`,
     });
   }
   const {timeZone} = await getOrganisation(database, orgId);
-  return `Until ${formatInTimeZone(holdUntil, timeZone, 'd MMM yyyy')}`;
+  return getCalendarDate(holdUntil, timeZone);
 }
 
 async function buildItemChange(
@@ -41,13 +41,15 @@ async function buildItemChange(
   switch (change.action) {
     case 'hold': {
       const {holdUntil} = change;
-      const detail = holdUntil === null ? null : await describeHold(dependencies, actor.orgId, holdUntil);
-      return {kind: 'hold', actor, fields: {holdUntil}, detail};
+      const holdDate = holdUntil === null ? null : await getHoldDate(dependencies, actor.orgId, holdUntil);
+      return {kind: 'hold', actor, fields: {holdUntil}, parameters: {holdDate}};
     }
-    case 'forward':
-      return {kind: 'forward', actor, fields: {forwardAddress: change.forwardAddress}, detail: change.forwardAddress};
+    case 'forward': {
+      const {forwardAddress} = change;
+      return {kind: 'forward', actor, fields: {forwardAddress}, parameters: {forwardAddress}};
+    }
     case 'move':
-      return {kind: 'moved', actor, fields: {location: change.location}, detail: change.location};
+      return {kind: 'moved', actor, fields: {location: change.location}, parameters: {location: change.location}};
     default:
       return {kind: change.action, actor};
   }
@@ -81,7 +83,7 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
   const {database, getTime} = dependencies;
   const {orgId} = caller;
   const {changeId, itemIds, change} = request;
-  const appliedChanges = getCollection<AppliedChange>(database.firestore, 'appliedChanges');
+  const appliedChanges = getCollection(database.firestore, 'appliedChanges', appliedChangeSchema);
   const appliedChangeReference = appliedChanges.doc(`${orgId}_${changeId}`);
   const itemChange = await buildItemChange(dependencies, caller, change);
 

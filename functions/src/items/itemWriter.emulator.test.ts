@@ -33,11 +33,11 @@ test('writes one event for each change, in order', async () => {
   mailroom.clock.setTime(5000);
   const item = await mailroom.addItem({status: 'awaiting_notification'});
 
-  await writeChanges(mailroom, item.id, {kind: 'tell_in_person'}, {kind: 'moved', detail: 'B2'});
+  await writeChanges(mailroom, item.id, {kind: 'tell_in_person'}, {kind: 'moved', parameters: {location: 'B2'}});
 
   expect(await listEvents(mailroom, item.id)).toMatchObject([
-    {kind: 'tell_in_person', actorName: 'Jo Marsh', at: 5000, detail: null},
-    {kind: 'moved', actorName: 'Jo Marsh', at: 5000, detail: 'B2'},
+    {kind: 'tell_in_person', actorName: 'Jo Marsh', at: 5000, parameters: {}},
+    {kind: 'moved', actorName: 'Jo Marsh', at: 5000, parameters: {location: 'B2'}},
   ]);
 });
 

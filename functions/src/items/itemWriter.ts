@@ -42,7 +42,7 @@ export function writeItemChanges(
   const changedItem = changes.reduce((current, change) => applyItemChange(current, change, now), item);
   transaction.set(database.items.doc(item.id), addItemIndexFields(changedItem));
 
-  changes.forEach(({kind, actor, detail = null}, sequence) => {
+  changes.forEach(({kind, actor, parameters = {}}, sequence) => {
     const reference = database.itemEvents.doc();
     transaction.create(reference, {
       id: reference.id,
@@ -53,7 +53,7 @@ export function writeItemChanges(
       actorName: actor.name,
       at: now,
       sequence,
-      detail,
+      parameters,
     });
   });
 

@@ -70,7 +70,7 @@ function buildChanges({direction}: Item, recipient: Recipient | undefined, actor
   const fields = {recipientId: recipient.id, matchConfidence: 1};
   return direction === 'outbound'
     ? [{...loggedAgain, fields}]
-    : [loggedAgain, {kind: 'set_recipient', actor, fields, detail: recipient.name}];
+    : [loggedAgain, {kind: 'set_recipient', actor, fields, parameters: {personName: recipient.name}}];
 }
 
 export const logItemAgain = defineHandler(logItemAgainCallable, async (dependencies, caller, request) => {

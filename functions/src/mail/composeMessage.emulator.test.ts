@@ -192,7 +192,7 @@ test("a receipt names the collector and lists only the addressee's items", async
   const {item: colleagueItem} = await addDelivery(mailroom, {status: 'picked_up', carrier: 'FedEx'});
   const proofId = randomUUID();
   const proof = {orgId: mailroom.orgId, itemIds: [item.id, colleagueItem.id], collectedByName: 'Leo Park', at: NOW};
-  await mailroom.setDocument(`pickupProofs/${proofId}`, proof);
+  await mailroom.addPickupProof({id: proofId, ...proof});
 
   const {subject, text} = await receiveEmail(mailroom, {kind: 'pickup_receipt', recipientId: recipient.id, proofId});
 

@@ -1,7 +1,9 @@
 import {SYSTEM_ACTOR, type Actor} from '@postnook/domain/items/itemEvent';
 import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
 import {randomInt} from 'node:crypto';
-import {getCollection, type Database} from '../shared/database';
+import {z} from 'zod';
+import {getCollection} from '../shared/collection';
+import type {Database} from '../shared/database';
 import type {EmailContent} from './emailContent';
 
 const FIRST_RETRY_DELAY_MS = MINUTE_MS;
@@ -39,7 +41,7 @@ export interface OutboxEntry extends Required<Email> {
 }
 
 export function getOutbox({firestore}: Database) {
-  return getCollection<OutboxEntry>(firestore, 'outbox');
+  return getCollection(firestore, 'outbox', z.custom<OutboxEntry>());
 }
 
 export function buildOutboxEntry({id, orgId, content, actor = SYSTEM_ACTOR}: Email, now: number): OutboxEntry {

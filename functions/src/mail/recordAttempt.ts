@@ -81,7 +81,7 @@ export function recordFailure(
       writeItemChanges(dependencies, transaction, item, {
         kind: 'email_failed',
         actor: SYSTEM_ACTOR,
-        detail: sendFailure.serverReply,
+        parameters: {serverReply: sendFailure.serverReply},
         fields: {emailFailure, pendingEmailId: isReleased ? null : item.pendingEmailId},
       });
     }

@@ -2,13 +2,14 @@ import type {Item} from '@postnook/domain/items/item';
 import type {LabelField, LabelFieldName} from '@postnook/domain/labels/labelFields';
 import type {Addressee} from '@postnook/domain/matching/addressee';
 import {matchAddressee, type CandidateFinder, type MatchResult} from '@postnook/domain/matching/matchAddressee';
+import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 
 function createCandidateFinder({database}: Dependencies, orgId: string): CandidateFinder {
   return async (matchKey, limit) => {
     const query = database.recipients.where('orgId', '==', orgId).where('matchKeys', 'array-contains', matchKey);
     const {docs} = await query.limit(limit).get();
-    return docs.map(snapshot => snapshot.data());
+    return getReadableDocuments(docs);
   };
 }
 

@@ -13,7 +13,7 @@ test('sets the recipient and records the event as the system', async () => {
 
   expect(await getItem(item.id)).toMatchObject({status: 'awaiting_notification', recipientId: recipient.id});
   expect(await listDocuments('itemEvents')).toMatchObject([
-    {kind: 'set_recipient', actorId: 'system', detail: 'Ana Ruiz'},
+    {kind: 'set_recipient', actorId: 'system', parameters: {personName: 'Ana Ruiz'}},
   ]);
 });
 

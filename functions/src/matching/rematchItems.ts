@@ -50,7 +50,7 @@ async function rematchItem(dependencies: Dependencies, item: Item): Promise<bool
       kind: 'set_recipient',
       actor: SYSTEM_ACTOR,
       fields: {recipientId, matchConfidence: score},
-      detail: recipient.name,
+      parameters: {personName: recipient.name},
     });
     return true;
   });

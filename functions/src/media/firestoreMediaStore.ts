@@ -1,21 +1,26 @@
-import {getThumbnailKey} from '@postnook/domain/media/mediaStore';
+import {IMAGE_MIME_TYPES, getThumbnailKey} from '@postnook/domain/media/mediaStore';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import type {Firestore} from 'firebase-admin/firestore';
-import {findOwnedDocument, getCollection} from '../shared/database';
-import type {Media, ServerMediaStore} from './serverMediaStore';
+import {z} from 'zod';
+import {deleteAtSchema, getCollection} from '../shared/collection';
+import {findOwnedDocument} from '../shared/database';
+import type {ServerMediaStore} from './serverMediaStore';
 
 /** The app uploads an image again before each attempt to refer to it, so a phone may stay offline for longer. */
 const UNCLAIMED_MEDIA_LIFETIME_MS = 7 * DAY_MS;
 
-export interface StoredMedia extends Media {
-  orgId: string;
-  /** Read by the collection's TTL policy; `null` once the image is claimed. */
-  deleteAt: Date | null;
-}
+export const storedMediaSchema = z.object({
+  orgId: z.string(),
+  bytes: z.custom<Buffer>(Buffer.isBuffer),
+  mime: z.enum(IMAGE_MIME_TYPES),
+  /** `null` once the image is claimed. */
+  deleteAt: deleteAtSchema.nullable(),
+});
 
 export function createFirestoreMediaStore(firestore: Firestore, getTime: () => number): ServerMediaStore {
-  const collection = getCollection<StoredMedia>(firestore, 'media');
-  const getReferences = (key: string) => [collection.doc(key), collection.doc(getThumbnailKey(key))];
+  const collection = getCollection(firestore, 'media', storedMediaSchema);
+  const headers = getCollection(firestore, 'media', storedMediaSchema.partial({bytes: true, mime: true}));
+  const getReferences = (key: string) => [headers.doc(key), headers.doc(getThumbnailKey(key))];
 
   return {
     putMedia: (orgId, key, media, thumbnail) =>

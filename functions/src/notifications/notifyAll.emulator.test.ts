@@ -7,7 +7,7 @@ import {notifyAll} from './notifyAll';
 
 async function addBatch(mailroom) {
   const batchId = randomUUID();
-  await mailroom.setDocument(`batches/${batchId}`, {id: batchId, orgId: mailroom.orgId, open: true});
+  await mailroom.addBatch({id: batchId});
   return batchId;
 }
 

@@ -1,4 +1,5 @@
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
@@ -65,10 +66,10 @@ test.each([
   ['deletes a pickup photo', 'photo', false],
   ['keeps a signature', 'signature', true],
 ])('%s', async (_description, method, expected) => {
-  const {addClosedItem, addPhoto, hasPhoto, orgId, runJob, setDocument} = await createMailroom();
+  const {addClosedItem, addPhoto, addPickupProof, hasPhoto, runJob} = await createMailroom();
   const evidenceKey = await addPhoto();
-  const {pickupProofId} = await addClosedItem(31, {pickupProofId: randomUUID()});
-  await setDocument(`pickupProofs/${pickupProofId}`, {orgId, method, evidenceKey});
+  const proof = await addPickupProof({method, evidenceKey});
+  await addClosedItem(31, {pickupProofId: proof.id});
 
   await runJob();
 
@@ -79,7 +80,11 @@ test('deletes the photo of a snap and send request', async () => {
   const {addClosedItem, addPhoto, hasPhoto, orgId, runJob, setDocument} = await createMailroom();
   const resultPhotoKey = await addPhoto();
   const item = await addClosedItem(31);
-  await setDocument(`actionRequests/${randomUUID()}`, {orgId, itemId: item.id, resultPhotoKey});
+  const ids = {id: randomUUID(), orgId, itemId: item.id, recipientId: 'ana'};
+  await setDocument(
+    `actionRequests/${ids.id}`,
+    buildActionRequest({...ids, type: 'snap_send', createdAt: 1, resultPhotoKey}),
+  );
 
   await runJob();
 

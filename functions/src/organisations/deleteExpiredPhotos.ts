@@ -2,6 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import pMap from 'p-map';
+import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import type {ScheduledJob} from '../shared/handler';
 import {readPages} from '../shared/paging';
@@ -32,11 +33,10 @@ async function deletePickupPhoto({database, mediaStore}: Dependencies, {orgId, p
 
 async function deleteRequestPhotos({database, mediaStore}: Dependencies, {id, orgId}: Item) {
   const {docs} = await database.actionRequests.where('orgId', '==', orgId).where('itemId', '==', id).get();
-  for (const snapshot of docs) {
-    const {resultPhotoKey} = snapshot.data();
+  for (const {id: requestId, resultPhotoKey} of getReadableDocuments(docs)) {
     if (!resultPhotoKey) continue;
     await mediaStore.deleteMedia(orgId, resultPhotoKey);
-    await snapshot.ref.update({resultPhotoKey: null});
+    await database.actionRequests.doc(requestId).update({resultPhotoKey: null});
   }
 }
 

@@ -1,18 +1,19 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {getCollection} from '../shared/database';
+import {z} from 'zod';
+import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import type {PageToken} from './links';
 
-interface SpentToken {
-  orgId: string;
-  /** Read by the collection's TTL policy. An expired token is refused without this document. */
-  deleteAt: Date;
-}
+const spentTokenSchema = z.object({
+  orgId: z.string(),
+  /** An expired token is refused without this document. */
+  deleteAt: deleteAtSchema,
+});
 
 type TokenState = 'usable' | 'spent' | 'expired';
 
 function getReference({database}: Dependencies, token: PageToken) {
-  return getCollection<SpentToken>(database.firestore, 'spentTokens').doc(token.id);
+  return getCollection(database.firestore, 'spentTokens', spentTokenSchema).doc(token.id);
 }
 
 export function isTokenExpired({getTime}: Dependencies, token: PageToken): boolean {

@@ -2,20 +2,22 @@ import type {CodeCheck} from '@postnook/domain/pickups/callables';
 import {addWrongEntry, getCodeLockState, type CodeLock} from '@postnook/domain/pickups/codeLock';
 import {getCodeHolderIds, getCodeHolders} from '@postnook/domain/pickups/eligibility';
 import type {Transaction} from 'firebase-admin/firestore';
+import {z} from 'zod';
 import {getAddressHash} from '../recipients/addressHash';
-import {getCollection} from '../shared/database';
+import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import {getPickupCodeReference} from './pickupCodes';
 import type {PickupParties} from './pickupParties';
 
-interface StoredCodeLock extends CodeLock {
-  orgId: string;
-  /** Read by the collection's TTL policy. */
-  deleteAt: Date;
-}
+const storedCodeLockSchema = z.object({
+  orgId: z.string(),
+  wrongCount: z.number(),
+  resetsAt: z.number(),
+  deleteAt: deleteAtSchema,
+});
 
 function getLockReference({database}: Dependencies, recipientId: string) {
-  return getCollection<StoredCodeLock>(database.firestore, 'pickupLocks').doc(recipientId);
+  return getCollection(database.firestore, 'pickupLocks', storedCodeLockSchema).doc(recipientId);
 }
 
 /** Reads the lock of each recipient whose code could release this pickup. */

@@ -1,29 +1,29 @@
 import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS} from '@postnook/domain/shared/time';
+import {z} from 'zod';
 import {getAddressHash} from '../recipients/addressHash';
 import {computeHmac, generateSixDigitCode, type IssuedCode} from '../shared/codes';
-import {getCollection} from '../shared/database';
+import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 
 /** A code is kept this long after it expires, so that entering it is reported as expired instead of wrong. */
 const EXPIRED_CODE_RETENTION_MS = 30 * DAY_MS;
 
-interface StoredPickupCode {
-  orgId: string;
-  recipientId: string;
-  addressHash: string;
+const pickupCodeSchema = z.object({
+  orgId: z.string(),
+  recipientId: z.string(),
+  addressHash: z.string(),
   /** The items that the code's e-mail listed. The code covers all of the recipient's open items. */
-  itemIds: string[];
-  expiresAt: number;
-  spentAt: number | null;
-  /** Read by the collection's TTL policy. */
-  deleteAt: Date;
-}
+  itemIds: z.array(z.string()),
+  expiresAt: z.number(),
+  spentAt: z.number().nullable(),
+  deleteAt: deleteAtSchema,
+});
 
 /** The document id is the HMAC of the recipient's id and the code; the code itself is not stored. */
 export function getPickupCodeReference({database, config}: Dependencies, recipientId: string, code: string) {
-  const codes = getCollection<StoredPickupCode>(database.firestore, 'pickupCodes');
+  const codes = getCollection(database.firestore, 'pickupCodes', pickupCodeSchema);
   return codes.doc(computeHmac(config, 'pickup_code', recipientId, code));
 }
 

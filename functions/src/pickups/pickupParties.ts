@@ -3,6 +3,7 @@ import {getCollectorRole, type Collector} from '@postnook/domain/pickups/eligibi
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
+import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument, type Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
@@ -26,7 +27,7 @@ export function assertCanCollect(collector: Collector, addressee: Recipient): vo
 async function fetchDesignators(database: Database, {id, orgId}: Recipient): Promise<Recipient[]> {
   const query = database.recipients.where('orgId', '==', orgId).where('designatedPickupId', '==', id);
   const {docs} = await query.limit(MAX_DESIGNATOR_COUNT).get();
-  return docs.map(snapshot => snapshot.data());
+  return getReadableDocuments(docs);
 }
 
 /** Throws unless both people belong to the organisation and the collector may collect for the recipient. */

@@ -23,7 +23,12 @@ export function writePickup(
   if (proof.evidenceKey) dependencies.mediaStore.claimMedia(transaction, proof.evidenceKey);
 
   const actor = {id: proof.staffId, name: proof.staffName};
-  const pickUp: ItemChange = {kind: 'pick_up', actor, fields: {pickupProofId: proof.id}, detail: proof.collectedByName};
+  const pickUp: ItemChange = {
+    kind: 'pick_up',
+    actor,
+    fields: {pickupProofId: proof.id},
+    parameters: {personName: proof.collectedByName},
+  };
   const tellInPerson: ItemChange = {kind: 'tell_in_person', actor};
   for (const item of items) {
     const changes = item.status === 'awaiting_notification' ? [tellInPerson, pickUp] : [pickUp];

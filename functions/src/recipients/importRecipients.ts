@@ -18,10 +18,10 @@ async function findRecipientIds({database}: Dependencies, orgId: string, emails:
   while (remainingEmails.length > 0) {
     const pageSize = remainingEmails.length;
     const pageQuery = query.startAt(remainingEmails[0]).endAt(remainingEmails.at(-1)).limit(pageSize);
-    const recipients = (await pageQuery.get()).docs.map(snapshot => snapshot.data());
-    for (const {email, id} of recipients) idsByEmail.set(email, id);
+    const {docs} = await pageQuery.get();
+    for (const snapshot of docs) idsByEmail.set(snapshot.get('email'), snapshot.id);
 
-    const lastEmail = recipients[pageSize - 1]?.email;
+    const lastEmail: string | undefined = docs[pageSize - 1]?.get('email');
     remainingEmails = lastEmail === undefined ? [] : remainingEmails.filter(email => email > lastEmail);
   }
   return emails.flatMap(email => idsByEmail.get(email) ?? []);

@@ -1,39 +1,29 @@
-import type {StaffAlert} from '@postnook/domain/alerts/staffAlert';
-import type {Batch} from '@postnook/domain/intake/batch';
-import type {Item} from '@postnook/domain/items/item';
-import type {ItemEvent} from '@postnook/domain/items/itemEvent';
-import type {Organisation} from '@postnook/domain/organisations/organisation';
-import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
-import type {Recipient} from '@postnook/domain/recipients/recipient';
-import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
-import type {CollectionName} from '@postnook/domain/shared/collections';
+import {staffAlertSchema} from '@postnook/domain/alerts/staffAlert';
+import {batchSchema} from '@postnook/domain/intake/batch';
+import {itemSchema} from '@postnook/domain/items/item';
+import {itemEventSchema} from '@postnook/domain/items/itemEvent';
+import {organisationSchema, type Organisation} from '@postnook/domain/organisations/organisation';
+import {pickupProofSchema} from '@postnook/domain/pickups/pickupProof';
+import {recipientSchema} from '@postnook/domain/recipients/recipient';
+import {actionRequestSchema} from '@postnook/domain/requests/actionRequest';
 import {AppError} from '@postnook/domain/shared/errors';
-import type {StaffUser} from '@postnook/domain/staff/staffUser';
-import type {CollectionReference, DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
-
-interface StoredStaffAlert extends StaffAlert {
-  /** Read by the collection's TTL policy. */
-  deleteAt: Date;
-}
-
-/** Types a collection. Only this server writes these documents, so reads are not validated again. */
-export function getCollection<Document extends object>(firestore: Firestore, name: CollectionName) {
-  return firestore.collection(name) as CollectionReference<Document, Document>;
-}
+import {staffUserSchema} from '@postnook/domain/staff/staffUser';
+import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
+import {deleteAtSchema, getCollection} from './collection';
 
 /** The collections that several features share. A feature opens its private collections with `getCollection`. */
 export function createDatabase(firestore: Firestore) {
   return {
     firestore,
-    organisations: getCollection<Organisation>(firestore, 'organisations'),
-    staffUsers: getCollection<StaffUser>(firestore, 'staffUsers'),
-    recipients: getCollection<Recipient>(firestore, 'recipients'),
-    items: getCollection<Item>(firestore, 'items'),
-    itemEvents: getCollection<ItemEvent>(firestore, 'itemEvents'),
-    batches: getCollection<Batch>(firestore, 'batches'),
-    pickupProofs: getCollection<PickupProof>(firestore, 'pickupProofs'),
-    actionRequests: getCollection<ActionRequest>(firestore, 'actionRequests'),
-    staffAlerts: getCollection<StoredStaffAlert>(firestore, 'staffAlerts'),
+    organisations: getCollection(firestore, 'organisations', organisationSchema),
+    staffUsers: getCollection(firestore, 'staffUsers', staffUserSchema),
+    recipients: getCollection(firestore, 'recipients', recipientSchema),
+    items: getCollection(firestore, 'items', itemSchema),
+    itemEvents: getCollection(firestore, 'itemEvents', itemEventSchema),
+    batches: getCollection(firestore, 'batches', batchSchema),
+    pickupProofs: getCollection(firestore, 'pickupProofs', pickupProofSchema),
+    actionRequests: getCollection(firestore, 'actionRequests', actionRequestSchema),
+    staffAlerts: getCollection(firestore, 'staffAlerts', staffAlertSchema.extend({deleteAt: deleteAtSchema})),
   };
 }
 

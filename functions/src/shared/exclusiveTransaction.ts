@@ -1,13 +1,15 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {getCollection, type Database} from './database';
+import {z} from 'zod';
+import {getCollection} from './collection';
+import type {Database} from './database';
 
 /** The invariants that span documents: unique recipient addresses, one remaining admin, one open copy of an item. */
 type LockName = 'recipientEmails' | 'admins' | 'itemCopies';
 
-interface OrganisationLock {
-  orgId: string;
-  version: number;
-}
+const lockSchema = z.object({
+  orgId: z.string(),
+  version: z.number(),
+});
 
 /**
  * Runs `updateDocuments` in a transaction that conflicts with every other that holds the same lock. It can therefore
@@ -19,7 +21,7 @@ export function runExclusiveTransaction<Result>(
   lockName: LockName,
   updateDocuments: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const reference = getCollection<OrganisationLock>(firestore, 'organisationLocks').doc(`${orgId}_${lockName}`);
+  const reference = getCollection(firestore, 'organisationLocks', lockSchema).doc(`${orgId}_${lockName}`);
   return firestore.runTransaction(async transaction => {
     const version = (await transaction.get(reference)).data()?.version ?? 0;
     const result = await updateDocuments(transaction);

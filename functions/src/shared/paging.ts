@@ -1,11 +1,13 @@
 import type {Query} from 'firebase-admin/firestore';
+import {getReadableDocuments} from './collection';
 
-/** Yields the documents of `query` a page at a time, so that memory use does not grow with the result. */
+/** Yields the readable documents of `query` a page at a time, so that memory use does not grow with the result. */
 export async function* readPages<Document>(query: Query<Document>, pageSize: number): AsyncGenerator<Document[]> {
   let pageQuery = query.limit(pageSize);
   for (;;) {
     const {docs} = await pageQuery.get();
-    if (docs.length > 0) yield docs.map(snapshot => snapshot.data());
+    const documents = getReadableDocuments(docs);
+    if (documents.length > 0) yield documents;
     if (docs.length < pageSize) return;
     pageQuery = query.startAfter(docs.at(-1)).limit(pageSize);
   }

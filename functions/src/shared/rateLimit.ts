@@ -1,15 +1,15 @@
 import {AppError, hasErrorCode} from '@postnook/domain/shared/errors';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {z} from 'zod';
 import {computeHmac} from './codes';
-import {getCollection} from './database';
+import {deleteAtSchema, getCollection} from './collection';
 import type {Dependencies} from './dependencies';
 
-interface RateLimitWindow {
-  count: number;
-  endsAt: number;
-  /** Read by the collection's TTL policy. */
-  deleteAt: Date;
-}
+const rateLimitWindowSchema = z.object({
+  count: z.number(),
+  endsAt: z.number(),
+  deleteAt: deleteAtSchema,
+});
 
 export interface RateLimit {
   name: string;
@@ -20,7 +20,7 @@ export interface RateLimit {
 /** Counts one use of `limit` by `subject`, and throws `rate_limited` past the limit. The subject is stored hashed. */
 export async function consumeRateLimit(dependencies: Dependencies, limit: RateLimit, subject: string): Promise<void> {
   const {database, config, getTime} = dependencies;
-  const windows = getCollection<RateLimitWindow>(database.firestore, 'rateLimits');
+  const windows = getCollection(database.firestore, 'rateLimits', rateLimitWindowSchema);
   const reference = windows.doc(computeHmac(config, limit.name, subject));
 
   await database.firestore.runTransaction(async transaction => {

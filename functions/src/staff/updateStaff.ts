@@ -2,6 +2,7 @@ import {AppError} from '@postnook/domain/shared/errors';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import {hasAdminAccess} from '@postnook/domain/staff/staffStatus';
 import {syncStaffClaims} from '../auth/staffClaims';
+import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
@@ -18,7 +19,7 @@ export const updateStaff = defineHandler(updateStaffCallable, async (dependencie
 
     if (hasAdminAccess(staffUser) && !hasAdminAccess({...staffUser, ...fields})) {
       const {docs} = await activeAdmins.get();
-      if (!docs.some(snapshot => snapshot.id !== staffUser.id && hasAdminAccess(snapshot.data()))) {
+      if (!getReadableDocuments(docs).some(admin => admin.id !== staffUser.id && hasAdminAccess(admin))) {
         throw new AppError('last_admin', `Staff member ${staffUser.id} is the last admin of organisation ${orgId}`);
       }
     }

@@ -1,11 +1,11 @@
 import {AppError} from '@postnook/domain/shared/errors';
 import {HOUR_MS} from '@postnook/domain/shared/time';
 import {createSupportRequestCallable} from '@postnook/domain/support/callables';
-import type {SupportRequest} from '@postnook/domain/support/supportRequest';
+import {supportRequestSchema, type SupportRequest} from '@postnook/domain/support/supportRequest';
 import {deliverEmails, enqueueEmail} from '../mail/outbox';
 import {findStaffCaller, type StaffCaller} from '../shared/caller';
 import {computeHmac} from '../shared/codes';
-import {getCollection} from '../shared/database';
+import {getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
@@ -38,7 +38,7 @@ export const createSupportRequest = defineHandler(
     };
     await consumeRateLimits(dependencies, staffCaller, supportRequest.email);
 
-    const documentReference = getCollection<SupportRequest>(database.firestore, 'supportRequests').doc(id);
+    const documentReference = getCollection(database.firestore, 'supportRequests', supportRequestSchema).doc(id);
     const emailIds = await database.firestore.runTransaction(async transaction => {
       const existing = (await transaction.get(documentReference)).data();
       if (existing) {

@@ -9,7 +9,10 @@ test('a document that does not fit its schema is reported as an error of the lis
   watchDocuments({}, z.object({status: z.literal('held')}))(jest.fn(), onError);
   const [, , observer] = onSnapshot.mock.lastCall;
 
-  observer.next({metadata: {fromCache: false}, docs: [{data: () => ({status: 'from_a_later_release'})}]});
+  observer.next({
+    metadata: {fromCache: false},
+    docs: [{id: 'a', ref: {parent: {id: 'items'}}, data: () => ({status: 'from_a_later_release'})}],
+  });
 
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({code: 'unknown'}));
 });

@@ -1,3 +1,4 @@
+import {parseDocument} from '@postnook/domain/migrations/parseDocument';
 import type {CollectionName} from '@postnook/domain/shared/collections';
 import type {AppError} from '@postnook/domain/shared/errors';
 import {
@@ -15,6 +16,7 @@ import {
   type Firestore,
   type Query,
   type QueryConstraint,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type {z} from 'zod';
@@ -41,14 +43,18 @@ export function getReference({firestore}: Scope, name: CollectionName, id: strin
   return doc(firestore, name, id);
 }
 
+function parseSnapshot<Value>(snapshot: QueryDocumentSnapshot, schema: z.ZodType<Value>): Value {
+  return parseDocument(snapshot.ref.parent.id, snapshot.id, snapshot.data(), schema);
+}
+
 export async function fetchDocument<Value>(reference: DocumentReference, schema: z.ZodType<Value>) {
   const snapshot = await getDocFromServer(reference);
-  return snapshot.exists() ? schema.parse(snapshot.data()) : null;
+  return snapshot.exists() ? parseSnapshot(snapshot, schema) : null;
 }
 
 export async function fetchDocuments<Value>(documentQuery: Query, schema: z.ZodType<Value>): Promise<Value[]> {
   const {docs} = await getDocsFromServer(documentQuery);
-  return docs.map(snapshot => schema.parse(snapshot.data()));
+  return docs.map(snapshot => parseSnapshot(snapshot, schema));
 }
 
 export async function countDocuments(documentQuery: Query): Promise<number> {
@@ -74,7 +80,7 @@ function createObserver<Snapshot>(handleSnapshot: (snapshot: Snapshot) => void, 
 export function watchDocuments<Value>(documentQuery: Query, schema: z.ZodType<Value>): LiveSource<Value[]> {
   return (onValue, onError) => {
     function handleSnapshot({docs, metadata}: QuerySnapshot): void {
-      if (!metadata.fromCache) onValue(docs.map(snapshot => schema.parse(snapshot.data())));
+      if (!metadata.fromCache) onValue(docs.map(snapshot => parseSnapshot(snapshot, schema)));
     }
     return onSnapshot(documentQuery, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
   };
@@ -87,7 +93,7 @@ export function watchChangedDocuments<Value>(documentQuery: Query, schema: z.Zod
     function handleSnapshot(snapshot: QuerySnapshot): void {
       changes = changes.concat(snapshot.docChanges());
       if (snapshot.metadata.fromCache) return;
-      onValue(changes.map(change => schema.parse(change.doc.data())));
+      onValue(changes.map(change => parseSnapshot(change.doc, schema)));
       changes = [];
     }
     return onSnapshot(documentQuery, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
@@ -98,7 +104,7 @@ export function watchChangedDocuments<Value>(documentQuery: Query, schema: z.Zod
 export function watchDocument<Value>(reference: DocumentReference, schema: z.ZodType<Value>): LiveSource<Value | null> {
   return (onValue, onError) => {
     function handleSnapshot(snapshot: DocumentSnapshot): void {
-      if (!snapshot.metadata.fromCache) onValue(snapshot.exists() ? schema.parse(snapshot.data()) : null);
+      if (!snapshot.metadata.fromCache) onValue(snapshot.exists() ? parseSnapshot(snapshot, schema) : null);
     }
     return onSnapshot(reference, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
   };

@@ -1,6 +1,6 @@
 import type {Organisation} from '@postnook/domain/organisations/organisation';
-import type {SupportRequest} from '@postnook/domain/support/supportRequest';
-import {getCollection} from '../../shared/database';
+import {supportRequestSchema} from '@postnook/domain/support/supportRequest';
+import {getCollection} from '../../shared/collection';
 import type {Dependencies} from '../../shared/dependencies';
 import type {EmailContentOf} from '../emailContent';
 import {Caption, DetailsPanel, MultilineText, Paragraph, Title} from './components/elements';
@@ -13,7 +13,7 @@ export async function draftSupportRequestEmail(
   organisation: Organisation | null,
   {supportRequestId}: EmailContentOf<'support_request'>,
 ): Promise<Draft> {
-  const supportRequests = getCollection<SupportRequest>(database.firestore, 'supportRequests');
+  const supportRequests = getCollection(database.firestore, 'supportRequests', supportRequestSchema);
   const request = (await supportRequests.doc(supportRequestId).get()).data();
   if (!request) throw new Error(`No support request exists for supportRequestId ${supportRequestId}`);
 

@@ -3,6 +3,7 @@ import {formatPackageCount} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {Boxes, Inbox} from 'lucide-react';
 import {buildWaitingItemsQuery} from '../../items/waitingItems';
+import {getReadableDocuments} from '../../shared/collection';
 import type {Dependencies} from '../../shared/dependencies';
 import {ItemSummary} from '../components/ItemSummary';
 import {createPageUrl} from '../links';
@@ -71,7 +72,7 @@ export async function handleItemsLink(dependencies: Dependencies, pageRequest: P
   const itemCount = countSnapshot.data().count;
   if (itemCount === 0) return NO_ITEMS_PAGE;
 
-  const items = docs.slice(0, PAGE_SIZE).map(snapshot => snapshot.data());
+  const items = getReadableDocuments(docs.slice(0, PAGE_SIZE));
   const lastItem = docs.length > PAGE_SIZE ? items.at(-1) : undefined;
   const newCodeUrl = await createPageUrl(dependencies, recipient, {page: 'new_code'}, token.expiresAt);
   return {

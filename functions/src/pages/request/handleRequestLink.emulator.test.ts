@@ -36,7 +36,7 @@ test('a request appears in the history of the item under the name of the recipie
   await submitRequest(await createRequestUrl('hold'), 'Ask to hold it');
 
   expect(await listDocuments('itemEvents')).toMatchObject([
-    {kind: 'request_opened', actorName: 'Ana Ruiz', detail: 'Hold'},
+    {kind: 'request_opened', actorName: 'Ana Ruiz', parameters: {requestType: 'hold'}},
   ]);
 });
 

@@ -45,7 +45,7 @@ function getOpeningChanges(item: Item, request: ActionRequest, recipient: Recipi
     kind: 'request_opened',
     actor: {id: recipient.id, name: recipient.name},
     fields: {openRequestId: request.id},
-    detail: REQUEST_TYPE_LABELS[request.type],
+    parameters: {requestType: request.type},
   };
   // The link proves that the e-mail arrived, even if the mail server's reply to it was lost.
   return item.status === 'awaiting_notification' ? [{kind: 'notify', actor: SYSTEM_ACTOR}, opening] : [opening];

@@ -167,7 +167,12 @@ export const packages = {
     open: 'Open the proof of pickup',
     photoDeleted: 'The photo was deleted at the end of its retention period.',
   },
-  history: {title: 'History', matched: 'Matched automatically', truncated: 'Only the latest entries are shown.'},
+  history: {
+    holdUntil: 'Until {{date}}',
+    title: 'History',
+    matched: 'Matched automatically',
+    truncated: 'Only the latest entries are shown.',
+  },
   events: {
     scanned: 'Scanned',
     added_by_hand: 'Added by hand',

@@ -17,6 +17,7 @@ import {Column, Row} from '@app/components/primitives/layout';
 import {useMembership} from '@app/hooks/contexts';
 import {useTheme} from '@app/theme/ThemeContext';
 import {formatDayAndTime, joinParts} from '@app/utils/format';
+import {formatEventParameters} from '../formatEventParameters';
 import {useItemEventsQuery} from '../hooks/useItemDetailQueries';
 import {CardPlaceholder} from './CardPlaceholder';
 import {COMMAND_ICONS} from './commandIcons';
@@ -49,6 +50,7 @@ function TimelineEntry({event, isLast}: {event: ItemEvent; isLast: boolean}) {
   const {timeZone} = useMembership().organisation;
   const Icon = EVENT_ICONS[event.kind];
   const isAutomatic = event.actorId === SYSTEM_ACTOR.id;
+  const detail = formatEventParameters(event.parameters);
 
   return (
     <Row gap="sm" align="stretch" accessible>
@@ -64,7 +66,7 @@ function TimelineEntry({event, isLast}: {event: ItemEvent; isLast: boolean}) {
             ? t('packages.history.matched')
             : t(`packages.events.${event.kind}`)}
         </AppText>
-        {event.detail ? <AppText variant="label">{event.detail}</AppText> : null}
+        {detail ? <AppText variant="label">{detail}</AppText> : null}
         <AppText variant="caption" color="textSecondary">
           {joinParts(formatDayAndTime(event.at, timeZone), !isAutomatic && event.actorName)}
         </AppText>

@@ -1,0 +1,7 @@
+import {eventParameters} from './eventParameters';
+import type {Migration} from './migration';
+
+export const MIGRATIONS: Migration[] = [
+  // Append only: a migration's index determines the data version that includes it.
+  eventParameters,
+];

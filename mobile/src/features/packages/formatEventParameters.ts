@@ -1,0 +1,20 @@
+import type {EventParameters} from '@postnook/domain/items/itemEvent';
+import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {i18n} from '@app/i18n';
+import {joinParts} from '@app/utils/format';
+
+/** Returns the line under an event's title, which is empty for an event without parameters. */
+export function formatEventParameters(parameters: EventParameters): string {
+  const {personName, location, forwardAddress, holdDate, requestType, reason, serverReply} = parameters;
+  return joinParts(
+    personName,
+    location,
+    forwardAddress,
+    holdDate && i18n.t('packages.history.holdUntil', {date: format(parseISO(holdDate), 'd MMM yyyy')}),
+    requestType && REQUEST_TYPE_LABELS[requestType],
+    reason,
+    serverReply,
+  );
+}
