@@ -12,6 +12,9 @@ export function getFunctionUrl(name: string, host: string = LOOPBACK_HOST, port:
   return `http://${host}:${port}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
 }
 
+/** The settings that only the Firebase CLI reads. */
+export const DEPLOYMENT_SETTINGS = {FUNCTIONS_REGION, READER_MAX_INSTANCES: '1'};
+
 /** The functions' configuration for local use. `host` is the address that links in e-mails lead to. */
 export function getLocalSettings(host: string = LOOPBACK_HOST) {
   return {

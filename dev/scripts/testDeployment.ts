@@ -14,7 +14,7 @@ import {callFunction} from '@app/firebase/callables';
 import {createFirebaseClient} from '@app/firebase/client';
 import {EMULATOR_FIREBASE_OPTIONS, connectToEmulators} from '../app/emulatorClient';
 import {LOOPBACK_HOST, PORTS} from '../config';
-import {EMULATOR_ENVIRONMENT, getLocalSettings} from '../functions/environment';
+import {DEPLOYMENT_SETTINGS, EMULATOR_ENVIRONMENT, getLocalSettings} from '../functions/environment';
 import {createLocalDependencies} from '../functions/localDependencies';
 import {createFixtures, readFixture} from '../testing/fixtures';
 import {getLinkUrls, openPage} from '../testing/pageClient';
@@ -55,7 +55,7 @@ async function checkDeclaredSettings(functionsDirectory: string): Promise<void> 
   const {params, endpoints} = manifestSchema.parse(JSON.parse(await readFile(manifestPath, 'utf8')));
   for (const {secretEnvironmentVariables} of Object.values(endpoints)) {
     const declaredNames = [...params.map(({name}) => name), ...secretEnvironmentVariables.map(({key}) => key)];
-    assert.deepEqual(declaredNames.sort(), Object.keys(getLocalSettings()).sort());
+    assert.deepEqual(declaredNames.sort(), Object.keys({...DEPLOYMENT_SETTINGS, ...getLocalSettings()}).sort());
   }
   console.log('Passed: the manifest makes the Firebase CLI require each setting');
 }
@@ -66,7 +66,7 @@ function checkStartUp(functionsDirectory: string): void {
     for (const value of [undefined, 'invalid']) {
       const {status, stderr} = spawnSync(process.execPath, ['.'], {
         cwd: functionsDirectory,
-        env: {...EMULATOR_ENVIRONMENT, ...getLocalSettings(), FUNCTION_TARGET: 'putMedia', [name]: value},
+        env: {...EMULATOR_ENVIRONMENT, ...getLocalSettings(), FUNCTION_TARGET: 'api', [name]: value},
         encoding: 'utf8',
       });
       assert.equal(status, 1);

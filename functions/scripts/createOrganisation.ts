@@ -3,6 +3,7 @@ import {createInterface} from 'node:readline/promises';
 import {parseArgs} from 'node:util';
 import {requestSignInCodeCallable, verifySignInCodeCallable} from '@postnook/domain/auth/callables';
 import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
+import {getCallablePath} from '@postnook/domain/shared/cloudFunctions';
 import {emailSchema} from '@postnook/domain/shared/fields';
 import {createOrganisationCallable} from '@postnook/domain/staff/callables';
 /* eslint-disable @typescript-eslint/no-restricted-imports -- This command is a client of the deployed functions. */
@@ -63,7 +64,7 @@ async function runCommand() {
     contract: Callable<Callable['access'], Request, Response>,
     request: CallableRequest<typeof contract>,
   ) {
-    const url = `${options['functions-url']}/${contract.name}`;
+    const url = `${options['functions-url']}/${getCallablePath(contract.name)}`;
     const {data} = await httpsCallableFromURL(getFunctions(app), url)(request);
     return contract.response.parse(data);
   }

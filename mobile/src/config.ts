@@ -1,3 +1,4 @@
+import {DEFAULT_FUNCTIONS_REGION} from '@postnook/domain/shared/cloudFunctions';
 import {z} from 'zod';
 import type {AppConfig} from '@app/device/createDeviceServices';
 
@@ -6,6 +7,7 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_APP_ID: z.string().min(1),
   EXPO_PUBLIC_PRIVACY_POLICY_URL: z.url({protocol: /^https$/}),
+  EXPO_PUBLIC_FUNCTIONS_REGION: z.string().optional(),
   EXPO_PUBLIC_SENTRY_DSN: z.union([z.url(), z.literal('')]).optional(),
 });
 
@@ -18,6 +20,7 @@ export function parseAppConfig(environment: Record<string, string | undefined>):
       apiKey: data.EXPO_PUBLIC_FIREBASE_API_KEY,
       projectId: data.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       appId: data.EXPO_PUBLIC_FIREBASE_APP_ID,
+      functionsRegion: data.EXPO_PUBLIC_FUNCTIONS_REGION || DEFAULT_FUNCTIONS_REGION,
     },
     privacyPolicyUrl: data.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     sentryDsn: data.EXPO_PUBLIC_SENTRY_DSN || undefined,

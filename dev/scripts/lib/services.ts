@@ -3,7 +3,7 @@ import path from 'node:path';
 import {SECRET_NAMES} from '@postnook/functions/shared/config';
 import {bundleFunctions} from '../../../functions/scripts/bundle';
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '../../config';
-import {getLocalSettings} from '../../functions/environment';
+import {DEPLOYMENT_SETTINGS, getLocalSettings} from '../../functions/environment';
 import {requireEmulatorTools, requireFreePorts} from './prerequisites';
 import {isListening, startService} from './processes';
 
@@ -14,7 +14,7 @@ export const EMULATOR_PORTS = [PORTS.auth, PORTS.firestore, PORTS.firestoreWebSo
 
 /** Writes the functions' settings where the Functions emulator reads them. */
 export async function writeLocalSettings(functionsDirectory: string, publicHost: string = LOOPBACK_HOST) {
-  const settings = Object.entries(getLocalSettings(publicHost));
+  const settings = Object.entries({...DEPLOYMENT_SETTINGS, ...getLocalSettings(publicHost)});
   for (const [fileName, isSecret] of [
     ['.secret.local', true],
     ['.env.local', false],

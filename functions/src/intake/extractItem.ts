@@ -2,7 +2,6 @@ import {extractItemCallable} from '@postnook/domain/intake/callables';
 import {buildItem} from '@postnook/domain/items/item';
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {withTimeout} from '@postnook/domain/shared/timeout';
-import {EXTRACTION_RUNTIME_OPTIONS} from '../extraction/runtimeOptions';
 import {requireMedia} from '../media/requireMedia';
 import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -57,5 +56,4 @@ export const extractItem = defineHandler(
       await saveExtractionResult(dependencies, item, await readLabel(dependencies, itemId, photo.bytes));
     return {};
   },
-  EXTRACTION_RUNTIME_OPTIONS,
 );

@@ -1,16 +1,13 @@
 import type {AccessLevel, Callable} from '@postnook/domain/shared/callable';
 import {AppError} from '@postnook/domain/shared/errors';
-import type {CallableOptions, Request} from 'firebase-functions/https';
+import type {Request} from 'firebase-functions/https';
 import type {Response} from 'express';
 import type {z} from 'zod';
 import {authorizeCaller, type CallerByAccess, type Identity} from './caller';
 import type {Dependencies} from './dependencies';
 
-type RuntimeOptions = Pick<CallableOptions, 'memory' | 'cpu' | 'concurrency'>;
-
 export interface CallableHandler<Contract extends Callable = Callable> {
   contract: Contract;
-  options: RuntimeOptions;
   run(
     dependencies: Dependencies,
     identity: Identity | undefined,
@@ -25,11 +22,11 @@ export interface HttpHandler {
 
 export interface ScheduledJob {
   name: string;
-  intervalMinutes: number;
+  intervalMinutes: 1 | 15 | 60;
   run(dependencies: Dependencies): Promise<void>;
 }
 
-/** The Cloud Functions that one feature directory contributes. */
+/** The handlers that one feature directory contributes. */
 export interface Feature {
   callables?: CallableHandler[];
   httpHandlers?: HttpHandler[];
@@ -54,11 +51,9 @@ export function defineHandler<Access extends AccessLevel, Input extends z.ZodTyp
     caller: CallerByAccess[Access],
     request: z.output<Input>,
   ) => Promise<z.output<Output>>,
-  options: RuntimeOptions = {},
 ): CallableHandler<Callable<Access, Input, Output>> {
   return {
     contract,
-    options,
     async run(dependencies, identity, data) {
       const caller = await authorizeCaller(dependencies.database, contract.access, identity);
       return handleRequest(dependencies, caller, parseRequest(contract, data));

@@ -4,10 +4,9 @@ import Constants from 'expo-constants';
 import {randomUUID} from 'expo-crypto';
 import {Directory, Paths} from 'expo-file-system';
 import {openSettings} from 'expo-linking';
-import type {FirebaseOptions} from 'firebase/app';
 import {getReactNativePersistence} from 'firebase/auth';
 import {AppState} from 'react-native';
-import {createFirebaseClient} from '@app/firebase/client';
+import {createFirebaseClient, type FirebaseSettings} from '@app/firebase/client';
 import {createFirestoreMediaStore} from '@app/repositories/firestoreMediaStore';
 import type {Services} from '@app/services/services';
 import {biometrics} from './biometrics';
@@ -22,7 +21,7 @@ import {SignaturePad} from './SignaturePad';
 const MAX_IMAGE_AGE_MS = 30 * DAY_MS;
 
 export interface AppConfig {
-  firebase: FirebaseOptions;
+  firebase: FirebaseSettings;
   privacyPolicyUrl: string;
   sentryDsn?: string;
 }

@@ -1,4 +1,5 @@
 import type {Callable, CallableRequest, CallableResponse} from '@postnook/domain/shared/callable';
+import {getCallablePath} from '@postnook/domain/shared/cloudFunctions';
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import {withTimeout} from '@postnook/domain/shared/timeout';
 import {httpsCallable, type Functions} from 'firebase/functions';
@@ -12,11 +13,11 @@ export async function callFunction<Contract extends Callable>(
   request: CallableRequest<Contract>,
 ): Promise<CallableResponse<Contract>> {
   const timeout = contract.timeoutMs ?? DEFAULT_TIMEOUT_MS;
-  const sendRequest = httpsCallable<unknown, CallableResponse<Contract>>(functions, contract.name, {timeout});
+  const sendRequest = httpsCallable(functions, getCallablePath(contract.name), {timeout});
   try {
     // The SDK's timeout starts only once it has an ID token, and refreshing one can hang for a minute.
     const {data} = await withTimeout(sendRequest(request), timeout);
-    return data;
+    return contract.response.parse(data) as CallableResponse<Contract>;
   } catch (error) {
     throw convertToAppError(error);
   }

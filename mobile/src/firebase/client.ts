@@ -10,11 +10,20 @@ export interface FirebaseClient {
   functions: Functions;
 }
 
+export interface FirebaseSettings extends FirebaseOptions {
+  functionsRegion: string;
+}
+
 export function createFirebaseClient(
-  options: FirebaseOptions,
+  {functionsRegion, ...options}: FirebaseSettings,
   persistence: Persistence,
   name?: string,
 ): FirebaseClient {
   const app = initializeApp(options, name);
-  return {app, auth: initializeAuth(app, {persistence}), firestore: getFirestore(app), functions: getFunctions(app)};
+  return {
+    app,
+    auth: initializeAuth(app, {persistence}),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, functionsRegion),
+  };
 }

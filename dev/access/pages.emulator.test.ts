@@ -1,10 +1,10 @@
-import {addReferences, createAccessMailroom, trackChanges} from '@postnook/dev/testing/accessMailroom';
-import {startPagesServer} from '@postnook/dev/testing/pageClient';
-import {startTestServer} from '@postnook/dev/testing/testServer';
+import {addReferences, createAccessMailroom, trackChanges} from './accessMailroom';
+import {startPagesServer} from '../testing/pageClient';
+import {startTestServer} from '../testing/testServer';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {beforeAll, describe, expect, test} from 'vitest';
-import {HTTP_HANDLERS} from '../features';
-import {createPageUrl, pageTargetSchema} from '../pages/links';
+import {HTTP_HANDLERS} from '@postnook/functions/features';
+import {createPageUrl, pageTargetSchema} from '@postnook/functions/pages/links';
 import {CALLER_NAMES, replaceEachReference} from './callers';
 
 function buildRequestRow(type, form = {}) {

@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {LOOPBACK_HOST} from '@postnook/dev/config';
-import {getFunctionUrl} from '@postnook/dev/functions/environment';
-import {addReferences, createAccessMailroom, trackChanges} from '@postnook/dev/testing/accessMailroom';
-import {startTestBackend} from '@postnook/dev/testing/testBackend';
+import {getCallablePath} from '@postnook/domain/shared/cloudFunctions';
+import {LOOPBACK_HOST} from '../config';
+import {getFunctionUrl} from '../functions/environment';
+import {addReferences, createAccessMailroom, trackChanges} from './accessMailroom';
+import {startTestBackend} from '../testing/testBackend';
 import {beforeAll, describe, expect, test, vi} from 'vitest';
-import {CALLABLE_HANDLERS, SCHEDULED_JOBS} from '../features';
+import {CALLABLE_HANDLERS, SCHEDULED_JOBS} from '@postnook/functions/features';
 import {CALLABLE_ROWS, SCHEDULED_JOB_NAMES} from './callableTable';
 import {CALLER_NAMES, replaceEachReference} from './callers';
 
@@ -14,6 +15,7 @@ vi.hoisted(() => vi.spyOn(console, 'debug').mockReturnValue());
 const ROWS = CALLABLE_ROWS.map(([title, access, buildRequest]) => ({
   title,
   name: title.split(' ')[0],
+  contract: CALLABLE_HANDLERS.find(({contract}) => contract.name === title.split(' ')[0]).contract,
   access,
   buildRequest,
   allowedCallers: CALLER_NAMES.filter(caller => access[caller] === 'allowed'),
@@ -34,7 +36,7 @@ beforeAll(async () => {
 
 /** Sends the request over HTTP with the caller's ID token. It also names the organisation, which must be ignored. */
 async function callAs(mailroom, caller, {name, buildRequest}, references) {
-  const response = await fetch(getFunctionUrl(name, LOOPBACK_HOST, backend.port), {
+  const response = await fetch(getFunctionUrl(getCallablePath(name), LOOPBACK_HOST, backend.port), {
     method: 'POST',
     headers: {'Content-Type': 'application/json', ...mailroom.headersByCaller[caller]},
     body: JSON.stringify({data: {...buildRequest(references, randomUUID()), orgId: mailroom.orgId}}),
@@ -45,6 +47,16 @@ async function callAs(mailroom, caller, {name, buildRequest}, references) {
 
 test('every callable has a row', () => {
   expect(new Set(ROWS.map(row => row.name))).toEqual(new Set(CALLABLE_HANDLERS.map(({contract}) => contract.name)));
+});
+
+test.each(['api', 'api/unknownName', 'api/extractItem'])('a call to %s is not found', async path => {
+  const response = await fetch(getFunctionUrl(path, LOOPBACK_HOST, backend.port), {
+    method: 'POST',
+    headers: {'Content-Type': 'application/json'},
+    body: JSON.stringify({data: {}}),
+  });
+
+  expect((await response.json()).error.status).toBe('NOT_FOUND');
 });
 
 test('every scheduled job is listed', () => {
@@ -60,9 +72,10 @@ describe('callers with access', () => {
 
   test.each(ROWS)('$title succeeds for each of them', async row => {
     for (const caller of row.allowedCallers) {
-      const {outcome} = await callAs(mailroom, caller, row, await addReferences(dependencies, mailroom.orgId));
+      const {outcome, result} = await callAs(mailroom, caller, row, await addReferences(dependencies, mailroom.orgId));
 
       expect.soft(outcome, caller).toBe('allowed');
+      expect.soft(row.contract.response.safeParse(result).data, caller).toEqual(result);
     }
   });
 });

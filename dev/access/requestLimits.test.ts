@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {z} from 'zod';
-import {CALLABLE_HANDLERS} from '../features';
+import {CALLABLE_HANDLERS} from '@postnook/functions/features';
 
 /** True for an anchored pattern without `*`, `+` or `{n,}` outside its escapes and character classes. */
 function isBoundedPattern(pattern = '') {

@@ -1,15 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {getSignInCode} from '@postnook/dev/testing/accounts';
-import {runRetryJob} from '@postnook/dev/testing/emails';
-import {getLinkUrls, openPage} from '@postnook/dev/testing/pageClient';
-import {createPagesMailroom} from '@postnook/dev/testing/pagesMailroom';
-import {parsePickupCode} from '@postnook/dev/testing/pickupCodes';
+import {getSignInCode} from '../testing/accounts';
+import {runRetryJob} from '../testing/emails';
+import {getLinkUrls, openPage} from '../testing/pageClient';
+import {createPagesMailroom} from '../testing/pagesMailroom';
+import {parsePickupCode} from '../testing/pickupCodes';
 import {expect, test} from 'vitest';
-import {requestSignInCode} from '../auth/requestSignInCode';
-import {verifySignInCode} from '../auth/verifySignInCode';
-import {extractItem} from '../intake/extractItem';
-import {notifyAll} from '../notifications/notifyAll';
-import {recordPickup} from '../pickups/recordPickup';
+import {requestSignInCode} from '@postnook/functions/auth/requestSignInCode';
+import {verifySignInCode} from '@postnook/functions/auth/verifySignInCode';
+import {extractItem} from '@postnook/functions/intake/extractItem';
+import {notifyAll} from '@postnook/functions/notifications/notifyAll';
+import {recordPickup} from '@postnook/functions/pickups/recordPickup';
 
 const LABEL_TEXT = {
   recipientNameRaw: 'Ana Ruiz',

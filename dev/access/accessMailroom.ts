@@ -4,7 +4,7 @@ import {buildRecipient} from '@postnook/domain/recipients/recipient';
 import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {COLLECTION_NAMES, type CollectionName} from '@postnook/domain/shared/collections';
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
-import type {CallerName, References} from '@postnook/functions/access/callers';
+import type {CallerName, References} from './callers';
 import {issueSignInCode} from '@postnook/functions/auth/signInCodes';
 import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
 import {prepareUpload} from '@postnook/functions/media/image';
@@ -13,9 +13,9 @@ import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {connectAuthEmulator, getAuth, signInWithEmailAndPassword} from 'firebase/auth';
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '../config';
-import {createUniqueEmail} from './accounts';
-import {buildPickupProof, createFixtures, readFixture} from './fixtures';
-import {TEST_PASSWORD} from './password';
+import {createUniqueEmail} from '../testing/accounts';
+import {buildPickupProof, createFixtures, readFixture} from '../testing/fixtures';
+import {TEST_PASSWORD} from '../testing/password';
 
 /** Returns the request headers of a client that signs in now. */
 async function getAuthorizationHeaders(email: string) {
