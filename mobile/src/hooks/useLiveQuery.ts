@@ -11,12 +11,17 @@ interface LiveQueryOptions {
   meta?: QueryMeta;
 }
 
+interface LiveQueryResult<Data> extends QueryResult<Data> {
+  /** True until the listener's first value or error. Until then, `data` is the cached result. */
+  isAwaitingServer: boolean;
+}
+
 /** Feeds a Firestore listener into the query cache. `queryKey` must hold everything that `getSource` depends on. */
 export function useLiveQuery<Data>(
   queryKey: AppQueryKey,
   getSource: (scope: Scope) => LiveSource<Data>,
   {enabled = true, meta}: LiveQueryOptions = {},
-): QueryResult<Data> {
+): LiveQueryResult<Data> {
   const {backend} = useRuntime();
   const scope = useScope();
   const queryClient = useQueryClient();
@@ -26,31 +31,35 @@ export function useLiveQuery<Data>(
 
   const [restart, setRestart] = useState({count: 0, onResponse: () => {}});
   const subscriptionId = `${hashKey(queryKey)}:${restart.count}`;
-  const [failure, setFailure] = useState<{subscriptionId: string; error: Error} | null>(null);
+  const [response, setResponse] = useState<{subscriptionId: string; error: Error | null} | null>(null);
+
+  function recordResponse(error: Error | null): void {
+    setResponse({subscriptionId, error});
+    restart.onResponse();
+  }
 
   const subscribe = useEffectEvent(() =>
     backend.watch(
       getSource(scope),
       value => {
         queryClient.setQueryData<Data>(queryKey, () => value);
-        restart.onResponse();
+        recordResponse(null);
       },
-      error => {
-        setFailure({subscriptionId, error});
-        restart.onResponse();
-      },
+      recordResponse,
     ),
   );
   useEffect(() => (isListening ? subscribe() : undefined), [isListening, subscriptionId]);
 
   const refresh = () => new Promise<void>(onResponse => setRestart(({count}) => ({count: count + 1, onResponse})));
 
-  const error = failure?.subscriptionId === subscriptionId ? failure.error : null;
+  const hasResponse = response?.subscriptionId === subscriptionId;
+  const error = hasResponse ? response.error : null;
   return {
     data,
     error: enabled ? getVisibleError(data, error, isOnline) : null,
     retry: () => void refresh(),
     refresh,
     updatedAt: dataUpdatedAt,
+    isAwaitingServer: isListening && !hasResponse,
   };
 }

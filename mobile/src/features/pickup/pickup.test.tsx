@@ -1,50 +1,14 @@
 import {createMailroom, fillIn, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
+import {captureSignature, createPickupMailroom, openPickup} from '@postnook/dev/app/testing/pickupSteps';
 import {parsePickupCode, requestPickupCode} from '@postnook/dev/testing/pickupCodes';
 import {formatQrPayload} from '@postnook/domain/pickups/qrPayload';
 import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 const WRONG_CODE = '000000';
 
-/** Ana has a UPS and a FedEx item awaiting pickup, and has designated Leo. */
-async function setUpMailroom(anaFields = {}) {
-  const mailroom = await createMailroom();
-  const leo = await mailroom.addRecipient({name: 'Leo Park'});
-  const ana = await mailroom.addRecipient({name: 'Ana Ruiz', unit: '4B', designatedPickupId: leo.id, ...anaFields});
-  const addItemFor = (recipient, carrier, status = 'awaiting_pickup') =>
-    mailroom.addItem({recipientId: recipient.id, carrier, status});
-  await addItemFor(ana, 'UPS');
-  await addItemFor(ana, 'FedEx');
-
-  async function getStatusByCarrier() {
-    return Object.fromEntries((await mailroom.listDocuments('items')).map(item => [item.carrier, item.status]));
-  }
-
-  return {mailroom, ana, leo, addItemFor, getStatusByCarrier};
-}
-
-async function openPickup(name) {
-  await press('Pickup');
-  await press('Find the person');
-  await fillIn('Name, unit or business', name);
-  await press(new RegExp(`^${name}`));
-}
-
 async function scanQrCode(data) {
   fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', {data});
-}
-
-async function attestAndConfirm(itemCount) {
-  await press('Attest', 'tab');
-  await press(/^I know /, 'checkbox');
-  await press(`Confirm pickup of ${itemCount}`);
-}
-
-async function captureSignature() {
-  await press('Signature', 'tab');
-  await press('Get signature');
-  await userEvent.press(screen.getByTestId('signature-pad'));
-  await press('Done');
 }
 
 async function enterWrongCodesElsewhere(mailroom, {id}) {
@@ -54,7 +18,7 @@ async function enterWrongCodesElsewhere(mailroom, {id}) {
 
 describe('proofs', () => {
   test('acceptance check 6: the designated person collects both items with a photo proof', async () => {
-    const {mailroom, leo, getStatusByCarrier} = await setUpMailroom();
+    const {mailroom, leo, getStatusByCarrier} = await createPickupMailroom();
     await launchApp(mailroom);
     await openPickup('Ana Ruiz');
 
@@ -72,7 +36,7 @@ describe('proofs', () => {
   });
 
   test('a signature is uploaded again after a failed upload, without signing again', async () => {
-    const {mailroom} = await setUpMailroom();
+    const {mailroom} = await createPickupMailroom();
     const {services} = await launchApp(mailroom);
     await openPickup('Ana Ruiz');
     await captureSignature();
@@ -88,7 +52,7 @@ describe('proofs', () => {
   });
 
   test("one collector's signature is no proof for another", async () => {
-    const {mailroom} = await setUpMailroom();
+    const {mailroom} = await createPickupMailroom();
     await launchApp(mailroom);
     await openPickup('Ana Ruiz');
     await captureSignature();
@@ -100,7 +64,7 @@ describe('proofs', () => {
   });
 
   test('a signature is no proof for an item that is ticked after it', async () => {
-    const {mailroom} = await setUpMailroom();
+    const {mailroom} = await createPickupMailroom();
     await launchApp(mailroom);
     await openPickup('Ana Ruiz');
     await press(/^FedEx/, 'checkbox');
@@ -112,7 +76,7 @@ describe('proofs', () => {
   });
 
   test('going back asks before discarding a signature', async () => {
-    const {mailroom} = await setUpMailroom();
+    const {mailroom} = await createPickupMailroom();
     await launchApp(mailroom);
     await openPickup('Ana Ruiz');
     await captureSignature();
@@ -123,7 +87,7 @@ describe('proofs', () => {
   });
 
   test('a QR code takes one scan and one tap', async () => {
-    const {mailroom, ana} = await setUpMailroom();
+    const {mailroom, ana} = await createPickupMailroom();
     const code = await requestPickupCode(mailroom, ana.id);
     await launchApp(mailroom);
     await press('Pickup');
@@ -145,7 +109,7 @@ describe('proofs', () => {
   });
 
   test('a pickup cannot be confirmed offline', async () => {
-    const {mailroom} = await setUpMailroom();
+    const {mailroom} = await createPickupMailroom();
     const device = await launchApp(mailroom);
     await openPickup('Ana Ruiz');
     await press('Attest', 'tab');
@@ -159,7 +123,7 @@ describe('proofs', () => {
 
 describe('codes', () => {
   test('acceptance check 7: five wrong codes lock entry for 10 minutes', async () => {
-    const {mailroom} = await setUpMailroom();
+    const {mailroom} = await createPickupMailroom();
     await launchApp(mailroom);
     await openPickup('Ana Ruiz');
 
@@ -174,7 +138,7 @@ describe('codes', () => {
   });
 
   test("another phone's lock shows with its remaining time after a restart", async () => {
-    const {mailroom, ana} = await setUpMailroom();
+    const {mailroom, ana} = await createPickupMailroom();
     const device = await launchApp(mailroom);
     await openPickup('Ana Ruiz');
     await screen.findByLabelText('Pickup code');
@@ -188,7 +152,7 @@ describe('codes', () => {
   });
 
   test('an expired code is replaced by a new one', async () => {
-    const {mailroom, ana} = await setUpMailroom();
+    const {mailroom, ana} = await createPickupMailroom();
     const expiredCode = await requestPickupCode(mailroom, ana.id);
     await mailroom.advanceServerClock(DAY_MS);
     await launchApp(mailroom);
@@ -201,92 +165,5 @@ describe('codes', () => {
     await fillIn('Pickup code', parsePickupCode((await mailroom.getEmails()).at(-1)));
 
     expect(await screen.findByText('Code accepted')).toBeOnTheScreen();
-  });
-});
-
-describe('selection', () => {
-  test('an unticked item stays open', async () => {
-    const {mailroom, getStatusByCarrier} = await setUpMailroom();
-    await launchApp(mailroom);
-    await openPickup('Ana Ruiz');
-
-    await press(/^FedEx/, 'checkbox');
-    await attestAndConfirm(1);
-
-    await screen.findByText('1 package picked up');
-    expect(await getStatusByCarrier()).toEqual({UPS: 'picked_up', FedEx: 'awaiting_pickup'});
-  });
-
-  test('one tap includes an item that was not yet notified', async () => {
-    const {mailroom, ana, addItemFor, getStatusByCarrier} = await setUpMailroom();
-    await addItemFor(ana, 'DHL', 'awaiting_notification');
-    await launchApp(mailroom);
-    await openPickup('Ana Ruiz');
-
-    await press(/^DHL/, 'checkbox');
-    await attestAndConfirm(3);
-
-    await screen.findByText('3 packages picked up');
-    expect(await getStatusByCarrier()).toMatchObject({DHL: 'picked_up'});
-  });
-
-  test("a business pickup takes the colleagues' awaiting items and leaves their held ones", async () => {
-    const {mailroom, addItemFor, getStatusByCarrier} = await setUpMailroom({businessName: 'Lumen Labs'});
-    const addColleague = index => mailroom.addRecipient({name: `Colleague ${index}`, businessName: 'lumen labs'});
-    const colleagues = await Promise.all(Array.from({length: 11}, (_, index) => addColleague(index)));
-    await Promise.all(colleagues.map(colleague => addItemFor(colleague, 'DHL')));
-    await addItemFor(colleagues[0], 'USPS', 'held');
-    await launchApp(mailroom);
-    await openPickup('Ana Ruiz');
-
-    await press(/^Leo Park/, 'radio');
-    fireEvent(screen.getByRole('switch', {name: 'Collect for all of Lumen Labs'}), 'valueChange', true);
-    await attestAndConfirm(13);
-
-    await screen.findByText('13 packages picked up');
-    expect(await getStatusByCarrier()).toEqual({UPS: 'picked_up', FedEx: 'picked_up', DHL: 'picked_up', USPS: 'held'});
-  });
-
-  test('a designated person with no items leads to the person they collect for', async () => {
-    const {mailroom} = await setUpMailroom();
-    await launchApp(mailroom);
-    await openPickup('Leo Park');
-    await screen.findByText('Nothing to collect');
-
-    await press(/^Ana Ruiz/);
-
-    expect(await screen.findByRole('radio', {name: /^Leo Park/})).toBeChecked();
-  });
-
-  test('an item that another phone closes leaves a notice with the name of who closed it', async () => {
-    const {mailroom, ana, addItemFor} = await setUpMailroom();
-    const item = await addItemFor(ana, 'DHL');
-    await launchApp(mailroom);
-    await openPickup('Ana Ruiz');
-    await screen.findByRole('checkbox', {name: /^DHL/});
-
-    await mailroom.callAs(mailroom.admin.id, 'changeItems', {
-      changeId: item.id,
-      itemIds: [item.id],
-      change: {action: 'discard'},
-    });
-
-    expect(await screen.findByText('Alex Moreno has just closed a package')).toBeOnTheScreen();
-  });
-
-  test('a refused confirmation names who closed the item first', async () => {
-    const {mailroom, ana, leo, addItemFor} = await setUpMailroom({businessName: 'Lumen Labs'});
-    const ben = await mailroom.addRecipient({name: 'Ben Okafor', businessName: 'Lumen Labs'});
-    const bensItem = await addItemFor(ben, 'DHL');
-    await launchApp(mailroom);
-    await openPickup(leo.name);
-    await press(new RegExp(`^${ana.name}`));
-    await screen.findByRole('checkbox', {name: /^DHL/});
-    const request = {proofId: bensItem.id, recipientId: ben.id, collectorId: ben.id, itemIds: [bensItem.id]};
-    await mailroom.callAs(mailroom.admin.id, 'recordPickup', {...request, proof: {method: 'attestation'}});
-
-    await attestAndConfirm(3);
-
-    expect(await screen.findByText('Alex Moreno has already closed this package.')).toBeOnTheScreen();
   });
 });

@@ -22,7 +22,16 @@ export const pickup = {
     unnamed: 'Package',
     notNotified: 'Not yet notified',
     forName: 'For {{name}}',
-    closedBy: '{{name}} has just closed a package',
+    note: 'Note: {{note}}',
+  },
+  change: {
+    title: 'This pickup has just changed',
+    message: 'Check the list before you confirm.',
+    added: 'Just added to this list',
+    status_changed: 'Just changed to {{status}}',
+    request_opened: 'A request has just come in',
+    closed: '{{name}} has just closed this as {{status}}',
+    removed: 'No longer part of this pickup',
   },
   business: {
     toggle: 'Collect for all of {{business}}',
@@ -37,6 +46,8 @@ export const pickup = {
     designated: 'Designated pickup person',
     business: 'Collects for {{business}}',
     alsoCollectsFor: '{{name}} also collects for',
+    noLongerAllowed: '{{name}} may no longer collect these packages',
+    chooseAgain: 'Choose who is collecting, or stop the pickup.',
   },
   proof: {title: 'Proof', code: 'Code', photo: 'Photo', signature: 'Signature', attestation: 'Attest'},
   code: {
@@ -80,6 +91,7 @@ export const pickup = {
   },
   confirm: 'Confirm pickup of {{count}}',
   proofMissing: 'Add a proof to confirm',
+  noCollector: 'Choose who is collecting',
   noneSelected: 'Tick the packages to collect',
   tooMany: 'Tick {{count}} or fewer at a time',
   success: {
@@ -87,6 +99,8 @@ export const pickup = {
     title_other: '{{count}} packages picked up',
     collectedBy: 'Collected by {{name}}',
     method: {code: 'Code accepted', photo: 'Photo taken', signature: 'Signed', attestation: 'Attested by you'},
+    earlierAttempt: 'Your earlier try had already been saved',
+    earlierAttemptHint: 'This is what it recorded. If a package stayed here, open it and tap Log again.',
     next: 'Next pickup',
   },
 } as const;

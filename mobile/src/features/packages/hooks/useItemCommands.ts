@@ -46,7 +46,7 @@ export function useItemCommands(item: Item) {
     else if (command === 'resend')
       resendMutation.mutate({emailId: resendMutation.isError ? resendMutation.variables.emailId : createId(), itemId});
     else if (command === 'tell_in_person' || command === 'release') changeItems([item], {action: command});
-    else if (command === 'pick_up' && recipientId) navigation.navigate('Pickup', {recipientId});
+    else if (command === 'pick_up' && recipientId) navigation.navigate('Pickup', {recipientId, itemId});
     else if (command === 'mark_sent' && !recipientId) navigation.navigate('OutboundReview', {itemId});
     else setOpenSheet(command);
   }

@@ -24,7 +24,7 @@ export function BusinessToggle({recipient, selection}: {recipient: Recipient; se
         title={t('pickup.business.toggle', {business: recipient.businessName ?? ''})}
         subtitle={getSubtitle()}
         value={selection.isBusinessPickup}
-        onChange={selection.setIsBusinessChosen}
+        onChange={isBusinessPickup => selection.dispatch({type: 'choose_business', isBusinessPickup})}
       />
       {error && (
         <AppButton label={t('common.retry')} variant="link" size="compact" requiresConnection onPress={retry} />

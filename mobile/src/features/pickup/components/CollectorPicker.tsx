@@ -1,9 +1,12 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
 import {Row} from '@app/components/primitives/layout';
+import {Notice} from '@app/components/primitives/notice';
 import {Section} from '@app/components/primitives/section';
 import {Touchable} from '@app/components/primitives/touchable';
+import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useFontScale} from '@app/theme/useFontScale';
 import type {PickupSelection} from '../hooks/usePickupSelection';
 import {useStyles} from './styles';
@@ -12,12 +15,20 @@ import {useStyles} from './styles';
 const MAX_HALF_WIDTH_NAME_LENGTH = 20;
 const MIN_COLLECTOR_WIDTH = 120;
 
+function IneligibleCollectorNotice({name}: {name: string}) {
+  const {t} = useTranslation();
+  const title = t('pickup.collector.noLongerAllowed', {name});
+  useAnnouncement(title);
+  return <Notice tone="warning" icon={UserX} title={title} message={t('pickup.collector.chooseAgain')} />;
+}
+
 export function CollectorPicker({recipient, selection}: {recipient: Recipient; selection: PickupSelection}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const flexBasis = MIN_COLLECTOR_WIDTH * useFontScale();
   return (
     <Section title={t('pickup.collector.title')}>
+      {!selection.collector.role && <IneligibleCollectorNotice name={selection.collector.person.name} />}
       <Row wrap gap="xs" align="stretch" role="radiogroup">
         {selection.collectors.map(({person, role}) => {
           const isChecked = person.id === selection.collector.person.id;
@@ -28,7 +39,7 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
               role="radio"
               aria-checked={isChecked}
               label={`${person.name}, ${roleText}`}
-              onPress={() => selection.setCollectorId(person.id)}
+              onPress={() => selection.dispatch({type: 'choose_collector', collectorId: person.id})}
               style={[
                 styles.collector,
                 {flexBasis},

@@ -1,54 +1,37 @@
-import type {Item} from '@postnook/domain/items/item';
+import {getRowChange, type PickupRow} from '@postnook/domain/pickups/pickupSelection';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useNavigation} from '@react-navigation/native';
 import PackageOpen from 'lucide-react-native/icons/package-open';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListCard} from '@app/components/primitives/card';
-import {CheckboxMark} from '@app/components/primitives/checkbox';
 import {EmptyState} from '@app/components/primitives/empty-state';
 import {SkeletonList} from '@app/components/primitives/skeleton';
-import {useStatusLabel} from '@app/components/mailroom/status-pill';
-import {Touchable} from '@app/components/primitives/touchable';
-import {joinParts} from '@app/utils/format';
+import {showToast} from '@app/utils/toast';
 import type {PickupSelection} from '../hooks/usePickupSelection';
-import {ItemSummary, useItemText} from './ItemSummary';
-import {useStyles} from './styles';
+import {ItemCheckbox} from './ItemCheckbox';
 
-interface ItemCheckboxProps {
-  item: Item;
-  recipientId: string;
-  isChecked: boolean;
-  onToggle: () => void;
-}
-
-function ItemCheckbox({item, recipientId, isChecked, onToggle}: ItemCheckboxProps) {
-  const styles = useStyles();
+/** The changed row is often scrolled out of view, so each new change also shows a toast. */
+function useChangeToast(rows: PickupRow[]): void {
   const {t} = useTranslation();
-  const {title, addressee, details} = useItemText(item, recipientId);
-  const shelf = item.location && t('common.shelfName', {shelf: item.location});
-  const label = joinParts(title, addressee, details, useStatusLabel(item), shelf);
-  return (
-    <Touchable role="checkbox" aria-checked={isChecked} label={label} onPress={onToggle} style={styles.row}>
-      <CheckboxMark isChecked={isChecked} />
-      <ItemSummary item={item} recipientId={recipientId} />
-    </Touchable>
-  );
+  const reportedChangesRef = useRef<string[]>([]);
+  useEffect(() => {
+    const changes = rows.filter(getRowChange).map(row => [row.item.id, getRowChange(row), row.item.status].join());
+    if (changes.some(change => !reportedChangesRef.current.includes(change))) {
+      showToast('info', t('pickup.change.title'), t('pickup.change.message'));
+    }
+    reportedChangesRef.current = changes;
+  }, [rows, t]);
 }
 
-interface ItemChecklistProps {
-  recipient: Recipient;
-  selection: PickupSelection;
-  /** True while more items may arrive. */
-  isLoading: boolean;
-}
-
-export function ItemChecklist({recipient, selection, isLoading}: ItemChecklistProps) {
+export function ItemChecklist({recipient, selection}: {recipient: Recipient; selection: PickupSelection}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {items, selectedItems, toggleItem} = selection;
+  const {rows, selectedItems, isWaitingForColleagues, dispatch} = selection;
+  useChangeToast(rows);
 
-  if (items.length === 0 && isLoading) return <SkeletonList rowCount={2} pictureSize={48} />;
-  if (items.length === 0) {
+  if (rows.length === 0 && isWaitingForColleagues) return <SkeletonList rowCount={2} pictureSize={48} />;
+  if (rows.length === 0) {
     const openUnmatched = () =>
       navigation.navigate('Tabs', {screen: 'Packages', params: {filter: {status: 'unmatched'}}}, {pop: true});
     return (
@@ -62,13 +45,13 @@ export function ItemChecklist({recipient, selection, isLoading}: ItemChecklistPr
   }
   return (
     <ListCard>
-      {items.map(item => (
+      {rows.map(row => (
         <ItemCheckbox
-          key={item.id}
-          item={item}
+          key={`${row.item.recipientId}:${row.item.id}`}
+          row={row}
           recipientId={recipient.id}
-          isChecked={selectedItems.includes(item)}
-          onToggle={() => toggleItem(item)}
+          isChecked={selectedItems.includes(row.item)}
+          onToggle={() => dispatch({type: 'toggle_item', itemId: row.item.id})}
         />
       ))}
     </ListCard>

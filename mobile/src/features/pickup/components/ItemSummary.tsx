@@ -1,5 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
+import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Bell from 'lucide-react-native/icons/bell';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
@@ -8,6 +10,7 @@ import {Column, Row} from '@app/components/primitives/layout';
 import {Thumbnail} from '@app/components/mailroom/media-image';
 import {Pill} from '@app/components/primitives/pill';
 import {StatusPill} from '@app/components/mailroom/status-pill';
+import {useActionRequestQuery} from '@app/features/packages/hooks/useItemDetailQueries';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useFontScale} from '@app/theme/useFontScale';
 import {formatTimeAgo, formatTrackingSuffix, joinParts} from '@app/utils/format';
@@ -30,6 +33,15 @@ export function useItemText(item: Item, recipientId: string) {
   };
 }
 
+function OpenRequestPill({requestId}: {requestId: string}) {
+  const {t} = useTranslation();
+  const {data: request} = useActionRequestQuery(requestId);
+  const label = request
+    ? t('packages.request.title', {type: REQUEST_TYPE_LABELS[request.type]})
+    : t('packages.openRequest');
+  return <Pill tone="accent" icon={Inbox} label={label} />;
+}
+
 interface ItemSummaryProps {
   item: Item;
   recipientId: string;
@@ -42,6 +54,7 @@ export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSum
   const hasThumbnail = useFontScale() <= MAX_THUMBNAIL_FONT_SCALE;
   const isHeld = !isStatusHidden && item.status === 'held';
   const isNotNotified = !isStatusHidden && item.status === 'awaiting_notification';
+  const requestId = isStatusHidden ? null : item.openRequestId;
 
   return (
     <Column fill gap="xs">
@@ -55,11 +68,17 @@ export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSum
           {details}
         </AppText>
       </ItemHeading>
-      {(isHeld || isNotNotified || item.perishable) && (
+      {item.notes ? (
+        <AppText variant="label" weight="medium">
+          {t('pickup.item.note', {note: item.notes})}
+        </AppText>
+      ) : null}
+      {(isHeld || isNotNotified || item.perishable || requestId !== null) && (
         <Row wrap gap="xxs">
           {isHeld && <StatusPill item={item} />}
           {isNotNotified && <Pill tone="warning" icon={Bell} label={t('pickup.item.notNotified')} />}
           {item.perishable && <Pill tone="danger" icon={Snowflake} label={t('common.perishable')} />}
+          {requestId !== null && <OpenRequestPill requestId={requestId} />}
         </Row>
       )}
     </Column>

@@ -14,8 +14,8 @@ import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {usePickupSelection} from '../hooks/usePickupSelection';
 import {useProofDraft} from '../hooks/useProofDraft';
 import {useRecordPickupMutation} from '../hooks/useRecordPickupMutation';
+import type {PickupParams} from '../routes';
 import {BusinessToggle} from './BusinessToggle';
-import {ClosedItemNotices} from './ClosedItemNotices';
 import {CollectorPicker} from './CollectorPicker';
 import {DesignatorList} from './DesignatorList';
 import {ItemChecklist} from './ItemChecklist';
@@ -26,28 +26,30 @@ interface PickupFormProps {
   recipient: Recipient;
   ownItems: Item[];
   savedAt: number;
-  initialCollectorId: string | undefined;
-  initialCode: string | undefined;
+  params: PickupParams;
 }
 
-export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, initialCode}: PickupFormProps) {
+export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormProps) {
   const {t} = useTranslation();
-  const selection = usePickupSelection(recipient, ownItems, initialCollectorId);
-  const proofDraft = useProofDraft(recipient.id, selection, initialCode);
-  const {recordPickup, isPending, recordedPickup} = useRecordPickupMutation(recipient.id, error => {
-    if (hasErrorCode(error, 'pickup_code_expired', 'pickup_code_locked')) proofDraft.codeEntry.retryVerification();
-    else if (selection.isBusinessPickup) selection.colleagueItemsQuery.retry();
-  });
+  const {recordPickup, isPending, recordedPickup} = useRecordPickupMutation(recipient.id);
+  const selection = usePickupSelection(recipient, ownItems, params, isPending);
+  const proofDraft = useProofDraft(recipient.id, selection, params.code);
 
   if (recordedPickup) return <PickupSuccess recipient={recipient} pickup={recordedPickup} />;
 
-  const {collector, items, selectedItems} = selection;
+  const {collector, collectableCount, selectedItems} = selection;
   const {completeProof} = proofDraft;
   const selectedCount = selectedItems.length;
-  const isWaitingForColleagues = selection.isBusinessPickup && !selection.colleagueItemsQuery.data;
+  const hasItems = collectableCount > 0;
+
+  function refreshAfterError(error: Error): void {
+    if (hasErrorCode(error, 'pickup_code_expired', 'pickup_code_locked')) proofDraft.codeEntry.retryVerification();
+    else if (selection.isBusinessPickup) selection.colleagueItemsQuery.retry();
+  }
 
   /** The proof is often below the visible area, so the disabled button says what is missing. */
   function getDisabledReason(): string | null {
+    if (!collector.role) return t('pickup.noCollector');
     if (selectedCount === 0) return t('pickup.noneSelected');
     if (selectedCount > MAX_PICKUP_ITEM_COUNT) return t('pickup.tooMany', {count: MAX_PICKUP_ITEM_COUNT});
     if (completeProof) return null;
@@ -60,14 +62,17 @@ export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, in
       label={disabledReason ?? t('pickup.confirm', {count: selectedCount})}
       icon={disabledReason ? undefined : Check}
       requiresConnection
-      disabled={disabledReason !== null || isWaitingForColleagues}
+      disabled={disabledReason !== null || selection.isWaitingForColleagues}
       isLoading={isPending}
-      onPress={() => completeProof && recordPickup({collector, items: selectedItems, proof: completeProof})}
+      onPress={() =>
+        completeProof &&
+        recordPickup({collector, items: selectedItems, proof: completeProof}, {onError: refreshAfterError})
+      }
     />
   );
 
   return (
-    <Screen title={t('pickup.title')} savedAt={savedAt} footer={items.length > 0 && confirmButton}>
+    <Screen title={t('pickup.title')} savedAt={savedAt} footer={hasItems && confirmButton}>
       <Row gap="sm">
         <Avatar name={recipient.name} size={52} isProminent />
         <Column fill>
@@ -78,16 +83,15 @@ export function PickupForm({recipient, ownItems, savedAt, initialCollectorId, in
             {joinParts(
               recipient.archived && t('common.movedOut'),
               formatRecipientDetails(recipient),
-              items.length > 0 && t('common.packageCount', {count: items.length}),
+              hasItems && t('common.packageCount', {count: collectableCount}),
             )}
           </AppText>
         </Column>
       </Row>
-      <ClosedItemNotices items={ownItems} isHidden={isPending} />
-      <ItemChecklist recipient={recipient} selection={selection} isLoading={isWaitingForColleagues} />
-      {items.length > 0 && <CollectorPicker recipient={recipient} selection={selection} />}
+      <ItemChecklist recipient={recipient} selection={selection} />
+      {hasItems && <CollectorPicker recipient={recipient} selection={selection} />}
       {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}
-      {items.length > 0 && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
+      {hasItems && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
       <DesignatorList collector={collector} excludedId={recipient.id} />
       <UnsavedChangesGuard isDirty={proofDraft.hasEvidence} />
     </Screen>

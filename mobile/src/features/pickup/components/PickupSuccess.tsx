@@ -1,5 +1,7 @@
+import {buildCollector} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {StackActions, useNavigation} from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,19 +9,23 @@ import {AppButton} from '@app/components/primitives/app-button';
 import {ListCard} from '@app/components/primitives/card';
 import {Row} from '@app/components/primitives/layout';
 import {Screen} from '@app/components/mailroom/screen';
+import {Notice} from '@app/components/primitives/notice';
 import {SuccessHeader} from '@app/components/primitives/success-header';
+import {useRoster} from '@app/hooks/useRoster';
 import {joinParts} from '@app/utils/format';
-import type {SubmittedPickup} from '../hooks/useRecordPickupMutation';
+import type {RecordedPickup} from '../hooks/useRecordPickupMutation';
 import {DesignatorList} from './DesignatorList';
 import {ItemSummary} from './ItemSummary';
 import {useStyles} from './styles';
 
 /** Keeps the shelves in view, because staff may confirm first and fetch the packages afterwards. */
-export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup: SubmittedPickup}) {
+export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup: RecordedPickup}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {collector, items, proof} = pickup;
+  const {items, proof, isEarlierAttempt} = pickup;
+  const {recipientsById} = useRoster();
+  const person = recipientsById.get(proof.collectedById);
 
   const footer = (
     <Row gap="xs" wrap>
@@ -37,12 +43,20 @@ export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup
   return (
     <Screen title={t('pickup.title')} footer={footer}>
       <SuccessHeader
-        title={t('pickup.success.title', {count: items.length})}
+        title={t('pickup.success.title', {count: proof.itemIds.length})}
         message={joinParts(
-          t('pickup.success.collectedBy', {name: collector.person.name}),
+          t('pickup.success.collectedBy', {name: proof.collectedByName}),
           t(`pickup.success.method.${proof.method}`),
         )}
       />
+      {isEarlierAttempt && (
+        <Notice
+          tone="warning"
+          icon={CircleAlert}
+          title={t('pickup.success.earlierAttempt')}
+          message={t('pickup.success.earlierAttemptHint')}
+        />
+      )}
       <ListCard>
         {items.map(item => (
           <View key={item.id} style={styles.row}>
@@ -50,7 +64,9 @@ export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup
           </View>
         ))}
       </ListCard>
-      <DesignatorList collector={collector} excludedId={recipient.id} />
+      {person && (
+        <DesignatorList collector={buildCollector(person, [...recipientsById.values()])} excludedId={recipient.id} />
+      )}
     </Screen>
   );
 }

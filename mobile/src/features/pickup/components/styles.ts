@@ -3,6 +3,8 @@ import {radius, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(({colors}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm},
+  removedRow: {opacity: 0.5},
+  rowNotice: {paddingBottom: space.sm},
   collector: {
     flexGrow: 1,
     justifyContent: 'center',

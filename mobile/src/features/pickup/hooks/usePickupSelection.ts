@@ -3,74 +3,96 @@ import {
   buildCollector,
   canCollectForBusiness,
   isSameBusiness,
-  isSelectedByDefault,
   listCollectors,
 } from '@postnook/domain/pickups/eligibility';
+import {
+  createPickupSelection,
+  getSelectedItems,
+  listRows,
+  reducePickupSelection,
+} from '@postnook/domain/pickups/pickupSelection';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useReducer} from 'react';
 import {queryKeys} from '@app/hooks/queryKeys';
 import {useRoster} from '@app/hooks/useRoster';
 import {useServerQuery} from '@app/hooks/useServerQuery';
 import {fetchCollectableItems} from '@app/repositories/pickup';
+import type {PickupParams} from '../routes';
 
-function sortNewestFirst(items: Item[]): Item[] {
-  return [...items].sort((first, second) => second.receivedAt - first.receivedAt);
-}
+const NO_ITEMS: Item[] = [];
 
-/** Holds who is collecting for `recipient`, and which items. `ownItems` are the recipient's collectable items. */
-export function usePickupSelection(recipient: Recipient, ownItems: Item[], initialCollectorId: string | undefined) {
+/** The people who may collect for `recipient`, and the colleagues whose items one of them may also collect. */
+function usePickupPeople(recipient: Recipient) {
   const {recipientsById} = useRoster();
-  const {collectors, colleagues} = useMemo(() => {
+  return useMemo(() => {
     const roster = [...recipientsById.values()];
-    const allowedCollectors = listCollectors(recipient, roster);
+    const collectors = listCollectors(recipient, roster);
     // Comparing every business name is slow on a large roster, and only a business pickup needs the result.
-    const hasBusinessCollector = allowedCollectors.some(candidate => canCollectForBusiness(candidate, recipient));
+    const colleagues = collectors.some(candidate => canCollectForBusiness(candidate, recipient))
+      ? roster.filter(person => person.id !== recipient.id && isSameBusiness(person, recipient))
+      : [];
+    const findCollector = (personId: string) => collectors.find(({person}) => person.id === personId);
     return {
-      collectors: allowedCollectors,
-      colleagues: hasBusinessCollector
-        ? roster.filter(person => person.id !== recipient.id && isSameBusiness(person, recipient))
-        : [],
+      collectors,
+      colleagues,
+      /** A person who may no longer collect stays the collector until staff choose another. */
+      getCollector: (personId: string) =>
+        findCollector(personId) ?? {...buildCollector(recipientsById.get(personId) ?? recipient, []), role: null},
     };
   }, [recipient, recipientsById]);
+}
 
-  const [collectorId, setCollectorId] = useState(initialCollectorId ?? recipient.id);
-  const [isBusinessChosen, setIsBusinessChosen] = useState(initialCollectorId !== undefined);
-  const [selectionOverrides, setSelectionOverrides] = useState<Record<string, boolean>>({});
+/** Feeds the live data into a `PickupSelection`. While `isSubmitting`, updates wait: they may be this pickup's own. */
+export function usePickupSelection(
+  recipient: Recipient,
+  ownItems: Item[],
+  params: PickupParams,
+  isSubmitting: boolean,
+) {
+  const {collectors, colleagues, getCollector} = usePickupPeople(recipient);
+  const offersBusiness = (personId: string) =>
+    colleagues.length > 0 && canCollectForBusiness(getCollector(personId), recipient);
 
-  const collector =
-    collectors.find(({person}) => person.id === collectorId) ?? collectors[0] ?? buildCollector(recipient, []);
-  const isBusinessOffered = colleagues.length > 0 && canCollectForBusiness(collector, recipient);
-  const isBusinessPickup = isBusinessOffered && isBusinessChosen;
+  const [selection, dispatch] = useReducer(reducePickupSelection, params, ({collectorId, itemId}) =>
+    createPickupSelection({
+      collectorId: collectorId ?? recipient.id,
+      isBusinessPickup: collectorId !== undefined && offersBusiness(collectorId),
+      ownItems,
+      itemId,
+    }),
+  );
+  const {collectorId, isBusinessPickup} = selection;
+  const isBusinessOffered = offersBusiness(collectorId);
 
   const colleagueIds = colleagues.map(colleague => colleague.id);
   const colleagueItemsQuery = useServerQuery(
     queryKeys.pickups.colleagueItems(colleagueIds),
     scope => fetchCollectableItems(scope, colleagueIds),
-    {
-      enabled: isBusinessOffered,
-      gcTime: 0,
-      meta: {isPersisted: false},
-    },
+    {enabled: isBusinessOffered, gcTime: 0, meta: {isPersisted: false}},
   );
+  const colleagueItems = isBusinessOffered ? colleagueItemsQuery.data : NO_ITEMS;
 
-  const colleagueItems = isBusinessPickup ? (colleagueItemsQuery.data ?? []) : [];
-  const items = [...sortNewestFirst(ownItems), ...sortNewestFirst(colleagueItems)];
-  const isSelected = (item: Item) => selectionOverrides[item.id] ?? isSelectedByDefault(item, collector.person.id);
-  const selectedItems = items.filter(isSelected);
+  useEffect(() => {
+    if (isSubmitting) return;
+    dispatch({type: 'receive_own_items', items: ownItems});
+    if (isBusinessPickup && colleagueItems) dispatch({type: 'receive_colleague_items', items: colleagueItems});
+  }, [ownItems, colleagueItems, isBusinessPickup, isSubmitting]);
 
+  const rows = listRows(selection);
+  const selectedItems = getSelectedItems(selection);
   return {
+    dispatch,
     collectors,
-    collector,
-    setCollectorId,
+    collector: getCollector(collectorId),
     isBusinessOffered,
     isBusinessPickup,
-    setIsBusinessChosen,
+    isWaitingForColleagues: isBusinessPickup && selection.colleagueRows === null,
     colleagueItemsQuery,
-    items,
+    rows,
+    collectableCount: rows.filter(row => row.isCollectable).length,
     selectedItems,
     /** The recipient, and each colleague who has a selected item. */
     addressees: [recipient, ...colleagues.filter(({id}) => selectedItems.some(item => item.recipientId === id))],
-    toggleItem: (item: Item) => setSelectionOverrides({...selectionOverrides, [item.id]: !isSelected(item)}),
   };
 }
 

@@ -1,6 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import {recordPickupCallable, type ProofInput} from '@postnook/domain/pickups/callables';
 import type {Collector} from '@postnook/domain/pickups/eligibility';
+import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {useMutation} from '@tanstack/react-query';
 import {toByteArray} from 'base64-js';
 import {useState} from 'react';
@@ -12,16 +13,37 @@ import {playHaptic} from '@app/utils/haptics';
 import {showErrorToast} from '@app/utils/toast';
 import type {CompleteProof} from './useProofDraft';
 
-export interface SubmittedPickup {
+interface SubmittedPickup {
   collector: Collector;
   items: Item[];
   proof: CompleteProof;
 }
 
+export interface RecordedPickup {
+  proof: PickupProof;
+  items: Item[];
+  /** True when an earlier attempt was stored, and the last one asked for something else. */
+  isEarlierAttempt: boolean;
+}
+
+function describeRecordedPickup(proof: PickupProof, attempts: SubmittedPickup[]): RecordedPickup {
+  const itemsById = new Map(attempts.flatMap(({items}) => items.map(item => [item.id, item])));
+  const lastAttempt = attempts.at(-1);
+  return {
+    proof,
+    items: proof.itemIds.flatMap(itemId => itemsById.get(itemId) ?? []),
+    isEarlierAttempt:
+      lastAttempt?.collector.person.id !== proof.collectedById ||
+      lastAttempt.proof.method !== proof.method ||
+      lastAttempt.items.map(item => item.id).join() !== proof.itemIds.join(),
+  };
+}
+
 /** Records one pickup. Every attempt has the same proof id, so a retry after a timeout cannot make a second proof. */
-export function useRecordPickupMutation(recipientId: string, onError: (error: Error) => void) {
+export function useRecordPickupMutation(recipientId: string) {
   const {backend, services} = useRuntime();
   const [proofId] = useState(() => services.createId());
+  const [attempts, setAttempts] = useState<SubmittedPickup[]>([]);
 
   async function uploadEvidence(proof: CompleteProof): Promise<ProofInput> {
     if (!('base64' in proof)) return proof;
@@ -29,7 +51,7 @@ export function useRecordPickupMutation(recipientId: string, onError: (error: Er
     return {method: proof.method, evidenceKey: proof.key};
   }
 
-  const {mutate, variables, isIdle, isPending, isSuccess} = useMutation({
+  const {mutate, isIdle, isPending, isSuccess} = useMutation({
     mutationFn: async ({collector, items, proof}: SubmittedPickup) =>
       backend.call(recordPickupCallable, {
         proofId,
@@ -38,18 +60,26 @@ export function useRecordPickupMutation(recipientId: string, onError: (error: Er
         itemIds: items.map(item => item.id),
         proof: await uploadEvidence(proof),
       }),
+    onMutate: attempt => setAttempts(previous => [...previous, attempt]),
     onError(error) {
       playHaptic('failure');
       showErrorToast(error);
-      onError(error);
     },
   });
 
   // The proof also exists when the response is lost.
-  const storedProof = useLiveQuery(queryKeys.pickups.proof(proofId), scope => watchPickupProof(scope, proofId), {
-    enabled: !isIdle,
-    meta: {isPersisted: false},
-  });
+  const {data: storedProof} = useLiveQuery(
+    queryKeys.pickups.proof(proofId),
+    scope => watchPickupProof(scope, proofId),
+    {
+      enabled: !isIdle,
+      meta: {isPersisted: false},
+    },
+  );
 
-  return {recordPickup: mutate, isPending, recordedPickup: isSuccess || storedProof.data ? variables : undefined};
+  return {
+    recordPickup: mutate,
+    isPending: isPending || isSuccess,
+    recordedPickup: storedProof && describeRecordedPickup(storedProof, attempts),
+  };
 }

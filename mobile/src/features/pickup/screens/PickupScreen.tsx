@@ -10,7 +10,7 @@ import {useCollectableItemsQuery} from '../hooks/useCollectableItemsQuery';
 
 export function PickupScreen({navigation, route}: ScreenProps<'Pickup'>) {
   const {t} = useTranslation();
-  const {recipientId, collectorId, code} = route.params;
+  const {recipientId} = route.params;
   const roster = useRoster();
   const recipient = roster.recipientsById.get(recipientId);
   const itemsQuery = useCollectableItemsQuery(recipientId);
@@ -22,8 +22,7 @@ export function PickupScreen({navigation, route}: ScreenProps<'Pickup'>) {
         recipient={recipient}
         ownItems={itemsQuery.data}
         savedAt={itemsQuery.updatedAt}
-        initialCollectorId={collectorId}
-        initialCode={code}
+        params={route.params}
       />
     );
   }

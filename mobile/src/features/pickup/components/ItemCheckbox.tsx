@@ -1,0 +1,79 @@
+import {isClosedStatus} from '@postnook/domain/items/status';
+import {getRowChange, type PickupRow} from '@postnook/domain/pickups/pickupSelection';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useStatusLabel} from '@app/components/mailroom/status-pill';
+import {CheckboxMark} from '@app/components/primitives/checkbox';
+import {Notice} from '@app/components/primitives/notice';
+import {Touchable} from '@app/components/primitives/touchable';
+import {useItemQuery} from '@app/hooks/useItemQuery';
+import {joinParts} from '@app/utils/format';
+import {ItemSummary, useItemText} from './ItemSummary';
+import {useStyles} from './styles';
+
+function RemovedItemNotice({itemId}: {itemId: string}) {
+  const {t} = useTranslation();
+  const {data: item} = useItemQuery(itemId);
+  const title =
+    item && isClosedStatus(item.status)
+      ? t('pickup.change.closed', {name: item.closedByName ?? '', status: t(`common.status.${item.status}`)})
+      : t('pickup.change.removed');
+  return <Notice tone="warning" icon={CircleAlert} title={title} />;
+}
+
+function RowChangeNotice({row}: {row: PickupRow}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const status = useStatusLabel(row.item);
+  const change = getRowChange(row);
+  if (!change) return null;
+  return (
+    <View style={styles.rowNotice}>
+      {change === 'removed' ? (
+        <RemovedItemNotice itemId={row.item.id} />
+      ) : (
+        <Notice tone="warning" icon={CircleAlert} title={t(`pickup.change.${change}`, {status})} />
+      )}
+    </View>
+  );
+}
+
+interface ItemCheckboxProps {
+  row: PickupRow;
+  recipientId: string;
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+export function ItemCheckbox({row, recipientId, isChecked, onToggle}: ItemCheckboxProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {item, isCollectable} = row;
+  const {title, addressee, details} = useItemText(item, recipientId);
+  const label = joinParts(
+    title,
+    addressee,
+    details,
+    useStatusLabel(item),
+    item.location && t('common.shelfName', {shelf: item.location}),
+    item.openRequestId && t('packages.openRequest'),
+    item.notes,
+  );
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        label={label}
+        disabled={!isCollectable}
+        onPress={onToggle}
+        style={[styles.row, !isCollectable && styles.removedRow]}
+      >
+        <CheckboxMark isChecked={isChecked} />
+        <ItemSummary item={item} recipientId={recipientId} isStatusHidden={!isCollectable} />
+      </Touchable>
+      <RowChangeNotice row={row} />
+    </View>
+  );
+}
