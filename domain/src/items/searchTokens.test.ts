@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {buildItem} from './item';
 import {getSearchTokens} from './searchTokens';
@@ -31,6 +32,23 @@ test('indexes the last 4 to 8 characters of a tracking number', () => {
 
 test('does not split a character outside the basic plane', () => {
   expect(getTokens({recipientNameRaw: '𠮷田'})).toEqual(['n:𠮷', 'n:𠮷田']);
+});
+
+test('no token holds a lone surrogate', () => {
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom('𠮷', '田', '𝟘', '😀', 'a', '1', ' ', '\ud842', '\udfb7'),
+    maxLength: 20,
+  });
+  const fieldsArbitrary = fc.record({
+    recipientNameRaw: textArbitrary,
+    unitRaw: textArbitrary,
+    trackingNumber: textArbitrary,
+  });
+
+  fc.assert(
+    fc.property(fieldsArbitrary, fields => getTokens(fields).every(token => token.isWellFormed())),
+    {seed: 9, numRuns: 500},
+  );
 });
 
 test('a fully read label has fewer than 100 tokens', () => {

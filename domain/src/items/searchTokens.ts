@@ -1,4 +1,5 @@
 import {splitWords} from '../text/normalize';
+import {getUnitWords} from '../text/searchWords';
 import type {Item} from './item';
 
 /** The fields that are indexed by word prefix, with the code that stands for each in a token. */
@@ -22,11 +23,6 @@ export const MIN_TRACKING_SUFFIX_LENGTH = 4;
 /** Returns `text` normalized and without separators: "1Z 999-AA1" is "1z999aa1". */
 export function joinWords(text: string): string {
   return splitWords(text).join('');
-}
-
-/** Returns the searchable words of a unit, so that "4-B" is found by "4b" as well as by its parts. */
-export function getUnitWords(unit: string | null): string[] {
-  return unit ? [...splitWords(unit), joinWords(unit)] : [];
 }
 
 export function getFieldWords(item: Item, field: TokenField): string[] {

@@ -4,8 +4,8 @@ import {buildItem} from '../items/item';
 import {compareNewestFirst, mergeItems} from '../items/itemOrder';
 import {getSearchTokens} from '../items/searchTokens';
 import {buildRecipient} from '../recipients/recipient';
-import {filterSearchResults, getSearchedBackTo, searchItems} from './searchItems';
-import {SEARCH_MODES} from './searchQuery';
+import {filterSearchResults, getSearchedBackTo, partitionByUnit, searchItems} from './searchItems';
+import {SEARCH_MODES, findMatchedValues, isTrackingSuffixTooShort} from './searchQuery';
 
 /** An in-memory index that counts reads as Firestore bills them: one at least, and one for the rules' lookup. */
 function createMailroom(itemFields, recipientFields = []) {
@@ -72,6 +72,13 @@ test.each([
   ['all', 'staples 6784'],
   ['all', 'conor canada'],
   ['all', '12c'],
+  ['all', 'Unit 12C'],
+  ['all', 'conor apt 12 c'],
+  ['unit', 'Unit 12C'],
+  ['unit', 'Suite #4B'],
+  ['all', 'North Wind'],
+  ['retailer', 'Sta Ples'],
+  ['recipient', 'O Keefe'],
 ])('mode %s finds the item by "%s"', async (mode, text) => {
   const {search} = createMailroom([LABEL], [CONOR]);
 
@@ -87,6 +94,8 @@ test.each([
   ['trackingNumber', '1Z888AA10123456784'],
   ['all', 'conor fedex'],
   ['all', ' -- '],
+  ['all', 'Unit 16D'],
+  ['retailer', 'office staples'],
 ])('mode %s does not find the item by "%s"', async (mode, text) => {
   const {search} = createMailroom([LABEL], [CONOR]);
 
@@ -136,6 +145,39 @@ test('finds one person’s old item among many people with the same names', asyn
   expect(getIds(await search({text: 'ana ruiz'}))).toEqual(['item-0']);
 });
 
+test('finds the old item of unit 2 among the newer ones of 300 units that start with 2', async () => {
+  const neighbors = createList(300, index => ({id: `person-${index}`, name: 'Sam Smith', unit: `2${index}`}));
+  const {search, recipientsById} = createMailroom(
+    [{recipientId: 'ana'}, ...neighbors.map(({id, unit}) => ({recipientId: id, unitRaw: unit}))],
+    [...neighbors, {id: 'ana', name: 'Ana Ruiz', unit: '2'}],
+  );
+  const query = {mode: 'all', text: 'Unit 2'};
+
+  const {items} = await search(query);
+
+  expect(partitionByUnit(items, recipientsById, query).unitItems).toMatchObject([{id: 'item-0'}]);
+});
+
+test.each([
+  ['conor', ['name']],
+  ['pendant 6784', ['senderAddress', 'trackingNumber']],
+  ['northwind muller', ['businessName', 'senderName']],
+])('"%s" matches the fields %j', (text, expectedFields) => {
+  const values = findMatchedValues(buildItem(LABEL), buildRecipient(CONOR), {mode: 'all', text});
+
+  expect(values.map(value => value.field)).toEqual(expectedFields);
+});
+
+test.each([
+  ['all', '784', true],
+  ['all', '6784', false],
+  ['all', 'ups', false],
+  ['trackingNumber', 'A4', true],
+  ['unit', '784', false],
+])('in mode %s, "%s" is too short for a tracking number: %s', (mode, text, isTooShort) => {
+  expect(isTrackingSuffixTooShort({mode, text})).toBe(isTooShort);
+});
+
 function createSparseMailroom() {
   return createMailroom([
     {carrier: 'UPS', retailer: 'Amazon'},
@@ -179,7 +221,20 @@ test('reports that it skipped the roster when more than 210 people match', async
 });
 
 test('paging to the end finds exactly the items that match', async () => {
-  const wordArbitrary = fc.constantFrom('an', 'Ana', 'Anaïs', 'ruiz', '4-B', '4b', '1234', '00991234', 'international');
+  const wordArbitrary = fc.constantFrom(
+    'unit',
+    'a',
+    'na',
+    'an',
+    'Ana',
+    'Anaïs',
+    'ruiz',
+    '4-B',
+    '4b',
+    '1234',
+    '00991234',
+    'international',
+  );
   const textArbitrary = fc.array(wordArbitrary, {minLength: 1, maxLength: 2}).map(words => words.join(' '));
   const itemArbitrary = fc.record({
     direction: fc.constantFrom('inbound', 'outbound'),

@@ -1,8 +1,9 @@
 import type {Item} from '../items/item';
 import {getItemCursor, mergeItems, type ItemCursor} from '../items/itemOrder';
 import type {Recipient} from '../recipients/recipient';
+import {getUnitKey, type SearchTerm} from '../text/searchWords';
 import {getLabelTokens, planSearch} from './searchPlan';
-import {getSearchTerms, matchesSearch, type SearchQuery} from './searchQuery';
+import {findMatchedValues, getQueryUnitKey, getSearchTerms, type SearchQuery} from './searchQuery';
 
 /** The documents that one round of queries reads, shared between its token groups. */
 const ROUND_DOCUMENT_COUNT = 40;
@@ -40,7 +41,15 @@ interface SearchPage extends SearchProgress {
 }
 
 export function filterSearchResults(items: Item[], recipientsById: RecipientsById, query: SearchQuery): Item[] {
-  return items.filter(item => matchesSearch(item, recipientsById.get(item.recipientId ?? ''), query));
+  return items.filter(item => findMatchedValues(item, recipientsById.get(item.recipientId ?? ''), query).length > 0);
+}
+
+/** Separates the results in exactly the unit that `query` names, which are listed first. */
+export function partitionByUnit(items: Item[], recipientsById: RecipientsById, query: SearchQuery) {
+  const unitKey = getQueryUnitKey(query);
+  const isInUnit = ({recipientId, unitRaw}: Item) =>
+    getUnitKey(recipientsById.get(recipientId ?? '')?.unit ?? unitRaw) === unitKey;
+  return {unitItems: items.filter(isInUnit), otherItems: items.filter(item => !isInUnit(item))};
 }
 
 /** Returns the time after which every match has been found, or `null` when all history has been searched. */
@@ -48,9 +57,9 @@ export function getSearchedBackTo({scans}: SearchProgress): number | null {
   return scans.length > 0 ? Math.max(...scans.map(({cursor}) => cursor?.receivedAt ?? 0)) : null;
 }
 
-async function findRarestTerm(index: SearchIndex, query: SearchQuery): Promise<string | undefined> {
+async function findRarestTerm(index: SearchIndex, query: SearchQuery): Promise<SearchTerm | undefined> {
   const terms = getSearchTerms(query)
-    .sort((first, second) => second.length - first.length)
+    .sort((first, second) => second.word.length - first.word.length)
     .slice(0, MAX_COUNTED_TERMS);
   if (terms.length < 2) return terms[0];
   const counts = await Promise.all(terms.map(term => index.countItems(getLabelTokens(query, term), MAX_COUNTED_ITEMS)));

@@ -7,7 +7,15 @@ import {
   joinWords,
 } from '../items/searchTokens';
 import type {Recipient} from '../recipients/recipient';
-import {SEARCH_SCOPES, canMatchTrackingNumber, getSearchTerms, matchesRecipient, type SearchQuery} from './searchQuery';
+import {getUnitKey, type SearchTerm} from '../text/searchWords';
+import {
+  SEARCH_SCOPES,
+  canMatchTrackingNumber,
+  getQueryUnitKey,
+  getSearchTerms,
+  matchesRecipient,
+  type SearchQuery,
+} from './searchQuery';
 
 /** Firestore's limit for `array-contains-any`. */
 const MAX_TOKENS_PER_QUERY = 30;
@@ -21,39 +29,45 @@ interface SearchPlan {
   isRosterSkipped: boolean;
 }
 
-/** Returns the tokens of the items whose own fields can match `term`. */
-export function getLabelTokens(query: SearchQuery, term: string): string[] {
+/** Returns the tokens of the items whose own fields can match a term. */
+export function getLabelTokens(query: SearchQuery, {word, spellings}: SearchTerm): string[] {
   const scope = SEARCH_SCOPES[query.mode];
-  const trackingSuffixes = [term, joinWords(query.text)].filter(suffix => canMatchTrackingNumber(suffix, scope));
+  const trackingSuffixes = [word, joinWords(query.text)].filter(suffix => canMatchTrackingNumber(suffix, scope));
   const tokens = [
-    ...scope.itemFields.map(field => getPrefixToken(field, term)),
+    ...scope.itemFields.flatMap(field => spellings.map(spelling => getPrefixToken(field, spelling))),
     ...trackingSuffixes.map(getTrackingToken),
   ];
   return [...new Set(tokens)];
 }
 
 /**
- * Plans the queries for `indexedTerm`, one of the query's terms. People who match every term get groups of their own,
- * so that their items are not queued behind those of everyone who shares one name with them.
+ * Plans the queries for `indexedTerm`, one of the query's terms. The people in exactly that unit, and those who match
+ * every term, get groups of their own, so that their items are not queued behind those of weaker matches.
  */
-export function planSearch(query: SearchQuery, indexedTerm: string, recipients: Iterable<Recipient>): SearchPlan {
+export function planSearch(query: SearchQuery, indexedTerm: SearchTerm, recipients: Iterable<Recipient>): SearchPlan {
   const scope = SEARCH_SCOPES[query.mode];
   const terms = getSearchTerms(query);
   const getToken = scope.isRosterOutboundOnly ? getOutboundSenderToken : getRecipientToken;
+  const unitKey = getQueryUnitKey(query);
 
+  const unitTokens: string[] = [];
   const fullMatchTokens: string[] = [];
   const partialMatchTokens: string[] = [];
   for (const recipient of recipients) {
     if (!matchesRecipient(recipient, indexedTerm, scope)) continue;
-    const isFullMatch = terms.every(term => matchesRecipient(recipient, term, scope));
-    (isFullMatch ? fullMatchTokens : partialMatchTokens).push(getToken(recipient.id));
+    const token = getToken(recipient.id);
+    if (getUnitKey(recipient.unit) === unitKey) unitTokens.push(token);
+    else if (terms.every(term => matchesRecipient(recipient, term, scope))) fullMatchTokens.push(token);
+    else partialMatchTokens.push(token);
   }
 
-  const fullMatchGroups = splitIntoChunks(fullMatchTokens, MAX_TOKENS_PER_QUERY);
+  const unitGroups = splitIntoChunks(unitTokens, MAX_TOKENS_PER_QUERY);
+  const fullMatchGroups = [...unitGroups, ...splitIntoChunks(fullMatchTokens, MAX_TOKENS_PER_QUERY)];
   const allGroups = [...fullMatchGroups, ...splitIntoChunks(partialMatchTokens, MAX_TOKENS_PER_QUERY)];
-  const rosterGroups = [allGroups, fullMatchGroups].find(groups => groups.length <= MAX_ROSTER_QUERY_COUNT) ?? [];
+  const rosterGroups =
+    [allGroups, fullMatchGroups, unitGroups].find(groups => groups.length <= MAX_ROSTER_QUERY_COUNT) ?? [];
   return {
     tokenGroups: [getLabelTokens(query, indexedTerm), ...rosterGroups],
-    isRosterSkipped: allGroups.length > 0 && rosterGroups.length === 0,
+    isRosterSkipped: rosterGroups.length < (fullMatchGroups.length || allGroups.length),
   };
 }

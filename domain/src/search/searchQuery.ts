@@ -3,12 +3,12 @@ import {
   MIN_TRACKING_SUFFIX_LENGTH,
   TOKEN_FIELDS,
   getFieldWords,
-  getUnitWords,
   joinWords,
   type TokenField,
 } from '../items/searchTokens';
 import type {Recipient} from '../recipients/recipient';
 import {splitWords} from '../text/normalize';
+import {getNameWords, getUnitKey, getUnitWords, parseSearchTerms, type SearchTerm} from '../text/searchWords';
 
 export const SEARCH_MODES = [
   'all',
@@ -29,7 +29,7 @@ export interface SearchQuery {
   includeVoided: boolean;
 }
 
-type RosterField = 'name' | 'businessName' | 'unit';
+type RosterField = 'name' | 'unit' | 'businessName' | 'aliases';
 
 /** What one mode looks at. */
 interface SearchScope {
@@ -39,65 +39,94 @@ interface SearchScope {
   hasTrackingNumber?: true;
   /** The roster counts only for outbound items, whose `recipientId` is the sender. */
   isRosterOutboundOnly?: true;
-  /** The text is one code, in which spaces and hyphens mean nothing. */
-  isSingleTerm?: true;
+  /** Set when the text is one code, in which spaces and hyphens mean nothing. */
+  normalizeCode?: (text: string) => string;
 }
 
 export const SEARCH_SCOPES: Record<SearchMode, SearchScope> = {
-  all: {itemFields: TOKEN_FIELDS, rosterFields: ['name', 'businessName', 'unit'], hasTrackingNumber: true},
-  recipient: {itemFields: ['recipientNameRaw', 'businessNameRaw'], rosterFields: ['name', 'businessName']},
-  unit: {itemFields: ['unitRaw'], rosterFields: ['unit'], isSingleTerm: true},
-  trackingNumber: {itemFields: [], rosterFields: [], hasTrackingNumber: true, isSingleTerm: true},
+  all: {itemFields: TOKEN_FIELDS, rosterFields: ['name', 'unit', 'businessName', 'aliases'], hasTrackingNumber: true},
+  recipient: {itemFields: ['recipientNameRaw', 'businessNameRaw'], rosterFields: ['name', 'businessName', 'aliases']},
+  unit: {itemFields: ['unitRaw'], rosterFields: ['unit'], normalizeCode: getUnitKey},
+  trackingNumber: {itemFields: [], rosterFields: [], hasTrackingNumber: true, normalizeCode: joinWords},
   carrier: {itemFields: ['carrier'], rosterFields: []},
   retailer: {itemFields: ['retailer'], rosterFields: []},
-  sender: {itemFields: ['senderName'], rosterFields: ['name'], isRosterOutboundOnly: true},
+  sender: {itemFields: ['senderName'], rosterFields: ['name', 'aliases'], isRosterOutboundOnly: true},
   senderAddress: {itemFields: ['senderAddress'], rosterFields: []},
 };
 
+/** A stored value, with the words that it is found by. */
+export interface SearchableValue {
+  field: RosterField | TokenField | 'trackingNumber';
+  text: string;
+  words: string[];
+}
+
 /** Returns the terms that an item must all match. It is empty when the text is too short to search for. */
-export function getSearchTerms({text, mode}: SearchQuery): string[] {
+export function getSearchTerms({text, mode}: SearchQuery): SearchTerm[] {
+  const {normalizeCode} = SEARCH_SCOPES[mode];
   const minLength = mode === 'trackingNumber' ? MIN_TRACKING_SUFFIX_LENGTH : 1;
-  const terms = SEARCH_SCOPES[mode].isSingleTerm ? [joinWords(text)] : splitWords(text);
-  return [...new Set(terms)].filter(term => term.length >= minLength);
+  return parseSearchTerms(normalizeCode ? normalizeCode(text) : text).filter(({word}) => word.length >= minLength);
+}
+
+/** Returns true when the text looks like the end of a tracking number, but is too short to be matched as one. */
+export function isTrackingSuffixTooShort({text, mode}: SearchQuery): boolean {
+  const suffix = joinWords(text);
+  if (mode === 'trackingNumber') return suffix.length > 0 && suffix.length < MIN_TRACKING_SUFFIX_LENGTH;
+  return mode === 'all' && suffix.length === MIN_TRACKING_SUFFIX_LENGTH - 1 && /^\d+$/.test(suffix);
 }
 
 /** Normalizing a whole roster is the slow part of a search, so each recipient's words are computed once. */
-const rosterWordsCache = new WeakMap<Recipient, Record<RosterField, string[]>>();
+const rosterValuesCache = new WeakMap<Recipient, Record<RosterField, SearchableValue[]>>();
 
-function getRosterWords(recipient: Recipient): Record<RosterField, string[]> {
-  const words = rosterWordsCache.get(recipient) ?? {
-    name: [recipient.name, ...recipient.aliases].flatMap(splitWords),
-    businessName: splitWords(recipient.businessName ?? ''),
-    unit: getUnitWords(recipient.unit),
+function getRosterValues(recipient: Recipient, {rosterFields}: SearchScope): SearchableValue[] {
+  const {name, unit, businessName, aliases} = recipient;
+  const values = rosterValuesCache.get(recipient) ?? {
+    name: [{field: 'name', text: name, words: getNameWords(name)}],
+    unit: unit ? [{field: 'unit', text: unit, words: getUnitWords(unit)}] : [],
+    businessName: businessName ? [{field: 'businessName', text: businessName, words: splitWords(businessName)}] : [],
+    aliases: aliases.map((alias): SearchableValue => ({field: 'aliases', text: alias, words: getNameWords(alias)})),
   };
-  rosterWordsCache.set(recipient, words);
-  return words;
+  rosterValuesCache.set(recipient, values);
+  return rosterFields.flatMap(field => values[field]);
 }
 
-function hasPrefix(words: string[], prefix: string): boolean {
-  return words.some(word => word.startsWith(prefix));
+function matchesTerm({words}: SearchableValue, {spellings}: SearchTerm): boolean {
+  return words.some(word => spellings.some(spelling => word.startsWith(spelling)));
 }
 
-export function matchesRecipient(recipient: Recipient, term: string, {rosterFields}: SearchScope): boolean {
-  return rosterFields.some(field => hasPrefix(getRosterWords(recipient)[field], term));
+export function matchesRecipient(recipient: Recipient, term: SearchTerm, scope: SearchScope): boolean {
+  return getRosterValues(recipient, scope).some(value => matchesTerm(value, term));
 }
 
-export function canMatchTrackingNumber(term: string, scope: SearchScope): boolean {
-  return Boolean(scope.hasTrackingNumber) && term.length >= MIN_TRACKING_SUFFIX_LENGTH;
+/** Returns the unit key that `query` can name, or `null` when its mode does not search units. */
+export function getQueryUnitKey({text, mode}: SearchQuery): string | null {
+  return (SEARCH_SCOPES[mode].rosterFields.includes('unit') && getUnitKey(text)) || null;
 }
 
-/** Decides whether `item` is a result. `recipient` is the roster's entry for `item.recipientId`. */
-export function matchesSearch(item: Item, recipient: Recipient | undefined, query: SearchQuery): boolean {
+export function canMatchTrackingNumber(suffix: string, scope: SearchScope): boolean {
+  return Boolean(scope.hasTrackingNumber) && suffix.length >= MIN_TRACKING_SUFFIX_LENGTH;
+}
+
+/**
+ * Returns the values of `item` that match the terms of `query`. It is empty unless every term matches.
+ * `recipient` is the roster's entry for `item.recipientId`.
+ */
+export function findMatchedValues(item: Item, recipient: Recipient | undefined, query: SearchQuery): SearchableValue[] {
   const scope = SEARCH_SCOPES[query.mode];
-  const terms = getSearchTerms(query);
-  if (terms.length === 0 || (item.status === 'voided' && !query.includeVoided)) return false;
+  if (item.status === 'voided' && !query.includeVoided) return [];
 
-  const itemWords = scope.itemFields.flatMap(field => getFieldWords(item, field));
   const person = scope.isRosterOutboundOnly && item.direction === 'inbound' ? undefined : recipient;
-  const endsTrackingNumber = (term: string) =>
-    canMatchTrackingNumber(term, scope) && joinWords(item.trackingNumber ?? '').endsWith(term);
-  const matchesTerm = (term: string) =>
-    hasPrefix(itemWords, term) || endsTrackingNumber(term) || (person && matchesRecipient(person, term, scope));
+  const values = [
+    ...(person ? getRosterValues(person, scope) : []),
+    ...scope.itemFields.map(field => ({field, text: item[field] ?? '', words: getFieldWords(item, field)})),
+  ];
+  const trackingValue: SearchableValue = {field: 'trackingNumber', text: item.trackingNumber ?? '', words: []};
+  const endsTrackingNumber = (suffix: string) =>
+    canMatchTrackingNumber(suffix, scope) && joinWords(trackingValue.text).endsWith(suffix);
+  if (endsTrackingNumber(joinWords(query.text))) return [trackingValue];
 
-  return endsTrackingNumber(joinWords(query.text)) || terms.every(matchesTerm);
+  const matches = getSearchTerms(query).map(term =>
+    endsTrackingNumber(term.word) ? trackingValue : values.find(value => matchesTerm(value, term)),
+  );
+  return matches.every(match => match !== undefined) ? [...new Set(matches)] : [];
 }

@@ -9,6 +9,8 @@ const index = getRecipientIndex(
       {name: 'Łukasz Anders', unit: '120', businessName: 'Lumen Labs'},
       {name: 'Ana Ruiz', unit: '4-B', aliases: ['Nita Delgado']},
       {name: "Conor O'Keefe", unit: '1F'},
+      {name: 'Kit McDermott', unit: 'Apt 16-D'},
+      {name: 'Pia Van Dyke'},
       {name: 'Andy Gone', archived: true},
     ].map(fields => [fields.name, buildRecipient({id: fields.name, orgId: 'org', email: '', updatedAt: 0, ...fields})]),
   ),
@@ -21,6 +23,10 @@ test.each([
   ['without the stroke of Ł', 'luk', 'Łukasz Anders'],
   ['by surname first', 'ruiz a', 'Ana Ruiz'],
   ['by unit without its hyphen', '4b', 'Ana Ruiz'],
+  ['by unit as the app words it', 'Unit 4B', 'Ana Ruiz'],
+  ['by a unit that is stored with another designator', 'Unit 16D', 'Kit McDermott'],
+  ['by a surname typed in two words', 'Mc Dermott', 'Kit McDermott'],
+  ['by a surname typed in one word', 'vandyke', 'Pia Van Dyke'],
   ['by business', 'lumen', 'Łukasz Anders'],
   ['by alias', 'delg', 'Ana Ruiz'],
   ['without the apostrophe', 'okee', "Conor O'Keefe"],
@@ -32,8 +38,8 @@ test('does not match the middle of a word', () => {
   expect(searchNames('uiz')).toEqual([]);
 });
 
-test('lists the exact unit before a longer one', () => {
-  expect(searchNames('12')).toEqual(['Zoë Müller', 'Łukasz Anders']);
+test.each(['12', 'Unit 12'])('"%s" lists the exact unit before a longer one', query => {
+  expect(searchNames(query)).toEqual(['Zoë Müller', 'Łukasz Anders']);
 });
 
 test('lists a name that starts with the query first, and leaves out archived people', () => {

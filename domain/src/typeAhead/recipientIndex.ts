@@ -1,5 +1,6 @@
 import type {Recipient} from '../recipients/recipient';
 import {splitWords} from '../text/normalize';
+import {getNameWords, getUnitKey, getUnitWords, parseSearchTerms} from '../text/searchWords';
 
 interface IndexEntry {
   recipient: Recipient;
@@ -18,9 +19,12 @@ function getEntry(recipient: Recipient): IndexEntry {
   let entry = entryCache.get(recipient);
   if (!entry) {
     const {name, unit, businessName, aliases} = recipient;
-    const unitKey = splitWords(unit ?? '').join('');
-    const words = splitWords([name, ...aliases, businessName ?? '', unit ?? ''].join(' '));
-    entry = {recipient, searchText: ['', ...words, unitKey].join(' '), unitKey};
+    const words = [
+      ...[name, ...aliases].flatMap(getNameWords),
+      ...splitWords(businessName ?? ''),
+      ...getUnitWords(unit),
+    ];
+    entry = {recipient, searchText: ['', ...words].join(' '), unitKey: getUnitKey(unit)};
     entryCache.set(recipient, entry);
   }
   return entry;
@@ -38,9 +42,8 @@ export function getRecipientIndex(recipientsById: ReadonlyMap<string, Recipient>
   return index;
 }
 
-function includesAll(text: string, parts: string[]): boolean {
-  for (const part of parts) if (!text.includes(part)) return false;
-  return true;
+function includesEveryTerm(searchText: string, prefixesByTerm: string[][]): boolean {
+  return prefixesByTerm.every(prefixes => prefixes.some(prefix => searchText.includes(prefix)));
 }
 
 interface SearchOptions {
@@ -57,11 +60,11 @@ export function searchRecipients(
   query: string,
   {includeArchived = false, maxCount = Infinity}: SearchOptions = {},
 ): Recipient[] {
-  const words = splitWords(query);
-  const prefixes = words.map(word => ` ${word}`);
-  const [firstPrefix = ''] = prefixes;
-  const unitKey = words.join('');
-  const namePrefix = prefixes.join('');
+  const terms = parseSearchTerms(query);
+  const prefixesByTerm = terms.map(({spellings}) => spellings.map(spelling => ` ${spelling}`));
+  const firstPrefix = prefixesByTerm[0]?.[0] ?? '';
+  const unitKey = getUnitKey(query);
+  const namePrefix = terms.map(({word}) => ` ${word}`).join('');
   const inUnit: Recipient[] = [];
   const byNameStart: Recipient[] = [];
   const others: Recipient[] = [];
@@ -73,7 +76,7 @@ export function searchRecipients(
     if (unitKey && entryUnitKey === unitKey) inUnit.push(recipient);
     else if (byNameStart.length >= maxCount) continue;
     else if (searchText.startsWith(namePrefix)) byNameStart.push(recipient);
-    else if (others.length < maxCount && includesAll(searchText, prefixes)) others.push(recipient);
+    else if (others.length < maxCount && includesEveryTerm(searchText, prefixesByTerm)) others.push(recipient);
   }
   return inUnit.concat(byNameStart, others).slice(0, maxCount);
 }

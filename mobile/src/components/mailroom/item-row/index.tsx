@@ -18,6 +18,8 @@ import {useItemTitle} from './useItemTitle';
 interface ItemRowProps {
   item: Item;
   now?: number;
+  /** One more line under the carrier, such as what a search matched. */
+  caption?: string;
   /** Defaults to opening Item detail. */
   onPress?: () => void;
   onLongPress?: () => void;
@@ -26,7 +28,7 @@ interface ItemRowProps {
   disabled?: boolean;
 }
 
-export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}: ItemRowProps) {
+export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, disabled}: ItemRowProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -49,6 +51,7 @@ export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}:
     useStatusLabel(item),
     ...getItemFlags(item).map(flag => t(flag.labelKey)),
     shelf && t('common.shelfName', {shelf}),
+    caption,
   );
 
   const picture = (
@@ -76,6 +79,11 @@ export function ItemRow({item, now, onPress, onLongPress, isSelected, disabled}:
         <AppText variant="label" color="textSecondary" numberOfLines={3} style={styles.source}>
           {joinParts(source, timeAgo)}
         </AppText>
+        {caption ? (
+          <AppText variant="label" weight="medium" color="accentText" numberOfLines={3} style={styles.source}>
+            {caption}
+          </AppText>
+        ) : null}
         {!isNarrow && pills}
       </ItemHeading>
       {isNarrow && pills}

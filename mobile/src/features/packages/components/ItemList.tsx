@@ -14,7 +14,7 @@ import type {ItemSelection} from '../hooks/useItemSelection';
 import {useStyles} from './ItemList.styles';
 import {ItemRow} from '@app/components/mailroom/item-row';
 
-/** A day heading, or an item. */
+/** A heading, or an item. */
 type ListEntry = string | Item;
 
 /** A new item stays in view when the list is at its top, and does not move a list that is scrolled down. */
@@ -26,6 +26,9 @@ interface ItemListProps extends Pick<
 > {
   /** Newest first. */
   items: Item[];
+  /** Items that are listed first, under a heading of their own. */
+  topSection?: {heading: string; items: Item[]};
+  getCaption?: (item: Item) => string;
   selection?: ItemSelection;
   onRefresh: () => Promise<unknown>;
 }
@@ -53,11 +56,17 @@ function getSelectionProps(item: Item, {isActive, selectedItems, toggle}: ItemSe
   return {isSelected: selectedItems.includes(item), disabled: isClosed, onPress: () => toggle(item), onLongPress};
 }
 
-export function ItemList({items, selection, onRefresh, ...listProps}: ItemListProps) {
+export function ItemList({items, topSection, getCaption, selection, onRefresh, ...listProps}: ItemListProps) {
   const styles = useStyles();
   const now = useNow();
   const {timeZone} = useMembership().organisation;
-  const entries = useMemo(() => insertDayHeadings(items, timeZone, now), [items, timeZone, now]);
+  const entries = useMemo(
+    () => [
+      ...(topSection ? [topSection.heading, ...topSection.items] : []),
+      ...insertDayHeadings(items, timeZone, now),
+    ],
+    [topSection, items, timeZone, now],
+  );
 
   return (
     <FlashList
@@ -72,7 +81,12 @@ export function ItemList({items, selection, onRefresh, ...listProps}: ItemListPr
           </AppText>
         ) : (
           <View style={styles.row}>
-            <ItemRow item={entry} now={now} {...(selection && getSelectionProps(entry, selection))} />
+            <ItemRow
+              item={entry}
+              now={now}
+              caption={getCaption?.(entry)}
+              {...(selection && getSelectionProps(entry, selection))}
+            />
           </View>
         )
       }

@@ -1,4 +1,6 @@
+import {partitionByUnit} from '@postnook/domain/search/searchItems';
 import type {SearchMode, SearchQuery} from '@postnook/domain/search/searchQuery';
+import {getUnitKey} from '@postnook/domain/text/searchWords';
 import {searchRecipients} from '@postnook/domain/typeAhead/recipientIndex';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PackageSearch from 'lucide-react-native/icons/package-search';
@@ -13,12 +15,14 @@ import {Notice} from '@app/components/primitives/notice';
 import {SkeletonList} from '@app/components/primitives/skeleton';
 import {ItemList} from '@app/features/packages/components/ItemList';
 import {useMembership} from '@app/hooks/contexts';
-import {useRecipientIndex} from '@app/hooks/useRoster';
+import {useRecipientIndex, useRoster} from '@app/hooks/useRoster';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {space} from '@app/theme/tokens';
 import {formatDayAndTime} from '@app/utils/format';
+import {formatMatch} from '../formatMatch';
 import {useSearchQuery, type SearchResult} from '../hooks/useSearchQuery';
 import {PeopleCard} from './PeopleCard';
+import {TrackingSuffixHint} from './TrackingSuffixHint';
 
 const MAX_PEOPLE_COUNT = 3;
 const PEOPLE_MODES: SearchMode[] = ['all', 'recipient', 'unit'];
@@ -86,10 +90,17 @@ export function SearchResults({query, onChange}: SearchResultsProps) {
         : [],
     [recipientIndex, query],
   );
+  const {recipientsById} = useRoster();
+  const {unitItems, otherItems} = useMemo(
+    () => partitionByUnit(result.items ?? [], recipientsById, query),
+    [result.items, recipientsById, query],
+  );
+  const unitHeading = t('common.unit', {unit: getUnitKey(query.text).toUpperCase()});
 
   const isErrorStateShown = result.error !== null && result.items?.length === 0;
   const header = (
     <Column gap="xs" style={{paddingBottom: space.xs}}>
+      <TrackingSuffixHint query={query} />
       <PeopleCard people={people} />
       {result.isSavedOnly && !isErrorStateShown && (
         <Notice
@@ -113,7 +124,9 @@ export function SearchResults({query, onChange}: SearchResultsProps) {
   return (
     <ItemList
       key={JSON.stringify(query)}
-      items={result.items ?? []}
+      items={otherItems}
+      topSection={unitItems.length > 0 ? {heading: unitHeading, items: unitItems} : undefined}
+      getCaption={item => formatMatch(item, recipientsById.get(item.recipientId ?? ''), query)}
       onRefresh={result.refresh}
       ListHeaderComponent={header}
       ListFooterComponent={<ResultsFooter query={query} onChange={onChange} result={result} />}

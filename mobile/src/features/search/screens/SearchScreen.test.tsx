@@ -119,3 +119,32 @@ test('offline, it searches the saved lists', async () => {
 
   expect(await findResultNames()).toEqual(['Leo Park']);
 });
+
+test('"Unit 2" lists unit 2 before a newer package of unit 21', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addItem({recipientNameRaw: 'Ana Ruiz', unitRaw: '2', receivedAt: 1000});
+  await mailroom.addItem({recipientNameRaw: 'Leo Park', unitRaw: '21'});
+  await openSearch(mailroom);
+
+  await fillIn(ALL_FIELDS_LABEL, 'Unit 2');
+
+  expect(await findResultNames()).toEqual(['Ana Ruiz', 'Leo Park']);
+});
+
+test('a row shows the field that matched', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addItem({recipientNameRaw: 'Ana Ruiz', senderName: 'Müller International'});
+  await openSearch(mailroom);
+
+  await fillIn(ALL_FIELDS_LABEL, 'ana muller');
+
+  expect(await screen.findByText('Sender: Müller International')).toBeOnTheScreen();
+});
+
+test('three digits get a hint that a tracking number needs four', async () => {
+  await openSearch(await createMailroom());
+
+  await fillIn(ALL_FIELDS_LABEL, '784');
+
+  expect(await screen.findByText('For a tracking number, type at least its last 4 digits')).toBeOnTheScreen();
+});

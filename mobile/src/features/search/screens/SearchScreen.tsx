@@ -12,6 +12,7 @@ import {Screen, useListContentStyle} from '@app/components/mailroom/screen';
 import {SearchField} from '@app/components/primitives/search-field';
 import type {ScreenProps} from '@app/navigation/routes';
 import {SearchResults} from '../components/SearchResults';
+import {TrackingSuffixHint} from '../components/TrackingSuffixHint';
 import {useDebouncedValue} from '../hooks/useDebouncedValue';
 import {useStyles} from './SearchScreen.styles';
 
@@ -68,6 +69,7 @@ function SearchForm({trackingNumber}: {trackingNumber?: string}) {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
         >
+          <TrackingSuffixHint query={query} />
           <EmptyState
             icon={PackageSearch}
             title={t('search.start.title')}
