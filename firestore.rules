@@ -6,19 +6,20 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/staffUsers/$(request.auth.uid)).data;
     }
 
-    // A revoked token stays valid for up to an hour, so `active` and `role` come from the staff document.
+    // A revoked token stays valid for up to an hour, so the staff document decides access and role.
     function isMemberOf(orgId) {
       return request.auth != null
         && request.auth.token.orgId == orgId
         && getOwnStaffUser().orgId == orgId
-        && getOwnStaffUser().active == true;
+        && getOwnStaffUser().active == true
+        && request.auth.token.auth_time * 1000 >= getOwnStaffUser().get('sessionsValidFrom', 0);
     }
 
     function isAdminOf(orgId) {
       return isMemberOf(orgId) && getOwnStaffUser().role == 'admin';
     }
 
-    // The app signs out on a refusal, so a member's read of a missing document returns nothing instead of failing.
+    // A member's read of a missing document returns nothing instead of failing.
     function canGet() {
       return resource == null ? isMemberOf(request.auth.token.orgId) : isMemberOf(resource.data.orgId);
     }

@@ -1,10 +1,10 @@
 import {z} from 'zod';
 
 /**
- * Who may call: `public` is anyone, `staff` an active member of an organisation, `admin` an active admin, and
- * `support` an account with the provider's support claim.
+ * Who may call: `public` is anyone, `signed_in` any account, `staff` an active member of an organisation, `admin` an
+ * active admin, and `support` an account with the provider's support claim.
  */
-export type AccessLevel = 'public' | 'staff' | 'admin' | 'support';
+export type AccessLevel = 'public' | 'signed_in' | 'staff' | 'admin' | 'support';
 
 /** The contract of one callable function, shared by its handler and the app. */
 export interface Callable<

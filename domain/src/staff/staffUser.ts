@@ -15,6 +15,8 @@ export const staffUserSchema = documentSchema.extend({
   createdAt: timeSchema,
   /** When the invitation was accepted; `null` until the first sign-in. */
   joinedAt: timeSchema.nullable(),
+  /** A sign-in from before this time gives no access. */
+  sessionsValidFrom: timeSchema.default(0),
 });
 
 export type StaffUser = z.infer<typeof staffUserSchema>;
@@ -25,5 +27,12 @@ export type StaffPreferences = Pick<StaffUser, 'biometricEnabled' | 'displayName
 type StaffUserInput = Pick<StaffUser, 'id' | 'orgId' | 'email' | 'displayName' | 'role' | 'createdAt'>;
 
 export function buildStaffUser(input: StaffUserInput): StaffUser {
-  return {active: true, biometricEnabled: false, alertsReadAt: input.createdAt, joinedAt: null, ...input};
+  return {
+    active: true,
+    biometricEnabled: false,
+    alertsReadAt: input.createdAt,
+    joinedAt: null,
+    sessionsValidFrom: 0,
+    ...input,
+  };
 }

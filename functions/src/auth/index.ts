@@ -1,5 +1,9 @@
 import type {Feature} from '../shared/handler';
+import {getSessionStatus} from './getSessionStatus';
 import {requestSignInCode} from './requestSignInCode';
+import {revokeEarlierSessions} from './revokeEarlierSessions';
 import {verifySignInCode} from './verifySignInCode';
 
-export const authFeature: Feature = {callables: [requestSignInCode, verifySignInCode]};
+export const authFeature: Feature = {
+  callables: [requestSignInCode, verifySignInCode, getSessionStatus, revokeEarlierSessions],
+};

@@ -16,7 +16,8 @@ async function setUpSignIn() {
   const {dependencies, inbox} = mailroom;
   const requestCode = (email, emailId = randomUUID()) =>
     requestSignInCode.run(dependencies, undefined, {emailId, email});
-  const verifyCode = (email, code) => verifySignInCode.run(dependencies, undefined, {email, code});
+  const verifyCode = (email, code, signInId = randomUUID()) =>
+    verifySignInCode.run(dependencies, undefined, {email, code, signInId});
   async function receiveCode(email) {
     await requestCode(email);
     return getSignInCode(inbox.emails, email);
@@ -69,6 +70,15 @@ test('accepts a code once when it is submitted twice in parallel', async () => {
   const results = await Promise.allSettled([verifyCode(staff.email, code), verifyCode(staff.email, code)]);
 
   expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('accepts a code again from the sign-in whose response was lost', async () => {
+  const {staff, receiveCode, verifyCode} = await setUpSignIn();
+  const code = await receiveCode(staff.email);
+
+  await verifyCode(staff.email, code, 'first-sign-in');
+
+  await expect(verifyCode(staff.email, code, 'first-sign-in')).resolves.toHaveProperty('customToken');
 });
 
 test('refuses a code after 10 minutes', async () => {

@@ -8,6 +8,8 @@ const signInCodeSchema = z.object({
   codeHash: z.string(),
   wrongAttemptCount: z.number(),
   expiresAt: z.number(),
+  /** Set once the code is used, to the `signInId` of that request. */
+  redeemedBy: z.string().optional(),
   deleteAt: deleteAtSchema,
 });
 
@@ -41,16 +43,25 @@ export async function issueSignInCode(dependencies: Dependencies, uid: string): 
   return {code, expiresAt, revokeCode: () => revokeSignInCode(dependencies, uid, code)};
 }
 
-/** Deletes the account's code and returns true when `code` matches it. Otherwise counts one wrong attempt. */
-export function redeemSignInCode(dependencies: Dependencies, uid: string, code: string): Promise<boolean> {
+/**
+ * Returns true when `code` is the account's live code, which from then on works only with the same `signInId`.
+ * Otherwise counts one wrong attempt.
+ */
+export function redeemSignInCode(
+  dependencies: Dependencies,
+  uid: string,
+  code: string,
+  signInId: string,
+): Promise<boolean> {
   const reference = getCodeReference(dependencies, uid);
   return dependencies.database.firestore.runTransaction(async transaction => {
     const stored = (await transaction.get(reference)).data();
     if (!stored || stored.expiresAt <= dependencies.getTime()) return false;
     if (stored.wrongAttemptCount >= MAX_SIGN_IN_CODE_ATTEMPTS) return false;
+    if (stored.redeemedBy && stored.redeemedBy !== signInId) return false;
 
     const isMatch = stored.codeHash === hashCode(dependencies, uid, code);
-    if (isMatch) transaction.delete(reference);
+    if (isMatch) transaction.update(reference, {redeemedBy: signInId});
     else transaction.update(reference, {wrongAttemptCount: stored.wrongAttemptCount + 1});
     return isMatch;
   });

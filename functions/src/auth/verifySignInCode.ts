@@ -1,5 +1,6 @@
 import {verifySignInCodeCallable} from '@postnook/domain/auth/callables';
 import {AppError} from '@postnook/domain/shared/errors';
+import {randomUUID} from 'node:crypto';
 import {defineHandler} from '../shared/handler';
 import {findCodeSignInAccount} from './findCodeSignInAccount';
 import {redeemSignInCode} from './signInCodes';
@@ -7,8 +8,9 @@ import {syncStaffClaims} from './staffClaims';
 
 export const verifySignInCode = defineHandler(verifySignInCodeCallable, async (dependencies, _caller, request) => {
   const {auth, database, getTime} = dependencies;
-  const account = await findCodeSignInAccount(dependencies, request.email);
-  if (!account || !(await redeemSignInCode(dependencies, account.uid, request.code))) {
+  const {email, code, signInId = randomUUID()} = request;
+  const account = await findCodeSignInAccount(dependencies, email);
+  if (!account || !(await redeemSignInCode(dependencies, account.uid, code, signInId))) {
     throw new AppError('wrong_sign_in_code', 'The code is wrong, expired, spent or out of attempts');
   }
 

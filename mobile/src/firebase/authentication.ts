@@ -1,5 +1,6 @@
 import {
   onAuthStateChanged,
+  reload,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
@@ -45,6 +46,8 @@ export function createAuthentication(auth: Auth) {
       getCurrentUser()
         .then(user => readAccount(user, true))
         .catch(rethrowAsAppError),
+    /** Throws `unauthenticated` when Firebase Authentication has revoked the sign-in. */
+    verifyUser: () => getCurrentUser().then(reload).catch(rethrowAsAppError),
     setPassword: (password: string) =>
       getCurrentUser()
         .then(user => updatePassword(user, password))

@@ -1,4 +1,4 @@
-import {AppError, errorDetailsSchema, type ErrorCode} from '@postnook/domain/shared/errors';
+import {AppError, errorDetailsSchema, hasErrorCode, type ErrorCode} from '@postnook/domain/shared/errors';
 import {z} from 'zod';
 
 const firebaseErrorSchema = z.object({code: z.string(), details: z.unknown().optional()});
@@ -30,4 +30,8 @@ export function convertToAppError(error: unknown): AppError {
   const details = errorDetailsSchema.safeParse(firebaseError?.details).data;
   const code = details?.code ?? ERROR_CODE_BY_FIREBASE_CODE[firebaseError?.code ?? ''] ?? 'unknown';
   return new AppError(code, String(error), details?.parameters);
+}
+
+export function isAuthError(error: unknown): boolean {
+  return hasErrorCode(error, 'permission_denied', 'unauthenticated');
 }

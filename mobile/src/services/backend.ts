@@ -1,11 +1,11 @@
 import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
-import {AppError, hasErrorCode} from '@postnook/domain/shared/errors';
+import {AppError} from '@postnook/domain/shared/errors';
 import {MINUTE_MS, SECOND_MS} from '@postnook/domain/shared/time';
 import {withTimeout} from '@postnook/domain/shared/timeout';
 import {callFunction} from '@app/firebase/callables';
 import type {FirebaseClient} from '@app/firebase/client';
 import type {LiveSource} from '@app/firebase/documents';
-import {convertToAppError} from '@app/firebase/errors';
+import {convertToAppError, isAuthError} from '@app/firebase/errors';
 import type {ConnectionStore} from '@app/store/connectionStore';
 import type {SessionStore} from '@app/store/sessionStore';
 import type {SessionService} from './sessionService';
@@ -15,29 +15,23 @@ const READ_TIMEOUT_MS = 10 * SECOND_MS;
 const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
 const MAX_RESUBSCRIBE_DELAY_MS = 5 * MINUTE_MS;
 
-function isAuthError(error: unknown): boolean {
-  return hasErrorCode(error, 'permission_denied', 'unauthenticated');
-}
-
 interface BackendDependencies {
   firebase: FirebaseClient;
-  sessionService: Pick<SessionService, 'refreshSession' | 'signOut'>;
+  sessionService: Pick<SessionService, 'verifySession'>;
   sessionStore: SessionStore;
   connectionStore: ConnectionStore;
 }
 
-/** Applies the app's policy to every request: offline and timeout states, and sign-out on a repeated refusal. */
+/**
+ * Applies the app's policy to every request: offline and timeout states, and a check of the session after an auth
+ * error. The error alone does not end the session, because a member whose role has just changed gets the same one.
+ */
 export function createBackend({firebase, sessionService, sessionStore, connectionStore}: BackendDependencies) {
   const getSessionUid = () => sessionStore.getState().session?.uid;
 
   function setServerResponding(isServerResponding: boolean): void {
     if (connectionStore.getState().isServerResponding !== isServerResponding)
       connectionStore.setState({isServerResponding});
-  }
-
-  /** Ends the session of `uid`, unless someone else has signed in since its request started. */
-  async function endRefusedSession(uid: string | undefined): Promise<void> {
-    if (uid && uid === getSessionUid()) await sessionService.signOut({wasRefused: true});
   }
 
   async function runOnce<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
@@ -51,20 +45,16 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
     }
   }
 
-  /** Runs a request that has a timeout of its own. After a refusal it refreshes the token and tries once more. */
+  /** Runs a request that has a timeout of its own. After an auth error it tries once more, if the session holds. */
   async function run<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
     const uid = getSessionUid();
     try {
       return await runOnce(sendRequest);
     } catch (error) {
-      if (!isAuthError(error) || !uid || uid !== getSessionUid()) throw error;
-    }
-    try {
-      await sessionService.refreshSession();
-      return await runOnce(sendRequest);
-    } catch (error) {
-      if (isAuthError(error)) await endRefusedSession(uid);
-      throw error;
+      if (!isAuthError(error) || !uid) throw error;
+      await sessionService.verifySession();
+      if (uid !== getSessionUid()) throw error;
+      return runOnce(sendRequest);
     }
   }
 
@@ -77,9 +67,7 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
     onValue: (value: Value) => void,
     onError: (error: AppError) => void,
   ) {
-    const uid = getSessionUid();
     let isActive = true;
-    let hasRefreshedToken = false;
     let failureCount = 0;
 
     let timer = setTimeout(() => {
@@ -95,7 +83,6 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
 
     function handleValue(value: Value): void {
       clearTimeout(timer);
-      hasRefreshedToken = false;
       failureCount = 0;
       // No other response counts: a callable or a count can be answered while the listeners are stalled.
       setServerResponding(true);
@@ -104,19 +91,11 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
 
     function handleError(error: AppError): void {
       if (!isActive) return;
-      if (isAuthError(error) && !hasRefreshedToken) {
-        hasRefreshedToken = true;
-        sessionService.refreshSession().then(resubscribe, handleError);
-        return;
-      }
       clearTimeout(timer);
-      if (isAuthError(error)) {
-        void endRefusedSession(uid);
-      } else {
-        hasRefreshedToken = false;
-        timer = setTimeout(resubscribe, Math.min(RESUBSCRIBE_DELAY_MS * 2 ** failureCount, MAX_RESUBSCRIBE_DELAY_MS));
-        failureCount++;
-      }
+      timer = setTimeout(resubscribe, Math.min(RESUBSCRIBE_DELAY_MS * 2 ** failureCount, MAX_RESUBSCRIBE_DELAY_MS));
+      failureCount++;
+      // When the check gets no answer, the next subscription's error repeats it.
+      if (isAuthError(error)) sessionService.verifySession().catch(() => undefined);
       onError(error);
     }
 

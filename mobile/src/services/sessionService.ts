@@ -1,10 +1,14 @@
+import {revokeEarlierSessionsCallable, verifySignInCodeCallable} from '@postnook/domain/auth/callables';
+import {hasErrorCode} from '@postnook/domain/shared/errors';
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import {withTimeout} from '@postnook/domain/shared/timeout';
 import {z} from 'zod';
 import {accountSchema, createAuthentication, type Account} from '@app/firebase/authentication';
-import type {Session, SessionStore} from '@app/store/sessionStore';
+import {callFunction} from '@app/firebase/callables';
+import type {Session, SessionStore, SignOutReason} from '@app/store/sessionStore';
 import {QUERY_CACHE_KEY} from './queryCache';
 import type {Services} from './services';
+import {fetchSessionStatus} from './sessionStatus';
 
 const SIGN_IN_TIMEOUT_MS = 15 * SECOND_MS;
 const ACCOUNT_KEY = 'account';
@@ -13,13 +17,20 @@ const FORMAT_VERSION = 1;
 const storedAccountSchema = z.object({version: z.literal(FORMAT_VERSION), account: accountSchema});
 
 export function createSessionService(services: Services, sessionStore: SessionStore) {
-  const {secureStorage, storage, cacheFiles, localAlerts, reportError} = services;
-  const authentication = createAuthentication(services.firebase.auth);
+  const {firebase, secureStorage, storage, cacheFiles, localAlerts, reportError} = services;
+  const authentication = createAuthentication(firebase.auth);
   let pendingSignInCount = 0;
+  let pendingVerification: Promise<void> | undefined;
+  /** Lasts until a code signs this phone in, so that a code whose response was lost can be entered again. */
+  let codeSignInId: string | undefined;
 
+  /** A signed-in user who authenticates again keeps their session's origin. */
   async function openSession(account: Account, origin: Session['origin']): Promise<void> {
     await secureStorage.setItem(ACCOUNT_KEY, JSON.stringify({version: FORMAT_VERSION, account}));
-    sessionStore.setState({session: {...account, origin}, wasRefused: false});
+    sessionStore.setState(({session}) => ({
+      session: {...account, origin: session?.origin ?? origin},
+      signOutReason: null,
+    }));
   }
 
   async function signOutUserWithoutSession(): Promise<void> {
@@ -40,8 +51,8 @@ export function createSessionService(services: Services, sessionStore: SessionSt
   }
 
   /** Ends the session and deletes everything cached for it. Queued captures stay. */
-  async function signOut({wasRefused = false} = {}): Promise<void> {
-    sessionStore.setState({session: null, wasRefused});
+  async function signOut(signOutReason: SignOutReason | null = null): Promise<void> {
+    sessionStore.setState({session: null, signOutReason});
     const results = await Promise.allSettled([
       secureStorage.removeItem(ACCOUNT_KEY),
       authentication.signOut(),
@@ -51,6 +62,28 @@ export function createSessionService(services: Services, sessionStore: SessionSt
     ]);
     for (const result of results) {
       if (result.status === 'rejected') reportError(result.reason);
+    }
+  }
+
+  async function signOutInactiveSession(): Promise<void> {
+    const {session} = sessionStore.getState();
+    if (!session) return;
+    const status = await withTimeout(fetchSessionStatus(firebase), SIGN_IN_TIMEOUT_MS);
+    // A sign-in that started in the meantime replaces the token that `status` describes.
+    const isSameSignIn = pendingSignInCount === 0 && session === sessionStore.getState().session;
+    if (status !== 'active' && isSameSignIn) await signOut(status);
+  }
+
+  /**
+   * A password change revokes this phone's sign-in too, so the session continues on a new one. That sign-in also shows
+   * whether an update whose response was lost took effect.
+   */
+  async function replacePassword(email: string, password: string): Promise<Account> {
+    const [update] = await Promise.allSettled([authentication.setPassword(password)]);
+    try {
+      return await authentication.signInWithPassword(email, password);
+    } catch (error) {
+      throw update.status === 'rejected' && hasErrorCode(error, 'wrong_credentials') ? update.reason : error;
     }
   }
 
@@ -72,7 +105,7 @@ export function createSessionService(services: Services, sessionStore: SessionSt
       const subscription = restoreSession().then(() =>
         authentication.watchUserId(uid => {
           const {session} = sessionStore.getState();
-          if (session && session.uid !== uid) void signOut({wasRefused: true});
+          if (session && session.uid !== uid && pendingSignInCount === 0) void signOut('revoked');
         }),
       );
       return () => void subscription.then(unsubscribe => unsubscribe());
@@ -81,7 +114,17 @@ export function createSessionService(services: Services, sessionStore: SessionSt
     signInWithPassword: (email: string, password: string) =>
       completeSignIn(authentication.signInWithPassword(email, password), 'password'),
 
-    signInWithToken: (customToken: string) => completeSignIn(authentication.signInWithToken(customToken), 'code'),
+    async signInWithCode(email: string, code: string): Promise<void> {
+      codeSignInId ??= services.createId();
+      const request = {email, code, signInId: codeSignInId};
+      const {customToken} = await callFunction(firebase.functions, verifySignInCodeCallable, request);
+      await completeSignIn(authentication.signInWithToken(customToken), 'code');
+      codeSignInId = undefined;
+    },
+
+    /** Signs out unless the server still accepts the session. Concurrent calls share one request. */
+    verifySession: () =>
+      (pendingVerification ??= signOutInactiveSession().finally(() => (pendingVerification = undefined))),
 
     /** Makes a reload after a crash count as a launch, so that it cannot bypass the biometric lock. */
     markSessionRestored(): void {
@@ -95,7 +138,12 @@ export function createSessionService(services: Services, sessionStore: SessionSt
       if (session?.uid === account.uid && session.orgId !== account.orgId) await openSession(account, session.origin);
     },
 
-    setPassword: (password: string) => withTimeout(authentication.setPassword(password), SIGN_IN_TIMEOUT_MS),
+    /** Saves `password` and signs the account's other phones out. It is safe to repeat after a failure. */
+    async setPassword(email: string, password: string): Promise<void> {
+      await completeSignIn(replacePassword(email, password), 'password');
+      await callFunction(firebase.functions, revokeEarlierSessionsCallable, {});
+    },
+
     signOut,
   };
 }

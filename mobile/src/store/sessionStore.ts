@@ -1,3 +1,4 @@
+import type {SessionStatus} from '@postnook/domain/auth/sessionStatus';
 import {createStore} from 'zustand/vanilla';
 import type {Account} from '@app/firebase/authentication';
 
@@ -6,15 +7,17 @@ export interface Session extends Account {
   origin: 'restored' | 'password' | 'code';
 }
 
+export type SignOutReason = Exclude<SessionStatus, 'active'>;
+
 interface SessionState {
   isLoaded: boolean;
   session: Session | null;
-  /** True when the server ended the last session, so that the sign-in screen can say why. */
-  wasRefused: boolean;
+  /** Set when the server ended the last session, so that the sign-in screen can say why. */
+  signOutReason: SignOutReason | null;
 }
 
 export function createSessionStore() {
-  return createStore<SessionState>(() => ({isLoaded: false, session: null, wasRefused: false}));
+  return createStore<SessionState>(() => ({isLoaded: false, session: null, signOutReason: null}));
 }
 
 export type SessionStore = ReturnType<typeof createSessionStore>;

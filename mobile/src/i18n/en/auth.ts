@@ -15,7 +15,11 @@ export const auth = {
     failed: 'Could not sign in',
     sendFailed: 'The code was not sent',
     signedOut: 'You were signed out',
-    signedOutMessage: 'Your access has changed. If your password no longer works, sign in with an e-mailed code.',
+    signedOutMessage: {
+      deactivated: 'Your account was deactivated. An admin of your mailroom can reactivate it.',
+      revoked: 'Your password or access has changed. If your password no longer works, sign in with an e-mailed code.',
+      no_organisation: 'Your account is no longer part of a mailroom. Ask its admin to invite you.',
+    },
   },
   code: {
     title: 'Check your e-mail',

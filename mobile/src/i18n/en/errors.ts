@@ -5,7 +5,7 @@ export const errors = {
   timeout: 'The server is taking too long to answer. Try again.',
   unknown: 'That did not work. Check your connection and try again.',
   unauthenticated: 'Your session has ended. Sign in again.',
-  permission_denied: 'Your account no longer has access. Ask your admin.',
+  permission_denied: 'Your account no longer has access to this. Ask your admin.',
   invalid_request: 'Something is not filled in correctly ({{problem}}).',
   not_found: 'This no longer exists.',
   rate_limited: 'Too many tries. Try again in {{count}} min.',

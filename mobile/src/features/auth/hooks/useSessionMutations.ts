@@ -1,7 +1,6 @@
-import {requestSignInCodeCallable, verifySignInCodeCallable} from '@postnook/domain/auth/callables';
+import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import type {PasswordSignIn} from '@postnook/domain/auth/credentials';
 import {useMutation} from '@tanstack/react-query';
-import {useRef} from 'react';
 import {useRuntime} from '@app/hooks/contexts';
 
 export function usePasswordSignInMutation() {
@@ -20,25 +19,12 @@ export function useCodeRequestMutation() {
 
 export function useCodeSignInMutation(email: string) {
   const {backend, sessionService} = useRuntime();
-  // Verifying spends the code, so a retry after a failed token exchange reuses the token.
-  const customTokenRef = useRef<string | null>(null);
-  return useMutation({
-    async mutationFn(code: string) {
-      customTokenRef.current ??= (await backend.call(verifySignInCodeCallable, {email, code})).customToken;
-      await sessionService.signInWithToken(customTokenRef.current);
-    },
-  });
+  return useMutation({mutationFn: (code: string) => backend.run(() => sessionService.signInWithCode(email, code))});
 }
 
 export function useSetPasswordMutation(email: string) {
   const {sessionService} = useRuntime();
-  return useMutation({
-    async mutationFn(password: string) {
-      await sessionService.setPassword(password);
-      // A password change revokes the sign-ins made before it, so the session continues on a new one.
-      await sessionService.signInWithPassword(email, password);
-    },
-  });
+  return useMutation({mutationFn: (password: string) => sessionService.setPassword(email, password)});
 }
 
 /** Resolves to whether the account now has an organisation. */

@@ -13,7 +13,7 @@ import {PasswordSignInForm} from '../components/PasswordSignInForm';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
-  const {wasRefused} = useSession();
+  const {signOutReason} = useSession();
   const [method, setMethod] = useState<'password' | 'code'>('password');
   const [email, setEmail] = useState('');
 
@@ -31,12 +31,12 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         />
       }
     >
-      {wasRefused && (
+      {signOutReason && (
         <Notice
           tone="warning"
           icon={LogOut}
           title={t('auth.signIn.signedOut')}
-          message={t('auth.signIn.signedOutMessage')}
+          message={t(`auth.signIn.signedOutMessage.${signOutReason}`)}
         />
       )}
       <SegmentedControl

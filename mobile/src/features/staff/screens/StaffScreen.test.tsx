@@ -1,6 +1,9 @@
-import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {createMailroom, fillIn, launchApp, prepareDevice, press} from '@postnook/dev/app/testing/launchApp';
 import {createUniqueEmail} from '@postnook/dev/testing/accounts';
+import {TEST_PASSWORD} from '@postnook/dev/testing/password';
+import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import {screen} from '@testing-library/react-native';
+import {createRuntime} from '@app/services/runtime';
 
 async function openStaffScreen(mailroom) {
   await launchApp(mailroom, mailroom.admin);
@@ -59,6 +62,19 @@ test('the last admin is told why they cannot step down', async () => {
   await press('Change role');
 
   expect(await screen.findByText(/needs at least one active admin/)).toBeOnTheScreen();
+});
+
+test('an admin whose request fails for their former role stays signed in', async () => {
+  const mailroom = await createMailroom();
+  const {services} = await prepareDevice(mailroom, mailroom.admin);
+  const {backend, sessionStore, sessionService} = createRuntime(services);
+  await sessionService.signInWithPassword(mailroom.admin.email, TEST_PASSWORD);
+  await mailroom.setDocument(`staffUsers/${mailroom.admin.id}`, {role: 'staff'});
+
+  const request = backend.call(updateStaffCallable, {staffId: mailroom.staff.id, active: false});
+
+  await expect(request).rejects.toMatchObject({code: 'permission_denied'});
+  expect(sessionStore.getState().session).toMatchObject({uid: mailroom.admin.id});
 });
 
 test('an admin who steps down stays signed in as staff', async () => {
