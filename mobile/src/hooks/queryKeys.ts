@@ -55,6 +55,7 @@ export const queryKeys = {
     results: ['search'] as const,
     result: (query: SearchQuery, isRosterLoaded: boolean) => ['search', query, isRosterLoaded] as const,
   },
+  sessionStatus: (uid: string | undefined) => ['sessionStatus', uid] as const,
   staff: {
     currentUser: ['staffUser'] as const,
     detail: (staffId: string) => ['staffUser', staffId] as const,

@@ -4,12 +4,12 @@ import {useShallow} from 'zustand/react/shallow';
 import type {Capture} from '@app/store/captureQueueStore';
 import {ScopeContext, useMembership, useRuntime} from './contexts';
 
-/** The queued captures of the signed-in organisation, oldest first. */
+/** The queued captures of the signed-in organisation, oldest first. Without one, those of every organisation. */
 export function useCaptures(): Capture[] {
   const orgId = useContext(ScopeContext)?.orgId;
   return useStore(
     useRuntime().captureQueue.store,
-    useShallow(({captures}) => captures.filter(capture => capture.orgId === orgId && !capture.isDiscarded)),
+    useShallow(({captures}) => captures.filter(capture => (!orgId || capture.orgId === orgId) && !capture.isDiscarded)),
   );
 }
 

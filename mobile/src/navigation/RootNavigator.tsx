@@ -1,7 +1,7 @@
 import {LocalAlertListener} from '@app/features/alerts/components/LocalAlertListener';
 import {alertsScreens} from '@app/features/alerts/routes';
 import {PasswordGate} from '@app/features/auth/components/PasswordGate';
-import {noOrganisationScreens, signedOutScreens} from '@app/features/auth/routes';
+import {noOrganisationScreens, passwordScreens, signedOutScreens} from '@app/features/auth/routes';
 import {BiometricGate} from '@app/features/biometrics/components/BiometricGate';
 import {BiometricOfferGate} from '@app/features/biometrics/components/BiometricOfferGate';
 import {intakeScreens} from '@app/features/intake/routes';
@@ -27,6 +27,7 @@ const MEMBER_SCREENS: ScreenMap = {
   ...intakeScreens,
   ...outboundScreens,
   ...packagesScreens,
+  ...passwordScreens,
   ...pickupScreens,
   ...searchScreens,
   ...settingsScreens,

@@ -5,6 +5,7 @@ export const settings = {
   invalidFields: 'Check the highlighted fields',
   recipients: {title: 'Recipients', subtitle: 'Add, edit and import people'},
   staff: {title: 'Staff', subtitle: 'Invitations and roles'},
+  password: {title: 'Password', subtitle: 'Set or change it'},
   support: {title: 'Support', subtitle: 'Help articles and contact'},
   profile: {
     edit: 'Edit your name, {{name}}',
@@ -19,7 +20,10 @@ export const settings = {
     waitingTitle_one: '{{count}} photo has not been uploaded',
     waitingTitle_other: '{{count}} photos have not been uploaded',
     waitingMessage:
-      'Waiting photos stay on this phone, but nobody is notified until they upload. That needs someone from this mailroom to be signed in here.',
+      'Waiting photos stay on this phone, but nobody is notified until they upload. That needs someone from the same mailroom to be signed in here.',
+    offlineTitle: 'Sign out while offline?',
+    offlineMessage:
+      'Signing in needs a connection. Until it returns, nobody can scan or look anything up on this phone.',
     confirmAnyway: 'Sign out anyway',
     stay: 'Stay signed in',
   },

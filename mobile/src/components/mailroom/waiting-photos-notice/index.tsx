@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '@app/components/primitives/notice';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
 
-/** Warns, beside a way to sign out, of the photos that have not been uploaded. */
+/** Warns, where the session has ended or is about to, of the photos that have not been uploaded. */
 export function WaitingPhotosNotice() {
   const {t} = useTranslation();
   const count = useCaptures().length;

@@ -7,6 +7,7 @@ import {FormTextField} from '@app/components/primitives/form-text-field';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {EMAIL_INPUT_PROPS} from '../emailInputProps';
 import {useCodeRequestMutation} from '../hooks/useSessionMutations';
+import type {AuthRoutes} from '../routes';
 import {FailureNotice} from './FailureNotice';
 
 const formSchema = requestSignInCodeCallable.request.pick({email: true});
@@ -14,14 +15,16 @@ const formSchema = requestSignInCodeCallable.request.pick({email: true});
 interface CodeRequestFormProps {
   initialEmail: string;
   onEmailChange: (email: string) => void;
-  onSent: (email: string) => void;
+  onEnterCode: (parameters: AuthRoutes['SignInCode']) => void;
 }
 
-export function CodeRequestForm({initialEmail, onEmailChange, onSent}: CodeRequestFormProps) {
+export function CodeRequestForm({initialEmail, onEmailChange, onEnterCode}: CodeRequestFormProps) {
   const {t} = useTranslation();
   const {mutate: requestCode, isPending, error} = useCodeRequestMutation();
   const {control, handleSubmit} = useForm({resolver: zodResolver(formSchema), defaultValues: {email: initialEmail}});
-  const submit = handleSubmit(({email}) => requestCode(email, {onSuccess: () => onSent(email)}));
+  const submit = handleSubmit(({email}) =>
+    requestCode(email, {onSuccess: () => onEnterCode({email, wasJustSent: true})}),
+  );
 
   return (
     <>
@@ -39,6 +42,12 @@ export function CodeRequestForm({initialEmail, onEmailChange, onSent}: CodeReque
       />
       {error && <FailureNotice title={t('auth.signIn.sendFailed')} message={getErrorMessage(error)} />}
       <AppButton label={t(error ? 'common.retry' : 'auth.signIn.sendCode')} onPress={submit} isLoading={isPending} />
+      <AppButton
+        label={t('auth.signIn.haveCode')}
+        variant="link"
+        size="compact"
+        onPress={handleSubmit(({email}) => onEnterCode({email, wasJustSent: false}))}
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ import {FormTextField} from '@app/components/primitives/form-text-field';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {EMAIL_INPUT_PROPS} from '../emailInputProps';
 import {usePasswordSignInMutation} from '../hooks/useSessionMutations';
+import {PASSWORD_INPUT_PROPS} from '../passwordInputProps';
 import {FailureNotice} from './FailureNotice';
 
 interface PasswordSignInFormProps {
@@ -48,12 +49,10 @@ export function PasswordSignInForm({initialEmail, onEmailChange}: PasswordSignIn
         }}
       />
       <FormTextField
+        {...PASSWORD_INPUT_PROPS}
         control={control}
         name="password"
         label={t('auth.signIn.password')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoCorrect={false}
         autoComplete="current-password"
         enterKeyHint="go"
         error={isWrongPassword ? getErrorMessage(error) : undefined}

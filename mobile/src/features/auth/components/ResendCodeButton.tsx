@@ -12,11 +12,17 @@ import {useCodeRequestMutation} from '../hooks/useSessionMutations';
 /** Gives the e-mail time to arrive, because a new code cancels the one in it. */
 const RESEND_DELAY_SECONDS = 30;
 
-export function ResendCodeButton({email, onSent}: {email: string; onSent: () => void}) {
+interface ResendCodeButtonProps {
+  email: string;
+  wasJustSent: boolean;
+  onSent: () => void;
+}
+
+export function ResendCodeButton({email, wasJustSent, onSent}: ResendCodeButtonProps) {
   const {t} = useTranslation();
   const {mutate: requestCode, isPending} = useCodeRequestMutation();
   const now = useNow(SECOND_MS);
-  const [sentAt, setSentAt] = useState(now);
+  const [sentAt, setSentAt] = useState(wasJustSent ? now : 0);
   const remainingSeconds = RESEND_DELAY_SECONDS - Math.max(0, Math.round((now - sentAt) / SECOND_MS));
 
   function handleSuccess() {

@@ -1,7 +1,10 @@
-import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
+import {getSessionStatusCallable, requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import type {PasswordSignIn} from '@postnook/domain/auth/credentials';
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useRuntime} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
+import {useCallableQuery} from '@app/hooks/useServerQuery';
 
 export function usePasswordSignInMutation() {
   const {sessionService} = useRuntime();
@@ -12,8 +15,10 @@ export function usePasswordSignInMutation() {
 
 export function useCodeRequestMutation() {
   const {backend, services} = useRuntime();
+  const [emailId, setEmailId] = useState(services.createId);
   return useMutation({
-    mutationFn: (email: string) => backend.call(requestSignInCodeCallable, {emailId: services.createId(), email}),
+    mutationFn: (email: string) => backend.call(requestSignInCodeCallable, {emailId, email}),
+    onSuccess: () => setEmailId(services.createId()),
   });
 }
 
@@ -25,6 +30,10 @@ export function useCodeSignInMutation(email: string) {
 export function useSetPasswordMutation(email: string) {
   const {sessionService} = useRuntime();
   return useMutation({mutationFn: (password: string) => sessionService.setPassword(email, password)});
+}
+
+export function useSessionStatusQuery(uid: string | undefined) {
+  return useCallableQuery(queryKeys.sessionStatus(uid), getSessionStatusCallable, {}, {gcTime: 0});
 }
 
 /** Resolves to whether the account now has an organisation. */

@@ -1,10 +1,15 @@
 import {fillInCredentials} from '@postnook/dev/app/testing/fillInCredentials';
-import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {createMailroom, fillIn, launchApp, prepareDevice, press, startApp} from '@postnook/dev/app/testing/launchApp';
+import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
 import {getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {screen, waitFor} from '@testing-library/react-native';
+import {openURL} from 'expo-linking';
 import {beforeAuthStateChanged} from 'firebase/auth';
 import {AccessibilityInfo} from 'react-native';
+import {createCaptureQueueStore} from '@app/store/captureQueueStore';
+
+jest.mock('expo-linking', () => ({openURL: jest.fn(async () => true)}));
 
 const HOME_TAB = ['tab', {name: 'Home'}];
 const realSetTimeout = globalThis.setTimeout;
@@ -119,4 +124,72 @@ test('a code pasted with its space is accepted after a wrong one', async () => {
   await fillIn('6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
 
   expect(await screen.findByText('Choose a password')).toBeOnTheScreen();
+});
+
+test('a code that was received before a restart signs in without a new request', async () => {
+  const mailroom = await launchSignedOut();
+  const code = await requestCode(mailroom, mailroom.staff.email);
+  startApp(mailroom.device);
+
+  await press('E-mail me a code', 'tab');
+  await fillIn('Work e-mail', mailroom.staff.email);
+  await press('I already have a code');
+  await fillIn('6-digit code', code);
+
+  expect(await screen.findByText('Choose a password')).toBeOnTheScreen();
+});
+
+test('a code whose response was lost works at the retry', async () => {
+  const mailroom = await launchSignedOut();
+  const code = await requestCode(mailroom, mailroom.staff.email);
+  loseNextResponse('verifySignInCode');
+  await fillIn('6-digit code', code);
+
+  await press('Retry');
+
+  expect(await screen.findByText('Choose a password')).toBeOnTheScreen();
+});
+
+test('retrying a code request whose response was lost sends no second e-mail', async () => {
+  const mailroom = await launchSignedOut();
+  await press('E-mail me a code', 'tab');
+  await fillIn('Work e-mail', mailroom.staff.email);
+  loseNextResponse('requestSignInCode');
+  await press('Send code');
+
+  await press('Retry');
+
+  await screen.findByText('Check your e-mail');
+  expect(await mailroom.getEmails()).toHaveLength(1);
+});
+
+test('a deactivated member is told so, and of their waiting photos', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.callAs(mailroom.admin.id, 'updateStaff', {staffId: mailroom.staff.id, active: false});
+  const device = await prepareDevice(mailroom, mailroom.staff);
+  await createCaptureQueueStore(device.services.storage).addCapture({
+    id: 'waiting-photo',
+    orgId: mailroom.orgId,
+    direction: 'inbound',
+    batchId: null,
+    location: null,
+    takenBy: mailroom.staff.id,
+    takenAt: 0,
+    hasStarted: false,
+    isDiscarded: false,
+    refusalCode: null,
+  });
+
+  startApp(device);
+
+  await screen.findByText('Your account is deactivated');
+  expect(screen.getByText('1 photo has not been uploaded')).toBeOnTheScreen();
+});
+
+test('the privacy policy opens at its configured address', async () => {
+  await launchSignedOut();
+
+  await press('Privacy policy');
+
+  expect(openURL).toHaveBeenCalledWith('https://provider.example/privacy');
 });

@@ -1,10 +1,12 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {WaitingPhotosNotice} from '@app/components/mailroom/waiting-photos-notice';
 import {AppButton} from '@app/components/primitives/app-button';
+import {Row} from '@app/components/primitives/layout';
 import {Notice} from '@app/components/primitives/notice';
 import {SegmentedControl} from '@app/components/primitives/segmented-control';
+import {useOpenPrivacyPolicy} from '@app/hooks/useOpenPrivacyPolicy';
 import {useSession} from '@app/hooks/useSession';
 import type {ScreenProps} from '@app/navigation/routes';
 import {AuthPage} from '../components/AuthPage';
@@ -14,6 +16,7 @@ import {PasswordSignInForm} from '../components/PasswordSignInForm';
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const {signOutReason} = useSession();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [method, setMethod] = useState<'password' | 'code'>('password');
   const [email, setEmail] = useState('');
 
@@ -22,13 +25,15 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
       title={t('common.appName')}
       subtitle={t('auth.signIn.subtitle')}
       footer={
-        <AppButton
-          label={t('auth.contactSupport')}
-          icon={LifeBuoy}
-          variant="link"
-          size="compact"
-          onPress={() => navigation.navigate('Support')}
-        />
+        <Row justify="center" wrap>
+          <AppButton
+            label={t('auth.contactSupport')}
+            variant="link"
+            size="compact"
+            onPress={() => navigation.navigate('Support')}
+          />
+          <AppButton label={t('auth.privacyPolicy')} variant="link" size="compact" onPress={openPrivacyPolicy} />
+        </Row>
       }
     >
       {signOutReason && (
@@ -61,9 +66,10 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         <CodeRequestForm
           initialEmail={email}
           onEmailChange={setEmail}
-          onSent={address => navigation.navigate('SignInCode', {email: address})}
+          onEnterCode={parameters => navigation.navigate('SignInCode', parameters)}
         />
       )}
+      <WaitingPhotosNotice />
     </AuthPage>
   );
 }

@@ -103,6 +103,27 @@ test('the lock screen warns of waiting photos', async () => {
   expect(await screen.findByText('1 photo has not been uploaded')).toBeOnTheScreen();
 });
 
+test('the lock screen names the signed-in user', async () => {
+  const {device} = await launchWithToggleOn();
+
+  startApp(device);
+
+  await screen.findByText('Postnook is locked');
+  expect(screen.getByText('Jo Marsh')).toBeOnTheScreen();
+});
+
+test('offline, signing in another way warns before it signs out', async () => {
+  const {device} = await launchWithToggleOn();
+  startApp(device);
+  await screen.findByText('Postnook is locked');
+  await act(() => device.setOnline(false));
+
+  await press('Sign in another way');
+
+  expect(await screen.findByText('Sign out while offline?')).toBeOnTheScreen();
+  expect(await device.services.secureStorage.getItem('account')).not.toBeNull();
+});
+
 test('accepting the offer after the first sign-in locks the next launch', async () => {
   const {mailroom, device, biometrics} = await launchWithSensor({isSignedIn: false});
   await signIn(mailroom.staff);

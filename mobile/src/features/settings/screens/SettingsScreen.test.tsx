@@ -1,6 +1,9 @@
 import {createMailroom, fillIn, launchApp, prepareDevice, press, startApp} from '@postnook/dev/app/testing/launchApp';
 import {screen, waitFor} from '@testing-library/react-native';
+import {openURL} from 'expo-linking';
 import {createCaptureQueueStore} from '@app/store/captureQueueStore';
+
+jest.mock('expo-linking', () => ({openURL: jest.fn()}));
 
 async function openSettings() {
   const mailroom = await createMailroom();
@@ -62,4 +65,13 @@ test('signing out with a waiting photo needs a confirmation that names it', asyn
   await press('Sign out anyway');
 
   await waitFor(() => expect(device.services.firebase.auth.currentUser).toBeNull());
+});
+
+test("the privacy policy's address is shown when no browser opens it", async () => {
+  openURL.mockRejectedValue(new Error('No activity handles the URL'));
+  await openSettings();
+
+  await press('Privacy policy');
+
+  expect(await screen.findByText('https://provider.example/privacy')).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Palette from 'lucide-react-native/icons/palette';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -13,6 +15,7 @@ import {Screen} from '@app/components/mailroom/screen';
 import {BiometricSettingRow} from '@app/features/biometrics/components/BiometricSettingRow';
 import {useBiometricLock} from '@app/features/biometrics/hooks/useBiometricLock';
 import {useMembership, useServices} from '@app/hooks/contexts';
+import {useOpenPrivacyPolicy} from '@app/hooks/useOpenPrivacyPolicy';
 import {AppearanceRow} from '../components/AppearanceRow';
 import {ProfileCard} from '../components/ProfileCard';
 import {SignOutRow} from '../components/SignOutRow';
@@ -30,6 +33,7 @@ export function SettingsScreen() {
   const {isAdmin} = useMembership();
   const biometricKind = useBiometricLock().kind;
   const {version} = useServices();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
 
   return (
     <Screen title={t('settings.title')}>
@@ -51,10 +55,23 @@ export function SettingsScreen() {
         <AppearanceRow />
         {biometricKind && <BiometricSettingRow />}
         <ListRow
+          title={t('settings.password.title')}
+          subtitle={t('settings.password.subtitle')}
+          leading={<IconTile icon={KeyRound} tone="accent" />}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </ListCard>
+      <ListCard>
+        <ListRow
           title={t('settings.support.title')}
           subtitle={t('settings.support.subtitle')}
           leading={<IconTile icon={LifeBuoy} tone="info" />}
           onPress={() => navigation.navigate('Support')}
+        />
+        <ListRow
+          title={t('auth.privacyPolicy')}
+          leading={<IconTile icon={ShieldCheck} tone="neutral" />}
+          onPress={openPrivacyPolicy}
         />
       </ListCard>
       <ListCard>
