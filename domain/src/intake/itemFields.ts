@@ -1,5 +1,6 @@
 import type {Item} from '../items/item';
 import {labelFieldNameSchema, type LabelFields} from '../labels/labelFields';
+import {truncateText} from '../text/truncate';
 import {MAX_LABEL_FIELD_LENGTHS, itemDetailsSchema, type ItemDetails} from './callables';
 
 /** Returns the fields that a reading of the label sets. It fills only those that staff have left empty. */
@@ -12,7 +13,7 @@ export function getReadFields(item: Item, labelFields: LabelFields): Partial<Ite
   for (const name of labelFieldNameSchema.options) {
     const field = labelFields[name];
     if (!field || item[name] !== null) continue;
-    fields[name] = field.value.slice(0, MAX_LABEL_FIELD_LENGTHS[name]);
+    fields[name] = truncateText(field.value, MAX_LABEL_FIELD_LENGTHS[name]);
     fieldConfidence[name] = field.confidence;
   }
   return fields;

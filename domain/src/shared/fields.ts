@@ -20,8 +20,17 @@ export const emailSchema = z
   .max(254, 'Use 254 characters or fewer')
   .pipe(z.email('Enter a valid e-mail address'));
 
+/** A lone surrogate, which UTF-8 cannot encode, or a control character other than a tab or line break. */
+const INVALID_CHARACTER_PATTERN = /\p{Cs}|(?![\t\n\r])\p{Cc}/u;
+
+/** A field no longer than a name is one line, since it can appear in an e-mail header. Longer ones may have several. */
 function createTextSchema(maxLength: number) {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${maxLength} characters or fewer`)
+    .refine(text => !INVALID_CHARACTER_PATTERN.test(text), 'This has a hidden or broken character. Type it again.')
+    .refine(text => maxLength > MAX_NAME_LENGTH || !/[\t\n\r]/.test(text), 'Use a single line of text');
 }
 
 export function createRequiredTextSchema(maxLength: number, emptyMessage = 'Fill this in') {

@@ -1,5 +1,6 @@
 import {normalizeBusinessName} from '@postnook/domain/matching/businessName';
 import {reorderSurnameFirst} from '@postnook/domain/matching/personName';
+import {truncateText} from '@postnook/domain/text/truncate';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/a|null|\\N)$/i;
 
@@ -8,15 +9,14 @@ const MAX_CELL_LENGTH = 1000;
 
 /** Returns a cell as one line of plain text, and an empty string for a placeholder such as "N/A". */
 export function cleanCell(cell: string): string {
-  const text = cell
+  const line = cell
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/[‘’]/g, "'")
-    .trim()
-    .slice(0, MAX_CELL_LENGTH)
-    // Spreadsheets keep "012" as text by writing ="012" or '012.
-    .replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
+    .trim();
+  // Spreadsheets keep "012" as text by writing ="012" or '012.
+  const text = truncateText(line, MAX_CELL_LENGTH).replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
   return PLACEHOLDER_PATTERN.test(text) ? '' : text;
 }
 

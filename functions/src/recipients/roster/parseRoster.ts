@@ -5,6 +5,7 @@ import {
   type RosterRow,
 } from '@postnook/domain/recipients/roster';
 import {splitWords} from '@postnook/domain/text/normalize';
+import {truncateText} from '@postnook/domain/text/truncate';
 import {detectMapping} from './detectMapping';
 import {parseRow} from './parseRow';
 import {readTable, type Table} from './readTable';
@@ -16,8 +17,8 @@ function describeColumns({headers, rows}: Table): ParsedRoster['columns'] {
   const topRows = rows.slice(0, EXAMPLE_SEARCH_ROW_COUNT);
   const columnCount = headers.length || Math.max(...topRows.map(row => row.cells.length));
   return Array.from({length: columnCount}, (_, index) => ({
-    header: (headers[index] ?? '').slice(0, MAX_COLUMN_TEXT_LENGTH),
-    example: (topRows.find(row => row.cells[index])?.cells[index] ?? '').slice(0, MAX_COLUMN_TEXT_LENGTH),
+    header: truncateText(headers[index] ?? '', MAX_COLUMN_TEXT_LENGTH),
+    example: truncateText(topRows.find(row => row.cells[index])?.cells[index] ?? '', MAX_COLUMN_TEXT_LENGTH),
   }));
 }
 

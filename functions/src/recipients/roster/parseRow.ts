@@ -1,17 +1,20 @@
 import {recipientDetailsSchema} from '@postnook/domain/recipients/recipientFields';
 import type {ColumnMapping, RosterField, RosterRow, SkippedRow} from '@postnook/domain/recipients/roster';
 import {MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH, emailSchema} from '@postnook/domain/shared/fields';
+import {truncateText} from '@postnook/domain/text/truncate';
+import type {z} from 'zod';
 import {formatFullName, getFirstEmail} from './cells';
 import type {TableRow} from './readTable';
 
 const MAX_QUOTED_LENGTH = 60;
 
-function describeInvalidField(field: PropertyKey | undefined, name: string, email: string): string {
-  switch (field) {
+function describeIssue(issue: z.core.$ZodIssue | undefined, name: string, email: string): string {
+  if (issue?.code === 'custom') return 'The row has a broken character';
+  switch (issue?.path[0]) {
     case 'name':
       return name ? `The name is longer than ${MAX_NAME_LENGTH} characters` : 'No name';
     case 'email':
-      return email ? `“${email.slice(0, MAX_QUOTED_LENGTH)}” is not an e-mail address` : 'No e-mail address';
+      return email ? `“${truncateText(email, MAX_QUOTED_LENGTH)}” is not an e-mail address` : 'No e-mail address';
     case 'unit':
       return `The unit is longer than ${MAX_SHORT_TEXT_LENGTH} characters`;
     default:
@@ -40,5 +43,5 @@ export function parseRow(
     businessName: getCell('businessName'),
   });
   if (result.success) return {rowNumber, ...result.data};
-  return skipRow(describeInvalidField(result.error.issues[0]?.path[0], name, email));
+  return skipRow(describeIssue(result.error.issues[0], name, email));
 }

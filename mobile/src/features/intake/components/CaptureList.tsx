@@ -31,7 +31,7 @@ const BADGES = {
 
 /** "Susan K." */
 function formatShortName(name: string): string {
-  const surnameInitial = getInitials(name).slice(1);
+  const [, surnameInitial] = [...getInitials(name)];
   return surnameInitial ? `${getFirstName(name)} ${surnameInitial}.` : name;
 }
 
