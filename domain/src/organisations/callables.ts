@@ -5,10 +5,11 @@ import {createBase64Schema, idSchema} from '../shared/fields';
 import {brandingSchema} from './branding';
 import {mailroomSettingsSchema} from './mailroomSettings';
 
+/** An absent field keeps its value. */
 export const updateBrandingCallable = defineCallable({
   name: 'updateBranding',
   access: 'admin',
-  request: brandingSchema,
+  request: brandingSchema.partial(),
   response: emptyResponseSchema,
 });
 
@@ -30,9 +31,10 @@ export const sendBrandingTestCallable = defineCallable({
   timeoutMs: 60_000,
 });
 
+/** An absent field keeps its value. */
 export const updateMailroomSettingsCallable = defineCallable({
   name: 'updateMailroomSettings',
   access: 'admin',
-  request: mailroomSettingsSchema,
+  request: mailroomSettingsSchema.partial(),
   response: emptyResponseSchema,
 });

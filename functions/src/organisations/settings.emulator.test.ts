@@ -38,6 +38,19 @@ test('saves the mailroom settings', async () => {
   expect(await listDocuments('organisations')).toMatchObject([SETTINGS]);
 });
 
+test.each([
+  ['updateBranding', updateBranding, {senderName: 'Front Desk'}],
+  ['updateBranding', updateBranding, {}],
+  ['updateMailroomSettings', updateMailroomSettings, {staleDays: 3}],
+  ['updateMailroomSettings', updateMailroomSettings, {}],
+])('%s changes only the fields of its request (case %#)', async (_name, handler, fields) => {
+  const {admin, organisation, call, listDocuments} = await createTestMailroom({shelves: ['A1']});
+
+  await call(handler, fields, admin);
+
+  expect(await listDocuments('organisations')).toEqual([{...organisation, ...fields}]);
+});
+
 test('stores shelves that differ only in case once', async () => {
   const {admin, call, listDocuments} = await createTestMailroom();
 

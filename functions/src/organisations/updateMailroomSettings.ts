@@ -4,7 +4,7 @@ import {defineHandler} from '../shared/handler';
 export const updateMailroomSettings = defineHandler(
   updateMailroomSettingsCallable,
   async ({database}, {orgId}, settings) => {
-    await database.organisations.doc(orgId).update(settings);
+    if (Object.keys(settings).length > 0) await database.organisations.doc(orgId).update(settings);
     return {};
   },
 );

@@ -63,6 +63,21 @@ test('offers to add a recipient when a search finds nobody', async () => {
   expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
 });
 
+test("an edit keeps another admin's corrected e-mail address", async () => {
+  const mailroom = await createMailroom();
+  const {id: recipientId} = await mailroom.addRecipient({email: 'typo@example.com'});
+  await openRecipients(mailroom);
+  await press(/^Ana Ruiz/);
+  await press('Edit recipient');
+  await fillIn('Unit (optional)', '9D');
+  await mailroom.callAs(mailroom.admin.id, 'updateRecipient', {recipientId, fields: {email: 'ana@example.com'}});
+
+  await press('Save');
+
+  await screen.findByText('Saved');
+  expect(await mailroom.listDocuments('recipients')).toMatchObject([{email: 'ana@example.com', unit: '9D'}]);
+});
+
 test('shows an edit on the recipient', async () => {
   const mailroom = await createMailroom();
   await mailroom.addRecipient({unit: '4B'});

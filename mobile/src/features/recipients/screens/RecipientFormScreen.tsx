@@ -10,6 +10,7 @@ import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-gu
 import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
 import {useRecipient, useRoster} from '@app/hooks/useRoster';
 import type {ScreenProps} from '@app/navigation/routes';
+import {KEEP_USER_EDITS} from '@app/utils/forms';
 import {showErrorToast} from '@app/utils/toast';
 import {useSaveRecipientMutation} from '../hooks/useSaveRecipientMutation';
 import {showSavedToast} from '../showSavedToast';
@@ -21,7 +22,8 @@ export function RecipientFormScreen({route}: ScreenProps<'RecipientForm'>) {
   const saveMutation = useSaveRecipientMutation(recipient);
   const {control, formState, handleSubmit, setError} = useForm({
     resolver: zodResolver(recipientDetailsSchema),
-    defaultValues: {
+    resetOptions: KEEP_USER_EDITS,
+    values: {
       name: recipient?.name ?? route.params.name ?? '',
       email: recipient?.email ?? '',
       unit: recipient?.unit ?? route.params.unit ?? '',

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
 import {Chip} from '@app/components/primitives/chip';
@@ -11,9 +10,15 @@ import {Section} from '@app/components/primitives/section';
 import {space} from '@app/theme/tokens';
 import type {MailroomFormControl} from '../hooks/useMailroomForm';
 
-export function ShelvesSection({control, onAdd}: {control: MailroomFormControl; onAdd: () => void}) {
+interface ShelvesSectionProps {
+  control: MailroomFormControl;
+  shelves: string[];
+  onChange: (shelves: string[]) => void;
+  onAdd: () => void;
+}
+
+export function ShelvesSection({control, shelves, onChange, onAdd}: ShelvesSectionProps) {
   const {t} = useTranslation();
-  const {value: shelves, onChange} = useController({control, name: 'shelves'}).field;
 
   return (
     <Section title={t('settings.mailroom.shelves')}>

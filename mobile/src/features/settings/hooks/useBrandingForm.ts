@@ -6,6 +6,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useMembership, useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {KEEP_USER_EDITS, pickChangedFields} from '@app/utils/forms';
 import {showErrorToast, showToast} from '@app/utils/toast';
 
 export function useBrandingForm() {
@@ -15,7 +16,8 @@ export function useBrandingForm() {
   const {brandColor, senderName, replyToEmail, templateText} = organisation;
   const {control, formState, handleSubmit, reset, getValues} = useForm({
     resolver: zodResolver(brandingSchema),
-    defaultValues: {brandColor, senderName, replyToEmail, templateText},
+    values: {brandColor, senderName, replyToEmail, templateText},
+    resetOptions: KEEP_USER_EDITS,
     mode: 'onTouched',
   });
   const {isDirty} = formState;
@@ -28,9 +30,9 @@ export function useBrandingForm() {
     async mutationFn(branding: Branding) {
       if (isDirty) {
         const submittedValues = getValues();
-        await backend.call(updateBrandingCallable, branding);
+        await backend.call(updateBrandingCallable, pickChangedFields(branding, organisation));
         // Text that was typed during the request stays, and counts as unsaved.
-        reset(submittedValues, {keepValues: true});
+        reset(submittedValues, {keepValues: true, keepDirtyValues: false});
       }
       return backend.call(sendBrandingTestCallable, {emailId: services.createId()});
     },
@@ -50,7 +52,10 @@ export function useBrandingForm() {
     isSaving: saveMutation.isPending,
     isSaved: saveMutation.isSuccess,
     isSendingTest: testMutation.isPending,
-    saveBranding: handleSubmit(branding => saveMutation.mutate(branding), showInvalidToast),
+    saveBranding: handleSubmit(
+      branding => saveMutation.mutate(pickChangedFields(branding, organisation)),
+      showInvalidToast,
+    ),
     sendTest: handleSubmit(branding => testMutation.mutate(branding), showInvalidToast),
   };
 }

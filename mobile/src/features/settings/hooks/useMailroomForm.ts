@@ -1,40 +1,72 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {mailroomSettingsSchema, shelvesSchema, staleDaysSchema} from '@postnook/domain/organisations/mailroomSettings';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import {useMembership} from '@app/hooks/contexts';
+import {KEEP_USER_EDITS} from '@app/utils/forms';
 
 function parseShelfList(text: string): string[] {
   return text.split(',').filter(shelf => shelf.trim());
 }
 
+/** The form holds the edits to the shelves and not the list, so that a colleague's shelves stay. */
+const shelfEditsSchema = z.object({added: z.array(z.string()), removed: z.array(z.string())});
+
+function applyShelfEdits(storedShelves: string[], {added, removed}: z.infer<typeof shelfEditsSchema>): string[] {
+  return [...new Set([...storedShelves.filter(shelf => !removed.includes(shelf)), ...added])];
+}
+
 /** `newShelves` is the text of the "Add shelves" field. Saving adds it too, so that nothing typed is lost. */
-const mailroomFormSchema = mailroomSettingsSchema
-  .extend({staleDays: z.string().transform(Number).pipe(staleDaysSchema), newShelves: z.string()})
-  .transform(({newShelves, ...settings}, context) => {
-    const {data: shelves, error} = shelvesSchema.safeParse([...settings.shelves, ...parseShelfList(newShelves)]);
-    if (shelves) return {...settings, shelves};
-    context.addIssue({code: 'custom', path: ['newShelves'], message: error.issues[0]?.message});
-    return z.NEVER;
-  });
+function createFormSchema(storedShelves: string[]) {
+  return mailroomSettingsSchema
+    .omit({shelves: true})
+    .extend({
+      staleDays: z.string().transform(Number).pipe(staleDaysSchema),
+      shelfEdits: shelfEditsSchema,
+      newShelves: z.string(),
+    })
+    .transform(({shelfEdits, newShelves, ...settings}, context) => {
+      const {data: shelves, error} = shelvesSchema.safeParse([
+        ...applyShelfEdits(storedShelves, shelfEdits),
+        ...parseShelfList(newShelves),
+      ]);
+      if (shelves) return {...settings, shelves};
+      context.addIssue({code: 'custom', path: ['newShelves'], message: error.issues[0]?.message});
+      return z.NEVER;
+    });
+}
 
 export function useMailroomForm() {
-  const {name, staleDays, timeZone, shelves, photoRetentionDays} = useMembership().organisation;
+  const {name, staleDays, timeZone, shelves: storedShelves, photoRetentionDays} = useMembership().organisation;
   const form = useForm({
-    resolver: zodResolver(mailroomFormSchema),
-    defaultValues: {name, staleDays: String(staleDays), timeZone, shelves, photoRetentionDays, newShelves: ''},
+    resolver: zodResolver(createFormSchema(storedShelves)),
+    values: {
+      name,
+      staleDays: String(staleDays),
+      timeZone,
+      photoRetentionDays,
+      shelfEdits: {added: [], removed: []},
+      newShelves: '',
+    },
+    resetOptions: KEEP_USER_EDITS,
     mode: 'onTouched',
   });
+  const shelves = applyShelfEdits(storedShelves, useWatch({control: form.control, name: 'shelfEdits'}));
+
+  function setShelves(editedShelves: string[]) {
+    const added = editedShelves.filter(shelf => !storedShelves.includes(shelf));
+    const removed = storedShelves.filter(shelf => !editedShelves.includes(shelf));
+    form.setValue('shelfEdits', {added, removed}, {shouldDirty: true});
+  }
 
   function addNewShelves() {
-    const values = form.getValues();
-    const {data, error} = shelvesSchema.safeParse([...values.shelves, ...parseShelfList(values.newShelves)]);
+    const {data, error} = shelvesSchema.safeParse([...shelves, ...parseShelfList(form.getValues('newShelves'))]);
     if (error) return form.setError('newShelves', {message: error.issues[0]?.message});
-    form.setValue('shelves', data, {shouldDirty: true});
+    setShelves(data);
     form.resetField('newShelves');
   }
 
-  return {...form, addNewShelves};
+  return {...form, shelves, setShelves, addNewShelves};
 }
 
 export type MailroomFormControl = ReturnType<typeof useMailroomForm>['control'];

@@ -67,3 +67,27 @@ test('a chosen image becomes the logo', async () => {
     {logoUrl: expect.stringMatching(/^data:image\/png;base64,/)},
   ]);
 });
+
+test("saving keeps another admin's corrected reply-to address", async () => {
+  const {updateOrganisation, listDocuments} = await openBranding();
+  await fillIn('Sender name', 'Front Desk');
+  await updateOrganisation({replyToEmail: 'corrected@harlow.example'});
+
+  await press('Save');
+
+  await screen.findByText('Branding saved');
+  expect(await listDocuments('organisations')).toMatchObject([
+    {senderName: 'Front Desk', replyToEmail: 'corrected@harlow.example'},
+  ]);
+});
+
+test("a field that was saved with a test e-mail follows another admin's later change", async () => {
+  const {updateOrganisation} = await openBranding();
+  await fillIn('Sender name', 'Front Desk');
+  await press('Save and send me a test');
+  await screen.findByRole('button', {name: 'Send me a test', busy: false});
+
+  await updateOrganisation({senderName: 'Concierge'});
+
+  expect(await screen.findByDisplayValue('Concierge')).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ async function openMailroomSettings(organisationFields = {}) {
   await press('Settings');
   await press(/^Mailroom,/);
   return {
+    updateOrganisation: mailroom.updateOrganisation,
     async getSavedOrganisation() {
       await screen.findByText('Mailroom settings saved');
       return (await mailroom.listDocuments('organisations'))[0];
@@ -63,4 +64,28 @@ test('saves a shorter photo retention after a confirmation', async () => {
   await press('Save and delete them');
 
   expect(await getSavedOrganisation()).toMatchObject({photoRetentionDays: 90});
+});
+
+test("saving keeps another admin's change to a different field", async () => {
+  const {getSavedOrganisation, updateOrganisation} = await openMailroomSettings();
+  await fillIn('Days before a reminder', '3');
+  await updateOrganisation({name: 'Elm Court'});
+  await screen.findByDisplayValue('Elm Court');
+
+  await press('Save');
+
+  expect(await getSavedOrganisation()).toMatchObject({name: 'Elm Court', staleDays: 3});
+});
+
+test('saving shelves keeps a shelf that another admin added', async () => {
+  const {getSavedOrganisation, updateOrganisation} = await openMailroomSettings({shelves: ['A1', 'A2']});
+  await press('Remove shelf A1');
+  await fillIn('Add shelves', 'B1');
+  await press('Add');
+  await updateOrganisation({shelves: ['A1', 'A2', 'Fridge']});
+  await screen.findByRole('button', {name: 'Remove shelf Fridge'});
+
+  await press('Save');
+
+  expect(await getSavedOrganisation()).toMatchObject({shelves: ['A2', 'Fridge', 'B1']});
 });

@@ -11,6 +11,7 @@ import {Screen} from '@app/components/mailroom/screen';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {useMembership} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {pickChangedFields} from '@app/utils/forms';
 import {showToast} from '@app/utils/toast';
 import {PhotoRetentionRow} from '../components/PhotoRetentionRow';
 import {ShelvesSection} from '../components/ShelvesSection';
@@ -20,9 +21,9 @@ import {useMailroomForm} from '../hooks/useMailroomForm';
 export function MailroomSettingsScreen() {
   const {t} = useTranslation();
   const {organisation} = useMembership();
-  const {control, formState, handleSubmit, addNewShelves} = useMailroomForm();
+  const {control, formState, handleSubmit, shelves, setShelves, addNewShelves} = useMailroomForm();
   const photoRetentionDays = useWatch({control, name: 'photoRetentionDays'});
-  const [unconfirmedSettings, setUnconfirmedSettings] = useState<MailroomSettings | null>(null);
+  const [unconfirmedSettings, setUnconfirmedSettings] = useState<Partial<MailroomSettings> | null>(null);
   const {mutate, isPending, isSuccess} = useCallableMutation(updateMailroomSettingsCallable, {
     onSuccess: () => showToast('success', t('settings.mailroom.saved')),
   });
@@ -31,8 +32,9 @@ export function MailroomSettingsScreen() {
     settings => {
       const shortensRetention =
         (settings.photoRetentionDays ?? Infinity) < (organisation.photoRetentionDays ?? Infinity);
-      if (shortensRetention) setUnconfirmedSettings(settings);
-      else mutate(settings);
+      const changes = pickChangedFields(settings, organisation);
+      if (shortensRetention) setUnconfirmedSettings(changes);
+      else mutate(changes);
     },
     () => showToast('error', t('settings.invalidFields')),
   );
@@ -72,7 +74,7 @@ export function MailroomSettingsScreen() {
           render={({field}) => <PhotoRetentionRow value={field.value} onChange={field.onChange} />}
         />
       </ListCard>
-      <ShelvesSection control={control} onAdd={addNewShelves} />
+      <ShelvesSection control={control} shelves={shelves} onChange={setShelves} onAdd={addNewShelves} />
       <ConfirmSheet
         isVisible={unconfirmedSettings !== null}
         onClose={() => setUnconfirmedSettings(null)}
