@@ -34,7 +34,8 @@ service cloud.firestore {
         && updated.alertsReadAt <= 9007199254740991
         && updated.displayName is string
         && updated.displayName.trim().size() > 0
-        && updated.displayName.size() <= 120;
+        && updated.displayName.size() <= 120
+        && updated.displayName.matches('\\P{Cc}*');
     }
 
     // The organisation's shared records, which only the server writes.

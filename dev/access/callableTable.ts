@@ -28,6 +28,7 @@ const PUBLIC: ExpectedAccess = {
   otherAdmin: 'allowed',
   support: 'allowed',
 };
+const SIGNED_IN: ExpectedAccess = {...PUBLIC, signedOut: 'unauthenticated'};
 
 // These requests name no document, so another organisation's admin acts on their own organisation.
 const STAFF_OF_ANY_ORGANISATION: ExpectedAccess = {...STAFF, otherAdmin: 'allowed'};
@@ -43,6 +44,8 @@ type CallableRow = [name: string, access: ExpectedAccess, buildRequest: (ids: Re
 export const CALLABLE_ROWS: CallableRow[] = [
   ['requestSignInCode', PUBLIC, (ids, newId) => ({emailId: newId, email: ids.inviteeEmail})],
   ['verifySignInCode', PUBLIC, ids => ({email: ids.inviteeEmail, code: ids.inviteeSignInCode})],
+  ['getSessionStatus', SIGNED_IN, () => ({})],
+  ['revokeEarlierSessions', STAFF_OF_ANY_ORGANISATION, () => ({})],
   [
     'createSupportRequest',
     PUBLIC,

@@ -46,6 +46,8 @@ const ACCOUNTS = {
   demoted: {claims: {orgId: ORG_ID, role: 'admin'}, staffFields: {}},
   otherAdmin: {claims: {orgId: 'newtown', role: 'admin'}, staffFields: {orgId: 'newtown', role: 'admin'}},
   support: {claims: {support: true}},
+  beforePasswordChange: {claims: {orgId: ORG_ID, auth_time: 1999}, staffFields: {sessionsValidFrom: 2_000_000}},
+  afterPasswordChange: {claims: {orgId: ORG_ID, auth_time: 2000}, staffFields: {sessionsValidFrom: 2_000_000}},
   claimOnly: {claims: {orgId: ORG_ID, role: 'admin'}},
   documentOnly: {claims: {}, staffFields: {role: 'admin'}},
   claimOfAnotherOrganisation: {claims: {orgId: ORG_ID, role: 'admin'}, staffFields: {orgId: 'newtown', role: 'admin'}},
@@ -164,6 +166,13 @@ test.each(['claimOnly', 'documentOnly', 'claimOfAnotherOrganisation'])('the acco
   expect(await isAllowed(databases[uid].doc('items/target').get(FROM_SERVER))).toBe(false);
 });
 
+test.each([
+  ['beforePasswordChange', false],
+  ['afterPasswordChange', true],
+])('a sign-in %s has read access: %s', async (uid, expected) => {
+  expect(await isAllowed(databases[uid].doc('items/target').get(FROM_SERVER))).toBe(expected);
+});
+
 describe("a caller's own staff document", () => {
   const updateOwnDocument = (uid, fields) => isAllowed(updateDoc(databases[uid].doc(`staffUsers/${uid}`), fields));
 
@@ -193,6 +202,7 @@ describe("a caller's own staff document", () => {
     ['an empty displayName', {displayName: ''}],
     ['a blank displayName', {displayName: '   '}],
     ['a displayName of 121 characters', {displayName: 'a'.repeat(121)}],
+    ['a displayName with a control character', {displayName: 'Sam\u0000Lee'}],
     ['a displayName that is a list', {displayName: ['Sam']}],
     ['a deleted displayName', {displayName: deleteField()}],
     ['a negative alertsReadAt', {alertsReadAt: -1}],

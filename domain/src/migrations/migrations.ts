@@ -1,7 +1,9 @@
 import {eventParameters} from './eventParameters';
 import type {Migration} from './migration';
+import {sessionRevocation} from './sessionRevocation';
 
 export const MIGRATIONS: Migration[] = [
   // Append only: a migration's index determines the data version that includes it.
   eventParameters,
+  sessionRevocation,
 ];

@@ -16,7 +16,7 @@ export const staffUserSchema = documentSchema.extend({
   /** When the invitation was accepted; `null` until the first sign-in. */
   joinedAt: timeSchema.nullable(),
   /** A sign-in from before this time gives no access. */
-  sessionsValidFrom: timeSchema.default(0),
+  sessionsValidFrom: timeSchema,
 });
 
 export type StaffUser = z.infer<typeof staffUserSchema>;

@@ -1,0 +1,3 @@
+import {defineDefaults} from './migration';
+
+export const sessionRevocation = defineDefaults('staffUsers', {sessionsValidFrom: 0});
