@@ -3,6 +3,8 @@ import {clear, createStore, del, get, keys, set} from 'idb-keyval';
 import {TextInput} from 'react-native';
 import type {Connectivity, Documents, FileStore} from '@app/services/services';
 
+const PROBE_INTERVAL_MS = 300;
+
 export function createBrowserFileStore(directoryName: string): FileStore {
   const store = createStore(directoryName, 'files');
   const createUri = (bytes: Uint8Array) => URL.createObjectURL(new Blob([bytes.slice()]));
@@ -23,14 +25,18 @@ export function createBrowserFileStore(directoryName: string): FileStore {
   };
 }
 
+/** Probes the preview's own server: `navigator.onLine` is false on a computer with no network, where loopback works. */
 export const browserConnectivity: Connectivity = {
   subscribe(onChange) {
-    const controller = new AbortController();
-    for (const type of ['online', 'offline']) {
-      addEventListener(type, () => onChange(navigator.onLine), {signal: controller.signal});
+    let wasConnected: boolean | undefined;
+    async function probeServer(): Promise<void> {
+      const [{status}] = await Promise.allSettled([fetch('/status', {method: 'HEAD', cache: 'no-store'})]);
+      const isConnected = status === 'fulfilled';
+      if (isConnected !== wasConnected) onChange(isConnected);
+      wasConnected = isConnected;
     }
-    onChange(navigator.onLine);
-    return () => controller.abort();
+    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
+    return () => clearInterval(timer);
   },
 };
 
