@@ -1,6 +1,7 @@
 import {readFile, readdir} from 'node:fs/promises';
 import path from 'node:path';
 import {PROJECT_ID} from '../config';
+import {PLACEHOLDER_APP_SETTINGS} from '../release/settings';
 import {SEED_LOGINS} from '../seed/logins';
 import {SetupError} from './lib/prerequisites';
 import {runCommand, runScript} from './lib/processes';
@@ -23,6 +24,7 @@ async function exportEntry(projectDirectory: string): Promise<string> {
   const platformOptions = PLATFORMS.flatMap(platform => ['--platform', platform]);
   await runCommand(['expo', 'export', ...platformOptions, ...bytecodeOptions, '--output-dir', outputDirectory], {
     cwd: projectDirectory,
+    env: PLACEHOLDER_APP_SETTINGS,
   });
   return outputDirectory;
 }
@@ -36,6 +38,7 @@ async function checkProductionBundles(outputDirectory: string): Promise<void> {
     console.log(`Production bundle for ${platform}: ${(bundle.length / 1e6).toFixed(2)} MB`);
     if (bundle.length > MAX_BUNDLE_BYTES)
       throw new SetupError(`The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes.`);
+    if (!bundle.includes('sentry-dbid-')) throw new SetupError(`The ${platform} bundle has no Sentry debug id.`);
     const devString = DEV_ONLY_STRINGS.find(text => bundle.includes(text));
     if (devString) throw new SetupError(`The ${platform} bundle contains "${devString}", which belongs to dev/.`);
   }
