@@ -12,11 +12,25 @@ const EVENT = {
   exception: {values: [{type: 'TypeError', value: 'Bad name Ana Ruiz', stacktrace: {frames: [{function: 'render'}]}}]},
 };
 
+beforeEach(() => jest.clearAllMocks());
+
 test('without a DSN, Sentry is not started', () => {
-  startCrashReports(undefined, 'postnook@1.0.0')(new Error('Failure'));
+  startCrashReports(undefined)(new Error('Failure'));
 
   expect(Sentry.init).not.toHaveBeenCalled();
   expect(Sentry.captureException).not.toHaveBeenCalled();
+});
+
+test("reports keep the native build's release name", () => {
+  startCrashReports('https://key@sentry.example/1');
+
+  expect(Sentry.init.mock.calls[0][0]).not.toHaveProperty('release');
+});
+
+test('a report keeps the debug ids of its source maps', () => {
+  const debugMetadata = {images: [{type: 'sourcemap', debug_id: '1234'}]};
+
+  expect(removePersonalData({...EVENT, debug_meta: debugMetadata}).debug_meta).toEqual(debugMetadata);
 });
 
 test('a report names nobody', () => {

@@ -9,11 +9,11 @@ export function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent 
 }
 
 /** Starts Sentry and returns the function that reports a handled error. Without a `dsn`, nothing is reported. */
-export function startCrashReports(dsn: string | undefined, release: string): (error: unknown) => void {
+export function startCrashReports(dsn: string | undefined): (error: unknown) => void {
   if (!dsn) return () => undefined;
+  // `release` is left to the SDK, whose default is the name that the build uploads its source maps under.
   Sentry.init({
     dsn,
-    release,
     sendDefaultPii: false,
     attachScreenshot: false,
     attachViewHierarchy: false,

@@ -15,7 +15,7 @@ import {startCrashReports} from './crashReports';
 import {createDocuments, deleteTemporaryFile} from './documents';
 import {createFileStore, deleteFilesOlderThan} from './fileStore';
 import {createPhotos} from './photos';
-import {secureStorage} from './secureStorage';
+import {createSecureStorage} from './secureStorage';
 import {SignaturePad} from './SignaturePad';
 
 const MAX_IMAGE_AGE_MS = 30 * DAY_MS;
@@ -40,9 +40,10 @@ function scheduleImageExpiry(imageDirectory: Directory, reportError: Services['r
 
 /** Builds the phone's real services. The entry point adds `localAlerts`, whose native module Expo Go lacks. */
 export function createDeviceServices(config: AppConfig): Omit<Services, 'localAlerts'> {
+  const secureStorage = createSecureStorage();
   const version = Constants.expoConfig?.version ?? 'unknown';
   const firebase = createFirebaseClient(config.firebase, getReactNativePersistence(secureStorage));
-  const reportError = startCrashReports(config.sentryDsn, `postnook@${version}`);
+  const reportError = startCrashReports(config.sentryDsn);
   const cacheDirectory = new Directory(Paths.cache, 'account');
   const cacheFiles = createFileStore(cacheDirectory);
   // Sign-out deletes `cacheDirectory`, and this one with it.

@@ -4,11 +4,11 @@ import {i18n} from '@app/i18n';
 import type {LocalAlerts} from '@app/services/services';
 
 const CHANNEL_ID = 'mailroom';
-/** Expo generates it from `monochromeImage`. Android would draw the default, opaque icon as a blank shape. */
-const STATUS_BAR_ICON = 'ic_launcher_monochrome';
+/** The drawable that plugins/withNotificationIcon.js adds. */
+const STATUS_BAR_ICON = 'ic_notification';
 
-function getItemId(notification: Notification | undefined): string | null {
-  const itemId = notification?.data?.itemId;
+function getItemId(notification: Notification): string | null {
+  const itemId = notification.data?.itemId;
   return typeof itemId === 'string' ? itemId : null;
 }
 
@@ -20,11 +20,30 @@ function escapeText(text: string): string {
 /** notifee throws on import without its native module, so only the production entry point imports this file. */
 export function createNotifeeAlerts(): LocalAlerts {
   const pressListeners = new Set<(itemId: string | null) => void>();
-  // Android can report the launch notification at every call, also to the next user, who may not read its item.
-  let isLaunchPressPending = true;
+  /** A press that launches the app arrives before the first subscriber. */
+  let pendingPress: Notification | undefined;
+  /** A launch press can arrive twice: as an event, and from `getInitialNotification`, which Android repeats. */
+  const pressedIds = new Set<string | undefined>();
+  /** True from sign-out until the next alert, since the next user may not read the item of a late press. */
+  let areAlertsCleared = false;
+
+  function deliverPendingPress(): void {
+    if (!pendingPress || pressListeners.size === 0) return;
+    const itemId = getItemId(pendingPress);
+    pendingPress = undefined;
+    pressListeners.forEach(listener => listener(itemId));
+  }
+
+  function handlePress(notification: Notification | undefined): void {
+    if (!notification || pressedIds.has(notification.id)) return;
+    pressedIds.add(notification.id);
+    if (areAlertsCleared) return;
+    pendingPress = notification;
+    deliverPendingPress();
+  }
 
   async function handleEvent({type, detail}: Event): Promise<void> {
-    if (type === EventType.PRESS) pressListeners.forEach(listener => listener(getItemId(detail.notification)));
+    if (type === EventType.PRESS) handlePress(detail.notification);
   }
   notifee.onForegroundEvent(event => void handleEvent(event));
   notifee.onBackgroundEvent(handleEvent);
@@ -40,6 +59,7 @@ export function createNotifeeAlerts(): LocalAlerts {
       return CHANNEL_ID;
     },
     async showAlert({id, title, body, itemId}) {
+      areAlertsCleared = false;
       await notifee.displayNotification({
         id,
         title: escapeText(title),
@@ -50,14 +70,13 @@ export function createNotifeeAlerts(): LocalAlerts {
     },
     subscribeToPresses(onPress) {
       pressListeners.add(onPress);
-      if (isLaunchPressPending) {
-        isLaunchPressPending = false;
-        void notifee.getInitialNotification().then(initial => initial && onPress(getItemId(initial.notification)));
-      }
+      deliverPendingPress();
+      void notifee.getInitialNotification().then(initial => handlePress(initial?.notification));
       return () => void pressListeners.delete(onPress);
     },
     async clearAlerts() {
-      isLaunchPressPending = false;
+      areAlertsCleared = true;
+      pendingPress = undefined;
       await notifee.cancelAllNotifications();
     },
   };
