@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {deleteApp} from 'firebase/app';
 import {inMemoryPersistence} from 'firebase/auth';
-import {disableNetwork, doc, enableNetwork, getDocFromServer} from 'firebase/firestore';
+import {disableNetwork, doc, getDocFromServer} from 'firebase/firestore';
 import {Pressable} from 'react-native';
 import {createFirebaseClient} from '@app/firebase/client';
 import {createFirestoreMediaStore} from '@app/repositories/firestoreMediaStore';
@@ -14,6 +14,7 @@ import {FakeBiometrics} from '../FakeBiometrics';
 import {FakeConnectivity} from '../FakeConnectivity';
 import {FakeLocalAlerts} from '../FakeLocalAlerts';
 import {MemoryFileStore, MemoryStorage} from '../memoryStores';
+import {testCamera} from './jest/cameraMock';
 
 const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -52,6 +53,7 @@ export function createTestDevice(functionsPort: number) {
       pickPhotos: async maxCount => state.libraryPhotoUris.slice(0, maxCount),
       shrinkPhoto: uri => readFile(uri),
       shrinkLogo: uri => readFile(uri),
+      readBarcodes: async () => testCamera.photoBarcodes,
     },
     documents: {
       pickDocument: async () => state.pickedDocument,
@@ -68,8 +70,9 @@ export function createTestDevice(functionsPort: number) {
   return {
     services,
     state,
+    /** Firestore stays disconnected until the app reconnects it, as it does on a phone during its backoff. */
     async setOnline(isOnline: boolean): Promise<void> {
-      await (isOnline ? enableNetwork : disableNetwork)(firebase.firestore);
+      if (!isOnline) await disableNetwork(firebase.firestore);
       services.connectivity.setConnected(isOnline);
     },
     async dispose(): Promise<void> {

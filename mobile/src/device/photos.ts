@@ -1,9 +1,11 @@
 import {MAX_MEDIA_BYTES, PHOTO_LONG_EDGE_PIXELS} from '@postnook/domain/media/mediaStore';
 import {AppError} from '@postnook/domain/shared/errors';
 import {toByteArray} from 'base64-js';
+import {scanFromURLAsync} from 'expo-camera';
 import {ImageManipulator, SaveFormat, type ImageRef, type SaveOptions} from 'expo-image-manipulator';
 import {launchImageLibraryAsync} from 'expo-image-picker';
 import type {Photos} from '@app/services/services';
+import {LABEL_BARCODE_TYPES} from '@app/utils/barcodeTypes';
 
 /** Tried in order until the photo fits the upload limit. */
 const JPEG_QUALITIES = [0.8, 0.6, 0.4];
@@ -59,5 +61,9 @@ export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos
         JPEG_QUALITIES.map(compress => ({format: SaveFormat.JPEG, compress})),
       ),
     shrinkLogo: (uri, longEdgePixels) => shrinkImage(uri, longEdgePixels, [{format: SaveFormat.PNG}]),
+    async readBarcodes(uri) {
+      const barcodes = await scanFromURLAsync(uri, LABEL_BARCODE_TYPES).finally(() => deleteTemporaryFile(uri));
+      return barcodes.map(barcode => barcode.data);
+    },
   };
 }

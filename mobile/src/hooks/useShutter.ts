@@ -4,36 +4,39 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {playHaptic} from '@app/utils/haptics';
+import {takePicture} from '@app/utils/takePicture';
 import {showToast} from '@app/utils/toast';
 
-/** Takes photos with the camera behind `cameraRef`. `pendingCount` counts those that `onPhoto` has not finished. */
+/**
+ * Takes photos with the camera behind `cameraRef`. A tap during a capture is queued behind it. `pendingCount` counts the
+ * taps that `onPhoto` has not finished.
+ */
 export function useShutter(
   onPhoto: (uri: string) => Promise<unknown>,
   onError = (message: string) => showToast('error', message),
 ) {
   const {t} = useTranslation();
   const cameraRef = useRef<CameraView>(null);
-  const isExposingRef = useRef(false);
+  const lastCaptureRef = useRef<Promise<unknown>>(undefined);
   const [pendingCount, setPendingCount] = useState(0);
 
-  async function capturePicture(camera: CameraView): Promise<string> {
-    isExposingRef.current = true;
-    try {
-      return (await camera.takePictureAsync({quality: 0.9, shutterSound: false})).uri;
-    } finally {
-      isExposingRef.current = false;
-    }
+  async function captureAfter(previousCapture: Promise<unknown> | undefined): Promise<string> {
+    await Promise.allSettled([previousCapture]);
+    playHaptic('shutter');
+    return takePicture(cameraRef.current);
   }
 
   async function takePhoto(): Promise<void> {
-    if (!cameraRef.current || isExposingRef.current) return;
-    playHaptic('shutter');
     setPendingCount(count => count + 1);
+    const capture = captureAfter(lastCaptureRef.current);
+    lastCaptureRef.current = capture;
     try {
-      await onPhoto(await capturePicture(cameraRef.current));
+      await onPhoto(await capture);
     } catch (error) {
       playHaptic('failure');
-      onError(error instanceof AppError ? getErrorMessage(error) : t('common.camera.shotFailed'));
+      onError(
+        error instanceof AppError && error.code !== 'timeout' ? getErrorMessage(error) : t('common.camera.shotFailed'),
+      );
     } finally {
       setPendingCount(count => count - 1);
     }

@@ -13,9 +13,15 @@ export function RuntimeProvider({services, children}: PropsWithChildren<{service
   useEffect(() => runtime.start(), [runtime]);
   useEffect(() => services.connectivity.subscribe(isConnected => onlineManager.setOnline(isConnected)), [services]);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+    // iOS also leaves `active` for a Face ID or permission prompt, which does not suspend the connection.
+    let wasInBackground = false;
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active' && wasInBackground && runtime.connectionStore.getState().isConnected) runtime.reconnect();
+      if (state !== 'inactive') wasInBackground = state === 'background';
+      focusManager.setFocused(state === 'active');
+    });
     return () => subscription.remove();
-  }, []);
+  }, [runtime]);
 
   return (
     <RuntimeContext value={runtime}>

@@ -1,3 +1,4 @@
+import {reconnectFirestore} from '@app/firebase/reconnect';
 import {createCaptureQueueStore} from '@app/store/captureQueueStore';
 import {createConnectionStore} from '@app/store/connectionStore';
 import {createPreferencesStore} from '@app/store/preferencesStore';
@@ -20,12 +21,17 @@ export function createRuntime(services: Services) {
 
   queueStore.loading.catch(services.reportError);
 
+  function reconnect(): void {
+    reconnectFirestore(services.firebase.firestore).catch(services.reportError);
+  }
+
   function start(): () => void {
     const stopSession = sessionService.start();
     const unsubscribe = services.connectivity.subscribe(isConnected => {
-      if (isConnected !== connectionStore.getState().isConnected) {
-        connectionStore.setState({isConnected, isServerResponding: true});
-      }
+      if (isConnected === connectionStore.getState().isConnected) return;
+      // This comes first, so that the requests that the new state starts find the new connection.
+      if (isConnected) reconnect();
+      connectionStore.setState({isConnected, isServerResponding: true});
     });
     return () => {
       stopSession();
@@ -33,7 +39,17 @@ export function createRuntime(services: Services) {
     };
   }
 
-  return {services, sessionStore, connectionStore, preferencesStore, sessionService, backend, captureQueue, start};
+  return {
+    services,
+    sessionStore,
+    connectionStore,
+    preferencesStore,
+    sessionService,
+    backend,
+    captureQueue,
+    reconnect,
+    start,
+  };
 }
 
 export type Runtime = ReturnType<typeof createRuntime>;

@@ -54,6 +54,8 @@ export interface Photos {
   shrinkPhoto(uri: string): Promise<Uint8Array>;
   /** Returns the image as a PNG, with its transparency, that fits `longEdgePixels`. */
   shrinkLogo(uri: string, longEdgePixels: number): Promise<Uint8Array>;
+  /** Returns the text of every barcode in a label's photo. iOS reads only QR codes this way. */
+  readBarcodes(uri: string): Promise<string[]>;
 }
 
 export interface PickedDocument {

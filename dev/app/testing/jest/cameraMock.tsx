@@ -1,10 +1,19 @@
 import type {CameraViewProps} from 'expo-camera';
-import {useEffect, useImperativeHandle, type Ref} from 'react';
+import {useEffect, useImperativeHandle, useRef, type Ref} from 'react';
 import {View} from 'react-native';
 
-const INITIAL_STATE = {isPermitted: true, isFailing: false, photoUri: 'dev/fixtures/labels/001.jpg'};
+const INITIAL_STATE = {
+  isPermitted: true,
+  isFailing: false,
+  photoUri: 'dev/fixtures/labels/001.jpg',
+  photoBarcodes: [] as string[],
+  exposure: Promise.resolve(),
+};
 
-/** What the camera does in the current test. `photoUri` is the path of the file that the next shot returns. */
+/**
+ * What the camera does in the current test. A shot waits for `exposure`, and returns the file at `photoUri`, in which a
+ * decoder finds `photoBarcodes`.
+ */
 export const testCamera = {...INITIAL_STATE};
 
 export function resetTestCamera(): void {
@@ -18,10 +27,15 @@ export function useCameraPermissions() {
 
 /** A test shows it a barcode with `fireEvent(screen.getByTestId('camera'), 'barcodeScanned', {data})`. */
 export function CameraView({ref, onCameraReady, ...props}: CameraViewProps & {ref?: Ref<object>}) {
+  const isCapturingRef = useRef(false);
   useEffect(() => onCameraReady?.(), [onCameraReady]);
   useImperativeHandle(ref, () => ({
     async takePictureAsync() {
       if (testCamera.isFailing) throw new Error('The test camera is set to fail');
+      if (isCapturingRef.current) throw new Error('iOS rejects a capture while another is in progress');
+      isCapturingRef.current = true;
+      await testCamera.exposure;
+      isCapturingRef.current = false;
       return {uri: testCamera.photoUri};
     },
   }));

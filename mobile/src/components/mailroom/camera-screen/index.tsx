@@ -6,7 +6,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import X from 'lucide-react-native/icons/x';
 import {createContext, useContext, useEffect, useState, type ReactNode, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@app/components/primitives/app-text';
 import {IconButton} from '@app/components/primitives/icon-button';
@@ -17,6 +17,17 @@ import {darkTheme} from '@app/theme/themes';
 import {MAX_BAR_FONT_SCALE, space} from '@app/theme/tokens';
 import {CameraProblem} from './CameraProblem';
 import {useStyles} from './styles';
+
+/**
+ * Android takes the nearest size at or below this one, which covers PHOTO_LONG_EDGE_PIXELS; by default it re-encodes a
+ * full-resolution photo at each shot. iOS accepts only its own presets.
+ */
+const ANDROID_PICTURE_SIZE = '2048x1536';
+/**
+ * An exponent of the maximum zoom factor, giving 1.3 to 1.7 times. A code then fills the frame from beyond 20 cm, the
+ * minimum focus distance of an iPhone Pro. Android's scale is linear, and would give up to 10 times.
+ */
+const IOS_BARCODE_ZOOM = 0.1;
 
 /** Whether the camera can take a photo yet; the shutter button is disabled until then. */
 export const IsCameraReadyContext = createContext(false);
@@ -33,6 +44,7 @@ function LiveCamera({cameraRef, onReadyChange, ...props}: LiveCameraProps) {
       ref={cameraRef}
       style={useStyles().camera}
       facing="back"
+      pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZE : undefined}
       onCameraReady={() => onReadyChange(true)}
       {...props}
     />
@@ -41,7 +53,7 @@ function LiveCamera({cameraRef, onReadyChange, ...props}: LiveCameraProps) {
 
 interface CameraScreenProps {
   onClose: () => void;
-  /** From `useShutter`, for a screen that takes photos. */
+  /** From `useShutter` or `useBarcodeScanner`. */
   cameraRef?: RefObject<CameraView | null>;
   /** A title, or a control such as the shelf chip. */
   header: ReactNode;
@@ -87,6 +99,8 @@ export function CameraScreen({
             <LiveCamera
               cameraRef={cameraRef}
               enableTorch={isTorchOn}
+              zoom={onBarcode && Platform.OS === 'ios' ? IOS_BARCODE_ZOOM : 0}
+              animateShutter={!onBarcode}
               onReadyChange={setIsReady}
               onMountError={() => setHasMountFailed(true)}
               barcodeScannerSettings={barcodeTypes && {barcodeTypes}}
