@@ -8,9 +8,10 @@ import {parseRoster} from '@postnook/functions/recipients/roster/parseRoster';
 import {expect, onTestFinished, test} from 'vitest';
 import {fillIn, pickFiles, press, takePhoto, waitForText} from './support/actions';
 import {launchBrowser, openPreview} from './support/browser';
+import {showToCamera} from './support/camera';
 
 const LABEL_DIRECTORY = 'dev/fixtures/labels';
-const CAMERA_PHOTO = '013.jpg';
+const CAMERA_PHOTOS = ['001.jpg', '013.jpg'];
 
 async function fetchInboxAddresses() {
   const emails = await (await fetch(`http://${LOOPBACK_HOST}:${PORTS.inbox}/api/email`)).json();
@@ -23,8 +24,10 @@ test('ten photographed labels are read, matched and e-mailed through the Functio
   for (const {name, email, unit} of parseRoster(await readFixture('labels/recipients.csv')).recipients) {
     await fixtures.addRecipient({name, email, unit});
   }
-  const libraryPhotos = (await readdir(LABEL_DIRECTORY)).filter(name => name.endsWith('.jpg') && name !== CAMERA_PHOTO);
-  const browser = await launchBrowser(`${LABEL_DIRECTORY}/${CAMERA_PHOTO}`);
+  const libraryPhotos = (await readdir(LABEL_DIRECTORY)).filter(
+    name => name.endsWith('.jpg') && !CAMERA_PHOTOS.includes(name),
+  );
+  const browser = await launchBrowser();
   onTestFinished(() => browser.close());
   const page = await openPreview(browser, {});
 
@@ -32,7 +35,10 @@ test('ten photographed labels are read, matched and e-mailed through the Functio
   await fillIn(page, 'Password', TEST_PASSWORD);
   await press(page, 'Sign in');
   await press(page, 'Scan packages');
-  await takePhoto(page);
+  for (const name of CAMERA_PHOTOS) {
+    await showToCamera(page, await readFixture(`labels/${name}`));
+    await takePhoto(page);
+  }
   await waitForText(page, 'Conor O.');
   await pickFiles(
     page,

@@ -8,8 +8,6 @@ import {expect, onTestFinished, test} from 'vitest';
 import {fillIn, press, takePhoto, waitForText} from './support/actions';
 import {launchBrowser, openPreview} from './support/browser';
 
-const LABEL_PHOTO_PATH = 'dev/fixtures/labels/013.jpg';
-
 function runNpmScript(name, options) {
   const flags = Object.entries(options).flatMap(([option, value]) => [`--${option}`, value]);
   return promisify(execFile)('npm', ['run', '--silent', name, '--', ...flags], {
@@ -46,7 +44,7 @@ test('a new customer goes from createOrganisation to the first notification', as
   await createOrganisationAsSupport(backend, adminEmail);
   expect(inbox.getEmailsTo(adminEmail).map(email => email.text)).toEqual([expect.stringContaining('Alder Court')]);
 
-  const browser = await launchBrowser(LABEL_PHOTO_PATH);
+  const browser = await launchBrowser();
   onTestFinished(() => browser.close());
   const page = await openPreview(browser, {functionsPort: backend.port});
   await press(page, 'E-mail me a code', 'tab');

@@ -11,6 +11,7 @@ import {FakeBiometrics} from '../app/FakeBiometrics';
 import {signInDevice} from '../app/signInDevice';
 import {createToastAlerts} from '../app/toastAlerts';
 import {PORTS, PRIVACY_POLICY_URL} from '../config';
+import {installBarcodeDecoder} from './barcodeDecoder';
 import {browserConnectivity, browserDocuments, createBrowserFileStore, prepareBrowser} from './browserServices';
 import {CanvasSignaturePad} from './CanvasSignaturePad';
 import {installFontScale} from './fontScale';
@@ -43,6 +44,7 @@ const services: Services = {
 
 async function startPreview(): Promise<void> {
   prepareBrowser();
+  installBarcodeDecoder();
   installFontScale();
   // An automated run signs in once; a reload then restores whatever state the app left.
   if (settings.login && !sessionStorage.getItem('hasSignedIn')) {

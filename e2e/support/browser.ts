@@ -1,9 +1,8 @@
-import {copyFile, mkdir} from 'node:fs/promises';
-import path from 'node:path';
 import {LOOPBACK_HOST, PORTS} from '@postnook/dev/config';
 import type {PreviewSettings} from '@postnook/dev/preview/previewSettings';
 import {findChromium} from '@postnook/dev/scripts/lib/prerequisites';
 import {chromium, type Browser, type Page} from 'playwright-core';
+import {installCamera} from './camera';
 
 export const PHONE_SIZES = [
   {width: 390, height: 844, insets: {top: 47, bottom: 34}},
@@ -16,13 +15,8 @@ const ACTION_TIMEOUT_MS = 120_000;
 /** The first load waits for Metro to bundle the app. */
 const LOAD_TIMEOUT_MS = 420_000;
 
-/** Starts Chromium with a camera that shows `cameraPhotoPath`. It can reach no host but this machine. */
-export async function launchBrowser(cameraPhotoPath = 'dev/fixtures/labels/013.jpg'): Promise<Browser> {
-  // Chromium plays a single JPEG as a video when its name ends in .mjpeg.
-  const videoPath = path.resolve('.cache/camera', `${process.pid}-${path.basename(cameraPhotoPath)}.mjpeg`);
-  await mkdir(path.dirname(videoPath), {recursive: true});
-  await copyFile(cameraPhotoPath, videoPath);
-
+/** Starts Chromium with a fake camera. It can reach no host but this machine. */
+export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -31,7 +25,6 @@ export async function launchBrowser(cameraPhotoPath = 'dev/fixtures/labels/013.j
       '--disable-sync',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
       '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${videoPath}`,
     ],
   });
 }
@@ -66,6 +59,7 @@ export async function openPreview(
     url => url.port === String(PORTS.preview),
     () => undefined,
   );
+  await installCamera(context);
   await context.addInitScript(`window.previewSettings = ${JSON.stringify(settings)}`);
 
   const page = await context.newPage();
