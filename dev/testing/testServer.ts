@@ -24,10 +24,13 @@ function createTestClock() {
 }
 
 /** Builds the production dependencies on the emulators, with a private inbox, clock, push recorder and log. */
-export async function startTestServer(settings: Partial<ReturnType<typeof getLocalSettings>> = {}) {
+export async function startTestServer(
+  settings: Partial<ReturnType<typeof getLocalSettings>> = {},
+  app = getEmulatorApp(),
+) {
   const inbox = await startSmtpInbox();
   const config = parseConfig({...getLocalSettings(), SMTP_URL: inbox.url, ...settings});
-  const production = createDependencies(getEmulatorApp(), config);
+  const production = createDependencies(app, config);
   const clock = createTestClock();
   const push = new FakePush();
   const extractor = new FakeLabelExtractor(production.labelExtractor);

@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {UpdateGate} from '@app/features/update/components/UpdateGate';
 import '@app/i18n';
 import {AppErrorBoundary} from '@app/components/primitives/error-boundary';
 import {ToastHost} from '@app/components/primitives/toast-host';
@@ -26,7 +27,9 @@ function AppContent() {
   // The boundary is below the effect, so that a crash in the first screen still hides the splash screen.
   return (
     <AppErrorBoundary>
-      <RootNavigator />
+      <UpdateGate>
+        <RootNavigator />
+      </UpdateGate>
     </AppErrorBoundary>
   );
 }

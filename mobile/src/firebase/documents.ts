@@ -1,4 +1,3 @@
-import {parseDocument} from '@postnook/domain/migrations/parseDocument';
 import type {CollectionName} from '@postnook/domain/shared/collections';
 import type {AppError} from '@postnook/domain/shared/errors';
 import {
@@ -7,8 +6,10 @@ import {
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
+  limit,
   onSnapshot,
   query,
+  startAfter,
   where,
   type DocumentChange,
   type DocumentReference,
@@ -16,11 +17,11 @@ import {
   type Firestore,
   type Query,
   type QueryConstraint,
-  type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type {z} from 'zod';
 import {convertToAppError} from './errors';
+import {parseSnapshot, parseSnapshots} from './snapshots';
 
 /** The database and the organisation that a repository function reads from. */
 export interface Scope {
@@ -43,10 +44,6 @@ export function getReference({firestore}: Scope, name: CollectionName, id: strin
   return doc(firestore, name, id);
 }
 
-function parseSnapshot<Value>(snapshot: QueryDocumentSnapshot, schema: z.ZodType<Value>): Value {
-  return parseDocument(snapshot.ref.parent.id, snapshot.id, snapshot.data(), schema);
-}
-
 export async function fetchDocument<Value>(reference: DocumentReference, schema: z.ZodType<Value>) {
   const snapshot = await getDocFromServer(reference);
   return snapshot.exists() ? parseSnapshot(snapshot, schema) : null;
@@ -54,7 +51,16 @@ export async function fetchDocument<Value>(reference: DocumentReference, schema:
 
 export async function fetchDocuments<Value>(documentQuery: Query, schema: z.ZodType<Value>): Promise<Value[]> {
   const {docs} = await getDocsFromServer(documentQuery);
-  return docs.map(snapshot => parseSnapshot(snapshot, schema));
+  return parseSnapshots(docs, schema);
+}
+
+/** Fetches `pageSize` readable documents, so that a shorter page is the last one. */
+export async function fetchPage<Value>(pageQuery: Query, schema: z.ZodType<Value>, pageSize: number): Promise<Value[]> {
+  const {docs} = await getDocsFromServer(query(pageQuery, limit(pageSize)));
+  const values = parseSnapshots(docs, schema);
+  const unreadableCount = docs.length - values.length;
+  if (unreadableCount === 0 || docs.length < pageSize) return values;
+  return values.concat(await fetchPage(query(pageQuery, startAfter(docs.at(-1))), schema, unreadableCount));
 }
 
 export async function countDocuments(documentQuery: Query): Promise<number> {
@@ -80,9 +86,31 @@ function createObserver<Snapshot>(handleSnapshot: (snapshot: Snapshot) => void, 
 export function watchDocuments<Value>(documentQuery: Query, schema: z.ZodType<Value>): LiveSource<Value[]> {
   return (onValue, onError) => {
     function handleSnapshot({docs, metadata}: QuerySnapshot): void {
-      if (!metadata.fromCache) onValue(docs.map(snapshot => parseSnapshot(snapshot, schema)));
+      if (!metadata.fromCache) onValue(parseSnapshots(docs, schema));
     }
     return onSnapshot(documentQuery, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
+  };
+}
+
+/** Watches `pageSize` readable documents, so that a shorter page is the last one. */
+export function watchPage<Value>(pageQuery: Query, schema: z.ZodType<Value>, pageSize: number): LiveSource<Value[]> {
+  return (onValue, onError) => {
+    function subscribe(documentLimit: number) {
+      function handleSnapshot({docs, metadata}: QuerySnapshot): void {
+        if (metadata.fromCache) return;
+        const values = parseSnapshots(docs, schema);
+        if (values.length >= pageSize || docs.length < documentLimit) return onValue(values.slice(0, pageSize));
+        unsubscribe();
+        unsubscribe = subscribe(documentLimit + pageSize - values.length);
+      }
+      return onSnapshot(
+        query(pageQuery, limit(documentLimit)),
+        LISTEN_OPTIONS,
+        createObserver(handleSnapshot, onError),
+      );
+    }
+    let unsubscribe = subscribe(pageSize);
+    return () => unsubscribe();
   };
 }
 
@@ -93,7 +121,12 @@ export function watchChangedDocuments<Value>(documentQuery: Query, schema: z.Zod
     function handleSnapshot(snapshot: QuerySnapshot): void {
       changes = changes.concat(snapshot.docChanges());
       if (snapshot.metadata.fromCache) return;
-      onValue(changes.map(change => parseSnapshot(change.doc, schema)));
+      onValue(
+        parseSnapshots(
+          changes.map(change => change.doc),
+          schema,
+        ),
+      );
       changes = [];
     }
     return onSnapshot(documentQuery, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));

@@ -1,14 +1,16 @@
 import {itemSchema} from '@postnook/domain/items/item';
 import {getItemConditions} from '@postnook/domain/items/itemConditions';
 import type {ItemCriteria} from '@postnook/domain/items/itemFilter';
+import type {ItemCursor} from '@postnook/domain/items/itemOrder';
 import {ITEM_PAGE_SIZE, startItemPager, type ItemList, type PageRange} from '@postnook/domain/items/itemPager';
 import type {SearchIndex} from '@postnook/domain/search/searchItems';
 import {documentId, endAt, limit, orderBy, query, startAfter, where, type Query} from 'firebase/firestore';
 import {
   buildQuery,
   countDocuments,
-  fetchDocuments,
+  fetchPage,
   watchDocuments,
+  watchPage,
   type LiveSource,
   type Scope,
 } from '@app/firebase/documents';
@@ -21,9 +23,15 @@ function buildItemQuery(scope: Scope, criteria: ItemCriteria): Query {
   return buildQuery(scope, 'items', ...conditions, ...NEWEST_FIRST);
 }
 
-function selectPage(itemQuery: Query, {after, through}: PageRange, pageSize: number): Query {
-  const start = after ? [startAfter(after.receivedAt, after.id)] : [];
-  return query(itemQuery, ...start, through ? endAt(through.receivedAt, through.id) : limit(pageSize));
+function startAfterItem(itemQuery: Query, cursor: ItemCursor | null | undefined): Query {
+  return cursor ? query(itemQuery, startAfter(cursor.receivedAt, cursor.id)) : itemQuery;
+}
+
+function watchItemPage(itemQuery: Query, {after, through}: PageRange) {
+  const pageQuery = startAfterItem(itemQuery, after);
+  return through
+    ? watchDocuments(query(pageQuery, endAt(through.receivedAt, through.id)), itemSchema)
+    : watchPage(pageQuery, itemSchema, ITEM_PAGE_SIZE);
 }
 
 /** Returns a live list that starts with one page and grows with each `loadMore`. It has one subscriber at a time. */
@@ -32,10 +40,7 @@ export function watchItemList(scope: Scope, criteria: ItemCriteria): {source: Li
   let pager: ReturnType<typeof startItemPager> | undefined;
   return {
     source(onList, onError) {
-      pager = startItemPager(
-        (range, onItems) => watchDocuments(selectPage(itemQuery, range, ITEM_PAGE_SIZE), itemSchema)(onItems, onError),
-        onList,
-      );
+      pager = startItemPager((range, onItems) => watchItemPage(itemQuery, range)(onItems, onError), onList);
       return pager.stop;
     },
     loadMore: () => pager?.loadMore(),
@@ -47,7 +52,7 @@ export function createSearchIndex(scope: Scope): SearchIndex {
     buildQuery(scope, 'items', where('searchTokens', 'array-contains-any', tokens), ...NEWEST_FIRST);
   return {
     findItems: (tokens, cursor, maxCount) =>
-      fetchDocuments(selectPage(buildTokenQuery(tokens), {after: cursor ?? undefined}, maxCount), itemSchema),
+      fetchPage(startAfterItem(buildTokenQuery(tokens), cursor), itemSchema, maxCount),
     countItems: (tokens, maxCount) => countDocuments(query(buildTokenQuery(tokens), limit(maxCount))),
   };
 }

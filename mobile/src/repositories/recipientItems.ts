@@ -1,7 +1,7 @@
 import {itemSchema, type Item} from '@postnook/domain/items/item';
 import {CLOSED_STATUSES, OPEN_STATUSES, type ItemStatus} from '@postnook/domain/items/status';
 import {documentId, limit, orderBy, startAfter, where, type QueryConstraint} from 'firebase/firestore';
-import {buildQuery, fetchDocuments, watchDocuments, type Scope} from '@app/firebase/documents';
+import {buildQuery, fetchPage, watchDocuments, type Scope} from '@app/firebase/documents';
 
 export const CLOSED_ITEM_PAGE_SIZE = 10;
 const MAX_OPEN_ITEM_COUNT = 100;
@@ -29,6 +29,5 @@ export function watchOpenRecipientItems(scope: Scope, recipientId: string) {
 export function fetchClosedRecipientItems(scope: Scope, recipientId: string, previous: Item | null) {
   const statuses = CLOSED_STATUSES.filter(status => status !== 'voided');
   const cursor = previous ? [startAfter(previous.receivedAt, previous.id)] : [];
-  const pageQuery = buildItemsQuery(scope, recipientId, statuses, ...cursor, limit(CLOSED_ITEM_PAGE_SIZE));
-  return fetchDocuments(pageQuery, itemSchema);
+  return fetchPage(buildItemsQuery(scope, recipientId, statuses, ...cursor), itemSchema, CLOSED_ITEM_PAGE_SIZE);
 }

@@ -1,6 +1,6 @@
 import {recipientSchema, type Recipient} from '@postnook/domain/recipients/recipient';
-import {documentId, limit, orderBy, startAfter, where} from 'firebase/firestore';
-import {buildQuery, fetchDocuments, watchChangedDocuments, type Scope} from '@app/firebase/documents';
+import {documentId, orderBy, startAfter, where} from 'firebase/firestore';
+import {buildQuery, fetchPage, watchChangedDocuments, type Scope} from '@app/firebase/documents';
 
 export const ROSTER_PAGE_SIZE = 1000;
 
@@ -8,10 +8,7 @@ export const ROSTER_PAGE_SIZE = 1000;
 export function fetchChangedRecipients(scope: Scope, since: number, previous?: Recipient) {
   const constraints = [where('updatedAt', '>', since), orderBy('updatedAt'), orderBy(documentId())];
   const cursor = previous ? [startAfter(previous.updatedAt, previous.id)] : [];
-  return fetchDocuments(
-    buildQuery(scope, 'recipients', ...constraints, ...cursor, limit(ROSTER_PAGE_SIZE)),
-    recipientSchema,
-  );
+  return fetchPage(buildQuery(scope, 'recipients', ...constraints, ...cursor), recipientSchema, ROSTER_PAGE_SIZE);
 }
 
 export function watchChangedRecipients(scope: Scope, since: number) {

@@ -19,7 +19,8 @@ function createQueue({
 } = {}) {
   const calls = [];
   const connectionStore = createConnectionStore();
-  const queueStore = createCaptureQueueStore(storage);
+  const reportError = jest.fn();
+  const queueStore = createCaptureQueueStore(storage, reportError);
   const backend = {
     run: sendRequest => sendRequest(),
     call({name}, request) {
@@ -36,7 +37,7 @@ function createQueue({
     retryDelayMs: 1,
   });
   const getIds = () => queue.store.getState().captures.map(({id}) => id);
-  return {queue, queueStore, storage, captureFiles, connectionStore, calls, getIds};
+  return {queue, queueStore, storage, captureFiles, connectionStore, calls, getIds, reportError};
 }
 
 test('a confirmed capture leaves the queue and the disk', async () => {
@@ -132,15 +133,32 @@ test('a queue stored in format version 1 opens whole', async () => {
   expect(queue.store.getState().captures).toEqual([capture]);
 });
 
-test('a queue in an unknown format is never overwritten', async () => {
-  const storage = new MemoryStorage();
-  await storage.setItem('captureQueue', '{"version":2}');
+test.each(['{"version":2}', '{"version":1,"captures":[{"id":"old"'])(
+  'the unreadable queue %s is backed up and reported, and new captures are queued',
+  async json => {
+    const storage = new MemoryStorage();
+    await storage.setItem('captureQueue', json);
+    const {queue, getIds, reportError} = createQueue({storage});
 
-  await createQueue({storage})
-    .queue.addCapture(buildDetails('a'), PHOTO)
-    .catch(() => undefined);
+    await queue.addCapture(buildDetails('a'), PHOTO);
 
-  expect(await storage.getItem('captureQueue')).toBe('{"version":2}');
+    expect(getIds()).toEqual(['a']);
+    expect(await storage.getItem('captureQueueBackup')).toBe(json);
+    expect(reportError).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('one unreadable capture keeps its photo, and leaves the others queued', async () => {
+  const {queue, storage, captureFiles} = createQueue();
+  await queue.addCapture(buildDetails('a'), PHOTO);
+  await queue.addCapture({...buildDetails('b'), direction: 'sideways'}, PHOTO);
+  await createQueue({storage, captureFiles}).queueStore.loading;
+
+  const relaunched = createQueue({storage, captureFiles});
+  await relaunched.queue.addCapture(buildDetails('c'), PHOTO);
+
+  expect(relaunched.getIds()).toEqual(['a', 'c']);
+  expect([...captureFiles.files.keys()]).toEqual(['a', 'b', 'c']);
 });
 
 test('a launch deletes a photo that has no queue entry, and keeps the queued one', async () => {

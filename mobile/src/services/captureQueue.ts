@@ -49,6 +49,8 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   /** A kill between the two writes of adding or deleting a capture leaves its file behind. */
   async function deleteOrphanedFiles(): Promise<void> {
     await queueStore.loading;
+    // A file without an entry may then be the photo of an unreadable one.
+    if (await queueStore.hasBackup()) return;
     for (const name of await captureFiles.listFileNames()) {
       if (!findCapture(name)) await captureFiles.deleteFile(name);
     }

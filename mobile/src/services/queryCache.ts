@@ -3,6 +3,7 @@ import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persist
 import type {QueryCache, QueryMeta} from '@tanstack/react-query';
 import type {PersistedClient, PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
 import type {SessionStore} from '@app/store/sessionStore';
+import {restoreQueryCache} from './restoreQueryCache';
 import type {KeyValueStorage} from './services';
 
 export const QUERY_CACHE_KEY = 'queryCache';
@@ -66,6 +67,7 @@ export function createPersistOptions(
       storage: sessionStorage,
       key: QUERY_CACHE_KEY,
       serialize: serializeQueryCache,
+      deserialize: restoreQueryCache,
     }),
     buster: `${FORMAT_VERSION}:${orgId}:${uid}`,
     maxAge: MAX_AGE_MS,

@@ -1,6 +1,9 @@
-import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {DATA_VERSION, FIRST_DATA_VERSION} from '@postnook/domain/migrations/dataVersion';
+import {parseDocument} from '@postnook/domain/migrations/parseDocument';
+import {recipientSchema, type Recipient} from '@postnook/domain/recipients/recipient';
 import type {AppError} from '@postnook/domain/shared/errors';
 import {MINUTE_MS, SECOND_MS} from '@postnook/domain/shared/time';
+import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 import type {Scope} from '@app/firebase/documents';
 import {convertToAppError} from '@app/firebase/errors';
@@ -14,10 +17,17 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 /** A write can commit some time after its `updatedAt`, so the cursor stays this far behind the present. */
 const COMMIT_LAG_MS = 2 * MINUTE_MS;
 
-interface RosterFile {
-  version: number;
-  cursor: number;
+const rosterFileSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  dataVersion: z.number().default(FIRST_DATA_VERSION),
+  cursor: z.number(),
+  recipients: z.custom<Recipient[]>(Array.isArray),
+});
+
+/** Recipients as the server reported them at `readAt` or later. */
+interface RosterChanges {
   recipients: Recipient[];
+  readAt: number;
 }
 
 interface RosterState {
@@ -47,21 +57,23 @@ export function createRosterSync({
   const store = createStore<RosterState>(() => ({recipientsById: new Map(), isLoaded: false, error: null}));
   const fileName = `roster-${scope.orgId}.json`;
   let cursor = 0;
+  let unfinishedFetch: RosterChanges | undefined;
 
   async function loadFile(): Promise<void> {
     const bytes = await cacheFiles.readFile(fileName);
     if (!bytes) return;
-    const file: RosterFile = JSON.parse(new TextDecoder().decode(bytes));
-    if (file.version !== FORMAT_VERSION) return;
-    cursor = file.cursor;
-    store.setState({
-      recipientsById: new Map(file.recipients.map(recipient => [recipient.id, recipient])),
-      isLoaded: true,
-    });
+    const file = rosterFileSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+    const isCurrent = file.dataVersion === DATA_VERSION;
+    const recipients = isCurrent
+      ? file.recipients
+      : file.recipients.map(recipient => parseDocument('recipients', recipient.id, recipient, recipientSchema));
+    // An app of another version may have left out recipients that it could not read, so all are fetched again.
+    cursor = isCurrent ? file.cursor : 0;
+    store.setState({recipientsById: new Map(recipients.map(recipient => [recipient.id, recipient])), isLoaded: true});
   }
 
-  /** Merges recipients that the server reported as of `readAt`, and saves the roster when anything is new. */
-  function applyChanges(changedRecipients: Recipient[], readAt: number): void {
+  /** Merges the changes, and saves the roster when anything is new. */
+  function applyChanges({recipients: changedRecipients, readAt}: RosterChanges): void {
     const {isLoaded, recipientsById: previous} = store.getState();
     if (isLoaded && changedRecipients.length === 0) return store.setState({error: null});
 
@@ -74,57 +86,58 @@ export function createRosterSync({
     cursor = Math.max(cursor, Math.min(newestUpdate, readAt - COMMIT_LAG_MS));
     store.setState({recipientsById, isLoaded: true, error: null});
 
-    const file: RosterFile = {version: FORMAT_VERSION, cursor, recipients: [...recipientsById.values()]};
+    const file = {version: FORMAT_VERSION, dataVersion: DATA_VERSION, cursor, recipients: [...recipientsById.values()]};
     cacheFiles.writeFile(fileName, new TextEncoder().encode(JSON.stringify(file))).catch(reportError);
   }
 
-  async function fetchAllChanges(): Promise<Recipient[]> {
-    const recipients: Recipient[] = [];
-    for (;;) {
-      const fetchPage = () => fetchChangedRecipients(scope, cursor, recipients.at(-1));
-      const page = await backend.runWithTimeout(fetchPage, PAGE_TIMEOUT_MS);
-      recipients.push(...page);
-      if (page.length < ROSTER_PAGE_SIZE) return recipients;
+  /** After a failure, the next call continues behind the pages that were already fetched. */
+  async function fetchChanges(): Promise<RosterChanges> {
+    const changes = unfinishedFetch ?? {recipients: [], readAt: getTime()};
+    unfinishedFetch = undefined;
+    try {
+      for (;;) {
+        const fetchPage = () => fetchChangedRecipients(scope, cursor, changes.recipients.at(-1));
+        const page = await backend.runWithTimeout(fetchPage, PAGE_TIMEOUT_MS);
+        changes.recipients.push(...page);
+        if (page.length < ROSTER_PAGE_SIZE) return changes;
+      }
+    } catch (error) {
+      unfinishedFetch = changes;
+      throw error;
     }
-  }
-
-  async function refresh(): Promise<void> {
-    const readAt = getTime();
-    applyChanges(await fetchAllChanges(), readAt);
   }
 
   /** Loads the saved roster, catches up and then listens for changes. Returns the function that stops it. */
   function start(): () => void {
     let isActive = true;
-    let stopWaiting = () => {};
+    let cancelSync = () => {};
 
     async function synchronize(): Promise<void> {
       try {
-        const readAt = getTime();
-        const changedRecipients = await fetchAllChanges();
+        const changes = await fetchChanges();
         if (!isActive) return;
-        applyChanges(changedRecipients, readAt);
-        stopWaiting = backend.watch(
+        applyChanges(changes);
+        cancelSync = backend.watch(
           watchChangedRecipients(scope, cursor),
-          recipients => applyChanges(recipients, getTime()),
+          recipients => applyChanges({recipients, readAt: getTime()}),
           error => store.setState({error}),
         );
       } catch (error) {
         if (!isActive) return;
         store.setState({error: convertToAppError(error)});
         const timer = setTimeout(() => void synchronize(), RETRY_DELAY_MS);
-        stopWaiting = () => clearTimeout(timer);
+        cancelSync = () => clearTimeout(timer);
       }
     }
 
     void loadFile().catch(reportError).then(synchronize);
     return () => {
       isActive = false;
-      stopWaiting();
+      cancelSync();
     };
   }
 
-  return {store, start, refresh};
+  return {store, start, refresh: async () => applyChanges(await fetchChanges())};
 }
 
 export type RosterSync = ReturnType<typeof createRosterSync>;

@@ -1,4 +1,5 @@
 import {reconnectFirestore} from '@app/firebase/reconnect';
+import {reportUnreadableDocuments} from '@app/firebase/snapshots';
 import {createCaptureQueueStore} from '@app/store/captureQueueStore';
 import {createConnectionStore} from '@app/store/connectionStore';
 import {createPreferencesStore} from '@app/store/preferencesStore';
@@ -13,13 +14,14 @@ export function createRuntime(services: Services) {
   const sessionStore = createSessionStore();
   const connectionStore = createConnectionStore();
   const preferencesStore = createPreferencesStore(services.storage);
-  const queueStore = createCaptureQueueStore(services.storage);
+  const queueStore = createCaptureQueueStore(services.storage, services.reportError);
   const sessionService = createSessionService(services, sessionStore);
   const backend = createBackend({firebase: services.firebase, sessionService, sessionStore, connectionStore});
   const {captureFiles, mediaStore} = services;
   const captureQueue = createCaptureQueue({queueStore, connectionStore, captureFiles, mediaStore, backend});
 
   queueStore.loading.catch(services.reportError);
+  reportUnreadableDocuments(services.firebase.firestore, services.reportError);
 
   function reconnect(): void {
     reconnectFirestore(services.firebase.firestore).catch(services.reportError);

@@ -5,6 +5,8 @@ import {createStore} from 'zustand/vanilla';
 import type {KeyValueStorage} from '@app/services/services';
 
 const STORAGE_KEY = 'captureQueue';
+/** Holds each queue that could not be parsed, one a line. */
+const BACKUP_KEY = 'captureQueueBackup';
 const FORMAT_VERSION = 1;
 
 /** A photo that the server has not yet confirmed. `id` names its file, its media key and its future item. */
@@ -26,23 +28,59 @@ const captureSchema = z.object({
 
 export type Capture = z.infer<typeof captureSchema>;
 
-const storedQueueSchema = z.object({version: z.literal(FORMAT_VERSION), captures: z.array(captureSchema)});
+const storedQueueSchema = z.object({version: z.literal(FORMAT_VERSION), captures: z.array(z.unknown())});
+
+/** Returns the readable captures of `json`. `isComplete` is false when it holds anything else. */
+function parseQueue(json: string): {captures: Capture[]; isComplete: boolean} {
+  try {
+    const entries = storedQueueSchema.parse(JSON.parse(json)).captures;
+    const captures = entries.flatMap(entry => captureSchema.safeParse(entry).data ?? []);
+    return {captures, isComplete: captures.length === entries.length};
+  } catch {
+    return {captures: [], isComplete: false};
+  }
+}
+
+interface CaptureQueueState {
+  captures: Capture[];
+  /** True when this launch found captures that it could not read. */
+  hasUnreadableCaptures: boolean;
+}
 
 /** The queue's state changes only after `storage` has accepted the change, so a failed write is never hidden. */
-export function createCaptureQueueStore(storage: KeyValueStorage) {
-  const store = createStore<{captures: Capture[]}>(() => ({captures: []}));
+export function createCaptureQueueStore(storage: KeyValueStorage, reportError?: (error: Error) => void) {
+  const store = createStore<CaptureQueueState>(() => ({captures: [], hasUnreadableCaptures: false}));
+  const saveCaptures = (captures: Capture[]) =>
+    storage.setItem(STORAGE_KEY, JSON.stringify({version: FORMAT_VERSION, captures}));
 
-  const loading = storage.getItem(STORAGE_KEY).then(json => {
-    if (json) store.setState({captures: storedQueueSchema.parse(JSON.parse(json)).captures});
-  });
+  async function loadQueue(): Promise<void> {
+    const json = await storage.getItem(STORAGE_KEY);
+    if (!json) return;
+    const {captures, isComplete} = parseQueue(json);
+    if (!isComplete) {
+      const earlierBackup = await storage.getItem(BACKUP_KEY);
+      await storage.setItem(
+        BACKUP_KEY,
+        earlierBackup
+          ? `${earlierBackup}
+${json}`
+          : json,
+      );
+      await saveCaptures(captures);
+      reportError?.(new Error(`The capture queue is unreadable, and was copied to the storage key ${BACKUP_KEY}`));
+    }
+    store.setState({captures, hasUnreadableCaptures: !isComplete});
+  }
+
+  const loading = loadQueue();
   let lastWrite: Promise<unknown> = loading.catch(() => undefined);
 
   function updateCaptures(update: (captures: Capture[]) => Capture[]): Promise<void> {
     const write = lastWrite.then(async () => {
-      // A queue that could not be read must not be overwritten.
+      // A queue that could not be loaded or backed up must not be overwritten.
       await loading;
       const captures = update(store.getState().captures);
-      await storage.setItem(STORAGE_KEY, JSON.stringify({version: FORMAT_VERSION, captures}));
+      await saveCaptures(captures);
       store.setState({captures});
     });
     lastWrite = write.catch(() => undefined);
@@ -52,6 +90,7 @@ export function createCaptureQueueStore(storage: KeyValueStorage) {
   return {
     store,
     loading,
+    hasBackup: async () => (await storage.getItem(BACKUP_KEY)) !== null,
     addCapture: (capture: Capture) => updateCaptures(captures => [...captures, capture]),
     changeCapture: (id: string, fields: Partial<Capture>) =>
       updateCaptures(captures => captures.map(capture => (capture.id === id ? {...capture, ...fields} : capture))),

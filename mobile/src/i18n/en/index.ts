@@ -15,6 +15,7 @@ import {search} from './search';
 import {settings} from './settings';
 import {staff} from './staff';
 import {support} from './support';
+import {update} from './update';
 
 export const en = {
   alerts,
@@ -34,4 +35,5 @@ export const en = {
   settings,
   staff,
   support,
+  update,
 };
