@@ -26,6 +26,40 @@ function restrictImports(files, patterns) {
   return {files, ignores: TEST_FILES, rules: {'@typescript-eslint/no-restricted-imports': ['error', {patterns}]}};
 }
 
+/** The directories of functions/src. Each may import only those before it, so no two form a cycle. */
+const SERVER_DIRECTORIES = [
+  // Infrastructure, which imports no feature.
+  'shared',
+  'alerts',
+  'mail',
+  'outbox',
+  // Features.
+  'media',
+  'extraction',
+  'items',
+  'matching',
+  'auth',
+  'staff',
+  'organisations',
+  'requests',
+  'pickups',
+  'itemActions',
+  'recipients',
+  'intake',
+  'notifications',
+  'pages',
+  'analytics',
+  'support',
+  'migrations',
+];
+
+const SERVER_IMPORT_ZONES = SERVER_DIRECTORIES.map((directory, index) => ({
+  target: `functions/src/${directory}`,
+  from: 'functions/src',
+  except: SERVER_DIRECTORIES.slice(0, index + 1),
+  message: `${directory}/ imports only the directories before it in SERVER_DIRECTORIES.`,
+}));
+
 const MOBILE_PATTERNS = [DEV_IMPORTS, SERVER_IMPORTS, BARREL_IMPORTS];
 const UI_LAYERS = ['features', 'components', 'navigation', 'providers', 'hooks'];
 
@@ -63,6 +97,28 @@ export default defineConfig(
 
   restrictImports(['domain/**'], [DEV_IMPORTS, SERVER_IMPORTS, APP_IMPORTS]),
   restrictImports(['functions/**'], [DEV_IMPORTS, APP_IMPORTS]),
+  {
+    files: ['functions/src/**/*.{ts,tsx}'],
+    // `Dependencies` names the types of the interfaces that other directories implement.
+    ignores: [...TEST_FILES, 'functions/src/shared/dependencies.ts'],
+    rules: {'import/no-restricted-paths': ['error', {basePath: import.meta.dirname, zones: SERVER_IMPORT_ZONES}]},
+  },
+  {
+    files: ['functions/src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'functions/src/items/itemWriter.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.property.name=/^(create|set|update)$/]:matches(${[
+            '[arguments.0.callee.object.property.name="items"]',
+            '[callee.object.callee.object.property.name="items"]',
+          ]})`,
+          message: 'Only writeItemChanges writes an item.',
+        },
+      ],
+    },
+  },
   restrictImports(['mobile/**'], MOBILE_PATTERNS),
   restrictImports(
     ['mobile/src/{features,components,navigation}/**'],

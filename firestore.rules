@@ -41,7 +41,7 @@ service cloud.firestore {
     // The organisation's shared records, which only the server writes.
     match /{collection}/{id} {
       function isSharedCollection() {
-        return collection in ['organisations', 'recipients', 'items', 'itemEvents', 'batches', 'pickupProofs', 'actionRequests'];
+        return collection in ['organisations', 'recipients', 'items', 'itemEvents', 'batches', 'pickupProofs', 'actionRequests', 'outbox'];
       }
 
       allow get: if isSharedCollection() && canGet();
@@ -67,6 +67,6 @@ service cloud.firestore {
       allow get: if true;
     }
 
-    // Everything else is denied, including codes, locks, the outbox, spent tokens, rate limits and support requests.
+    // Everything else is denied, including codes, locks, spent tokens, rate limits and support requests.
   }
 }

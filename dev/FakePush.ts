@@ -1,10 +1,11 @@
 import type {PushGateway} from '@postnook/domain/alerts/pushGateway';
+import type {Alert} from '@postnook/domain/alerts/staffAlert';
 
 export interface PushMessage {
   staffId: string;
-  title: string;
-  body: string;
-  itemId?: string;
+  title: Alert['code'];
+  body: Alert['parameters'];
+  itemId: string | null;
 }
 
 /** Records messages in memory. */
@@ -20,7 +21,7 @@ export class FakePush implements PushGateway {
     return 'fake-push-token';
   }
 
-  async send(staffId: string, title: string, body: string, itemId?: string): Promise<void> {
+  async send(staffId: string, title: Alert['code'], body: Alert['parameters'], itemId: string | null): Promise<void> {
     if (this.remainingFailureCount > 0) {
       this.remainingFailureCount--;
       throw new Error('FakePush is set to fail this send');

@@ -89,6 +89,7 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ['notifyAll (items)', STAFF, ({itemId}) => ({scope: 'items', itemIds: [itemId]})],
   ['notifyAll (ready)', STAFF_OF_ANY_ORGANISATION, () => ({scope: 'ready'})],
   ['resendNotification', STAFF, ({itemId}, newId) => ({emailId: newId, itemId})],
+  ['resolveEmailFailure', STAFF, ({itemId}, newId) => ({emailId: newId, itemId, action: 'dismiss'})],
   [
     'resolveRequest',
     STAFF,

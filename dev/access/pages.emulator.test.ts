@@ -4,7 +4,7 @@ import {startTestServer} from '../testing/testServer';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {HTTP_HANDLERS} from '@postnook/functions/features';
-import {createPageUrl, pageTargetSchema} from '@postnook/functions/pages/links';
+import {createPageUrl, pageTargetSchema} from '@postnook/functions/shared/pageLinks';
 import {CALLER_NAMES, replaceEachReference} from './callers';
 
 function buildRequestRow(type, form = {}) {
@@ -41,7 +41,7 @@ let getChangedPaths;
 beforeAll(async () => {
   const server = await startTestServer();
   ({dependencies} = server);
-  const pagesServer = await startPagesServer(dependencies);
+  const pagesServer = await startPagesServer(server);
   mailroom = await createAccessMailroom(dependencies);
   references = await addReferences(dependencies, mailroom.orgId);
   otherReferences = await addReferences(dependencies, mailroom.otherOrgId);

@@ -3,6 +3,7 @@ import {ATTENTION_FILTERS, getItemCriteria} from '@postnook/domain/items/itemFil
 import {itemStatusSchema} from '@postnook/domain/items/status';
 import {watchAlerts} from '@app/repositories/alerts';
 import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
+import {watchEmailGroup, watchFailedEmails} from '@app/repositories/emails';
 import {watchNewestEvent} from '@app/repositories/item';
 import {watchItemEvents} from '@app/repositories/itemHistory';
 import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
@@ -36,6 +37,8 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchBatchItems(scope, 'batch'),
     watchOpenBatches(scope),
     watchConnectionProbe(scope),
+    watchEmailGroup(scope, 'group', 1),
+    watchFailedEmails(scope, 1),
     watchNewestEvent(scope),
     watchItemEvents(scope, 'item'),
     watchNewestDrafts(scope, 1),

@@ -7,13 +7,17 @@ import {changeItemsCallable, logItemAgainCallable} from '@postnook/domain/items/
 import {notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {sendPickupCodeCallable, verifyPickupCodeCallable} from '@postnook/domain/pickups/callables';
-import {addRecipientCallable, importRecipientsCallable} from '@postnook/domain/recipients/callables';
+import {
+  addRecipientCallable,
+  importRecipientsCallable,
+  updateRecipientCallable,
+} from '@postnook/domain/recipients/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
-import {retryDueEmails} from '@postnook/functions/mail/retryDueEmails';
+import {retryDueEmails} from '@postnook/functions/outbox/retryDueEmails';
 import {releaseEndedHolds} from '@postnook/functions/notifications/releaseEndedHolds';
 import {sendStaleReminders} from '@postnook/functions/notifications/sendStaleReminders';
 import {deleteExpiredPhotos} from '@postnook/functions/organisations/deleteExpiredPhotos';
-import {createPageUrl} from '@postnook/functions/pages/links';
+import {createPageUrl} from '@postnook/functions/shared/pageLinks';
 import type {Fixtures} from '../testing/fixtures';
 import {openPage} from '../testing/pageClient';
 import type {RecordedClient} from '../testing/recordedBackend';
@@ -49,6 +53,7 @@ async function runIntake({server, fixtures, client: {call, staffUser}}: Workload
   });
   await call(notifyAllCallable, {scope: 'batch', batchId});
   await call(notifyAllCallable, {scope: 'ready'});
+  await server.waitForDeliveries();
   await call(changeItemsCallable, {changeId: randomUUID(), itemIds: [itemId], change: {action: 'discard'}});
   await call(logItemAgainCallable, {itemId: randomUUID(), closedItemId: itemId});
 }
@@ -76,7 +81,9 @@ async function runPickupsAndPages({server, fixtures, client: {call}}: Workload):
 
 async function runAdministration({fixtures, client: {call, staffUser}}: Workload): Promise<void> {
   const details = {name: 'Cai Lin', unit: null, businessName: null};
-  await call(addRecipientCallable, {recipientId: randomUUID(), fields: {...details, email: 'cai@example.com'}});
+  const recipientId = randomUUID();
+  await call(addRecipientCallable, {recipientId, fields: {...details, email: 'cai@example.com'}});
+  await call(updateRecipientCallable, {recipientId, fields: {...details, email: 'cai.lin@example.com'}});
   await call(importRecipientsCallable, {rows: [{...details, email: 'lin@example.com'}]});
   await call(updateStaffCallable, {staffId: (await fixtures.addStaffUser({role: 'admin'})).id, active: false});
   await call(requestSignInCodeCallable, {emailId: randomUUID(), email: staffUser.email});
@@ -101,5 +108,6 @@ export async function runServerWorkload(workload: Workload): Promise<void> {
   await runIntake(workload);
   await runAdministration(workload);
   await runPickupsAndPages(workload);
+  await workload.server.waitForDeliveries();
   await runScheduledJobs(workload);
 }

@@ -10,7 +10,10 @@ import {TEST_PASSWORD} from './password';
 import type {TestServer} from './testServer';
 
 /** What a test of the app can do behind its back. Parameters and results are JSON, to cross a process boundary. */
-export function createBackendControls({dependencies, inbox, clock, extractor}: TestServer, orgId: string) {
+export function createBackendControls(
+  {dependencies, inbox, clock, extractor, waitForDeliveries}: TestServer,
+  orgId: string,
+) {
   return {
     ...createFixtures(dependencies, orgId),
     addItemsInBatch: (items: Partial<Item>[]) => addItemsInBatch(dependencies, orgId, items),
@@ -27,18 +30,27 @@ export function createBackendControls({dependencies, inbox, clock, extractor}: T
     async callAs(staffId: string, name: string, request: object): Promise<unknown> {
       const handler = CALLABLE_HANDLERS.find(({contract}) => contract.name === name);
       if (!handler) throw new Error(`No callable is named ${name}`);
-      return handler.run(dependencies, {uid: staffId, orgId}, request);
+      return handler.run(dependencies, {uid: staffId, orgId}, request).finally(waitForDeliveries);
     },
 
     async updateOrganisation(fields: Partial<Organisation>): Promise<void> {
       await dependencies.database.organisations.doc(orgId).update(fields);
     },
 
-    getEmails: async () =>
-      inbox.emails.map(({address, subject = '', text = '', html}) => ({address, subject, text, html: html || ''})),
-    /** Sends the organisation's queued e-mails, as the scheduled function would. */
-    runRetryJob: () => runRetryJob({dependencies, clock, orgId}),
+    async getEmails() {
+      await waitForDeliveries();
+      return inbox.emails.map(({address, subject = '', text = '', html}) => ({
+        address,
+        subject,
+        text,
+        html: html || '',
+      }));
+    },
+    /** Retries the organisation's delayed e-mails, as the scheduled function would. */
+    runRetryJob: () => waitForDeliveries().then(() => runRetryJob({dependencies, clock, orgId})),
     setSmtpReplyCode: async (replyCode: number) => inbox.setReplyPolicy(() => replyCode),
+    /** Makes the mail server give no reply to any message. */
+    suspendSmtpReplies: async () => inbox.setReplyPolicy(() => new Promise(() => {})),
     enqueueExtractions: async (...extractions: FakeExtraction[]) => extractor.enqueue(...extractions),
     advanceServerClock: async (durationMs: number) => clock.advance(durationMs),
 

@@ -1,7 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {MAX_RETRY_DELAY_MS, getOutbox} from '@postnook/functions/mail/outboxEntry';
-import {retryDueEmails} from '@postnook/functions/mail/retryDueEmails';
+import {enqueueEmailOnce} from '@postnook/functions/outbox/enqueueEmail';
+import {MAX_RETRY_DELAY_MS, getOutbox, type EmailContent} from '@postnook/functions/outbox/outboxEntry';
+import {retryDueEmails} from '@postnook/functions/outbox/retryDueEmails';
 import type {TestMailroom} from './testMailroom';
 
 /** Adds a recipient with one item, which awaits notification unless `itemFields` says otherwise. */
@@ -17,6 +19,17 @@ export async function addDelivery(
 
 export function addDeliveries(mailroom: TestMailroom, count: number, itemFields: Partial<Item> = {}) {
   return Promise.all(Array.from({length: count}, () => addDelivery(mailroom, itemFields)));
+}
+
+/** Enqueues an e-mail, and returns its id once the trigger's attempt has ended. */
+export async function sendEmail(
+  {dependencies, orgId, waitForDeliveries}: Pick<TestMailroom, 'dependencies' | 'orgId' | 'waitForDeliveries'>,
+  content: EmailContent,
+  id: string = randomUUID(),
+) {
+  await enqueueEmailOnce(dependencies, {id, orgId, content});
+  await waitForDeliveries();
+  return id;
 }
 
 /** Advances the clock, by default past any backoff, and runs the retry job on the mailroom's own e-mails. */

@@ -1,22 +1,30 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {servePages} from '@postnook/functions/pages/servePages';
-import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import express from 'express';
 import {JSDOM} from 'jsdom';
 import {LOOPBACK_HOST} from '../config';
 import {getFunctionUrl} from '../functions/environment';
+import type {TestServer} from './testServer';
 
-/** Serves the `pages` handler on a free loopback port, and points the links that `dependencies` creates at it. */
-export async function startPagesServer(dependencies: Dependencies) {
+/**
+ * Serves the `pages` handler on a free loopback port, and points the links that `dependencies` creates at it. A page
+ * arrives after the first attempt at each e-mail that it enqueues.
+ */
+export async function startPagesServer({dependencies, waitForDeliveries}: TestServer) {
   const app = express();
   const listener = app.listen(0, LOOPBACK_HOST);
   await once(listener, 'listening');
   dependencies.config.pagesUrl = getFunctionUrl('pages', LOOPBACK_HOST, (listener.address() as AddressInfo).port);
 
-  app.use(new URL(dependencies.config.pagesUrl).pathname, express.urlencoded(), (request, response) =>
-    servePages.run(dependencies, Object.assign(request, {rawBody: Buffer.alloc(0)}), response),
-  );
+  app.use(new URL(dependencies.config.pagesUrl).pathname, express.urlencoded(), (request, response) => {
+    const sendBody = response.send.bind(response);
+    response.send = body => {
+      void waitForDeliveries().then(() => sendBody(body));
+      return response;
+    };
+    return servePages.run(dependencies, Object.assign(request, {rawBody: Buffer.alloc(0)}), response);
+  });
   return {stop: () => void listener.close().closeAllConnections()};
 }
 

@@ -1,7 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {RequestType} from '@postnook/domain/requests/actionRequest';
-import {createPageUrl} from '@postnook/functions/pages/links';
+import {createPageUrl} from '@postnook/functions/shared/pageLinks';
 import {onTestFinished} from 'vitest';
 import {startPagesServer} from './pageClient';
 import {createTestMailroom} from './testMailroom';
@@ -13,7 +13,7 @@ export async function createPagesMailroom(
 ) {
   const mailroom = await createTestMailroom(organisationFields);
   const {dependencies} = mailroom;
-  onTestFinished((await startPagesServer(dependencies)).stop);
+  onTestFinished((await startPagesServer(mailroom)).stop);
   mailroom.clock.setTime(Date.parse('2027-01-11T15:00:00Z'));
 
   const recipient = await mailroom.addRecipient();

@@ -9,13 +9,23 @@ export interface ReceivedEmail extends ParsedMail {
   address: string;
 }
 
-/** An SMTP reply code, of which 250 accepts the message. `lost` accepts it, and disconnects in place of the reply. */
-type Reply = number | 'lost';
+/**
+ * An SMTP reply code, of which 250 accepts the message, or a whole reply. `lost` accepts the message, and disconnects
+ * in place of the reply.
+ */
+type Reply = number | `${number} ${string}` | 'lost';
 
 /** Returns the reply to a message to `address`. It may delay, to act as a slow server. */
 export type ReplyPolicy = (address: string) => Reply | Promise<Reply>;
 
 const ACCEPTED_REPLY_CODE = 250;
+const UNKNOWN_MAILBOX_REPLY_CODE = 550;
+
+function createReplyError(reply: Exclude<Reply, 'lost'>): Error {
+  const defaultText = reply === UNKNOWN_MAILBOX_REPLY_CODE ? '5.1.1 No such user' : 'Refused';
+  const text = typeof reply === 'string' ? reply.slice(reply.indexOf(' ') + 1) : defaultText;
+  return Object.assign(new Error(text), {responseCode: parseInt(String(reply), 10)});
+}
 
 /** Starts a real SMTP server on a free loopback port, which keeps the messages that it accepts. */
 export async function startSmtpInbox() {
@@ -35,7 +45,7 @@ export async function startSmtpInbox() {
       const address = session.envelope.rcptTo[0]?.address ?? '';
       Promise.all([simpleParser(stream, {keepCidLinks: true}), getReplyCode(address)]).then(([email, responseCode]) => {
         if (responseCode !== ACCEPTED_REPLY_CODE && responseCode !== 'lost') {
-          return reply(Object.assign(new Error('Refused'), {responseCode}));
+          return reply(createReplyError(responseCode));
         }
         emails.push({...email, address});
         if (responseCode === 'lost') socketsByPort.get(session.remotePort)?.destroy();

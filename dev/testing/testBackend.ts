@@ -28,7 +28,9 @@ export async function startTestBackend() {
 
   let server = await startServer();
   const dependencies: Dependencies = server.dependencies;
-  for (const [name, cloudFunction] of Object.entries(createFunctions(() => dependencies))) {
+  // The test server runs the trigger's handler itself.
+  const {sendEmail, ...httpFunctions} = createFunctions(() => dependencies);
+  for (const [name, cloudFunction] of Object.entries(httpFunctions)) {
     app.use(new URL(getFunctionUrl(name)).pathname, (request, response) =>
       cloudFunction(Object.assign(request, {rawBody: Buffer.alloc(0)}), response),
     );

@@ -16,8 +16,8 @@ export async function createTestMailroom(organisationFields: Partial<Organisatio
   const fixtures = createFixtures(server.dependencies, orgId);
   const {organisation, admin, staff} = await fixtures.addMailroom(organisationFields);
 
-  /** Runs a handler in this process, with its guard and validation, as `caller`. */
-  function call<Contract extends Callable>(
+  /** Runs a handler in this process, with its guard and validation, as `caller`. Its e-mails may still be in flight. */
+  function callWithoutDelivery<Contract extends Callable>(
     handler: CallableHandler<Contract>,
     request: CallableRequest<Contract>,
     caller: StaffUser = staff,
@@ -25,7 +25,11 @@ export async function createTestMailroom(organisationFields: Partial<Organisatio
     return handler.run(server.dependencies, {uid: caller.id, email: caller.email, orgId: caller.orgId}, request);
   }
 
-  return {...server, ...fixtures, orgId, organisation, admin, staff, call};
+  /** Also waits for the first attempt at each e-mail that the handler enqueues. */
+  const call: typeof callWithoutDelivery = (...parameters) =>
+    callWithoutDelivery(...parameters).finally(server.waitForDeliveries);
+
+  return {...server, ...fixtures, orgId, organisation, admin, staff, call, callWithoutDelivery};
 }
 
 export type TestMailroom = Awaited<ReturnType<typeof createTestMailroom>>;

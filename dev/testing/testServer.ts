@@ -5,6 +5,7 @@ import {FakeLabelExtractor} from '../FakeLabelExtractor';
 import {FakePush} from '../FakePush';
 import {getEmulatorApp} from '../functions/emulatorApp';
 import {getLocalSettings} from '../functions/environment';
+import {attachOutboxTrigger} from './outboxTrigger';
 import {startSmtpInbox} from './smtpInbox';
 
 /** Follows the real time until a test sets or advances it. */
@@ -46,12 +47,16 @@ export async function startTestServer(
     sleep: async durationMs => clock.advance(durationMs),
   };
 
+  const trigger = attachOutboxTrigger(dependencies);
+
   async function stop() {
+    trigger.disableTrigger();
     dependencies.mailer.close();
     await inbox.stop();
+    await trigger.waitForDeliveries();
   }
 
-  return {dependencies, production, inbox, clock, push, extractor, logs, stop};
+  return {...trigger, dependencies, production, inbox, clock, push, extractor, logs, stop};
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

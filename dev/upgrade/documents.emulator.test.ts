@@ -9,6 +9,7 @@ const REPLACED_FIELD_NAMES = {
   items: ['searchTokens'],
   recipients: ['matchKeys'],
   itemEvents: ['detail'],
+  staffAlerts: ['title', 'body'],
 };
 
 async function readReleasedCollection(name) {

@@ -35,7 +35,7 @@ export async function openReleasedData(stage: (typeof UPGRADE_STAGES)[number] = 
   const {firestore} = dependencies.database;
   const {orgId, staffIds} = manifest;
   server.clock.setTime(manifest.recordedAt);
-  onTestFinished((await startPagesServer(dependencies)).stop);
+  onTestFinished((await startPagesServer(server)).stop);
 
   const batch = firestore.batch();
   for (const {path, fields} of await readReleasedDocuments()) batch.set(firestore.doc(path), fields);
@@ -47,7 +47,7 @@ export async function openReleasedData(stage: (typeof UPGRADE_STAGES)[number] = 
     ...createFixtures(dependencies, orgId),
     ...manifest,
     call: <Contract extends Callable>(handler: CallableHandler<Contract>, request: CallableRequest<Contract>) =>
-      handler.run(dependencies, {uid: staffIds.admin, orgId}, request),
+      handler.run(dependencies, {uid: staffIds.admin, orgId}, request).finally(server.waitForDeliveries),
     /** Opens one of the `links` of a recorded e-mail. */
     openLink: (link: string) => openPage(dependencies.config.pagesUrl + link),
   };

@@ -4,10 +4,15 @@ import {press, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 
 const READ_ALERTS = [
-  {title: 'New request: Hold', body: 'Leo Park, unit 12A', itemId: 'example', ageMs: 95 * MINUTE_MS},
   {
-    title: 'E-mails are delayed',
-    body: 'The mail server has not accepted the invitation to Sam Okafor. Postnook will keep trying.',
+    code: 'request_opened',
+    parameters: {requestType: 'hold', name: 'Leo Park', carrier: 'UPS'},
+    itemId: 'example',
+    ageMs: 95 * MINUTE_MS,
+  },
+  {
+    code: 'mail_outage',
+    parameters: {kind: 'invitation', name: 'Sam Okafor', reason: 'deferred', serverReply: '421 Try again later'},
     itemId: null,
     ageMs: DAY_MS,
   },
@@ -40,7 +45,7 @@ const captureAlerts: Scenario = async ({createMailroom, openApp, capture}) => {
   await mailroom.setSmtpReplyCode(250);
   await waitForText(page, /^New$/);
   // The preview shows the notification as a toast, which covers the list until it hides.
-  await page.locator('[aria-hidden=true]', {hasText: 'An e-mail was not delivered'}).waitFor({state: 'attached'});
+  await page.locator('[aria-hidden=true]', {hasText: 'Arrival e-mail not delivered'}).waitFor({state: 'attached'});
   await capture(page, 'alerts-list');
 
   await press(page, /New request/);

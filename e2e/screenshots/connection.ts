@@ -73,7 +73,12 @@ async function createStockedMailroom({createMailroom}: ScenarioTools) {
   });
   // An alert older than the account counts as read, and raises no toast.
   const id = randomUUID();
-  const alert = {title: 'New request: Hold', body: 'Ana Ruiz, unit 4B', itemId, createdAt: Date.now() - DAY_MS};
+  const alert = {
+    code: 'request_opened',
+    parameters: {requestType: 'hold', name: 'Ana Ruiz', carrier: 'UPS'},
+    itemId,
+    createdAt: Date.now() - DAY_MS,
+  };
   await mailroom.setDocument(`staffAlerts/${id}`, {...alert, id, orgId, staffId: admin.id});
   return mailroom;
 }

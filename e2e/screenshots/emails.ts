@@ -1,9 +1,9 @@
+import {sendEmail} from '@postnook/dev/testing/emails';
+import type {EmailContent} from '@postnook/functions/outbox/outboxEntry';
 import {randomUUID} from 'node:crypto';
 import type {ReceivedEmail} from '@postnook/dev/testing/smtpInbox';
 import {buildActionRequest, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS} from '@postnook/domain/shared/time';
-import type {EmailContent} from '@postnook/functions/mail/emailContent';
-import {sendEmail} from '@postnook/functions/mail/outbox';
 import type {Scenario} from '../support/scenario';
 
 /** Returns the HTML part with each `cid:` image as a data URL, as a mail client would resolve it. */
@@ -18,18 +18,18 @@ function getHtmlWithImages({html, attachments}: ReceivedEmail): string {
 const captureEmails: Scenario = async ({backend, createMailroom, openDocument, captureDocument}) => {
   const mailroom = await createMailroom({brandColor: '#14634F'});
   const {orgId, staff, admin, callAs} = mailroom;
-  const {dependencies, inbox} = backend.getServer();
+  const server = backend.getServer();
   const page = await openDocument();
 
   async function captureNewestEmail(name: string) {
-    const email = inbox.emails.pop();
+    const email = server.inbox.emails.pop();
     if (!email) throw new Error(`No e-mail arrived for ${name}`);
     await page.setContent(getHtmlWithImages(email));
     await captureDocument(page, `email-${name}`);
   }
 
   async function captureContent(name: string, content: EmailContent) {
-    await sendEmail(dependencies, {id: randomUUID(), orgId, content});
+    await sendEmail({...server, orgId}, content);
     await captureNewestEmail(name);
   }
 

@@ -145,7 +145,7 @@ async function captureDetail({capture}: ScenarioTools, page: Page): Promise<void
   await press(page, 'Back');
 
   for (const [rowName, text, name] of [
-    [/^Conor/, 'The e-mail was not delivered', 'item-email-failed'],
+    [/^Conor/, 'Arrival e-mail not delivered', 'item-email-failed'],
     [/^María/, 'Open request: Forward', 'item-request'],
     [/^C\. Keefe/, 'Possible recipients', 'item-unmatched'],
     [/^Leila/, 'Collected by Leila Friesen', 'item-proof'],

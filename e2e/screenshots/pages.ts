@@ -1,6 +1,6 @@
 import type {RequestType} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS} from '@postnook/domain/shared/time';
-import {createPageUrl, type PageTarget} from '@postnook/functions/pages/links';
+import {createPageUrl, type PageTarget} from '@postnook/functions/shared/pageLinks';
 import {fillIn, press, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 

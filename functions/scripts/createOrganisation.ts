@@ -76,7 +76,7 @@ async function runCommand() {
   await signInWithCustomToken(auth, customToken);
 
   console.log(`Creating "${options.name}" with id ${options.id}`);
-  const {isEmailSent} = await callFunction(createOrganisationCallable, {
+  const {delivery} = await callFunction(createOrganisationCallable, {
     organisationId: options.id,
     name: options.name,
     timeZone: options['time-zone'],
@@ -84,9 +84,9 @@ async function runCommand() {
     adminEmail: options['admin-email'],
   });
   console.log(
-    isEmailSent
+    delivery === 'sent'
       ? `Created. The invitation was sent to ${options['admin-email']}.`
-      : `Created, but SMTP did not accept the invitation to ${options['admin-email']}. Check the address.`,
+      : `Created, but the invitation to ${options['admin-email']} is not sent (${delivery}). Check the address and the log.`,
   );
 }
 

@@ -8,11 +8,13 @@ import {
 import {AppError} from '@postnook/domain/shared/errors';
 import {partition} from 'es-toolkit';
 import {onInit} from 'firebase-functions/core';
+import {onDocumentWritten} from 'firebase-functions/firestore';
 import {HttpsError, onCall, onRequest, type CallableRequest} from 'firebase-functions/https';
 import {defineInt, defineString} from 'firebase-functions/params';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {EXTRACTION_RUNTIME_OPTIONS} from './extraction/runtimeOptions';
 import {CALLABLE_HANDLERS, HTTP_HANDLERS, SCHEDULED_JOBS} from './features';
+import {OUTBOX_TRIGGER_OPTIONS, handleOutboxWrite} from './outbox/outboxTrigger';
 import {PARAMETER_NAMES, SECRET_NAMES, parseConfig} from './shared/config';
 import type {Dependencies} from './shared/dependencies';
 import type {CallableHandler, ScheduledJob} from './shared/handler';
@@ -98,12 +100,17 @@ export function createFunctions(createDependencies: () => Dependencies) {
     return [handler.name, cloudFunction] as const;
   });
 
+  const sendEmail = onDocumentWritten({...COMMON_OPTIONS, ...OUTBOX_TRIGGER_OPTIONS}, ({params, data}) =>
+    handleOutboxWrite(dependencies, {emailId: params.emailId, before: data?.before.data(), after: data?.after.data()}),
+  );
+
   // Cloud Scheduler starts no run while the previous one lasts, so a long job must not share the minutely function.
   const [minutelyJobs, slowerJobs] = partition(SCHEDULED_JOBS, job => job.intervalMinutes === 1);
 
   return {
     ...Object.fromEntries([...dedicatedFunctions, ...httpFunctions]),
     [SHARED_FUNCTION_NAME]: sharedFunction,
+    sendEmail,
     runMinutelyJobs: createScheduledFunction('* * * * *', minutelyJobs),
     runQuarterHourlyJobs: createScheduledFunction('*/15 * * * *', slowerJobs),
   };

@@ -1,7 +1,7 @@
 import {analyticsFeature} from './analytics';
 import {authFeature} from './auth';
 import {intakeFeature} from './intake';
-import {itemsFeature} from './items';
+import {itemActionsFeature} from './itemActions';
 import {mediaFeature} from './media';
 import {notificationsFeature} from './notifications';
 import {organisationsFeature} from './organisations';
@@ -17,7 +17,7 @@ const FEATURES: Feature[] = [
   analyticsFeature,
   authFeature,
   intakeFeature,
-  itemsFeature,
+  itemActionsFeature,
   mediaFeature,
   notificationsFeature,
   organisationsFeature,

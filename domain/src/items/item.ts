@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {emailFailureSchema} from '../emails/emailFailure';
 import {labelFieldNameSchema} from '../labels/labelFields';
 import {confidenceSchema, documentSchema, timeSchema} from '../shared/fields';
 import {itemStatusSchema} from './status';
@@ -8,19 +9,6 @@ export type Direction = z.infer<typeof directionSchema>;
 
 const suggestionSchema = z.object({recipientId: z.string(), score: confidenceSchema});
 export type Suggestion = z.infer<typeof suggestionSchema>;
-
-/** Why the last e-mail about an item was not delivered. */
-export const emailFailureSchema = z.object({
-  /** `rejected` is a 5xx reply about the message, `deferred` any other refusal, and `unreachable` no reply. */
-  reason: z.enum(['rejected', 'deferred', 'unreachable']),
-  serverReply: z.string().nullable(),
-  willRetry: z.boolean(),
-  /** The outbox entry that failed, which Resend repeats. */
-  emailId: z.string().optional(),
-  at: timeSchema,
-});
-
-export type EmailFailure = z.infer<typeof emailFailureSchema>;
 
 export const itemSchema = documentSchema.extend({
   direction: directionSchema,
@@ -63,6 +51,7 @@ export const itemSchema = documentSchema.extend({
 
   /** The outbox entry that is announcing the item; it keeps a second "Notify all" from sending again. */
   pendingEmailId: z.string().nullable(),
+  /** Why an e-mail about the item was not delivered. A closed item can have one too. */
   emailFailure: emailFailureSchema.nullable(),
   openRequestId: z.string().nullable(),
   holdUntil: timeSchema.nullable(),

@@ -6,7 +6,7 @@ import {itemEventKindSchema} from './itemEvent';
 import {CLOSED_STATUSES, isClosedStatus} from './status';
 
 const actor = {id: 'staff-1', name: 'Jo Marsh'};
-const emailFailure = {reason: 'rejected', serverReply: null, willRetry: false, at: 1500};
+const emailFailure = {kind: 'arrival', reason: 'rejected', serverReply: null, willRetry: false, at: 1500};
 
 function createItem(fields) {
   return buildItem({

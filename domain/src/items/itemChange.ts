@@ -1,13 +1,17 @@
 import {AppError} from '../shared/errors';
 import type {Item} from './item';
 import type {Actor, EventParameters, ItemEventKind} from './itemEvent';
+import {clearCollectionEmailFailure} from './itemTransitions';
 import {ITEM_ACTIONS, getTargetStatus, isActionAllowed, isClosedStatus, type ItemAction} from './status';
+
+/** They change only with an action, or through a function of itemTransitions.ts. */
+type NotificationField = 'pendingEmailId' | 'emailFailure' | 'notifiedAt' | 'remindedAt';
 
 /** One entry of an item's history, and the fields that change with it. */
 export interface ItemChange {
   kind: ItemEventKind;
   actor: Actor;
-  fields?: Partial<Omit<Item, 'id' | 'orgId' | 'direction' | 'status' | 'closedAt'>>;
+  fields?: Partial<Omit<Item, 'id' | 'orgId' | 'direction' | 'status' | 'closedAt' | NotificationField>>;
   parameters?: EventParameters;
 }
 
@@ -40,7 +44,7 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
       };
     case 'notify':
     case 'tell_in_person':
-      return {notifiedAt: now, pendingEmailId: null, emailFailure: null, inReview: false};
+      return {...clearCollectionEmailFailure(item), notifiedAt: now, pendingEmailId: null, inReview: false};
     case 'release':
       return {holdUntil: null};
     case 'pick_up':
@@ -50,13 +54,13 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
   }
 }
 
-function getClosingFields(actor: Actor, now: number): Partial<Item> {
+function getClosingFields(item: Item, actor: Actor, now: number): Partial<Item> {
   return {
     closedAt: now,
     closedByName: actor.name,
     holdUntil: null,
     pendingEmailId: null,
-    emailFailure: null,
+    emailFailure: clearCollectionEmailFailure(item).emailFailure,
     openRequestId: null,
     inReview: false,
   };
@@ -64,13 +68,14 @@ function getClosingFields(actor: Actor, now: number): Partial<Item> {
 
 /** Returns `item` after `change`. Throws when the item is closed, or when its status does not allow the action. */
 export function applyItemChange(item: Item, {kind, actor, fields}: ItemChange, now: number): Item {
-  assertItemOpen(item);
+  // A receipt or an answer is sent after its item has closed.
+  if (kind !== 'email_failed') assertItemOpen(item);
   if (!isItemAction(kind)) return {...item, ...fields};
 
   if (!isActionAllowed(item.status, kind)) {
     throw new AppError('status_conflict', `Action ${kind} is not allowed for item ${item.id} in status ${item.status}`);
   }
   const status = getTargetStatus(kind);
-  const closingFields = isClosedStatus(status) ? getClosingFields(actor, now) : {};
+  const closingFields = isClosedStatus(status) ? getClosingFields(item, actor, now) : {};
   return {...item, ...getActionFields(item, kind, now), ...fields, ...closingFields, status};
 }

@@ -16,6 +16,6 @@ test.each([
   expect(getItemCommands({status, emailFailure: null})).toEqual(expectedCommands);
 });
 
-test('an item that awaits notification offers Resend after a failed e-mail', () => {
-  expect(getItemCommands({status: 'awaiting_notification', emailFailure: {reason: 'rejected'}})).toContain('resend');
+test('an item that shows a failed e-mail leaves Resend to that failure', () => {
+  expect(getItemCommands({status: 'held', emailFailure: {reason: 'rejected'}})).not.toContain('resend');
 });

@@ -26,9 +26,8 @@ const COMMANDS: ItemCommand[] = [
 export function isCommandAllowed({status, emailFailure}: Item, command: ItemCommand): boolean {
   switch (command) {
     case 'resend':
-      return (
-        status === 'awaiting_pickup' || status === 'held' || (status === 'awaiting_notification' && !!emailFailure)
-      );
+      // After a failure, Resend repeats the failed e-mail instead.
+      return (status === 'awaiting_pickup' || status === 'held') && !emailFailure;
     case 'move':
       return !isClosedStatus(status);
     case 'log_again':

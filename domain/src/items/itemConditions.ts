@@ -1,4 +1,3 @@
-import {emailFailureSchema} from './item';
 import type {ItemCriteria} from './itemFilter';
 
 /** The arguments of a Firestore `where`, which the client and Admin SDKs share. */
@@ -11,7 +10,7 @@ export function getItemConditions(criteria: ItemCriteria): Condition[] {
   if (direction) conditions.push(['direction', '==', direction]);
   if (perishable) conditions.push(['perishable', '==', true]);
   // Unlike `!= null`, this is an equality filter, which leaves `receivedAt` as the only ordered field.
-  if (hasEmailFailure) conditions.push(['emailFailure.reason', 'in', emailFailureSchema.shape.reason.options]);
+  if (hasEmailFailure) conditions.push(['emailFailure.willRetry', 'in', [true, false]]);
   if (receivedFrom !== undefined) conditions.push(['receivedAt', '>=', receivedFrom]);
   if (receivedBefore !== undefined) conditions.push(['receivedAt', '<', receivedBefore]);
   return conditions;

@@ -1,3 +1,5 @@
+import {alertCodes} from './alertCodes';
+import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
 import type {Migration} from './migration';
 import {sessionRevocation} from './sessionRevocation';
@@ -6,4 +8,7 @@ export const MIGRATIONS: Migration[] = [
   // Append only: a migration's index determines the data version that includes it.
   eventParameters,
   sessionRevocation,
+  itemEmailFailures,
+  outboxTriggerFields,
+  alertCodes,
 ];

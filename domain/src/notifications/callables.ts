@@ -5,12 +5,7 @@ import {createIdListSchema, idSchema} from '../shared/fields';
 /** The most items that one e-mail, or one transaction that enqueues e-mails, covers. */
 export const MAX_NOTIFY_ITEM_COUNT = 200;
 
-/**
- * Counts of e-mails, one per recipient. Neither includes an e-mail that another call sent, or that a slow mail server
- * left to the retry job.
- */
-const deliverySummarySchema = z.object({sentCount: z.number(), failedCount: z.number()});
-
+/** Enqueues one e-mail for each recipient, and returns without waiting for the mail server. */
 export const notifyAllCallable = defineCallable({
   name: 'notifyAll',
   access: 'staff',
@@ -21,15 +16,34 @@ export const notifyAllCallable = defineCallable({
     z.object({scope: z.literal('ready')}),
     z.object({scope: z.literal('items'), itemIds: createIdListSchema(MAX_NOTIFY_ITEM_COUNT)}),
   ]),
-  response: deliverySummarySchema,
+  response: z.object({
+    /** In the `groupIds` of each e-mail that the counts include. */
+    groupId: z.string(),
+    /** The e-mails that this call enqueued, or requeued after a failure. */
+    queuedCount: z.number(),
+    /** The e-mails that an earlier call enqueued, and whose attempt has not ended. */
+    alreadyQueuedCount: z.number(),
+  }),
   timeoutMs: 60_000,
 });
 
-/** Repeats the e-mail whose failure an item shows, or sends its arrival e-mail again to a recipient who lost it. */
+/** Sends an item's arrival e-mail again, to a recipient who lost it. */
 export const resendNotificationCallable = defineCallable({
   name: 'resendNotification',
   access: 'staff',
   request: z.object({emailId: idSchema, itemId: idSchema}),
-  response: deliverySummarySchema,
-  timeoutMs: 60_000,
+  response: z.object({}),
+});
+
+/** Sends an undelivered e-mail of any kind again, or dismisses its final failure. */
+export const resolveEmailFailureCallable = defineCallable({
+  name: 'resolveEmailFailure',
+  access: 'staff',
+  request: z.object({
+    emailId: z.string().regex(/^[\w-]{1,400}$/),
+    /** The item that shows the failure, if one does. */
+    itemId: idSchema.nullable(),
+    action: z.enum(['resend', 'dismiss']),
+  }),
+  response: z.object({}),
 });

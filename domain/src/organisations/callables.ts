@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {deliveryStateSchema} from '../emails/outboxEmail';
 import {MAX_MEDIA_BYTES} from '../media/mediaStore';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
 import {createBase64Schema, idSchema} from '../shared/fields';
@@ -27,7 +28,7 @@ export const sendBrandingTestCallable = defineCallable({
   name: 'sendBrandingTest',
   access: 'admin',
   request: z.object({emailId: idSchema}),
-  response: z.object({hasFailed: z.boolean()}),
+  response: z.object({delivery: deliveryStateSchema}),
   timeoutMs: 60_000,
 });
 

@@ -37,8 +37,8 @@ export const sendPickupCodeCallable = defineCallable({
   name: 'sendPickupCode',
   access: 'staff',
   request: z.object({emailId: idSchema, recipientId: idSchema}),
-  response: z.object({sentCount: z.number(), failedCount: z.number()}),
-  timeoutMs: 60_000,
+  /** `isQueued` is false when the recipient has nothing to collect. */
+  response: z.object({isQueued: z.boolean()}),
 });
 
 const proofInputSchema = z.discriminatedUnion('method', [

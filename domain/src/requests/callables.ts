@@ -21,7 +21,5 @@ export const resolveRequestCallable = defineCallable({
   name: 'resolveRequest',
   access: 'staff',
   request: z.object({requestId: idSchema, resolution: resolutionSchema}),
-  /** `hasEmailFailed` is true when the request is resolved but the e-mail about it was not delivered. */
-  response: z.object({hasEmailFailed: z.boolean()}),
-  timeoutMs: 60_000,
+  response: z.object({}),
 });

@@ -27,6 +27,8 @@ export const errorCodeSchema = z.enum([
   'status_conflict',
   'recipient_archived',
   'recipient_required',
+  // E-mails
+  'email_expired',
   // Pickup
   'collector_not_allowed',
   'wrong_pickup_code',

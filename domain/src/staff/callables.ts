@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {deliveryStateSchema} from '../emails/outboxEmail';
 import {createNameSchema} from '../organisations/name';
 import {timeZoneSchema} from '../organisations/timeZone';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
@@ -7,8 +8,7 @@ import {roleSchema} from './staffUser';
 
 const nameSchema = createNameSchema('Enter a name');
 
-/** `isEmailSent` is false when the SMTP server did not accept the invitation at the first attempt. */
-const invitationResultSchema = z.object({staffId: z.string(), isEmailSent: z.boolean()});
+const invitationResultSchema = z.object({staffId: z.string(), delivery: deliveryStateSchema});
 
 export const invitationFormSchema = z.object({displayName: nameSchema, email: emailSchema, role: roleSchema});
 export type InvitationForm = z.infer<typeof invitationFormSchema>;

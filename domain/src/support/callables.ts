@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {deliveryStateSchema} from '../emails/outboxEmail';
 import {defineCallable} from '../shared/callable';
 import {createRequiredTextSchema, emailSchema, idSchema} from '../shared/fields';
 
@@ -18,6 +19,6 @@ export const createSupportRequestCallable = defineCallable({
   name: 'createSupportRequest',
   access: 'public',
   request: supportFormSchema.extend({supportRequestId: idSchema}),
-  response: z.object({reference: z.string()}),
+  response: z.object({reference: z.string(), delivery: deliveryStateSchema}),
   timeoutMs: 60_000,
 });

@@ -3,7 +3,7 @@ import {DAY_MS} from '@postnook/domain/shared/time';
 import {expect, test} from 'vitest';
 import {alertStaff} from './alertStaff';
 
-const ALERT = {title: 'E-mails are delayed', body: 'Postnook will keep trying.', itemId: 'item'};
+const ALERT = {code: 'request_opened', parameters: {requestType: 'hold', name: 'Ana', carrier: null}, itemId: 'item'};
 
 async function setUpSingleStaffMailroom() {
   const mailroom = await createTestMailroom();
@@ -16,7 +16,7 @@ test('alerts only the active staff', async () => {
 
   await alertStaff(dependencies, orgId, ALERT);
 
-  expect(push.messages).toEqual([{staffId: staff.id, ...ALERT}]);
+  expect(push.messages).toEqual([{staffId: staff.id, title: 'request_opened', body: ALERT.parameters, itemId: 'item'}]);
 });
 
 test('an unreachable gateway is logged and retried', async () => {

@@ -1,17 +1,12 @@
+import type {Alert} from '@postnook/domain/alerts/staffAlert';
 import type {Dependencies} from '../shared/dependencies';
-
-export interface Alert {
-  title: string;
-  body: string;
-  itemId?: string;
-}
 
 const MAX_SEND_ATTEMPTS = 2;
 
 async function sendWithRetry({pushGateway, logger}: Dependencies, staffId: string, alert: Alert): Promise<void> {
   for (let attempt = 1; attempt <= MAX_SEND_ATTEMPTS; attempt++) {
     try {
-      return await pushGateway.send(staffId, alert.title, alert.body, alert.itemId);
+      return await pushGateway.send(staffId, alert.code, alert.parameters, alert.itemId);
     } catch (error) {
       logger.error('Push gateway is unreachable', {staffId, attempt, error: String(error)});
     }

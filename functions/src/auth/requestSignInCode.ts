@@ -1,9 +1,10 @@
 import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
-import {sendEmail} from '../mail/outbox';
+import {enqueueEmailOnce} from '../outbox/enqueueEmail';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
 import {findCodeSignInAccount} from './findCodeSignInAccount';
+import {signInCodeEmail} from './signInCodeEmail';
 
 const BURST_LIMIT: RateLimit = {name: 'signInCodeBurst', maxCount: 4, windowMs: 15 * MINUTE_MS};
 const DAILY_LIMIT: RateLimit = {name: 'signInCodeDaily', maxCount: 12, windowMs: DAY_MS};
@@ -17,10 +18,10 @@ export const requestSignInCode = defineHandler(
 
     const account = await findCodeSignInAccount(dependencies, email);
     if (account) {
-      await sendEmail(dependencies, {
+      await enqueueEmailOnce(dependencies, {
         id: `sign-in-code-${account.uid}-${emailId}`,
         orgId: account.staffUser?.orgId ?? null,
-        content: {kind: 'sign_in_code', uid: account.uid},
+        content: signInCodeEmail.buildContent({uid: account.uid}),
       });
     }
     return {};

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readFixture} from '@postnook/dev/testing/fixtures';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {expect, test} from 'vitest';
-import {changeItems} from '../items/changeItems';
+import {changeItems} from '../itemActions/changeItems';
 import {putMedia} from '../media/putMedia';
 import {createBatch} from './createBatch';
 import {extractItem} from './extractItem';

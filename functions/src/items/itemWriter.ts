@@ -3,7 +3,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {applyItemChange, type ItemChange} from '@postnook/domain/items/itemChange';
 import {getSearchTokens} from '@postnook/domain/items/searchTokens';
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
-import {getOwnedDocument} from '../shared/database';
+import {getOwnedDocument, readOwnedDocuments} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
 /** Returns the stored form of `item`, with the index fields that derive from it. */
@@ -15,19 +15,14 @@ export async function readItem({database}: Dependencies, transaction: Transactio
   return getOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
 }
 
-export async function readItems(
-  {database}: Dependencies,
-  transaction: Transaction,
-  orgId: string,
-  itemIds: string[],
-): Promise<Item[]> {
-  const snapshots = await transaction.getAll(...itemIds.map(itemId => database.items.doc(itemId)));
-  return snapshots.map(snapshot => getOwnedDocument(snapshot, orgId));
+export function readItems({database}: Dependencies, transaction: Transaction, orgId: string, itemIds: string[]) {
+  return readOwnedDocuments(transaction, database.items, orgId, itemIds);
 }
 
 /**
- * Applies `changes` in order and writes the item with one event for each. It is the only way that an item's status
- * changes. `item` is a new item, or one that `transaction` has read. Returns the changed item.
+ * Applies `changes` in order and writes the item with one event for each. It is the only function that writes an
+ * item. `item` is a new item, or one that `transaction` has read, after any transition of itemTransitions.ts. Returns
+ * the changed item.
  *
  * A request that the changes end is marked `cancelled`, unless a change sets `openRequestId` itself, which means that
  * the caller is resolving the request.

@@ -1,4 +1,4 @@
-import {addDelivery} from '@postnook/dev/testing/emails';
+import {addDelivery, sendEmail} from '@postnook/dev/testing/emails';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {parseQrPayload} from '@postnook/domain/pickups/qrPayload';
 import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
@@ -9,9 +9,8 @@ import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 import {notifyAll} from '../notifications/notifyAll';
-import {verifyPageToken} from '../pages/links';
 import {getPickupCodeReference} from '../pickups/pickupCodes';
-import {sendEmail} from './outbox';
+import {verifyPageToken} from '../shared/pageLinks';
 
 const NOW = Date.parse('2040-03-20T14:40:00Z');
 
@@ -20,9 +19,9 @@ async function receiveArrivalEmail(mailroom) {
   return mailroom.inbox.emails[0];
 }
 
-async function receiveEmail({dependencies, orgId, inbox}, content) {
-  await sendEmail(dependencies, {id: randomUUID(), orgId, content});
-  return inbox.emails[0];
+async function receiveEmail(mailroom, content) {
+  await sendEmail(mailroom, content);
+  return mailroom.inbox.emails[0];
 }
 
 async function getLinks({dependencies}, html) {

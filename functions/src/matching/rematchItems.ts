@@ -6,7 +6,7 @@ import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {isDeepStrictEqual} from 'node:util';
 import pMap from 'p-map';
 import {readItem, writeItemChanges} from '../items/itemWriter';
-import {readRecipient} from '../recipients/recipientWriter';
+import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
 import {getAddressee, matchItem} from './matchItem';
@@ -37,7 +37,9 @@ async function rematchItem(dependencies: Dependencies, item: Item): Promise<bool
     if (currentItem.status !== 'unmatched' || !isDeepStrictEqual(getAddressee(currentItem), getAddressee(item))) {
       return false;
     }
-    const recipient = recipientId ? await readRecipient(dependencies, transaction, item.orgId, recipientId) : null;
+    const recipient =
+      recipientId &&
+      getOwnedDocument(await transaction.get(dependencies.database.recipients.doc(recipientId)), item.orgId);
     if (!recipient || recipient.archived || wasDeclinedByStaff(currentItem, recipient)) {
       writeItemChanges(dependencies, transaction, {
         ...currentItem,

@@ -7,7 +7,7 @@ import {DAY_MS} from '@postnook/domain/shared/time';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {extractItem} from '../intake/extractItem';
-import {logItemAgain} from '../items/logItemAgain';
+import {logItemAgain} from '../itemActions/logItemAgain';
 import {recordPickup} from '../pickups/recordPickup';
 import {resolveRequest} from '../requests/resolveRequest';
 import {createFirestoreMediaStore} from './firestoreMediaStore';

@@ -1,17 +1,22 @@
 import type {Item} from '@postnook/domain/items/item';
 import {MAX_NOTIFY_ITEM_COUNT, notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {CallableRequest} from '@postnook/domain/shared/callable';
+import {FieldValue} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
+import pMap from 'p-map';
 import {finishBatchReview} from '../intake/finishBatchReview';
 import {readItems} from '../items/itemWriter';
 import {buildReadyItemsQuery} from '../items/readyItems';
-import {deliverEmails} from '../mail/outbox';
+import {getOutbox} from '../outbox/outboxEntry';
+import {requeueEmail} from '../outbox/undeliveredEmails';
 import type {StaffCaller} from '../shared/caller';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {readPages} from '../shared/paging';
-import {enqueueArrivalEmail} from './enqueueArrivalEmail';
+import {enqueueArrivalEmail} from './arrivalEmail';
 import {chunkByRecipient, groupByRecipient} from './groupByRecipient';
+
+const REQUEUE_CONCURRENCY = 10;
 
 /** Reads every ready item, since those whose e-mails keep failing stay ready and would fill any limited selection. */
 async function findReadyItems({database}: Dependencies, orgId: string) {
@@ -38,27 +43,47 @@ async function selectItemIdChunks(
   }
 }
 
-/** Returns the ids of the e-mails that announce the items: new ones, and those that an earlier call enqueued. */
-function enqueueEmails(dependencies: Dependencies, caller: StaffCaller, itemIds: string[]): Promise<string[]> {
+/** Returns the number of new e-mails, and the items that an earlier call's e-mail is still announcing. */
+function enqueueEmails(dependencies: Dependencies, caller: StaffCaller, groupId: string, itemIds: string[]) {
   return dependencies.database.firestore.runTransaction(async transaction => {
     const items = await readItems(dependencies, transaction, caller.orgId, itemIds);
     const awaitingItems = items.filter(item => item.status === 'awaiting_notification');
-    const newEmailIds = [...groupByRecipient(awaitingItems.filter(item => !item.pendingEmailId))].map(
-      ([recipientId, recipientItemIds]) =>
-        enqueueArrivalEmail(dependencies, transaction, caller, {
-          id: `arrival-${randomUUID()}`,
-          recipientId,
-          itemIds: recipientItemIds,
-        }),
-    );
-    return [...newEmailIds, ...awaitingItems.flatMap(item => item.pendingEmailId ?? [])];
+    const itemsByRecipientId = groupByRecipient(awaitingItems.filter(item => !item.pendingEmailId));
+    for (const [recipientId, recipientItems] of itemsByRecipientId) {
+      const email = {id: `arrival-${randomUUID()}`, recipientId, items: recipientItems, groupIds: [groupId]};
+      enqueueArrivalEmail(dependencies, transaction, caller, email);
+    }
+    return {newEmailCount: itemsByRecipientId.size, reservedItems: awaitingItems.filter(item => item.pendingEmailId)};
   });
 }
 
-export const notifyAll = defineHandler(notifyAllCallable, async (dependencies, caller, request) => {
-  const emailIds: string[] = [];
-  for (const itemIds of await selectItemIdChunks(dependencies, caller.orgId, request)) {
-    if (itemIds.length > 0) emailIds.push(...(await enqueueEmails(dependencies, caller, itemIds)));
+/** Adds the e-mails that reserve `items` to the group, and ends the backoff of those that have failed. */
+async function joinEarlierEmails(dependencies: Dependencies, groupId: string, items: Item[]) {
+  const emailIds = new Set(items.flatMap(item => item.pendingEmailId ?? []));
+  const failedEmailIds = new Set(
+    items.flatMap(item => item.emailFailure?.emailId ?? []).filter(id => emailIds.has(id)),
+  );
+
+  async function joinEmail(emailId: string): Promise<void> {
+    if (failedEmailIds.has(emailId)) await requeueEmail(dependencies, emailId);
+    await getOutbox(dependencies.database)
+      .doc(emailId)
+      .update({groupIds: FieldValue.arrayUnion(groupId)});
   }
-  return deliverEmails(dependencies, emailIds);
+
+  await pMap(emailIds, joinEmail, {concurrency: REQUEUE_CONCURRENCY});
+  return {requeuedCount: failedEmailIds.size, alreadyQueuedCount: emailIds.size - failedEmailIds.size};
+}
+
+export const notifyAll = defineHandler(notifyAllCallable, async (dependencies, caller, request) => {
+  const groupId = randomUUID();
+  const reservedItems: Item[] = [];
+  let newEmailCount = 0;
+  for (const itemIds of await selectItemIdChunks(dependencies, caller.orgId, request)) {
+    const result = await enqueueEmails(dependencies, caller, groupId, itemIds);
+    newEmailCount += result.newEmailCount;
+    reservedItems.push(...result.reservedItems);
+  }
+  const {requeuedCount, alreadyQueuedCount} = await joinEarlierEmails(dependencies, groupId, reservedItems);
+  return {groupId, queuedCount: newEmailCount + requeuedCount, alreadyQueuedCount};
 });

@@ -10,7 +10,10 @@ const STALE_FIELDS = {status: 'awaiting_pickup', receivedAt: NOON - 8 * DAY_MS, 
 async function setUpMailroom() {
   const mailroom = await createTestMailroom({timeZone: 'Asia/Tokyo', staleDays: 7});
   mailroom.clock.setTime(NOON);
-  return {...mailroom, runJob: () => sendStaleReminders(mailroom.dependencies, mailroom.organisation)};
+  return {
+    ...mailroom,
+    runJob: () => sendStaleReminders(mailroom.dependencies, mailroom.organisation).then(mailroom.waitForDeliveries),
+  };
 }
 
 test("groups a recipient's stale items in one reminder", async () => {

@@ -1,15 +1,17 @@
 import type {Item} from '@postnook/domain/items/item';
+import {markReminded} from '@postnook/domain/items/itemTransitions';
 import {MAX_NOTIFY_ITEM_COUNT} from '@postnook/domain/notifications/callables';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {formatInTimeZone} from 'date-fns-tz';
 import {randomUUID} from 'node:crypto';
 import pMap from 'p-map';
-import {readItems} from '../items/itemWriter';
-import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import {readItems, writeItemChanges} from '../items/itemWriter';
+import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
 import {groupByRecipient} from './groupByRecipient';
+import {reminderEmail} from './reminderEmail';
 
 const DAYTIME_START_HOUR = 9;
 const DAYTIME_END_HOUR = 18;
@@ -47,26 +49,29 @@ function enqueueReminder(dependencies: Dependencies, orgId: string, recipientId:
   return database.firestore.runTransaction(async transaction => {
     const now = getTime();
     const items = await readItems(dependencies, transaction, orgId, staleItemIds.slice(0, MAX_NOTIFY_ITEM_COUNT));
-    const itemIds = items
-      .filter(item => item.recipientId === recipientId && needsReminder(item, now))
-      .map(item => item.id);
-    if (itemIds.length === 0) return [];
+    const dueItems = items.filter(item => item.recipientId === recipientId && needsReminder(item, now));
+    if (dueItems.length === 0) return;
 
-    for (const itemId of itemIds) transaction.update(database.items.doc(itemId), {remindedAt: now});
-    const content = {kind: 'reminder', recipientId, itemIds} as const;
-    return [enqueueEmail(dependencies, transaction, {id: `reminder-${randomUUID()}`, orgId, content})];
+    for (const item of dueItems) writeItemChanges(dependencies, transaction, markReminded(item, now));
+    const content = reminderEmail.buildContent({recipientId, itemIds: dueItems.map(item => item.id)});
+    enqueueEmail(dependencies, transaction, {id: `reminder-${randomUUID()}`, orgId, content});
   });
 }
 
-/** Sends each recipient one reminder for their stale items that have had none, in the organisation's daytime. */
+/** Enqueues for each recipient one reminder for their stale items that have had none, in the organisation's daytime. */
 export async function sendStaleReminders(dependencies: Dependencies, organisation: Organisation): Promise<void> {
   const now = dependencies.getTime();
   if (!isDaytime(now, organisation.timeZone)) return;
 
-  const emailIds = await pMap(
+  await pMap(
     groupByRecipient(await findStaleItems(dependencies, organisation, now)),
-    ([recipientId, itemIds]) => enqueueReminder(dependencies, organisation.id, recipientId, itemIds),
+    ([recipientId, items]) =>
+      enqueueReminder(
+        dependencies,
+        organisation.id,
+        recipientId,
+        items.map(item => item.id),
+      ),
     {concurrency: TRANSACTION_CONCURRENCY},
   );
-  await deliverEmails(dependencies, emailIds.flat());
 }

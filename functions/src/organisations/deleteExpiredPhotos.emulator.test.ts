@@ -3,7 +3,7 @@ import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {logItemAgain} from '../items/logItemAgain';
+import {logItemAgain} from '../itemActions/logItemAgain';
 import {getOrganisation} from '../shared/database';
 import {deleteExpiredPhotos} from './deleteExpiredPhotos';
 

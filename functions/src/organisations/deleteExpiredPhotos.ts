@@ -1,7 +1,9 @@
 import type {Item} from '@postnook/domain/items/item';
+import {removePhoto} from '@postnook/domain/items/itemTransitions';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import pMap from 'p-map';
+import {readItem, writeItemChanges} from '../items/itemWriter';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import type {ScheduledJob} from '../shared/handler';
@@ -15,10 +17,13 @@ const DEFAULT_LIMITS = {pageSize: 200, maxPageCount: 10};
 
 // Each function deletes the image before the reference to it, so an interrupted run leaves nothing unreferenced.
 
-async function deleteLabelPhoto({database, mediaStore}: Dependencies, {id, orgId, photoKey}: Item) {
+async function deleteLabelPhoto(dependencies: Dependencies, {id, orgId, photoKey}: Item) {
+  const {database, mediaStore} = dependencies;
   if (!photoKey) return;
   await mediaStore.deleteMedia(orgId, photoKey);
-  await database.items.doc(id).update({photoKey: null});
+  await database.firestore.runTransaction(async transaction => {
+    writeItemChanges(dependencies, transaction, removePhoto(await readItem(dependencies, transaction, orgId, id)));
+  });
 }
 
 /** A signature is not a photo, and stays as the proof. */

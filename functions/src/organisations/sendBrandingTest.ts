@@ -1,17 +1,17 @@
 import {sendBrandingTestCallable} from '@postnook/domain/organisations/callables';
 import {HOUR_MS} from '@postnook/domain/shared/time';
-import {sendEmail} from '../mail/outbox';
+import {enqueueEmailOnce} from '../outbox/enqueueEmail';
+import {waitForDelivery} from '../outbox/waitForDelivery';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit} from '../shared/rateLimit';
+import {brandingTestEmail} from './brandingTestEmail';
 
 const TEST_EMAIL_LIMIT = {name: 'brandingTest', maxCount: 20, windowMs: HOUR_MS};
 
 export const sendBrandingTest = defineHandler(sendBrandingTestCallable, async (dependencies, caller, {emailId}) => {
   await consumeRateLimit(dependencies, TEST_EMAIL_LIMIT, caller.id);
-  const {failedCount} = await sendEmail(dependencies, {
-    id: `branding-test-${caller.id}-${emailId}`,
-    orgId: caller.orgId,
-    content: {kind: 'branding_test', staffId: caller.id},
-  });
-  return {hasFailed: failedCount > 0};
+  const id = `branding-test-${caller.id}-${emailId}`;
+  const content = brandingTestEmail.buildContent({staffId: caller.id});
+  await enqueueEmailOnce(dependencies, {id, orgId: caller.orgId, content});
+  return {delivery: await waitForDelivery(dependencies, id)};
 });

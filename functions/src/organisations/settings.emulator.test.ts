@@ -103,7 +103,7 @@ test('reports a test e-mail that the mail server refuses', async () => {
   const {admin, call, inbox} = await createTestMailroom();
   inbox.setReplyPolicy(() => 550);
 
-  expect(await call(sendBrandingTest, {emailId: 'first'}, admin)).toEqual({hasFailed: true});
+  expect(await call(sendBrandingTest, {emailId: 'first'}, admin)).toEqual({delivery: 'failed'});
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import {CircleCheckBig, Clock, CloudAlert, Link2Off, MailX, PackageOpen, Timer, UserRoundX} from 'lucide-react';
-import {LINK_LIFETIME_DAYS} from './links';
+import {LINK_LIFETIME_DAYS} from '../shared/pageLinks';
 import type {Page} from './page';
 
 export const INVALID_LINK_PAGE: Page = {

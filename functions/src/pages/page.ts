@@ -2,7 +2,7 @@ import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {LucideIcon} from 'lucide-react';
 import type {ReactNode} from 'react';
-import type {PageToken} from './links';
+import type {PageToken} from '../shared/pageLinks';
 
 export interface Page {
   /** The HTTP status; 200 by default. */

@@ -1,12 +1,12 @@
 import {idSchema} from '@postnook/domain/shared/fields';
 import type {Request} from 'firebase-functions/https';
 import {z} from 'zod';
-import {getAddressHash} from '../recipients/addressHash';
+import {getAddressHash} from '../shared/addressHash';
 import {getOrganisation, getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import type {HttpHandler} from '../shared/handler';
+import {verifyPageToken} from '../shared/pageLinks';
 import {handleItemsLink} from './items/handleItemsLink';
-import {verifyPageToken} from './links';
 import {handleNewCodeLink} from './newCode/handleNewCodeLink';
 import {
   ADDRESS_CHANGED_PAGE,

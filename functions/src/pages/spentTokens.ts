@@ -2,7 +2,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
-import type {PageToken} from './links';
+import type {PageToken} from '../shared/pageLinks';
 
 const spentTokenSchema = z.object({
   orgId: z.string(),

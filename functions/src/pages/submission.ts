@@ -1,6 +1,6 @@
 import {computeHmac} from '../shared/codes';
 import type {Dependencies} from '../shared/dependencies';
-import type {PageToken} from './links';
+import type {PageToken} from '../shared/pageLinks';
 
 export const SUBMISSION_ID_FIELD = 'submissionId';
 

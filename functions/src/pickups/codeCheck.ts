@@ -3,7 +3,7 @@ import {addWrongEntry, getCodeLockState, type CodeLock} from '@postnook/domain/p
 import {getCodeHolderIds, getCodeHolders} from '@postnook/domain/pickups/eligibility';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {getAddressHash} from '../recipients/addressHash';
+import {getAddressHash} from '../shared/addressHash';
 import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import {getPickupCodeReference} from './pickupCodes';

@@ -2,7 +2,7 @@ import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {z} from 'zod';
-import {getAddressHash} from '../recipients/addressHash';
+import {getAddressHash} from '../shared/addressHash';
 import {computeHmac, generateSixDigitCode, type IssuedCode} from '../shared/codes';
 import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';

@@ -4,8 +4,9 @@ import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {Transaction} from 'firebase-admin/firestore';
 import {writeItemChanges} from '../items/itemWriter';
-import {enqueueEmail} from '../mail/outbox';
+import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {Dependencies} from '../shared/dependencies';
+import {pickupReceiptEmail} from './pickupReceiptEmail';
 
 interface Pickup {
   proof: PickupProof;
@@ -39,7 +40,7 @@ export function writePickup(
     enqueueEmail(dependencies, transaction, {
       id: `receipt-${proof.id}-${addressee.id}`,
       orgId: proof.orgId,
-      content: {kind: 'pickup_receipt', recipientId: addressee.id, proofId: proof.id},
+      content: pickupReceiptEmail.buildContent({recipientId: addressee.id, proofId: proof.id}),
     });
   }
 }

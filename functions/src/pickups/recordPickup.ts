@@ -8,14 +8,14 @@ import {MINUTE_MS} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {z} from 'zod';
 import {readItems} from '../items/itemWriter';
-import {enqueueEmail} from '../mail/outbox';
 import {requireMedia} from '../media/requireMedia';
-import {readRecipients} from '../recipients/recipientWriter';
+import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {StaffCaller} from '../shared/caller';
-import {findOwnedDocument} from '../shared/database';
+import {findOwnedDocument, readOwnedDocuments} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {checkPickupCode, spendPickupCode} from './codeCheck';
+import {newCodeEmail} from './newCodeEmail';
 import {assertCanCollect, readPickupParties} from './pickupParties';
 import {writePickup} from './pickupWriter';
 
@@ -43,7 +43,8 @@ async function applyPickup(
   const items = await readItems(dependencies, transaction, orgId, itemIds);
   items.forEach(assertItemOpen);
   const parties = await readPickupParties(dependencies, transaction, orgId, partyIds);
-  const addressees = await readRecipients(dependencies, transaction, orgId, [...new Set(items.map(getAddresseeId))]);
+  const addresseeIds = [...new Set(items.map(getAddresseeId))];
+  const addressees = await readOwnedDocuments(transaction, dependencies.database.recipients, orgId, addresseeIds);
   addressees.forEach(addressee => assertCanCollect(parties.collector, addressee));
 
   if (proofInput.method === 'code') {
@@ -55,7 +56,7 @@ async function applyPickup(
     }
     spendPickupCode(dependencies, transaction, holderId, proofInput.code);
     // The outbox cancels this e-mail unless the holder still has an item to collect.
-    const content = {kind: 'new_code', recipientId: holderId} as const;
+    const content = newCodeEmail.buildContent({recipientId: holderId});
     enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content});
   }
 
@@ -89,7 +90,6 @@ function createCodeError({result, lock}: CodeCheck): AppError {
   return new AppError('pickup_code_expired', `The code is ${result}`);
 }
 
-/** Leaves its e-mails to the retry job, so that a slow mail server does not delay the response. */
 export const recordPickup = defineHandler(recordPickupCallable, async (dependencies, caller, request) => {
   if ('evidenceKey' in request.proof) {
     await requireMedia(dependencies.mediaStore, caller.orgId, request.proof.evidenceKey);

@@ -1,9 +1,11 @@
 import {sendPickupCodeCallable} from '@postnook/domain/pickups/callables';
 import {HOUR_MS} from '@postnook/domain/shared/time';
-import {sendEmail} from '../mail/outbox';
+import {buildWaitingItemsQuery} from '../items/waitingItems';
+import {enqueueEmailOnce} from '../outbox/enqueueEmail';
 import {getOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
+import {newCodeEmail} from './newCodeEmail';
 
 /** Each live code is one more value that a guess can match. */
 const NEW_CODE_LIMIT: RateLimit = {name: 'staff_pickup_code', maxCount: 5, windowMs: HOUR_MS};
@@ -12,8 +14,12 @@ export const sendPickupCode = defineHandler(
   sendPickupCodeCallable,
   async (dependencies, {orgId}, {emailId, recipientId}) => {
     getOwnedDocument(await dependencies.database.recipients.doc(recipientId).get(), orgId);
+    const waitingItems = await buildWaitingItemsQuery(dependencies.database, orgId, recipientId).limit(1).get();
+    if (waitingItems.empty) return {isQueued: false};
+
     await consumeRateLimit(dependencies, NEW_CODE_LIMIT, recipientId);
     const id = `new-code-${recipientId}-${emailId}`;
-    return sendEmail(dependencies, {id, orgId, content: {kind: 'new_code', recipientId}});
+    await enqueueEmailOnce(dependencies, {id, orgId, content: newCodeEmail.buildContent({recipientId})});
+    return {isQueued: true};
   },
 );

@@ -151,7 +151,8 @@ test('sends one e-mail when a request for a new code is repeated', async () => {
 });
 
 test('refuses a sixth new code within an hour', async () => {
-  const {call, ana} = await setUpCode();
+  const {call, addItem, ana} = await setUpCode();
+  await addItem({status: 'awaiting_pickup', recipientId: ana.id});
   const sendCode = () => call(sendPickupCode, {emailId: randomUUID(), recipientId: ana.id});
   for (let index = 0; index < 5; index++) await sendCode();
 

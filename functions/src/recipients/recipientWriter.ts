@@ -1,7 +1,7 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
-import {getOwnedDocument} from '../shared/database';
+import {getOwnedDocument, readOwnedDocuments} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {addRecipientIndexFields} from './recipientIndexFields';
 
@@ -9,10 +9,8 @@ export async function readRecipient({database}: Dependencies, transaction: Trans
   return getOwnedDocument(await transaction.get(database.recipients.doc(id)), orgId);
 }
 
-export async function readRecipients({database}: Dependencies, transaction: Transaction, orgId: string, ids: string[]) {
-  if (ids.length === 0) return [];
-  const snapshots = await transaction.getAll(...ids.map(id => database.recipients.doc(id)));
-  return snapshots.map(snapshot => getOwnedDocument(snapshot, orgId));
+export function readRecipients({database}: Dependencies, transaction: Transaction, orgId: string, ids: string[]) {
+  return readOwnedDocuments(transaction, database.recipients, orgId, ids);
 }
 
 /** Stores `recipient` with its index fields and a fresh `updatedAt`, and returns it. */

@@ -1,9 +1,8 @@
 import {updateRecipientCallable} from '@postnook/domain/recipients/callables';
-import {randomUUID} from 'node:crypto';
-import {deliverEmails, enqueueEmail} from '../mail/outbox';
 import {rematchItems} from '../matching/rematchItems';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
+import {enqueueNewAddressEmail, findEmailFailures, resendFailedEmails} from './addressChange';
 import {assertEmailUnused, assertPickupPersonValid, readRecipient, writeRecipient} from './recipientWriter';
 
 export const updateRecipient = defineHandler(updateRecipientCallable, async (dependencies, {orgId}, request) => {
@@ -17,16 +16,15 @@ export const updateRecipient = defineHandler(updateRecipientCallable, async (dep
       await assertPickupPersonValid(dependencies, transaction, updated);
     }
 
-    const emailIds: string[] = [];
-    if (updated.email !== stored.email) {
+    const hasNewAddress = updated.email !== stored.email;
+    const failures = hasNewAddress ? await findEmailFailures(dependencies, stored) : [];
+    if (hasNewAddress) {
       await assertEmailUnused(dependencies, updated);
-      // Replaces the code and the links that the change ends. The outbox cancels it when no item is waiting.
-      const content = {kind: 'new_code', recipientId} as const;
-      emailIds.push(enqueueEmail(dependencies, transaction, {id: `new-address-${randomUUID()}`, orgId, content}));
+      enqueueNewAddressEmail(dependencies, transaction, updated, failures);
     }
-    return {recipient: writeRecipient(dependencies, transaction, updated), emailIds};
+    return {recipient: writeRecipient(dependencies, transaction, updated), failures};
   });
 
-  await deliverEmails(dependencies, result.emailIds);
+  await resendFailedEmails(dependencies, result.failures);
   return {matchedCount: await rematchItems(dependencies, orgId, result.recipient)};
 });

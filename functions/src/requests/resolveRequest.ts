@@ -1,7 +1,6 @@
 import {resolveRequestCallable} from '@postnook/domain/requests/callables';
 import {applyResolution, getResolutionChanges, isResolutionApplied} from '@postnook/domain/requests/resolution';
 import {readItem, writeItemChanges} from '../items/itemWriter';
-import {deliverEmails} from '../mail/outbox';
 import {requireMedia} from '../media/requireMedia';
 import {getOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
@@ -16,17 +15,15 @@ export const resolveRequest = defineHandler(
       await requireMedia(mediaStore, orgId, resolution.resultPhotoKey);
     }
 
-    const emailIds = await database.firestore.runTransaction(async transaction => {
+    await database.firestore.runTransaction(async transaction => {
       const storedRequest = getOwnedDocument(await transaction.get(database.actionRequests.doc(requestId)), orgId);
-      if (isResolutionApplied(storedRequest, resolution)) return [];
+      if (isResolutionApplied(storedRequest, resolution)) return;
 
       const request = applyResolution(storedRequest, resolution, caller, getTime());
       const item = await readItem(dependencies, transaction, orgId, request.itemId);
       writeItemChanges(dependencies, transaction, item, ...getResolutionChanges(request, item, caller));
-      return writeRequest(dependencies, transaction, request);
+      writeRequest(dependencies, transaction, request);
     });
-
-    const {failedCount} = await deliverEmails(dependencies, emailIds);
-    return {hasEmailFailed: failedCount > 0};
+    return {};
   },
 );

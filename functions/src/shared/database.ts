@@ -8,7 +8,8 @@ import {recipientSchema} from '@postnook/domain/recipients/recipient';
 import {actionRequestSchema} from '@postnook/domain/requests/actionRequest';
 import {AppError} from '@postnook/domain/shared/errors';
 import {staffUserSchema} from '@postnook/domain/staff/staffUser';
-import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
+import type {CollectionReference, DocumentSnapshot, Firestore, Transaction} from 'firebase-admin/firestore';
+import {z} from 'zod';
 import {deleteAtSchema, getCollection} from './collection';
 
 /** The collections that several features share. A feature opens its private collections with `getCollection`. */
@@ -23,7 +24,7 @@ export function createDatabase(firestore: Firestore) {
     batches: getCollection(firestore, 'batches', batchSchema),
     pickupProofs: getCollection(firestore, 'pickupProofs', pickupProofSchema),
     actionRequests: getCollection(firestore, 'actionRequests', actionRequestSchema),
-    staffAlerts: getCollection(firestore, 'staffAlerts', staffAlertSchema.extend({deleteAt: deleteAtSchema})),
+    staffAlerts: getCollection(firestore, 'staffAlerts', staffAlertSchema.and(z.object({deleteAt: deleteAtSchema}))),
   };
 }
 
@@ -47,6 +48,18 @@ export function getOwnedDocument<Document extends {orgId: string}>(
     throw new AppError('not_found', `Document ${snapshot.ref.path} does not exist in organisation ${orgId}`);
   }
   return document;
+}
+
+/** Reads the documents in `transaction`, in the order of `ids`. It throws as `getOwnedDocument` does. */
+export async function readOwnedDocuments<Document extends {orgId: string}>(
+  transaction: Transaction,
+  collection: CollectionReference<Document, Document>,
+  orgId: string,
+  ids: string[],
+): Promise<Document[]> {
+  if (ids.length === 0) return [];
+  const snapshots = await transaction.getAll(...ids.map(id => collection.doc(id)));
+  return snapshots.map(snapshot => getOwnedDocument(snapshot, orgId));
 }
 
 export async function getOrganisation(database: Database, orgId: string): Promise<Organisation> {

@@ -1,8 +1,9 @@
 import type {PushGateway} from '@postnook/domain/alerts/pushGateway';
 import type {Auth} from 'firebase-admin/auth';
 import type {LabelExtractor} from '../extraction/labelExtractor';
-import type {Mailer} from '../mail/mailer';
 import type {ServerMediaStore} from '../media/serverMediaStore';
+import type {EmailKind} from '../outbox/emailKind';
+import type {Mailer} from '../outbox/mailer';
 import type {Config} from './config';
 import type {Database} from './database';
 
@@ -20,9 +21,11 @@ export interface Dependencies {
   mediaStore: ServerMediaStore;
   labelExtractor: LabelExtractor;
   mailer: Mailer;
+  emailKinds: EmailKind[];
   pushGateway: Pick<PushGateway, 'send'>;
   logger: Logger;
   getTime: () => number;
   sleep: (durationMs: number) => Promise<void>;
   extractionTimeoutMs: number;
+  deliveryTimeoutMs: number;
 }

@@ -42,7 +42,7 @@ test('reports an invitation that SMTP refuses', async () => {
   const mailroom = await createTestMailroom();
   mailroom.inbox.setReplyPolicy(() => 550);
 
-  await expect(inviteMember(mailroom)).resolves.toMatchObject({isEmailSent: false});
+  await expect(inviteMember(mailroom)).resolves.toMatchObject({delivery: 'failed'});
 });
 
 test('replaces the password of someone who registered the address first', async () => {

@@ -7,9 +7,11 @@ import type {UserRecord} from 'firebase-admin/auth';
 import type {Transaction} from 'firebase-admin/firestore';
 import {isSupportAccount} from '../auth/accounts';
 import {syncStaffClaims} from '../auth/staffClaims';
-import {sendEmail} from '../mail/outbox';
+import {enqueueEmailOnce} from '../outbox/enqueueEmail';
+import {waitForDelivery} from '../outbox/waitForDelivery';
 import type {Dependencies} from '../shared/dependencies';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
+import {invitationEmail} from './invitationEmail';
 
 export const ORGANISATION_INVITATION_LIMIT: RateLimit = {name: 'invitations', maxCount: 100, windowMs: DAY_MS};
 const INVITEE_LIMIT: RateLimit = {name: 'invitationsPerInvitee', maxCount: 5, windowMs: HOUR_MS};
@@ -45,10 +47,7 @@ export async function addInvitee(
 export async function sendInvitation(dependencies: Dependencies, {id: staffId, orgId}: StaffUser, emailId: string) {
   await consumeRateLimit(dependencies, INVITEE_LIMIT, staffId);
   await syncStaffClaims(dependencies, staffId);
-  const {failedCount} = await sendEmail(dependencies, {
-    id: `invitation-${staffId}-${emailId}`,
-    orgId,
-    content: {kind: 'invitation', staffId},
-  });
-  return {staffId, isEmailSent: failedCount === 0};
+  const id = `invitation-${staffId}-${emailId}`;
+  await enqueueEmailOnce(dependencies, {id, orgId, content: invitationEmail.buildContent({staffId})});
+  return {staffId, delivery: await waitForDelivery(dependencies, id)};
 }

@@ -2,13 +2,16 @@ import {AppError} from '@postnook/domain/shared/errors';
 import {HOUR_MS} from '@postnook/domain/shared/time';
 import {createSupportRequestCallable} from '@postnook/domain/support/callables';
 import {supportRequestSchema, type SupportRequest} from '@postnook/domain/support/supportRequest';
-import {deliverEmails, enqueueEmail} from '../mail/outbox';
+import {enqueueEmail} from '../outbox/enqueueEmail';
+import {requeueEmail} from '../outbox/undeliveredEmails';
+import {waitForDelivery} from '../outbox/waitForDelivery';
 import {findStaffCaller, type StaffCaller} from '../shared/caller';
 import {computeHmac} from '../shared/codes';
 import {getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
+import {supportRequestEmail} from './supportRequestEmail';
 
 const STAFF_LIMIT: RateLimit = {name: 'supportRequestsByStaff', maxCount: 5, windowMs: HOUR_MS};
 const ADDRESS_LIMIT: RateLimit = {name: 'supportRequestsByAddress', maxCount: 5, windowMs: HOUR_MS};
@@ -39,18 +42,20 @@ export const createSupportRequest = defineHandler(
     await consumeRateLimits(dependencies, staffCaller, supportRequest.email);
 
     const documentReference = getCollection(database.firestore, 'supportRequests', supportRequestSchema).doc(id);
-    const emailIds = await database.firestore.runTransaction(async transaction => {
+    const emailId = `support-${id}`;
+    const isRepeat = await database.firestore.runTransaction(async transaction => {
       const existing = (await transaction.get(documentReference)).data();
       if (existing) {
-        if (existing.email === supportRequest.email) return [];
+        if (existing.email === supportRequest.email) return true;
         throw new AppError('not_found', `Support request ${id} belongs to another sender`);
       }
       transaction.create(documentReference, supportRequest);
-      const content = {kind: 'support_request', supportRequestId: id} as const;
-      return [enqueueEmail(dependencies, transaction, {id: `support-${id}`, orgId: supportRequest.orgId, content})];
+      const content = supportRequestEmail.buildContent({supportRequestId: id});
+      enqueueEmail(dependencies, transaction, {id: emailId, orgId: supportRequest.orgId, content});
+      return false;
     });
 
-    await deliverEmails(dependencies, emailIds);
-    return {reference: supportRequest.reference};
+    if (isRepeat) await requeueEmail(dependencies, emailId);
+    return {reference: supportRequest.reference, delivery: await waitForDelivery(dependencies, emailId)};
   },
 );

@@ -21,6 +21,10 @@ export const queryKeys = {
     items: (batchId: string) => ['batchItems', batchId] as const,
   },
   connectionProbe: ['connectionProbe'] as const,
+  emails: {
+    failed: ['failedEmails'] as const,
+    group: (groupId: string) => ['emailGroup', groupId] as const,
+  },
   events: {
     newest: ['newestEvent'] as const,
     byItem: (itemId: string) => ['itemEvents', itemId] as const,

@@ -1,22 +1,35 @@
 import {notifyAllCallable} from '@postnook/domain/notifications/callables';
+import type {CallableResponse} from '@postnook/domain/shared/callable';
+import {useMutationState} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {playHaptic} from '@app/utils/haptics';
 import {showToast} from '@app/utils/toast';
 import {useCallableMutation} from './useCallableMutation';
 
-/** Calls `notifyAll`, and reports how many e-mails went out or failed. */
+const MUTATION_KEY = [notifyAllCallable.name];
+
+/** Calls `notifyAll`, and reports how many e-mails are queued. Home shows what becomes of them. */
 export function useNotifyAllMutation() {
   const {t} = useTranslation();
   return useCallableMutation(notifyAllCallable, {
-    onSuccess({sentCount, failedCount}) {
-      playHaptic(failedCount > 0 ? 'failure' : 'success');
-      if (failedCount > 0) {
-        showToast('error', t('common.notified.failed', {count: failedCount}), t('common.notified.failedHint'));
-      } else if (sentCount > 0) {
-        showToast('success', t('common.notified.sent', {count: sentCount}));
-      } else {
-        showToast('info', t('common.notified.nobody'));
-      }
+    mutationKey: MUTATION_KEY,
+    onSuccess({queuedCount, alreadyQueuedCount}) {
+      playHaptic('success');
+      if (queuedCount > 0) showToast('info', t('emails.queued', {count: queuedCount + alreadyQueuedCount}));
+      else if (alreadyQueuedCount > 0) showToast('info', t('emails.alreadyQueued', {count: alreadyQueuedCount}));
+      else showToast('info', t('emails.nobody'));
     },
   });
+}
+
+/** Returns the e-mails of this phone's latest Notify all that had any, while React Query retains that mutation. */
+export function useLatestEmailGroup() {
+  const groups = useMutationState({
+    filters: {mutationKey: MUTATION_KEY, status: 'success'},
+    select({state}) {
+      const {groupId, queuedCount, alreadyQueuedCount} = state.data as CallableResponse<typeof notifyAllCallable>;
+      return {groupId, emailCount: queuedCount + alreadyQueuedCount};
+    },
+  });
+  return groups.filter(group => group.emailCount > 0).at(-1);
 }

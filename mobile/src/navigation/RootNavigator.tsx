@@ -4,6 +4,7 @@ import {PasswordGate} from '@app/features/auth/components/PasswordGate';
 import {noOrganisationScreens, passwordScreens, signedOutScreens} from '@app/features/auth/routes';
 import {BiometricGate} from '@app/features/biometrics/components/BiometricGate';
 import {BiometricOfferGate} from '@app/features/biometrics/components/BiometricOfferGate';
+import {emailsScreens} from '@app/features/emails/routes';
 import {intakeScreens} from '@app/features/intake/routes';
 import {outboundScreens} from '@app/features/outbound/routes';
 import {packagesScreens} from '@app/features/packages/routes';
@@ -24,6 +25,7 @@ import {TabNavigator} from './TabNavigator';
 const MEMBER_SCREENS: ScreenMap = {
   Tabs: TabNavigator,
   ...alertsScreens,
+  ...emailsScreens,
   ...intakeScreens,
   ...outboundScreens,
   ...packagesScreens,

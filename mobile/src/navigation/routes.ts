@@ -4,6 +4,7 @@ import type {ItemFilter} from '@postnook/domain/items/itemFilter';
 import type {ComponentType} from 'react';
 import type {AlertsRoutes} from '@app/features/alerts/routes';
 import type {AuthRoutes} from '@app/features/auth/routes';
+import type {EmailsRoutes} from '@app/features/emails/routes';
 import type {IntakeRoutes} from '@app/features/intake/routes';
 import type {OutboundRoutes} from '@app/features/outbound/routes';
 import type {PackagesRoutes} from '@app/features/packages/routes';
@@ -23,6 +24,7 @@ export type TabRoutes = {
 };
 
 export type RootRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} & AlertsRoutes &
+  EmailsRoutes &
   AuthRoutes &
   IntakeRoutes &
   OutboundRoutes &

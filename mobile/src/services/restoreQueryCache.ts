@@ -13,6 +13,8 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   batchItems: 'items',
   captureUri: null,
   connectionProbe: null,
+  emailGroup: null,
+  failedEmails: 'outbox',
   homeCounts: getHomeCountsCallable.response,
   item: 'items',
   itemEvents: 'itemEvents',

@@ -1,6 +1,6 @@
 import type {Item} from '@postnook/domain/items/item';
 import {Package, Pause} from 'lucide-react';
-import {formatDate, formatItemDetail, formatItemTitle} from '../../mail/templates/format';
+import {formatDate, formatItemDetail, formatItemTitle} from '../../mail/format';
 
 export interface ItemSummaryProps {
   item: Item;

@@ -1,7 +1,10 @@
+import type {DeliveryState} from '@postnook/domain/emails/outboxEmail';
 import {HOUR_MS} from '@postnook/domain/shared/time';
 import {MailCheck, MailWarning, QrCode} from 'lucide-react';
 import {buildWaitingItemsQuery} from '../../items/waitingItems';
-import {sendEmail} from '../../mail/outbox';
+import {enqueueEmailOnce} from '../../outbox/enqueueEmail';
+import {waitForDelivery} from '../../outbox/waitForDelivery';
+import {newCodeEmail} from '../../pickups/newCodeEmail';
 import type {Dependencies} from '../../shared/dependencies';
 import type {RateLimit} from '../../shared/rateLimit';
 import {Form} from '../components/Form';
@@ -38,6 +41,14 @@ const NOT_DELIVERED_PAGE: Page = {
   content: <p>It may still arrive later. You can also collect without a code: the desk can take your signature.</p>,
 };
 
+const PAGES_BY_DELIVERY_STATE: Record<DeliveryState, Page> = {
+  queued: SENT_PAGE,
+  sent: SENT_PAGE,
+  delayed: NOT_DELIVERED_PAGE,
+  failed: NOT_DELIVERED_PAGE,
+  cancelled: NO_ITEMS_PAGE,
+};
+
 /** The code goes to the recipient's address and never onto the page, because arrival e-mails get forwarded. */
 export async function handleNewCodeLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
   const {token, recipient, form} = pageRequest;
@@ -48,11 +59,9 @@ export async function handleNewCodeLink(dependencies: Dependencies, pageRequest:
   if (!form) return FORM_PAGE;
 
   return withRateLimit(dependencies, NEW_CODE_LIMIT, recipient.id, async () => {
-    const {failedCount} = await sendEmail(dependencies, {
-      id: getSubmissionEmailId(dependencies, token, form),
-      orgId: recipient.orgId,
-      content: {kind: 'new_code', recipientId: recipient.id},
-    });
-    return failedCount > 0 ? NOT_DELIVERED_PAGE : SENT_PAGE;
+    const id = getSubmissionEmailId(dependencies, token, form);
+    const content = newCodeEmail.buildContent({recipientId: recipient.id});
+    await enqueueEmailOnce(dependencies, {id, orgId: recipient.orgId, content});
+    return PAGES_BY_DELIVERY_STATE[await waitForDelivery(dependencies, id)];
   });
 }

@@ -1,12 +1,13 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {Transaction} from 'firebase-admin/firestore';
-import {deliverEmails, enqueueEmail} from '../../mail/outbox';
+import {enqueueEmail} from '../../outbox/enqueueEmail';
 import {readRecipient, writeRecipient} from '../../recipients/recipientWriter';
 import type {Dependencies} from '../../shared/dependencies';
-import type {LinkTo, PageToken} from '../links';
+import type {LinkTo, PageToken} from '../../shared/pageLinks';
 import {SPENT_LINK_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {readTokenState, spendToken} from '../spentTokens';
+import {pickupPersonChangedEmail} from './pickupPersonEmails';
 import {
   NO_PERSON_PAGE,
   PERSON_UNAVAILABLE_PAGE,
@@ -36,35 +37,32 @@ async function readDesignation(
   };
 }
 
-/** Stores the designation, and returns the ids of the e-mails to the recipient, the new person and the replaced one. */
+/** Stores the designation, and enqueues a notice to the recipient, the new person and the replaced one. */
 function writeDesignation(
   dependencies: Dependencies,
   transaction: Transaction,
   token: PageToken,
   {recipient, currentPerson, newPerson}: Designation,
-): string[] {
+): void {
   writeRecipient(dependencies, transaction, {...recipient, designatedPickupId: newPerson?.id ?? null});
   spendToken(dependencies, transaction, token);
 
   const enqueueNotice = (addressee: Recipient | null, person: Recipient | null) => {
-    if (!addressee || !person) return [];
-    return enqueueEmail(dependencies, transaction, {
+    if (!addressee || !person) return;
+    enqueueEmail(dependencies, transaction, {
       id: `pickup-person-${token.id}-${addressee.id}`,
       orgId: recipient.orgId,
-      content: {
-        kind: 'pickup_person_changed',
+      content: pickupPersonChangedEmail.buildContent({
         addresseeId: addressee.id,
         recipientId: recipient.id,
         pickupPersonId: person.id,
         isRemoved: person !== newPerson,
-      },
+      }),
     });
   };
-  return [
-    enqueueNotice(recipient, newPerson ?? currentPerson),
-    enqueueNotice(newPerson, newPerson),
-    enqueueNotice(currentPerson, currentPerson),
-  ].flat();
+  enqueueNotice(recipient, newPerson ?? currentPerson);
+  enqueueNotice(newPerson, newPerson);
+  enqueueNotice(currentPerson, currentPerson);
 }
 
 function buildResultPage(person: Recipient | null): Page {
@@ -76,26 +74,20 @@ function buildConfirmationPage({recipient, currentPerson, newPerson}: Designatio
   return currentPerson ? buildConfirmRemovalPage(currentPerson) : NO_PERSON_PAGE;
 }
 
-export async function handleConfirmationLink(
+export function handleConfirmationLink(
   dependencies: Dependencies,
   {token, form}: PageRequest,
   link: LinkTo<'confirm_pickup_person'>,
 ): Promise<Page> {
-  const {page, emailIds = []} = await dependencies.database.firestore.runTransaction(
-    async (transaction): Promise<{page: Page; emailIds?: string[]}> => {
-      const designation = await readDesignation(dependencies, transaction, link);
-      const {currentPerson, newPerson} = designation;
-      if (newPerson?.archived) return {page: PERSON_UNAVAILABLE_PAGE};
-      // This precedes the token's state, so that a double press shows the result.
-      if (newPerson?.id === currentPerson?.id) return {page: buildResultPage(newPerson)};
-      if ((await readTokenState(dependencies, transaction, token)) !== 'usable') return {page: SPENT_LINK_PAGE};
-      if (!form) return {page: buildConfirmationPage(designation)};
-      return {
-        page: buildResultPage(newPerson),
-        emailIds: writeDesignation(dependencies, transaction, token, designation),
-      };
-    },
-  );
-  await deliverEmails(dependencies, emailIds);
-  return page;
+  return dependencies.database.firestore.runTransaction(async transaction => {
+    const designation = await readDesignation(dependencies, transaction, link);
+    const {currentPerson, newPerson} = designation;
+    if (newPerson?.archived) return PERSON_UNAVAILABLE_PAGE;
+    // This precedes the token's state, so that a double press shows the result.
+    if (newPerson?.id === currentPerson?.id) return buildResultPage(newPerson);
+    if ((await readTokenState(dependencies, transaction, token)) !== 'usable') return SPENT_LINK_PAGE;
+    if (!form) return buildConfirmationPage(designation);
+    writeDesignation(dependencies, transaction, token, designation);
+    return buildResultPage(newPerson);
+  });
 }

@@ -1,13 +1,14 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {emailSchema} from '@postnook/domain/shared/fields';
 import {HOUR_MS, SECOND_MS} from '@postnook/domain/shared/time';
-import {sendEmail} from '../../mail/outbox';
+import {enqueueEmailOnce} from '../../outbox/enqueueEmail';
 import {getOwnedDocument, type Database} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
 import type {RateLimit} from '../../shared/rateLimit';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionEmailId} from '../submission';
 import {withRateLimit} from '../withRateLimit';
+import {pickupPersonConfirmationEmail} from './pickupPersonEmails';
 import {
   CHECK_INBOX_FOR_REMOVAL_PAGE,
   CHECK_INBOX_PAGE,
@@ -17,7 +18,7 @@ import {
 
 const PICKUP_PERSON_LIMIT: RateLimit = {name: 'pickup-person', maxCount: 5, windowMs: HOUR_MS};
 
-/** Longer than a typical SMTP delivery, so that the response time does not tell a known address from an unknown one. */
+/** Longer than enqueueing an e-mail takes, so that the response time does not tell a known address from an unknown one. */
 const MIN_RESPONSE_TIME_MS = 2 * SECOND_MS;
 
 /** An archived pickup person cannot collect, so the page treats the recipient as having none. */
@@ -41,10 +42,10 @@ export async function handlePickupPersonLink(dependencies: Dependencies, pageReq
   if (!form) return buildPickupPersonFormPage({recipient, currentPerson});
 
   const sendConfirmation = (pickupPersonId: string | null) =>
-    sendEmail(dependencies, {
+    enqueueEmailOnce(dependencies, {
       id: getSubmissionEmailId(dependencies, token, form),
       orgId: recipient.orgId,
-      content: {kind: 'pickup_person_confirmation', recipientId: recipient.id, pickupPersonId},
+      content: pickupPersonConfirmationEmail.buildContent({recipientId: recipient.id, pickupPersonId}),
     });
 
   if (form.intent === 'remove') {

@@ -45,7 +45,11 @@ test('a request alerts each staff member', async () => {
 
   await submitRequest(await createRequestUrl('hold'), 'Ask to hold it');
 
-  const expectedAlert = {title: 'New request: Hold', body: 'Ana Ruiz · UPS', itemId: item.id};
+  const expectedAlert = {
+    title: 'request_opened',
+    body: {requestType: 'hold', name: 'Ana Ruiz', carrier: 'UPS'},
+    itemId: item.id,
+  };
   expect(push.messages).toMatchObject([expectedAlert, expectedAlert]);
 });
 

@@ -1,7 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {Dependencies} from '../../shared/dependencies';
+import type {LinkTo} from '../../shared/pageLinks';
 import {readThumbnailUrl} from '../items/readThumbnailUrl';
-import type {LinkTo} from '../links';
 import {EXPIRED_LINK_PAGE, SPENT_LINK_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {openRequest, readRequestLinkState} from './openRequest';

@@ -3,14 +3,13 @@ import type {ItemChange} from '@postnook/domain/items/itemChange';
 import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {REQUEST_TYPE_LABELS, buildActionRequest, type ActionRequest} from '@postnook/domain/requests/actionRequest';
+import {buildActionRequest, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import type {Transaction} from 'firebase-admin/firestore';
 import {alertStaff} from '../../alerts/alertStaff';
 import {readItem, writeItemChanges} from '../../items/itemWriter';
-import {formatItemTitle} from '../../mail/templates/format';
 import {getOwnedDocument} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
-import type {LinkTo, PageToken} from '../links';
+import type {LinkTo, PageToken} from '../../shared/pageLinks';
 import type {PageRequest} from '../page';
 import {readTokenState, spendToken} from '../spentTokens';
 import type {RequestDetails} from './requestForm';
@@ -82,8 +81,8 @@ export async function openRequest(
   });
 
   if (state.kind === 'opened') {
-    const body = `${recipient.name} · ${formatItemTitle(state.item)}`;
-    await alertStaff(dependencies, orgId, {title: `New request: ${REQUEST_TYPE_LABELS[type]}`, body, itemId});
+    const parameters = {requestType: type, name: recipient.name, carrier: state.item.carrier};
+    await alertStaff(dependencies, orgId, {code: 'request_opened', parameters, itemId});
   }
   return state;
 }

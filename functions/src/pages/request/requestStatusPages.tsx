@@ -1,6 +1,6 @@
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {Check, Inbox, PackageCheck, UserRoundX} from 'lucide-react';
-import {formatDate} from '../../mail/templates/format';
+import {formatDate} from '../../mail/format';
 import {ItemSummary, type ItemSummaryProps} from '../components/ItemSummary';
 import type {Page} from '../page';
 

@@ -44,7 +44,6 @@ test('the sender of an unreadable label is e-mailed the tracking number that sta
   await press('Mark sent');
 
   await waitFor(async () => {
-    await mailroom.runRetryJob();
     expect(await mailroom.getEmails()).toMatchObject([
       {address: ana.email, text: expect.stringContaining('1Z999AA10123456784')},
     ]);

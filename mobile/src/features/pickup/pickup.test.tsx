@@ -161,7 +161,7 @@ describe('codes', () => {
     await screen.findByText('This code has expired.');
 
     await press('Send a new code');
-    await screen.findByText('New code sent to Ana Ruiz');
+    await screen.findByText('Sending Ana Ruiz a new code');
     await fillIn('Pickup code', parsePickupCode((await mailroom.getEmails()).at(-1)));
 
     expect(await screen.findByText('Code accepted')).toBeOnTheScreen();

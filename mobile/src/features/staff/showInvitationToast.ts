@@ -1,7 +1,11 @@
+import type {DeliveryState} from '@postnook/domain/emails/outboxEmail';
+import {showDeliveryToast} from '@app/features/emails/showDeliveryToast';
 import {i18n} from '@app/i18n';
-import {showToast} from '@app/utils/toast';
 
-export function showInvitationToast({isEmailSent}: {isEmailSent: boolean}): void {
-  if (isEmailSent) showToast('success', i18n.t('staff.invitation.sent'));
-  else showToast('error', i18n.t('staff.invitation.notSent'), i18n.t('staff.invitation.notSentMessage'));
+export function showInvitationToast({delivery}: {delivery: DeliveryState}): void {
+  showDeliveryToast(delivery, {
+    sent: i18n.t('staff.invitation.sent'),
+    failed: i18n.t('staff.invitation.notSent'),
+    failedHint: i18n.t('staff.invitation.notSentMessage'),
+  });
 }

@@ -67,14 +67,6 @@ export const common = {
     needsCheck: '{{field}} · check',
     lowConfidence: 'Hard to read. Check it against the photo.',
   },
-  notified: {
-    sent_one: '{{count}} person notified',
-    sent_other: '{{count}} people notified',
-    failed_one: '{{count}} e-mail could not be sent',
-    failed_other: '{{count}} e-mails could not be sent',
-    failedHint: 'See Needs attention on Home.',
-    nobody: 'Everyone here has already been notified',
-  },
   connection: {
     offline: 'Offline',
     slow: 'Not responding',

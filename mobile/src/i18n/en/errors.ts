@@ -19,6 +19,7 @@ export const errors = {
   storage_full: 'This phone could not save the photo. Free up some storage and take it again.',
   batch_full: 'A batch holds 50 packages. Finish this one and start another.',
   item_closed: '{{name}} has already closed this package.',
+  email_expired: 'This e-mail is too old to send again. Tell the person yourself, then dismiss it.',
   status_conflict: 'Someone else has just changed this package. Check it and try again.',
   recipient_archived: 'That person has moved out. Choose someone else.',
   recipient_required: 'Choose a person first.',

@@ -3,6 +3,7 @@ import {analytics} from './analytics';
 import {auth} from './auth';
 import {biometrics} from './biometrics';
 import {common} from './common';
+import {emails} from './emails';
 import {errors} from './errors';
 import {home} from './home';
 import {intake} from './intake';
@@ -23,6 +24,7 @@ export const en = {
   auth,
   biometrics,
   common,
+  emails,
   errors,
   home,
   intake,

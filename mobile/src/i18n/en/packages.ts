@@ -80,8 +80,6 @@ export const packages = {
     return_to_sender_one: 'Package returned',
     return_to_sender_other: '{{count}} packages returned',
   },
-  resent: 'E-mail sent again',
-  resendQueued: 'The e-mail is already on its way',
   loggedAgain: 'Package logged again',
   recipientSet: 'Now for {{name}}',
   changeRecipientHint:
@@ -136,19 +134,6 @@ export const packages = {
     goBack: 'Go back',
   },
   photo: {title: 'Photo', hint: 'Pinch or double-tap to zoom'},
-  failure: {
-    title: 'The e-mail was not delivered',
-    theRecipient: 'the recipient',
-    rejected: 'The mail server refused the e-mail to {{address}}.',
-    deferred: 'The mail server put off the e-mail to {{address}}.',
-    unreachable: 'The mail server could not be reached.',
-    willRetry: 'Postnook will keep trying.',
-    resendLater: 'Resend it later, or tell the person yourself.',
-    checkAddress: 'Check the address, then resend.',
-    askAdmin: 'Ask an admin to check the address, or tell the person yourself.',
-    editAddress: 'Edit address',
-    reply: 'It replied: {{reply}}',
-  },
   request: {title: 'Open request: {{type}}', until: 'Until {{date}}', open: 'Go to Requests'},
   links: {
     duplicate: 'Another package was logged with this tracking number',

@@ -63,6 +63,5 @@ export const requests = {
     snap_send: 'Photo saved',
     discard: 'Package discarded',
     emailed: 'We’re letting {{name}} know by e-mail.',
-    emailFailed: 'The e-mail to {{name}} could not be sent.',
   },
 } as const;

@@ -20,6 +20,10 @@ export const support = {
     messageHint: 'Never include a password or a code.',
     submit: 'Send message',
     sentTitle: 'Message sent',
+    savedTitle: 'Message saved',
+    savedMessage: 'It has not gone out yet, and Postnook will keep trying. We will reply to {{email}}.',
+    failedTitle: 'Your message was not sent',
+    failedMessage: 'The mail server refused it. Your text is still here, so you can try again.',
     reference: 'Your reference',
   },
   articles: {
@@ -78,9 +82,9 @@ export const support = {
       title: 'An e-mail did not arrive',
       summary: 'Failed notifications and wrong addresses',
       steps: [
-        'Open the package. If sending failed, it says why.',
-        'If the address is wrong, ask an admin to correct it under Recipients.',
-        'Send the e-mail again from the package, or record that you told them in person.',
+        'Look under Needs attention on Home, or open the package. If sending failed, it says why.',
+        'If the address is wrong, ask an admin to correct it under Recipients. The e-mail then goes to the new one.',
+        'Otherwise tap Resend, or record that you told them in person.',
       ],
       tip: 'Postnook tries again by itself when a mail server is only busy. If the package shows no failure, ask them to check their spam folder.',
     },

@@ -1,21 +1,26 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import Inbox from 'lucide-react-native/icons/inbox';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
+import Send from 'lucide-react-native/icons/send';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
 import {Row} from '@app/components/primitives/layout';
 import {Pill} from '@app/components/primitives/pill';
 import {StatusPill} from '@app/components/mailroom/status-pill';
 
-/** What staff should notice about an open item, besides its status. */
+/** What staff should notice about an item, besides its status. */
 export function getItemFlags(item: Item) {
+  const {perishable, emailFailure, pendingEmailId, openRequestId, status} = item;
   const flags = [
-    {isSet: item.perishable, labelKey: 'common.perishable', tone: 'danger', icon: Snowflake},
-    {isSet: item.emailFailure !== null, labelKey: 'packages.emailFailed', tone: 'danger', icon: MailX},
-    {isSet: item.openRequestId !== null, labelKey: 'packages.openRequest', tone: 'accent', icon: Inbox},
+    {isSet: perishable && !isClosedStatus(status), labelKey: 'common.perishable', tone: 'danger', icon: Snowflake},
+    {isSet: pendingEmailId !== null && !emailFailure, labelKey: 'emails.sendingPill', tone: 'info', icon: Send},
+    {isSet: emailFailure?.willRetry === true, labelKey: 'emails.delayedPill', tone: 'warning', icon: MailWarning},
+    {isSet: emailFailure?.willRetry === false, labelKey: 'packages.emailFailed', tone: 'danger', icon: MailX},
+    {isSet: openRequestId !== null, labelKey: 'packages.openRequest', tone: 'accent', icon: Inbox},
   ] as const;
-  return isClosedStatus(item.status) ? [] : flags.filter(flag => flag.isSet);
+  return flags.filter(flag => flag.isSet);
 }
 
 export function ItemPills({item, isCompact = false}: {item: Item; isCompact?: boolean}) {

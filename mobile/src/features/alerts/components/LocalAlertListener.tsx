@@ -1,9 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {useLocalAlerts} from '../hooks/useLocalAlerts';
+import {useOpenAlert} from '../hooks/useOpenAlert';
 
-/** Mounted once beside the signed-in stack. A tapped notification opens its item, or else the list of alerts. */
+/** Mounted once beside the signed-in stack. A tapped notification opens what its alert is about. */
 export function LocalAlertListener() {
-  const navigation = useNavigation();
-  useLocalAlerts(itemId => (itemId ? navigation.navigate('ItemDetail', {itemId}) : navigation.navigate('Alerts')));
+  useLocalAlerts(useOpenAlert());
   return null;
 }

@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useMemo} from 'react';
 import {useMembership, useServices} from '@app/hooks/contexts';
 import {createLocalAlertPresenter} from '@app/services/localAlertPresenter';
+import {formatAlert} from '../formatAlert';
 import {useUnreadAlertsQuery} from './useAlertsQuery';
 
 /** Raises a system notification for each unread alert, and calls `onPress` when the user taps one. */
@@ -11,7 +12,8 @@ export function useLocalAlerts(onPress: (itemId: string | null) => void): void {
   const {data: unreadAlerts} = useUnreadAlertsQuery();
 
   useEffect(() => {
-    if (unreadAlerts) presenter.showNewAlerts(unreadAlerts).catch(services.reportError);
+    const localAlerts = unreadAlerts?.map(alert => ({id: alert.id, itemId: alert.itemId, ...formatAlert(alert)}));
+    if (localAlerts) presenter.showNewAlerts(localAlerts).catch(services.reportError);
   }, [presenter, services, unreadAlerts]);
 
   const handlePress = useEffectEvent(onPress);

@@ -35,12 +35,7 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
     return (
       <Column gap="xs">
         {alerts.map(alert => (
-          <AlertCard
-            key={alert.id}
-            alert={alert}
-            isNew={alert.createdAt > initialReadAt}
-            onOpenItem={itemId => navigation.navigate('ItemDetail', {itemId})}
-          />
+          <AlertCard key={alert.id} alert={alert} isNew={alert.createdAt > initialReadAt} />
         ))}
         {alerts.length === MAX_LISTED_ALERT_COUNT && (
           <AppText variant="label" color="textSecondary" align="center">

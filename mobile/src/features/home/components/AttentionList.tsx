@@ -1,4 +1,5 @@
 import type {HomeCounts} from '@postnook/domain/home/callables';
+import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -9,6 +10,7 @@ import {ListCard} from '@app/components/primitives/card';
 import {IconTile} from '@app/components/primitives/icon-tile';
 import {ListRow} from '@app/components/primitives/list-row';
 import {SkeletonList} from '@app/components/primitives/skeleton';
+import {useFailedEmailsQuery} from '@app/features/emails/hooks/useEmailQueries';
 import {useMembership} from '@app/hooks/contexts';
 import {useOpenPackages} from '../hooks/useOpenPackages';
 
@@ -22,6 +24,8 @@ const GROUPS = [
 export function AttentionList({counts}: {counts: HomeCounts | undefined}) {
   const {t} = useTranslation();
   const {staleDays} = useMembership().organisation;
+  const navigation = useNavigation();
+  const failedEmailCount = useFailedEmailsQuery().data?.length ?? 0;
   const openPackages = useOpenPackages();
   if (!counts) return <SkeletonList rowCount={1} pictureSize={40} />;
 
@@ -38,7 +42,15 @@ export function AttentionList({counts}: {counts: HomeCounts | undefined}) {
           onPress={() => openPackages(filter)}
         />
       ))}
-      {groups.length === 0 && (
+      {failedEmailCount > 0 && (
+        <ListRow
+          leading={<IconTile icon={MailX} tone="danger" />}
+          title={t('emails.attention', {count: failedEmailCount})}
+          subtitle={t('emails.attentionHint')}
+          onPress={() => navigation.navigate('FailedEmails')}
+        />
+      )}
+      {groups.length === 0 && failedEmailCount === 0 && (
         <ListRow
           leading={<IconTile icon={CircleCheck} tone="success" />}
           title={t('home.attention.none')}

@@ -12,6 +12,7 @@ import {useIsShortWindow} from '@app/hooks/useIsShortWindow';
 import {AttentionList} from '../components/AttentionList';
 import {CountTiles} from '../components/CountTiles';
 import {HomeHeader} from '../components/HomeHeader';
+import {NotifyProgress} from '../components/NotifyProgress';
 import {QuickActions, SearchButton} from '../components/QuickActions';
 import {SetupChecklist} from '../components/SetupChecklist';
 import {TodayCard} from '../components/TodayCard';
@@ -46,6 +47,7 @@ export function HomeScreen() {
           <ConnectionBanner savedAt={countsQuery.updatedAt} />
         </View>
         <Column gap="md" style={[styles.content, contentStyle]}>
+          <NotifyProgress />
           {hasNoHistory && isAdmin && <SetupChecklist />}
           <Column gap="sm">
             <SearchButton />

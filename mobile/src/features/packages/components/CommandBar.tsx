@@ -21,10 +21,7 @@ export function CommandBar({item, commands}: {item: Item; commands: ItemCommands
   const styles = useStyles();
   const {t} = useTranslation();
   const {pendingCommand, runCommand} = commands;
-  // After a failed e-mail, Resend is on the notice that explains the failure.
-  const [mainCommand, ...otherCommands] = getItemCommands(item).filter(
-    command => command !== 'resend' || !item.emailFailure,
-  );
+  const [mainCommand, ...otherCommands] = getItemCommands(item);
   const hasWideCommand = otherCommands.slice(0, 2).some(command => WIDE_COMMANDS.includes(command));
   const rowCommands = otherCommands.slice(0, hasWideCommand ? 1 : 2);
   const sheetCommands = otherCommands.slice(rowCommands.length);

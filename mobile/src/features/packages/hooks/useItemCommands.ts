@@ -25,11 +25,7 @@ export function useItemCommands(item: Item) {
   const notifyMutation = useNotifyAllMutation();
   const updateMutation = useCallableMutation(updateItemCallable);
   const resendMutation = useCallableMutation(resendNotificationCallable, {
-    onSuccess({sentCount, failedCount}) {
-      if (failedCount > 0) showToast('error', t('common.notified.failed', {count: failedCount}));
-      else
-        showToast(sentCount > 0 ? 'success' : 'info', t(sentCount > 0 ? 'packages.resent' : 'packages.resendQueued'));
-    },
+    onSuccess: () => showToast('info', t('emails.resending')),
   });
   const logAgainMutation = useCallableMutation(logItemAgainCallable, {
     onSuccess({itemId}) {

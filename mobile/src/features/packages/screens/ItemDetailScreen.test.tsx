@@ -89,16 +89,19 @@ test('a failed e-mail shows its reason, and Resend delivers it', async () => {
   expect(await mailroom.getEmails()).toMatchObject([{address: recipient.email}]);
 });
 
-test('an admin corrects a refused address from the notice, and Resend uses it', async () => {
-  const {mailroom} = await openItem(REJECTED_EMAIL_FIELDS, 'admin');
+test('an admin corrects a refused address from the notice, and the e-mail goes to the new one', async () => {
+  const {mailroom} = await openItem({status: 'awaiting_notification'}, 'admin');
+  await mailroom.setSmtpReplyCode(550);
+  await press('Notify');
+  await screen.findByText('Arrival e-mail not delivered');
+  await mailroom.setSmtpReplyCode(250);
   await press('Edit address');
   await fillIn('E-mail', 'ana.ruiz@example.com');
+
   await press('Save');
 
-  await press('Resend');
-
   await screen.findByRole('button', {name: 'Record pickup'});
-  expect(await mailroom.getEmails()).toContainEqual(expect.objectContaining({address: 'ana.ruiz@example.com'}));
+  expect(await mailroom.getEmails()).toMatchObject([{address: 'ana.ruiz@example.com'}]);
 });
 
 test('staff are told to ask an admin about a refused address', async () => {

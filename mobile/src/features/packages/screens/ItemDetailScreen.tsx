@@ -45,7 +45,7 @@ function ItemDetail({item, savedAt}: {item: Item; savedAt: number}) {
       headerRight={!isClosedStatus(item.status) && editButton}
       footer={<CommandBar item={item} commands={commands} />}
     >
-      <ItemNotices item={item} commands={commands} />
+      <ItemNotices item={item} />
       <ItemSummaryCard item={item} />
       {item.status === 'unmatched' && item.suggestions.length > 0 && (
         <Section title={t('packages.detail.suggestions')}>

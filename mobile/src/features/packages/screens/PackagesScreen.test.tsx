@@ -110,7 +110,7 @@ test('notifies those of the selected packages that await notification', async ()
 
   await press('Notify');
 
-  await screen.findByText('1 person notified');
+  await screen.findByText('Notifying 1 person');
   expect(await mailroom.getEmails()).toMatchObject([{address: recipient.email}]);
 });
 

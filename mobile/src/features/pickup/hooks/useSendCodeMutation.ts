@@ -9,9 +9,8 @@ export function useSendCodeMutation({id: recipientId, name}: Recipient) {
   const {t} = useTranslation();
   const {createId} = useServices();
   const {mutate, isPending} = useCallableMutation(sendPickupCodeCallable, {
-    onSuccess({sentCount, failedCount}) {
-      if (sentCount > 0) showToast('success', t('pickup.code.sent', {name}));
-      else if (failedCount > 0) showToast('error', t('pickup.code.sendFailed'), t('pickup.code.sendFailedHint'));
+    onSuccess({isQueued}) {
+      if (isQueued) showToast('info', t('pickup.code.sending', {name}), t('pickup.code.sendingHint'));
       else showToast('info', t('pickup.code.nothingToSend'), t('pickup.code.nothingToSendHint', {name}));
     },
   });

@@ -6,18 +6,17 @@ import {playHaptic} from '@app/utils/haptics';
 import {showToast} from '@app/utils/toast';
 import {useRequesterName} from './useRequesterName';
 
-/** Resolves `request`, and reports the result and whether the recipient's e-mail failed. */
+/** Resolves `request`, and reports the result. */
 export function useResolveRequestMutation(request: ActionRequest) {
   const {t} = useTranslation();
   const name = useRequesterName(request);
   const {mutate, isPending} = useCallableMutation(resolveRequestCallable, {
-    onSuccess({hasEmailFailed}, {resolution: {action}}) {
-      playHaptic(hasEmailFailed ? 'failure' : 'success');
+    onSuccess(_response, {resolution: {action}}) {
+      playHaptic('success');
       if (action === 'accept' && request.type !== 'hold') return showToast('success', t('requests.result.accepted'));
 
       const title = t(`requests.result.${action === 'decline' ? 'declined' : request.type}`);
-      if (hasEmailFailed) showToast('error', title, t('requests.result.emailFailed', {name}));
-      else showToast('success', title, t('requests.result.emailed', {name}));
+      showToast('success', title, t('requests.result.emailed', {name}));
     },
   });
   return {resolveRequest: (resolution: Resolution) => mutate({requestId: request.id, resolution}), isPending};

@@ -4,6 +4,7 @@ import {sendBrandingTestCallable, updateBrandingCallable} from '@postnook/domain
 import {useMutation} from '@tanstack/react-query';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {showDeliveryToast} from '@app/features/emails/showDeliveryToast';
 import {useMembership, useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {KEEP_USER_EDITS, pickChangedFields} from '@app/utils/forms';
@@ -36,10 +37,12 @@ export function useBrandingForm() {
       }
       return backend.call(sendBrandingTestCallable, {emailId: services.createId()});
     },
-    onSuccess({hasFailed}) {
-      if (hasFailed) showToast('error', t('settings.branding.testFailed'), t('settings.branding.testFailedHint'));
-      else showToast('success', t('settings.branding.testSent', {email: staffUser.email}));
-    },
+    onSuccess: ({delivery}) =>
+      showDeliveryToast(delivery, {
+        sent: t('settings.branding.testSent', {email: staffUser.email}),
+        failed: t('settings.branding.testFailed'),
+        failedHint: t('settings.branding.testFailedHint'),
+      }),
     onError: showErrorToast,
   });
 

@@ -14,8 +14,8 @@ export function useSupportRequestMutation() {
       const content = JSON.stringify(form);
       const supportRequestId = idsByContent.get(content) ?? services.createId();
       idsByContent.set(content, supportRequestId);
-      const {reference} = await backend.call(createSupportRequestCallable, {...form, supportRequestId});
-      return {reference, email: form.email};
+      const response = await backend.call(createSupportRequestCallable, {...form, supportRequestId});
+      return {...response, email: form.email};
     },
     onError: showErrorToast,
   });

@@ -1,6 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import type {DeliveryState} from '@postnook/domain/emails/outboxEmail';
 import {supportFormSchema} from '@postnook/domain/support/callables';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -18,11 +20,22 @@ import {useSession} from '@app/hooks/useSession';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useSupportRequestMutation} from '../hooks/useSupportRequestMutation';
 
-function SentConfirmation({reference, email, onDone}: {reference: string; email: string; onDone: () => void}) {
+interface ConfirmationProps {
+  reference: string;
+  email: string;
+  delivery: DeliveryState;
+  onDone: () => void;
+}
+
+function SentConfirmation({reference, email, delivery, onDone}: ConfirmationProps) {
   const {t} = useTranslation();
+  const isSent = delivery === 'sent';
   return (
     <Screen title={t('support.contact.title')} footer={<AppButton label={t('common.done')} onPress={onDone} />}>
-      <SuccessHeader title={t('support.contact.sentTitle')} message={t('support.contact.replyTo', {email})} />
+      <SuccessHeader
+        title={t(isSent ? 'support.contact.sentTitle' : 'support.contact.savedTitle')}
+        message={t(isSent ? 'support.contact.replyTo' : 'support.contact.savedMessage', {email})}
+      />
       <Card>
         <Column align="center">
           <AppText variant="label" color="textSecondary">
@@ -52,7 +65,8 @@ export function ContactSupportScreen({navigation}: ScreenProps<'ContactSupport'>
     },
   });
 
-  if (sentRequest) return <SentConfirmation {...sentRequest} onDone={() => navigation.goBack()} />;
+  const hasFailed = sentRequest?.delivery === 'failed' || sentRequest?.delivery === 'cancelled';
+  if (sentRequest && !hasFailed) return <SentConfirmation {...sentRequest} onDone={() => navigation.goBack()} />;
 
   return (
     <Screen
@@ -67,6 +81,14 @@ export function ContactSupportScreen({navigation}: ScreenProps<'ContactSupport'>
         />
       }
     >
+      {hasFailed && (
+        <Notice
+          tone="danger"
+          icon={MailX}
+          title={t('support.contact.failedTitle')}
+          message={t('support.contact.failedMessage')}
+        />
+      )}
       <Notice
         tone="info"
         icon={LifeBuoy}

@@ -1,0 +1,24 @@
+import {z} from 'zod';
+
+/** The server defines each kind in its feature, and the app has a label for each. */
+export const emailKindNameSchema = z.enum([
+  'arrival',
+  'reminder',
+  'new_code',
+  'request_resolved',
+  'pickup_receipt',
+  'outbound_sent',
+  'pickup_person_confirmation',
+  'pickup_person_changed',
+  'invitation',
+  'sign_in_code',
+  'support_request',
+  'branding_test',
+]);
+
+export type EmailKindName = z.infer<typeof emailKindNameSchema>;
+
+/** Each of these carries a pickup code that covers all the recipient's items, so any one replaces the others. */
+export function isCollectionEmail(kind: EmailKindName): boolean {
+  return kind === 'arrival' || kind === 'reminder' || kind === 'new_code';
+}

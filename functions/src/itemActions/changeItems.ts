@@ -1,0 +1,110 @@
+import {MAX_HOLD_DAYS, changeItemsCallable, type StaffChange} from '@postnook/domain/items/callables';
+import type {Item} from '@postnook/domain/items/item';
+import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
+import {buildCompletionChange, completeRequestByChange} from '@postnook/domain/requests/resolution';
+import {AppError} from '@postnook/domain/shared/errors';
+import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
+import type {Transaction} from 'firebase-admin/firestore';
+import {z} from 'zod';
+import {readItems, writeItemChanges} from '../items/itemWriter';
+import {enqueueEmail} from '../outbox/enqueueEmail';
+import {writeRequest} from '../requests/requestWriter';
+import type {StaffCaller} from '../shared/caller';
+import {deleteAtSchema, getCollection} from '../shared/collection';
+import {getOrganisation} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {defineHandler} from '../shared/handler';
+import {outboundSentEmail} from './outboundSentEmail';
+
+/** Records that a `changeId` has been applied, so that a late repeat cannot undo a newer change. */
+const appliedChangeSchema = z.object({
+  orgId: z.string(),
+  deleteAt: deleteAtSchema,
+});
+
+const APPLIED_CHANGE_LIFETIME_MS = 7 * DAY_MS;
+
+async function getHoldDate({database, getTime}: Dependencies, orgId: string, holdUntil: number): Promise<string> {
+  if (holdUntil <= getTime() || holdUntil > getTime() + (MAX_HOLD_DAYS + 1) * DAY_MS) {
+    throw new AppError('invalid_request', `holdUntil ${holdUntil} is not within the next ${MAX_HOLD_DAYS} days`, {
+      problem: `Choose a date within the next ${MAX_HOLD_DAYS} days`,
+    });
+  }
+  const {timeZone} = await getOrganisation(database, orgId);
+  return getCalendarDate(holdUntil, timeZone);
+}
+
+async function buildItemChange(
+  dependencies: Dependencies,
+  actor: StaffCaller,
+  change: StaffChange,
+): Promise<ItemChange> {
+  switch (change.action) {
+    case 'hold': {
+      const {holdUntil} = change;
+      const holdDate = holdUntil === null ? null : await getHoldDate(dependencies, actor.orgId, holdUntil);
+      return {kind: 'hold', actor, fields: {holdUntil}, parameters: {holdDate}};
+    }
+    case 'forward': {
+      const {forwardAddress} = change;
+      return {kind: 'forward', actor, fields: {forwardAddress}, parameters: {forwardAddress}};
+    }
+    case 'move':
+      return {kind: 'moved', actor, fields: {location: change.location}, parameters: {location: change.location}};
+    default:
+      return {kind: change.action, actor};
+  }
+}
+
+function assertSenderChosen(item: Item): void {
+  assertItemOpen(item);
+  if (item.direction === 'outbound' && !item.recipientId) {
+    throw new AppError('recipient_required', `Outbound item ${item.id} has no recipientId to be marked sent for`);
+  }
+}
+
+async function readOpenRequests({database}: Dependencies, transaction: Transaction, items: Item[]) {
+  const references = items.flatMap(({openRequestId}) =>
+    openRequestId ? database.actionRequests.doc(openRequestId) : [],
+  );
+  if (references.length === 0) return [];
+  return (await transaction.getAll(...references)).flatMap(snapshot => snapshot.data() ?? []);
+}
+
+function enqueueSentEmail(dependencies: Dependencies, transaction: Transaction, {id: itemId, orgId}: Item): void {
+  enqueueEmail(dependencies, transaction, {
+    id: `sent-${itemId}`,
+    orgId,
+    content: outboundSentEmail.buildContent({itemId}),
+  });
+}
+
+export const changeItems = defineHandler(changeItemsCallable, async (dependencies, caller, request) => {
+  const {database, getTime} = dependencies;
+  const {orgId} = caller;
+  const {changeId, itemIds, change} = request;
+  const appliedChanges = getCollection(database.firestore, 'appliedChanges', appliedChangeSchema);
+  const appliedChangeReference = appliedChanges.doc(`${orgId}_${changeId}`);
+  const itemChange = await buildItemChange(dependencies, caller, change);
+
+  await database.firestore.runTransaction(async transaction => {
+    if ((await transaction.get(appliedChangeReference)).exists) return;
+    const items = await readItems(dependencies, transaction, orgId, itemIds);
+    if (change.action === 'mark_sent') items.forEach(assertSenderChosen);
+    const openRequests = await readOpenRequests(dependencies, transaction, items);
+
+    transaction.create(appliedChangeReference, {orgId, deleteAt: new Date(getTime() + APPLIED_CHANGE_LIFETIME_MS)});
+    for (const item of items) {
+      const openRequest = openRequests.find(({id}) => id === item.openRequestId);
+      const completedRequest = openRequest && completeRequestByChange(openRequest, change, caller, getTime());
+      if (completedRequest) {
+        writeItemChanges(dependencies, transaction, item, buildCompletionChange(completedRequest, caller), itemChange);
+        writeRequest(dependencies, transaction, completedRequest);
+      } else {
+        writeItemChanges(dependencies, transaction, item, itemChange);
+      }
+      if (change.action === 'mark_sent') enqueueSentEmail(dependencies, transaction, item);
+    }
+  });
+  return {};
+});

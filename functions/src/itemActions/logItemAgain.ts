@@ -1,0 +1,98 @@
+import {logItemAgainCallable} from '@postnook/domain/items/callables';
+import {buildItem, type Item} from '@postnook/domain/items/item';
+import type {ItemChange} from '@postnook/domain/items/itemChange';
+import {OPEN_STATUSES, isClosedStatus} from '@postnook/domain/items/status';
+import {getThumbnailKey} from '@postnook/domain/media/mediaStore';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {AppError} from '@postnook/domain/shared/errors';
+import type {Transaction} from 'firebase-admin/firestore';
+import {writeItemChanges} from '../items/itemWriter';
+import type {StaffCaller} from '../shared/caller';
+import {findOwnedDocument, getOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
+import {defineHandler} from '../shared/handler';
+
+/** Retention deletes a closed item's photo, so the new item cannot share it. Returns `null` when there is none. */
+async function copyPhoto({mediaStore}: Dependencies, {orgId, photoKey}: Item, copyKey: string): Promise<string | null> {
+  if (!photoKey) return null;
+  const [photo, thumbnail] = await Promise.all([
+    mediaStore.getMedia(orgId, photoKey),
+    mediaStore.getMedia(orgId, getThumbnailKey(photoKey)),
+  ]);
+  if (!photo || !thumbnail) return null;
+  await mediaStore.putMedia(orgId, copyKey, photo, thumbnail);
+  return copyKey;
+}
+
+/** Returns the id of an open item that a colleague has already created from `closedItem`. */
+async function findOpenCopyId({database}: Dependencies, closedItem: Item): Promise<string | undefined> {
+  const {docs} = await database.items
+    .where('orgId', '==', closedItem.orgId)
+    .where('previousItemId', '==', closedItem.id)
+    .where('status', 'in', OPEN_STATUSES)
+    .limit(1)
+    .get();
+  return docs[0]?.id;
+}
+
+async function findActiveRecipient({database}: Dependencies, transaction: Transaction, {orgId, recipientId}: Item) {
+  if (!recipientId) return undefined;
+  const recipient = findOwnedDocument(await transaction.get(database.recipients.doc(recipientId)), orgId);
+  return recipient?.archived ? undefined : recipient;
+}
+
+function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'createdBy' | 'receivedAt'>): Item {
+  return buildItem({
+    ...fields,
+    orgId: closedItem.orgId,
+    direction: closedItem.direction,
+    previousItemId: closedItem.id,
+    carrier: closedItem.carrier,
+    trackingNumber: closedItem.trackingNumber,
+    retailer: closedItem.retailer,
+    senderName: closedItem.senderName,
+    senderAddress: closedItem.senderAddress,
+    recipientNameRaw: closedItem.recipientNameRaw,
+    unitRaw: closedItem.unitRaw,
+    businessNameRaw: closedItem.businessNameRaw,
+    destinationAddress: closedItem.destinationAddress,
+    fieldConfidence: closedItem.fieldConfidence,
+    location: closedItem.location,
+    notes: closedItem.notes,
+    perishable: closedItem.perishable,
+  });
+}
+
+function buildChanges({direction}: Item, recipient: Recipient | undefined, actor: StaffCaller): ItemChange[] {
+  const loggedAgain: ItemChange = {kind: 'logged_again', actor};
+  if (!recipient) return [loggedAgain];
+  const fields = {recipientId: recipient.id, matchConfidence: 1};
+  return direction === 'outbound'
+    ? [{...loggedAgain, fields}]
+    : [loggedAgain, {kind: 'set_recipient', actor, fields, parameters: {personName: recipient.name}}];
+}
+
+export const logItemAgain = defineHandler(logItemAgainCallable, async (dependencies, caller, request) => {
+  const {database, mediaStore, getTime} = dependencies;
+  // A closed item never changes status, so it needs no lock.
+  const closedItem = getOwnedDocument(await database.items.doc(request.closedItemId).get(), caller.orgId);
+  if (!isClosedStatus(closedItem.status)) {
+    throw new AppError('status_conflict', `Item ${closedItem.id} is still open with status ${closedItem.status}`);
+  }
+
+  const {itemId} = request;
+  return runExclusiveTransaction(database, caller.orgId, 'itemCopies', async transaction => {
+    if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId)) return {itemId};
+    const openCopyId = await findOpenCopyId(dependencies, closedItem);
+    if (openCopyId) return {itemId: openCopyId};
+
+    const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
+    // A media key is written once, so a retry of the transaction makes no second copy.
+    const photoKey = await copyPhoto(dependencies, closedItem, `${itemId}-photo`);
+    if (photoKey) mediaStore.claimMedia(transaction, photoKey);
+    const item = buildCopy(closedItem, {id: itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
+    writeItemChanges(dependencies, transaction, item, ...buildChanges(item, recipient, caller));
+    return {itemId};
+  });
+});

@@ -1,0 +1,63 @@
+import type {EmailFailure} from '@postnook/domain/emails/emailFailure';
+import type {Dependencies} from '../shared/dependencies';
+import {getEmailKind, type EmailOutcome} from './emailKind';
+import {NO_FAILURE_FIELDS, getFinishedFields, getOutbox, getRetryTime, type OutboxEntry} from './outboxEntry';
+import {isOutage} from './sendError';
+
+export type AttemptFailure = Pick<EmailFailure, 'reason' | 'serverReply' | 'addressee'>;
+
+export interface RecordedFailure {
+  failure: EmailFailure;
+  /** An item that shows the failure. */
+  itemId: string | null;
+}
+
+export function recordCompletion(
+  dependencies: Dependencies,
+  entry: OutboxEntry,
+  outcome: Extract<EmailOutcome, {status: 'sent' | 'cancelled'}>,
+): Promise<void> {
+  const {database} = dependencies;
+  const reference = getOutbox(database).doc(entry.id);
+  return database.firestore.runTransaction(async transaction => {
+    // Every transaction on an entry locks it before its topic's documents, which prevents a deadlock.
+    await transaction.get(reference);
+    await getEmailKind(dependencies, entry).recordOutcome(dependencies, transaction, entry, outcome);
+    transaction.update(reference, {...getFinishedFields(outcome.status), ...NO_FAILURE_FIELDS});
+  });
+}
+
+/**
+ * Schedules the next attempt or ends the entry, and shows the failure on its topic. Returns `null` when the failure is
+ * out of date: the entry was cancelled or requeued during the attempt, or a later attempt has taken over.
+ */
+export function recordFailure(
+  dependencies: Dependencies,
+  entry: OutboxEntry,
+  attemptFailure: AttemptFailure,
+): Promise<RecordedFailure | null> {
+  const {database, getTime} = dependencies;
+  const reference = getOutbox(database).doc(entry.id);
+  const kind = getEmailKind(dependencies, entry);
+
+  return database.firestore.runTransaction(async transaction => {
+    const storedEntry = (await transaction.get(reference)).data();
+    if (storedEntry?.status !== 'pending' || storedEntry.attemptCount !== entry.attemptCount) return null;
+    if (storedEntry.queueCount !== entry.queueCount) {
+      // The trigger of that requeue found the lease held, so it has to run again.
+      transaction.update(reference, {leaseEndsAt: 0, queueCount: storedEntry.queueCount + 1});
+      return null;
+    }
+
+    const now = getTime();
+    const willRetry = attemptFailure.reason !== 'rejected' && now < entry.expiresAt;
+    const failure = {...attemptFailure, emailId: entry.id, kind: kind.name, willRetry, at: now};
+    const itemId = await kind.recordOutcome(dependencies, transaction, entry, {status: 'failed', failure});
+
+    const failingSince = isOutage(failure.reason) ? (entry.failingSince ?? now) : null;
+    const retryFields = {leaseEndsAt: 0, dueAt: getRetryTime(entry, now), failingSince};
+    const statusFields = willRetry ? retryFields : getFinishedFields('failed');
+    transaction.update(reference, {...statusFields, failure, needsAttention: itemId === null});
+    return {failure, itemId};
+  });
+}

@@ -1,0 +1,105 @@
+import {getFirstName} from '@postnook/domain/notifications/template';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {Caption, Footnote, Paragraph, PrimaryButton, TextLink, Title} from '../../mail/components/elements';
+import {getRecipient, type Draft, type DraftContext} from '../../mail/draft';
+import {createPageUrl} from '../../shared/pageLinks';
+
+/** A business's packages are released to the pickup person of any of its members. */
+function describePackages(owner: string, {businessName}: Recipient): string {
+  return businessName ? `${owner} packages and those of ${businessName}` : `${owner} packages`;
+}
+
+export async function draftPickupPersonConfirmationEmail(
+  context: DraftContext,
+  {recipientId, pickupPersonId}: {recipientId: string; pickupPersonId: string | null},
+): Promise<Draft> {
+  const [recipient, pickupPerson] = await Promise.all([
+    getRecipient(context, recipientId),
+    pickupPersonId ? getRecipient(context, pickupPersonId) : null,
+  ]);
+  const url = await createPageUrl(context.dependencies, recipient, {page: 'confirm_pickup_person', pickupPersonId});
+  const subject = pickupPerson ? 'Confirm your pickup person' : 'Confirm removing your pickup person';
+  // The address is what the recipient typed. The name would tell them something about the roster.
+  const change = pickupPerson
+    ? `let ${pickupPerson.email} collect ${describePackages('your', recipient)}`
+    : 'remove your pickup person';
+
+  return {
+    to: recipient,
+    subject,
+    preview: 'Nothing changes until you confirm.',
+    body: (
+      <>
+        <Title>{subject}</Title>
+        <Paragraph>{`Hi ${getFirstName(recipient.name)}, you asked us to ${change}. Nothing changes until you confirm.`}</Paragraph>
+        <PrimaryButton href={url}>Review and confirm</PrimaryButton>
+        <Footnote>If you did not ask for this, ignore this e-mail and do not forward it.</Footnote>
+      </>
+    ),
+  };
+}
+
+function getRecipientWording(recipient: Recipient, {name}: Recipient, isRemoved: boolean) {
+  return isRemoved
+    ? {subject: `${name} is no longer your pickup person`, sentence: `${name} can no longer collect your packages.`}
+    : {
+        subject: `${name} is now your pickup person`,
+        sentence: `${name} can now collect ${describePackages('your', recipient)}. Give them the pickup code from your e-mail.`,
+      };
+}
+
+function getPickupPersonWording(recipient: Recipient, isRemoved: boolean) {
+  const {name} = recipient;
+  return isRemoved
+    ? {
+        subject: `You are no longer the pickup person for ${name}`,
+        sentence: `you can no longer collect packages for ${name}. There is nothing you need to do.`,
+      }
+    : {
+        subject: `You are now the pickup person for ${name}`,
+        sentence: `you can now collect ${describePackages(`${name}’s`, recipient)}. Ask them for their pickup code, or give your name at the desk.`,
+      };
+}
+
+interface DesignationChange {
+  addresseeId: string;
+  recipientId: string;
+  pickupPersonId: string;
+  isRemoved: boolean;
+}
+
+export async function draftPickupPersonChangedEmail(
+  context: DraftContext,
+  {addresseeId, recipientId, pickupPersonId, isRemoved}: DesignationChange,
+): Promise<Draft> {
+  const [recipient, pickupPerson] = await Promise.all([
+    getRecipient(context, recipientId),
+    getRecipient(context, pickupPersonId),
+  ]);
+  const url = await createPageUrl(context.dependencies, recipient, {page: 'pickup_person'});
+  const isToRecipient = addresseeId === recipientId;
+  const addressee = isToRecipient ? recipient : pickupPerson;
+  const {subject, sentence} = isToRecipient
+    ? getRecipientWording(recipient, pickupPerson, isRemoved)
+    : getPickupPersonWording(recipient, isRemoved);
+  const greeting = `Hi ${getFirstName(addressee.name)}, ${sentence}`;
+
+  return {
+    to: addressee,
+    subject,
+    preview: greeting,
+    body: (
+      <>
+        <Title>{subject}</Title>
+        <Paragraph>{greeting}</Paragraph>
+        <Caption>
+          {isToRecipient ? (
+            <TextLink href={url}>{isRemoved ? 'Name a pickup person' : 'Change your pickup person'}</TextLink>
+          ) : (
+            'Not what you expected? Reply to this e-mail to reach the desk.'
+          )}
+        </Caption>
+      </>
+    ),
+  };
+}

@@ -1,0 +1,19 @@
+import {z} from 'zod';
+import {defineItemTopic} from '../items/itemTopic';
+import {defineEmailKind} from '../outbox/emailKind';
+
+const contentSchema = z.object({recipientId: z.string(), proofId: z.string()});
+
+/** Tells a recipient that someone else collected their items. */
+export const pickupReceiptEmail = defineEmailKind({
+  name: 'pickup_receipt',
+  sender: 'organisation',
+  contentSchema,
+  topic: defineItemTopic<z.infer<typeof contentSchema>>({
+    findItemIds: async ({database}, {proofId}) =>
+      (await database.pickupProofs.doc(proofId).get()).data()?.itemIds ?? [],
+    // A business pickup's proof also lists the items of the recipient's colleagues.
+    isItemCovered: (item, {recipientId}) => item.recipientId === recipientId,
+  }),
+  loadTemplate: async () => (await import('./pickupReceiptTemplate')).draftPickupReceiptEmail,
+});
