@@ -31,7 +31,8 @@ export const getAnalyticsCallable = defineCallable({
   timeoutMs: 60_000,
 });
 
-const exportCursorSchema = z.object({receivedAt: timeSchema, itemId: idSchema});
+/** `closedAt` is set while the pages hold the pickups of items that were received before the period. */
+const exportCursorSchema = z.object({closedAt: timeSchema.optional(), receivedAt: timeSchema, itemId: idSchema});
 export type ExportCursor = z.infer<typeof exportCursorSchema>;
 
 function isExportableSpan({firstDate, lastDate}: {firstDate: string; lastDate: string}): boolean {

@@ -12,9 +12,9 @@ import type {TimeRange} from '@postnook/domain/shared/time';
 import {AggregateField, type Query} from 'firebase-admin/firestore';
 
 /** A query that is already limited to one organisation. */
-type ItemQuery = Query<Item, Item>;
+export type ItemQuery = Query<Item, Item>;
 
-function filterByRange(items: ItemQuery, field: 'receivedAt' | 'closedAt', {start, end}: TimeRange): ItemQuery {
+export function filterByRange(items: ItemQuery, field: 'receivedAt' | 'closedAt', {start, end}: TimeRange): ItemQuery {
   return items.where(field, '>=', start).where(field, '<', end);
 }
 
@@ -34,7 +34,7 @@ export function countListedItems(items: ItemQuery, status: StatusFilter, context
   );
 }
 
-function selectPickedUpItems(items: ItemQuery, range: TimeRange): ItemQuery {
+export function selectPickedUpItems(items: ItemQuery, range: TimeRange): ItemQuery {
   return filterByRange(items.where('status', '==', 'picked_up'), 'closedAt', range);
 }
 

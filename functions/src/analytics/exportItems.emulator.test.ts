@@ -52,6 +52,46 @@ test('leaves out voided items, other dates and other organisations', async () =>
   expect(parseRows(csv).map(row => row.Notes)).toEqual(['inbound', 'outbound']);
 });
 
+test('includes an earlier item only when it was picked up in the period', async () => {
+  const {addItem, admin, call} = await createTestMailroom();
+  await addItem({status: 'picked_up', receivedAt: 1, closedAt: RECEIVED_AT, notes: 'in the period'});
+  await addItem({status: 'picked_up', receivedAt: 1, closedAt: 2});
+  await addItem({status: 'awaiting_pickup', receivedAt: 1});
+
+  const {csv} = await call(exportItems, REQUEST, admin);
+
+  expect(parseRows(csv).map(row => row.Notes)).toEqual(['in the period']);
+});
+
+test('exports each item once when the earlier items fill more than a page', async () => {
+  const {admin, call, dependencies, orgId} = await createTestMailroom();
+  const earlierItem = {status: 'picked_up', receivedAt: 1, closedAt: RECEIVED_AT};
+  await addItemsInBatch(dependencies, orgId, [
+    ...Array(1001).fill(earlierItem),
+    {...earlierItem, receivedAt: RECEIVED_AT},
+  ]);
+
+  const firstPage = await call(exportItems, REQUEST, admin);
+  const secondPage = await call(exportItems, {...REQUEST, cursor: firstPage.nextCursor}, admin);
+
+  const itemIds = parseRows(firstPage.csv + secondPage.csv).map(row => row['Package ID']);
+  expect([itemIds.length, new Set(itemIds).size, secondPage.nextCursor]).toEqual([1002, 1002, null]);
+});
+
+test.each([
+  [{status: 'awaiting_pickup'}, ''],
+  [{status: 'forwarded', forwardAddress: '9 Elm St'}, '9 Elm St'],
+  [{status: 'draft', direction: 'outbound'}, ''],
+  [{status: 'sent', direction: 'outbound'}, '1 Label Rd'],
+])('"Sent to" of %j is "%s"', async (fields, expectedAddress) => {
+  const {addItem, admin, call} = await createTestMailroom();
+  await addItem({receivedAt: RECEIVED_AT, destinationAddress: '1 Label Rd', ...fields});
+
+  const {csv} = await call(exportItems, REQUEST, admin);
+
+  expect(parseRows(csv)).toMatchObject([{'Sent to': expectedAddress}]);
+});
+
 test('exports each item once when a page ends among items with the same time', async () => {
   const {admin, call, dependencies, orgId} = await createTestMailroom();
   await addItemsInBatch(dependencies, orgId, Array(1002).fill({receivedAt: RECEIVED_AT}));

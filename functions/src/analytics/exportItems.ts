@@ -1,9 +1,11 @@
-import {exportItemsCallable} from '@postnook/domain/analytics/callables';
+import {exportItemsCallable, type ExportCursor} from '@postnook/domain/analytics/callables';
 import {getDateSpanRange} from '@postnook/domain/analytics/period';
-import {FieldPath, type CollectionReference} from 'firebase-admin/firestore';
+import type {TimeRange} from '@postnook/domain/shared/time';
+import {FieldPath, type CollectionReference, type QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {filterByRange, selectPickedUpItems, type ItemQuery} from './analyticsQueries';
 import {formatCsvHeader, formatCsvRows} from './itemsCsv';
 
 const PAGE_SIZE = 1000;
@@ -23,19 +25,49 @@ async function readDocumentsById<Document extends {id: string; orgId: string}>(
   return new Map(documents.map(document => [document.id, document]));
 }
 
+/** The items that were picked up in `range` and received before it. */
+async function fetchEarlierItems(items: ItemQuery, range: TimeRange, cursor: ExportCursor | null) {
+  const query = selectPickedUpItems(items, range)
+    .where('receivedAt', '<', range.start)
+    .orderBy('closedAt')
+    .orderBy('receivedAt')
+    .orderBy(FieldPath.documentId())
+    .limit(PAGE_SIZE);
+  return (await (cursor ? query.startAfter(cursor.closedAt, cursor.receivedAt, cursor.itemId) : query).get()).docs;
+}
+
+async function fetchReceivedItems(items: ItemQuery, range: TimeRange, cursor: ExportCursor | null) {
+  const query = filterByRange(items, 'receivedAt', range)
+    .orderBy('receivedAt')
+    .orderBy(FieldPath.documentId())
+    .limit(PAGE_SIZE);
+  return (await (cursor ? query.startAfter(cursor.receivedAt, cursor.itemId) : query).get()).docs;
+}
+
+function getCursor(snapshot: QueryDocumentSnapshot): ExportCursor {
+  return {receivedAt: snapshot.get('receivedAt'), itemId: snapshot.id};
+}
+
+/** Pages through the earlier items and then the received ones, which together are what Analytics counts. */
+async function fetchPage(items: ItemQuery, range: TimeRange, cursor: ExportCursor | null) {
+  const receivedCursor = cursor?.closedAt === undefined ? cursor : null;
+  const earlierDocs = receivedCursor ? [] : await fetchEarlierItems(items, range, cursor);
+  const lastEarlierDoc = earlierDocs[PAGE_SIZE - 1];
+  if (lastEarlierDoc) {
+    return {docs: earlierDocs, nextCursor: {...getCursor(lastEarlierDoc), closedAt: lastEarlierDoc.get('closedAt')}};
+  }
+
+  const receivedDocs = await fetchReceivedItems(items, range, receivedCursor);
+  const lastReceivedDoc = receivedDocs[PAGE_SIZE - 1];
+  return {docs: [...earlierDocs, ...receivedDocs], nextCursor: lastReceivedDoc ? getCursor(lastReceivedDoc) : null};
+}
+
 export const exportItems = defineHandler(
   exportItemsCallable,
   async ({database}, {orgId}, {firstDate, lastDate, cursor}) => {
     const {timeZone} = await getOrganisation(database, orgId);
-    const {start, end} = getDateSpanRange(firstDate, lastDate, timeZone);
-    const query = database.items
-      .where('orgId', '==', orgId)
-      .where('receivedAt', '>=', start)
-      .where('receivedAt', '<', end)
-      .orderBy('receivedAt')
-      .orderBy(FieldPath.documentId())
-      .limit(PAGE_SIZE);
-    const {docs} = await (cursor ? query.startAfter(cursor.receivedAt, cursor.itemId) : query).get();
+    const range = getDateSpanRange(firstDate, lastDate, timeZone);
+    const {docs, nextCursor} = await fetchPage(database.items.where('orgId', '==', orgId), range, cursor);
 
     const items = getReadableDocuments(docs).filter(item => item.status !== 'voided');
     const recipientIds = items.map(item => item.recipientId);
@@ -50,13 +82,6 @@ export const exportItems = defineHandler(
       proof: proofs.get(item.pickupProofId),
     }));
 
-    const lastItemOfFullPage = docs[PAGE_SIZE - 1];
-    return {
-      csv: (cursor ? '' : formatCsvHeader()) + formatCsvRows(rows, timeZone),
-      rowCount: rows.length,
-      nextCursor: lastItemOfFullPage
-        ? {receivedAt: lastItemOfFullPage.get('receivedAt'), itemId: lastItemOfFullPage.id}
-        : null,
-    };
+    return {csv: (cursor ? '' : formatCsvHeader()) + formatCsvRows(rows, timeZone), rowCount: rows.length, nextCursor};
   },
 );

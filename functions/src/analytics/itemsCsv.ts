@@ -73,7 +73,7 @@ const COLUMNS: Record<string, GetCell> = {
   'Collected by': ({proof}) => proof?.collectedByName,
   Proof: ({proof}) => proof && PROOF_LABELS[proof.method],
   'Hours to pickup': ({item}) => item.pickupDurationMs && Number((item.pickupDurationMs / HOUR_MS).toFixed(1)),
-  'Sent to': ({item}) => item.forwardAddress ?? item.destinationAddress,
+  'Sent to': ({item}) => (item.status === 'sent' ? item.destinationAddress : item.forwardAddress),
   Notes: ({item}) => item.notes,
   'Time zone': (_row, timeZone) => timeZone,
   'Package ID': ({item}) => item.id,

@@ -31,7 +31,7 @@ export const analytics = {
     open: 'Export',
     title: 'Export the last {{count}} days',
     message:
-      'A CSV file of every inbound and outbound package, with who collected it and when. It holds names and e-mail addresses, so share it with care.',
+      'A CSV file of every package logged or picked up in this period, with who collected it and when. It holds names and e-mail addresses, so share it with care.',
     confirm: 'Export CSV',
     progress_one: 'Preparing: {{count}} package',
     progress_other: 'Preparing: {{count, number}} packages',
