@@ -28,7 +28,7 @@ export function createFixtures({database, auth, mediaStore, getTime}: Dependenci
   const fixtures = {
     async addOrganisation(fields: Partial<Organisation> = {}): Promise<Organisation> {
       const defaults = {name: 'Harlow Commons', replyToEmail: 'desk@harlow.example', timeZone: 'America/New_York'};
-      const organisation = {...buildOrganisation({id: orgId, createdAt: getTime(), ...defaults}), ...fields};
+      const organisation = {...buildOrganisation({id: orgId, createdAt: 0, ...defaults}), ...fields};
       await database.organisations.doc(orgId).set(organisation);
       return organisation;
     },

@@ -7,11 +7,13 @@ export type Appearance = 'system' | 'light' | 'dark';
 /** Settings of this device, whoever is signed in. */
 interface PreferencesState {
   appearance: Appearance;
+  /** The organisations whose first-day checklist an admin has hidden. */
+  hiddenChecklistOrgIds: string[];
 }
 
 export function createPreferencesStore(storage: KeyValueStorage) {
   return createStore<PreferencesState>()(
-    persist((): PreferencesState => ({appearance: 'system'}), {
+    persist((): PreferencesState => ({appearance: 'system', hiddenChecklistOrgIds: []}), {
       name: 'preferences',
       version: 1,
       storage: createJSONStorage(() => storage),

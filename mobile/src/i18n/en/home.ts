@@ -61,5 +61,6 @@ export const home = {
     scan: 'Scan your first package',
     scanHint: 'Photograph the label, then tap Notify all',
     done: 'Done',
+    hide: 'Hide this list',
   },
 } as const;

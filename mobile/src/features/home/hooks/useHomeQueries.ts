@@ -70,6 +70,6 @@ export function useHomeQueries() {
     countsQuery,
     refresh: () => Promise.all([countsQuery.refresh(), batchesQuery.refresh()]),
     batches: useUnfinishedBatches(batchesQuery.data ?? []),
-    hasNoHistory: eventsQuery.data?.length === 0,
+    hasHistory: eventsQuery.data && eventsQuery.data.length > 0,
   };
 }

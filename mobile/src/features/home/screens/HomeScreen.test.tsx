@@ -101,6 +101,33 @@ test("an empty organisation's admin gets a checklist", async () => {
   expect(await screen.findByText('Get your mailroom ready')).toBeOnTheScreen();
 });
 
+describe('after the first package', () => {
+  async function launchWithHistory() {
+    const mailroom = await createMailroom({createdAt: Date.now()});
+    const item = await mailroom.addItem();
+    await mailroom.callAs(mailroom.admin.id, 'changeItems', {
+      changeId: item.id,
+      itemIds: [item.id],
+      change: {action: 'remove'},
+    });
+    await launchApp(mailroom, mailroom.admin);
+  }
+
+  test('the checklist stays', async () => {
+    await launchWithHistory();
+
+    expect(await screen.findByRole('button', {name: 'Scan your first package, Done'})).toBeOnTheScreen();
+  });
+
+  test('the checklist can be hidden', async () => {
+    await launchWithHistory();
+
+    await press('Hide this list');
+
+    expect(screen.queryByText('Get your mailroom ready')).not.toBeOnTheScreen();
+  });
+});
+
 test('the checklist counts a colleague as an invited team', async () => {
   const mailroom = await createMailroom();
 

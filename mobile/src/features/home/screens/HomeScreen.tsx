@@ -30,7 +30,7 @@ export function HomeScreen() {
   const contentStyle = useListContentStyle();
   const isShortWindow = useIsShortWindow();
   const {isAdmin} = useMembership();
-  const {countsQuery, refresh, batches, hasNoHistory} = useHomeQueries();
+  const {countsQuery, refresh, batches, hasHistory} = useHomeQueries();
   const counts = countsQuery.data;
 
   return (
@@ -48,7 +48,7 @@ export function HomeScreen() {
         </View>
         <Column gap="md" style={[styles.content, contentStyle]}>
           <NotifyProgress />
-          {hasNoHistory && isAdmin && <SetupChecklist />}
+          {isAdmin && hasHistory !== undefined && <SetupChecklist hasHistory={hasHistory} />}
           <Column gap="sm">
             <SearchButton />
             {!countsQuery.error && <CountTiles counts={counts} />}
