@@ -157,7 +157,28 @@ async function captureDetail({capture}: ScenarioTools, page: Page): Promise<void
   }
 }
 
+async function captureBulkChange({createMailroom, openApp, capture}: ScenarioTools): Promise<void> {
+  const mailroom = await createMailroom({shelves: ['C3']});
+  const {id: recipientId} = await mailroom.addRecipient({archived: true});
+  await mailroom.addItemsInBatch(Array(130).fill({status: 'awaiting_pickup', recipientId, carrier: 'UPS'}));
+  const page = await openApp(mailroom.staff);
+  await press(page, 'Packages', 'tab');
+  await press(page, 'Select packages');
+  await press(page, 'Select all');
+  await waitForText(page, '130 selected');
+
+  let callCount = 0;
+  // The second chunk gets no response, which keeps its progress on the screen.
+  await page.route('**/changeItems', route => (++callCount === 1 ? route.continue() : undefined));
+  await press(page, 'Move');
+  await press(page, 'Shelf C3');
+  await waitForText(page, '100 of 130 done');
+  await capture(page, 'packages-bulk-progress');
+  await page.close();
+}
+
 const capturePackages: Scenario = async tools => {
+  await captureBulkChange(tools);
   const mailroom = await tools.createMailroom({shelves: ['A1', 'A4', 'B2', 'C1', 'F1']});
   const page = await tools.openApp(mailroom.staff);
   await press(page, 'Packages', 'tab');

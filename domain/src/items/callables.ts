@@ -11,6 +11,8 @@ import {
 } from '../shared/fields';
 
 export const MAX_CHANGE_ITEM_COUNT = 100;
+/** The most items that the Packages list selects at a time. */
+export const MAX_SELECTED_ITEM_COUNT = 2000;
 export const MAX_HOLD_DAYS = 365;
 
 export const forwardFormSchema = z.object({

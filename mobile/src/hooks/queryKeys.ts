@@ -34,6 +34,7 @@ export const queryKeys = {
     detail: (itemId: string) => ['item', itemId] as const,
     lists: ['itemList'] as const,
     list: (criteria: ItemCriteria) => ['itemList', criteria] as const,
+    copies: (closedItemId: string) => ['itemCopies', closedItemId] as const,
     outboundDrafts: ['outboundDrafts'] as const,
     openByRecipient: (recipientId: string) => ['recipientItems', recipientId, 'open'] as const,
     closedByRecipient: (recipientId: string, openItemIds: string[]) =>

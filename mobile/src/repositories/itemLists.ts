@@ -47,6 +47,11 @@ export function watchItemList(scope: Scope, criteria: ItemCriteria): {source: Li
   };
 }
 
+/** Watches the newest `maxCount` items that match `criteria`, as one page. */
+export function watchMatchingItems(scope: Scope, criteria: ItemCriteria, maxCount: number) {
+  return watchDocuments(query(buildItemQuery(scope, criteria), limit(maxCount)), itemSchema);
+}
+
 export function createSearchIndex(scope: Scope): SearchIndex {
   const buildTokenQuery = (tokens: string[]) =>
     buildQuery(scope, 'items', where('searchTokens', 'array-contains-any', tokens), ...NEWEST_FIRST);

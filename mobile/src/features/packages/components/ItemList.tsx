@@ -48,12 +48,12 @@ function insertDayHeadings(items: Item[], timeZone: string, now: number): ListEn
 }
 
 /** A long press starts a selection, during which a tap selects instead of opening. Closed items have no bulk action. */
-function getSelectionProps(item: Item, {isActive, selectedItems, toggle}: ItemSelection) {
+function getSelectionProps(item: Item, {isActive, isSelected, toggle}: ItemSelection) {
   const isClosed = isClosedStatus(item.status);
   // `onLongPress` stays set once the selection starts; without it, lifting the finger would count as a tap.
   const onLongPress = isClosed ? undefined : () => toggle(item);
   if (!isActive) return {onLongPress};
-  return {isSelected: selectedItems.includes(item), disabled: isClosed, onPress: () => toggle(item), onLongPress};
+  return {isSelected: !isClosed && isSelected(item), disabled: isClosed, onPress: () => toggle(item), onLongPress};
 }
 
 export function ItemList({items, topSection, getCaption, selection, onRefresh, ...listProps}: ItemListProps) {

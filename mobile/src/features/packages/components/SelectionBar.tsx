@@ -5,6 +5,7 @@ import {AppButton} from '@app/components/primitives/app-button';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {Row} from '@app/components/primitives/layout';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
+import {ProgressBar} from '@app/components/primitives/progress-bar';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 import type {ItemSelection} from '../hooks/useItemSelection';
@@ -21,8 +22,7 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
   const [openSheet, setOpenSheet] = useState<BulkCommand | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const notifyMutation = useNotifyAllMutation();
-  const {changeItems, pendingAction} = useChangeItemsMutation(selection.stop);
-  const pendingCommand = notifyMutation.isPending ? 'notify' : pendingAction;
+  const {changeItems, progress} = useChangeItemsMutation(selection.stop);
   const getItemsFor = (command: ItemCommand) => selection.selectedItems.filter(item => isCommandAllowed(item, command));
   const returnableItems = getItemsFor('return_to_sender');
 
@@ -32,7 +32,12 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
     notifyMutation.mutate({scope: 'items', itemIds}, {onSuccess: selection.stop});
   }
 
-  return (
+  function returnItems(): void {
+    closeSheet();
+    changeItems(returnableItems, {action: 'return_to_sender'});
+  }
+
+  const buttons = (
     <Row gap="xs" wrap>
       {BULK_COMMANDS.map(command => (
         <AppButton
@@ -43,11 +48,21 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
           size="compact"
           style={styles.button}
           requiresConnection
-          disabled={getItemsFor(command).length === 0 || (pendingCommand !== null && pendingCommand !== command)}
-          isLoading={pendingCommand === command}
+          disabled={
+            getItemsFor(command).length === 0 ||
+            selection.isSelectingAll ||
+            (notifyMutation.isPending && command !== 'notify')
+          }
+          isLoading={notifyMutation.isPending && command === 'notify'}
           onPress={() => runCommand(command)}
         />
       ))}
+    </Row>
+  );
+
+  return (
+    <>
+      {progress ? <ProgressBar {...progress} label={t('packages.selection.progress', progress)} /> : buttons}
       <ShelfPickerSheet
         isVisible={openSheet === 'move'}
         onClose={closeSheet}
@@ -62,9 +77,8 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
         confirmLabel={t('packages.commands.return_to_sender')}
         isDestructive
         requiresConnection
-        isLoading={pendingAction === 'return_to_sender'}
-        onConfirm={() => changeItems(returnableItems, {action: 'return_to_sender'})}
+        onConfirm={returnItems}
       />
-    </Row>
+    </>
   );
 }

@@ -25,5 +25,5 @@ export function useItemListQuery(filter: ItemFilter) {
 
   const cachedItems = useCachedItems(listQuery.error !== null).filter(item => matchesCriteria(item, criteria));
   const savedList = cachedItems.length > 0 ? {items: cachedItems, hasMore: true} : undefined;
-  return {...listQuery, data: listQuery.data ?? savedList, loadMore: () => loadMoreRef.current()};
+  return {...listQuery, criteria, data: listQuery.data ?? savedList, loadMore: () => loadMoreRef.current()};
 }

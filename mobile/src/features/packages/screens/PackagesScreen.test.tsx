@@ -127,3 +127,58 @@ test('returns the selected packages after a confirmation', async () => {
   await screen.findByText('No packages waiting');
   expect(await mailroom.listDocuments('items')).toMatchObject([{status: 'returned'}, {status: 'returned'}]);
 });
+
+describe('Select all on a list of several pages', () => {
+  async function selectAllItems() {
+    const mailroom = await createMailroom({shelves: ['C3']});
+    await mailroom.addItemsInBatch(Array(130).fill({status: 'awaiting_pickup'}));
+    await mailroom.addItem({status: 'held', recipientNameRaw: 'Cy'});
+    await launchApp(mailroom);
+    await press('Awaiting pickup: 130');
+    await press('Select packages');
+    await press('Select all');
+    await screen.findByText('130 selected');
+    return mailroom;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('moves every package in the filter', async () => {
+    const mailroom = await selectAllItems();
+
+    await press('Move');
+    await press('Shelf C3');
+
+    await screen.findByText('130 packages moved');
+    const items = await mailroom.listDocuments('items');
+    expect(items.filter(item => item.location !== 'C3')).toMatchObject([{status: 'held'}]);
+  });
+
+  test('leaves out a package that arrives afterwards', async () => {
+    const mailroom = await selectAllItems();
+
+    await mailroom.addItem({status: 'awaiting_pickup', recipientNameRaw: 'Dee'});
+
+    expect(await screen.findByRole('checkbox', {name: /^Dee/})).not.toBeChecked();
+    expect(screen.getByText('130 selected')).toBeOnTheScreen();
+  });
+
+  test('reports how many were changed before a failure', async () => {
+    await selectAllItems();
+    const sendRequest = fetch;
+    let callCount = 0;
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation((url, options) =>
+        String(url).endsWith('/changeItems') && ++callCount === 2
+          ? Promise.reject(new TypeError('Network request failed'))
+          : sendRequest(url, options),
+      );
+
+    await press('Return');
+    await press('Return to sender');
+
+    expect(await screen.findByText('100 of 130 packages were changed before that.')).toBeOnTheScreen();
+    expect(await screen.findByText('30 selected')).toBeOnTheScreen();
+  });
+});

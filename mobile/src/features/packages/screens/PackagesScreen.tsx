@@ -8,6 +8,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
@@ -55,13 +56,18 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
   const isOnline = useIsOnline();
   const contentStyle = useListContentStyle();
   const filter = {...DEFAULT_ITEM_FILTER, ...route.params?.filter};
+  const filterKey = JSON.stringify(filter);
   const setFilter = (nextFilter: ItemFilter) => tabNavigation.setParams({filter: nextFilter});
-  const {data: list, error, retry, refresh, updatedAt, loadMore} = useItemListQuery(filter);
-  const selection = useItemSelection(list?.items ?? []);
+  const {data: list, criteria, error, retry, refresh, updatedAt, loadMore} = useItemListQuery(filter);
+  const selection = useItemSelection(list, criteria);
+  const {stop: stopSelection} = selection;
+  useEffect(stopSelection, [stopSelection, filterKey]);
 
   const header = selection.isActive
     ? {
-        title: t('packages.selection.title', {count: selection.selectedItems.length}),
+        title: selection.isSelectingAll
+          ? t('packages.selection.selectingAll')
+          : t('packages.selection.title', {count: selection.selectedItems.length}),
         headerLeft: (
           <IconButton icon={X} color="onDark" label={t('packages.selection.stop')} onPress={selection.stop} />
         ),
@@ -70,6 +76,7 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
             icon={CheckCheck}
             color="onDark"
             label={t('packages.selection.all')}
+            disabled={!selection.canSelectAll}
             onPress={selection.selectAll}
           />
         ),
@@ -113,7 +120,7 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
       <FilterBar filter={filter} onChange={setFilter} />
       {list && list.items.length > 0 ? (
         <ItemList
-          key={JSON.stringify(filter)}
+          key={filterKey}
           items={list.items}
           selection={selection}
           onRefresh={refresh}

@@ -2,7 +2,7 @@ import {createStylesHook} from '@app/theme/createStylesHook';
 import {radius, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(({colors}) => ({
-  content: {alignSelf: 'stretch', paddingTop: space.xs},
+  content: {gap: space.xs, alignSelf: 'stretch', paddingTop: space.xs},
   track: {height: 10, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.skeleton},
   fill: {height: '100%', minWidth: 10, borderRadius: radius.pill, backgroundColor: colors.accent},
 }));
