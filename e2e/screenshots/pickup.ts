@@ -74,7 +74,31 @@ async function drawSignature(page: Page): Promise<void> {
   await page.mouse.up();
 }
 
+/** A colleague closes one package and logs another, and the pickup person is removed, while the pickup is open. */
+async function captureChanges(tools: ScenarioTools): Promise<void> {
+  const {mailroom, ana} = await createPickupMailroom(tools);
+  const fields = {recipientId: ana.id, status: 'awaiting_pickup'} as const;
+  const {id: itemId} = await mailroom.addItem({...fields, carrier: 'DHL', location: 'C1'});
+  const page = await tools.openApp(mailroom.staff);
+  await press(page, 'Pickup');
+  await findPerson(page, 'Ana Ruiz');
+  await press(page, /^Leo Park/, 'radio');
+
+  await mailroom.callAs(mailroom.admin.id, 'changeItems', {
+    changeId: itemId,
+    itemIds: [itemId],
+    change: {action: 'discard'},
+  });
+  await mailroom.addItem({...fields, carrier: 'USPS', location: 'Refrigerator', notes: 'Box crushed at one corner'});
+  await mailroom.setDocument(`recipients/${ana.id}`, {designatedPickupId: null, updatedAt: Date.now()});
+  await waitForText(page, 'may no longer collect');
+  await tools.capture(page, 'pickup-changed', 'has just closed');
+  await tools.capture(page, 'pickup-collector-removed', 'may no longer collect');
+  await page.close();
+}
+
 const capturePickup: Scenario = async tools => {
+  await captureChanges(tools);
   const {openApp, capture} = tools;
   const {mailroom, ana} = await createPickupMailroom(tools);
   const expiredCode = await requestPickupCode(mailroom, ana.id);

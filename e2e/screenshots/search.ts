@@ -16,6 +16,12 @@ const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
     receivedAt: Date.now() - HOUR_MS,
   });
   await mailroom.addItem({recipientId, status: 'picked_up', carrier: 'FedEx', receivedAt: Date.now() - 40 * DAY_MS});
+  await mailroom.addItem({recipientNameRaw: 'Mia Chen', unitRaw: '2', carrier: 'DHL', receivedAt: Date.now() - DAY_MS});
+  await mailroom.addItem({
+    recipientNameRaw: 'Ann Featherstonehaugh',
+    senderAddress: '2 Ridge Ave',
+    location: 'Refrigerator',
+  });
   const page = await openApp(mailroom.staff);
   await press(page, 'Packages', 'tab');
   await waitForText(page, "Conor O'Keefe");
@@ -26,6 +32,12 @@ const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
   await fillIn(page, placeholder, 'conor');
   await waitForText(page, 'Include removed packages');
   await capture(page, 'search-results');
+  await fillIn(page, placeholder, 'Unit 2');
+  await waitForText(page, 'Sender address: 2 Ridge Ave');
+  await capture(page, 'search-unit');
+  await fillIn(page, placeholder, '784');
+  await waitForText(page, 'No packages match “784”');
+  await capture(page, 'search-short-tracking-number');
   await fillIn(page, placeholder, 'zebra');
   await waitForText(page, 'No packages match “zebra”');
   await capture(page, 'search-no-results');

@@ -1,8 +1,10 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {Capture} from '@app/store/captureQueueStore';
 
-export type EntryState = 'waiting' | 'reading' | 'refused' | 'unreadable' | 'unmatched' | 'duplicate' | 'matched';
+export type EntryState =
+  'waiting' | 'reading' | 'refused' | 'unreadable' | 'unmatched' | 'duplicate' | 'archived' | 'matched';
 
 /** One package of a batch: its queued capture, its item, or both while the upload finishes. */
 export interface BatchEntry {
@@ -14,7 +16,7 @@ export interface BatchEntry {
   item?: Item;
 }
 
-const ATTENTION_STATES: EntryState[] = ['refused', 'unreadable', 'unmatched', 'duplicate'];
+const ATTENTION_STATES: EntryState[] = ['refused', 'unreadable', 'unmatched', 'duplicate', 'archived'];
 
 export function needsAttention({state}: BatchEntry): boolean {
   return ATTENTION_STATES.includes(state);
@@ -73,4 +75,11 @@ export function getBatchEntries(items: Item[], captures: Capture[], isOnline: bo
   return [...entriesById.values()]
     .filter(({id}) => !removedIds.has(id))
     .sort((left, right) => left.takenAt - right.takenAt);
+}
+
+/** A match is not ready when its recipient has been archived since, so it needs attention again. */
+export function flagArchivedRecipient(entry: BatchEntry, recipientsById: ReadonlyMap<string, Recipient>): BatchEntry {
+  const {state, item} = entry;
+  if (state !== 'matched' || !item?.recipientId || isClosedStatus(item.status)) return entry;
+  return recipientsById.get(item.recipientId)?.archived ? {...entry, state: 'archived'} : entry;
 }

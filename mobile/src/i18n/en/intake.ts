@@ -17,6 +17,7 @@ export const intake = {
     keepShot: 'Keep it',
   },
   state: {
+    archived: 'Moved out',
     waiting: 'Waiting',
     reading: 'Reading…',
     refused: 'Failed',
@@ -63,6 +64,8 @@ export const intake = {
     batchFull: 'Its batch is full. Retry puts it in a new one.',
     findSomeone: 'Find someone else',
     duplicate: 'This tracking number is already here',
+    archived: 'This person has moved out',
+    archivedHint: 'Choose someone else, or notify them so that they can collect it or have it forwarded.',
     duplicateHint: 'Another open package has it. Remove this one if they are the same.',
     removeDuplicate: 'Remove duplicate',
     rememberAlias: 'Remember “{{alias}}” as {{name}}',

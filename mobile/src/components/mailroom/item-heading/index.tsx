@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
 import {TextColumn} from '@app/components/primitives/layout';
 import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
+import {NameText} from '@app/components/primitives/name-text';
 import {useStyles} from './styles';
 
 interface ItemHeadingProps {
@@ -15,20 +16,18 @@ interface ItemHeadingProps {
 /** A package's picture, title and shelf, with `children` under the title. With large text the shelf wraps. */
 export function ItemHeading({picture, title, unit, shelf, children}: PropsWithChildren<ItemHeadingProps>) {
   const styles = useStyles();
+  const unitText = unit ? (
+    <AppText variant="label" weight="bold" color="textSecondary">
+      {unit}
+    </AppText>
+  ) : null;
   return (
     <View style={styles.row}>
       {picture}
       <TextColumn>
-        <View style={styles.title}>
-          <AppText weight="bold" numberOfLines={3}>
-            {title}
-          </AppText>
-          {unit ? (
-            <AppText variant="label" weight="bold" color="textSecondary">
-              {unit}
-            </AppText>
-          ) : null}
-        </View>
+        <NameText numberOfLines={4} suffix={unitText}>
+          {title}
+        </NameText>
         {children}
       </TextColumn>
       <ShelfBadge location={shelf} />

@@ -9,6 +9,7 @@ import {CheckboxMark} from '@app/components/primitives/checkbox';
 import {ItemHeading} from '@app/components/mailroom/item-heading';
 import {Thumbnail} from '@app/components/mailroom/media-image';
 import {useStatusLabel} from '@app/components/mailroom/status-pill';
+import {useRecipient} from '@app/hooks/useRoster';
 import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {ItemPills, getItemFlags} from './ItemPills';
@@ -37,7 +38,9 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
   const pills = <ItemPills item={item} isCompact />;
   const {name, unit} = useItemTitle(item);
   const shelf = isClosedStatus(item.status) ? null : item.location;
+  const hasMovedOut = useRecipient(item.recipientId)?.archived;
   const source = joinParts(
+    hasMovedOut && t('common.movedOut'),
     item.direction === 'outbound' && t('packages.directions.outbound'),
     item.carrier,
     item.retailer !== item.carrier && item.retailer,

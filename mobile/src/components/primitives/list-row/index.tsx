@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {Switch, View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
 import {TextColumn} from '@app/components/primitives/layout';
+import {NameText} from '@app/components/primitives/name-text';
 import {Touchable} from '@app/components/primitives/touchable';
 import {useTheme} from '@app/theme/ThemeContext';
 import type {ColorName} from '@app/theme/themes';
@@ -27,9 +28,7 @@ export function ListRow({title, titleColor, subtitle, leading, trailing, onPress
     <>
       {leading}
       <TextColumn>
-        <AppText weight="bold" color={titleColor}>
-          {title}
-        </AppText>
+        <NameText color={titleColor}>{title}</NameText>
         {subtitle ? (
           <AppText variant="label" color="textSecondary">
             {subtitle}

@@ -26,6 +26,7 @@ const BADGES = {
   unmatched: {icon: UserSearch, color: 'warningOnDark'},
   unreadable: {icon: PenLine, color: 'warningOnDark'},
   duplicate: {icon: Copy, color: 'warningOnDark'},
+  archived: {icon: UserSearch, color: 'warningOnDark'},
   refused: {icon: X, color: 'errorOnDark'},
 } as const;
 

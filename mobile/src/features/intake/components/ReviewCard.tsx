@@ -7,6 +7,7 @@ import {useNavigation} from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Snowflake from 'lucide-react-native/icons/snowflake';
+import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Pressable, View} from 'react-native';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -15,6 +16,8 @@ import {Card, Divider} from '@app/components/primitives/card';
 import {LabelFieldGrid} from '@app/components/mailroom/label-field';
 import {Column, Row} from '@app/components/primitives/layout';
 import {Thumbnail} from '@app/components/mailroom/media-image';
+import {NameText} from '@app/components/primitives/name-text';
+import {Notice} from '@app/components/primitives/notice';
 import {Pill} from '@app/components/primitives/pill';
 import {StatusPill, useStatusLabel} from '@app/components/mailroom/status-pill';
 import {Touchable} from '@app/components/primitives/touchable';
@@ -66,7 +69,7 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
   const recipient = useRecipient(item.recipientId);
   const statusLabel = useStatusLabel(item);
   const {title, lines} = useSummaryText(item, state, recipient);
-  const confidence = recipient && formatPercent(item.matchConfidence);
+  const confidence = recipient && state !== 'archived' && formatPercent(item.matchConfidence);
   const openItem = () =>
     navigation.navigate(isClosedStatus(item.status) ? 'ItemDetail' : 'ItemEdit', {itemId: item.id});
   const hasFields = CARD_FIELD_NAMES.some(name => item[name]);
@@ -94,9 +97,9 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
         <Row gap="sm" align="flex-start">
           <Thumbnail photoKey={item.photoKey} size={CARD_THUMBNAIL_SIZE} />
           <Column fill>
-            <AppText variant="title" numberOfLines={3}>
+            <NameText variant="title" numberOfLines={3}>
               {title}
-            </AppText>
+            </NameText>
             {lines.filter(Boolean).map((line, index) => (
               <AppText key={index} variant="label" color="textSecondary" numberOfLines={2}>
                 {line}
@@ -110,6 +113,17 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
       </Touchable>
 
       {state === 'duplicate' && <DuplicateNotice item={item} />}
+      {state === 'archived' && (
+        <>
+          <Notice
+            tone="warning"
+            icon={UserX}
+            title={t('intake.card.archived')}
+            message={t('intake.card.archivedHint')}
+          />
+          <RecipientChoices item={item} onChoose={onResolve} />
+        </>
+      )}
       {state === 'unreadable' && (
         <AppButton
           label={t('intake.card.enterManually')}

@@ -4,21 +4,23 @@ import {useRuntime} from '@app/hooks/contexts';
 import {queryKeys} from '@app/hooks/queryKeys';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {useRoster} from '@app/hooks/useRoster';
 import {watchBatchItems} from '@app/repositories/batches';
-import {getBatchEntries} from '../batchEntries';
+import {flagArchivedRecipient, getBatchEntries} from '../batchEntries';
 
 export function useBatchEntries(batchId: string) {
   const isOnline = useIsOnline();
   const itemsQuery = useLiveQuery(queryKeys.batches.items(batchId), scope => watchBatchItems(scope, batchId));
   const captures = useStore(useRuntime().captureQueue.store, state => state.captures);
+  const {recipientsById} = useRoster();
   const entries = useMemo(
     () =>
       getBatchEntries(
         itemsQuery.data ?? [],
         captures.filter(capture => capture.batchId === batchId),
         isOnline,
-      ),
-    [itemsQuery.data, captures, batchId, isOnline],
+      ).map(entry => flagArchivedRecipient(entry, recipientsById)),
+    [itemsQuery.data, captures, batchId, isOnline, recipientsById],
   );
   return {entries, itemsQuery};
 }

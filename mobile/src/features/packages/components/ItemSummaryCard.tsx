@@ -8,6 +8,7 @@ import {Card, Divider} from '@app/components/primitives/card';
 import {LabelPhoto} from '@app/components/mailroom/label-photo';
 import {Column, Row, TextColumn} from '@app/components/primitives/layout';
 import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
+import {NameText} from '@app/components/primitives/name-text';
 import {useRecipient} from '@app/hooks/useRoster';
 import {joinParts} from '@app/utils/format';
 import {useItemTitle} from '@app/components/mailroom/item-row/useItemTitle';
@@ -59,9 +60,9 @@ export function ItemSummaryCard({item}: {item: Item}) {
       <Column gap="sm" style={styles.body}>
         <Row gap="sm" wrap>
           <TextColumn>
-            <AppText variant="title" role="heading">
+            <NameText variant="title" role="heading">
               {name}
-            </AppText>
+            </NameText>
             {subtitle ? (
               <AppText variant="label" color="textSecondary">
                 {subtitle}

@@ -3,6 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
 import {Row} from '@app/components/primitives/layout';
+import {NameText} from '@app/components/primitives/name-text';
 import {Notice} from '@app/components/primitives/notice';
 import {Section} from '@app/components/primitives/section';
 import {Touchable} from '@app/components/primitives/touchable';
@@ -47,7 +48,7 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
                 isChecked && styles.checkedCollector,
               ]}
             >
-              <AppText weight="bold">{person.name}</AppText>
+              <NameText>{person.name}</NameText>
               <AppText variant="caption" color="textSecondary">
                 {roleText}
               </AppText>

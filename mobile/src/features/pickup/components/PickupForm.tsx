@@ -9,6 +9,7 @@ import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
 import {Column, Row} from '@app/components/primitives/layout';
 import {Screen} from '@app/components/mailroom/screen';
+import {NameText} from '@app/components/primitives/name-text';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {usePickupSelection} from '../hooks/usePickupSelection';
@@ -76,9 +77,9 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
       <Row gap="sm">
         <Avatar name={recipient.name} size={52} isProminent />
         <Column fill>
-          <AppText variant="heading" role="heading">
+          <NameText variant="heading" role="heading">
             {recipient.name}
-          </AppText>
+          </NameText>
           <AppText variant="label" color="textSecondary">
             {joinParts(
               recipient.archived && t('common.movedOut'),

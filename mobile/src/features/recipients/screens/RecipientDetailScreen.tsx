@@ -8,6 +8,7 @@ import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
 import {IconButton} from '@app/components/primitives/icon-button';
 import {Column, Row} from '@app/components/primitives/layout';
+import {NameText} from '@app/components/primitives/name-text';
 import {Notice} from '@app/components/primitives/notice';
 import {Screen} from '@app/components/mailroom/screen';
 import {useRecipient} from '@app/hooks/useRoster';
@@ -64,9 +65,9 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
       <Row gap="sm">
         <Avatar name={recipient.name} size={64} isProminent />
         <Column fill>
-          <AppText variant="heading" role="heading">
+          <NameText variant="heading" role="heading">
             {recipient.name}
-          </AppText>
+          </NameText>
           {details ? <AppText color="textSecondary">{details}</AppText> : null}
           <AppText variant="label" color="textSecondary" selectable>
             {recipient.email}

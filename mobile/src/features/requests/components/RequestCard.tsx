@@ -3,6 +3,7 @@ import {getAvailableActions} from '@postnook/domain/requests/resolution';
 import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Card} from '@app/components/primitives/card';
@@ -51,6 +52,7 @@ export function RequestCard({request, now, onOpenSheet}: RequestCardProps) {
           label={t('requests.askedAgo', {time: formatTimeAgo(request.createdAt, now)})}
         />
         {request.status === 'accepted' && <Pill tone="success" icon={Check} label={t('requests.accepted')} />}
+        {item?.perishable && <Pill tone="danger" icon={Snowflake} label={t('common.perishable')} />}
         {item?.status === 'held' && <StatusPill item={item} />}
       </Row>
       <RequestInstruction request={request} now={now} />

@@ -132,3 +132,12 @@ test('offline, a request stays listed with its actions disabled', async () => {
 
   expect(await screen.findByRole('button', {name: 'Accept Hold for Ana Ruiz', disabled: true})).toBeOnTheScreen();
 });
+
+test('a hold request says that its package is perishable', async () => {
+  const {confirmEmailButton, getStoredItem, setDocument} = await openRequestsTab();
+  await setDocument(`items/${(await getStoredItem()).id}`, {perishable: true});
+
+  await confirmEmailButton('Hold');
+
+  expect(await screen.findByText('Perishable')).toBeOnTheScreen();
+});

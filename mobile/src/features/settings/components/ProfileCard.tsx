@@ -11,6 +11,7 @@ import {Avatar} from '@app/components/primitives/avatar';
 import {TouchableCard} from '@app/components/primitives/card';
 import {FormTextField} from '@app/components/primitives/form-text-field';
 import {Column, Row} from '@app/components/primitives/layout';
+import {NameText} from '@app/components/primitives/name-text';
 import {Sheet} from '@app/components/primitives/sheet';
 import {useMembership} from '@app/hooks/contexts';
 import {useStaffPreferencesMutation} from '@app/hooks/useStaffPreferencesMutation';
@@ -59,7 +60,7 @@ export function ProfileCard() {
         <Row gap="sm">
           <Avatar name={staffUser.displayName} size={64} isProminent />
           <Column fill>
-            <AppText variant="title">{staffUser.displayName}</AppText>
+            <NameText variant="title">{staffUser.displayName}</NameText>
             <AppText variant="label" color="textSecondary" numberOfLines={1}>
               {staffUser.email}
             </AppText>

@@ -6,6 +6,7 @@ import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
 import {TouchableCard} from '@app/components/primitives/card';
 import {Column, Row} from '@app/components/primitives/layout';
+import {NameText} from '@app/components/primitives/name-text';
 import {useMembership} from '@app/hooks/contexts';
 import {useTheme} from '@app/theme/ThemeContext';
 import {StaffPills} from './StaffPills';
@@ -23,7 +24,7 @@ export function StaffCard({staffUser, onPress}: {staffUser: StaffUser; onPress: 
         <Avatar name={staffUser.displayName} size={48} isProminent={isSelf} />
         <Column fill gap="xxs">
           <Column>
-            <AppText weight="bold">{name}</AppText>
+            <NameText>{name}</NameText>
             <AppText variant="label" color="textSecondary" numberOfLines={1}>
               {staffUser.email}
             </AppText>
