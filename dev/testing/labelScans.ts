@@ -33,7 +33,7 @@ export function buildScan(
   return {
     lines: paragraphs.flat(),
     barcodes: barcodes.map(barcode =>
-      typeof barcode === 'string' ? {payload: barcode, center: {x: 600, y: 1100}} : barcode,
+      typeof barcode === 'string' ? {payload: barcode, center: {x: 600, y: 1100}, isLinear: true} : barcode,
     ),
     photoSize: PHOTO_SIZE,
   };

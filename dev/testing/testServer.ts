@@ -1,12 +1,17 @@
 import {createDependencies} from '@postnook/functions/createDependencies';
+import {createOcrLabelExtractor} from '@postnook/functions/extraction/ocrLabelExtractor';
 import {parseConfig} from '@postnook/functions/shared/config';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
+import {buildOcrAssets} from '../../functions/scripts/ocr/buildOcrAssets';
 import {FakeLabelExtractor} from '../FakeLabelExtractor';
 import {FakePush} from '../FakePush';
 import {getEmulatorApp} from '../functions/emulatorApp';
 import {getLocalSettings} from '../functions/environment';
 import {attachOutboxTrigger} from './outboxTrigger';
 import {startSmtpInbox} from './smtpInbox';
+
+/** One for all servers of a process, because its worker threads last as long as the process. */
+const ocrExtractor = createOcrLabelExtractor(buildOcrAssets);
 
 /** Follows the real time until a test sets or advances it. */
 function createTestClock() {
@@ -34,7 +39,7 @@ export async function startTestServer(
   const production = createDependencies(app, config);
   const clock = createTestClock();
   const push = new FakePush();
-  const extractor = new FakeLabelExtractor(production.labelExtractor);
+  const extractor = new FakeLabelExtractor(ocrExtractor);
   const logs: string[] = [];
   const recordLog = (message: string, fields?: object) => void logs.push(`${message} ${JSON.stringify(fields ?? {})}`);
 

@@ -23,6 +23,11 @@ export function verifyFedExExpress(number: string): boolean {
   return (sumWeightedDigits(reverseText(number.slice(0, -1)), [1, 3, 7]) % 11) % 10 === Number(number.slice(-1));
 }
 
+/** The modulo 10 of Deutsche Post's Identcode and Leitcode. */
+export function verifyDeutschePost(number: string): boolean {
+  return (sumWeightedDigits(number.slice(0, -1), [4, 9]) + Number(number.slice(-1))) % 10 === 0;
+}
+
 export function verifyModulo7(number: string): boolean {
   return Number(number.slice(0, -1)) % 7 === Number(number.slice(-1));
 }

@@ -1,4 +1,5 @@
 import {splitWords} from '../text/normalize';
+import {removeDecoderMarks} from './barcodePayloads';
 import {SPECIFICITY, TRACKING_FORMATS, type TrackingFormat} from './trackingFormats';
 
 export interface TrackingIdentification {
@@ -14,10 +15,8 @@ export interface TrackingIdentification {
 const CARRIER_HINT_BONUS = 0.5;
 const CHECK_DIGIT_BONUS = 0.25;
 
-/** Removes what a barcode decoder adds (a symbology identifier, group separators), spaces and punctuation. */
 function normalizePayload(text: string): string {
-  return text
-    .replace(/^\][A-Za-z]\d|<GS>/g, '')
+  return removeDecoderMarks(text)
     .toUpperCase()
     .replace(/[^A-Z\d]/g, '');
 }

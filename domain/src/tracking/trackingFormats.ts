@@ -1,4 +1,5 @@
 import {
+  verifyDeutschePost,
   verifyFedExExpress,
   verifyGs1,
   verifyIso7064,
@@ -89,11 +90,17 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
   // A piece id, printed beside the waybill number that customers track with.
   defineFormat('DHL', /^J(?:J?D|VGL)\d{9,20}$/, low),
   defineFormat('DHL', /^\d{14}$/, needsCarrierHint),
+  defineFormat('DHL', /^\d{12}$/, needsCarrierHint, verifyDeutschePost),
+  defineFormat('Deutsche Post', /^\d{12}$/, needsCarrierHint, verifyDeutschePost),
+  defineFormat('Deutsche Post', /^A[\dA-F]{19}$/, needsCarrierHint),
 
   // OnTrac's check digit counts the leading C as 4 and D as 5, as UPS's does.
   defineFormat('OnTrac', /^[CD]\d{14}$/, high, verifyUps),
   defineFormat('LaserShip', /^1LS(?:7[12]\d{10,13}|CX[A-Z\d]{10})$/, high),
   defineFormat('LaserShip', /^L[AEHINX][1-3]\d{7}$/, medium),
+  // OnTrac took over LaserShip's numbers, and has extended them.
+  defineFormat('OnTrac', /^1LS[A-Z\d]{12,15}$/, high),
+  defineFormat('OnTrac', /^(?:L[AEHINX][1-3]\d{7}|(?:LS|BN)\d{8,14})$/, medium),
 
   ...Object.entries(POSTAL_OPERATORS).map(([countryCode, carrier]) =>
     defineFormat(carrier, new RegExp(`^[A-Z]{2}\\d{9}${countryCode}$`), high, verifyS10),
@@ -113,6 +120,17 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
   defineFormat('DPD', /^(\d{14})[A-Z\d]$/, low, (_number, payload) => verifyIso7064(payload)),
   defineFormat('DPD', /^[A-Z\d]{7}(\d{14})\d{6}$/, needsCarrierHint),
   defineFormat('DPD', /^\d{14}$/, needsCarrierHint),
+
+  defineFormat('Evri', /^[HT]\d(?!\d{4})[A-Z\d]{4}\d{10}$/, medium),
+  defineFormat('Evri', /^[A-Z\d]{6}\d{10}$/, needsCarrierHint),
+  defineFormat('PostNL', /^(?=.{13,15}$)[23]S[A-Z]{1,4}\d{6,}$/, medium),
+  // A product code, such as 6A for Colissimo, which the check digit does not cover.
+  defineFormat('La Poste', /^\d[A-Z]\d{11}$/, medium, number => verifyGs1(number.slice(2))),
+  defineFormat('GLS', /^\d{11,12}$/, needsCarrierHint),
+  // The barcode starts with Australia Post's GTIN; the matrix one adds the postcode and a timestamp.
+  defineFormat('Australia Post', /^019931265099999891([A-Z\d]{18,23}?)(?:420\d{4}(?:92\d{8})?)?(?:8008\d{12})?$/, high),
+  defineFormat('Australia Post', /^(?=.{0,4}[A-Z])[A-Z\d]{3,5}\d{18}$/, needsCarrierHint),
+  defineFormat('Intelcom', /^INTLCM[A-Z]?\d{8,12}$/, high),
 
   defineFormat('GOFO', /^GF(?:US\d{14}|\d{13})$/, high),
   defineFormat('SpeedX', /^SPX[A-Z]{2,3}\d{12,18}$/, high),

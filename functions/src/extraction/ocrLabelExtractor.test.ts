@@ -1,6 +1,7 @@
 import {readFixture} from '@postnook/dev/testing/fixtures';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
+import {buildOcrAssets} from '../../scripts/ocr/buildOcrAssets';
 import {loadBarcodeReader} from './barcodes/readBarcodes';
 import {decodePhoto, openImage} from './image/grayImage';
 import {getCoveringStrip, sampleStrip} from './image/strip';
@@ -8,7 +9,7 @@ import {bindAbortSignal, loadOcrModels} from './ocr/models';
 import {createOcrLabelExtractor} from './ocrLabelExtractor';
 import {scanLabel} from './scanLabel';
 
-const extractor = createOcrLabelExtractor();
+const extractor = createOcrLabelExtractor(buildOcrAssets);
 const ONTRAC_VALUES = {recipientNameRaw: 'TARIQ EBERT', unitRaw: '2109', trackingNumber: 'D14758127913065'};
 
 const readOnTracPhoto = () => readFixture('labels/015.jpg');
@@ -85,6 +86,15 @@ test.each([
   expect(await extractValues(await createBlankImage(width, height).png().toBuffer())).toEqual({});
 });
 
+test('the barcode of a label 350 pixels wide is decoded', async () => {
+  const photo = await sharp(await readOnTracPhoto())
+    .resize({width: 400})
+    .jpeg()
+    .toBuffer();
+  const {fields} = await extractor.extractLabel(photo, new AbortController().signal);
+  expect(fields.trackingNumber).toEqual({value: ONTRAC_VALUES.trackingNumber, confidence: 0.99});
+});
+
 test('a blurred photo gives no fields', async () => {
   expect(
     await extractValues(
@@ -113,7 +123,7 @@ test('an extraction rejects with the reason of its aborted signal', async () => 
 });
 
 test('no further line is recognised after an abort', async () => {
-  const models = await loadOcrModels();
+  const models = await loadOcrModels(await buildOcrAssets());
   const controller = new AbortController();
   let runCount = 0;
   const recognizer = lineImage => {

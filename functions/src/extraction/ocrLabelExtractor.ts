@@ -1,24 +1,34 @@
+import path from 'node:path';
 import {loadBarcodeReader} from './barcodes/readBarcodes';
 import {readLabel} from './fields/parseLabel';
 import {decodePhoto} from './image/grayImage';
 import type {LabelExtractor} from './labelExtractor';
+import {OCR_ASSET_DIRECTORY_NAME} from './ocr/assetNames';
 import {bindAbortSignal, loadOcrModels} from './ocr/models';
 import {scanLabel} from './scanLabel';
 
-const loadEngines = () => Promise.all([loadOcrModels(), loadBarcodeReader()]);
+const getBundledAssetDirectory = () => path.join(__dirname, OCR_ASSET_DIRECTORY_NAME);
 
-/** Returns the production extractor. It loads its models with the first photo, so other functions never pay for them. */
-export function createOcrLabelExtractor(): LabelExtractor {
+/**
+ * Returns the production extractor. It loads nothing until its first use, so other functions never pay for the models.
+ * Code that runs from source, with no bundle, passes `buildOcrAssets` as `getAssetDirectory`.
+ */
+export function createOcrLabelExtractor(
+  getAssetDirectory: () => string | Promise<string> = getBundledAssetDirectory,
+): LabelExtractor {
+  const loadEngines = async () => Promise.all([loadOcrModels(await getAssetDirectory()), loadBarcodeReader()]);
   let engines: ReturnType<typeof loadEngines> | undefined;
+  const getEngines = () =>
+    (engines ??= loadEngines().catch(error => {
+      engines = undefined;
+      throw error;
+    }));
+
   return {
     async extractLabel(photo, signal) {
       signal.throwIfAborted();
       const image = await decodePhoto(photo);
-      engines ??= loadEngines().catch(error => {
-        engines = undefined;
-        throw error;
-      });
-      const [models, barcodeReader] = await engines;
+      const [models, barcodeReader] = await getEngines();
       return readLabel(await scanLabel(bindAbortSignal(models, signal), barcodeReader, image));
     },
   };

@@ -1,9 +1,11 @@
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
 import {sum} from 'es-toolkit';
-import type {Barcode, BarcodeReader} from './barcodes/readBarcodes';
+import {findBarcodes, findSmallBarcodes} from './barcodes/findBarcodes';
+import type {BarcodeReader} from './barcodes/readBarcodes';
 import {parseLabel} from './fields/parseLabel';
-import {hasTrackingBarcode} from './fields/shipmentFields';
+import {mayHaveUnreadBarcode} from './fields/shipmentFields';
 import type {GrayImage} from './image/grayImage';
+import {getBoundingStrip, getCoveringStrip, type Strip} from './image/strip';
 import type {LabelScan} from './labelScan';
 import {listLinePitches} from './layout/paragraphs';
 import {findTextLines, getPixelSize, type TextLayout} from './ocr/findTextLines';
@@ -17,11 +19,8 @@ const FINE_EDGE_PIXELS = 1760;
 /** The detector merges and drops lines that are tilted more, or closer together in its input, than this. */
 const MAX_TILT = Math.PI / 12;
 const MIN_LINE_PITCH_PIXELS = 11;
-
-async function findBarcodes(reader: BarcodeReader, image: GrayImage, textAngle: number): Promise<Barcode[]> {
-  const barcodes = await reader.scanWholeImage(image);
-  return hasTrackingBarcode(barcodes) ? barcodes : [...barcodes, ...(await reader.scanAlong(image, textAngle))];
-}
+/** A second detection covers the text that the first found, and this fraction of the photo's long edge around it. */
+const TEXT_REGION_MARGIN = 0.08;
 
 /** Rounds `angle` to a quarter turn when it is near one, because any other view of the photo has empty corners. */
 function getViewAngle(angle: number): number {
@@ -45,21 +44,40 @@ function sumConfidences(scan: LabelScan): number {
   return sum(Object.values(parseLabel(scan)).map(field => field.confidence));
 }
 
-/** Finds the text and the barcodes of a photo. It looks a second time, upright or closer, only when the photo needs it. */
+/** Returns the part of the photo around the text of `layout`, seen in the direction `angle`. */
+function getTextRegion({lines}: TextLayout, image: GrayImage, angle: number): Strip {
+  const wholePhoto = getCoveringStrip(image, angle);
+  const strips = lines.flatMap(line => line.strips);
+  if (strips.length === 0) return wholePhoto;
+  const bounds = getBoundingStrip(strips, angle);
+  const margins = 2 * TEXT_REGION_MARGIN * Math.max(image.width, image.height);
+  const region = {...bounds, length: bounds.length + margins, height: bounds.height + margins};
+  return region.length * region.height < wholePhoto.length * wholePhoto.height ? region : wholePhoto;
+}
+
+/** Finds the text and the barcodes of a photo. It detects again, upright or at a higher resolution, only when needed. */
 export async function scanLabel(models: OcrModels, reader: BarcodeReader, image: GrayImage): Promise<LabelScan> {
-  const firstLayout = await findTextLines(models, image, {angle: 0, edgePixels: COARSE_EDGE_PIXELS});
+  const findLines = (region: Strip, edgePixels: number) => findTextLines(models, image, {region, edgePixels});
+  const firstLayout = await findLines(getCoveringStrip(image, 0), COARSE_EDGE_PIXELS);
   const angle = getViewAngle(firstLayout.angle);
   const isUpright = Math.cos(angle) > Math.cos(MAX_TILT);
-  const layout = isUpright ? firstLayout : await findTextLines(models, image, {angle, edgePixels: COARSE_EDGE_PIXELS});
+  const textRegion = getTextRegion(firstLayout, image, angle);
+  const isSmallPrint = hasSmallPrint(firstLayout, image);
+  const layout = isUpright || isSmallPrint ? firstLayout : await findLines(textRegion, COARSE_EDGE_PIXELS);
 
   const barcodes = await findBarcodes(reader, image, layout.angle);
   const photoSize = {width: image.width, height: image.height};
   const readLayout = ({lines}: TextLayout) => readLines(models, image, {lines, barcodes, photoSize});
-  const scanClosely = async () => readLayout(await findTextLines(models, image, {angle, edgePixels: FINE_EDGE_PIXELS}));
-  if (hasSmallPrint(layout, image)) return scanClosely();
+  const readAtHighResolution = async () => readLayout(await findLines(textRegion, FINE_EDGE_PIXELS));
+  const readText = async () => {
+    if (isSmallPrint || hasSmallPrint(layout, image)) return readAtHighResolution();
+    const coarseScan = await readLayout(layout);
+    if (layout.isDense || !isIncomplete(parseLabel(coarseScan))) return coarseScan;
+    const fineScan = await readAtHighResolution();
+    return sumConfidences(fineScan) > sumConfidences(coarseScan) ? fineScan : coarseScan;
+  };
 
-  const scan = await readLayout(layout);
-  if (!isIncomplete(parseLabel(scan))) return scan;
-  const closeScan = await scanClosely();
-  return sumConfidences(closeScan) > sumConfidences(scan) ? closeScan : scan;
+  const scan = await readText();
+  if (!mayHaveUnreadBarcode(barcodes, scan.lines)) return scan;
+  return {...scan, barcodes: [...barcodes, ...(await findSmallBarcodes(reader, image, textRegion))]};
 }

@@ -6,6 +6,9 @@ import type {Media} from './serverMediaStore';
 const THUMBNAIL_EDGE_PIXELS = 192;
 const MIME_BY_FORMAT: Record<string, ImageMimeType> = {jpeg: 'image/jpeg', png: 'image/png'};
 
+// No image is processed twice, so libvips' cache would only keep decoded photos in memory.
+sharp.cache(false);
+
 export function rejectUndecodableImage(error: unknown): never {
   throw new AppError('not_an_image', `The bytes do not decode as an image: ${String(error)}`);
 }

@@ -13,6 +13,8 @@ const SCAN_OVERSAMPLING = 2;
 export interface Barcode {
   payload: string;
   center: Point;
+  /** False for a matrix barcode, which usually holds several fields or a link. */
+  isLinear: boolean;
 }
 
 export interface BarcodeReader {
@@ -35,8 +37,9 @@ export async function loadBarcodeReader(): Promise<BarcodeReader> {
 
   const scanImage = async (image: GrayImage, options: ReaderOptions) => {
     const results = await readBarcodes(encodePgm(image), {tryInvert: false, textMode: 'Plain', ...options});
-    return results.map(({text, position: {topLeft, bottomRight}}) => ({
+    return results.map(({text, symbology, position: {topLeft, bottomRight}}) => ({
       payload: text,
+      isLinear: LINEAR_FORMATS.some(format => format === symbology),
       center: {x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2},
     }));
   };
@@ -45,8 +48,8 @@ export async function loadBarcodeReader(): Promise<BarcodeReader> {
       const strip = getCoveringStrip(image, angle);
       const scanLines = sampleStrip(image, strip, Math.round(strip.length * SCAN_OVERSAMPLING), SCAN_LINE_COUNT);
       const barcodes = await scanImage(scanLines, {formats: LINEAR_FORMATS, tryRotate: false, tryDownscale: false});
-      return barcodes.map(({payload, center}) => ({
-        payload,
+      return barcodes.map(({center, ...barcode}) => ({
+        ...barcode,
         center: getStripPoint(strip, center.x / scanLines.width, center.y / scanLines.height),
       }));
     },

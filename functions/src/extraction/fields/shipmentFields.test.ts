@@ -68,6 +68,77 @@ test('a carrier with an unknown number format gives the barcode that the label a
   expect(parseShipment(['Veho', 'VH7K 2M9Q 44X1'], ['ROUTE12', 'VH7K2M9Q44X1'])).toEqual(['Veho', 'VH7K2M9Q44X1']);
 });
 
+test('a barcode of no listed format counts when the label prints it, even with a misread character', () => {
+  expect(parseShipment(['QXJXTT73KE150500'], ['LONGERBINCODE00412X9', 'QXJXTT73KF150500'])).toEqual([
+    undefined,
+    'QXJXTT73KF150500',
+  ]);
+});
+
+test('the only plausible barcode counts although it is not printed', () => {
+  expect(parseShipment([], ['42043201', 'BST000089132'])).toEqual([undefined, 'BST000089132']);
+});
+
+test('of two unprinted barcodes of no listed format, neither counts', () => {
+  expect(parseShipment([], ['BST000089132', 'KX7700123456'])).toEqual([undefined, undefined]);
+});
+
+test('of two printed barcodes, the one with a tracking caption counts', () => {
+  const texts = ['Kolli-ID: BST000089132', 'KX77001234560001'];
+  expect(parseShipment(texts, ['KX77001234560001', 'BST000089132'])).toEqual([undefined, 'BST000089132']);
+});
+
+test('plain digits in a barcode do not name the carrier whose check digit they pass', () => {
+  expect(parseShipment(['7854 5823 3610'], ['785458233610'])).toEqual([undefined, '785458233610']);
+});
+
+test('a barcode that fails its check digit still loses its routing digits', () => {
+  expect(parseShipment([], ['420773169261290283641500004182'])).toEqual([undefined, '9261290283641500004182']);
+});
+
+test.each([
+  ['a US postcode', '420432011234'],
+  ['an international postcode', '4210405000'],
+  ['a GS1 routing code', '40327660015+99000942000000'],
+  ['a Leitcode', '21348075016401'],
+  ['a carton GTIN', '10012345678902'],
+  ['a GTIN with a lot', '011001234567890210AB12'],
+  ["Amazon's product label", 'X001ABC234'],
+  ['a sorting sticker', 'Sp1c9G92JB_001_v'],
+])('the barcode of %s is not a tracking number', (_kind, payload) => {
+  expect(parseShipment([payload], [payload])).toEqual([undefined, undefined]);
+});
+
+test("a Leitcode is not taken for DHL's fourteen-digit number", () => {
+  const barcodes = ['21348075016401', '563102430313'];
+  expect(parseShipment(['DHL PAKET', '21348.075.016.40 1'], barcodes)).toEqual(['DHL', '563102430313']);
+});
+
+test.each(['ORDER 11288457261', 'SKU: 11288457261'])('the barcode above "%s" is not a tracking number', text => {
+  expect(parseShipment([text], ['11288457261'])).toEqual([undefined, undefined]);
+});
+
+test('a matrix barcode of no listed format does not count unless it is printed', () => {
+  const barcode = {payload: 'PROMO20270110', center: {x: 600, y: 1100}, isLinear: false};
+  expect(parseShipment([], [barcode])).toEqual([undefined, undefined]);
+});
+
+test('without a barcode, a captioned number of no listed format counts', () => {
+  expect(parseShipment(['Tracking number: VH7K 2M9Q 44X1'])).toEqual([undefined, 'VH7K2M9Q44X1']);
+});
+
+test.each([
+  ['EVRi', 'Evri'],
+  ['PostNL', 'PostNL'],
+  ['Colissimo', 'La Poste'],
+  ['Deutsche Post', 'Deutsche Post'],
+  ['Your GLS Track ID', 'GLS'],
+  ['eParcel', 'Australia Post'],
+  ['Intelcom', 'Intelcom'],
+])('"%s" names %s', (text, carrier) => {
+  expect(parseShipment([text])).toEqual([carrier, undefined]);
+});
+
 test("DHL's printed waybill number outranks the barcode of its piece id", () => {
   const texts = ['EXPRESS WORLDWIDE', 'WAYBILL 12 3456 7891'];
   expect(parseShipment(texts, ['JJD014600001234567890'])).toEqual(['DHL', '1234567891']);

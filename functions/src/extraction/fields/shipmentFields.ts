@@ -1,6 +1,7 @@
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
+import {isRoutingOrProductCode} from '@postnook/domain/tracking/barcodePayloads';
 import {identifyTrackingNumber, type TrackingIdentification} from '@postnook/domain/tracking/identifyTrackingNumber';
-import {SPECIFICITY} from '@postnook/domain/tracking/trackingFormats';
+import {SPECIFICITY, TRACKING_FORMATS} from '@postnook/domain/tracking/trackingFormats';
 import {maxBy} from 'es-toolkit';
 import type {Barcode} from '../barcodes/readBarcodes';
 import type {Point} from '../image/strip';
@@ -8,13 +9,13 @@ import {getCenter, type TextLine} from '../layout/textLine';
 import {compactText, countDigits} from '../patterns/addressLines';
 import {findNamedCarrier} from '../patterns/carriers';
 import {restoreDigits} from '../patterns/confusions';
+import {OTHER_NUMBER_CAPTION, TRACKING_CAPTION} from '../patterns/numberCaptions';
+import {EVIDENCE, findCaptionedNumber, findUnlistedBarcodeNumber} from './unlistedTrackingNumber';
 
-const TRACKING_CAPTION = /^.*?(TRACKING|TRK|WAYBILL|AWB|PARCEL|SHIPMENT) ?(NUMBER|NO\b|ID\b)?[ #:.]*/i;
-const OTHER_NUMBER_CAPTION = /^(REF|INV|ORDER|P\.?O\b|TEL|PH|CAD|ACC|RMA|CUST)|^\(?\d{3}\)? ?\d{3}-\d{4}/i;
 const MIN_DIGIT_COUNT = 6;
 const MAX_WORD_COUNT = 14;
 
-const CONFIDENCE = {barcode: 0.99, checkedText: 0.95, namedCarrier: 0.9, doubtful: 0.6};
+const CONFIDENCE = {barcode: 0.99, checkedText: 0.95, printedBarcode: 0.9, namedCarrier: 0.9, doubtful: 0.6};
 /** A waybill number under its caption outranks a piece id in a barcode, by its check digit. */
 const SOURCE_RANKS = {barcode: 1, captionedText: 0.9, text: 0};
 
@@ -61,9 +62,8 @@ function listBarcodeCandidates(barcodes: Barcode[], namedCarrier: string | undef
     ];
     return identifications.flatMap(found => {
       if (!found) return [];
-      const isCertain = isDistinctive(found) || found.carrier === namedCarrier;
-      if (!isCertain && namedCarrier) return [];
-      return {...found, source: 'barcode', center, confidence: isCertain ? CONFIDENCE.barcode : CONFIDENCE.doubtful};
+      const isCertain = isDistinctive(found) || (found.carrier === namedCarrier && !isRoutingOrProductCode(payload));
+      return isCertain ? {...found, source: 'barcode', center, confidence: CONFIDENCE.barcode} : [];
     });
   });
 }
@@ -81,24 +81,29 @@ function listTextCandidates(line: TextLine, namedCarrier: string | undefined): C
         ? compactText(number).endsWith(compactText(run))
         : compactText(run) === compactText(number);
       if (!found || !(isDistinctive(found) || (isWholeLine && found.carrier === namedCarrier))) return [];
+      if (!hasCaption && !isDistinctive(found) && isRoutingOrProductCode(spelling)) return [];
       const confidence = found.hasValidCheckDigit ? CONFIDENCE.checkedText : line.confidence;
       return {...found, source: hasCaption ? 'captionedText' : 'text', center: getCenter(line), confidence};
     }),
   );
 }
 
-/** A carrier with no known number format still prints its barcode's payload, and usually calls it a tracking number. */
-function findUnknownFormatNumber(barcodes: Barcode[], lines: TextLine[], hasCarrier: boolean): string | undefined {
-  const printedLines = lines.filter(
-    ({text}) => (hasCarrier || /TRACK/i.test(text)) && !OTHER_NUMBER_CAPTION.test(text),
-  );
-  const payloads = barcodes
-    .map(({payload}) => payload)
-    .filter(payload => /^[A-Z\d]{10,34}$/.test(payload))
-    .filter(payload =>
-      printedLines.some(({text}) => restoreDigits(compactText(text)).endsWith(restoreDigits(payload))),
-    );
-  return maxBy(payloads, payload => payload.length);
+/** Returns the fields of a label whose numbers fit no listed format for certain. */
+function readUnlistedFields(barcodes: Barcode[], lines: TextLine[], namedCarrier: string | undefined): LabelFields {
+  const barcodeNumber = findUnlistedBarcodeNumber(barcodes, lines);
+  if (barcodeNumber) {
+    const {value, evidence} = barcodeNumber;
+    // Plain digits fit a carrier's format too often by chance to name it.
+    const carrier = /[A-Z]/.test(value) ? identifyTrackingNumber(value)?.carrier : undefined;
+    return {
+      carrier: carrier ? {value: carrier, confidence: CONFIDENCE.doubtful} : undefined,
+      trackingNumber: {value, confidence: evidence === EVIDENCE.none ? CONFIDENCE.doubtful : CONFIDENCE.printedBarcode},
+    };
+  }
+  // A number that fails its carrier's check digit was misread or is torn.
+  const hasCheckedFormat = TRACKING_FORMATS.some(format => format.carrier === namedCarrier && format.verifyCheckDigit);
+  const value = hasCheckedFormat ? undefined : findCaptionedNumber(lines);
+  return {trackingNumber: value ? {value, confidence: CONFIDENCE.doubtful} : undefined};
 }
 
 /** Tells whether a barcode holds a number that can only be a tracking number, and names its carrier. */
@@ -106,15 +111,19 @@ export function hasTrackingBarcode(barcodes: Barcode[]): boolean {
   return listBarcodeCandidates(barcodes, undefined).some(found => isDistinctive(found) && found.carrier);
 }
 
+/** Tells whether the text shows a carrier or a long number, while no barcode has given a tracking number for certain. */
+export function mayHaveUnreadBarcode(barcodes: Barcode[], lines: TextLine[]): boolean {
+  const texts = lines.map(({text}) => text);
+  const isShippingLabel =
+    findNamedCarrier(texts) !== undefined || texts.some(text => countDigits(text) >= MIN_DIGIT_COUNT);
+  return isShippingLabel && !hasTrackingBarcode(barcodes);
+}
+
 /** Chooses the tracking number and the carrier. Of two labels in the photo, the one at `addresseeCenter` counts. */
 export function readShipmentFields(barcodes: Barcode[], lines: TextLine[], addresseeCenter?: Point): LabelFields {
   const namedCarrier = findNamedCarrier(lines.map(({text}) => text));
-  const hasCaption = lines.some(({text}) => TRACKING_CAPTION.test(text));
   const candidates = [
-    // Plain digits of no named carrier may be a sorting code, unless the label speaks of tracking.
-    ...listBarcodeCandidates(barcodes, namedCarrier).filter(
-      found => hasCaption || found.confidence > CONFIDENCE.doubtful,
-    ),
+    ...listBarcodeCandidates(barcodes, namedCarrier),
     ...lines.flatMap(line => listTextCandidates(line, namedCarrier)),
   ];
   const rankCandidate = (found: Candidate) =>
@@ -128,8 +137,8 @@ export function readShipmentFields(barcodes: Barcode[], lines: TextLine[], addre
 
   const carrierField = namedCarrier ? {value: namedCarrier, confidence: CONFIDENCE.namedCarrier} : undefined;
   if (!best) {
-    const value = findUnknownFormatNumber(barcodes, lines, namedCarrier !== undefined);
-    return {carrier: carrierField, trackingNumber: value ? {value, confidence: CONFIDENCE.doubtful} : undefined};
+    const {carrier, trackingNumber} = readUnlistedFields(barcodes, lines, namedCarrier);
+    return {carrier: carrierField ?? carrier, trackingNumber};
   }
   return {
     carrier: best.carrier ? {value: best.carrier, confidence: best.confidence} : carrierField,

@@ -56,3 +56,7 @@ export function chooseReading(decodings: DecodedText[]): RecognizedText {
   const legibility = mean(decodings.map(decoding => decoding.legibility));
   return {text, confidence: legibility * Math.sqrt(agreement), alternatives};
 }
+
+export function isSameText(first: string, second: string): boolean {
+  return getEquivalenceKey(first) === getEquivalenceKey(second);
+}

@@ -14,7 +14,7 @@ function decodeSteps(steps) {
 const readSteps = steps => chooseReading([decodeSteps(steps)]);
 
 test('certain characters give their text with full confidence', () => {
-  expect(readSteps([...'ANNA LEE'])).toEqual({text: 'ANNA LEE', confidence: 1});
+  expect(readSteps([...'ANNA LEE'])).toEqual({text: 'ANNA LEE', confidence: 1, alternatives: []});
 });
 
 test('a character that repeats without a blank is read once', () => {
@@ -44,5 +44,5 @@ test('two views that disagree give a low confidence', () => {
 });
 
 test('a line with no characters has no text and no confidence', () => {
-  expect(readSteps([''])).toEqual({text: '', confidence: 0});
+  expect(readSteps([''])).toEqual({text: '', confidence: 0, alternatives: []});
 });

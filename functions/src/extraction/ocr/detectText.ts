@@ -73,15 +73,17 @@ export async function detectText(
   region: Strip,
   pixelSize: number,
 ): Promise<Strip[]> {
-  const bandCount = Math.ceil((region.length * region.height) / pixelSize ** 2 / MAX_BAND_PIXEL_COUNT);
-  if (bandCount === 1) return detectInBand(detector, image, region, pixelSize);
+  const maxBandHeight = (MAX_BAND_PIXEL_COUNT * pixelSize ** 2) / region.length;
+  if (region.height <= maxBandHeight) return detectInBand(detector, image, region, pixelSize);
 
+  const overlap = 2 * BAND_OVERLAP_PIXELS * pixelSize;
+  const bandCount = Math.ceil(region.height / (maxBandHeight - overlap));
   const bandHeight = region.height / bandCount;
   const getY = (strip: Strip) => projectPoint(strip.center, region.angle).y;
   const strips: Strip[] = [];
   for (let index = 0; index < bandCount; index++) {
     const center = getStripPoint(region, 0.5, (index + 0.5) / bandCount);
-    const band = {...region, center, height: bandHeight + 2 * BAND_OVERLAP_PIXELS * pixelSize};
+    const band = {...region, center, height: bandHeight + overlap};
     const bandStrips = await detectInBand(detector, image, band, pixelSize);
     strips.push(...bandStrips.filter(strip => Math.abs(getY(strip) - getY(band)) <= bandHeight / 2));
   }

@@ -11,6 +11,10 @@ const MAX_GROUP_COUNT = 3;
 const CLASSIFIED_STRIP_COUNT = 7;
 const RECOGNIZED_STRIP_COUNT = 2;
 const MIN_CLASSIFIER_MARGIN = 0.25;
+/** Of the classifier's margin against the recogniser's gain in legibility. */
+const CLASSIFIER_WEIGHT = 0.15;
+/** A note has too few lines for the classifier's mistakes to cancel out, so the recogniser checks each direction. */
+const MAX_SPARSE_STRIP_COUNT = 5;
 
 /** Strips that share a reading direction. */
 export interface TextGroup {
@@ -48,26 +52,35 @@ export function groupByAxis(strips: Strip[]): TextGroup[] {
   return groups;
 }
 
-async function isUpright(models: OcrModels, image: GrayImage, strips: Strip[]): Promise<boolean> {
+async function isUpright(models: OcrModels, image: GrayImage, strips: Strip[], isSparse: boolean): Promise<boolean> {
   const longestStrips = strips.toSorted((left, right) => getAspectRatio(right) - getAspectRatio(left));
-  const probabilities: number[] = [];
-  for (const strip of longestStrips.slice(0, CLASSIFIED_STRIP_COUNT)) {
-    probabilities.push(await classifyDirection(models, image, strip));
-  }
+  const probabilities = await Promise.all(
+    longestStrips.slice(0, CLASSIFIED_STRIP_COUNT).map(strip => classifyDirection(models, image, strip)),
+  );
   const margin = mean(probabilities) - 0.5;
-  if (Math.abs(margin) >= MIN_CLASSIFIER_MARGIN) return margin > 0;
+  if (!isSparse && Math.abs(margin) >= MIN_CLASSIFIER_MARGIN) return margin > 0;
 
-  // The classifier is unsure of handwriting. The recogniser is slower, but reads upside-down text far worse.
-  let confidenceGain = 0;
-  for (const strip of longestStrips.slice(0, RECOGNIZED_STRIP_COUNT)) {
-    confidenceGain += (await recognizeText(models, image, strip)).legibility;
-    confidenceGain -= (await recognizeText(models, image, reverseStrip(strip))).legibility;
-  }
-  return confidenceGain + margin >= 0;
+  // The classifier is unreliable on handwriting. The recogniser is slower, but reads upside-down text far worse.
+  const legibilityGains = await Promise.all(
+    longestStrips.slice(0, RECOGNIZED_STRIP_COUNT).map(async strip => {
+      const [forward, reversed] = await Promise.all([
+        recognizeText(models, image, strip),
+        recognizeText(models, image, reverseStrip(strip)),
+      ]);
+      return forward.legibility - reversed.legibility;
+    }),
+  );
+  return mean(legibilityGains) + CLASSIFIER_WEIGHT * margin >= 0;
 }
 
-/** Returns `group` with its strips pointing in the reading direction. */
-export async function orientGroup(models: OcrModels, image: GrayImage, group: TextGroup): Promise<TextGroup> {
-  if (await isUpright(models, image, group.strips)) return group;
-  return {angle: group.angle + Math.PI, strips: group.strips.map(reverseStrip)};
+/** Returns `groups` with their strips pointing in the reading direction. */
+export function orientGroups(models: OcrModels, image: GrayImage, groups: TextGroup[]): Promise<TextGroup[]> {
+  const isSparse = groups.flatMap(group => group.strips).length <= MAX_SPARSE_STRIP_COUNT;
+  return Promise.all(
+    groups.map(async group =>
+      (await isUpright(models, image, group.strips, isSparse))
+        ? group
+        : {angle: group.angle + Math.PI, strips: group.strips.map(reverseStrip)},
+    ),
+  );
 }
