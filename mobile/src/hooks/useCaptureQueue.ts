@@ -1,8 +1,10 @@
 import {useContext} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
-import type {Capture} from '@app/store/captureQueueStore';
+import type {Capture, CaptureDetails} from '@app/store/captureQueueStore';
 import {ScopeContext, useMembership, useRuntime} from './contexts';
+
+export type CaptureTarget = Pick<Capture, 'direction' | 'batchId' | 'location'>;
 
 /** The queued captures of the signed-in organisation, oldest first. Without one, those of every organisation. */
 export function useCaptures(): Capture[] {
@@ -17,18 +19,17 @@ export function useCaptureActions() {
   const {captureQueue, services} = useRuntime();
   const {staffUser} = useMembership();
 
+  function buildCaptureDetails(target: CaptureTarget, takenAt = Date.now()): CaptureDetails {
+    return {...target, id: services.createId(), orgId: staffUser.orgId, takenBy: staffUser.id, takenAt};
+  }
+
   return {
+    buildCaptureDetails,
     /** Shrinks the photo at `uri` and queues it. Returns the id that its item will have. */
-    async queuePhoto(uri: string, details: Pick<Capture, 'direction' | 'batchId' | 'location'>): Promise<string> {
-      const capture = {
-        ...details,
-        id: services.createId(),
-        orgId: staffUser.orgId,
-        takenBy: staffUser.id,
-        takenAt: Date.now(),
-      };
-      await captureQueue.addCapture(capture, await services.photos.shrinkPhoto(uri));
-      return capture.id;
+    async queuePhoto(uri: string, target: CaptureTarget): Promise<string> {
+      const details = buildCaptureDetails(target);
+      await captureQueue.addCapture(details, await services.photos.shrinkPhoto(uri));
+      return details.id;
     },
     retryCapture: (id: string) => captureQueue.retryCapture(id, services.createId()),
     discardCapture: captureQueue.discardCapture,

@@ -3,7 +3,7 @@ import {itemSchema} from '@postnook/domain/items/item';
 import {limit, where} from 'firebase/firestore';
 import {buildQuery, watchDocuments, type Scope} from '@app/firebase/documents';
 
-const MAX_OPEN_BATCH_COUNT = 10;
+export const MAX_OPEN_BATCH_COUNT = 50;
 
 export function watchBatchItems(scope: Scope, batchId: string) {
   return watchDocuments(buildQuery(scope, 'items', where('batchId', '==', batchId)), itemSchema);

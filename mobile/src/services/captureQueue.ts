@@ -3,12 +3,15 @@ import {changeItemsCallable} from '@postnook/domain/items/callables';
 import type {MediaStore} from '@postnook/domain/media/mediaStore';
 import {AppError, hasErrorCode, type ErrorCode} from '@postnook/domain/shared/errors';
 import {SECOND_MS} from '@postnook/domain/shared/time';
-import type {Capture, CaptureQueueStore} from '@app/store/captureQueueStore';
+import {convertToAppError} from '@app/firebase/errors';
+import type {Capture, CaptureDetails, CaptureQueueStore} from '@app/store/captureQueueStore';
 import type {ConnectionStore} from '@app/store/connectionStore';
 import type {Backend} from './backend';
 import type {FileStore} from './services';
 
 const MAX_PARALLEL_UPLOADS = 2;
+/** A single failure is usually over before staff could act on it. */
+const MIN_REPORTED_FAILURE_COUNT = 2;
 const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 
 /** Errors that the same capture would get again. Every other failure is retried. */
@@ -19,11 +22,6 @@ const NON_RETRYABLE_ERROR_CODES: ErrorCode[] = [
   'not_found',
   'batch_full',
 ];
-
-export type CaptureDetails = Pick<
-  Capture,
-  'id' | 'orgId' | 'direction' | 'batchId' | 'location' | 'takenBy' | 'takenAt'
->;
 
 interface CaptureQueueDependencies {
   queueStore: CaptureQueueStore;
@@ -133,6 +131,15 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     }
   }
 
+  async function handleFailure({id, orgId, failureCode}: Capture, error: unknown): Promise<void> {
+    if (orgId !== activeOrgId) return;
+    scheduleRetry(id);
+    const {code} = convertToAppError(error);
+    if ((failureCounts.get(id) ?? 0) < MIN_REPORTED_FAILURE_COUNT || code === failureCode) return;
+    // The retry is already scheduled, so a full storage only hides the failure until the next one.
+    await queueStore.changeCapture(id, {failureCode: code}).catch(() => undefined);
+  }
+
   function startUploads(): void {
     if (!connectionStore.getState().isConnected) return;
     for (const capture of queueStore.store.getState().captures) {
@@ -142,9 +149,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
 
       uploadingIds.add(id);
       void processCapture(capture)
-        .catch(() => {
-          if (orgId === activeOrgId) scheduleRetry(id);
-        })
+        .catch(error => handleFailure(capture, error))
         .finally(() => {
           uploadingIds.delete(id);
           startUploads();
@@ -175,6 +180,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     /** Resolves once the photo and its queue entry are on disk. It never waits for the network. */
     async addCapture(details: CaptureDetails, jpegBytes: Uint8Array): Promise<void> {
       await orphanCleanup;
+      if (findCapture(details.id)) return;
       try {
         await captureFiles.writeFile(details.id, jpegBytes);
         await queueStore.addCapture({...details, hasStarted: false, isDiscarded: false, refusalCode: null});
@@ -184,10 +190,12 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
       }
     },
 
-    /** Tries a refused capture again. One that a full batch refused moves to the batch `newBatchId`. */
+    /** Tries a refused or failing capture again at once. One that a full batch refused moves to the batch `newBatchId`. */
     async retryCapture(id: string, newBatchId: string): Promise<void> {
       const batchFields = findCapture(id)?.refusalCode === 'batch_full' ? {batchId: newBatchId} : {};
-      await queueStore.changeCapture(id, {refusalCode: null, ...batchFields});
+      clearTimeout(retryTimers.get(id));
+      retryTimers.delete(id);
+      await queueStore.changeCapture(id, {refusalCode: null, failureCode: null, ...batchFields});
     },
 
     /** Drops a queued photo. When its upload has started, the item that it may have created is removed too. */
@@ -200,3 +208,5 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     },
   };
 }
+
+export type CaptureQueue = ReturnType<typeof createCaptureQueue>;

@@ -6,6 +6,7 @@ import {createPreferencesStore} from '@app/store/preferencesStore';
 import {createSessionStore} from '@app/store/sessionStore';
 import {createBackend} from './backend';
 import {createCaptureQueue} from './captureQueue';
+import {createLibraryImport} from './libraryImport';
 import type {Services} from './services';
 import {createSessionService} from './sessionService';
 
@@ -19,6 +20,7 @@ export function createRuntime(services: Services) {
   const backend = createBackend({firebase: services.firebase, sessionService, sessionStore, connectionStore});
   const {captureFiles, mediaStore} = services;
   const captureQueue = createCaptureQueue({queueStore, connectionStore, captureFiles, mediaStore, backend});
+  const importPhotos = createLibraryImport({storage: services.storage, photos: services.photos, captureQueue});
 
   queueStore.loading.catch(services.reportError);
   reportUnreadableDocuments(services.firebase.firestore, services.reportError);
@@ -49,6 +51,7 @@ export function createRuntime(services: Services) {
     sessionService,
     backend,
     captureQueue,
+    importPhotos,
     reconnect,
     start,
   };

@@ -10,7 +10,7 @@ const BACKUP_KEY = 'captureQueueBackup';
 const FORMAT_VERSION = 1;
 
 /** A photo that the server has not yet confirmed. `id` names its file, its media key and its future item. */
-const captureSchema = z.object({
+export const captureDetailsSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   direction: directionSchema,
@@ -18,14 +18,20 @@ const captureSchema = z.object({
   location: z.string().nullable(),
   takenBy: z.string(),
   takenAt: z.number(),
+});
+
+const captureSchema = captureDetailsSchema.extend({
   /** True once an upload has started, after which its item may exist on the server. */
   hasStarted: z.boolean(),
   /** True when staff removed the photo after its upload started. */
   isDiscarded: z.boolean(),
   /** Set when the server refused the capture for a reason that a retry would not change. */
   refusalCode: errorCodeSchema.nullable(),
+  /** The latest error of an upload that keeps failing and is still retried. */
+  failureCode: errorCodeSchema.nullish(),
 });
 
+export type CaptureDetails = z.infer<typeof captureDetailsSchema>;
 export type Capture = z.infer<typeof captureSchema>;
 
 const storedQueueSchema = z.object({version: z.literal(FORMAT_VERSION), captures: z.array(z.unknown())});

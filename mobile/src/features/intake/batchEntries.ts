@@ -22,8 +22,8 @@ export function needsAttention({state}: BatchEntry): boolean {
   return ATTENTION_STATES.includes(state);
 }
 
-export function getCaptureState({refusalCode}: Capture, isOnline: boolean): EntryState {
-  if (refusalCode) return 'refused';
+export function getCaptureState({refusalCode, failureCode}: Capture, isOnline: boolean): EntryState {
+  if (refusalCode || (failureCode && isOnline)) return 'refused';
   return isOnline ? 'reading' : 'waiting';
 }
 

@@ -31,6 +31,7 @@ export const home = {
     resume_one: 'Resume batch of {{count}} package',
     resume_other: 'Resume batch of {{count}} packages',
     onThisPhone: 'On this phone',
+    more: 'Any others appear here as you finish these.',
   },
   attention: {
     title: 'Needs attention',

@@ -60,6 +60,9 @@ export const intake = {
     waiting: 'Waiting to upload',
     waitingHint: 'The photo is safe on this phone.',
     refused: 'This photo could not be uploaded',
+    failing: 'Not uploaded yet',
+    failingHint: 'The upload keeps failing. The photo is safe on this phone, and Postnook keeps trying.',
+    timeoutHint: 'The server is not answering. The photo is safe on this phone, and Postnook keeps trying.',
     missingPhoto: 'Its file is no longer on this phone. Take it again.',
     batchFull: 'Its batch is full. Retry puts it in a new one.',
     findSomeone: 'Find someone else',
@@ -99,5 +102,7 @@ export const intake = {
     empty: 'Everything is uploaded',
     emptyMessage: 'Photos taken without a connection wait here.',
     outbound: 'Outbound',
+    unreadable: 'Some waiting photos could not be read',
+    unreadableHint: 'Scan any package that is missing from Packages again.',
   },
 } as const;

@@ -1,9 +1,9 @@
 import {getSessionStatusCallable, requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import type {PasswordSignIn} from '@postnook/domain/auth/credentials';
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
 import {useRuntime} from '@app/hooks/contexts';
 import {queryKeys} from '@app/hooks/queryKeys';
+import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {useCallableQuery} from '@app/hooks/useServerQuery';
 
 export function usePasswordSignInMutation() {
@@ -14,11 +14,11 @@ export function usePasswordSignInMutation() {
 }
 
 export function useCodeRequestMutation() {
-  const {backend, services} = useRuntime();
-  const [emailId, setEmailId] = useState(services.createId);
-  return useMutation({
-    mutationFn: (email: string) => backend.call(requestSignInCodeCallable, {emailId, email}),
-    onSuccess: () => setEmailId(services.createId()),
+  const {backend} = useRuntime();
+  return useIdempotentMutation({
+    mutationFn: (email: string, emailId) => backend.call(requestSignInCodeCallable, {emailId, email}),
+    // The form shows each error.
+    onError: undefined,
   });
 }
 

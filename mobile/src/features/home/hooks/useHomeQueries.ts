@@ -1,38 +1,17 @@
 import {getHomeCountsCallable} from '@postnook/domain/home/callables';
-import type {Batch} from '@postnook/domain/intake/batch';
 import {getCalendarDate} from '@postnook/domain/shared/time';
 import {useIsFocused} from '@react-navigation/native';
 import {useIsFetching, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {useMembership} from '@app/hooks/contexts';
 import {queryKeys} from '@app/hooks/queryKeys';
-import {useCaptures} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {useNow} from '@app/hooks/useNow';
 import {useCallableQuery} from '@app/hooks/useServerQuery';
 import {watchOpenBatches} from '@app/repositories/batches';
 import {watchNewestEvent} from '@app/repositories/item';
-
-export interface UnfinishedBatch {
-  id: string;
-  itemCount: number;
-  /** `null` for a batch that has not left this phone. */
-  staffName: string | null;
-  createdAt: number;
-}
-
-/** The server's open batches, and those that exist only in this phone's queue, newest first. */
-function useUnfinishedBatches(serverBatches: Batch[]): UnfinishedBatch[] {
-  const batchesById = new Map<string, UnfinishedBatch>(serverBatches.map(batch => [batch.id, batch]));
-  for (const {batchId: id, takenAt, hasStarted} of useCaptures()) {
-    if (!id) continue;
-    const batch = batchesById.get(id) ?? {id, itemCount: 0, staffName: null, createdAt: takenAt};
-    const mayBeCountedByServer = hasStarted && batch.staffName !== null;
-    batchesById.set(id, {...batch, itemCount: batch.itemCount + (mayBeCountedByServer ? 0 : 1)});
-  }
-  return [...batchesById.values()].sort((left, right) => right.createdAt - left.createdAt);
-}
+import {useUnfinishedBatches} from './useUnfinishedBatches';
 
 /** Home's data. The counts are fetched again when an item or a batch changes, but only while Home is in view. */
 export function useHomeQueries() {

@@ -26,24 +26,36 @@ function getRefusalMessage(code: ErrorCode): string {
   return getErrorMessage(new AppError(code, 'The server refused a capture'));
 }
 
-/** A photo that has no item yet: it is waiting, uploading, or was refused. */
+function getStatusText({refusalCode, failureCode}: Capture, isOnline: boolean) {
+  if (refusalCode) {
+    return {title: i18n.t('intake.card.refused'), message: getRefusalMessage(refusalCode), hasFailed: true};
+  }
+  if (failureCode && isOnline) {
+    const hintKey = failureCode === 'timeout' ? 'intake.card.timeoutHint' : 'intake.card.failingHint';
+    return {title: i18n.t('intake.card.failing'), message: i18n.t(hintKey), hasFailed: true};
+  }
+  const title = i18n.t(isOnline ? 'intake.card.uploading' : 'intake.card.waiting');
+  return {title, message: i18n.t('intake.card.waitingHint'), hasFailed: false};
+}
+
+/** A photo that has no item yet: it is waiting, uploading, failing, or was refused. */
 export function CaptureCard({capture}: {capture: Capture}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const now = useNow();
   const {retryCapture, discardCapture} = useCaptureActions();
   const [isConfirmVisible, setIsConfirmVisible] = useState(false);
-  const {id, refusalCode, location, takenAt, direction} = capture;
-  const progressTitle = t(useIsOnline() ? 'intake.card.uploading' : 'intake.card.waiting');
+  const {id, location, takenAt, direction} = capture;
+  const {title, message, hasFailed} = getStatusText(capture, useIsOnline());
 
   return (
-    <Card style={refusalCode && styles.attention}>
+    <Card style={hasFailed && styles.attention}>
       <Row gap="sm">
         <Thumbnail photoKey={id} isQueued size={CARD_THUMBNAIL_SIZE} />
         <Column fill>
-          <AppText weight="bold">{refusalCode ? t('intake.card.refused') : progressTitle}</AppText>
-          <AppText variant="label" color={refusalCode ? 'error' : 'textSecondary'}>
-            {refusalCode ? getRefusalMessage(refusalCode) : t('intake.card.waitingHint')}
+          <AppText weight="bold">{title}</AppText>
+          <AppText variant="label" color={hasFailed ? 'error' : 'textSecondary'}>
+            {message}
           </AppText>
           <AppText variant="label" color="textSecondary">
             {joinParts(
@@ -55,7 +67,7 @@ export function CaptureCard({capture}: {capture: Capture}) {
         </Column>
         <IconButton icon={Trash} label={t('intake.card.discard')} onPress={() => setIsConfirmVisible(true)} />
       </Row>
-      {refusalCode && (
+      {hasFailed && (
         <AppButton
           label={t('common.retry')}
           icon={RotateCw}

@@ -8,7 +8,7 @@ import {AppText} from '@app/components/primitives/app-text';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
-import type {BatchEntry} from '../batchEntries';
+import {getCaptureState, type BatchEntry} from '../batchEntries';
 
 interface ReviewFooterProps {
   batchId: string;
@@ -26,7 +26,9 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   const recipientCount = new Set(
     items.filter(item => item.status === 'awaiting_notification').map(item => item.recipientId),
   ).size;
-  const uploadingCount = entries.filter(({capture}) => capture && !capture.refusalCode).length;
+  const uploadingCount = entries.filter(
+    ({capture}) => capture && getCaptureState(capture, isOnline) !== 'refused',
+  ).length;
   const unmatchedCount = entries.filter(({item, state}) => item?.status === 'unmatched' && state !== 'reading').length;
 
   function getButtonProps(): AppButtonProps {

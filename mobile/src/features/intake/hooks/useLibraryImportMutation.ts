@@ -1,25 +1,28 @@
 import {AppError} from '@postnook/domain/shared/errors';
 import {useMutation} from '@tanstack/react-query';
-import {useTranslation} from 'react-i18next';
-import {useServices} from '@app/hooks/contexts';
-import {getErrorMessage} from '@app/i18n/getErrorMessage';
-import {showErrorToast, showToast} from '@app/utils/toast';
+import {useRuntime} from '@app/hooks/contexts';
+import {useCaptureActions, type CaptureTarget} from '@app/hooks/useCaptureQueue';
+import {showSkippedPhotosToast} from '@app/hooks/useCaptureRecovery';
+import {showErrorToast} from '@app/utils/toast';
 
 /** Lets the user pick up to `maxCount` photos and queues each. One that fails does not stop the others. */
-export function useLibraryImportMutation(queuePhoto: (uri: string) => Promise<unknown>) {
-  const {t} = useTranslation();
-  const {photos} = useServices();
+export function useLibraryImportMutation(target: CaptureTarget) {
+  const {services, importPhotos} = useRuntime();
+  const {buildCaptureDetails} = useCaptureActions();
   return useMutation({
     async mutationFn(maxCount: number) {
-      const uris = await photos.pickPhotos(maxCount);
+      const uris = await services.photos.pickPhotos(maxCount);
       // Some Android pickers ignore the selection limit.
-      const errors: unknown[] = uris
+      const limitErrors = uris
         .slice(maxCount)
         .map(() => new AppError('batch_full', `More than ${maxCount} photos were picked`));
-      for (const uri of uris.slice(0, maxCount)) await queuePhoto(uri).catch(error => errors.push(error));
-      if (errors.length > 0)
-        showToast('error', t('intake.scan.librarySkipped', {count: errors.length}), getErrorMessage(errors[0]));
+      // The times differ, so that the batch lists the photos in the order they were picked.
+      const pickedPhotos = uris
+        .slice(0, maxCount)
+        .map((uri, index) => ({uri, details: buildCaptureDetails(target, Date.now() + index)}));
+      return [...limitErrors, ...(await importPhotos(pickedPhotos))];
     },
+    onSuccess: showSkippedPhotosToast,
     onError: showErrorToast,
   });
 }

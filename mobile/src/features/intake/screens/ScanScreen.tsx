@@ -59,9 +59,9 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
 
   const {entries} = useBatchEntries(batchId);
   const {queuePhoto} = useCaptureActions();
-  const queueLabel = (uri: string) => queuePhoto(uri, {direction: 'inbound', batchId, location});
-  const {cameraRef, takePhoto, pendingCount} = useShutter(queueLabel);
-  const libraryImport = useLibraryImportMutation(queueLabel);
+  const target = {direction: 'inbound', batchId, location} as const;
+  const {cameraRef, takePhoto, pendingCount} = useShutter(uri => queuePhoto(uri, target));
+  const libraryImport = useLibraryImportMutation(target);
   useMatchHaptics(entries);
 
   const freeCount = MAX_BATCH_SIZE - entries.length - pendingCount;

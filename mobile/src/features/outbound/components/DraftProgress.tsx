@@ -11,6 +11,7 @@ import {Column} from '@app/components/primitives/layout';
 import {ListRow} from '@app/components/primitives/list-row';
 import {Thumbnail} from '@app/components/mailroom/media-image';
 import {Skeleton, SkeletonGroup} from '@app/components/primitives/skeleton';
+import {getCaptureState} from '@app/features/intake/batchEntries';
 import {useIsOnline} from '@app/hooks/useConnection';
 import type {Capture} from '@app/store/captureQueueStore';
 import {useTheme} from '@app/theme/ThemeContext';
@@ -32,7 +33,7 @@ export function DraftProgress({item, capture, onEnterManually}: DraftProgressPro
   const navigation = useNavigation();
   const isOnline = useIsOnline();
 
-  if (capture?.refusalCode) {
+  if (capture && getCaptureState(capture, isOnline) === 'refused') {
     const action = {label: t('outbound.review.seeUploads'), onPress: () => navigation.navigate('UploadQueue')};
     return <EmptyState icon={CircleAlert} title={t('outbound.review.refused')} action={action} />;
   }

@@ -5,11 +5,12 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useItemForm, type ItemFormValues} from '@app/features/intake/hooks/useItemForm';
 import {useRuntime} from '@app/hooks/contexts';
+import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {showErrorToast, showToast} from '@app/utils/toast';
 
 export function useDraftForm(item: Item) {
   const {t} = useTranslation();
-  const {backend, services} = useRuntime();
+  const {backend} = useRuntime();
   const {form, isDirty, getEnteredDetails} = useItemForm(item);
 
   const updateItem = (values: ItemFormValues) =>
@@ -25,16 +26,15 @@ export function useDraftForm(item: Item) {
     onError: showErrorToast,
   });
 
-  const sendMutation = useMutation({
-    async mutationFn(values: ItemFormValues) {
+  const sendMutation = useIdempotentMutation({
+    async mutationFn(values: ItemFormValues, changeId) {
       await updateItem(values);
       await backend.call(changeItemsCallable, {
-        changeId: services.createId(),
+        changeId,
         itemIds: [item.id],
         change: {action: 'mark_sent'},
       });
     },
-    onError: showErrorToast,
   });
 
   const reportInvalidFields = () => showToast('error', t('intake.edit.checkFields'));

@@ -1,8 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {hasErrorCode} from '@postnook/domain/shared/errors';
-import {invitationFormSchema, inviteStaffCallable} from '@postnook/domain/staff/callables';
+import {invitationFormSchema, inviteStaffCallable, type InvitationForm} from '@postnook/domain/staff/callables';
 import Send from 'lucide-react-native/icons/send';
-import {useState} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -10,8 +9,8 @@ import {FormTextField} from '@app/components/primitives/form-text-field';
 import {Screen} from '@app/components/mailroom/screen';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
-import {useServices} from '@app/hooks/contexts';
-import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useRuntime} from '@app/hooks/contexts';
+import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {showErrorToast} from '@app/utils/toast';
 import {RolePicker} from '../components/RolePicker';
@@ -19,8 +18,7 @@ import {showInvitationToast} from '../showInvitationToast';
 
 export function InviteStaffScreen() {
   const {t} = useTranslation();
-  const {createId} = useServices();
-  const [emailId] = useState(() => createId());
+  const {backend} = useRuntime();
   const {control, handleSubmit, setError, formState} = useForm({
     resolver: zodResolver(invitationFormSchema),
     defaultValues: {displayName: '', email: '', role: 'staff' as const},
@@ -33,7 +31,11 @@ export function InviteStaffScreen() {
     } else showErrorToast(error);
   }
 
-  const inviteMutation = useCallableMutation(inviteStaffCallable, {onSuccess: showInvitationToast, onError: showError});
+  const inviteMutation = useIdempotentMutation({
+    mutationFn: (form: InvitationForm, emailId) => backend.call(inviteStaffCallable, {...form, emailId}),
+    onSuccess: showInvitationToast,
+    onError: showError,
+  });
 
   return (
     <Screen
@@ -44,7 +46,7 @@ export function InviteStaffScreen() {
           icon={Send}
           requiresConnection
           isLoading={inviteMutation.isPending}
-          onPress={handleSubmit(form => inviteMutation.mutate({...form, emailId}))}
+          onPress={handleSubmit(form => inviteMutation.mutate(form))}
         />
       }
     >

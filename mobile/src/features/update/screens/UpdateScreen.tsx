@@ -7,14 +7,14 @@ import {Column} from '@app/components/primitives/layout';
 import {Notice} from '@app/components/primitives/notice';
 import {PlainPage} from '@app/components/primitives/plain-page';
 import {useServices} from '@app/hooks/contexts';
-import {useDeviceCaptureCount} from '../hooks/useDeviceCaptureCount';
+import {useCaptures} from '@app/hooks/useCaptureQueue';
 
 const NOTICE_STYLE = {alignSelf: 'stretch'} as const;
 
 export function UpdateScreen() {
   const {t} = useTranslation();
   const {version} = useServices();
-  const count = useDeviceCaptureCount();
+  const count = useCaptures().length;
   return (
     <PlainPage>
       <EmptyState icon={Download} title={t('update.title')} message={t('update.message')}>

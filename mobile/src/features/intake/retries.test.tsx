@@ -1,0 +1,64 @@
+import {createMailroom, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
+import {AppError} from '@postnook/domain/shared/errors';
+import {screen, waitFor} from '@testing-library/react-native';
+
+const PHOTO_PATH = 'dev/fixtures/a-ruiz-4b.jpg';
+
+/** Uploads one photo, and takes a second whose upload fails until the returned spy is restored. */
+async function scanWithFailingUpload() {
+  const mailroom = await createMailroom();
+  await mailroom.enqueueExtractions({}, {});
+  const {services} = await launchApp(mailroom);
+  await press('Scan packages');
+  await press('Take photo');
+  await screen.findByLabelText('Photo 1: Unreadable');
+  const putSpy = jest.spyOn(services.mediaStore, 'put').mockRejectedValue(new AppError('unknown', 'Server error'));
+  await press('Take photo');
+  await waitFor(() => expect(putSpy).toHaveBeenCalled());
+  return {mailroom, putSpy};
+}
+
+test('an upload that keeps failing says so, and can be retried at once', async () => {
+  const {mailroom, putSpy} = await scanWithFailingUpload();
+  await press('Done');
+  await screen.findByText('Not uploaded yet');
+  putSpy.mockRestore();
+
+  await press('Retry');
+
+  await waitFor(async () => expect(await mailroom.listDocuments('items')).toHaveLength(2));
+});
+
+test('Home counts a photo whose upload is failing in its batch', async () => {
+  await scanWithFailingUpload();
+
+  await press('Close');
+
+  expect(await screen.findByRole('button', {name: /^Resume batch of 2 packages, Jo Marsh/})).toBeOnTheScreen();
+});
+
+test('a library import continues after a restart', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.enqueueExtractions({}, {}, {});
+  const device = await launchApp(mailroom);
+  device.state.libraryPhotoUris = [PHOTO_PATH, PHOTO_PATH, PHOTO_PATH];
+  const {shrinkPhoto} = device.services.photos;
+  const shrinkSpy = jest.spyOn(device.services.photos, 'shrinkPhoto');
+  shrinkSpy.mockImplementationOnce(shrinkPhoto).mockReturnValueOnce(new Promise(() => {}));
+  await press('Scan packages');
+  await press('Add from photo library');
+  await waitFor(() => expect(shrinkSpy).toHaveBeenCalledTimes(2));
+
+  startApp(device);
+
+  await waitFor(async () => expect(await mailroom.listDocuments('items')).toHaveLength(3));
+});
+
+test('Home lists each of 12 unfinished batches', async () => {
+  const mailroom = await createMailroom();
+  await Promise.all(Array.from({length: 12}, () => mailroom.addBatch({itemCount: 1})));
+
+  await launchApp(mailroom);
+
+  expect(await screen.findAllByRole('button', {name: /^Resume batch/})).toHaveLength(12);
+});
