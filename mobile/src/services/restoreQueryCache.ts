@@ -17,6 +17,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   failedEmails: 'outbox',
   homeCounts: getHomeCountsCallable.response,
   item: 'items',
+  itemCopies: 'items',
   itemEvents: 'itemEvents',
   itemList: 'items',
   mediaUri: null,
