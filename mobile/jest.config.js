@@ -19,8 +19,6 @@ module.exports = {
     pattern.replace('.pnpm|', '.pnpm|@notifee|@shopify|@marceloterreiro|gifted-charts-core|standard-navigation|'),
   ),
   testTimeout: 120_000,
-  // The timers that expire unused queries outlast the tests.
-  forceExit: true,
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
 };

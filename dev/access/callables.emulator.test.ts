@@ -4,13 +4,10 @@ import {LOOPBACK_HOST} from '../config';
 import {getFunctionUrl} from '../functions/environment';
 import {addReferences, createAccessMailroom, trackChanges} from './accessMailroom';
 import {startTestBackend} from '../testing/testBackend';
-import {beforeAll, describe, expect, test, vi} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {CALLABLE_HANDLERS, SCHEDULED_JOBS} from '@postnook/functions/features';
 import {CALLABLE_ROWS, SCHEDULED_JOB_NAMES} from './callableTable';
 import {CALLER_NAMES, replaceEachReference} from './callers';
-
-// The Functions SDK writes a debug line for each call, through the console method that it finds when it loads.
-vi.hoisted(() => vi.spyOn(console, 'debug').mockReturnValue());
 
 const ROWS = CALLABLE_ROWS.map(([title, access, buildRequest]) => ({
   title,

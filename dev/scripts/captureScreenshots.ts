@@ -4,8 +4,8 @@ import {launchBrowser} from '../../e2e/support/browser';
 import {createScenarioTools, type Scenario} from '../../e2e/support/scenario';
 import {PORTS} from '../config';
 import {startTestBackend} from '../testing/testBackend';
-import {SetupError} from './lib/prerequisites';
-import {isListening, runScript} from './lib/processes';
+import {SetupError, isListening} from './lib/prerequisites';
+import {runScript} from './lib/processes';
 import {startEmulators, startExpo} from './lib/services';
 
 const SCENARIO_DIRECTORY = path.resolve('e2e/screenshots');

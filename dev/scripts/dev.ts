@@ -49,7 +49,7 @@ runScript(async () => {
   const {values: options} = parseArgs({options: {lan: {type: 'boolean'}}});
   const lanHost = options.lan ? findLanHost() : undefined;
   requireEmulatorTools();
-  await requireFreePorts(LOOPBACK_HOST, Object.values(PORTS));
+  await requireFreePorts(Object.values(PORTS));
 
   console.log('Starting the emulators, the inbox and Expo…');
   const functionsDirectory = await buildDevFunctions(lanHost);

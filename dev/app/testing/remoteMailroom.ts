@@ -1,24 +1,10 @@
-import {fork, type ChildProcess} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {LOOPBACK_HOST} from '../../config';
 import type {BackendControls} from '../../testing/backendControls';
 
-// The Admin SDK and the OCR do not run inside Jest's React Native environment, so the backend is a child process.
-let backendProcess: ChildProcess | undefined;
-let backendPort: Promise<number> | undefined;
-
-async function startBackendProcess(): Promise<number> {
-  backendProcess = fork('dev/testing/backendProcess.ts', {
-    execArgv: ['--import', 'tsx'],
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
-  const [port] = await once(backendProcess, 'message');
-  return port;
-}
-
-afterAll(() => void backendProcess?.kill());
+/** Starts this worker's backend process at the first call. jest/environment.js defines it. */
+declare function getBackendPort(): Promise<number>;
 
 async function callControl(port: number, orgId: string, name: string, parameters: unknown[]): Promise<unknown> {
   const response = await fetch(`http://${LOOPBACK_HOST}:${port}/controls/${orgId}/${name}`, {
@@ -32,7 +18,7 @@ async function callControl(port: number, orgId: string, name: string, parameters
 
 /** Creates an organisation of its own for the current test, with an admin and a staff member. */
 export async function createMailroom(organisationFields: Partial<Organisation> = {}) {
-  const functionsPort = await (backendPort ??= startBackendProcess());
+  const functionsPort = await getBackendPort();
   const orgId = randomUUID();
   const names = (await callControl(functionsPort, orgId, 'reset', [])) as string[];
   const controls = Object.fromEntries(

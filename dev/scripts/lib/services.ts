@@ -4,8 +4,8 @@ import {SECRET_NAMES} from '@postnook/functions/shared/config';
 import {bundleFunctions} from '../../../functions/scripts/bundle';
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '../../config';
 import {DEPLOYMENT_SETTINGS, getLocalSettings} from '../../functions/environment';
-import {requireEmulatorTools, requireFreePorts} from './prerequisites';
-import {isListening, startService} from './processes';
+import {isListening, requireEmulatorTools, requireFreePorts} from './prerequisites';
+import {startService} from './processes';
 
 /** The Firebase CLI's project directory. It lies under the repository, so the functions find its node_modules. */
 const EMULATOR_DIRECTORY = '.cache/emulators';
@@ -45,7 +45,7 @@ interface EmulatorOptions {
 
 export async function startEmulators({functionsDirectory, bindHost = LOOPBACK_HOST}: EmulatorOptions = {}) {
   requireEmulatorTools();
-  await requireFreePorts(bindHost, functionsDirectory ? [...EMULATOR_PORTS, PORTS.functions] : EMULATOR_PORTS);
+  await requireFreePorts(functionsDirectory ? [...EMULATOR_PORTS, PORTS.functions] : EMULATOR_PORTS);
 
   const projectDirectory = functionsDirectory ? path.dirname(functionsDirectory) : EMULATOR_DIRECTORY;
   const config = {
@@ -88,7 +88,7 @@ export async function clearFirestore(): Promise<void> {
 }
 
 export async function startInbox(): Promise<void> {
-  await requireFreePorts(LOOPBACK_HOST, [PORTS.smtp, PORTS.inbox]);
+  await requireFreePorts([PORTS.smtp, PORTS.inbox]);
   await startService({
     name: 'inbox',
     command: [
@@ -109,7 +109,7 @@ export async function startInbox(): Promise<void> {
 /** Starts Expo for the browser preview or for Expo Go. With `lanHost`, other devices can reach it. */
 export async function startExpo(entryName: 'preview' | 'phone', lanHost?: string): Promise<void> {
   const port = PORTS[entryName];
-  await requireFreePorts(LOOPBACK_HOST, [port]);
+  await requireFreePorts([port]);
   await startService({
     name: entryName,
     command: ['expo', 'start', '--port', `${port}`, lanHost ? '--lan' : '--localhost'],

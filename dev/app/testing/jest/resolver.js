@@ -4,7 +4,7 @@ const resolveWorklets = require('react-native-worklets/jest/resolver');
 /** Jest runs CommonJS, which these packages ship only in their Node builds. */
 const NODE_BUILD_PATTERN = /^(@firebase\/|firebase\/|lucide-react-native|react-error-boundary)/;
 
-module.exports = (request, options) => {
+function resolveModule(request, options) {
   const {defaultResolver} = options;
   // The browser build talks WebChannel, as the phone does. The Node build talks gRPC, whose streams the emulator corrupts:
   // https://github.com/firebase/firebase-tools/issues/8654
@@ -17,4 +17,14 @@ module.exports = (request, options) => {
     ...options,
     defaultResolver: (name, nestedOptions) => resolveReactNative(name, {...nestedOptions, defaultResolver}),
   });
+}
+
+// Jest keeps resolutions for one test file. This map keeps those of node_modules for all of a worker's files.
+const pathsByRequest = new Map();
+
+module.exports = (request, options) => {
+  if (!options.basedir.includes('node_modules')) return resolveModule(request, options);
+  const key = [request, options.basedir, options.conditions].join('\0');
+  if (!pathsByRequest.has(key)) pathsByRequest.set(key, resolveModule(request, options));
+  return pathsByRequest.get(key);
 };
