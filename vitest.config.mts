@@ -7,7 +7,10 @@ const EMULATOR_SETUP_FILES = ['dev/testing/setUpEmulatorTests.ts'];
  * Other test files share their worker's modules, so a file that calls `vi.mock` belongs here. These run one at a time:
  * the emulator can corrupt the index test's gRPC streams while another test writes.
  */
-const ISOLATED_TEST_PATHS = ['dev/indexes/indexes.emulator.test.ts', 'functions/src/shared/collection.emulator.test.ts'];
+const ISOLATED_TEST_PATHS = [
+  'dev/indexes/indexes.emulator.test.ts',
+  'functions/src/shared/collection.emulator.test.ts',
+];
 
 export default defineConfig({
   resolve: {alias: {'@app': fileURLToPath(new URL('mobile/src', import.meta.url))}},
@@ -21,20 +24,26 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
- isolate: false,
+          isolate: false,
           include: ['{domain,functions,dev,bench}/**/*.test.{ts,tsx}'],
           exclude: ['**/node_modules/**', EMULATOR_TEST_PATTERN],
         },
       },
       {
         extends: true,
-        test: {name: 'isolated', include: ISOLATED_TEST_PATHS, fileParallelism: false, sequence: {groupOrder: 1}, setupFiles: EMULATOR_SETUP_FILES},
+        test: {
+          name: 'isolated',
+          include: ISOLATED_TEST_PATHS,
+          fileParallelism: false,
+          sequence: {groupOrder: 1},
+          setupFiles: EMULATOR_SETUP_FILES,
+        },
       },
       {
         extends: true,
         test: {
           name: 'emulator',
- isolate: false,
+          isolate: false,
           include: [EMULATOR_TEST_PATTERN],
           exclude: ['**/node_modules/**', ...ISOLATED_TEST_PATHS],
           setupFiles: EMULATOR_SETUP_FILES,

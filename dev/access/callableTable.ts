@@ -1,5 +1,5 @@
 import type {ErrorCode} from '@postnook/domain/shared/errors';
-import type {CallerName, References} from './callers';
+import {CALLER_NAMES, type CallerName, type References} from './callers';
 
 type ExpectedAccess = Record<CallerName, 'allowed' | ErrorCode>;
 
@@ -29,6 +29,7 @@ const PUBLIC: ExpectedAccess = {
   support: 'allowed',
 };
 const SIGNED_IN: ExpectedAccess = {...PUBLIC, signedOut: 'unauthenticated'};
+const NOBODY = Object.fromEntries(CALLER_NAMES.map(name => [name, 'permission_denied'])) as ExpectedAccess;
 
 // These requests name no document, so another organisation's admin acts on their own organisation.
 const STAFF_OF_ANY_ORGANISATION: ExpectedAccess = {...STAFF, otherAdmin: 'allowed'};
@@ -42,6 +43,7 @@ type CallableRow = [name: string, access: ExpectedAccess, buildRequest: (ids: Re
 
 /** The expected access is written here and not read from the contracts, so that a changed contract fails a test. */
 export const CALLABLE_ROWS: CallableRow[] = [
+  ['checkDeployment', NOBODY, (_ids, newId) => ({checkId: newId, labelBase64: PNG_BASE64})],
   ['requestSignInCode', PUBLIC, (ids, newId) => ({emailId: newId, email: ids.inviteeEmail})],
   ['verifySignInCode', PUBLIC, ids => ({email: ids.inviteeEmail, code: ids.inviteeSignInCode})],
   ['getSessionStatus', SIGNED_IN, () => ({})],

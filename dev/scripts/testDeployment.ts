@@ -13,8 +13,8 @@ import {z} from 'zod';
 import {callFunction} from '@app/firebase/callables';
 import {createFirebaseClient} from '@app/firebase/client';
 import {EMULATOR_FIREBASE_OPTIONS, connectToEmulators} from '../app/emulatorClient';
-import {LOOPBACK_HOST, PORTS} from '../config';
-import {DEPLOYMENT_SETTINGS, EMULATOR_ENVIRONMENT, getLocalSettings} from '../functions/environment';
+import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '../config';
+import {DEPLOYMENT_SETTINGS, EMULATOR_ENVIRONMENT, getFunctionUrl, getLocalSettings} from '../functions/environment';
 import {createLocalDependencies} from '../functions/localDependencies';
 import {createFixtures, readFixture} from '../testing/fixtures';
 import {getLinkUrls, openPage} from '../testing/pageClient';
@@ -25,6 +25,7 @@ import {startEmulators, startInbox, writeLocalSettings} from './lib/services';
 const inboxSchema = z.array(z.object({html: z.string(), to: z.array(z.object({address: z.string()}))}));
 
 const manifestSchema = z.object({
+  requiredAPIs: z.array(z.object({api: z.string()})),
   params: z.array(z.object({name: z.string()})),
   endpoints: z.record(z.string(), z.object({secretEnvironmentVariables: z.array(z.object({key: z.string()}))})),
 });
@@ -52,12 +53,13 @@ async function checkDeclaredSettings(functionsDirectory: string): Promise<void> 
     cwd: functionsDirectory,
     env: {...EMULATOR_ENVIRONMENT, FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath},
   });
-  const {params, endpoints} = manifestSchema.parse(JSON.parse(await readFile(manifestPath, 'utf8')));
+  const {params, endpoints, requiredAPIs} = manifestSchema.parse(JSON.parse(await readFile(manifestPath, 'utf8')));
   for (const {secretEnvironmentVariables} of Object.values(endpoints)) {
     const declaredNames = [...params.map(({name}) => name), ...secretEnvironmentVariables.map(({key}) => key)];
     assert.deepEqual(declaredNames.sort(), Object.keys({...DEPLOYMENT_SETTINGS, ...getLocalSettings()}).sort());
   }
-  console.log('Passed: the manifest makes the Firebase CLI require each setting');
+  assert.ok(requiredAPIs.some(({api}) => api === 'iamcredentials.googleapis.com'));
+  console.log('Passed: the manifest makes the Firebase CLI require each setting and enable the signing API');
 }
 
 /** Loads the module as an instance does, and sends it no request. */
@@ -113,11 +115,26 @@ async function checkDelivery(): Promise<void> {
   console.log("Passed: the e-mail's Hold link opens a page that makes a request");
 }
 
+/** Runs the operator's commands in the order of docs/deployment.md. */
+async function checkOperatorCommands(): Promise<void> {
+  const runOperatorCommand = (script: string, ...options: string[]) =>
+    runCommand(['npm', 'run', '--silent', script, '--', '--project', PROJECT_ID, ...options], {
+      env: EMULATOR_ENVIRONMENT,
+    });
+  const runDeploymentCheck = () => runOperatorCommand('deployment:check', '--functions-url', getFunctionUrl(''));
+
+  await assert.rejects(runDeploymentCheck, /deployment:check .* failed/);
+  await runOperatorCommand('data:migrate');
+  await runDeploymentCheck();
+  console.log('Passed: deployment:check fails before data:migrate, and passes after it');
+}
+
 runScript(async () => {
   const functionsDirectory = await installBuild();
   await checkDeclaredSettings(functionsDirectory);
   checkStartUp(functionsDirectory);
   await writeLocalSettings(functionsDirectory);
   await Promise.all([startEmulators({functionsDirectory}), startInbox()]);
+  await checkOperatorCommands();
   await checkDelivery();
 });

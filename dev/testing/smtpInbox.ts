@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import type {AddressInfo, Socket} from 'node:net';
 import {simpleParser, type ParsedMail} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 import {LOOPBACK_HOST} from '../config';
 
 export interface ReceivedEmail extends ParsedMail {
@@ -28,7 +28,7 @@ function createReplyError(reply: Exclude<Reply, 'lost'>): Error {
 }
 
 /** Starts a real SMTP server on a free loopback port, which keeps the messages that it accepts. */
-export async function startSmtpInbox() {
+export async function startSmtpInbox(options: SMTPServerOptions = {}) {
   const emails: ReceivedEmail[] = [];
   let getReplyCode: ReplyPolicy = () => ACCEPTED_REPLY_CODE;
   let isLoginRefused = false;
@@ -52,7 +52,10 @@ export async function startSmtpInbox() {
         else reply();
       }, reply);
     },
+    ...options,
   });
+  // A failed TLS handshake or a reset connection is the client's to report.
+  server.on('error', () => {});
   const listener = server.listen(0, LOOPBACK_HOST);
   listener.on('connection', socket => socketsByPort.set(socket.remotePort, socket));
   await once(listener, 'listening');

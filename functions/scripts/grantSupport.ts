@@ -1,11 +1,11 @@
 import {parseArgs} from 'node:util';
 import {emailSchema} from '@postnook/domain/shared/fields';
-import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {grantSupport} from '../src/auth/grantSupport';
 import {createDatabase} from '../src/shared/database';
+import {initializeOperatorApp} from './operatorApp';
 
 const USAGE = `Usage: npm run support:grant -- --project <Firebase project id> --email <address>
 
@@ -19,7 +19,7 @@ async function runCommand() {
   const {data: options, error} = optionsSchema.safeParse(values);
   if (error) throw new Error(`${z.prettifyError(error)}\n\n${USAGE}`);
 
-  const app = initializeApp({projectId: options.project});
+  const app = initializeOperatorApp(options.project);
   await grantSupport({auth: getAuth(app), database: createDatabase(getFirestore(app))}, options.email);
   console.log(`${options.email} is a support account of ${options.project}.`);
 }

@@ -1,7 +1,7 @@
 import {parseArgs} from 'node:util';
-import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 import {migrateData} from '../src/migrations/migrateData';
+import {initializeOperatorApp} from './operatorApp';
 
 const USAGE = `Usage: npm run data:migrate -- --project <Firebase project id> [--dry-run]
 
@@ -14,7 +14,7 @@ async function runCommand() {
   const {project: projectId, 'dry-run': isDryRun} = values;
   if (!projectId) throw new Error(USAGE);
 
-  const firestore = getFirestore(initializeApp({projectId}));
+  const firestore = getFirestore(initializeOperatorApp(projectId));
   const {changedCount, unreadableCount} = await migrateData(firestore, {isDryRun, reportProgress: console.log});
   console.log(isDryRun ? `Dry run: ${changedCount} documents to change.` : `Done: ${changedCount} documents changed.`);
   if (unreadableCount > 0) {

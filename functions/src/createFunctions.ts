@@ -12,6 +12,7 @@ import {onDocumentWritten} from 'firebase-functions/firestore';
 import {HttpsError, onCall, onRequest, type CallableRequest} from 'firebase-functions/https';
 import {defineInt, defineString} from 'firebase-functions/params';
 import {onSchedule} from 'firebase-functions/scheduler';
+import {requiresAPI} from 'firebase-functions/v2';
 import {EXTRACTION_RUNTIME_OPTIONS} from './extraction/runtimeOptions';
 import {CALLABLE_HANDLERS, HTTP_HANDLERS, SCHEDULED_JOBS} from './features';
 import {OUTBOX_TRIGGER_OPTIONS, handleOutboxWrite} from './outbox/outboxTrigger';
@@ -59,6 +60,8 @@ function requireSettings(): void {
  */
 export function createFunctions(createDependencies: () => Dependencies) {
   requireSettings();
+  // The Firebase CLI enables each required API during a deployment.
+  requiresAPI('iamcredentials.googleapis.com', 'Signs the tokens for signing in by code');
   let dependencies: Dependencies;
   onInit(() => {
     dependencies = createDependencies();

@@ -1,5 +1,6 @@
 import {analyticsFeature} from './analytics';
 import {authFeature} from './auth';
+import {deploymentFeature} from './deployment';
 import {intakeFeature} from './intake';
 import {itemActionsFeature} from './itemActions';
 import {mediaFeature} from './media';
@@ -16,6 +17,7 @@ import {supportFeature} from './support';
 const FEATURES: Feature[] = [
   analyticsFeature,
   authFeature,
+  deploymentFeature,
   intakeFeature,
   itemActionsFeature,
   mediaFeature,

@@ -1,17 +1,17 @@
 import {mkdirSync, openSync} from 'node:fs';
 import path from 'node:path';
-import {execa} from 'execa';
+import {execa, type ExecaChildProcess} from 'execa';
 import pWaitFor from 'p-wait-for';
 import {SetupError} from './prerequisites';
 
 const START_TIMEOUT_MS = 240_000;
+const STOP_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 250;
 
 const BASE_ENVIRONMENT = {METADATA_SERVER_DETECTION: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
 
-const stopController = new AbortController();
-const STOP_OPTIONS = {cancelSignal: stopController.signal, forceKillAfterDelay: 20_000, reject: false} as const;
-const processResults: Promise<unknown>[] = [];
+const children: ExecaChildProcess[] = [];
+let isStopping = false;
 
 interface CommandOptions {
   cwd?: string;
@@ -40,21 +40,18 @@ export async function startService({name, command: [program, ...parameters], isR
   mkdirSync(path.dirname(logPath), {recursive: true});
   const log = openSync(logPath, 'w');
   const child = execa(program, parameters, {
-    ...STOP_OPTIONS,
+    reject: false,
     cwd,
     env: {...BASE_ENVIRONMENT, ...env},
-    // execa accepts any file descriptor, but its types list only the numbers 3 to 9.
-    stdio: ['ignore', log as 3, log as 3],
-    killSignal: 'SIGINT',
+    stdio: ['ignore', log, log],
     // In a process group of its own, Ctrl-C reaches it only through this script, once.
     detached: true,
   });
-  processResults.push(
-    child.then(() => {
-      if (child.pid) killProcessGroup(child.pid);
-      void exitScript(new SetupError(`The ${name} process stopped. See ${logPath}.`));
-    }),
-  );
+  children.push(child);
+  void child.then(() => {
+    if (child.pid) killProcessGroup(child.pid);
+    return exitScript(new SetupError(`The ${name} process stopped. See ${logPath}.`));
+  });
 
   const message = new SetupError(`The ${name} process did not start in time. See ${logPath}.`);
   await pWaitFor(() => isReady(logPath), {
@@ -65,17 +62,23 @@ export async function startService({name, command: [program, ...parameters], isR
 
 /** Runs a command in the foreground, and throws when it fails. `runScript` stops it if it is still running. */
 export async function runCommand([program, ...parameters]: [string, ...string[]], {cwd, env}: CommandOptions = {}) {
-  const child = execa(program, parameters, {...STOP_OPTIONS, cwd, env: {...BASE_ENVIRONMENT, ...env}, stdio: 'inherit'});
-  processResults.push(child);
-  const {failed, shortMessage} = await child;
-  if (failed) throw new SetupError(shortMessage);
+  const child = execa(program, parameters, {
+    reject: false,
+    cwd,
+    env: {...BASE_ENVIRONMENT, ...env},
+    stdio: 'inherit',
+  });
+  children.push(child);
+  const {failed, command} = await child;
+  if (failed) throw new SetupError(`${command} failed.`);
 }
 
 async function exitScript(error?: unknown): Promise<void> {
-  if (stopController.signal.aborted) return;
-  stopController.abort();
+  if (isStopping) return;
+  isStopping = true;
   if (error) console.error(error instanceof SetupError ? error.message : error);
-  await Promise.allSettled(processResults);
+  for (const child of children) child.kill('SIGTERM', {forceKillAfterTimeout: STOP_TIMEOUT_MS});
+  await Promise.allSettled(children);
   process.exit(error ? 1 : (process.exitCode ?? 0));
 }
 

@@ -2,9 +2,9 @@ import {getAnalyticsCallable} from '@postnook/domain/analytics/callables';
 import {getPeriod} from '@postnook/domain/analytics/period';
 import {getDayRange} from '@postnook/domain/shared/time';
 import pMap from 'p-map';
+import {allKeyed} from 'es-toolkit';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
-import {resolveProperties} from '../shared/resolveProperties';
 import {countItemsByCarrier, countListedItems, countReceivedItems, getAveragePickupMs} from './analyticsQueries';
 
 const DAY_QUERY_CONCURRENCY = 30;
@@ -19,7 +19,7 @@ export const getAnalytics = defineHandler(getAnalyticsCallable, async ({database
     count: await countReceivedItems(items, getDayRange(date, timeZone)),
   });
 
-  const figures = await resolveProperties({
+  const figures = await allKeyed({
     days: pMap(dates, countDay, {concurrency: DAY_QUERY_CONCURRENCY}),
     previousReceivedCount: countReceivedItems(items, previousRange),
     averagePickupMs: getAveragePickupMs(items, range),

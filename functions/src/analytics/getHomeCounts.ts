@@ -1,10 +1,10 @@
 import {TREND_DAY_COUNT, getHomeCountsCallable} from '@postnook/domain/home/callables';
 import type {StatusFilter} from '@postnook/domain/items/itemFilter';
 import {addCalendarDays, getCalendarDate, getDayRange} from '@postnook/domain/shared/time';
+import {allKeyed} from 'es-toolkit';
 import {buildReadyItemsQuery} from '../items/readyItems';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
-import {resolveProperties} from '../shared/resolveProperties';
 import {countItems, countListedItems, countPickedUpItems, countReceivedItems} from './analyticsQueries';
 
 export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({database, getTime}, {orgId}) => {
@@ -17,7 +17,7 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
   const items = database.items.where('orgId', '==', orgId);
   const countListed = (status: StatusFilter) => countListedItems(items, status, {now, staleDays, timeZone});
 
-  return resolveProperties({
+  return allKeyed({
     awaitingNotification: countListed('awaiting_notification'),
     readyToNotify: countItems(buildReadyItemsQuery(database, orgId)),
     awaitingPickup: countListed('awaiting_pickup'),

@@ -1,7 +1,8 @@
 import {startSmtpInbox} from '@postnook/dev/testing/smtpInbox';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
-import {expect, onTestFinished, test} from 'vitest';
+import {generate as generateCertificate} from 'selfsigned';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {isReplyLost} from './sendError';
 import {createSmtpMailer, getTransportOptions} from './smtpMailer';
 
@@ -86,4 +87,69 @@ test('an attachment is not fetched from a URL', async () => {
   const send = mailer.sendMail({...MESSAGE, attachments: [{href: inbox.url.replace('smtp:', 'http:')}]});
 
   await expect(send).rejects.toThrow('Url access rejected');
+});
+
+/** Starts a server that requires STARTTLS and a login. `buildUrl` returns a URL that trusts its certificate. */
+async function startSecureInbox() {
+  const {private: key, cert} = await generateCertificate([{name: 'commonName', value: 'localhost'}], {
+    algorithm: 'sha256',
+    extensions: [{name: 'subjectAltName', altNames: [{type: 7, ip: '127.0.0.1'}]}],
+  });
+  const inbox = await startSmtpInbox({
+    key,
+    cert,
+    disabledCommands: [],
+    authOptional: false,
+    onAuth: ({username, password}, _session, reply) =>
+      password === 'a/b#c' ? reply(null, {user: username}) : reply(new Error('Wrong password')),
+  });
+  onTestFinished(inbox.stop);
+
+  function connectMailer(password, query = `?requireTLS=true&tls.ca=${encodeURIComponent(cert)}`) {
+    const mailer = createSmtpMailer(inbox.url.replace('//', `//desk:${encodeURIComponent(password)}@`) + query);
+    onTestFinished(mailer.close);
+    return mailer;
+  }
+
+  return {inbox, connectMailer};
+}
+
+test('a server that requires STARTTLS and a login gets the message', async () => {
+  const {inbox, connectMailer} = await startSecureInbox();
+
+  await connectMailer('a/b#c').sendMail(MESSAGE);
+
+  expect(inbox.emails).toMatchObject([{address: 'ana@example.com'}]);
+});
+
+test('a wrong password fails the send', async () => {
+  const {connectMailer} = await startSecureInbox();
+
+  await expect(connectMailer('wrong').sendMail(MESSAGE)).rejects.toMatchObject({code: 'EAUTH'});
+});
+
+test('a wrong password fails verifyConnection', async () => {
+  const {connectMailer} = await startSecureInbox();
+
+  await expect(connectMailer('wrong').verifyConnection()).rejects.toMatchObject({code: 'EAUTH'});
+});
+
+test('an untrusted certificate fails the send', async () => {
+  const {connectMailer} = await startSecureInbox();
+
+  await expect(connectMailer('a/b#c', '?requireTLS=true').sendMail(MESSAGE)).rejects.toThrow('self-signed certificate');
+});
+
+test('after the server closes an idle pooled connection, the next message uses a new one', async () => {
+  const onClose = vi.fn();
+  const inbox = await startSmtpInbox({socketTimeout: 500, onClose});
+  onTestFinished(inbox.stop);
+  const mailer = createSmtpMailer(inbox.url);
+  onTestFinished(mailer.close);
+  await mailer.sendMail(MESSAGE);
+  await vi.waitUntil(() => onClose.mock.calls.length > 0, {timeout: 10_000});
+
+  await mailer.sendMail(MESSAGE);
+
+  expect(inbox.emails).toHaveLength(2);
 });

@@ -45,6 +45,9 @@ export function createSmtpMailer(smtpUrl: string): Mailer {
         throw Object.assign(error, {isTransmitted});
       });
     },
+    async verifyConnection() {
+      await transport.verify();
+    },
     close: () => transport.close(),
   };
 }

@@ -46,11 +46,13 @@ test('keeps an earlier code valid when another is issued', async () => {
 });
 
 test('stores no code in clear text', async () => {
-  const {listDocuments, code} = await setUpCode();
+  const {dependencies, orgId, code} = await setUpCode();
 
-  const [storedCode] = await listDocuments('pickupCodes');
+  const {docs} = await dependencies.database.firestore.collection('pickupCodes').where('orgId', '==', orgId).get();
 
-  expect(Object.values(storedCode)).not.toContain(code);
+  expect(docs).toHaveLength(1);
+  expect(docs[0].id).toMatch(/^[0-9a-f]{64}$/);
+  expect(JSON.stringify(docs[0].data())).not.toMatch(new RegExp(`\\b${code}\\b`));
 });
 
 test("refuses another recipient's code", async () => {
