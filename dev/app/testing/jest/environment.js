@@ -23,10 +23,22 @@ function startBackendProcess() {
 /** Keeps working network APIs, which the Expo preset replaces with stubs, so that tests can reach the emulators. */
 module.exports = class EmulatorEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
+  timers = [];
 
   async setup() {
     await super.setup();
     this.global.networkGlobals = {fetch, Headers, Request, Response, AbortController, AbortSignal, XMLHttpRequest};
     this.global.getBackendPort = () => (backendPort ??= startBackendProcess());
+    this.global.setTimeout = (...parameters) => {
+      const timer = setTimeout(...parameters);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  /** Ends the timers that outlast the app: React Query's for unused results, and WebChannel's 45 s after it closes. */
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
   }
 };
