@@ -17,12 +17,18 @@ const DEV_ONLY_STRINGS = [
   'FakeBiometrics',
 ];
 
-async function exportEntry(projectDirectory: string): Promise<string> {
+// Hermes's compiler ships no build for Linux on Arm.
+const IS_HERMES_MISSING = process.platform === 'linux' && process.arch === 'arm64';
+const PRODUCTION_OPTIONS = [
+  ...PLATFORMS.flatMap(platform => ['--platform', platform]),
+  ...(IS_HERMES_MISSING ? ['--no-bytecode'] : []),
+];
+/** The dev entry adds only platform-neutral stand-ins to the app, so one plain bundle shows that it resolves. */
+const DEV_OPTIONS = ['--platform', 'android', '--no-bytecode', '--no-minify'];
+
+async function exportEntry(projectDirectory: string, options: string[]): Promise<string> {
   const outputDirectory = path.resolve(projectDirectory, 'dist');
-  // Hermes's compiler ships no build for Linux on Arm.
-  const bytecodeOptions = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  const platformOptions = PLATFORMS.flatMap(platform => ['--platform', platform]);
-  await runCommand(['expo', 'export', ...platformOptions, ...bytecodeOptions, '--output-dir', outputDirectory], {
+  await runCommand(['expo', 'export', ...options, '--output-dir', outputDirectory], {
     cwd: projectDirectory,
     env: PLACEHOLDER_APP_SETTINGS,
   });
@@ -45,6 +51,6 @@ async function checkProductionBundles(outputDirectory: string): Promise<void> {
 }
 
 runScript(async () => {
-  await checkProductionBundles(await exportEntry('mobile'));
-  await exportEntry('dev/phone');
+  await checkProductionBundles(await exportEntry('mobile', PRODUCTION_OPTIONS));
+  await exportEntry('dev/phone', DEV_OPTIONS);
 });

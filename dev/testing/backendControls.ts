@@ -54,6 +54,9 @@ export function createBackendControls(
     enqueueExtractions: async (...extractions: FakeExtraction[]) => extractor.enqueue(...extractions),
     advanceServerClock: async (durationMs: number) => clock.advance(durationMs),
 
+    /** Stops the server's clock at `time`. */
+    setServerTime: async (time: number) => clock.setTime(time),
+
     async setExtractionTimeout(timeoutMs: number): Promise<void> {
       dependencies.extractionTimeoutMs = timeoutMs;
     },

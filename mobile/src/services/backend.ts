@@ -10,7 +10,7 @@ import type {ConnectionStore} from '@app/store/connectionStore';
 import type {SessionStore} from '@app/store/sessionStore';
 import type {SessionService} from './sessionService';
 
-const READ_TIMEOUT_MS = 10 * SECOND_MS;
+const DEFAULT_READ_TIMEOUT_MS = 10 * SECOND_MS;
 /** The delay before a failed listener starts again; it doubles with each further failure. */
 const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
 const MAX_RESUBSCRIBE_DELAY_MS = 5 * MINUTE_MS;
@@ -20,13 +20,14 @@ interface BackendDependencies {
   sessionService: Pick<SessionService, 'verifySession'>;
   sessionStore: SessionStore;
   connectionStore: ConnectionStore;
+  readTimeoutMs?: number;
 }
 
 /**
  * Applies the app's policy to every request: offline and timeout states, and a check of the session after an auth
  * error. The error alone does not end the session, because a member whose role has just changed gets the same one.
  */
-export function createBackend({firebase, sessionService, sessionStore, connectionStore}: BackendDependencies) {
+export function createBackend({firebase, sessionService, sessionStore, connectionStore, readTimeoutMs = DEFAULT_READ_TIMEOUT_MS}: BackendDependencies) {
   const getSessionUid = () => sessionStore.getState().session?.uid;
 
   function setServerResponding(isServerResponding: boolean): void {
@@ -72,8 +73,8 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
 
     let timer = setTimeout(() => {
       setServerResponding(false);
-      onError(new AppError('timeout', `A listener got no value within ${READ_TIMEOUT_MS} ms`));
-    }, READ_TIMEOUT_MS);
+      onError(new AppError('timeout', `A listener got no value within ${readTimeoutMs} ms`));
+    }, readTimeoutMs);
 
     function resubscribe(): void {
       if (!isActive) return;
@@ -111,7 +112,7 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
     run,
     watch,
     /** Runs a Firestore request, which the SDK would otherwise wait for without a limit. */
-    runWithTimeout: <Value>(sendRequest: () => Promise<Value>, timeoutMs = READ_TIMEOUT_MS) =>
+    runWithTimeout: <Value>(sendRequest: () => Promise<Value>, timeoutMs = readTimeoutMs) =>
       run(() => withTimeout(sendRequest(), timeoutMs)),
     call: <Contract extends Callable>(contract: Contract, request: CallableRequest<Contract>) =>
       run(() => callFunction(firebase.functions, contract, request)),

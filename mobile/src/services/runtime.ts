@@ -17,8 +17,8 @@ export function createRuntime(services: Services) {
   const preferencesStore = createPreferencesStore(services.storage);
   const queueStore = createCaptureQueueStore(services.storage, services.reportError);
   const sessionService = createSessionService(services, sessionStore);
-  const backend = createBackend({firebase: services.firebase, sessionService, sessionStore, connectionStore});
-  const {captureFiles, mediaStore} = services;
+  const {firebase, readTimeoutMs, captureFiles, mediaStore} = services;
+  const backend = createBackend({firebase, sessionService, sessionStore, connectionStore, readTimeoutMs});
   const captureQueue = createCaptureQueue({queueStore, connectionStore, captureFiles, mediaStore, backend});
   const importPhotos = createLibraryImport({storage: services.storage, photos: services.photos, captureQueue});
 
@@ -26,7 +26,7 @@ export function createRuntime(services: Services) {
   reportUnreadableDocuments(services.firebase.firestore, services.reportError);
 
   function reconnect(): void {
-    reconnectFirestore(services.firebase.firestore).catch(services.reportError);
+    reconnectFirestore(firebase.firestore).catch(services.reportError);
   }
 
   function start(): () => void {

@@ -78,6 +78,8 @@ export interface SignaturePadProps {
 /** Everything that the app needs from outside. An entry point builds it and hands it to `App`. */
 export interface Services {
   firebase: FirebaseClient;
+  /** How long a Firestore read may take before the server counts as not responding; 10 seconds by default. */
+  readTimeoutMs?: number;
   mediaStore: MediaStore;
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;

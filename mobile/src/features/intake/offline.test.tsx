@@ -1,10 +1,11 @@
-import {createMailroom, launchApp, press, startApp, testCamera} from '@postnook/dev/app/testing/launchApp';
+import {createMailroom, launchApp, prepareDevice, press, startApp, testCamera} from '@postnook/dev/app/testing/launchApp';
 import {signInDevice} from '@postnook/dev/app/signInDevice';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {screen, waitFor} from '@testing-library/react-native';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 
 const LABEL = {recipientNameRaw: {value: 'Ana Ruiz', confidence: 0.98}};
+const SHORT_READ_TIMEOUT_MS = 1500;
 
 async function waitUntilCacheHolds(device, text) {
   await waitFor(() => expect(device.services.storage.values.get('queryCache')).toContain(text));
@@ -156,6 +157,7 @@ test('a connection that is up but hangs gets the saved data and a banner', async
   const device = await launchApp(await createMailroom());
   await waitUntilCacheHolds(device, 'homeCounts');
   await disableNetwork(device.services.firebase.firestore);
+  device.services.readTimeoutMs = SHORT_READ_TIMEOUT_MS;
 
   startApp(device);
 
@@ -164,7 +166,9 @@ test('a connection that is up but hangs gets the saved data and a banner', async
 });
 
 test('a connection that hangs after the launch keeps its banner', async () => {
-  await launchApp(await createMailroom());
+  const device = await prepareDevice(await createMailroom());
+  device.services.readTimeoutMs = SHORT_READ_TIMEOUT_MS;
+  startApp(device);
   await screen.findByRole('button', {name: 'Awaiting pickup: 0'});
   const releaseRequests = holdFirestoreRequests();
 
@@ -183,6 +187,7 @@ test('the banner goes when a hanging connection answers again', async () => {
   const device = await launchApp(await createMailroom());
   await waitUntilCacheHolds(device, 'homeCounts');
   await disableNetwork(device.services.firebase.firestore);
+  device.services.readTimeoutMs = SHORT_READ_TIMEOUT_MS;
   startApp(device);
   await screen.findByText(/^Not responding/);
 

@@ -51,10 +51,12 @@ test('the counts include a change made while they first load', async () => {
 
 test("today's totals leave out removed, outbound and older items", async () => {
   const mailroom = await createMailroom();
+  const noon = Date.parse('2027-01-11T12:00:00-05:00');
+  await mailroom.setServerTime(noon);
   await mailroom.addItem();
   await mailroom.addItem({status: 'voided'});
   await mailroom.addItem({direction: 'outbound'});
-  await mailroom.addItem({status: 'picked_up', receivedAt: Date.now() - 2 * DAY_MS, closedAt: Date.now()});
+  await mailroom.addItem({status: 'picked_up', receivedAt: noon - 2 * DAY_MS, closedAt: noon});
 
   await launchApp(mailroom);
 
