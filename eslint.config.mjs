@@ -51,6 +51,7 @@ const SERVER_DIRECTORIES = [
   'analytics',
   'support',
   'migrations',
+  'deployment',
 ];
 
 const SERVER_IMPORT_ZONES = SERVER_DIRECTORIES.map((directory, index) => ({

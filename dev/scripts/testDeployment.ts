@@ -8,7 +8,9 @@ import path from 'node:path';
 import {extractItemCallable} from '@postnook/domain/intake/callables';
 import {putMediaCallable} from '@postnook/domain/media/callables';
 import {notifyAllCallable} from '@postnook/domain/notifications/callables';
+import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
+import pWaitFor from 'p-wait-for';
 import {z} from 'zod';
 import {callFunction} from '@app/firebase/callables';
 import {createFirebaseClient} from '@app/firebase/client';
@@ -78,6 +80,10 @@ function checkStartUp(functionsDirectory: string): void {
   console.log('Passed: each missing or invalid setting stops start-up with its name');
 }
 
+async function fetchInbox() {
+  return inboxSchema.parse(await (await fetch(`http://${LOOPBACK_HOST}:${PORTS.inbox}/api/email`)).json());
+}
+
 async function checkDelivery(): Promise<void> {
   const fixtures = createFixtures(createLocalDependencies(), randomUUID());
   const {staff} = await fixtures.addMailroom();
@@ -103,10 +109,11 @@ async function checkDelivery(): Promise<void> {
   console.log('Passed: a photo is uploaded, read and matched');
 
   await callFunction(client.functions, notifyAllCallable, {scope: 'ready'});
-  const [email] = inboxSchema.parse(await (await fetch(`http://${LOOPBACK_HOST}:${PORTS.inbox}/api/email`)).json());
+  await pWaitFor(async () => (await fetchInbox()).length > 0, {interval: 250, timeout: MINUTE_MS});
+  const [email] = await fetchInbox();
   assert.ok(email, 'The inbox is empty');
   assert.deepEqual(email.to, [{address: recipient.email}]);
-  console.log('Passed: the recipient is notified');
+  console.log('Passed: the Firestore trigger sends the recipient an e-mail');
 
   const [holdUrl] = getLinkUrls(email.html, 'Hold');
   assert.ok(holdUrl, 'The e-mail has no Hold link');

@@ -1,4 +1,4 @@
-import {splitIntoChunks} from '../shared/chunks';
+import {chunk} from 'es-toolkit/array';
 import {
   getOutboundSenderToken,
   getPrefixToken,
@@ -61,9 +61,9 @@ export function planSearch(query: SearchQuery, indexedTerm: SearchTerm, recipien
     else partialMatchTokens.push(token);
   }
 
-  const unitGroups = splitIntoChunks(unitTokens, MAX_TOKENS_PER_QUERY);
-  const fullMatchGroups = [...unitGroups, ...splitIntoChunks(fullMatchTokens, MAX_TOKENS_PER_QUERY)];
-  const allGroups = [...fullMatchGroups, ...splitIntoChunks(partialMatchTokens, MAX_TOKENS_PER_QUERY)];
+  const unitGroups = chunk(unitTokens, MAX_TOKENS_PER_QUERY);
+  const fullMatchGroups = [...unitGroups, ...chunk(fullMatchTokens, MAX_TOKENS_PER_QUERY)];
+  const allGroups = [...fullMatchGroups, ...chunk(partialMatchTokens, MAX_TOKENS_PER_QUERY)];
   const rosterGroups =
     [allGroups, fullMatchGroups, unitGroups].find(groups => groups.length <= MAX_ROSTER_QUERY_COUNT) ?? [];
   return {

@@ -1,7 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import {removePhoto} from '@postnook/domain/items/itemTransitions';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
-import {DAY_MS} from '@postnook/domain/shared/time';
+import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
 import pMap from 'p-map';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {getReadableDocuments} from '../shared/collection';
@@ -12,8 +12,9 @@ import {forEachOrganisation} from './forEachOrganisation';
 
 const ITEM_CONCURRENCY = 10;
 
-/** `maxPageCount` keeps one organisation's backlog from using the whole run; the next run continues it. */
-const DEFAULT_LIMITS = {pageSize: 200, maxPageCount: 10};
+/** Keeps one organisation's backlog from using the whole run; the next run continues it. */
+const MAX_RUN_DURATION_MS = MINUTE_MS;
+const PAGE_SIZE = 200;
 
 // Each function deletes the image before the reference to it, so an interrupted run leaves nothing unreferenced.
 
@@ -49,7 +50,6 @@ async function deleteRequestPhotos({database, mediaStore}: Dependencies, {id, or
 export async function deleteExpiredPhotos(
   dependencies: Dependencies,
   {id: orgId, photoRetentionDays, photosDeletedUntil}: Organisation,
-  {pageSize, maxPageCount} = DEFAULT_LIMITS,
 ): Promise<void> {
   if (photoRetentionDays === null) return;
   const {database, getTime} = dependencies;
@@ -67,14 +67,15 @@ export async function deleteExpiredPhotos(
     await deleteRequestPhotos(dependencies, item);
   }
 
-  let pageCount = 0;
-  for await (const items of readPages(expiredItems, pageSize)) {
+  const deadline = getTime() + MAX_RUN_DURATION_MS;
+  let hasExpiredItems = false;
+  for await (const items of readPages(expiredItems, PAGE_SIZE)) {
     await pMap(items, deleteItemPhotos, {concurrency: ITEM_CONCURRENCY});
     await saveProgress(items.at(-1)?.closedAt ?? photosDeletedUntil);
-    pageCount += 1;
-    if (pageCount === maxPageCount) return;
+    hasExpiredItems = true;
+    if (getTime() >= deadline) return;
   }
-  if (pageCount > 0) await saveProgress(cutoff);
+  if (hasExpiredItems) await saveProgress(cutoff);
 }
 
 export const deleteExpiredPhotosJob: ScheduledJob = {

@@ -1,6 +1,6 @@
 import {itemSchema, type Item} from '@postnook/domain/items/item';
 import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
-import {splitIntoChunks} from '@postnook/domain/shared/chunks';
+import {chunk} from 'es-toolkit/array';
 import {where} from 'firebase/firestore';
 import {buildQuery, fetchDocuments, watchDocuments, type Scope} from '@app/firebase/documents';
 
@@ -21,7 +21,7 @@ export function watchCollectableItems(scope: Scope, recipientId: string) {
 }
 
 export async function fetchCollectableItems(scope: Scope, recipientIds: string[]): Promise<Item[]> {
-  const requests = splitIntoChunks(recipientIds, RECIPIENTS_PER_QUERY).map(ids =>
+  const requests = chunk(recipientIds, RECIPIENTS_PER_QUERY).map(ids =>
     fetchDocuments(buildCollectableQuery(scope, ids), itemSchema),
   );
   return (await Promise.all(requests)).flat();

@@ -1,3 +1,4 @@
+import {getBackoffDelayMs} from '@postnook/domain/shared/backoff';
 import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
 import {AppError} from '@postnook/domain/shared/errors';
 import {MINUTE_MS, SECOND_MS} from '@postnook/domain/shared/time';
@@ -12,8 +13,7 @@ import type {SessionService} from './sessionService';
 
 const DEFAULT_READ_TIMEOUT_MS = 10 * SECOND_MS;
 /** The delay before a failed listener starts again; it doubles with each further failure. */
-const RESUBSCRIBE_DELAY_MS = 5 * SECOND_MS;
-const MAX_RESUBSCRIBE_DELAY_MS = 5 * MINUTE_MS;
+const RESUBSCRIBE_BACKOFF = {initialDelayMs: 5 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS};
 
 interface BackendDependencies {
   firebase: FirebaseClient;
@@ -93,7 +93,7 @@ export function createBackend({firebase, sessionService, sessionStore, connectio
     function handleError(error: AppError): void {
       if (!isActive) return;
       clearTimeout(timer);
-      timer = setTimeout(resubscribe, Math.min(RESUBSCRIBE_DELAY_MS * 2 ** failureCount, MAX_RESUBSCRIBE_DELAY_MS));
+      timer = setTimeout(resubscribe, getBackoffDelayMs(RESUBSCRIBE_BACKOFF, failureCount));
       failureCount++;
       // When the check gets no answer, the next subscription's error repeats it.
       if (isAuthError(error)) sessionService.verifySession().catch(() => undefined);

@@ -1,4 +1,3 @@
-import {splitIntoChunks} from '@postnook/domain/shared/chunks';
 import {
   MAX_RECIPIENT_BATCH_SIZE,
   archiveRecipientsCallable,
@@ -6,6 +5,7 @@ import {
   importRecipientsCallable,
 } from '@postnook/domain/recipients/callables';
 import type {RecipientDetails} from '@postnook/domain/recipients/recipientFields';
+import {chunk} from 'es-toolkit/array';
 import type {Backend} from './backend';
 
 export interface RosterChanges {
@@ -30,10 +30,10 @@ export async function saveRosterChanges(
   onBatchSaved: (batchSize: number, counts: Partial<ImportCounts>) => void,
 ): Promise<void> {
   const sortedRows = [...rows].sort((left, right) => (left.email < right.email ? -1 : 1));
-  for (const batch of splitIntoChunks(sortedRows, MAX_RECIPIENT_BATCH_SIZE)) {
+  for (const batch of chunk(sortedRows, MAX_RECIPIENT_BATCH_SIZE)) {
     onBatchSaved(batch.length, await backend.call(importRecipientsCallable, {rows: batch}));
   }
-  for (const recipientIds of splitIntoChunks(archivedIds, MAX_RECIPIENT_BATCH_SIZE)) {
+  for (const recipientIds of chunk(archivedIds, MAX_RECIPIENT_BATCH_SIZE)) {
     onBatchSaved(recipientIds.length, await backend.call(archiveRecipientsCallable, {recipientIds}));
   }
   onBatchSaved(0, await backend.call(finishImportCallable, {}));
