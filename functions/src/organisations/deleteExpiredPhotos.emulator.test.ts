@@ -18,8 +18,7 @@ async function createMailroom(photoRetentionDays = 30) {
     addClosedItem: (ageDays, fields) =>
       mailroom.addItem({status: 'picked_up', closedAt: NOW - ageDays * DAY_MS, ...fields}),
     hasPhoto: async key => (await dependencies.mediaStore.getMedia(orgId, key)) !== null,
-    runJob: async () =>
-      deleteExpiredPhotos(dependencies, await getOrganisation(dependencies.database, orgId)),
+    runJob: async () => deleteExpiredPhotos(dependencies, await getOrganisation(dependencies.database, orgId)),
   };
 }
 

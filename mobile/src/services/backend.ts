@@ -27,7 +27,13 @@ interface BackendDependencies {
  * Applies the app's policy to every request: offline and timeout states, and a check of the session after an auth
  * error. The error alone does not end the session, because a member whose role has just changed gets the same one.
  */
-export function createBackend({firebase, sessionService, sessionStore, connectionStore, readTimeoutMs = DEFAULT_READ_TIMEOUT_MS}: BackendDependencies) {
+export function createBackend({
+  firebase,
+  sessionService,
+  sessionStore,
+  connectionStore,
+  readTimeoutMs = DEFAULT_READ_TIMEOUT_MS,
+}: BackendDependencies) {
   const getSessionUid = () => sessionStore.getState().session?.uid;
 
   function setServerResponding(isServerResponding: boolean): void {

@@ -1,4 +1,11 @@
-import {createMailroom, launchApp, prepareDevice, press, startApp, testCamera} from '@postnook/dev/app/testing/launchApp';
+import {
+  createMailroom,
+  launchApp,
+  prepareDevice,
+  press,
+  startApp,
+  testCamera,
+} from '@postnook/dev/app/testing/launchApp';
 import {signInDevice} from '@postnook/dev/app/signInDevice';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {screen, waitFor} from '@testing-library/react-native';
