@@ -17,7 +17,7 @@ const SAMPLE_READING = {
 async function setUpDeployment() {
   const backend = await startTestBackend();
   onTestFinished(backend.stop);
-  const {dependencies, production, inbox} = backend.getServer();
+  const {dependencies, extractor, inbox} = backend.getServer();
   const firestore = getFirestore(createEmptyProject());
   dependencies.database = createDatabase(firestore);
   dependencies.labelExtractor = {extractLabel: async () => SAMPLE_READING};
@@ -28,7 +28,7 @@ async function setUpDeployment() {
     return (await runChecks(firestore, url)).filter(({problem}) => problem !== null);
   }
 
-  return {dependencies, production, inbox, firestore, functionsUrl, listFailures};
+  return {dependencies, extractor, inbox, firestore, functionsUrl, listFailures};
 }
 
 function buildFailure(name, problemText, fixText) {
@@ -36,8 +36,8 @@ function buildFailure(name, problemText, fixText) {
 }
 
 test('a working deployment passes all seven checks with the real label reader', async () => {
-  const {dependencies, production, firestore, functionsUrl} = await setUpDeployment();
-  dependencies.labelExtractor = production.labelExtractor;
+  const {dependencies, extractor, firestore, functionsUrl} = await setUpDeployment();
+  dependencies.labelExtractor = extractor;
 
   const results = await runChecks(firestore, functionsUrl);
 

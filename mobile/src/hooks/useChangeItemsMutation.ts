@@ -1,8 +1,8 @@
 import {MAX_CHANGE_ITEM_COUNT, changeItemsCallable, type StaffChange} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
-import {splitIntoChunks} from '@postnook/domain/shared/chunks';
 import {hasErrorCode} from '@postnook/domain/shared/errors';
 import {useMutation} from '@tanstack/react-query';
+import {chunk} from 'es-toolkit/array';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
@@ -25,11 +25,11 @@ export function useChangeItemsMutation(onFinished?: () => void) {
   const [completedCount, setCompletedCount] = useState(0);
 
   async function sendChunks({changeId, itemIds, change}: ItemsChange): Promise<void> {
-    for (const [index, chunk] of splitIntoChunks(itemIds, MAX_CHANGE_ITEM_COUNT).entries()) {
+    for (const [index, chunkIds] of chunk(itemIds, MAX_CHANGE_ITEM_COUNT).entries()) {
       const count = index * MAX_CHANGE_ITEM_COUNT;
       setCompletedCount(count);
       try {
-        await backend.call(changeItemsCallable, {changeId: `${changeId}-${index}`, itemIds: chunk, change});
+        await backend.call(changeItemsCallable, {changeId: `${changeId}-${index}`, itemIds: chunkIds, change});
       } catch (error) {
         const progress = count > 0 ? t('packages.changed.partly', {count, totalCount: itemIds.length}) : undefined;
         showToast('error', getErrorMessage(error), progress);
