@@ -58,7 +58,7 @@ export function getQueuedFields(queueCount: number, retryPeriodMs: number, now: 
 }
 
 export function getFinishedFields(status: Exclude<OutboxEntry['status'], 'pending'>) {
-  return {status, leaseEndsAt: 0, dueAt: null, failingSince: null};
+  return {status, dueAt: null, failingSince: null};
 }
 
 /** The jitter spreads a large batch over several runs, for a server that limits its rate. */

@@ -12,10 +12,11 @@ export async function requeueEntry(dependencies: Dependencies, transaction: Tran
   const {database, getTime} = dependencies;
   const kind = getEmailKind(dependencies, entry);
   await kind.recordOutcome(dependencies, transaction, entry, {status: 'requeued'});
-  transaction.update(
-    getOutbox(database).doc(entry.id),
-    getQueuedFields(entry.queueCount, kind.retryPeriodMs, getTime()),
-  );
+  transaction.update(getOutbox(database).doc(entry.id), {
+    ...getQueuedFields(entry.queueCount, kind.retryPeriodMs, getTime()),
+    // Only a pending entry can have an attempt in flight, which keeps its lease.
+    leaseEndsAt: entry.status === 'pending' ? entry.leaseEndsAt : 0,
+  });
 }
 
 /** Clears a final failure without sending the e-mail. It reads before it writes. */
