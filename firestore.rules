@@ -59,6 +59,7 @@ service cloud.firestore {
     match /staffUsers/{uid} {
       allow get: if isMemberOf(resource.data.orgId) && request.auth.uid == uid;
       allow read: if isAdminOf(resource.data.orgId);
+      allow get: if resource == null && isAdminOf(request.auth.token.orgId);
       allow update: if isMemberOf(resource.data.orgId) && request.auth.uid == uid && changesOnlyValidPreferences();
     }
 

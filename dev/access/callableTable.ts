@@ -144,6 +144,7 @@ export const CALLABLE_ROWS: CallableRow[] = [
     (ids, newId) => ({emailId: newId, email: ids.inviteeEmail, displayName: 'Sam Lee', role: 'staff'}),
   ],
   ['resendInvitation', ADMIN, (ids, newId) => ({emailId: newId, staffId: ids.inviteeId})],
+  ['withdrawInvitation', ADMIN, ids => ({staffId: ids.inviteeId})],
   ['updateStaff', ADMIN, ids => ({staffId: ids.inviteeId, role: 'admin'})],
 
   [

@@ -162,6 +162,12 @@ test('only an active member of an organisation can find that a document is missi
   expect(callers).toEqual([...MEMBERS, 'otherAdmin']);
 });
 
+test('only an admin can find that a staff document is missing', async () => {
+  const callers = await getAllowedCallers(database => database.doc('staffUsers/missing').get(FROM_SERVER));
+
+  expect(callers).toEqual(['admin', 'otherAdmin']);
+});
+
 test.each(['claimOnly', 'documentOnly', 'claimOfAnotherOrganisation'])('the account %s reads no item', async uid => {
   expect(await isAllowed(databases[uid].doc('items/target').get(FROM_SERVER))).toBe(false);
 });

@@ -25,6 +25,10 @@ const captureAuth: Scenario = async ({createMailroom, openApp, capture}) => {
 
   await press(page, 'E-mail me a code', 'tab');
   await capture(page, 'auth-request-code');
+  await press(page, 'I already have a code');
+  await waitForText(page, 'Enter your code');
+  await capture(page, 'auth-earlier-code');
+  await press(page, 'Back');
   await press(page, 'Send code');
   await waitForText(page, 'Check your e-mail');
   const code = getSignInCode(await mailroom.getEmails(), email);
@@ -47,10 +51,25 @@ const captureAuth: Scenario = async ({createMailroom, openApp, capture}) => {
   await page.reload();
   await waitForText(page, '2 tries left');
   await capture(page, 'biometrics-lock');
+  await page.context().setOffline(true);
+  await press(page, 'Sign in another way');
+  await waitForText(page, 'Sign out while offline?');
+  await capture(page, 'biometrics-lock-offline');
 
   const pageWithoutOrganisation = await openApp(await mailroom.addAccount());
   await waitForText(pageWithoutOrganisation, 'Contact support to set up your account');
   await capture(pageWithoutOrganisation, 'auth-no-organisation');
+
+  const staffPage = await openApp(mailroom.staff);
+  await press(staffPage, 'Settings', 'tab');
+  await mailroom.setDocument(`staffUsers/${mailroom.staff.id}`, {active: false});
+  await waitForText(staffPage, 'Your account was deactivated');
+  await capture(staffPage, 'auth-signed-out');
+
+  await mailroom.callAs(mailroom.admin.id, 'updateStaff', {staffId: mailroom.staff.id, active: false});
+  const deactivatedPage = await openApp(mailroom.staff);
+  await waitForText(deactivatedPage, 'Your account is deactivated');
+  await capture(deactivatedPage, 'auth-deactivated');
 };
 
 export default captureAuth;

@@ -28,7 +28,13 @@ const captureStaff: Scenario = async ({createMailroom, openApp, capture}) => {
   await waitForText(page, 'Make Sam Okafor an admin?');
   await capture(page, 'staff-change-role');
   await press(page, 'Cancel');
-  await press(page, 'Back');
+  await press(page, 'Withdraw invitation');
+  await waitForText(page, 'They are not told');
+  await capture(page, 'staff-withdraw');
+  await press(page, 'Yes, withdraw it');
+  await waitForText(page, 'Invitation withdrawn');
+  await capture(page, 'staff-withdrawn');
+  await press(page, 'Done');
 
   await press(page, /^Maria/);
   await press(page, 'Deactivate');

@@ -16,6 +16,7 @@ export const errorCodeSchema = z.enum([
   'too_many_sign_ins',
   'wrong_sign_in_code',
   'account_in_use',
+  'invitation_accepted',
   'last_admin',
   // Media
   'not_an_image',

@@ -43,6 +43,14 @@ export const resendInvitationCallable = defineCallable({
   timeoutMs: 60_000,
 });
 
+/** Removes someone who has never signed in, which frees their address for any organisation. */
+export const withdrawInvitationCallable = defineCallable({
+  name: 'withdrawInvitation',
+  access: 'admin',
+  request: z.object({staffId: idSchema}),
+  response: emptyResponseSchema,
+});
+
 /** Changes a staff member's role, or deactivates or reactivates them. An absent field keeps its value. */
 export const updateStaffCallable = defineCallable({
   name: 'updateStaff',

@@ -13,8 +13,8 @@ export const requestSignInCode = defineHandler(
   requestSignInCodeCallable,
   async (dependencies, _caller, {emailId, email}) => {
     // The limits also count unknown addresses, so that a refusal does not show which addresses have an account.
-    await consumeRateLimit(dependencies, BURST_LIMIT, email);
-    await consumeRateLimit(dependencies, DAILY_LIMIT, email);
+    await consumeRateLimit(dependencies, BURST_LIMIT, email, emailId);
+    await consumeRateLimit(dependencies, DAILY_LIMIT, email, emailId);
 
     const account = await findCodeSignInAccount(dependencies, email);
     if (account) {

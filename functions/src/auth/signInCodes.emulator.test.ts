@@ -173,6 +173,15 @@ test.each([
   await expect(signIn.requestCode(email)).rejects.toMatchObject({code: 'rate_limited'});
 });
 
+test('counts a repeated request once against the allowance', async () => {
+  const {staff, inbox, requestCode} = await setUpSignIn();
+  for (let index = 0; index < 4; index++) await requestCode(staff.email, 'repeated-request');
+
+  await requestCode(staff.email);
+
+  expect(inbox.emails).toHaveLength(2);
+});
+
 test('refuses the thirteenth code within a day', async () => {
   const {clock, requestCode} = await setUpSignIn();
   const email = createUniqueEmail();

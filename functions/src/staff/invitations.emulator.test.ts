@@ -6,6 +6,7 @@ import {expect, test} from 'vitest';
 import {grantSupport} from '../auth/grantSupport';
 import {inviteStaff} from './inviteStaff';
 import {resendInvitation} from './resendInvitation';
+import {withdrawInvitation} from './withdrawInvitation';
 
 function inviteMember({call, admin}, fields = {}) {
   const defaults = {emailId: randomUUID(), displayName: 'Sam Okafor', email: createUniqueEmail(), role: 'staff'};
@@ -107,7 +108,7 @@ test('resends a pending invitation', async () => {
 test('does not resend to a member who has joined', async () => {
   const mailroom = await createTestMailroom();
 
-  await expect(resendTo(mailroom, mailroom.staff.id)).rejects.toMatchObject({code: 'status_conflict'});
+  await expect(resendTo(mailroom, mailroom.staff.id)).rejects.toMatchObject({code: 'invitation_accepted'});
 });
 
 test('refuses a sixth invitation to one person within an hour', async () => {
@@ -116,4 +117,54 @@ test('refuses a sixth invitation to one person within an hour', async () => {
   for (let index = 0; index < 4; index++) await resendTo(mailroom, staffId);
 
   await expect(resendTo(mailroom, staffId)).rejects.toMatchObject({code: 'rate_limited'});
+});
+
+test('inviting a pending address again corrects its name and role', async () => {
+  const mailroom = await createTestMailroom();
+  const email = createUniqueEmail();
+  await inviteMember(mailroom, {email, displayName: 'Sam Okafr'});
+
+  await inviteMember(mailroom, {email, displayName: 'Sam Okafor', role: 'admin'});
+
+  expect(await mailroom.listDocuments('staffUsers')).toContainEqual(
+    expect.objectContaining({email, displayName: 'Sam Okafor', role: 'admin'}),
+  );
+});
+
+test('a withdrawn invitee loses their claims', async () => {
+  const mailroom = await createTestMailroom();
+  const {staffId} = await inviteMember(mailroom);
+
+  await mailroom.call(withdrawInvitation, {staffId}, mailroom.admin);
+
+  expect((await mailroom.dependencies.auth.getUser(staffId)).customClaims?.orgId).toBeUndefined();
+});
+
+test('another organisation can invite the address of a withdrawn invitation', async () => {
+  const [mailroom, otherMailroom] = await Promise.all([createTestMailroom(), createTestMailroom()]);
+  const email = createUniqueEmail();
+  const {staffId} = await inviteMember(mailroom, {email});
+
+  await mailroom.call(withdrawInvitation, {staffId}, mailroom.admin);
+
+  await expect(inviteMember(otherMailroom, {email})).resolves.toMatchObject({staffId});
+});
+
+test('does not withdraw a member who has joined', async () => {
+  const {call, admin, staff} = await createTestMailroom();
+
+  await expect(call(withdrawInvitation, {staffId: staff.id}, admin)).rejects.toMatchObject({
+    code: 'invitation_accepted',
+  });
+});
+
+test('withdrawing an id without a staff document leaves its account untouched', async () => {
+  const {call, admin, dependencies} = await createTestMailroom();
+  const email = createUniqueEmail();
+  await grantSupport(dependencies, email);
+  const {uid} = await dependencies.auth.getUserByEmail(email);
+
+  await call(withdrawInvitation, {staffId: uid}, admin);
+
+  expect((await dependencies.auth.getUser(uid)).customClaims).toEqual({support: true});
 });

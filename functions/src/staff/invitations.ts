@@ -16,8 +16,12 @@ import {invitationEmail} from './invitationEmail';
 export const ORGANISATION_INVITATION_LIMIT: RateLimit = {name: 'invitations', maxCount: 100, windowMs: DAY_MS};
 const INVITEE_LIMIT: RateLimit = {name: 'invitationsPerInvitee', maxCount: 5, windowMs: HOUR_MS};
 
+export function assertNotJoined({id, joinedAt, displayName: name}: StaffUser): void {
+  if (joinedAt !== null) throw new AppError('invitation_accepted', `Staff member ${id} has already joined`, {name});
+}
+
 /**
- * Creates the staff document of `account` in `transaction`, or returns the one that the same invitation created.
+ * Creates the staff document of `account` in `transaction`, or corrects the name and role of its pending one.
  * The document's id is the uid, so at most one organisation can hold an account.
  */
 export async function addInvitee(
@@ -32,10 +36,13 @@ export async function addInvitee(
     throw new AppError('account_in_use', `Account ${account.uid} belongs to another organisation or to support`);
   }
   if (existing) {
-    if (getStaffStatus(existing) === 'invited' && existing.role === invitation.role) return existing;
-    throw new AppError('email_in_use', `Account ${account.uid} is already a member of the organisation`, {
-      name: existing.displayName,
-    });
+    const {displayName: name} = existing;
+    if (getStaffStatus(existing) !== 'invited') {
+      throw new AppError('email_in_use', `Account ${account.uid} is already a member of the organisation`, {name});
+    }
+    const corrections = {displayName: invitation.displayName, role: invitation.role};
+    transaction.update(reference, corrections);
+    return {...existing, ...corrections};
   }
 
   const staffUser = buildStaffUser({...invitation, id: account.uid, createdAt: getTime()});
@@ -45,7 +52,7 @@ export async function addInvitee(
 
 /** Gives the invitee's account its claims and e-mails the invitation. A repeated `emailId` sends nothing more. */
 export async function sendInvitation(dependencies: Dependencies, {id: staffId, orgId}: StaffUser, emailId: string) {
-  await consumeRateLimit(dependencies, INVITEE_LIMIT, staffId);
+  await consumeRateLimit(dependencies, INVITEE_LIMIT, staffId, emailId);
   await syncStaffClaims(dependencies, staffId);
   const id = `invitation-${staffId}-${emailId}`;
   await enqueueEmailOnce(dependencies, {id, orgId, content: invitationEmail.buildContent({staffId})});

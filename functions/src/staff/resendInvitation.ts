@@ -1,19 +1,17 @@
 import {AppError} from '@postnook/domain/shared/errors';
 import {resendInvitationCallable} from '@postnook/domain/staff/callables';
-import {getStaffStatus} from '@postnook/domain/staff/staffStatus';
 import {getOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit} from '../shared/rateLimit';
-import {ORGANISATION_INVITATION_LIMIT, sendInvitation} from './invitations';
+import {ORGANISATION_INVITATION_LIMIT, assertNotJoined, sendInvitation} from './invitations';
 
 export const resendInvitation = defineHandler(
   resendInvitationCallable,
   async (dependencies, {orgId}, {emailId, staffId}) => {
     const staffUser = getOwnedDocument(await dependencies.database.staffUsers.doc(staffId).get(), orgId);
-    if (getStaffStatus(staffUser) !== 'invited') {
-      throw new AppError('status_conflict', `Staff member ${staffId} has no pending invitation`);
-    }
-    await consumeRateLimit(dependencies, ORGANISATION_INVITATION_LIMIT, orgId);
+    assertNotJoined(staffUser);
+    if (!staffUser.active) throw new AppError('not_found', `Staff member ${staffId} has no pending invitation`);
+    await consumeRateLimit(dependencies, ORGANISATION_INVITATION_LIMIT, orgId, `${staffUser.email} ${emailId}`);
     return sendInvitation(dependencies, staffUser, emailId);
   },
 );

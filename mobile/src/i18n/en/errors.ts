@@ -13,6 +13,7 @@ export const errors = {
   too_many_sign_ins: 'Too many tries. Wait a few minutes, or sign in with an e-mailed code.',
   wrong_sign_in_code: 'That code is wrong or has expired.',
   account_in_use: 'That address belongs to another Postnook account and cannot be invited.',
+  invitation_accepted: '{{name}} has already signed in, so the invitation is used.',
   last_admin: 'Your organisation needs at least one active admin. Make someone else an admin first.',
   not_an_image: 'That file is not a photo. Use a JPEG or PNG image.',
   image_too_large: 'That image is too large. Use one under 900 KB and 25 megapixels.',

@@ -12,8 +12,9 @@ import {useServices} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {showToast} from '@app/utils/toast';
 import {showInvitationToast} from '../showInvitationToast';
+import {WithdrawInvitationButton} from './WithdrawInvitationButton';
 
-/** Resend, deactivate or reactivate, as the member's status allows. */
+/** Resend, withdraw, deactivate or reactivate, as the member's status allows. */
 export function AccessActions({staffUser}: {staffUser: StaffUser}) {
   const {t} = useTranslation();
   const {createId} = useServices();
@@ -39,7 +40,7 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
           onPress={() => resendMutation.mutate({staffId, emailId: createId()})}
         />
       )}
-      {status === 'deactivated' ? (
+      {status === 'deactivated' && (
         <AppButton
           label={t('staff.member.reactivate')}
           icon={UserCheck}
@@ -47,7 +48,9 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
           isLoading={updateMutation.isPending}
           onPress={() => updateMutation.mutate({staffId, active: true})}
         />
-      ) : (
+      )}
+      {staffUser.joinedAt === null && <WithdrawInvitationButton staffUser={staffUser} />}
+      {status === 'active' && (
         <AppButton
           label={t('staff.member.deactivate')}
           icon={UserX}

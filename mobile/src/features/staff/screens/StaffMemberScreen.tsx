@@ -1,9 +1,10 @@
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import Lock from 'lucide-react-native/icons/lock';
+import MailX from 'lucide-react-native/icons/mail-x';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
-import {ErrorState} from '@app/components/primitives/empty-state';
+import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
 import {Column} from '@app/components/primitives/layout';
 import {Notice} from '@app/components/primitives/notice';
 import {Screen} from '@app/components/mailroom/screen';
@@ -41,7 +42,7 @@ function StaffProfile({staffUser}: {staffUser: StaffUser}) {
   );
 }
 
-export function StaffMemberScreen({route}: ScreenProps<'StaffMember'>) {
+export function StaffMemberScreen({navigation, route}: ScreenProps<'StaffMember'>) {
   const {t} = useTranslation();
   const {staffId} = route.params;
   const isSelf = useMembership().staffUser.id === staffId;
@@ -54,7 +55,15 @@ export function StaffMemberScreen({route}: ScreenProps<'StaffMember'>) {
       footer={staffUser && !isSelf && <AccessActions staffUser={staffUser} />}
     >
       {error && <ErrorState error={error} onRetry={retry} />}
-      {!staffUser && !error && <SkeletonList rowCount={3} pictureSize={40} />}
+      {staffUser === undefined && !error && <SkeletonList rowCount={3} pictureSize={40} />}
+      {staffUser === null && (
+        <EmptyState
+          icon={MailX}
+          title={t('staff.invitation.withdrawn')}
+          message={t('staff.invitation.withdrawnMessage')}
+          action={{label: t('common.done'), onPress: () => navigation.goBack()}}
+        />
+      )}
       {staffUser && <StaffProfile staffUser={staffUser} />}
       {staffUser?.active && <RoleEditor staffUser={staffUser} />}
       {staffUser?.active === false && (

@@ -40,6 +40,21 @@ test("a colleague's address is refused beside the field", async () => {
   expect(await screen.findByText(/^Jo Marsh already has this address/)).toBeOnTheScreen();
 });
 
+test('a withdrawn invitation leaves the list', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addStaffUser({displayName: 'Sam Okafor', joinedAt: null});
+  await openStaffScreen(mailroom);
+  await press(/^Sam Okafor/);
+
+  await press('Withdraw invitation');
+  await press('Yes, withdraw it');
+
+  await screen.findByText('Invitation withdrawn');
+  await press('Done');
+  await screen.findByRole('button', {name: /^Jo Marsh/});
+  expect(screen.queryByText('Sam Okafor')).not.toBeOnTheScreen();
+});
+
 test('a deactivated member moves to the Deactivated list', async () => {
   const mailroom = await createMailroom();
   await openStaffScreen(mailroom);
