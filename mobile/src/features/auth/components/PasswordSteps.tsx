@@ -2,6 +2,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
 import {Notice} from '@app/components/primitives/notice';
 import {useMembership} from '@app/hooks/contexts';
 import {showErrorToast} from '@app/utils/toast';
@@ -24,6 +25,7 @@ export function PasswordSteps({initialStep, onSaved}: {initialStep: Step; onSave
     case 'currentPassword':
       return (
         <>
+          <AppText color="textSecondary">{t('auth.password.changeIntroduction')}</AppText>
           <CurrentPasswordForm email={email} onSignedIn={showNewPassword} />
           <AppButton
             label={t('auth.password.useCode')}
