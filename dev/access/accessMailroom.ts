@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {randomUUID} from 'node:crypto';
 import {buildItem, type Item} from '@postnook/domain/items/item';
 import {buildRecipient} from '@postnook/domain/recipients/recipient';
@@ -73,10 +74,17 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
     mediaStore.putMedia(orgId, photoKey, media, thumbnail),
     batch.commit(),
   ]);
-  const {code} = await issueSignInCode(dependencies, invitee.id);
+  const issuedCode = await issueSignInCode(dependencies, invitee.id, now);
+  assert(issuedCode);
 
   const ids = {batchId, itemId, closedItemId, photoKey, proofId, recipientId, collectorId, requestId};
-  return {...ids, recipientEmail, inviteeId: invitee.id, inviteeEmail: invitee.email, inviteeSignInCode: code};
+  return {
+    ...ids,
+    recipientEmail,
+    inviteeId: invitee.id,
+    inviteeEmail: invitee.email,
+    inviteeSignInCode: issuedCode.code,
+  };
 }
 
 /** Creates two organisations, and signs in every caller of the first. */

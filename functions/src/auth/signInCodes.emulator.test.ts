@@ -1,4 +1,5 @@
 import {createUniqueEmail, getSignInCode, isPasswordAccepted} from '@postnook/dev/testing/accounts';
+import {runRetryJob} from '@postnook/dev/testing/emails';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
@@ -115,6 +116,47 @@ test('refuses a code that a newer one replaced', async () => {
   await receiveCode(staff.email);
 
   await expect(verifyCode(staff.email, firstCode)).rejects.toMatchObject(WRONG_CODE_ERROR);
+});
+
+test("an earlier request's retried e-mail leaves a later, delivered code valid", async () => {
+  const signIn = await setUpSignIn();
+  const {staff, inbox, requestCode, receiveCode, verifyCode} = signIn;
+  inbox.setReplyPolicy(() => 451);
+  await requestCode(staff.email);
+  inbox.setReplyPolicy(() => 250);
+  const code = await receiveCode(staff.email);
+
+  await runRetryJob(signIn, 5 * MINUTE_MS);
+
+  expect(inbox.emails).toHaveLength(1);
+  await expect(verifyCode(staff.email, code)).resolves.toHaveProperty('customToken');
+});
+
+test('two delivered attempts of one e-mail leave only the later code valid', async () => {
+  const signIn = await setUpSignIn();
+  const {staff, inbox, receiveCode, verifyCode} = signIn;
+  inbox.setReplyPolicy(() => 'lost');
+  const firstCode = await receiveCode(staff.email);
+  inbox.setReplyPolicy(() => 250);
+
+  await runRetryJob(signIn, 5 * MINUTE_MS);
+
+  await expect(verifyCode(staff.email, firstCode)).rejects.toMatchObject(WRONG_CODE_ERROR);
+  await expect(verifyCode(staff.email, getSignInCode(inbox.emails, staff.email))).resolves.toHaveProperty(
+    'customToken',
+  );
+});
+
+test('does not retry an e-mail whose code has been used', async () => {
+  const signIn = await setUpSignIn();
+  const {staff, inbox, receiveCode, verifyCode} = signIn;
+  inbox.setReplyPolicy(() => 'lost');
+  await verifyCode(staff.email, await receiveCode(staff.email));
+  inbox.setReplyPolicy(() => 250);
+
+  await runRetryJob(signIn, 5 * MINUTE_MS);
+
+  expect(inbox.emails).toHaveLength(1);
 });
 
 test("refuses one account's code for another account", async () => {

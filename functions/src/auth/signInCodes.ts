@@ -8,6 +8,7 @@ const signInCodeSchema = z.object({
   codeHash: z.string(),
   wrongAttemptCount: z.number(),
   expiresAt: z.number(),
+  requestedAt: z.number().default(0),
   /** Set once the code is used, to the `signInId` of that request. */
   redeemedBy: z.string().optional(),
   deleteAt: deleteAtSchema,
@@ -30,17 +31,27 @@ function revokeSignInCode(dependencies: Dependencies, uid: string, code: string)
   });
 }
 
-/** Creates a code for the account `uid`, which replaces its earlier one. */
-export async function issueSignInCode(dependencies: Dependencies, uid: string): Promise<IssuedCode> {
-  const code = generateSixDigitCode();
-  const expiresAt = dependencies.getTime() + SIGN_IN_CODE_LIFETIME_MS;
-  await getCodeReference(dependencies, uid).set({
-    codeHash: hashCode(dependencies, uid, code),
-    wrongAttemptCount: 0,
-    expiresAt,
-    deleteAt: new Date(expiresAt),
+/**
+ * Creates a code for the request made at `requestedAt`, which replaces the account's earlier one. Returns `null` when
+ * a later request already has a code, or when this request's code has been used.
+ */
+export function issueSignInCode(
+  dependencies: Dependencies,
+  uid: string,
+  requestedAt: number,
+): Promise<IssuedCode | null> {
+  const reference = getCodeReference(dependencies, uid);
+  return dependencies.database.firestore.runTransaction(async transaction => {
+    const stored = (await transaction.get(reference)).data();
+    if (stored && stored.requestedAt > requestedAt) return null;
+    if (stored?.requestedAt === requestedAt && stored.redeemedBy) return null;
+
+    const code = generateSixDigitCode();
+    const expiresAt = dependencies.getTime() + SIGN_IN_CODE_LIFETIME_MS;
+    const codeHash = hashCode(dependencies, uid, code);
+    transaction.set(reference, {codeHash, wrongAttemptCount: 0, requestedAt, expiresAt, deleteAt: new Date(expiresAt)});
+    return {code, expiresAt, revokeCode: () => revokeSignInCode(dependencies, uid, code)};
   });
-  return {code, expiresAt, revokeCode: () => revokeSignInCode(dependencies, uid, code)};
 }
 
 /**

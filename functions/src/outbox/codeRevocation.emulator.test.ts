@@ -91,10 +91,10 @@ test('the sign-in code of an attempt whose reply was lost stays valid', async ()
 
 test('revoking a sign-in code leaves the newer one that replaced it', async () => {
   const {dependencies, staff} = await createTestMailroom();
-  const {revokeCode} = await issueSignInCode(dependencies, staff.id);
-  const {code} = await issueSignInCode(dependencies, staff.id);
+  const {revokeCode} = await issueSignInCode(dependencies, staff.id, 0);
+  const {code} = await issueSignInCode(dependencies, staff.id, 0);
 
   await revokeCode();
 
-  expect(await redeemSignInCode(dependencies, staff.id, code)).toBe(true);
+  expect(await redeemSignInCode(dependencies, staff.id, code, 'sign-in')).toBe(true);
 });
