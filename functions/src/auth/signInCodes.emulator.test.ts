@@ -14,9 +14,9 @@ const WRONG_CODE_ERROR = {code: 'wrong_sign_in_code'};
 
 async function setUpSignIn() {
   const mailroom = await createTestMailroom();
-  const {dependencies, inbox} = mailroom;
+  const {dependencies, inbox, waitForDeliveries} = mailroom;
   const requestCode = (email, emailId = randomUUID()) =>
-    requestSignInCode.run(dependencies, undefined, {emailId, email});
+    requestSignInCode.run(dependencies, undefined, {emailId, email}).finally(waitForDeliveries);
   const verifyCode = (email, code, signInId = randomUUID()) =>
     verifySignInCode.run(dependencies, undefined, {email, code, signInId});
   async function receiveCode(email) {

@@ -26,6 +26,6 @@ export function formatItemTitle({carrier, retailer, senderName}: Item): string {
 }
 
 export function formatItemDetail({trackingNumber, receivedAt}: Item, timeZone: string): string {
-  const tracking = trackingNumber && `Tracking …${trackingNumber.slice(-TRACKING_SUFFIX_LENGTH)}`;
+  const tracking = trackingNumber && `Tracking …${[...trackingNumber].slice(-TRACKING_SUFFIX_LENGTH).join('')}`;
   return [tracking, `Arrived ${formatInTimeZone(receivedAt, timeZone, 'd MMM')}`].filter(Boolean).join(' · ');
 }

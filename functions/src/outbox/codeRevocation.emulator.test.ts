@@ -86,7 +86,9 @@ test('the sign-in code of an attempt whose reply was lost stays valid', async ()
 
   await sendSignInCode(mailroom);
 
-  expect(await redeemSignInCode(dependencies, staff.id, getSignInCode(inbox.emails, staff.email))).toBe(true);
+  expect(await redeemSignInCode(dependencies, staff.id, getSignInCode(inbox.emails, staff.email), 'sign-in')).toBe(
+    true,
+  );
 });
 
 test('revoking a sign-in code leaves the newer one that replaced it', async () => {

@@ -20,10 +20,14 @@ const UNVERIFIED_LIMIT: RateLimit = {name: 'supportRequestsUnverified', maxCount
 
 const REFERENCE_LENGTH = 8;
 
-async function consumeRateLimits(dependencies: Dependencies, staffCaller: StaffCaller | undefined, email: string) {
-  if (staffCaller) return consumeRateLimit(dependencies, STAFF_LIMIT, staffCaller.id);
-  await consumeRateLimit(dependencies, ADDRESS_LIMIT, email);
-  await consumeRateLimit(dependencies, UNVERIFIED_LIMIT, 'all');
+async function consumeRateLimits(
+  dependencies: Dependencies,
+  staffCaller: StaffCaller | undefined,
+  {id, email}: SupportRequest,
+) {
+  if (staffCaller) return consumeRateLimit(dependencies, STAFF_LIMIT, staffCaller.id, id);
+  await consumeRateLimit(dependencies, ADDRESS_LIMIT, email, id);
+  await consumeRateLimit(dependencies, UNVERIFIED_LIMIT, 'all', id);
 }
 
 export const createSupportRequest = defineHandler(
@@ -39,7 +43,7 @@ export const createSupportRequest = defineHandler(
       reference: `PN-${computeHmac(config, 'supportReference', id).slice(0, REFERENCE_LENGTH).toUpperCase()}`,
       createdAt: getTime(),
     };
-    await consumeRateLimits(dependencies, staffCaller, supportRequest.email);
+    await consumeRateLimits(dependencies, staffCaller, supportRequest);
 
     const documentReference = getCollection(database.firestore, 'supportRequests', supportRequestSchema).doc(id);
     const emailId = `support-${id}`;

@@ -8,8 +8,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
-import {useServices} from '@app/hooks/contexts';
+import {useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {showToast} from '@app/utils/toast';
 import {showInvitationToast} from '../showInvitationToast';
 import {WithdrawInvitationButton} from './WithdrawInvitationButton';
@@ -17,12 +18,15 @@ import {WithdrawInvitationButton} from './WithdrawInvitationButton';
 /** Resend, withdraw, deactivate or reactivate, as the member's status allows. */
 export function AccessActions({staffUser}: {staffUser: StaffUser}) {
   const {t} = useTranslation();
-  const {createId} = useServices();
+  const {backend} = useRuntime();
   const {id: staffId, displayName: name} = staffUser;
   const status = getStaffStatus(staffUser);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const resendMutation = useCallableMutation(resendInvitationCallable, {onSuccess: showInvitationToast});
+  const resendMutation = useIdempotentMutation({
+    mutationFn: (id: string, emailId) => backend.call(resendInvitationCallable, {staffId: id, emailId}),
+    onSuccess: showInvitationToast,
+  });
   const updateMutation = useCallableMutation(updateStaffCallable, {
     onSuccess: (_response, {active}) =>
       showToast('success', t(active ? 'staff.member.reactivated' : 'staff.member.deactivated', {name})),
@@ -37,7 +41,7 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
           icon={Send}
           requiresConnection
           isLoading={resendMutation.isPending}
-          onPress={() => resendMutation.mutate({staffId, emailId: createId()})}
+          onPress={() => resendMutation.mutate(staffId)}
         />
       )}
       {status === 'deactivated' && (
