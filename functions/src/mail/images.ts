@@ -5,9 +5,13 @@ import {toBuffer as renderQrCode} from 'qrcode';
 import sharp from 'sharp';
 import type {DraftContext} from './draft';
 
-const QR_CODE_EDGE_PIXELS = 360;
+const QR_CODE_EDGE_PIXELS = 660;
+/** The standard's quiet zone. In dark mode nothing else around the code is white. */
+const QR_MARGIN_MODULES = 4;
 const LOGO_MAX_WIDTH = 96;
 const LOGO_MAX_HEIGHT = 28;
+const LOGO_PADDING = 4;
+const LOGO_PIXEL_RATIO = 3;
 
 /** An attachment that the HTML refers to by `cid`. Mail clients block `data:` URLs and often remote images. */
 export interface InlineImage {
@@ -34,7 +38,7 @@ export function getImageSource({cid}: InlineImage): string {
 
 export async function createQrCodeImage(payload: QrPayload): Promise<InlineImage> {
   // Rendered at one pixel a module and enlarged natively, because qrcode's own PNG encoder is slow JavaScript.
-  const png = await sharp(await renderQrCode(formatQrPayload(payload), {scale: 1, margin: 3}))
+  const png = await sharp(await renderQrCode(formatQrPayload(payload), {scale: 1, margin: QR_MARGIN_MODULES}))
     .resize({width: QR_CODE_EDGE_PIXELS, kernel: 'nearest'})
     .toColourspace('b-w')
     .removeAlpha()
@@ -42,14 +46,21 @@ export async function createQrCodeImage(payload: QrPayload): Promise<InlineImage
   return createInlineImage('pickup-code', png, 'image/png');
 }
 
+/**
+ * Puts the logo on white, because it often has the colour of the band behind it. The white is part of the image: in dark
+ * mode, Gmail and Outlook darken CSS backgrounds and leave images as they are.
+ */
 export async function createLogo(logoUrl: string): Promise<Logo> {
-  const png = Buffer.from(logoUrl.slice(logoUrl.indexOf(',') + 1), 'base64');
-  const {width, height} = await sharp(png).metadata();
-  const scale = Math.min(LOGO_MAX_WIDTH / width, LOGO_MAX_HEIGHT / height);
+  const padding = LOGO_PADDING * LOGO_PIXEL_RATIO;
+  const {data, info} = await sharp(Buffer.from(logoUrl.slice(logoUrl.indexOf(',') + 1), 'base64'))
+    .resize(LOGO_MAX_WIDTH * LOGO_PIXEL_RATIO, LOGO_MAX_HEIGHT * LOGO_PIXEL_RATIO, {fit: 'inside'})
+    .flatten({background: 'white'})
+    .extend({top: padding, right: padding, bottom: padding, left: padding, background: 'white'})
+    .toBuffer({resolveWithObject: true});
   return {
-    image: createInlineImage('logo', png, 'image/png'),
-    width: Math.round(width * scale),
-    height: Math.round(height * scale),
+    image: createInlineImage('logo', data, 'image/png'),
+    width: Math.round(info.width / LOGO_PIXEL_RATIO),
+    height: Math.round(info.height / LOGO_PIXEL_RATIO),
   };
 }
 

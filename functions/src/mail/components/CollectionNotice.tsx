@@ -1,14 +1,14 @@
 import {REQUEST_TYPE_LABELS, type RequestType} from '@postnook/domain/requests/actionRequest';
 import {Fragment} from 'react';
-import {Column, Row, Section, Text} from 'react-email';
+import {Column, Img, Row, Section, Text} from 'react-email';
 import {formatCode} from '../format';
-import type {InlineImage} from '../images';
+import {getImageSource, type InlineImage} from '../images';
 import {Caption, Divider, MultilineText, OutlineButton, Panel, Paragraph, PrimaryButton, TextLink} from './elements';
-import {ImageColumn} from './ImageColumn';
 import {ItemSummary, type ItemSummaryData} from './ItemSummary';
 import {TEXT_STYLES} from './theme';
 
-const QR_CODE_SIZE = 116;
+/** Large enough to scan from 20 cm, and small enough for a 320 px screen. */
+const QR_CODE_SIZE = 220;
 const BUTTON_WIDTHS: Record<RequestType, string> = {hold: '17%', forward: '24%', snap_send: '36%', discard: '23%'};
 
 export interface ListedItem {
@@ -30,9 +30,9 @@ interface CollectionNoticeProps {
 
 function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
   return (
-    <Row style={{marginTop: 12}}>
+    <Row>
       {actions.map(({type, url}, index) => (
-        <Column key={type} style={{width: BUTTON_WIDTHS[type], paddingLeft: index === 0 ? 0 : 6}}>
+        <Column key={type} style={{width: BUTTON_WIDTHS[type], paddingTop: 12, paddingLeft: index === 0 ? 0 : 6}}>
           <OutlineButton href={url}>{REQUEST_TYPE_LABELS[type]}</OutlineButton>
         </Column>
       ))}
@@ -50,9 +50,15 @@ export function CollectionNotice(props: CollectionNoticeProps) {
       </Paragraph>
       <Panel>
         <Row>
-          <ImageColumn image={qrCode} alt="QR code for pickup" size={QR_CODE_SIZE} borderRadius={8} />
-          <Column>
+          <Column align="center">
             <Caption>Show this at the desk</Caption>
+            <Img
+              src={getImageSource(qrCode)}
+              alt="QR code for pickup"
+              width={QR_CODE_SIZE}
+              height={QR_CODE_SIZE}
+              style={{margin: '8px auto', borderRadius: 8}}
+            />
             <Text style={TEXT_STYLES.code}>{formatCode(code)}</Text>
             <Caption>{`Valid until ${validUntil}`}</Caption>
             <Caption>
@@ -69,7 +75,7 @@ export function CollectionNotice(props: CollectionNoticeProps) {
         </Fragment>
       ))}
       {itemCount > listedItems.length && (
-        <Section style={{marginBottom: 14}}>
+        <Section style={{paddingBottom: 14}}>
           <PrimaryButton href={urls.allItems}>{`See all ${itemCount} packages`}</PrimaryButton>
         </Section>
       )}

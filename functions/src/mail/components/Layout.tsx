@@ -3,8 +3,6 @@ import {Body, Column, Container, Head, Html, Img, Preview, Row, Section, Text} f
 import {getImageSource, type Logo} from '../images';
 import {BrandPaletteContext, COLORS, FONT_FAMILY, RESPONSIVE_CSS, TEXT_STYLES, getBrandPalette} from './theme';
 
-const LOGO_PADDING = 4;
-
 interface LayoutProps {
   name: string;
   brandColor: string;
@@ -13,16 +11,10 @@ interface LayoutProps {
   children: ReactNode;
 }
 
-/** The logo sits on white, because it often has the colour of the band behind it. */
 function LogoColumn({logo: {image, width, height}}: {logo: Logo}) {
   return (
-    <Column style={{width: width + 2 * LOGO_PADDING, paddingRight: 12}}>
-      <Img
-        src={getImageSource(image)}
-        width={width}
-        height={height}
-        style={{padding: LOGO_PADDING, borderRadius: 8, backgroundColor: COLORS.card}}
-      />
+    <Column style={{width, paddingRight: 12}}>
+      <Img src={getImageSource(image)} width={width} height={height} style={{borderRadius: 8}} />
     </Column>
   );
 }

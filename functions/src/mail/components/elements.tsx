@@ -1,5 +1,5 @@
-import {Fragment, type ReactNode} from 'react';
-import {Button, Heading, Hr, Link, Section, Text} from 'react-email';
+import {Fragment, type CSSProperties, type ReactNode} from 'react';
+import {Column, Heading, Hr, Link, Row, Section, Text} from 'react-email';
 import {COLORS, COMPACT_CLASS_NAME, TEXT_STYLES, useBrandPalette} from './theme';
 
 interface ParentProps {
@@ -52,8 +52,9 @@ export function Footnote({children}: ParentProps) {
 
 export function Panel({children}: ParentProps) {
   return (
-    <Section style={{margin: '0 0 16px', padding: 12, borderRadius: 16, backgroundColor: COLORS.page}}>
-      {children}
+    // Outlook for Windows paints a background over its element's margin.
+    <Section style={{paddingBottom: 16}}>
+      <Section style={{padding: 12, borderRadius: 16, backgroundColor: COLORS.page}}>{children}</Section>
     </Section>
   );
 }
@@ -86,28 +87,47 @@ export function TextLink({href, children}: LinkProps) {
   );
 }
 
-const BUTTON_STYLE = {display: 'block', borderRadius: 12, fontWeight: 700, textAlign: 'center'} as const;
+interface CellButtonProps extends LinkProps {
+  padding: string;
+  backgroundColor?: string;
+  textStyle: CSSProperties;
+  className?: string;
+}
 
-export function PrimaryButton({href, children}: LinkProps) {
-  const {fill, textOnFill, link} = useBrandPalette();
-  const colors = {backgroundColor: fill, color: textOnFill, border: `1px solid ${link}`};
+/** The cell draws the button, because Outlook for Windows applies `display` and `padding` to no link. */
+function CellButton({href, padding, backgroundColor, textStyle, className, children}: CellButtonProps) {
+  const {link} = useBrandPalette();
+  const cellStyle = {backgroundColor, border: `1px solid ${link}`, borderRadius: 12, msoPaddingAlt: padding};
   return (
-    <Button href={href} style={{...BUTTON_STYLE, ...colors, padding: '14px 16px', fontSize: 16}}>
-      {children}
-    </Button>
+    <Row>
+      <Column align="center" style={cellStyle}>
+        <Link
+          href={href}
+          className={className}
+          style={{display: 'block', padding, fontWeight: 700, textDecoration: 'none', ...textStyle}}
+        >
+          {children}
+        </Link>
+      </Column>
+    </Row>
   );
 }
 
-export function OutlineButton({href, children}: LinkProps) {
-  const {link} = useBrandPalette();
-  const colors = {color: link, border: `1px solid ${link}`};
+export function PrimaryButton(props: LinkProps) {
+  const {fill, textOnFill} = useBrandPalette();
   return (
-    <Button
-      href={href}
+    <CellButton {...props} padding="14px 16px" backgroundColor={fill} textStyle={{color: textOnFill, fontSize: 16}} />
+  );
+}
+
+export function OutlineButton(props: LinkProps) {
+  const {link} = useBrandPalette();
+  return (
+    <CellButton
+      {...props}
+      padding="14px 2px"
       className={COMPACT_CLASS_NAME}
-      style={{...BUTTON_STYLE, ...colors, padding: '14px 2px', fontSize: 13, whiteSpace: 'nowrap'}}
-    >
-      {children}
-    </Button>
+      textStyle={{color: link, fontSize: 13, whiteSpace: 'nowrap'}}
+    />
   );
 }

@@ -1,0 +1,129 @@
+import {randomUUID} from 'node:crypto';
+import {buildActionRequest, type ActionRequest} from '@postnook/domain/requests/actionRequest';
+import {DAY_MS} from '@postnook/domain/shared/time';
+import type {EmailContent} from '@postnook/functions/outbox/outboxEntry';
+import sharp from 'sharp';
+import {createBackendControls} from './backendControls';
+import {sendEmail} from './emails';
+import type {ReceivedEmail} from './smtpInbox';
+import type {TestServer} from './testServer';
+
+/** A dark logo with transparency, which is the kind that dark mode can hide. */
+const LOGO_SVG =
+  '<svg width="96" height="96"><circle cx="48" cy="48" r="36" fill="none" stroke="#14634F" stroke-width="16"/></svg>';
+
+/** Sends every kind of e-mail from a new organisation, and returns them by a name that starts with the kind's. */
+export async function sendSampleEmails(server: TestServer): Promise<Map<string, ReceivedEmail>> {
+  const orgId = randomUUID();
+  const mailroom = createBackendControls(server, orgId);
+  const {callAs} = mailroom;
+  const logo = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
+  const {staff, admin} = await mailroom.addMailroom({
+    brandColor: '#14634F',
+    logoUrl: `data:image/png;base64,${logo.toString('base64')}`,
+  });
+  const emailsByName = new Map<string, ReceivedEmail>();
+
+  function keepNewestEmail(name: string) {
+    const email = server.inbox.emails.pop();
+    if (!email) throw new Error(`No e-mail arrived for ${name}`);
+    emailsByName.set(name, email);
+  }
+
+  async function sendContent(name: string, content: EmailContent) {
+    await sendEmail({...server, orgId}, content);
+    keepNewestEmail(name);
+  }
+
+  const {id: recipientId} = await mailroom.addRecipient({name: 'Ana Ruiz', unit: '4B'});
+  const {id: pickupPersonId} = await mailroom.addRecipient({name: 'Leo Park', email: 'leo.park@example.com'});
+  const {id: itemId} = await mailroom.addItem({
+    status: 'awaiting_notification',
+    recipientId,
+    carrier: 'UPS',
+    retailer: 'Amazon',
+    trackingNumber: '1Z999AA10123450707',
+    photoKey: await mailroom.addPhoto(),
+  });
+  const {id: perishableItemId} = await mailroom.addItem({
+    status: 'awaiting_notification',
+    recipientId,
+    carrier: 'FedEx',
+    trackingNumber: '277137250437',
+    perishable: true,
+    photoKey: await mailroom.addPhoto('006.jpg'),
+  });
+  const itemIds = [itemId, perishableItemId];
+
+  async function sendResolution(name: string, fields: Pick<ActionRequest, 'type'>, resolution: object) {
+    const id = randomUUID();
+    const request = buildActionRequest({id, orgId, recipientId, itemId, createdAt: Date.now(), ...fields});
+    await mailroom.setDocument(`actionRequests/${id}`, request);
+    await mailroom.setDocument(`items/${itemId}`, {openRequestId: id});
+    await callAs(staff.id, 'resolveRequest', {requestId: id, resolution});
+    keepNewestEmail(name);
+  }
+
+  await callAs(staff.id, 'notifyAll', {scope: 'ready'});
+  keepNewestEmail('arrival');
+  await sendContent('reminder', {kind: 'reminder', recipientId, itemIds: [itemId]});
+  await sendContent('new-code', {kind: 'new_code', recipientId});
+
+  const holdRequest = {type: 'hold', holdUntil: Date.now() + 9 * DAY_MS} as const;
+  await sendResolution('request-resolved-declined', holdRequest, {
+    action: 'decline',
+    reason: 'We have no room to hold it.',
+  });
+  const resultPhotoKey = await mailroom.addPhoto('010.jpg');
+  await sendResolution('request-resolved-photo', {type: 'snap_send'}, {action: 'complete', resultPhotoKey});
+  await sendResolution('request-resolved-held', holdRequest, {action: 'accept'});
+
+  await mailroom.setDocument(`recipients/${recipientId}`, {designatedPickupId: pickupPersonId});
+  const proofId = randomUUID();
+  const proof = {method: 'attestation'};
+  await callAs(staff.id, 'recordPickup', {
+    proofId,
+    recipientId,
+    collectorId: pickupPersonId,
+    itemIds,
+    proof,
+  });
+  await sendContent('pickup-receipt', {kind: 'pickup_receipt', recipientId, proofId});
+
+  const sentItem = await mailroom.addItem({
+    direction: 'outbound',
+    status: 'sent',
+    recipientId,
+    carrier: 'UPS',
+    trackingNumber: '1Z999AA10123456784',
+    recipientNameRaw: 'Northfield Outfitters Returns',
+    destinationAddress: '376 Commerce Blvd, Shepherdsville, KY 40165',
+    photoKey: await mailroom.addPhoto('014.jpg'),
+    closedAt: Date.now(),
+  });
+  await sendContent('outbound-sent', {kind: 'outbound_sent', itemId: sentItem.id});
+
+  const designation = {recipientId, pickupPersonId};
+  await sendContent('pickup-person-confirmation', {kind: 'pickup_person_confirmation', ...designation});
+  await sendContent('pickup-person-changed', {
+    kind: 'pickup_person_changed',
+    ...designation,
+    addresseeId: pickupPersonId,
+    isRemoved: false,
+  });
+
+  const email = `sam@harlow-${orgId.slice(0, 6)}.example`;
+  await callAs(admin.id, 'inviteStaff', {emailId: randomUUID(), displayName: 'Sam Okafor', email, role: 'staff'});
+  keepNewestEmail('invitation');
+  await callAs(staff.id, 'requestSignInCode', {emailId: randomUUID(), email: staff.email});
+  keepNewestEmail('sign-in-code');
+  await sendContent('branding-test', {kind: 'branding_test', staffId: admin.id});
+  await callAs(staff.id, 'createSupportRequest', {
+    supportRequestId: randomUUID(),
+    email: staff.email,
+    subject: 'No code arrives',
+    message: 'A new colleague asked for a code twice, and nothing came.',
+  });
+  keepNewestEmail('support-request');
+  return emailsByName;
+}
