@@ -50,15 +50,17 @@ test('ten photographed labels are read, matched and e-mailed through the Functio
   await press(page, 'Notify all · 9 people');
   await waitForText(page, '9 people notified');
 
-  expect(await fetchInboxAddresses()).toEqual([
-    'conor.okeefe@example.org',
-    'dandre.tillmanbednar@example.com',
-    'darrel.carrion@example.com',
-    'gene.gusikowski@example.org',
-    'kwame.okafor@example.org',
-    'leila.friesen@example.org',
-    'susan.klocko@example.com',
-    'vanessa.romaguera@example.org',
-    'woodrow.dibbert@example.com',
-  ]);
+  await expect
+    .poll(fetchInboxAddresses, {timeout: 60_000})
+    .toEqual([
+      'conor.okeefe@example.org',
+      'dandre.tillmanbednar@example.com',
+      'darrel.carrion@example.com',
+      'gene.gusikowski@example.org',
+      'kwame.okafor@example.org',
+      'leila.friesen@example.org',
+      'susan.klocko@example.com',
+      'vanessa.romaguera@example.org',
+      'woodrow.dibbert@example.com',
+    ]);
 });

@@ -38,7 +38,7 @@ async function createOrganisationAsSupport(backend, adminEmail) {
 test('a new customer goes from createOrganisation to the first notification', async () => {
   const backend = await startTestBackend();
   onTestFinished(backend.stop);
-  const {inbox} = backend.getServer();
+  const {inbox, waitForDeliveries} = backend.getServer();
   const adminEmail = createUniqueEmail();
 
   await createOrganisationAsSupport(backend, adminEmail);
@@ -70,6 +70,7 @@ test('a new customer goes from createOrganisation to the first notification', as
   await press(page, 'Notify all · 1 person');
   await waitForText(page, '1 person notified');
 
+  await waitForDeliveries();
   expect(inbox.getEmailsTo('conor@example.org').map(email => email.text)).toEqual([
     expect.stringContaining('Hi Conor, you have 1 package ready to collect at Alder Court.'),
   ]);

@@ -16,6 +16,7 @@ test("the QR image in the arrival e-mail collects the recipient's package", asyn
   const page = await openApp(mailroom.staff);
   await press(page, 'Notify all');
   await waitForText(page, '1 person notified');
+  await backend.getServer().waitForDeliveries();
   const [email] = backend.getServer().inbox.getEmailsTo(recipient.email);
 
   await press(page, 'Pickup');
