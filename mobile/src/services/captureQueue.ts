@@ -1,6 +1,7 @@
 import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable} from '@postnook/domain/items/callables';
 import type {MediaStore} from '@postnook/domain/media/mediaStore';
+import {getBackoffDelayMs} from '@postnook/domain/shared/backoff';
 import {AppError, hasErrorCode, type ErrorCode} from '@postnook/domain/shared/errors';
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import {convertToAppError} from '@app/firebase/errors';
@@ -108,7 +109,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
         retryTimers.delete(id);
         startUploads();
       },
-      Math.min(retryDelayMs * 2 ** failureCount, MAX_RETRY_DELAY_MS),
+      getBackoffDelayMs({initialDelayMs: retryDelayMs, maxDelayMs: MAX_RETRY_DELAY_MS}, failureCount),
     );
     retryTimers.set(id, timer);
   }
