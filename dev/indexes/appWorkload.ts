@@ -4,7 +4,7 @@ import {itemStatusSchema} from '@postnook/domain/items/status';
 import {watchAlerts} from '@app/repositories/alerts';
 import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
 import {watchEmailGroup, watchFailedEmails} from '@app/repositories/emails';
-import {watchNewestEvent} from '@app/repositories/item';
+import {watchItemCopies, watchNewestEvent} from '@app/repositories/item';
 import {watchItemEvents} from '@app/repositories/itemHistory';
 import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
 import {watchConnectionProbe} from '@app/repositories/membership';
@@ -40,6 +40,7 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchEmailGroup(scope, 'group', 1),
     watchFailedEmails(scope, 1),
     watchNewestEvent(scope),
+    watchItemCopies(scope, 'item'),
     watchItemEvents(scope, 'item'),
     watchNewestDrafts(scope, 1),
     watchCollectableItems(scope, 'recipient'),

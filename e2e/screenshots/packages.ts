@@ -144,6 +144,13 @@ async function captureDetail({capture}: ScenarioTools, page: Page): Promise<void
   await press(page, 'Cancel');
   await press(page, 'Back');
 
+  await press(page, /^María/);
+  await press(page, 'More');
+  await press(page, 'Change hold date');
+  await capture(page, 'item-hold-change');
+  await press(page, 'Close');
+  await press(page, 'Back');
+
   for (const [rowName, text, name] of [
     [/^Conor/, 'Arrival e-mail not delivered', 'item-email-failed'],
     [/^María/, 'Open request: Forward', 'item-request'],

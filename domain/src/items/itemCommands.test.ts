@@ -8,7 +8,10 @@ test.each([
     'awaiting_pickup',
     ['pick_up', 'resend', 'hold', 'move', 'change_recipient', 'forward', 'return_to_sender', 'discard'],
   ],
-  ['held', ['pick_up', 'release', 'resend', 'move', 'change_recipient', 'forward', 'return_to_sender', 'discard']],
+  [
+    'held',
+    ['pick_up', 'release', 'resend', 'hold', 'move', 'change_recipient', 'forward', 'return_to_sender', 'discard'],
+  ],
   ['draft', ['mark_sent', 'move', 'remove']],
   ['picked_up', ['log_again']],
   ['voided', ['log_again']],

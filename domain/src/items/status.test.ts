@@ -42,6 +42,7 @@ test.each([
     'held',
     {
       change_recipient: 'awaiting_notification',
+      hold: 'held',
       release: 'awaiting_pickup',
       pick_up: 'picked_up',
       forward: 'forwarded',

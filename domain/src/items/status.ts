@@ -18,7 +18,7 @@ const TRANSITIONS = {
   change_recipient: {from: ['awaiting_notification', 'awaiting_pickup', 'held'], to: 'awaiting_notification'},
   notify: {from: ['awaiting_notification'], to: 'awaiting_pickup'},
   tell_in_person: {from: ['awaiting_notification'], to: 'awaiting_pickup'},
-  hold: {from: ['awaiting_pickup'], to: 'held'},
+  hold: {from: ['awaiting_pickup', 'held'], to: 'held'},
   release: {from: ['held'], to: 'awaiting_pickup'},
   pick_up: {from: ['awaiting_pickup', 'held'], to: 'picked_up'},
   forward: {from: ['unmatched', 'awaiting_pickup', 'held'], to: 'forwarded'},

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_SELECTED_ITEM_COUNT} from '../items/callables';
 import {defineCallable} from '../shared/callable';
 import {createIdListSchema, idSchema} from '../shared/fields';
 
@@ -14,7 +15,7 @@ export const notifyAllCallable = defineCallable({
     z.object({scope: z.literal('batch'), batchId: idSchema}),
     /** Every item that awaits notification and is not in review. */
     z.object({scope: z.literal('ready')}),
-    z.object({scope: z.literal('items'), itemIds: createIdListSchema(MAX_NOTIFY_ITEM_COUNT)}),
+    z.object({scope: z.literal('items'), itemIds: createIdListSchema(MAX_SELECTED_ITEM_COUNT)}),
   ]),
   response: z.object({
     /** In the `groupIds` of each e-mail that the counts include. */

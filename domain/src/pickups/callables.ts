@@ -3,6 +3,7 @@ import {defineCallable} from '../shared/callable';
 import {createIdListSchema, idSchema} from '../shared/fields';
 import {codeLockStateSchema} from './codeLock';
 import {pickupCodeSchema} from './pickupCode';
+import {pickupProofSchema} from './pickupProof';
 
 export const MAX_PICKUP_ITEM_COUNT = 200;
 
@@ -57,7 +58,7 @@ export const recordPickupCallable = defineCallable({
     itemIds: createIdListSchema(MAX_PICKUP_ITEM_COUNT),
     proof: proofInputSchema,
   }),
-  /** The count of items that the proof closed. */
-  response: z.object({itemCount: z.number()}),
+  /** The stored proof. For a repeated `proofId` it is the first call's, whatever this call asked for. */
+  response: pickupProofSchema,
   timeoutMs: 60_000,
 });

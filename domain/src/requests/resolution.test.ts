@@ -23,7 +23,7 @@ function buildState(type, status, requestFields = {}, itemFields = {}) {
 
 function resolveState(state, resolution) {
   const request = applyResolution(state.request, resolution, ACTOR, NOW);
-  const changes = getResolutionChanges(request, state.item, ACTOR);
+  const changes = getResolutionChanges(request, ACTOR);
   return {request, item: changes.reduce((item, change) => applyItemChange(item, change, NOW), state.item)};
 }
 

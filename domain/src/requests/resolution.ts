@@ -1,5 +1,4 @@
 import type {StaffChange} from '../items/callables';
-import type {Item} from '../items/item';
 import type {ItemChange} from '../items/itemChange';
 import type {Actor} from '../items/itemEvent';
 import {AppError} from '../shared/errors';
@@ -68,15 +67,12 @@ export function buildCompletionChange({type}: ActionRequest, actor: Actor): Item
   return {kind: 'request_completed', actor, fields: {openRequestId: null}, parameters: {requestType: type}};
 }
 
-function getCompletionChanges(request: ActionRequest, item: Item, actor: Actor): ItemChange[] {
+function getCompletionChanges(request: ActionRequest, actor: Actor): ItemChange[] {
   const {type, holdUntil, forwardAddress} = request;
   const completion = buildCompletionChange(request, actor);
   switch (type) {
     case 'hold':
-      // An item that is already held keeps its status and takes the new end date.
-      return item.status === 'held'
-        ? [{...completion, fields: {openRequestId: null, holdUntil}}]
-        : [completion, {kind: 'hold', actor, fields: {holdUntil}}];
+      return [completion, {kind: 'hold', actor, fields: {holdUntil}}];
     case 'forward':
       return [completion, {kind: 'forward', actor, fields: {forwardAddress}, parameters: {forwardAddress}}];
     case 'discard':
@@ -87,8 +83,8 @@ function getCompletionChanges(request: ActionRequest, item: Item, actor: Actor):
 }
 
 /** Returns the changes to `item` that follow from `request`, which is a result of `applyResolution`. */
-export function getResolutionChanges(request: ActionRequest, item: Item, actor: Actor): ItemChange[] {
-  if (request.status === 'completed') return getCompletionChanges(request, item, actor);
+export function getResolutionChanges(request: ActionRequest, actor: Actor): ItemChange[] {
+  if (request.status === 'completed') return getCompletionChanges(request, actor);
   if (request.status === 'declined') {
     return [{kind: 'request_declined', actor, fields: {openRequestId: null}, parameters: {reason: request.reason}}];
   }

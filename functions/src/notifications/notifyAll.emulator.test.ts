@@ -139,6 +139,17 @@ test('one call announces more than 200 items, with one e-mail for each recipient
   ]);
 });
 
+test('a selection of more than 200 items gives each recipient one e-mail', async () => {
+  const mailroom = await createTestMailroom();
+  await addRecipientWithItems(mailroom, 101);
+  await addRecipientWithItems(mailroom, 101);
+  const itemIds = (await mailroom.listDocuments('items')).map(item => item.id);
+
+  await mailroom.call(notifyAll, {scope: 'items', itemIds});
+
+  expect([mailroom.inbox.emails.length, [...new Set(await getStatuses(mailroom))]]).toEqual([2, ['awaiting_pickup']]);
+});
+
 test.each([451, 550])('200 items whose e-mail keeps getting reply %i do not block a later item', async replyCode => {
   const mailroom = await createTestMailroom();
   const refusedRecipient = await addRecipientWithItems(mailroom, 200, {id: `a-${randomUUID()}`});

@@ -27,6 +27,16 @@ async function findReadyItems({database}: Dependencies, orgId: string) {
   return items;
 }
 
+/** Reads the items only when they need several transactions, which must keep each recipient's items together. */
+async function chunkSelectedItems(dependencies: Dependencies, orgId: string, itemIds: string[]): Promise<string[][]> {
+  if (itemIds.length <= MAX_NOTIFY_ITEM_COUNT) return [itemIds];
+  const items = await dependencies.database.firestore.runTransaction(
+    transaction => readItems(dependencies, transaction, orgId, itemIds),
+    {readOnly: true},
+  );
+  return chunkByRecipient(items, MAX_NOTIFY_ITEM_COUNT);
+}
+
 /** Returns the ids of the items to announce, as one list for each transaction. */
 async function selectItemIdChunks(
   dependencies: Dependencies,
@@ -39,7 +49,7 @@ async function selectItemIdChunks(
     case 'ready':
       return chunkByRecipient(await findReadyItems(dependencies, orgId), MAX_NOTIFY_ITEM_COUNT);
     case 'items':
-      return [request.itemIds];
+      return chunkSelectedItems(dependencies, orgId, request.itemIds);
   }
 }
 

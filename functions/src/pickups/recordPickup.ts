@@ -22,7 +22,7 @@ import {writePickup} from './pickupWriter';
 type PickupRequest = z.output<typeof recordPickupCallable.request>;
 
 /** A refused code is a result and not an exception, because the transaction must commit its count of wrong entries. */
-type PickupResult = {itemCount: number} | {refusedCode: CodeCheck};
+type PickupResult = PickupProof | {refusedCode: CodeCheck};
 
 function getAddresseeId(item: Item): string {
   if (item.direction === 'inbound' && item.recipientId) return item.recipientId;
@@ -37,7 +37,7 @@ async function applyPickup(
 ): Promise<PickupResult> {
   const {orgId} = caller;
   const storedProof = findOwnedDocument(await transaction.get(dependencies.database.pickupProofs.doc(proofId)), orgId);
-  if (storedProof) return {itemCount: storedProof.itemIds.length};
+  if (storedProof) return storedProof;
 
   // Items are checked before the code, so that the loser of a race learns who won and not that the code is spent.
   const items = await readItems(dependencies, transaction, orgId, itemIds);
@@ -73,7 +73,7 @@ async function applyPickup(
     at: dependencies.getTime(),
   };
   writePickup(dependencies, transaction, {proof, items, addressees});
-  return {itemCount: items.length};
+  return proof;
 }
 
 function createCodeError({result, lock}: CodeCheck): AppError {

@@ -21,7 +21,7 @@ export const resolveRequest = defineHandler(
 
       const request = applyResolution(storedRequest, resolution, caller, getTime());
       const item = await readItem(dependencies, transaction, orgId, request.itemId);
-      writeItemChanges(dependencies, transaction, item, ...getResolutionChanges(request, item, caller));
+      writeItemChanges(dependencies, transaction, item, ...getResolutionChanges(request, caller));
       writeRequest(dependencies, transaction, request);
     });
     return {};

@@ -126,6 +126,7 @@ export const packages = {
     message: 'Reminders pause while it is held. Tap its last day, or leave the date open.',
     until: 'Hold until {{date}}',
     noEnd: 'Hold with no end date',
+    change: 'Change hold date',
   },
   detail: {
     title: 'Package',
@@ -141,6 +142,7 @@ export const packages = {
   links: {
     duplicate: 'Another package was logged with this tracking number',
     previous: 'Logged again from a closed package',
+    copy: 'This was logged again as a new package',
     open: 'View that package',
   },
   proof: {

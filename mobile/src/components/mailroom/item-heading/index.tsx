@@ -24,7 +24,7 @@ export function ItemHeading({picture, title, unit, shelf, children}: PropsWithCh
   return (
     <View style={styles.row}>
       {picture}
-      <TextColumn>
+      <TextColumn name={title}>
         <NameText numberOfLines={4} suffix={unitText}>
           {title}
         </NameText>

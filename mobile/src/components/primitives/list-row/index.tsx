@@ -27,7 +27,7 @@ export function ListRow({title, titleColor, subtitle, leading, trailing, onPress
   const content = (
     <>
       {leading}
-      <TextColumn>
+      <TextColumn name={title}>
         <NameText color={titleColor}>{title}</NameText>
         {subtitle ? (
           <AppText variant="label" color="textSecondary">

@@ -26,8 +26,10 @@ export function CommandBar({item, commands}: {item: Item; commands: ItemCommands
   const rowCommands = otherCommands.slice(0, hasWideCommand ? 1 : 2);
   const sheetCommands = otherCommands.slice(rowCommands.length);
 
+  const getLabel = (command: ItemCommand) =>
+    t(command === 'hold' && item.status === 'held' ? 'packages.hold.change' : `packages.commands.${command}`);
   const getButtonProps = (command: ItemCommand) => ({
-    label: t(`packages.commands.${command}`),
+    label: getLabel(command),
     icon: COMMAND_ICONS[command],
     requiresConnection: true,
     isLoading: pendingCommand === command,
@@ -74,7 +76,7 @@ export function CommandBar({item, commands}: {item: Item; commands: ItemCommands
               <ListRow
                 key={command}
                 leading={<IconTile icon={COMMAND_ICONS[command]} tone={isDestructive ? 'danger' : 'neutral'} />}
-                title={t(`packages.commands.${command}`)}
+                title={getLabel(command)}
                 titleColor={isDestructive ? 'error' : 'text'}
                 trailing={null}
                 onPress={() => runCommand(command)}

@@ -54,8 +54,12 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
           autoCorrect={false}
         />
       </ConfirmSheet>
-      <Sheet {...getSheetProps('hold')} title={t('packages.hold.title')}>
+      <Sheet
+        {...getSheetProps('hold')}
+        title={t(item.status === 'held' ? 'packages.hold.change' : 'packages.hold.title')}
+      >
         <HoldForm
+          currentHoldUntil={item.holdUntil}
           isLoading={pendingCommand === 'hold'}
           onSubmit={holdUntil => applyChange({action: 'hold', holdUntil})}
         />

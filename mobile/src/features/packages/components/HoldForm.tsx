@@ -1,5 +1,5 @@
 import {MAX_HOLD_DAYS} from '@postnook/domain/items/callables';
-import {addCalendarDays, getDayRange} from '@postnook/domain/shared/time';
+import {addCalendarDays, getCalendarDate, getDayRange} from '@postnook/domain/shared/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -8,17 +8,24 @@ import {formatDate} from '@app/utils/format';
 import {useCalendarDates} from '../hooks/useCalendarDates';
 import {DatePicker} from '@app/components/primitives/date-picker';
 
-export function HoldForm({isLoading, onSubmit}: {isLoading: boolean; onSubmit: (holdUntil: number | null) => void}) {
+interface HoldFormProps {
+  currentHoldUntil: number | null;
+  isLoading: boolean;
+  onSubmit: (holdUntil: number | null) => void;
+}
+
+export function HoldForm({currentHoldUntil, isLoading, onSubmit}: HoldFormProps) {
   const {t} = useTranslation();
   const {today, timeZone} = useCalendarDates();
-  const [endDate, setEndDate] = useState<string>();
+  const currentDate = currentHoldUntil === null ? undefined : getCalendarDate(currentHoldUntil, timeZone);
+  const [endDate, setEndDate] = useState(currentDate && currentDate >= today ? currentDate : undefined);
   const holdUntil = endDate ? getDayRange(endDate, timeZone).end - 1 : null;
 
   return (
     <>
       <AppText color="textSecondary">{t('packages.hold.message')}</AppText>
       <DatePicker
-        initialDate={today}
+        initialDate={endDate ?? today}
         minDate={today}
         maxDate={addCalendarDays(today, MAX_HOLD_DAYS - 1)}
         startDate={endDate}

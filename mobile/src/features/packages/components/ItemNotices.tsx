@@ -12,7 +12,7 @@ import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNo
 import {useMembership} from '@app/hooks/contexts';
 import {space} from '@app/theme/tokens';
 import {formatDate, formatDayAndTime, joinParts} from '@app/utils/format';
-import {useActionRequestQuery} from '../hooks/useItemDetailQueries';
+import {useActionRequestQuery, useNewestCopy} from '../hooks/useItemDetailQueries';
 import {COMMAND_ICONS} from './commandIcons';
 
 function NoticeButton(props: AppButtonProps) {
@@ -52,7 +52,7 @@ function OpenRequestNotice({requestId}: {requestId: string}) {
   );
 }
 
-function LinkedItemNotice({link, itemId}: {link: 'duplicate' | 'previous'; itemId: string}) {
+function LinkedItemNotice({link, itemId}: {link: 'duplicate' | 'previous' | 'copy'; itemId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -71,6 +71,7 @@ function LinkedItemNotice({link, itemId}: {link: 'duplicate' | 'previous'; itemI
 
 /** What needs staff before anything else on Item detail. */
 export function ItemNotices({item}: {item: Item}) {
+  const copy = useNewestCopy(item);
   return (
     <>
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
@@ -79,6 +80,7 @@ export function ItemNotices({item}: {item: Item}) {
         <LinkedItemNotice link="duplicate" itemId={item.duplicateOfItemId} />
       )}
       {item.previousItemId && <LinkedItemNotice link="previous" itemId={item.previousItemId} />}
+      {copy && <LinkedItemNotice link="copy" itemId={copy.id} />}
     </>
   );
 }

@@ -59,7 +59,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
       {item.photoKey && <LabelPhoto photoKey={item.photoKey} style={styles.photo} />}
       <Column gap="sm" style={styles.body}>
         <Row gap="sm" wrap>
-          <TextColumn>
+          <TextColumn name={name}>
             <NameText variant="title" role="heading">
               {name}
             </NameText>

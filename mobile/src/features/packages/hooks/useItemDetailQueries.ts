@@ -1,6 +1,10 @@
+import type {Item} from '@postnook/domain/items/item';
+import {mergeItems} from '@postnook/domain/items/itemOrder';
+import {isClosedStatus} from '@postnook/domain/items/status';
 import {queryKeys} from '@app/hooks/queryKeys';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {watchItemCopies} from '@app/repositories/item';
 import {MAX_EVENT_COUNT, watchActionRequest, watchItemEvents, watchPickupProof} from '@app/repositories/itemHistory';
 import {useCachedItems} from './useCachedItems';
 
@@ -20,6 +24,14 @@ export function useItemEventsQuery(itemId: string) {
     data: data && [...data].sort((first, second) => first.at - second.at || first.sequence - second.sequence),
     isTruncated: data?.length === MAX_EVENT_COUNT,
   };
+}
+
+/** The newest item that "Log again" has created from `item`. */
+export function useNewestCopy({id, status}: Item): Item | undefined {
+  const {data: copies = []} = useLiveQuery(queryKeys.items.copies(id), scope => watchItemCopies(scope, id), {
+    enabled: isClosedStatus(status),
+  });
+  return mergeItems(copies)[0];
 }
 
 export function usePickupProofQuery(proofId: string) {

@@ -136,6 +136,30 @@ test('Log again opens a new package that links to the closed one', async () => {
   expect(await screen.findByText('Logged again from a closed package')).toBeOnTheScreen();
 });
 
+test('a closed package links to its copy', async () => {
+  const {mailroom, item} = await openItem({status: 'discarded'});
+  await mailroom.callAs(mailroom.admin.id, 'logItemAgain', {itemId: `${item.id}-copy`, closedItemId: item.id});
+  await screen.findByText('This was logged again as a new package');
+
+  await press('View that package');
+
+  expect(await screen.findByText('Logged again from a closed package')).toBeOnTheScreen();
+});
+
+test("changes a hold's date", async () => {
+  const {mailroom, item} = await openItem({status: 'held'});
+  await press('More');
+
+  await press('Change hold date');
+  await press('Next month');
+  await press(/day 15 /);
+  await press(/^Hold until 15/);
+
+  await screen.findByText('Package held');
+  const {status, holdUntil} = await mailroom.getItem(item.id);
+  expect([status, getCalendarDate(holdUntil, 'Pacific/Auckland').slice(-2)]).toEqual(['held', '15']);
+});
+
 test('offline, status changes are blocked', async () => {
   const {device} = await openItem({status: 'held'});
 

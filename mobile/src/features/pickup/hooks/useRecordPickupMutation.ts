@@ -51,7 +51,12 @@ export function useRecordPickupMutation(recipientId: string) {
     return {method: proof.method, evidenceKey: proof.key};
   }
 
-  const {mutate, isIdle, isPending, isSuccess} = useMutation({
+  const {
+    mutate,
+    data: returnedProof,
+    isIdle,
+    isPending,
+  } = useMutation({
     mutationFn: async ({collector, items, proof}: SubmittedPickup) =>
       backend.call(recordPickupCallable, {
         proofId,
@@ -77,9 +82,10 @@ export function useRecordPickupMutation(recipientId: string) {
     },
   );
 
+  const recordedProof = returnedProof ?? storedProof;
   return {
     recordPickup: mutate,
-    isPending: isPending || isSuccess,
-    recordedPickup: storedProof && describeRecordedPickup(storedProof, attempts),
+    isPending,
+    recordedPickup: recordedProof && describeRecordedPickup(recordedProof, attempts),
   };
 }
