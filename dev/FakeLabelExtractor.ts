@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
+import {createFieldSpans} from '@postnook/domain/labels/nameSpan';
 import type {LabelExtractor} from '@postnook/functions/extraction/labelExtractor';
 
 export type FakeExtraction = LabelFields | 'timeout' | 'failure';
@@ -23,6 +24,6 @@ export class FakeLabelExtractor implements LabelExtractor {
       await once(signal, 'abort');
       throw signal.reason;
     }
-    return {fields: extraction};
+    return {fields: extraction, nameSpans: createFieldSpans(extraction)};
   }
 }

@@ -26,7 +26,7 @@ let dependencies;
 beforeAll(async () => {
   backend = await startTestBackend();
   ({dependencies} = backend.getServer());
-  dependencies.labelExtractor = {extractLabel: async () => ({fields: {}})};
+  dependencies.labelExtractor = {extractLabel: async () => ({fields: {}, nameSpans: []})};
   backend.getServer().clock.setTime(Date.parse('2027-01-11T15:00:00Z'));
   return backend.stop;
 });

@@ -36,6 +36,7 @@ export const itemDetailsSchema = z.object({
   senderName: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.senderName),
   senderAddress: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.senderAddress),
   recipientNameRaw: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.recipientNameRaw),
+  unitRaw: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.unitRaw),
   destinationAddress: createOptionalTextSchema(MAX_LABEL_FIELD_LENGTHS.destinationAddress),
   location: locationSchema,
   notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
@@ -43,6 +44,10 @@ export const itemDetailsSchema = z.object({
 });
 
 export type ItemDetails = z.output<typeof itemDetailsSchema>;
+
+/** Saves the label's spelling of the name as an alias of the item's recipient, if the label then matches them. */
+const saveAliasSchema = z.boolean().default(false);
+const aliasResponseSchema = z.object({isAliasSaved: z.boolean()});
 
 export const createBatchCallable = defineCallable({
   name: 'createBatch',
@@ -77,8 +82,9 @@ export const addItemCallable = defineCallable({
     batchId: idSchema.nullable(),
     details: itemDetailsSchema.partial(),
     recipientId: idSchema.nullable(),
+    saveAlias: saveAliasSchema,
   }),
-  response: emptyResponseSchema,
+  response: aliasResponseSchema,
 });
 
 export const updateItemCallable = defineCallable({
@@ -90,10 +96,11 @@ export const updateItemCallable = defineCallable({
     details: itemDetailsSchema.partial().default({}),
     /** The addressee of an inbound item, or the sender of an outbound one. */
     recipientId: idSchema.nullish(),
-    /** Saves the label's spelling of the name as an alias of that recipient. */
-    saveAlias: z.boolean().default(false),
+    /** Sets an inbound item that has not been notified back to unmatched, unless `recipientId` names someone. */
+    clearRecipient: z.boolean().default(false),
+    saveAlias: saveAliasSchema,
   }),
-  response: emptyResponseSchema,
+  response: aliasResponseSchema,
 });
 
 /** Ends a batch's review without notifying anyone. */

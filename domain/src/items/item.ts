@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {emailFailureSchema} from '../emails/emailFailure';
 import {labelFieldNameSchema} from '../labels/labelFields';
+import {nameSpanSchema} from '../labels/nameSpan';
+import {matchDoubtSchema} from '../matching/matchDoubt';
 import {confidenceSchema, documentSchema, timeSchema} from '../shared/fields';
 import {itemStatusSchema} from './status';
 
@@ -27,6 +29,8 @@ export const itemSchema = documentSchema.extend({
   destinationAddress: z.string().nullable(),
   /** Holds only the fields that were read from the label and that staff have not confirmed. */
   fieldConfidence: z.partialRecord(labelFieldNameSchema, confidenceSchema),
+  /** The evidence for matching an inbound label again. Emptied when staff type the name, and at the notification. */
+  nameSpans: z.array(nameSpanSchema),
   /** `manual` once staff have entered or corrected the details; a reading is applied only while `pending`. */
   extractionStatus: z.enum(['pending', 'done', 'failed', 'manual']),
 
@@ -35,6 +39,8 @@ export const itemSchema = documentSchema.extend({
   /** The match score, or 1 when staff chose the recipient. */
   matchConfidence: confidenceSchema,
   suggestions: z.array(suggestionSchema),
+  /** Why an unmatched item was not matched automatically. */
+  matchDoubt: matchDoubtSchema.nullable(),
   /** Increases with each change of recipient, which invalidates the links in earlier e-mails. */
   recipientVersion: z.number(),
 
@@ -86,10 +92,12 @@ export function buildItem(input: ItemInput): Item {
     businessNameRaw: null,
     destinationAddress: null,
     fieldConfidence: {},
+    nameSpans: [],
     extractionStatus: 'manual',
     recipientId: null,
     matchConfidence: 0,
     suggestions: [],
+    matchDoubt: null,
     recipientVersion: 0,
     location: null,
     notes: null,

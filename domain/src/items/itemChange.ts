@@ -32,9 +32,11 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
   switch (action) {
     case 'set_recipient':
     case 'change_recipient':
+    case 'clear_recipient':
       return {
         recipientVersion: item.recipientVersion + 1,
         suggestions: [],
+        matchDoubt: null,
         notifiedAt: null,
         remindedAt: null,
         holdUntil: null,
@@ -44,7 +46,13 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
       };
     case 'notify':
     case 'tell_in_person':
-      return {...clearCollectionEmailFailure(item), notifiedAt: now, pendingEmailId: null, inReview: false};
+      return {
+        ...clearCollectionEmailFailure(item),
+        notifiedAt: now,
+        pendingEmailId: null,
+        inReview: false,
+        nameSpans: [],
+      };
     case 'release':
       return {holdUntil: null};
     case 'pick_up':

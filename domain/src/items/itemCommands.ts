@@ -2,7 +2,7 @@ import type {Item} from './item';
 import {isActionAllowed, isClosedStatus, type ItemAction} from './status';
 
 /** What staff can do to an item: a status action, or one of the commands that leave the status as it is. */
-export type ItemCommand = ItemAction | 'resend' | 'move' | 'log_again';
+export type ItemCommand = Exclude<ItemAction, 'clear_recipient'> | 'resend' | 'move' | 'log_again';
 
 /** In the order of Item detail's buttons: the first command that an item allows is its main one. */
 const COMMANDS: ItemCommand[] = [

@@ -21,6 +21,7 @@ test.each([
     'awaiting_notification',
     {
       change_recipient: 'awaiting_notification',
+      clear_recipient: 'unmatched',
       notify: 'awaiting_pickup',
       tell_in_person: 'awaiting_pickup',
       return_to_sender: 'returned',

@@ -16,6 +16,7 @@ interface Transition {
 const TRANSITIONS = {
   set_recipient: {from: ['unmatched'], to: 'awaiting_notification'},
   change_recipient: {from: ['awaiting_notification', 'awaiting_pickup', 'held'], to: 'awaiting_notification'},
+  clear_recipient: {from: ['awaiting_notification'], to: 'unmatched'},
   notify: {from: ['awaiting_notification'], to: 'awaiting_pickup'},
   tell_in_person: {from: ['awaiting_notification'], to: 'awaiting_pickup'},
   hold: {from: ['awaiting_pickup', 'held'], to: 'held'},

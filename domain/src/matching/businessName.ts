@@ -1,18 +1,18 @@
-import type {Recipient} from '../recipients/recipient';
 import {splitWords} from '../text/normalize';
 
 const IGNORED_WORDS = new Set(
   'and co company corp corporation gmbh inc incorporated limited llc llp ltd plc the'.split(' '),
 );
 
-/** Returns the form in which "The Sable Co." and "SABLE" compare equal; it is empty for a missing name. */
-export function normalizeBusinessName(businessName: string | null | undefined): string {
-  return splitWords((businessName ?? '').replaceAll('.', ''))
-    .filter(word => !IGNORED_WORDS.has(word))
-    .join('');
+const splitBusinessName = (businessName: string) => splitWords(businessName.replaceAll('.', ''));
+
+/** Returns whether `text` has no word that tells one business from another, as "Inc." has not. */
+export function isLegalForm(text: string): boolean {
+  return splitBusinessName(text).every(word => IGNORED_WORDS.has(word));
 }
 
-/** Returns the normalized names of a recipient's business. A roster may hold a business in its name column. */
-export function getBusinessNames({businessName, name}: Pick<Recipient, 'businessName' | 'name'>): string[] {
-  return [businessName, name].map(normalizeBusinessName);
+/** Returns the form in which "The Sable Co." and "SABLE" compare equal; it is empty for a missing name. */
+export function normalizeBusinessName(businessName: string | null | undefined): string {
+  const words = splitBusinessName(businessName ?? '');
+  return words.filter(word => !IGNORED_WORDS.has(word)).join('') || words.join('');
 }

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {createFieldSpans} from '../labels/nameSpan';
 import {buildRecipient} from '../recipients/recipient';
-import {parseAddressee} from './addressee';
-import {AUTO_MATCH_THRESHOLD} from './matchAddressee';
 import {getDecisiveKeys, getRecipientMatchKeys} from './matchKeys';
-import {scoreRecipient} from './scoreRecipient';
+import {AUTO_MATCH_THRESHOLD, scoreRecipients} from './scoreRecipient';
 
 const WORDS = ['Bill', 'William', 'Wi11iam', 'W', 'Jo', 'Ann', 'Joann', 'de', 'Cruz', 'Decruz', 'Hernandez', 'Hernan'];
 const nameArbitrary = fc
@@ -20,14 +19,14 @@ function buildTestRecipient(name, unit) {
 }
 
 function parseLabel(name, unit) {
-  return parseAddressee({name: {value: name, confidence: 1}, unit: {value: unit, confidence: 1}});
+  return createFieldSpans({recipientNameRaw: {value: name, confidence: 1}, unitRaw: {value: unit, confidence: 1}})[0];
 }
 
 test('a decisive key finds every recipient who scores enough for an automatic match', () => {
   const property = fc.property(nameArbitrary, nameArbitrary, unitArbitrary, (labelName, name, unit) => {
     const recipient = buildTestRecipient(name, unit);
     const addressee = parseLabel(labelName, unit);
-    fc.pre(scoreRecipient(addressee, recipient).score >= AUTO_MATCH_THRESHOLD);
+    fc.pre(scoreRecipients(addressee, [recipient])[0].score >= AUTO_MATCH_THRESHOLD);
 
     const recipientKeys = getRecipientMatchKeys(recipient);
     expect(getDecisiveKeys(addressee).some(key => recipientKeys.includes(key))).toBe(true);
@@ -39,7 +38,7 @@ test('a decisive key finds every recipient who scores enough for an automatic ma
 test('any text gets a score from 0 to 1', () => {
   const textArbitrary = fc.string({unit: 'grapheme', maxLength: 40});
   const property = fc.property(textArbitrary, textArbitrary, textArbitrary, (labelName, name, unit) => {
-    const {score} = scoreRecipient(parseLabel(labelName, unit), buildTestRecipient(name, unit));
+    const [{score}] = scoreRecipients(parseLabel(labelName, unit), [buildTestRecipient(name, unit)]);
 
     expect(score).toBeGreaterThanOrEqual(0);
     expect(score).toBeLessThanOrEqual(1);
@@ -48,7 +47,7 @@ test('any text gets a score from 0 to 1', () => {
   fc.assert(property, {seed: 1});
 });
 
-test('a two-word name with a unit needs five queries', () => {
+test('a two-word name with a unit has five decisive keys', () => {
   expect(getDecisiveKeys(parseLabel('Ana Ruiz', '4B'))).toEqual([
     'name:ana:rui',
     'unit:4b:ana',
@@ -56,4 +55,12 @@ test('a two-word name with a unit needs five queries', () => {
     'name:rui:ana',
     'text:anaruiz',
   ]);
+});
+
+test('no key splits a surrogate pair', () => {
+  const property = fc.property(fc.string({unit: fc.constantFrom('𠮷', '田', 'a', ' ', '-'), maxLength: 12}), name =>
+    getRecipientMatchKeys(buildTestRecipient(name, '4B')).every(key => key.isWellFormed()),
+  );
+
+  fc.assert(property, {seed: 1});
 });

@@ -3,18 +3,19 @@
  * facts (both halves of the name, or one half and the unit), so a common surname or a shared unit returns few people.
  * Keys are stored with each recipient: a change to their form needs every recipient written again.
  */
+import type {NameSpan} from '../labels/nameSpan';
 import type {Recipient} from '../recipients/recipient';
-import type {ParsedAddressee} from './addressee';
-import {getBusinessNames} from './businessName';
+import {normalizeBusinessName} from './businessName';
 import {CREDIT, getNameHalves, getUnspacedForms, listLabelNameHalves, type NameForm} from './nameForms';
 import {getNameVariants} from './nicknames';
-import {hasInitialForName, isInitial, joinWords, parsePersonName, type PersonName} from './personName';
+import {getInitial, hasInitialForName, isInitial, joinWords, parsePersonName, type PersonName} from './personName';
+import {listPersonNames, listRecipientNames, type NamedRecipient} from './recipientNames';
 import {normalizeUnit} from './unit';
 import {foldLookalikes} from './wordCredit';
 
 const PREFIX_LENGTH = 3;
 
-type MatchableRecipient = Pick<Recipient, 'name' | 'aliases' | 'unit' | 'businessName'>;
+type MatchableRecipient = NamedRecipient & Pick<Recipient, 'unit'>;
 
 /** Leaves out the forms that cannot reach an automatic match without the unit and a complete other half. */
 function getIndexedTexts(forms: NameForm[]): string[] {
@@ -22,7 +23,7 @@ function getIndexedTexts(forms: NameForm[]): string[] {
 }
 
 function getPrefix(text: string): string {
-  return foldLookalikes(text).slice(0, PREFIX_LENGTH);
+  return [...foldLookalikes(text)].slice(0, PREFIX_LENGTH).join('');
 }
 
 function getHalfKeys(givenNames: string[], surnames: string[], unit: string): string[] {
@@ -40,34 +41,43 @@ function getWholeTextKeys(texts: string[]): string[] {
 function getBroadKeys({words}: PersonName, unit: string): string[] {
   const endTexts = [words[0], words.at(-1)].flatMap(word => (word ? [foldLookalikes(word.text)] : []));
   const wordKeys = endTexts.flatMap((text, index) =>
-    isInitial(text) ? [] : [`word:${text}`, `word:${text}:${endTexts[1 - index]?.charAt(0)}`],
+    isInitial(text) ? [] : [`word:${text}`, `word:${text}:${getInitial(endTexts[1 - index] ?? '')}`],
   );
   return unit ? [...wordKeys, `unit:${unit}`] : wordKeys;
 }
 
 export function getRecipientMatchKeys(recipient: MatchableRecipient): string[] {
   const unit = normalizeUnit(recipient.unit);
-  const nameKeys = [recipient.name, ...recipient.aliases].map(parsePersonName).flatMap(name => {
-    const {givenForms, surnameForms} = getNameHalves(name);
-    return [
-      ...getHalfKeys(getIndexedTexts(givenForms), getIndexedTexts(surnameForms), unit),
-      ...getWholeTextKeys(getUnspacedForms(name).map(form => form.text)),
-      ...getBroadKeys(name, unit),
-    ];
+  const nameKeys = listPersonNames(recipient)
+    .map(parsePersonName)
+    .flatMap(name => {
+      const {givenForms, surnameForms} = getNameHalves(name);
+      return [
+        ...getHalfKeys(getIndexedTexts(givenForms), getIndexedTexts(surnameForms), unit),
+        ...getWholeTextKeys(getUnspacedForms(name).map(form => form.text)),
+        ...getBroadKeys(name, unit),
+      ];
+    });
+  const businessNames = listRecipientNames(recipient).map(({text}) => normalizeBusinessName(text));
+  return [...new Set([...nameKeys, ...getWholeTextKeys(businessNames)])];
+}
+
+function getReadingKeys(text: string, units: string[]): string[] {
+  const name = parsePersonName(text);
+  const halfKeys = listLabelNameHalves(name).flatMap(({givenForms, surnameForms}) => {
+    const givenNames = getIndexedTexts(givenForms).flatMap(givenName => [givenName, ...getNameVariants(givenName)]);
+    return units.flatMap(unit => getHalfKeys(givenNames, getIndexedTexts(surnameForms), unit));
   });
-  return [...new Set([...nameKeys, ...getWholeTextKeys(getBusinessNames(recipient))])];
+  const unspacedName = name.words.length <= 2 && hasInitialForName(name) ? '' : joinWords(name.words);
+  return [...halfKeys, ...getWholeTextKeys([unspacedName, normalizeBusinessName(text)])];
 }
 
 /** Returns keys that together find every recipient who can score enough for an automatic match. */
-export function getDecisiveKeys({name, unit, businessName}: ParsedAddressee): string[] {
-  const halfKeys = listLabelNameHalves(name).flatMap(({givenForms, surnameForms}) => {
-    const givenNames = getIndexedTexts(givenForms).flatMap(text => [text, ...getNameVariants(text)]);
-    return getHalfKeys(givenNames, getIndexedTexts(surnameForms), normalizeUnit(unit));
-  });
-  const unspacedName = name.words.length <= 2 && hasInitialForName(name) ? '' : joinWords(name.words);
-  return [...new Set([...halfKeys, ...getWholeTextKeys([unspacedName, businessName])])];
+export function getDecisiveKeys({text, alternatives, units}: NameSpan): string[] {
+  const unitKeys = units.length > 0 ? units.map(({value}) => normalizeUnit(value)) : [''];
+  return [...new Set([text, ...alternatives].flatMap(reading => getReadingKeys(reading, unitKeys)))];
 }
 
-export function getSuggestionKeys({name, unit}: ParsedAddressee): string[] {
-  return [...new Set(getBroadKeys(name, normalizeUnit(unit)))];
+export function getSuggestionKeys({text, units: [unit]}: NameSpan): string[] {
+  return [...new Set(getBroadKeys(parsePersonName(text), normalizeUnit(unit?.value)))];
 }

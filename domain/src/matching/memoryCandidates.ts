@@ -1,6 +1,6 @@
 import type {Recipient} from '../recipients/recipient';
-import type {CandidateFinder} from './matchAddressee';
 import {getRecipientMatchKeys} from './matchKeys';
+import type {CandidateFinder} from './matchLabel';
 
 /** Indexes a roster in memory by the same keys that Firestore holds. */
 export function createMemoryCandidateFinder(recipients: Recipient[]): CandidateFinder {
@@ -12,5 +12,6 @@ export function createMemoryCandidateFinder(recipients: Recipient[]): CandidateF
       recipientsByKey.set(matchKey, entries);
     }
   }
-  return async (matchKey, limit) => recipientsByKey.get(matchKey)?.slice(0, limit) ?? [];
+  return async (matchKeys, limit) =>
+    [...new Set(matchKeys.flatMap(matchKey => recipientsByKey.get(matchKey) ?? []))].slice(0, limit);
 }

@@ -1,4 +1,4 @@
-import {isInitial, joinWords, type NameWord, type PersonName} from './personName';
+import {getInitial, isInitial, joinWords, type NameWord, type PersonName} from './personName';
 
 /**
  * What a half of a name earns, from 0 to 1. With the other half exact, `strong` scores 0.9 and matches by itself,
@@ -70,6 +70,6 @@ export function getUnspacedForms({words}: PersonName): NameForm[] {
   if (words.length === 1) return createForms([given], CREDIT.exact);
   return [
     ...createForms([joinWords(words), given + surname, surname + given], CREDIT.exact),
-    {text: given.charAt(0) + surname, maxCredit: (CREDIT.partial + CREDIT.exact) / 2},
+    {text: getInitial(given) + surname, maxCredit: (CREDIT.partial + CREDIT.exact) / 2},
   ];
 }

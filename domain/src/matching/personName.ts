@@ -77,8 +77,14 @@ export function parsePersonName(text: string): PersonName {
   };
 }
 
+/** Returns the first code point of `text`, which may be a surrogate pair. */
+export function getInitial(text: string): string {
+  const [initial = ''] = text;
+  return initial;
+}
+
 export function isInitial(text: string): boolean {
-  return text.length === 1;
+  return text !== '' && text === getInitial(text);
 }
 
 /** Returns whether the given name or the surname is only an initial. */

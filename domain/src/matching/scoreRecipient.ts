@@ -1,61 +1,123 @@
+import {maxBy} from 'es-toolkit/array';
 import {distance} from 'fastest-levenshtein';
+import type {LabelField} from '../labels/labelFields';
+import type {NameSpan} from '../labels/nameSpan';
 import type {Recipient} from '../recipients/recipient';
-import type {ParsedAddressee} from './addressee';
-import {getBusinessNames} from './businessName';
+import {normalizeBusinessName} from './businessName';
 import {CREDIT, getUnspacedForms} from './nameForms';
-import {parsePersonName, type PersonName} from './personName';
+import {joinWords, parsePersonName, type PersonName} from './personName';
+import {listPersonNames, listRecipientNames, type RecipientName} from './recipientNames';
 import {scoreName} from './scoreName';
-import {compareUnits} from './unit';
+import {compareUnits, type UnitComparison} from './unit';
 import {getSpellingCredit} from './wordCredit';
 
+export const AUTO_MATCH_THRESHOLD = 0.85;
+export const HALF_NAME_SCORE = 0.5;
 const UNIT_BONUS = 0.1;
+const MIN_GUESSED_NAME_LENGTH = 10;
+const MIN_OTHER_GUESS_COUNT = 2;
 
-export interface ScoredRecipient {
-  recipient: Recipient;
-  /** The name's score plus the unit's bonus, capped at 1. */
-  score: number;
+interface NameMatch {
+  /** The span's text, or the alternative reading of it that scored more. */
+  labelText: string;
+  matchedName: RecipientName;
+  /** True when the two texts were compared as the names of businesses. */
+  isBusiness: boolean;
   nameScore: number;
-  unitComparison: ReturnType<typeof compareUnits>;
-  /** From 0 to 1, by edit distance. It orders suggestions and can prevent a match, but never makes one. */
-  similarity: number;
 }
 
-function getSimilarity(left: string, right: string): number {
-  return 1 - distance(left, right) / Math.max(left.length, right.length, 1);
+export interface ScoredRecipient extends NameMatch {
+  span: NameSpan;
+  recipient: Recipient;
+  /** `nameScore` plus the unit's bonus, capped at 1. */
+  score: number;
+  /** The unit of the label that fits the recipient's best. */
+  labelUnit: LabelField | undefined;
+  unitComparison: UnitComparison;
+  /** From 0 to 1, by edit distance. It orders suggestions and can prevent a match, but never makes one. */
+  similarity: number;
 }
 
 function listCompleteTexts(name: PersonName): string[] {
   return getUnspacedForms(name).flatMap(({text, maxCredit}) => (maxCredit === CREDIT.exact ? [text] : []));
 }
 
-/** Compares the names with and without their middle names, and in either order. */
-function getNameSimilarity(labelName: PersonName, rosterNames: PersonName[]): number {
-  const rosterTexts = rosterNames.flatMap(listCompleteTexts);
-  const similarities = listCompleteTexts(labelName).flatMap(labelText =>
-    rosterTexts.map(rosterText => getSimilarity(labelText, rosterText)),
+/** Compares `labelName` with `otherNames`, with and without their middle names, and in either order. */
+export function getNameSimilarity(labelName: string, otherNames: string[]): number {
+  const otherTexts = otherNames.map(parsePersonName).flatMap(listCompleteTexts);
+  const similarities = listCompleteTexts(parsePersonName(labelName)).flatMap(labelText =>
+    otherTexts.map(text => 1 - distance(labelText, text) / Math.max(labelText.length, text.length)),
   );
   return Math.max(0, ...similarities);
 }
 
-function scoreBusiness({businessName}: ParsedAddressee, recipient: Recipient): number {
-  if (!businessName) return 0;
-  return Math.max(...getBusinessNames(recipient).map(text => getSpellingCredit(businessName, text)));
+export function scoreBusinessName(labelText: string, businessName: string): number {
+  const labelBusiness = normalizeBusinessName(labelText);
+  return labelBusiness ? getSpellingCredit(labelBusiness, normalizeBusinessName(businessName)) : 0;
 }
 
-export function scoreRecipient(addressee: ParsedAddressee, recipient: Recipient): ScoredRecipient {
-  const names = [recipient.name, ...recipient.aliases].map(parsePersonName);
-  const nameScore = Math.max(
-    scoreBusiness(addressee, recipient),
-    ...names.map(name => scoreName(addressee.name, name)),
+/** Tells whether the recogniser made several guesses at one letter of `name`, and agreed with it on all the others. */
+function hasOneUnreadLetter({text, alternatives}: NameSpan, name: PersonName): boolean {
+  const nameText = joinWords(name.words);
+  const isOneEditAway = (reading: string) => distance(joinWords(parsePersonName(reading).words), nameText) === 1;
+  return (
+    nameText.length >= MIN_GUESSED_NAME_LENGTH &&
+    isOneEditAway(text) &&
+    alternatives.filter(isOneEditAway).length >= MIN_OTHER_GUESS_COUNT
   );
-  const unitComparison = compareUnits(addressee.unit, recipient.unit ?? '');
-  const score = Math.min(1, nameScore + (unitComparison === 'equal' ? UNIT_BONUS : 0));
+}
+
+/** Compares each reading of `span` with `matchedName`. A roster may hold a business in its name column. */
+function listNameMatches(span: NameSpan, matchedName: RecipientName): NameMatch[] {
+  const personName = matchedName.kind === 'business' ? null : parsePersonName(matchedName.text);
+  const minPersonScore = personName && hasOneUnreadLetter(span, personName) ? CREDIT.lookalike : 0;
+  return [span.text, ...span.alternatives].map((labelText, index) => {
+    const credit = index === 0 ? CREDIT.exact : CREDIT.lookalike;
+    const personScore = personName ? Math.max(minPersonScore, scoreName(parsePersonName(labelText), personName)) : 0;
+    const businessScore =
+      !personName || span.kind === 'organisation' ? scoreBusinessName(labelText, matchedName.text) : 0;
+    const nameScore = credit * Math.max(personScore, businessScore);
+    return {labelText, matchedName, isBusiness: businessScore > personScore, nameScore};
+  });
+}
+
+const UNIT_RANKS: Record<UnitComparison, number> = {equal: 2, inconclusive: 1, different: 0};
+
+function scoreRecipient(span: NameSpan, recipient: Recipient, match: NameMatch): ScoredRecipient {
+  const compareUnit = (unit?: LabelField) => compareUnits(unit?.value ?? '', recipient.unit ?? '');
+  const labelUnit = maxBy(span.units, unit => UNIT_RANKS[compareUnit(unit)]);
+  const unitComparison = compareUnit(labelUnit);
+  const score = Math.min(1, match.nameScore + (unitComparison === 'equal' ? UNIT_BONUS : 0));
   return {
+    ...match,
+    span,
     recipient,
     // Rounded, so that floating-point error cannot decide a comparison with the threshold.
     score: Math.round(score * 100) / 100,
-    nameScore,
+    labelUnit,
     unitComparison,
-    similarity: getNameSimilarity(addressee.name, names),
+    similarity: getNameSimilarity(span.text, listPersonNames(recipient)),
   };
+}
+
+/** A saved spelling belongs to one person: it ends others' nickname credit, and earns none for another's exact name. */
+function isSuperseded(match: NameMatch, exactMatch: NameMatch): boolean {
+  return match.nameScore < 1 && [match, exactMatch].some(({matchedName}) => matchedName.kind === 'alias');
+}
+
+/** Scores each of `candidates` by the name of theirs that fits `span` best. */
+export function scoreRecipients(span: NameSpan, candidates: Recipient[]): ScoredRecipient[] {
+  const matchLists = candidates.map(recipient => ({
+    recipient,
+    matches: listRecipientNames(recipient).flatMap(name => listNameMatches(span, name)),
+  }));
+  const exactMatches = matchLists.flatMap(({matches}) => matches.filter(({nameScore}) => nameScore === 1));
+  const limitScore = (match: NameMatch) =>
+    exactMatches.some(exactMatch => isSuperseded(match, exactMatch))
+      ? {...match, nameScore: Math.min(match.nameScore, HALF_NAME_SCORE)}
+      : match;
+  return matchLists.flatMap(({recipient, matches}) => {
+    const bestMatch = maxBy(matches.map(limitScore), ({nameScore}) => nameScore);
+    return bestMatch ? scoreRecipient(span, recipient, bestMatch) : [];
+  });
 }

@@ -1,7 +1,7 @@
 import {distance} from 'fastest-levenshtein';
 import {CREDIT} from './nameForms';
 import {getNameVariants} from './nicknames';
-import {isInitial} from './personName';
+import {getInitial, isInitial} from './personName';
 
 const LOOKALIKES: Record<string, string> = {rn: 'm', vv: 'w', l: 'i', 1: 'i', 0: 'o', q: 'o', 5: 's', 8: 'b', v: 'u'};
 const LOOKALIKE_PATTERN = new RegExp(Object.keys(LOOKALIKES).join('|'), 'g');
@@ -23,8 +23,8 @@ export function getSpellingCredit(labelText: string, rosterText: string): number
 }
 
 function getInitialCredit(labelText: string, rosterText: string): number {
-  const labelInitial = labelText.charAt(0).replace(/\d/, foldLookalikes);
-  return labelInitial === rosterText.charAt(0) ? CREDIT.partial : CREDIT.none;
+  const labelInitial = getInitial(labelText).replace(/\d/, foldLookalikes);
+  return labelInitial === getInitial(rosterText) ? CREDIT.partial : CREDIT.none;
 }
 
 function countEdits(labelText: string, rosterText: string): number {

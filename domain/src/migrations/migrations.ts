@@ -1,6 +1,7 @@
 import {alertCodes} from './alertCodes';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
+import {labelEvidence} from './labelEvidence';
 import type {Migration} from './migration';
 import {sessionRevocation} from './sessionRevocation';
 
@@ -11,4 +12,5 @@ export const MIGRATIONS: Migration[] = [
   itemEmailFailures,
   outboxTriggerFields,
   alertCodes,
+  labelEvidence,
 ];

@@ -1,6 +1,6 @@
 import {z} from 'zod';
+import {normalizeBusinessName} from '../matching/businessName';
 import {documentSchema, timeSchema} from '../shared/fields';
-import {splitWords} from '../text/normalize';
 
 export const MAX_ALIAS_COUNT = 20;
 
@@ -21,7 +21,7 @@ export type Recipient = z.infer<typeof recipientSchema>;
 
 /** Returns the key that groups the recipients of one business; a blank `businessName` groups nobody. */
 export function getBusinessKey(businessName: string | null): string | null {
-  return splitWords(businessName ?? '').join(' ') || null;
+  return normalizeBusinessName(businessName) || null;
 }
 
 type RecipientInput = Pick<Recipient, 'id' | 'orgId' | 'name' | 'email' | 'updatedAt'> & Partial<Recipient>;

@@ -1,17 +1,19 @@
 import {addItemCallable} from '@postnook/domain/intake/callables';
 import {buildItem} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
+import {matchItem, readMatchChanges} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {createItem} from './createItem';
 import {findDuplicateId} from './findDuplicate';
 import {buildRecipientChange} from './recipientChange';
+import {rememberSpelling} from './rememberSpelling';
 
 export const addItem = defineHandler(addItemCallable, async (dependencies, caller, request) => {
   const {database, getTime} = dependencies;
   const {orgId} = caller;
-  const {itemId: id, batchId, details, recipientId} = request;
+  const {itemId: id, batchId, details, recipientId, saveAlias} = request;
   const item = buildItem({
     id,
     orgId,
@@ -22,16 +24,16 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
     ...details,
   });
 
-  await database.firestore.runTransaction(async transaction => {
-    if (findOwnedDocument(await transaction.get(database.items.doc(id)), orgId)) return;
+  const addedItem = await database.firestore.runTransaction(async transaction => {
+    const storedItem = findOwnedDocument(await transaction.get(database.items.doc(id)), orgId);
+    if (storedItem) return storedItem;
     const duplicateOfItemId = await findDuplicateId(dependencies, item);
-    const changes: ItemChange[] = [{kind: 'added_by_hand', actor: caller, fields: {duplicateOfItemId}}];
-    if (recipientId) {
-      changes.push(
-        buildRecipientChange(item, await readRecipient(dependencies, transaction, orgId, recipientId), caller),
-      );
-    }
-    await createItem(dependencies, transaction, item, ...changes);
+    const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
+    const {fields, changes} = recipient
+      ? {fields: {}, changes: [buildRecipientChange(item, recipient, caller)]}
+      : await readMatchChanges(dependencies, transaction, item, await matchItem(dependencies, item));
+    const addedChange: ItemChange = {kind: 'added_by_hand', actor: caller, fields: {...fields, duplicateOfItemId}};
+    return createItem(dependencies, transaction, item, addedChange, ...changes);
   });
-  return {};
+  return {isAliasSaved: saveAlias && (await rememberSpelling(dependencies, addedItem))};
 });

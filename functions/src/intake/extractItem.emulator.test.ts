@@ -32,7 +32,7 @@ async function prepareScan(fields = {}, mailroom?) {
 
 /** Makes the next reading run `interrupt` before it returns ANA_LABEL. */
 function interruptReading(dependencies, interrupt) {
-  dependencies.labelExtractor = {extractLabel: () => interrupt().then(() => ({fields: ANA_LABEL}))};
+  dependencies.labelExtractor = {extractLabel: () => interrupt().then(() => ({fields: ANA_LABEL, nameSpans: []}))};
 }
 
 test('reads a real photo and matches its addressee', async () => {

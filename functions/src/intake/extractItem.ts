@@ -21,7 +21,7 @@ async function readLabel(
     return await withTimeout(extraction, extractionTimeoutMs);
   } catch (error) {
     logger.warn('Label extraction failed', {itemId, error: String(error)});
-    return {fields: {}};
+    return {fields: {}, nameSpans: []};
   }
 }
 

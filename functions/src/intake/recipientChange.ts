@@ -15,3 +15,13 @@ export function buildRecipientChange(item: Item, recipient: Recipient, actor: Ac
   if (item.direction === 'outbound') return {kind: 'edited', ...change};
   return {kind: item.status === 'unmatched' ? 'set_recipient' : 'change_recipient', ...change};
 }
+
+/** Returns the change by which staff undo the match of `item`. An e-mail that is on its way cannot be undone. */
+export function buildClearRecipientChange(item: Item, actor: Actor): ItemChange {
+  if (item.pendingEmailId) throw new AppError('status_conflict', `Item ${item.id} is being notified`);
+  return {
+    kind: 'clear_recipient',
+    actor,
+    fields: {recipientId: null, matchConfidence: 0, matchDoubt: 'cleared_by_staff'},
+  };
+}

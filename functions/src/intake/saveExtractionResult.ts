@@ -1,13 +1,12 @@
 import {isDeepStrictEqual} from 'node:util';
 import {getReadFields} from '@postnook/domain/intake/itemFields';
+import {getItemSpans} from '@postnook/domain/intake/itemMatch';
 import type {Item} from '@postnook/domain/items/item';
-import type {ItemChange} from '@postnook/domain/items/itemChange';
 import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {readItem, writeItemChanges} from '../items/itemWriter';
-import {getAddressee, matchItem} from '../matching/matchItem';
-import {readRecipient} from '../recipients/recipientWriter';
+import {matchItem, readMatchChanges} from '../matching/matchItem';
 import type {Dependencies} from '../shared/dependencies';
 import {findDuplicateId} from './findDuplicate';
 
@@ -19,9 +18,9 @@ export function isAwaitingExtraction(item: Item): boolean {
 export async function saveExtractionResult(
   dependencies: Dependencies,
   item: Item,
-  {fields: labelFields}: LabelReading,
+  reading: LabelReading,
 ): Promise<void> {
-  const matchedItem = {...item, ...getReadFields(item, labelFields)};
+  const matchedItem = {...item, ...getReadFields(item, reading)};
   const [match, duplicateId] = await Promise.all([
     matchItem(dependencies, matchedItem),
     findDuplicateId(dependencies, matchedItem),
@@ -31,26 +30,17 @@ export async function saveExtractionResult(
     const currentItem = await readItem(dependencies, transaction, item.orgId, item.id);
     if (!isAwaitingExtraction(currentItem)) return;
 
-    const fields = getReadFields(currentItem, labelFields);
+    const fields = getReadFields(currentItem, reading);
+    // The roster can find a name that layout alone did not take for one.
+    if (Object.keys(match.fields).length > 0) fields.extractionStatus = 'done';
     const readItemState = {...currentItem, ...fields};
     if (readItemState.trackingNumber === matchedItem.trackingNumber) fields.duplicateOfItemId = duplicateId;
-    const kind = fields.extractionStatus === 'done' ? 'label_read' : 'label_unreadable';
-    const changes: ItemChange[] = [{kind, actor: SYSTEM_ACTOR, fields}];
 
-    if (!currentItem.recipientId && isDeepStrictEqual(getAddressee(readItemState), getAddressee(matchedItem))) {
-      fields.matchConfidence = match.score;
-      fields.suggestions = match.suggestions;
-      const recipient =
-        match.recipientId && (await readRecipient(dependencies, transaction, item.orgId, match.recipientId));
-      if (recipient && !recipient.archived) {
-        changes.push({
-          kind: 'set_recipient',
-          actor: SYSTEM_ACTOR,
-          fields: {recipientId: recipient.id},
-          parameters: {personName: recipient.name},
-        });
-      }
-    }
-    writeItemChanges(dependencies, transaction, currentItem, ...changes);
+    const isMatchCurrent =
+      !currentItem.recipientId && isDeepStrictEqual(getItemSpans(readItemState), getItemSpans(matchedItem));
+    const matched = isMatchCurrent ? await readMatchChanges(dependencies, transaction, readItemState, match) : null;
+    const kind = fields.extractionStatus === 'done' ? 'label_read' : 'label_unreadable';
+    const readChange = {kind, actor: SYSTEM_ACTOR, fields: {...fields, ...matched?.fields}} as const;
+    writeItemChanges(dependencies, transaction, currentItem, readChange, ...(matched?.changes ?? []));
   });
 }

@@ -108,3 +108,73 @@ test('an item added by hand twice with one id exists once, without a photo', asy
     {status: 'awaiting_notification', photoKey: null, carrier: 'Courier'},
   ]);
 });
+
+test("another recipient's own name is not saved as an alias", async () => {
+  const {call, addItem, addRecipient} = await createTestMailroom();
+  const [leo] = await Promise.all([addRecipient({name: 'Leo Park'}), addRecipient({name: 'Ana Ruiz'})]);
+  const item = await addItem({recipientNameRaw: 'Ana Ruiz'});
+
+  expect(await call(updateItem, {itemId: item.id, recipientId: leo.id, saveAlias: true})).toEqual({
+    isAliasSaved: false,
+  });
+});
+
+test.each([
+  ['name', {}, {recipientNameRaw: 'Ana Ruiz'}],
+  ['unit', {recipientNameRaw: 'A. Ruiz'}, {unitRaw: '4B'}],
+])('a typed %s is matched like a read one', async (_fieldName, label, details) => {
+  const {call, addItem, addRecipient, getItem} = await createTestMailroom();
+  const [item, ana] = await Promise.all([addItem(label), addRecipient({name: 'Ana Ruiz', unit: '4B'})]);
+
+  await call(updateItem, {itemId: item.id, details});
+
+  expect(await getItem(item.id)).toMatchObject({status: 'awaiting_notification', recipientId: ana.id});
+});
+
+test('sets a match that has not been notified back to unmatched', async () => {
+  const {call, addItem, addRecipient, getItem} = await createTestMailroom();
+  const item = await addItem({status: 'awaiting_notification', recipientId: (await addRecipient()).id});
+
+  await call(updateItem, {itemId: item.id, clearRecipient: true});
+
+  expect(await getItem(item.id)).toMatchObject({
+    status: 'unmatched',
+    recipientId: null,
+    matchDoubt: 'cleared_by_staff',
+  });
+});
+
+test.each([{status: 'awaiting_pickup'}, {status: 'awaiting_notification', pendingEmailId: 'email'}])(
+  'refuses to clear the recipient of an item with %j',
+  async fields => {
+    const {call, addItem, addRecipient} = await createTestMailroom();
+    const item = await addItem({...fields, recipientId: (await addRecipient()).id});
+
+    await expect(call(updateItem, {itemId: item.id, clearRecipient: true})).rejects.toMatchObject({
+      code: 'status_conflict',
+    });
+  },
+);
+
+test('a name added by hand is matched like a read one', async () => {
+  const {call, addRecipient, listDocuments} = await createTestMailroom();
+  const ana = await addRecipient({name: 'Ana Ruiz'});
+
+  await call(addItemHandler, {
+    itemId: randomUUID(),
+    batchId: null,
+    details: {recipientNameRaw: 'ana ruiz'},
+    recipientId: null,
+  });
+
+  expect(await listDocuments('items')).toMatchObject([{recipientId: ana.id}]);
+});
+
+test('adding by hand saves an alias', async () => {
+  const {call, addRecipient, listDocuments} = await createTestMailroom();
+  const request = {itemId: randomUUID(), batchId: null, details: {recipientNameRaw: 'Nita Delgado'}, saveAlias: true};
+
+  await call(addItemHandler, {...request, recipientId: (await addRecipient()).id});
+
+  expect(await listDocuments('recipients')).toMatchObject([{aliases: ['Nita Delgado']}]);
+});

@@ -1,19 +1,19 @@
 import {updateItemCallable} from '@postnook/domain/intake/callables';
 import {getEditedFields} from '@postnook/domain/intake/itemFields';
 import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
-import {canSaveAlias} from '@postnook/domain/matching/alias';
 import {readItem, writeItemChanges} from '../items/itemWriter';
-import {rematchItems} from '../matching/rematchItems';
-import {readRecipient, writeRecipient} from '../recipients/recipientWriter';
+import {matchItem, readMatchChanges} from '../matching/matchItem';
+import {readRecipient} from '../recipients/recipientWriter';
 import {defineHandler} from '../shared/handler';
 import {findDuplicateId} from './findDuplicate';
-import {buildRecipientChange} from './recipientChange';
+import {buildClearRecipientChange, buildRecipientChange} from './recipientChange';
+import {rememberSpelling} from './rememberSpelling';
 
 export const updateItem = defineHandler(updateItemCallable, async (dependencies, caller, request) => {
   const {orgId} = caller;
-  const {itemId, details, recipientId, saveAlias} = request;
+  const {itemId, details, recipientId, clearRecipient, saveAlias} = request;
 
-  const recipientWithAlias = await dependencies.database.firestore.runTransaction(async transaction => {
+  const updatedItem = await dependencies.database.firestore.runTransaction(async transaction => {
     const item = await readItem(dependencies, transaction, orgId, itemId);
     assertItemOpen(item);
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
@@ -25,16 +25,21 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
 
     const changes: ItemChange[] = [];
     if (Object.keys(fields).length > 0) changes.push({kind: 'edited', actor: caller, fields});
-    if (recipient && recipient.id !== item.recipientId) changes.push(buildRecipientChange(item, recipient, caller));
-    if (changes.length > 0) writeItemChanges(dependencies, transaction, item, ...changes);
-
-    const alias = item.direction === 'inbound' ? editedItem.recipientNameRaw : null;
-    if (!saveAlias || !recipient || !alias || !canSaveAlias(alias, recipient)) return null;
-    const updatedRecipient = {...recipient, aliases: [...recipient.aliases, alias]};
-    writeRecipient(dependencies, transaction, updatedRecipient);
-    return updatedRecipient;
+    if (recipient) {
+      if (recipient.id !== item.recipientId) changes.push(buildRecipientChange(item, recipient, caller));
+    } else if (clearRecipient && item.recipientId) {
+      changes.push(buildClearRecipientChange(item, caller));
+    } else if (item.status === 'unmatched' && ('recipientNameRaw' in fields || 'unitRaw' in fields)) {
+      const matched = await readMatchChanges(
+        dependencies,
+        transaction,
+        editedItem,
+        await matchItem(dependencies, editedItem),
+      );
+      Object.assign(fields, matched.fields);
+      changes.push(...matched.changes);
+    }
+    return changes.length > 0 ? writeItemChanges(dependencies, transaction, item, ...changes) : item;
   });
-
-  if (recipientWithAlias) await rematchItems(dependencies, orgId, recipientWithAlias);
-  return {};
+  return {isAliasSaved: saveAlias && (await rememberSpelling(dependencies, updatedItem))};
 });

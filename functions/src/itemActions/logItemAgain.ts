@@ -58,6 +58,8 @@ function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'cre
     businessNameRaw: closedItem.businessNameRaw,
     destinationAddress: closedItem.destinationAddress,
     fieldConfidence: closedItem.fieldConfidence,
+    nameSpans: closedItem.nameSpans,
+    matchDoubt: closedItem.matchDoubt,
     location: closedItem.location,
     notes: closedItem.notes,
     perishable: closedItem.perishable,

@@ -1,38 +1,54 @@
+import {getItemSpans, getMatchFields} from '@postnook/domain/intake/itemMatch';
 import type {Item} from '@postnook/domain/items/item';
-import type {LabelField, LabelFieldName} from '@postnook/domain/labels/labelFields';
-import type {Addressee} from '@postnook/domain/matching/addressee';
-import {matchAddressee, type CandidateFinder, type MatchResult} from '@postnook/domain/matching/matchAddressee';
+import type {ItemChange} from '@postnook/domain/items/itemChange';
+import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
+import type {MatchResult} from '@postnook/domain/matching/decideMatch';
+import type {MatchDoubt} from '@postnook/domain/matching/matchDoubt';
+import {matchLabel, type CandidateFinder} from '@postnook/domain/matching/matchLabel';
+import type {Transaction} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
+import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
-function createCandidateFinder({database}: Dependencies, orgId: string): CandidateFinder {
-  return async (matchKey, limit) => {
-    const query = database.recipients.where('orgId', '==', orgId).where('matchKeys', 'array-contains', matchKey);
-    const {docs} = await query.limit(limit).get();
-    return getReadableDocuments(docs);
+export function createCandidateFinder({database}: Dependencies, orgId: string): CandidateFinder {
+  return async (matchKeys, limit) => {
+    const query = database.recipients.where('orgId', '==', orgId).where('matchKeys', 'array-contains-any', matchKeys);
+    return getReadableDocuments((await query.limit(limit).get()).docs);
   };
 }
 
-/** A field without a confidence was typed or confirmed by staff. */
-function getLabelField(item: Item, fieldName: LabelFieldName): LabelField | undefined {
-  const value = item[fieldName];
-  return value ? {value, confidence: item.fieldConfidence[fieldName] ?? 1} : undefined;
+/** Turns an automatic match into a suggestion. */
+function requireConfirmation(match: MatchResult, doubt: MatchDoubt | null): MatchResult {
+  const {recipientId, score} = match;
+  const suggestions = recipientId ? [{recipientId, score}] : match.suggestions;
+  return {...match, recipientId: null, matchedName: null, suggestions, doubt};
 }
 
-export function getAddressee(item: Item): Addressee {
-  return {
-    name: getLabelField(item, 'recipientNameRaw'),
-    unit: getLabelField(item, 'unitRaw'),
-    businessName: getLabelField(item, 'businessNameRaw'),
-  };
-}
-
-/** Matches an inbound item's addressee. For an outbound item it only suggests senders, whom staff confirm. */
+/** Matches an inbound item's addressee. It only suggests an outbound item's sender, or a match that staff have undone. */
 export async function matchItem(dependencies: Dependencies, item: Item): Promise<MatchResult> {
-  const findCandidates = createCandidateFinder(dependencies, item.orgId);
-  if (item.direction === 'inbound') return matchAddressee(getAddressee(item), findCandidates);
+  const match = await matchLabel(getItemSpans(item), createCandidateFinder(dependencies, item.orgId));
+  if (item.direction === 'outbound') return requireConfirmation(match, null);
+  return item.matchDoubt === 'cleared_by_staff' ? requireConfirmation(match, item.matchDoubt) : match;
+}
 
-  const sender = {name: getLabelField(item, 'senderName')};
-  const {recipientId, score, suggestions} = await matchAddressee(sender, findCandidates);
-  return {recipientId: null, score, suggestions: recipientId ? [{recipientId, score}] : suggestions};
+/**
+ * Returns the fields that store `match` on `item`, and the change that sets its recipient if it is automatic. It reads
+ * that recipient in `transaction`, in case they were archived after the match.
+ */
+export async function readMatchChanges(
+  {database}: Dependencies,
+  transaction: Transaction,
+  item: Item,
+  match: MatchResult,
+): Promise<{fields: Partial<Item>; changes: ItemChange[]}> {
+  if (!match.recipientId) return {fields: getMatchFields(item, match), changes: []};
+  const recipient = getOwnedDocument(await transaction.get(database.recipients.doc(match.recipientId)), item.orgId);
+  if (recipient.archived) return {fields: getMatchFields(item, requireConfirmation(match, 'archived')), changes: []};
+  const change: ItemChange = {
+    kind: 'set_recipient',
+    actor: SYSTEM_ACTOR,
+    fields: {recipientId: recipient.id},
+    parameters: {personName: recipient.name},
+  };
+  return {fields: getMatchFields(item, match), changes: [change]};
 }

@@ -3,7 +3,19 @@ import {expect, test} from 'vitest';
 import {rematchItems} from './rematchItems';
 
 const READ_LABEL = {recipientNameRaw: 'Ana Ruiz', extractionStatus: 'done'};
-const TYPED_LABEL = {recipientNameRaw: 'Ana Ruiz', extractionStatus: 'manual', receivedAt: 2000};
+const buildSpan = (text, evidence) => ({
+  text,
+  confidence: 0.98,
+  alternatives: [],
+  kind: 'person',
+  blockIndex: 0,
+  units: [],
+  evidence: ['destinationAddress', ...evidence],
+});
+const TWO_NAME_LABEL = {
+  recipientNameRaw: 'Red Oak',
+  nameSpans: [buildSpan('Red Oak', []), buildSpan('Ana Ruiz', ['laterName'])],
+};
 
 test('sets the recipient and records the event as the system', async () => {
   const {addItem, addRecipient, dependencies, getItem, listDocuments, orgId} = await createTestMailroom();
@@ -39,16 +51,31 @@ test('keeps the recipient that staff chose', async () => {
   expect((await getItem(item.id)).recipientId).toBe('leo');
 });
 
-test('matches a typed name to a recipient who was added later', async () => {
-  const {addItem, addRecipient, dependencies, orgId} = await createTestMailroom();
-  await Promise.all([addItem(TYPED_LABEL), addRecipient({updatedAt: 3000})]);
+test('matches by the stored spans, and the name follows the mention', async () => {
+  const {addItem, addRecipient, dependencies, getItem, orgId} = await createTestMailroom();
+  const [item, ana] = await Promise.all([addItem(TWO_NAME_LABEL), addRecipient({businessName: 'Red Oak'})]);
 
-  expect(await rematchItems(dependencies, orgId)).toBe(1);
+  await rematchItems(dependencies, orgId);
+
+  expect(await getItem(item.id)).toMatchObject({
+    recipientId: ana.id,
+    recipientNameRaw: 'Ana Ruiz',
+    businessNameRaw: 'Red Oak',
+  });
 });
 
-test('does not match a typed name to a recipient whom staff could have chosen', async () => {
+test('keeps the doubt that the stored spans give', async () => {
+  const {addItem, addRecipient, dependencies, getItem, orgId} = await createTestMailroom();
+  const [item] = await Promise.all([addItem(TWO_NAME_LABEL), addRecipient()]);
+
+  await rematchItems(dependencies, orgId);
+
+  expect(await getItem(item.id)).toMatchObject({status: 'unmatched', matchDoubt: 'other_addressee'});
+});
+
+test('does not repeat a match that staff undid', async () => {
   const {addItem, addRecipient, dependencies, orgId} = await createTestMailroom();
-  await Promise.all([addItem(TYPED_LABEL), addRecipient({updatedAt: 1000})]);
+  await Promise.all([addItem({...READ_LABEL, matchDoubt: 'cleared_by_staff'}), addRecipient()]);
 
   expect(await rematchItems(dependencies, orgId)).toBe(0);
 });

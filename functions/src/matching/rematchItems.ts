@@ -1,15 +1,14 @@
+import {getItemSpans, getMatchFields} from '@postnook/domain/intake/itemMatch';
 import type {Item} from '@postnook/domain/items/item';
-import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
-import {matchAddressee} from '@postnook/domain/matching/matchAddressee';
+import {matchLabel} from '@postnook/domain/matching/matchLabel';
 import {createMemoryCandidateFinder} from '@postnook/domain/matching/memoryCandidates';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {isDeepStrictEqual} from 'node:util';
 import pMap from 'p-map';
 import {readItem, writeItemChanges} from '../items/itemWriter';
-import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
-import {getAddressee, matchItem} from './matchItem';
+import {matchItem, readMatchChanges} from './matchItem';
 
 const PAGE_SIZE = 100;
 const CONCURRENT_ITEM_COUNT = 5;
@@ -17,44 +16,24 @@ const CONCURRENT_ITEM_COUNT = 5;
 /** Tells without a read whether a change to `recipient` can change the item's match or suggestions. */
 async function isAffectedBy(item: Item, recipient: Recipient): Promise<boolean> {
   if (item.suggestions.some(({recipientId}) => recipientId === recipient.id)) return true;
-  const {recipientId, suggestions} = await matchAddressee(getAddressee(item), createMemoryCandidateFinder([recipient]));
+  const {recipientId, suggestions} = await matchLabel(getItemSpans(item), createMemoryCandidateFinder([recipient]));
   return recipientId !== null || suggestions.length > 0;
-}
-
-/** Staff who entered an item's details could have chosen anyone already on the roster, and chose nobody. */
-function wasDeclinedByStaff(item: Item, recipient: Recipient): boolean {
-  const wasSuggested = item.suggestions.some(({recipientId}) => recipientId === recipient.id);
-  return item.extractionStatus === 'manual' && (wasSuggested || recipient.updatedAt < item.receivedAt);
 }
 
 /** Returns whether the item now has a recipient. */
 async function rematchItem(dependencies: Dependencies, item: Item): Promise<boolean> {
-  const {recipientId, score, suggestions} = await matchItem(dependencies, item);
-  if (!recipientId && isDeepStrictEqual(suggestions, item.suggestions)) return false;
+  const match = await matchItem(dependencies, item);
+  if (!match.recipientId && isDeepStrictEqual({...item, ...getMatchFields(item, match)}, item)) return false;
 
   return dependencies.database.firestore.runTransaction(async transaction => {
     const currentItem = await readItem(dependencies, transaction, item.orgId, item.id);
-    if (currentItem.status !== 'unmatched' || !isDeepStrictEqual(getAddressee(currentItem), getAddressee(item))) {
-      return false;
-    }
-    const recipient =
-      recipientId &&
-      getOwnedDocument(await transaction.get(dependencies.database.recipients.doc(recipientId)), item.orgId);
-    if (!recipient || recipient.archived || wasDeclinedByStaff(currentItem, recipient)) {
-      writeItemChanges(dependencies, transaction, {
-        ...currentItem,
-        matchConfidence: score,
-        suggestions: recipientId ? [{recipientId, score}] : suggestions,
-      });
-      return false;
-    }
-    writeItemChanges(dependencies, transaction, currentItem, {
-      kind: 'set_recipient',
-      actor: SYSTEM_ACTOR,
-      fields: {recipientId, matchConfidence: score},
-      parameters: {personName: recipient.name},
-    });
-    return true;
+    const isMatchCurrent =
+      currentItem.recipientVersion === item.recipientVersion &&
+      isDeepStrictEqual(getItemSpans(currentItem), getItemSpans(item));
+    if (currentItem.status !== 'unmatched' || !isMatchCurrent) return false;
+    const {fields, changes} = await readMatchChanges(dependencies, transaction, currentItem, match);
+    writeItemChanges(dependencies, transaction, {...currentItem, ...fields}, ...changes);
+    return changes.length > 0;
   });
 }
 

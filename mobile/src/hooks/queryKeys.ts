@@ -1,6 +1,8 @@
 import type {PeriodDayCount} from '@postnook/domain/analytics/period';
 import type {ItemCriteria} from '@postnook/domain/items/itemFilter';
+import type {NameSpan} from '@postnook/domain/labels/nameSpan';
 import type {PickupPartyIds} from '@postnook/domain/pickups/callables';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {SearchQuery} from '@postnook/domain/search/searchQuery';
 
 /**
@@ -50,6 +52,9 @@ export const queryKeys = {
     colleagueItems: (colleagueIds: string[]) => ['pickupItems', colleagueIds] as const,
     codeLock: ({recipientId, collectorId}: PickupPartyIds) => ['pickupLock', recipientId, collectorId] as const,
     proof: (proofId: string) => ['pickupProof', proofId] as const,
+  },
+  recipients: {
+    aliasOffer: (recipient: Recipient | undefined, spans: NameSpan[]) => ['aliasOffer', recipient, spans] as const,
   },
   requests: {
     unresolved: ['requests', 'list'] as const,

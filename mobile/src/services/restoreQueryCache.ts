@@ -8,6 +8,7 @@ import type {AppQueryKey} from '@app/hooks/queryKeys';
 
 /** What each query holds: documents of a collection, a response with its schema, or nothing that is saved. */
 const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | null> = {
+  aliasOffer: null,
   alerts: 'staffAlerts',
   analytics: getAnalyticsCallable.response,
   batchItems: 'items',

@@ -1,5 +1,6 @@
 import type {LabelField} from '@postnook/domain/labels/labelFields';
 import {mean} from 'es-toolkit';
+import type {CaptionedLine} from '../layout/captionedLines';
 import type {TextLine} from '../layout/textLine';
 import {
   isCountryLine,
@@ -10,14 +11,15 @@ import {
   parseUsLocality,
   removeTrailingPhoneNumber,
 } from '../patterns/addressLines';
+import {splitAtCaptions} from '../patterns/captions';
 import {restoreDigits, restoreLetters} from '../patterns/confusions';
 import {findDesignatedUnit} from '../patterns/units';
 
 export interface AddressParts {
   /** The lines above the street. */
-  nameLines: TextLine[];
+  nameLines: CaptionedLine[];
   /** The street and what follows it. */
-  postalLines: TextLine[];
+  postalLines: CaptionedLine[];
 }
 
 function findStreetIndex(lines: TextLine[]): number {
@@ -26,14 +28,17 @@ function findStreetIndex(lines: TextLine[]): number {
   const numberedIndex = searchedLines.findIndex(({text}) => isStreetLine(text) && /\d/.test(text));
   if (numberedIndex >= 0) return numberedIndex;
   // The first line is a name, even "Mary Lane". Of the others, a line with a number may be a street of unknown wording.
+  const minIndex = /^\d/.test(lines[localityIndex]?.text ?? '') ? 0 : 1;
   const streetIndex = searchedLines.findLastIndex(
-    ({text}, index) => index > 0 && (isStreetLine(text) || (/\d/.test(text) && !findDesignatedUnit(text))),
+    ({text}, index) =>
+      index >= (/\d/.test(text) ? minIndex : 1) &&
+      (isStreetLine(text) || (/\d/.test(text) && !findDesignatedUnit(text))),
   );
   if (streetIndex >= 0) return streetIndex;
   return localityIndex < 0 ? lines.length : Math.max(Math.min(localityIndex, 1), localityIndex - 1);
 }
 
-export function splitAddress(blockLines: TextLine[]): AddressParts {
+export function splitAddress(blockLines: CaptionedLine[]): AddressParts {
   const lines = blockLines
     .filter(({text}) => !isPhoneLine(text) && !isReferenceLine(text))
     .map(line => ({...line, text: removeTrailingPhoneNumber(line.text)}));
@@ -57,7 +62,9 @@ function repairPostalLine(text: string): string {
 
 /** Joins `postalLines` into one line. An address that lacks its street or its locality gets a low confidence. */
 export function formatAddress(postalLines: TextLine[]): LabelField | undefined {
-  const lines = postalLines.filter(({text}) => !/^\(?(US|CA|GB)\)?$|^UNITED ?STATES ?US$/i.test(text));
+  const lines = postalLines.filter(
+    ({text}) => !splitAtCaptions(text)[0]?.role && !/^\(?(US|CA|GB)\)?$|^UNITED ?STATES ?US$/i.test(text),
+  );
   if (lines.every(({text}) => isCountryLine(text))) return undefined;
   const isComplete = lines.length >= 2 && lines.some(({text}) => isLocalityLine(text));
   return {

@@ -1,33 +1,42 @@
-import {labelFieldNameSchema, type LabelFields} from '@postnook/domain/labels/labelFields';
+import {labelFieldNameSchema, type LabelField, type LabelFields} from '@postnook/domain/labels/labelFields';
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
+import {createFieldSpans, type NameSpan} from '@postnook/domain/labels/nameSpan';
+import {MIN_ADDRESSEE_MARGIN, weighEvidence} from '@postnook/domain/matching/roleWeights';
+import {maxBy, round} from 'es-toolkit';
 import type {LabelScan} from '../labelScan';
-import {findAddressBlocks} from '../layout/addressBlocks';
-import {assignRoles, type AddressRoles} from '../layout/assignRoles';
 import {joinFragments} from '../layout/joinFragments';
 import {getCenter, type TextLine} from '../layout/textLine';
 import {hasReturnAddress} from '../patterns/carriers';
-import {readAddresseeFields, UNCERTAIN_ADDRESSEE_CONFIDENCE} from './addresseeFields';
+import {formatAddress, splitAddress} from './addressParts';
+import {findAddressee, findSender, listWeighedBlocks, type WeighedBlock} from './weighedBlocks';
 import {readSenderFields} from './senderFields';
 import {readShipmentFields} from './shipmentFields';
 
-/** Drops the fields without a value, and lowers the confidence of the others to `maxConfidence`. */
-function limitConfidence(fields: LabelFields, maxConfidence = 1): LabelFields {
-  const limitedFields: LabelFields = {};
-  for (const fieldName of labelFieldNameSchema.options) {
-    const field = fields[fieldName];
-    if (!field?.value) continue;
-    const confidence = Math.round(100 * Math.min(field.confidence, maxConfidence)) / 100;
-    limitedFields[fieldName] = {value: field.value, confidence};
-  }
-  return limitedFields;
+/** Each span costs a query, and is stored with its item. */
+const MAX_SPAN_COUNT = 12;
+/** A span this light is in another role for certain, and is not even suggested. */
+const MIN_SPAN_WEIGHT = -9;
+/** Nor is one that is this much lighter than the addressee. */
+const MAX_WEIGHT_GAP = 10;
+
+const roundConfidence = <Field extends Pick<LabelField, 'confidence'>>(field: Field): Field => ({
+  ...field,
+  confidence: round(field.confidence, 2),
+});
+
+function removeEmptyFields(fields: LabelFields): LabelFields {
+  return Object.fromEntries(
+    labelFieldNameSchema.options.flatMap(name => (fields[name]?.value ? [[name, roundConfidence(fields[name])]] : [])),
+  );
 }
 
 const joinReadLines = (lines: TextLine[]) => joinFragments(lines.filter(line => line.text));
+const weighSpan = ({evidence}: NameSpan) => weighEvidence(evidence);
 
-function findAddresses({lines, barcodes, photoSize}: LabelScan): AddressRoles {
-  const readLines = joinReadLines(lines);
-  const expectsSender = hasReturnAddress(readShipmentFields(barcodes, readLines).carrier?.value);
-  return assignRoles(findAddressBlocks(readLines), {lines, barcodes, photoSize, expectsSender});
+function weighBlocks(scan: LabelScan): WeighedBlock[] {
+  const readLines = joinReadLines(scan.lines);
+  const expectsSender = hasReturnAddress(readShipmentFields(scan.barcodes, readLines).carrier?.value);
+  return listWeighedBlocks(readLines, {...scan, expectsSender});
 }
 
 export interface AddressLines {
@@ -39,31 +48,66 @@ export interface AddressLines {
 
 /** Tells the OCR stages which lines matter, from the lines of `scan` that have been read. */
 export function locateAddresses(scan: LabelScan): AddressLines {
-  const {addressee, sender, isAddresseeCertain} = findAddresses(scan);
+  const blocks = weighBlocks(scan);
+  const addressee = findAddressee(blocks);
   return {
     addresseeLines: addressee?.lines ?? [],
-    senderLines: sender?.lines ?? [],
-    isAddresseeSettled: isAddresseeCertain,
+    senderLines: findSender(blocks, addressee)?.lines ?? [],
+    isAddresseeSettled: Boolean(
+      addressee?.evidence.includes('destinationAddress') && addressee.spans.some(({kind}) => kind === 'person'),
+    ),
   };
 }
 
-/** Turns the text lines and the barcodes of a photo into fields. */
-export function parseLabel(scan: LabelScan): LabelFields {
-  const {addressee, sender, isAddresseeCertain} = findAddresses(scan);
+function readAddresseeFields({spans, units, lines, addressPartCount, role}: WeighedBlock): LabelFields {
+  const findField = (kind: NameSpan['kind']) => {
+    const span = maxBy(
+      spans.filter(other => other.kind === kind),
+      weighSpan,
+    );
+    return span && {value: span.text, confidence: span.confidence};
+  };
+  return {
+    recipientNameRaw: findField('person'),
+    businessNameRaw: findField('organisation'),
+    unitRaw: units[0],
+    destinationAddress: addressPartCount > 0 || role ? formatAddress(splitAddress(lines).postalLines) : undefined,
+  };
+}
+
+/** Returns the spans that could be the addressee or compete with one, the strongest first. */
+function selectSpans(blocks: WeighedBlock[], addressee: WeighedBlock | undefined): NameSpan[] {
+  const spans = blocks.flatMap(block => block.spans);
+  const personWeights = spans.filter(({kind}) => kind === 'person').map(weighSpan);
+  const minWeight = Math.max(MIN_SPAN_WEIGHT, Math.max(...personWeights) - MAX_WEIGHT_GAP);
+  // People come first, so that the limit never drops a competing addressee and keeps a weaker mention.
+  const rankSpan = (span: NameSpan) => weighSpan(span) + (span.kind === 'person' ? MIN_ADDRESSEE_MARGIN + 2 : 0);
+  const unitSpans = addressee?.spans.length === 0 ? createFieldSpans({unitRaw: addressee.units[0]}) : [];
+  return [
+    ...spans.filter(span => weighSpan(span) >= minWeight && (span.kind !== 'other' || span.text.length > 4)),
+    ...unitSpans,
+  ]
+    .sort((first, second) => rankSpan(second) - rankSpan(first))
+    .slice(0, MAX_SPAN_COUNT)
+    .map(span => ({...roundConfidence(span), units: span.units.map(roundConfidence)}));
+}
+
+/** Turns the text lines and the barcodes of a photo into fields, and the spans to look up in the roster. */
+export function readLabel(scan: LabelScan): LabelReading {
+  const blocks = weighBlocks(scan);
+  const addressee = findAddressee(blocks);
+  const sender = findSender(blocks, addressee);
   const [addresseeCenter] = addressee?.lines.map(getCenter) ?? [];
   const shipmentFields = readShipmentFields(scan.barcodes, joinReadLines(scan.lines), addresseeCenter);
-  const carrierRetailer = shipmentFields.carrier?.value === 'Amazon' ? shipmentFields.carrier : undefined;
-  return {
-    ...limitConfidence(shipmentFields),
-    ...limitConfidence(
-      addressee ? readAddresseeFields(addressee) : {},
-      isAddresseeCertain ? 1 : UNCERTAIN_ADDRESSEE_CONFIDENCE,
-    ),
-    ...limitConfidence(sender ? readSenderFields(sender) : {}),
-    ...limitConfidence({retailer: carrierRetailer}),
-  };
+  const fields = removeEmptyFields({
+    ...shipmentFields,
+    ...(addressee && readAddresseeFields(addressee)),
+    ...(sender && readSenderFields(sender)),
+    ...(shipmentFields.carrier?.value === 'Amazon' && {retailer: shipmentFields.carrier}),
+  });
+  return {fields, nameSpans: selectSpans(blocks, addressee)};
 }
 
-export function readLabel(scan: LabelScan): LabelReading {
-  return {fields: parseLabel(scan)};
+export function parseLabel(scan: LabelScan): LabelFields {
+  return readLabel(scan).fields;
 }

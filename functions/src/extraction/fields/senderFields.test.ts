@@ -50,3 +50,19 @@ test('an unlisted retailer is inferred from its wording, with a low confidence',
 test.each(['Granite Outfitters, Inc.', 'Morgan Lewis & Partners LLP'])('the company "%s" is one name', name => {
   expect(parseSender([name, ...POSTAL_LINES]).senderName?.value).toBe(name);
 });
+
+const GERMAN_ADDRESSEE = ['Ana Ruiz', 'Am Markt 12', '28195 Bremen'];
+
+test('a return address on one line, directly above the addressee, has a sender', () => {
+  const sender = buildParagraph({left: 100, top: 570, height: 22}, ['Leo Park, Musterstr. 1, 12345 Bonn']);
+
+  expect(parseLabel(buildScan([sender, buildParagraph({left: 100, top: 600}, GERMAN_ADDRESSEE)]))).toMatchObject({
+    senderName: {value: 'Leo Park'},
+    senderAddress: {value: 'Musterstr. 1, 12345 Bonn'},
+    recipientNameRaw: {value: 'Ana Ruiz'},
+  });
+});
+
+test("the carrier's product line is not a sender", () => {
+  expect(parseSender(['Paket bis 2 kg', 'Lindenweg 4', '50667 Köln']).senderName).toBeUndefined();
+});

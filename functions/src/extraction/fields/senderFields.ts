@@ -1,7 +1,8 @@
 import type {LabelField, LabelFields} from '@postnook/domain/labels/labelFields';
-import type {AddressBlock} from '../layout/addressBlocks';
+import type {TextBlock} from '../layout/addressBlocks';
 import {countDigits} from '../patterns/addressLines';
-import {parseNameLine, repairPersonName} from '../patterns/names';
+import {splitAtCaptions} from '../patterns/captions';
+import {classifyName, repairPersonName, splitAtCommonWords, splitNames} from '../patterns/names';
 import {findRetailer, inferRetailer} from '../patterns/retailers';
 import {formatAddress, splitAddress} from './addressParts';
 
@@ -16,11 +17,14 @@ function readRetailer(names: string[]): LabelField | undefined {
 }
 
 /** Returns the fields that describe the return address in `block`. */
-export function readSenderFields(block: AddressBlock): LabelFields {
+export function readSenderFields(block: TextBlock): LabelFields {
   const {nameLines, postalLines} = splitAddress(block.lines);
-  const names = nameLines
-    .flatMap(line => parseNameLine(line.text).map(name => ({...name, confidence: line.confidence})))
-    .filter(({kind}) => kind !== 'department');
+  const names = nameLines.flatMap(({text, confidence}) =>
+    splitAtCaptions(text)
+      .flatMap(part => (findRetailer(part.text) ? part.text : splitNames(part.text)))
+      .filter(name => splitAtCommonWords(name).length > 0 && !/\b(dept|department)/i.test(name))
+      .map(name => ({name, confidence, kind: classifyName(name)})),
+  );
   const sender = names.find(({name}) => findRetailer(name)) ?? names[0];
   const isPerson = sender?.kind === 'person' && !findRetailer(sender.name) && countDigits(sender.name) < 2;
 

@@ -1,57 +1,50 @@
-import {splitWords} from '@postnook/domain/text/normalize';
-import {isLocalityLine, isShippingData, isStreetLine} from '../patterns/addressLines';
-import {isKnownFullName} from '../patterns/lexicon';
-import type {MarkerRole} from '../patterns/markers';
-import {findBareUnit} from '../patterns/units';
-import {collectLinesAbove, collectLinesBelow, endsAddress, hasUnit} from './collectLines';
-import {findMarkerRole, isIntroducedBy, separateJoinedMarker, separateMarker, type MarkedLine} from './markedLines';
-import {findAdjacentLine, getLineSpacing, type TextLine} from './textLine';
+import {isLocalityLine, isShippingData, isStreetLine, splitAddressLine} from '../patterns/addressLines';
+import type {BlockRole} from '../patterns/captions';
+import {attachCaptions, removeJoinedCaption, type CaptionedLine} from './captionedLines';
+import {collectContactsBeside, collectLinesAbove, collectLinesBelow, endsAddress, hasUnit} from './collectLines';
+import type {TextLine} from './textLine';
 
-const MAX_NAME_TAG_LINE_COUNT = 2;
 const MIN_LINE_CONFIDENCE = 0.15;
 
-export interface AddressBlock {
-  /** From top to bottom, without markers. */
-  lines: TextLine[];
-  marker: MarkerRole | null;
+/** An address, or any other paragraph. */
+export interface TextBlock {
+  /** From top to bottom. An address on one line is split into its parts. */
+  lines: CaptionedLine[];
+  role: BlockRole | null;
+  /** From 0 to 2: whether the block has a street, and a locality. A single line is no address. */
+  addressPartCount: number;
 }
 
-/** A parcel that is delivered by hand may carry only a name, such as "Ana Ruiz" or "A. Ruiz 4B". */
-function isNameTag(text: string): boolean {
-  const unitMatch = findBareUnit(text, 'name');
-  if (!unitMatch) return isKnownFullName(text);
-  const wordCount = splitWords(unitMatch.remainder).length;
-  return wordCount >= 2 && wordCount <= 3 && !/\d/.test(unitMatch.remainder);
+function createBlock(blockLines: CaptionedLine[]): TextBlock {
+  const lines = removeJoinedCaption(blockLines).flatMap(line =>
+    splitAddressLine(line.text).map(text => ({...line, text})),
+  );
+  const addressParts = [isStreetLine, isLocalityLine].filter(isPart => lines.some(({text}) => isPart(text)));
+  return {
+    lines,
+    role: lines.find(line => line.blockRole)?.blockRole ?? null,
+    addressPartCount: lines.length > 1 ? addressParts.length : 0,
+  };
 }
 
-/** Finds the addresses among `textLines`, by growing each from its most recognisable line. */
-export function findAddressBlocks(textLines: TextLine[]): AddressBlock[] {
-  const markedLines = textLines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE).map(separateMarker);
-  let markerLines = markedLines.filter(line => line.marker && !line.text);
-  let freeLines = markedLines.filter(line => line.text).sort((first, second) => second.y - first.y);
-  const wordedLineCount = freeLines.filter(({text}) => /\p{L}{3}/u.test(text) && !isShippingData(text)).length;
+const ANCHOR_TESTS = [endsAddress, ({text}: TextLine) => isStreetLine(text), hasUnit, () => true];
 
-  const anchorTests: ((line: MarkedLine) => boolean)[] = [
-    line => isLocalityLine(line.text),
-    line => isStreetLine(line.text),
-    line => hasUnit(line),
-    line => line.marker !== null,
-    line => markerLines.some(marker => findAdjacentLine(marker, freeLines, 1) === line && isIntroducedBy(line, marker)),
-    line => markerLines.some(marker => getLineSpacing(marker, line) < 0.5 && isIntroducedBy(line, marker)),
-    line => wordedLineCount <= MAX_NAME_TAG_LINE_COUNT && isNameTag(line.text),
-  ];
-
-  const blocks: AddressBlock[] = [];
-  for (const isAnchor of anchorTests) {
+/** Puts each of `textLines` in a block. Addresses come first, each grown from its most recognisable line. */
+export function findTextBlocks(textLines: TextLine[]): TextBlock[] {
+  let freeLines = attachCaptions(textLines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE)).sort(
+    (first, second) => second.y - first.y,
+  );
+  const blocks: TextBlock[] = [];
+  for (const isAnchor of ANCHOR_TESTS) {
     for (const anchor of freeLines) {
       if (!freeLines.includes(anchor) || isShippingData(anchor.text) || !isAnchor(anchor)) continue;
-      const lines = [...collectLinesAbove(anchor, freeLines, markerLines), ...collectLinesBelow(anchor, freeLines)];
-      if (lines.length === 1 && endsAddress(anchor)) continue;
-      const blockLines = separateJoinedMarker(lines);
-      blocks.push({lines: blockLines, marker: findMarkerRole(blockLines, markerLines)});
+      const column = [...collectLinesAbove(anchor, freeLines), ...collectLinesBelow(anchor, freeLines)];
+      const lines = [...column, ...(column.some(endsAddress) ? collectContactsBeside(column, freeLines) : [])];
+      const block = createBlock(lines);
+      if (block.lines.length === 1 && endsAddress(anchor)) continue;
+      blocks.push(block);
       freeLines = freeLines.filter(line => !lines.includes(line));
-      markerLines = markerLines.filter(line => !lines.slice(0, 1).some(top => isIntroducedBy(top, line)));
     }
   }
-  return blocks;
+  return [...blocks, ...freeLines.map(line => createBlock([line]))];
 }

@@ -1,5 +1,5 @@
 import {isDetachedAddressPart, parseUsLocality} from '../patterns/addressLines';
-import {parseMarker} from '../patterns/markers';
+import {splitAtCaptions} from '../patterns/captions';
 import {isNeighbor} from './paragraphs';
 import {findAdjacentLine, getHeightRatio, getWidth, isInSameRow, type TextLine} from './textLine';
 
@@ -10,7 +10,8 @@ const MAX_HEIGHT_RATIO = 1.5;
 
 function isContinuation(line: TextLine, fragment: TextLine): boolean {
   if (!isInSameRow(line, fragment) || getHeightRatio(line, fragment) > MAX_HEIGHT_RATIO) return false;
-  if (parseMarker(line.text)?.remainder === '' || parseMarker(fragment.text)) return false;
+  const isHeading = splitAtCaptions(line.text).every(({text}) => !text);
+  if (isHeading || splitAtCaptions(fragment.text)[0]?.role) return false;
   const gap = (fragment.left - line.right) / Math.max(line.height, fragment.height);
   return gap > -1.5 && gap < (isDetachedAddressPart(fragment.text) ? MAX_ADDRESS_PART_GAP : MAX_WORD_GAP);
 }
@@ -22,6 +23,10 @@ function appendFragment(line: TextLine, fragment: TextLine): TextLine {
     ...line,
     text: `${line.text} ${fragment.text}`,
     confidence: Math.min(line.confidence, fragment.confidence),
+    alternatives: [
+      ...line.alternatives.map(alternative => ({...alternative, text: `${alternative.text} ${fragment.text}`})),
+      ...fragment.alternatives.map(alternative => ({...alternative, text: `${line.text} ${alternative.text}`})),
+    ],
     right: fragment.right,
     y: interpolate(line.y, fragment.y),
     height: interpolate(line.height, fragment.height),

@@ -56,7 +56,7 @@ const SHIPPING_DATA = new RegExp(
     '^(CAD|DIMS|DWT|ACTWGT|TRK|DATE|DEPOT|SHP( ?D?WT)?)\\b ?(NO|ID)? ?[.:#\\d]',
     '^[O0]R[I1]G[I1]N ?([I1]D|:|\\d)|FROM( ZIP)?[ :]*\\d{5}$|^SHIP ?DATE|^DEPT ?:$|^BILL(ING)? ?(SENDER|:)|TRACKING|POSTAGE|PERMIT ?N|PRESORT|PRSRT',
     'PRIORITY ?MAIL|FIRST.?CLASS|GROUND ?ADVANTAGE|PARCEL ?SELECT|LEAVE ?IF ?NO|SERVICE ?REQUESTED|SIGNATURE ?REQ',
-    '^[\\d. ]+(LBS?|KG|OZ)\\b|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|WWW\\.',
+    '\\d ?(LBS?|KG|OZ)\\b|\\bFORM ?\\d|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|WWW\\.',
     '^(FRAGILE|THIS ?SIDE ?UP|HANDLE ?WITH ?CARE|DO ?NOT ?BEND|PLEASE ?RECYCLE|(PAR ?AVION|AIR ?MAIL))',
   ].join('|'),
   'i',
@@ -92,6 +92,18 @@ export function isLocalityLine(text: string): boolean {
     COMPACT_LOCALITIES.some(pattern => pattern.test(compactText(text)) && countDigits(text) >= 2) ||
     OTHER_LOCALITIES.some(pattern => pattern.test(text))
   );
+}
+
+/** Returns the name, street and locality of an address that is on one line, and any other line whole. */
+export function splitAddressLine(text: string): string[] {
+  // The comma between a town and its state or postcode separates nothing.
+  const parts = text
+    .split(/ ?(?:[·•|]| - |,(?! ?(?:[A-Z]{2}\.?,? ?)?[\d-]{5,10}$)) ?|(?<=^\D+ \D+) (?=\d{2,5} \p{L}+ \p{L})/u)
+    .filter(Boolean);
+  const streetIndex = parts.findIndex(part => isStreetLine(part) && /\d/.test(part));
+  const localityIndex = parts.findLastIndex(isLocalityLine);
+  const hasName = streetIndex > 0 && /^\D+ \D+$/.test(parts[0] ?? '') && /^\d/.test(parts[streetIndex] ?? '');
+  return hasName || localityIndex >= 2 || (streetIndex >= 0 && localityIndex > streetIndex) ? parts : [text];
 }
 
 export function isCanadianLocality(text: string): boolean {

@@ -1,3 +1,4 @@
+import {getNameVariants} from '@postnook/domain/matching/nicknames';
 import {normalizeText, splitWords} from '@postnook/domain/text/normalize';
 import {requirePackage} from '../packageFiles';
 
@@ -5,6 +6,16 @@ const ADDRESS_WORDS = new Set(
   (
     'to from ship attn return address deliver apt unit ste suite room rm box flat campus hall floor bldg st street ave ' +
     'avenue rd road dr drive ln lane ct court blvd way pkwy north south east west inc llc ltd'
+  ).split(' '),
+);
+
+/** Common given names that the table of nicknames lacks. */
+const GIVEN_NAMES = new Set(
+  (
+    'aaron adam alan alice amy ana ann anna brian bruce carl carlos carol chloe claire diana diane emily emma eric ' +
+    'erin eva gary george grace hannah heather helen ian jack jane jason jean jeremy joan juan julia julie justin ' +
+    'karen keith kyle laura lauren liam linda lisa lucy luis luke maria marie mark mary michelle nancy noah paul ' +
+    'rachel roger ruth ryan sara sarah sean sharon simon sophia sophie'
   ).split(' '),
 );
 
@@ -22,9 +33,10 @@ export function isKnownFullName(text: string): boolean {
   return words.length >= 2 && words.length <= 3 && words.every(word => word.length > 2 && isKnownName(word));
 }
 
-/** Tells whether `word` is two known names with the space between them lost, as in "SARAHHALL". */
-export function isUnspacedFullName(word: string): boolean {
-  return [...word].some((_letter, index) => isKnownFullName(`${word.slice(0, index)} ${word.slice(index)}`));
+/** Tells whether `name` starts with a word that is far more often a given name than a surname. */
+export function startsWithGivenName(name: string): boolean {
+  const [word = ''] = splitWords(name);
+  return getNameVariants(word).length > 0 || GIVEN_NAMES.has(word);
 }
 
 /** Returns the natural logarithm of how much likelier `word` is in an address than arbitrary characters are. */

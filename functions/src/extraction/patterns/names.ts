@@ -1,22 +1,18 @@
 import {GENERATIONS, TITLES} from '@postnook/domain/matching/personName';
 import {splitWords} from '@postnook/domain/text/normalize';
-import {countDigits} from './addressLines';
+import {chunk, range, windowed} from 'es-toolkit';
+import {STREET_TYPES} from './addressLines';
 import {restoreLetters} from './confusions';
+import {isKnownName} from './lexicon';
 
-const ATTENTION_PREFIX = /^(ATTN|ATTENTION|ATT(?=[.:])|FAO(?=[ .:])|FOR(?=:))[\s.:;,]*/i;
-const CARE_OF_PREFIX = /^(C ?[/|1I] ?[O0](?![a-z]{2})|C\/[O0]|CL[O0](?= )|CARE OF)[\s.:;,]*/i;
-const INLINE_PREFIX = /[ ,]+(?=C\/[O0]|C[L1][O0] |ATTN)/i;
-const NAME_CAPTION = /^(NAME|CONTACT) ?: ?/i;
-const TITLE = new RegExp(`^((${[...TITLES].join('|')})[. &]+)+(?=\\S)`, 'i');
+const TITLE = new RegExp(`^((${[...TITLES].join('|')}|herrn?|frau|mlle|madame|monsieur|sra|dhr|mevr)([. &]+|$))+`, 'i');
 /** "Jr." or "III" at the end of a name, and not the "Sr." of "Sr. Analyst". */
 const GENERATION = `((?:${[...GENERATIONS].join('|')})\\.?)\\)?(?= ?(?:$|[,/&(-])| and )`;
 const SEPARATED_GENERATION = new RegExp(` ?[,/(-] ?${GENERATION}`, 'i');
-const SEPARATOR = ' ?[,/&]| \\((?=[^)]*\\)?$)| -|- | and ';
-/** Two or more words, a separator that no generation follows, and the rest of the line. */
-const SEPARATED_PARTS = new RegExp(
-  `^(?<first>\\S+ \\S.*?)(?<separator>${SEPARATOR})(?! ?${GENERATION})(?<rest>.+?)\\)?$`,
-  'i',
-);
+const SEPARATOR = new RegExp(`( ?[,/&|;(] ?| -|- | and )(?! ?${GENERATION})`, 'i');
+/** A customer code, a phone number or an e-mail address. A single digit in a word is a misread letter. */
+const CODE =
+  /\S*@\S*|(?<=\p{L}{4})\d{3}\S*|(?<!\S)(?!\p{L}{4,}\d{3})(?!1\. )(?:\S*\d\d\S*|\p{L}?[^\p{L}\s]*\d[^\p{L}\s]*|\d\p{L})(?!\S)/u;
 const OCCUPANT =
   /(\bOR ?)?(CURRENT ?(OCCUPANT|RESIDENT)|POSTAL ?CUSTOMER)|\bOR ?(OCCUPANT|RESIDENT)|^(OCCUPANT|RESIDENT)$/i;
 const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el|and|of|y';
@@ -25,63 +21,60 @@ const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|e
 const DEPARTMENT_WORDS = new Set(
   (
     'accounting accounts admin administration administrator admissions billing care coordinator customer department ' +
-    'dept director dispatch division dock facilities finance fulfillment fulfilment hr mailroom manager marketing ' +
+    'bay dept director dispatch loading division dock facilities finance fulfillment fulfilment hr mailroom manager marketing ' +
     'operations payable payroll processing purchasing receivable receiving reception resources returns sales ' +
     'service shipping supervisor support team warehouse analyst assistant ceo cfo cto officer president secretary vp'
   ).split(' '),
 );
-const FILLER_WORDS = new Set('and center centre desk front human of office order online services the'.split(' '));
+/** Words of sentences, notices and shipping data, which end a name that shares their line. */
+const COMMON_WORDS = new Set(
+  (
+    'at away bag bend birthday box call care center centre certificate class cold collect congratulations date ' +
+    'deliver delivery desk ext first floor fragile front gift ground handle happy hello here hi hold human id info information ' +
+    'details more use visit invoice is item keep leave left locker mail not note office online only open order overnight package packing ' +
+    'paid parcel ph phone pickup please pls postage priority qty recycle ref room services ship side slip standard ' +
+    'tear tel thank that the this ticket tracking up ups urgent usps weight welcome with you your'
+  ).split(' '),
+);
 
 const ORGANISATION_WORDS = new Set(
   (
-    'academy advisors agency analytics apartments apts architects associates association bakery bank bio biotech ' +
-    'bldg boutique brands building cafe campus capital center centre clinic club co college commons communications ' +
+    'academy advisors agency analytics apartments apts architects associates association bakery bio biotech ' +
+    'bldg boutique brands building cafe campus capital center centre cleaners clinic club college commons communications ' +
     'company condominiums condos construction consultants consulting corp corporation council creative dental design ' +
     'designs digital dorm dormitory electric electronics energy engineering enterprises estates financial fitness ' +
     'foods foundation gallery global gmbh group health healthcare holdings hospital hotel inc incorporated industries ' +
     'institute instruments insurance international investments lab laboratories laboratory labs legal library limited ' +
     'llc llp lofts logistics ltd management manufacturing media medical ministries museum networks office partners ' +
-    'pharmacy plaza plc press products properties publishing realty research residence residences restaurant ' +
+    'florist laundry market of pharmacy plc products properties publishing realty research residence residences restaurant ' +
     'robotics salon school sciences services shop society software solutions store studio studios supplies supply ' +
-    'systems tech technologies technology therapeutics tower towers trading union university ventures village works ' +
-    'bv ltda oy pty sarl srl'
+    'systems tech technologies technology therapeutics trading union university ventures village works ' +
+    'ab bv ltda oy pty sarl srl'
   ).split(' '),
 );
-/** The `ORGANISATION_WORDS` that are also surnames. */
-const SURNAME_ENDING = / (bank|plaza|press|towers)$/i;
+const PLACE_WORD = new RegExp(`^(${STREET_TYPES}|hall|house|towers?|rue|via|calle|avenida|rua|co|bank|press)$`, 'i');
 /** OCR loses and adds spaces, so a word this long also counts as the last letters of a line. */
 const MIN_SUFFIX_LENGTH = 7;
+const MAX_WORD_COUNT = 7;
 
-export type NameKind = 'person' | 'organisation' | 'department';
-
-export interface NameLine {
-  name: string;
-  kind: NameKind;
-  prefix: 'attention' | 'careOf' | 'title' | null;
-}
+export type NameKind = 'person' | 'organisation' | 'phrase';
 
 function containsWord(words: string[], vocabulary: Set<string>): boolean {
   const text = words.join('');
-  return [...vocabulary].some(
-    word => words.includes(word) || (word.length >= MIN_SUFFIX_LENGTH && text.endsWith(word)),
-  );
+  const suffixes = range(Math.max(0, text.length - MIN_SUFFIX_LENGTH + 1)).map(start => text.slice(start));
+  return [...words, ...suffixes].some(word => vocabulary.has(word));
 }
 
-function classifyName(name: string): NameKind {
+const isCommonWord = (word: string) =>
+  splitWords(word).some(part => COMMON_WORDS.has(part) || DEPARTMENT_WORDS.has(part));
+
+/** Returns `phrase` for a department, a notice or a sentence. Words that are also surnames ("Co", "Bank") decide nothing. */
+export function classifyName(name: string): NameKind {
   const words = splitWords(name);
-  if (containsWord(words, DEPARTMENT_WORDS)) {
-    const otherText = [...DEPARTMENT_WORDS, ...FILLER_WORDS]
-      .sort((first, second) => second.length - first.length)
-      .reduce((text, word) => text.replaceAll(word, ''), words.join(''));
-    return otherText.length <= 1 || /\b(dept|department)/i.test(name) ? 'department' : 'organisation';
-  }
-  return containsWord(words, ORGANISATION_WORDS) || /&|\.com\b/i.test(name) ? 'organisation' : 'person';
-}
-
-/** Tells whether an organisation's `name` could be a person's: "Maria Sales", "Eva Plaza", "Ana & Leo Ruiz". */
-export function isAmbiguousOrganisation(name: string): boolean {
-  const words = splitWords(name.replace(SURNAME_ENDING, ''));
-  return name.includes(' ') && !containsWord(words, ORGANISATION_WORDS);
+  if (/\b(dept|department)/i.test(name) || words.every(isCommonWord)) return 'phrase';
+  if (DEPARTMENT_WORDS.has(words.at(-1) ?? '')) return 'phrase';
+  if (containsWord(words, ORGANISATION_WORDS) || /&|\.com\b/i.test(name)) return 'organisation';
+  return words.some(isCommonWord) || containsWord(words, DEPARTMENT_WORDS) ? 'phrase' : 'person';
 }
 
 /** Repairs what OCR does to a person's name: digits for letters, and spaces lost or added. */
@@ -99,40 +92,72 @@ export function repairPersonName(name: string): string {
     : repaired.replace(/^(\S*?\p{Ll}{2})(\p{Lu}\p{Ll}\S*)$/u, '$1 $2');
 }
 
-function parseName(text: string): NameLine | null {
-  const untitled = text.replace(NAME_CAPTION, '').replace(ATTENTION_PREFIX, '').replace(CARE_OF_PREFIX, '');
-  const name = untitled.replace(TITLE, '').replace(OCCUPANT, '').trim();
-  const letterCount = name.match(/\p{L}/gu)?.length ?? 0;
-  if (letterCount < 2 || countDigits(name) >= letterCount) return null;
-
-  const kind = classifyName(name);
-  if (ATTENTION_PREFIX.test(text)) return {name, kind, prefix: 'attention'};
-  if (CARE_OF_PREFIX.test(text)) return {name, kind, prefix: 'careOf'};
-  return {name, kind, prefix: TITLE.test(untitled) ? 'title' : null};
-}
-
-/** False for the rest of "Ruiz Lopez, Ana Maria", "Acme Widgets, Inc" and "Morgan Lewis & Bockius LLP". */
-function isSeparateName(separator: string, rest: string): boolean {
-  const kind = classifyName(rest);
-  const isFullName = splitWords(rest).length >= 2;
-  if (/&|and/i.test(separator)) return isFullName && kind === 'person';
-  if (/[,-]/.test(separator)) return kind === 'department' || (isFullName && kind === 'organisation');
+/** False in "Ruiz Lopez, Ana Maria", "Acme Widgets, Inc", "Ana & Leo Ruiz" and "Ana Ruiz - Lopez". */
+function separatesNames(before: string, separator: string, after: string): boolean {
+  const isFullName = (text: string) => splitWords(text.replace(TITLE, '')).length >= 2;
+  const kind = classifyName(after);
+  if (/&|and/i.test(separator)) return isFullName(before) && isFullName(after) && kind === 'person';
+  if (separator.includes(',')) {
+    return (
+      isFullName(before) &&
+      (kind === 'phrase' || (isFullName(after) && (kind === 'organisation' || classifyName(before) !== 'person')))
+    );
+  }
+  if (separator.includes('-')) return isFullName(after) || kind !== 'person';
   // A slash inside a word is a misread letter.
-  return separator !== '/' || isFullName || kind !== 'person';
+  return separator !== '/' || !/^\p{Ll}/u.test(after);
 }
 
-/** Splits a person from the job, company or second person that follows on the line. */
-function splitAfterPerson(text: string): string[] {
-  const {first = '', separator = '', rest = ''} = SEPARATED_PARTS.exec(text)?.groups ?? {};
-  if (splitWords(first.replace(TITLE, '')).length < 2 || classifyName(first) !== 'person') return [text];
-  return isSeparateName(separator, rest) ? [first, rest] : [text];
+function splitAtSeparators(text: string): string[] {
+  const [first = '', ...pieces] = text.replace(SEPARATED_GENERATION, ', $1').split(SEPARATOR);
+  const names = [first];
+  // `split` returns each separator, the generation's unmatched group, and the text after them.
+  for (const [separator = '', , after = ''] of chunk(pieces, 3)) {
+    const before = names.pop() ?? '';
+    names.push(...(separatesNames(before, separator, after) ? [before, after] : [before + separator + after]));
+  }
+  return names;
 }
 
-/** Returns the names on a line above the street: none for a reference number, two for "Acme Inc c/o Ana Ruiz". */
-export function parseNameLine(text: string): NameLine[] {
+/** Returns the names in text without captions, in order: none for a reference number, two for "Ana Ruiz / Acme". */
+export function splitNames(text: string): string[] {
   return text
-    .split(INLINE_PREFIX)
-    .map(part => part.replace(SEPARATED_GENERATION, ', $1'))
-    .flatMap(splitAfterPerson)
-    .flatMap(part => parseName(part) ?? []);
+    .replace(OCCUPANT, '')
+    .split(CODE)
+    .flatMap(splitAtSeparators)
+    .map(name => name.replace(/^[^\p{L}\d]+|[^\p{L}\d.]+$/gu, '').replace(TITLE, ''))
+    .filter(name => (name.match(/\p{L}/gu)?.length ?? 0) >= 2);
+}
+
+/** Returns the runs of words between the common words of a phrase: "Ana Ruiz" in "Ana Ruiz Office Manager". */
+export function splitAtCommonWords(phrase: string): string[] {
+  const marked = phrase.split(' ').map(word => (isCommonWord(word) ? '\n' : word));
+  return marked.join(' ').split('\n').flatMap(splitNames);
+}
+
+export interface NamePart {
+  text: string;
+  /** True when the words around `text` could continue it, as a further name or into a place's or a company's. */
+  isContinued: boolean;
+}
+
+/** Returns each run of two or three words in a longer `name`. */
+export function listNameParts(name: string): NamePart[] {
+  const words = name.split(/ +|(?<=\p{L}{3})-(?=\p{L}+ )/u).slice(0, MAX_WORD_COUNT);
+  const isOrganisationWord = (word: string) => containsWord(splitWords(word), ORGANISATION_WORDS);
+  const continuesName = (word: string) => PLACE_WORD.test(word) || word.length === 1 || isKnownName(word);
+  return [2, 3].flatMap(length =>
+    windowed(words, length).flatMap((part, index) => {
+      const [before, after] = [words.slice(0, index), words.slice(index + length)];
+      if (words.length === length || part.some(isCommonWord)) return [];
+      const followsName = before.length > 1 || before.some(word => continuesName(word) || /^of$/i.test(word));
+      const followsOrganisation = isOrganisationWord(before.at(-1) ?? '') && !/^of$/i.test(before.at(-1) ?? '');
+      const precedesName =
+        !part.at(-1)?.endsWith(',') && after.some(word => continuesName(word) || isOrganisationWord(word));
+      return {
+        text: part.join(' ').replace(/,$/, ''),
+        isContinued: (followsName && !followsOrganisation) || precedesName,
+      };
+    }),
+  );
 }

@@ -25,6 +25,8 @@ const MIN_FUZZY_LENGTH = 7;
 
 const compactName = (name: string) => splitWords(name).join('').replace(/^the/, '');
 
+const RETAILERS = RETAILER_NAMES.map(name => ({name, brand: compactName(name)}));
+
 /** A slip of one letter passes in a long brand, or in one that a facility's wording confirms. */
 function isBrandOf(text: string, brand: string): boolean {
   return [brand.length, brand.length - 1, brand.length + 1].some(length => {
@@ -37,7 +39,7 @@ function isBrandOf(text: string, brand: string): boolean {
 /** Returns the brand of a well-known retailer from a line of its return address: "Target" for "TARGET DC 58". */
 export function findRetailer(text: string): string | null {
   const compact = compactName(text);
-  return RETAILER_NAMES.findLast(name => isBrandOf(compact, compactName(name))) ?? null;
+  return RETAILERS.findLast(({brand}) => isBrandOf(compact, brand))?.name ?? null;
 }
 
 /** Returns the brand of any sender that is worded as a retailer's warehouse: "Acme" for "Acme Returns". */

@@ -6,9 +6,9 @@ const DESIGNATORS =
   'MAIL ?(?:STOP|CODE)|MC|OFFICE|DESK';
 /** "4B", "1203", "N434", "12-B", "PH2", and the same with OCR's confusions or spaces between the characters. */
 const IDENTIFIER = '((?:[A-Z]{1,2}[ -]?)?[\\dOIL|](?: ?[\\dOILSZ|]){0,5}(?:[ -]?[A-Z]|-\\d{1,4})?|[A-Z])(?![A-Z\\d])';
-const BARE_IDENTIFIER = '((?:[A-Z]-?)?\\d{1,5}-?[A-Z]?)';
+const BARE_IDENTIFIER = '((?:[A-Z]-?)?\\d{1,4}-?[A-Z]?)';
 
-const DESIGNATED_UNIT = new RegExp(`(?:(?<![A-Z])(?:${DESIGNATORS})[ .:,#]*(?:NO\\.? ?)?|# ?)${IDENTIFIER}`, 'gi');
+const DESIGNATED_UNIT = new RegExp(`(?:(?<![A-Z])(?:${DESIGNATORS})[ .:,#-]*(?:NO\\.? ?)?|# ?)${IDENTIFIER}`, 'gi');
 /** After a lost space, only a number shows that the designator is not the end of a longer word. */
 const ATTACHED_UNIT = new RegExp(`(?:APT|UNIT|SUITE|STE|ROOM|RM|BOX)[ .#]*(?=[A-Z]?\\d)${IDENTIFIER}`, 'gi');
 const POST_OFFICE_BOX = /P\.? ?[O0]\.? ?B[O0]X/i;
@@ -17,9 +17,10 @@ const UNIT_BEFORE_BUILDING = new RegExp(`^${BARE_IDENTIFIER} ?[A-Z][A-Z .'-]*(?:
 const UNIT_AFTER_BUILDING = new RegExp(`^[A-Z][A-Z .'-]*(?:BLDG|BUILDING|TOWER)[ .,]*${BARE_IDENTIFIER}$`, 'i');
 /** Above the street this could be a person and a unit: "Tom Hall 214". */
 const UNIT_AFTER_RESIDENCE = new RegExp(`^[A-Z][A-Z .'-]*(?:${BUILDING_WORDS})[ .,]*${BARE_IDENTIFIER}$`, 'i');
-const UNIT_ALONE = new RegExp(`^(?!\\d{5}$)${BARE_IDENTIFIER}$`, 'i');
+const UNIT_ALONE = new RegExp(`^${BARE_IDENTIFIER}$`, 'i');
+/** After a name, five digits, or digits after an abbreviation ("ID 8312"), are a customer's code. */
 const UNIT_AFTER_NAME =
-  /(?:[ ,-]+((?:[A-Z]-?)?\d(?: ?\d){0,4}-?[A-Z]?)|(?<=[A-Z]{2})(\d{3,5}|\d{1,2}[A-Z](?<=\d\d[A-Z])))$/i;
+  /(?:(?<![ ,-]|\S \S+ [A-Z]{1,3}|\d)[ ,-]+((?:[A-Z]-?)?\d(?: ?\d){0,3}(?:-\d{1,4}|-?[A-Z])?)|(?<=[A-Z]{4})(\d{3,4}|\d{1,2}[A-Z](?<=\d\d[A-Z])))$/i;
 /** A short word between the street and a last number is a misread designator. */
 const UNIT_AFTER_STREET = new RegExp(
   `(?<=^\\d.*(?<!COUNTY |STATE )(?!HWY|HIGHWAY|ROUTE)(?:${STREET_TYPES})\\.?)[ ,]+(?:[A-Z]{2,5}\\.? )?${BARE_IDENTIFIER}$`,
@@ -72,5 +73,5 @@ export function findBareUnit(text: string, lineKind: 'name' | 'street'): UnitMat
 
 /** Tells whether `name` could be a building that is named after a person: "Baker Hall", "Alder Court". */
 export function endsInBuildingWord(name: string): boolean {
-  return new RegExp(` (${BUILDING_WORDS}|COURT)\\W*$`, 'i').test(name);
+  return new RegExp(` (${BUILDING_WORDS}|COURT|PLAZA|PLACE|SQUARE)\\W*$`, 'i').test(name);
 }

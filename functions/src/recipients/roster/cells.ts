@@ -1,4 +1,4 @@
-import {normalizeBusinessName} from '@postnook/domain/matching/businessName';
+import {isLegalForm} from '@postnook/domain/matching/businessName';
 import {reorderSurnameFirst} from '@postnook/domain/matching/personName';
 import {truncateText} from '@postnook/domain/text/truncate';
 
@@ -33,6 +33,6 @@ export function getFirstEmail(cell: string): string {
 
 /** Turns "Ruiz, Ana" into "Ana Ruiz", and leaves "Lumen Labs, Inc." as it is. */
 export function formatFullName(cell: string): string {
-  const endsInLegalForm = /, ?\S/.test(cell) && normalizeBusinessName(cell.split(',').at(-1)) === '';
+  const endsInLegalForm = /, ?\S/.test(cell) && isLegalForm(cell.split(',').at(-1) ?? '');
   return endsInLegalForm || !cell.includes(',') ? cell : reorderSurnameFirst(cell);
 }

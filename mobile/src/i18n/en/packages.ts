@@ -173,6 +173,7 @@ export const packages = {
     moved: 'Shelf changed',
     set_recipient: 'Recipient chosen',
     change_recipient: 'Recipient changed',
+    clear_recipient: 'Set back to unmatched',
     notify: 'E-mail sent',
     email_resent: 'E-mail sent again',
     email_failed: 'E-mail not delivered',

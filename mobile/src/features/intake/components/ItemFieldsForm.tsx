@@ -10,11 +10,12 @@ import type {ItemFormInput, ItemFormValues} from '../hooks/useItemForm';
 type EditableFieldName = LabelFieldName & keyof ItemFormInput;
 
 const FIELD_NAMES: Record<Item['direction'], EditableFieldName[]> = {
-  inbound: ['recipientNameRaw', 'carrier', 'trackingNumber', 'retailer', 'senderName', 'senderAddress'],
+  inbound: ['recipientNameRaw', 'unitRaw', 'carrier', 'trackingNumber', 'retailer', 'senderName', 'senderAddress'],
   outbound: ['recipientNameRaw', 'destinationAddress', 'carrier', 'trackingNumber', 'senderName', 'senderAddress'],
 };
 
 const INPUT_PROPS: Partial<Record<EditableFieldName, TextInputProps>> = {
+  unitRaw: {autoCapitalize: 'characters'},
   trackingNumber: {autoCapitalize: 'characters'},
 };
 

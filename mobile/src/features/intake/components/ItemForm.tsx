@@ -1,11 +1,13 @@
+import {getEditedFields} from '@postnook/domain/intake/itemFields';
 import type {Item} from '@postnook/domain/items/item';
-import {canSaveAlias} from '@postnook/domain/matching/alias';
+import {isActionAllowed} from '@postnook/domain/items/status';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import UserX from 'lucide-react-native/icons/user-x';
 import {useState} from 'react';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -21,8 +23,10 @@ import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import {SuggestionRow} from '@app/components/mailroom/suggestion-row';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatRecipientDetails} from '@app/utils/format';
+import {useAliasOffer} from '../hooks/useAliasOffer';
 import type {ItemFormInput, ItemFormValues} from '../hooks/useItemForm';
 import {ItemFieldsForm} from './ItemFieldsForm';
+import {MatchDoubtNote} from './MatchDoubtNote';
 
 const MARK_DIRTY = {shouldDirty: true};
 
@@ -34,13 +38,21 @@ interface ItemFormProps {
 function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
   const {t} = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const [recipientId, labelName, saveAlias] = useWatch({
+  const [recipientId, labelName, labelUnit, saveAlias] = useWatch({
     control,
-    name: ['recipientId', 'recipientNameRaw', 'saveAlias'],
+    name: ['recipientId', 'recipientNameRaw', 'unitRaw', 'saveAlias'],
   });
   const recipient = useRecipient(recipientId);
   const isInbound = item.direction === 'inbound';
   const isChanged = recipientId !== item.recipientId;
+  const canClear =
+    recipientId !== null &&
+    (!item.recipientId || (isActionAllowed(item.status, 'clear_recipient') && !item.pendingEmailId));
+  const editedFields = getEditedFields(item, {
+    recipientNameRaw: labelName?.trim() || null,
+    unitRaw: labelUnit?.trim() || null,
+  });
+  const alias = useAliasOffer({...item, ...editedFields}, isChanged ? recipient : undefined);
   const chooseRecipient = ({id}: Recipient) => setValue('recipientId', id, MARK_DIRTY);
 
   return (
@@ -61,16 +73,25 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
               onChoose={chooseRecipient}
             />
           ))}
-        {isInbound && isChanged && recipient && labelName && canSaveAlias(labelName, recipient) ? (
+        {alias && recipient ? (
           <ToggleRow
             leading={<IconTile icon={BookmarkPlus} tone="indigo" />}
-            title={t('intake.card.rememberAlias', {alias: labelName, name: recipient.name})}
+            title={t('intake.card.rememberAlias', {alias, name: recipient.name})}
             subtitle={t('intake.edit.aliasHint')}
             value={saveAlias}
             onChange={value => setValue('saveAlias', value, MARK_DIRTY)}
           />
         ) : null}
+        {isInbound && canClear ? (
+          <ListRow
+            leading={<IconTile icon={UserX} tone="neutral" />}
+            title={t('intake.edit.clearRecipient')}
+            subtitle={t('intake.edit.clearHint')}
+            onPress={() => setValue('recipientId', null, MARK_DIRTY)}
+          />
+        ) : null}
       </ListCard>
+      {!recipientId && <MatchDoubtNote item={item} />}
       {isChanged && item.notifiedAt !== null && (
         <Notice tone="info" icon={Info} title={t('intake.edit.changeWarning')} />
       )}

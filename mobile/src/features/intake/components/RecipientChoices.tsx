@@ -1,6 +1,5 @@
 import {updateItemCallable} from '@postnook/domain/intake/callables';
 import type {Item} from '@postnook/domain/items/item';
-import {canSaveAlias} from '@postnook/domain/matching/alias';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Search from 'lucide-react-native/icons/search';
@@ -12,7 +11,9 @@ import {Column} from '@app/components/primitives/layout';
 import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {SuggestionRow} from '@app/components/mailroom/suggestion-row';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
-import {showToast} from '@app/utils/toast';
+import {showAliasToast} from '../aliasToast';
+import {useAliasOffer} from '../hooks/useAliasOffer';
+import {MatchDoubtNote} from './MatchDoubtNote';
 import {useStyles} from './ReviewCard.styles';
 
 /** The one-tap suggestions of an unmatched item, and the way to anyone else. */
@@ -32,6 +33,7 @@ export function RecipientChoices({item, onChoose}: {item: Item; onChoose: () => 
 
   return (
     <>
+      <MatchDoubtNote item={item} />
       <Divider />
       <Column style={styles.choices}>
         {item.suggestions.map(suggestion => (
@@ -68,10 +70,10 @@ export function RecipientChoices({item, onChoose}: {item: Item; onChoose: () => 
 export function AliasButton({item, recipient}: {item: Item; recipient: Recipient}) {
   const {t} = useTranslation();
   const updateItem = useCallableMutation(updateItemCallable, {
-    onSuccess: () => showToast('success', t('intake.card.aliasSaved')),
+    onSuccess: ({isAliasSaved}) => showAliasToast(isAliasSaved),
   });
-  const alias = item.recipientNameRaw;
-  if (!alias || !canSaveAlias(alias, recipient)) return null;
+  const alias = useAliasOffer(item, recipient);
+  if (!alias) return null;
 
   return (
     <AppButton

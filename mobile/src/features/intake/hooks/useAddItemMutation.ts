@@ -3,16 +3,18 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useMembership, useRuntime} from '@app/hooks/contexts';
 import {showErrorToast} from '@app/utils/toast';
+import {showAliasToast} from '../aliasToast';
 
 export function useAddItemMutation(batchId: string) {
   const {backend, services} = useRuntime();
   const {staffUser} = useMembership();
   const [itemId] = useState(() => services.createId());
   return useMutation({
-    async mutationFn(entry: {details: ItemDetails; recipientId: string | null}) {
+    async mutationFn(entry: {details: ItemDetails; recipientId: string | null; saveAlias: boolean}) {
       await backend.call(createBatchCallable, {batchId, takenBy: staffUser.id});
-      await backend.call(addItemCallable, {itemId, batchId, ...entry});
+      return backend.call(addItemCallable, {itemId, batchId, ...entry});
     },
+    onSuccess: ({isAliasSaved}, {saveAlias}) => saveAlias && showAliasToast(isAliasSaved),
     onError: showErrorToast,
   });
 }

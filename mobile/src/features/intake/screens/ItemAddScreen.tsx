@@ -22,7 +22,7 @@ export function ItemAddScreen({route}: ScreenProps<'ItemAdd'>) {
 
   const save = form.handleSubmit(({recipientId, saveAlias, ...details}) => {
     const isIdentifiable = recipientId ?? details.recipientNameRaw ?? details.trackingNumber;
-    if (isIdentifiable) addItem.mutate({details, recipientId});
+    if (isIdentifiable) addItem.mutate({details, recipientId, saveAlias});
     else form.setError('root', {message: t('intake.edit.nothingEntered')});
   });
 

@@ -17,6 +17,7 @@ import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-gu
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import type {ScreenProps} from '@app/navigation/routes';
+import {showAliasToast} from '../aliasToast';
 import {ItemForm} from '../components/ItemForm';
 import {useItemForm} from '../hooks/useItemForm';
 import {useRemoveEntryMutation} from '../hooks/useRemoveEntryMutation';
@@ -24,7 +25,9 @@ import {useRemoveEntryMutation} from '../hooks/useRemoveEntryMutation';
 function ItemEditor({item}: {item: Item}) {
   const {t} = useTranslation();
   const {form, isDirty, getEnteredDetails} = useItemForm(item);
-  const updateItem = useCallableMutation(updateItemCallable);
+  const updateItem = useCallableMutation(updateItemCallable, {
+    onSuccess: ({isAliasSaved}, {saveAlias}) => saveAlias && showAliasToast(isAliasSaved),
+  });
   const removeEntry = useRemoveEntryMutation();
   const [isRemoveVisible, setIsRemoveVisible] = useState(false);
   const isClosed = isClosedStatus(item.status) && removeEntry.isIdle;
@@ -32,7 +35,13 @@ function ItemEditor({item}: {item: Item}) {
 
   const save = form.handleSubmit(values => {
     const recipientId = values.recipientId === item.recipientId ? null : values.recipientId;
-    updateItem.mutate({itemId: item.id, details: getEnteredDetails(values), recipientId, saveAlias: values.saveAlias});
+    updateItem.mutate({
+      itemId: item.id,
+      details: getEnteredDetails(values),
+      recipientId,
+      clearRecipient: item.recipientId !== null && values.recipientId === null,
+      saveAlias: values.saveAlias,
+    });
   });
 
   return (

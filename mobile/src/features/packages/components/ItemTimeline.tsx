@@ -9,6 +9,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
@@ -31,6 +32,7 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   label_read: ScanText,
   label_unreadable: ScanText,
   set_recipient: BadgeCheck,
+  clear_recipient: UserX,
   edited: Pencil,
   moved: COMMAND_ICONS.move,
   notify: MailCheck,

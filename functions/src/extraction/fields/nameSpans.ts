@@ -1,0 +1,116 @@
+import type {LabelEvidence, NameSpan} from '@postnook/domain/labels/nameSpan';
+import {splitWords} from '@postnook/domain/text/normalize';
+import {minBy, uniq} from 'es-toolkit';
+import {distance} from 'fastest-levenshtein';
+import type {TextBlock} from '../layout/addressBlocks';
+import {CAPTION_EVIDENCE} from '../layout/blockEvidence';
+import type {CaptionedLine} from '../layout/captionedLines';
+import {isCountryLine, isLocalityLine, isStreetLine} from '../patterns/addressLines';
+import {splitAtCaptions, type CaptionRole} from '../patterns/captions';
+import {isKnownName, startsWithGivenName} from '../patterns/lexicon';
+import {classifyName, listNameParts, repairPersonName, splitAtCommonWords, splitNames} from '../patterns/names';
+import {endsInBuildingWord, findBareUnit, findDesignatedUnit} from '../patterns/units';
+import {splitAddress} from './addressParts';
+
+/** A less likely reading of a line does not count as a mention. */
+const MIN_ALTERNATIVE_LIKELIHOOD = 0.05;
+const MAX_ALTERNATIVE_EDIT_COUNT = 3;
+/** Below this, text outside an address is as often a box's print read upside down as a name. */
+const MIN_NOTE_CONFIDENCE = 0.4;
+
+/** A span with only the evidence that its own block gives. */
+export type BlockSpan = Omit<NameSpan, 'blockIndex' | 'units'>;
+
+interface LineName {
+  text: string;
+  role: CaptionRole | null;
+  line: CaptionedLine;
+}
+
+function removeUnits(text: string): string {
+  const match = findDesignatedUnit(text);
+  return match ? removeUnits(match.remainder) : (findBareUnit(text, 'name')?.remainder ?? text);
+}
+
+/** Returns the names of `text`, a reading of `line`. A phrase is followed by the names within it. */
+function listLineNames(line: CaptionedLine, lineText = line.text): LineName[] {
+  return splitAtCaptions(lineText, line.nameRole).flatMap(({role, text}) =>
+    splitNames(removeUnits(text))
+      .flatMap(name => uniq([name, ...(classifyName(name) === 'phrase' ? splitAtCommonWords(name) : [])]))
+      .map(name => ({text: classifyName(name) === 'person' ? repairPersonName(name) : name, role, line})),
+  );
+}
+
+/** Returns what the line's other readings have in place of `name`. */
+function listAlternatives({text, line}: LineName): string[] {
+  const alternatives = line.alternatives
+    .filter(({likelihood}) => likelihood >= MIN_ALTERNATIVE_LIKELIHOOD)
+    .flatMap(reading => minBy(listLineNames(line, reading.text), other => distance(other.text, text))?.text ?? []);
+  return uniq(alternatives).filter(other => other !== text && distance(other, text) <= MAX_ALTERNATIVE_EDIT_COUNT);
+}
+
+/** Returns what `name` is taken for when the roster does not have it. `names` are all names of its block, in order. */
+function getSpanKind(name: LineName, names: LineName[], isAddressed: boolean): NameSpan['kind'] {
+  const {text, line, role} = name;
+  const kind = classifyName(text);
+  const laterNames = names.slice(names.indexOf(name) + 1);
+  const precedesCareOf = laterNames.some(other => other.role === 'careOf');
+  if (kind === 'organisation') return precedesCareOf && startsWithGivenName(text) ? 'person' : 'organisation';
+  if (kind === 'phrase') return 'other';
+
+  const laterPeople = laterNames.filter(other => classifyName(other.text) === 'person' && other.text.includes(' '));
+  const isBuilding = endsInBuildingWord(text) && !startsWithGivenName(text) && !precedesCareOf;
+  if (isBuilding && laterPeople.length > 0) return 'organisation';
+  const words = splitWords(text);
+  if (words.length === 1) {
+    const isWholeLine = !/\d/.test(removeUnits(line.text)) && classifyName(line.text) !== 'phrase';
+    const isName = isAddressed ? isWholeLine || startsWithGivenName(text) : isWholeLine && startsWithGivenName(text);
+    return isName && text.length > 2 ? 'person' : 'other';
+  }
+  if (isAddressed || (role && role !== 'for')) return 'person';
+
+  // Outside an address, capitals above a name in mixed case are a shop's heading.
+  const isHeading = !/\p{Ll}/u.test(text) && laterPeople.some(other => /\p{Ll}/u.test(other.text));
+  const isNameShaped =
+    line.text === text || (!/^\d/.test(line.text) && words.some(word => word.length > 2 && isKnownName(word)));
+  return isNameShaped && /\p{L}{3}/u.test(text) && !isHeading && line.confidence >= MIN_NOTE_CONFIDENCE
+    ? 'person'
+    : 'other';
+}
+
+/** Returns the spans of `block`: each name, and each part of a longer one. */
+export function listBlockSpans(block: TextBlock): BlockSpan[] {
+  const {nameLines, postalLines} = splitAddress(block.lines);
+  const isAddressed = block.addressPartCount > 0 || (block.role !== null && block.role !== 'for');
+  const isPostal = ({line, role}: LineName) =>
+    (!role || role === 'unknown') && block.addressPartCount > 0 && postalLines.includes(line);
+  const isStreet = (name: LineName) => {
+    const {text} = name.line;
+    if (isPostal(name)) return isStreetLine(text) || isLocalityLine(text) || /\d/.test(removeUnits(text));
+    return !name.role && /^\d/.test(text) && isStreetLine(text);
+  };
+  const names = [...nameLines, ...postalLines]
+    .filter(({text}) => !isCountryLine(text))
+    .flatMap(line => listLineNames(line));
+
+  let followsPerson = false;
+  return names.flatMap(name => {
+    const {text, role, line} = name;
+    const kind = isPostal(name) ? 'other' : getSpanKind(name, names, isAddressed);
+    const evidence: LabelEvidence[] = [];
+    if (role && role !== 'contact') evidence.push(CAPTION_EVIDENCE[role]);
+    if (isStreet(name)) evidence.push('streetName');
+    if (followsPerson) evidence.push('laterName');
+    followsPerson ||= kind === 'person' && !['careOf', 'sender', 'other'].includes(role ?? '');
+
+    const {confidence} = line;
+    const parts = classifyName(text) === 'phrase' ? [] : listNameParts(text);
+    return [
+      {text, confidence, alternatives: listAlternatives(name), kind, evidence},
+      ...parts.map(({text: partText, isContinued}): BlockSpan => {
+        const partEvidence: LabelEvidence[] = isContinued ? [...evidence, 'partOfLongerName'] : evidence;
+        return {text: partText, confidence, alternatives: [], kind: 'other', evidence: partEvidence};
+      }),
+    ];
+  });
+}

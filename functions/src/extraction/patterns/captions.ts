@@ -1,0 +1,84 @@
+/** Recognises the wording that says in what role a name or an address follows. */
+
+/** Each of these starts an address or a note of its own. */
+const BLOCK_ROLES = ['finalRecipient', 'recipient', 'for', 'sender', 'other'] as const;
+
+export type BlockRole = (typeof BLOCK_ROLES)[number];
+export type CaptionRole = BlockRole | 'name' | 'attention' | 'contact' | 'careOf' | 'unknown';
+
+export interface CaptionedText {
+  role: CaptionRole | null;
+  /** Without the caption; empty when the caption is a heading for another line. */
+  text: string;
+}
+
+/** Words that could also start a name or a sentence need punctuation, or the end of the line, after them. */
+const STOP = '(?= ?[:;.]|$)';
+/** The first half of a bilingual caption: "Absender / Shipper". */
+const START = '^(?:\\p{L}+ ?/ ?)?';
+const SENDER_WORDS =
+  'sender|shipper|absender|avs[aä]ndare|a[fv]sender|afzender|exp[eé]diteur|rem[ei]tente|mittente|nadawca';
+const RECIPIENT_WORDS =
+  'recipient|receiver|consignee|addressee|empf[aä]nger|mottagare|mottaker|modtager|geadresseerde|destinat(?:aire|[aá]rio)|odbiorca';
+/** What follows "TO" and "SHIP" in the carrier's data and in the notices on a bag or a box. */
+const SENTENCE_WORDS =
+  'date|ref|id|via|wt|weight|open|avoid|prevent|(?:re)?seal|reuse|recycle|return|order|schedule|track|learn|be';
+const SIGN_OFFS = '(?:with |much |lots of )?love|thanks|thank you|regards|wishes|best|cheers|sincerely|yours|xo(?:xo)?';
+
+/** Of two captions at one position, the earlier in this list applies. OCR confuses O with 0, and I with 1 and L. */
+const CAPTION_SOURCES: [CaptionRole, string][] = [
+  ['finalRecipient', '^u\\.?s\\.?p\\.?s\\.? ?del[i1l]very? ?t[o0]'],
+  ['contact', `^contact(?: ?(?:name|person))?\\b|\\brequest(?:ed by|[eo]r)\\b`],
+  ['other', '^(?:bill(?:ed)?|sold|invoice|remit|charge) ?t[o0]\\b|^(?:billing|invoice) ?address'],
+  ['other', `^(?:driver|courier|prescriber|doctor|cashier|shopper|packer|author|agent|buyer|seller|signature)${STOP}`],
+  ['sender', '^(?:(?:sh[i1l]p(?:ped)?|sent) ?fr[o0]m|sent ?by|retur[nm]s? ?(?:address|t[o0]|:)|pick ?up ?address)'],
+  ['sender', `^if ?(?:undeliver|not deliver).*return(?: ?t[o0])?|^fr[o0]m ?/ ?de|^(?:fr[aå]n?|von|van|de|exp|abs):`],
+  ['sender', `${START}(?:fr[o0]m${STOP}|(?:${SENDER_WORDS})(?: ?(?:address|name|details))?\\b)`],
+  [
+    'sender',
+    `\\bfr[o0]m(?=:|$| \\D| \\d{7})|\\b(?:${SIGN_OFFS})(?= ?[,!]|$)|^(?:with )?love(?= \\S+ \\S)|^[-~](?= ?\\p{L})`,
+  ],
+  ['other', '\\b\\p{L}{2,}ed ?by\\b|\\bby(?=[: ]|$)'],
+  ['recipient', '^(?:sh[i1l]p(?:ped)? ?t[o0]|shipping ?address|deliver(?:y|ed)? ?(?:t[o0]|address)|send ?t[o0])'],
+  // A cursive T reads as J or 7.
+  ['recipient', '^(?:(?:till?|an|aan|para|[aà]):|[j7][o0][:.] |t[o0] ?/ ?[aà]\\b|t[o0][i1l][aà]$)'],
+  ['recipient', `${START}(?:(?:t[o0]|sh[i1l]?[pf])${STOP}|(?:${RECIPIENT_WORDS})(?: ?(?:address|name|details))?\\b)`],
+  ['recipient', `^(?:t[o0]|ship)(?= (?!(?:${SENTENCE_WORDS})\\b))|\\bt[o0](?= ?:)`],
+  [
+    'for',
+    '\\b(?:(?:give|deliver|belongs|addressed|forward|hand)(?: this| it)? to|for(?! the attention))\\b|^(?:dear|pour|für|voor) ',
+  ],
+  [
+    'attention',
+    '(?<!\\p{L})(?:attn|(?:for the )?attention(?: of)?|att(?=[.:])|f\\.?a\\.?o(?=[ .:])|z\\. ?hd?(?=[ .]))',
+  ],
+  ['careOf', '(?<!\\p{L})(?:c/[o0]|c ?[/|1il] ?[o0](?=[ .:])|(?:in )?care of)'],
+  ['name', `\\b(?:name|customer|client|patient|resident|tenant|guest|student|employee|member|owner)(?= ?:)|^name\\b`],
+];
+const CAPTION_PATTERNS = CAPTION_SOURCES.map(([role, source]) => ({role, pattern: new RegExp(source, 'iu')}));
+/** Any other words before a colon. Two or more of them stay, as they could be a name themselves. */
+const UNKNOWN_CAPTION = /^[^\s:\d]+ ?:|:/;
+
+export function isBlockRole(role: CaptionRole | null): role is BlockRole {
+  return BLOCK_ROLES.some(blockRole => blockRole === role);
+}
+
+function findFirstCaption(text: string) {
+  const captions = [...CAPTION_PATTERNS, {role: 'unknown' as const, pattern: UNKNOWN_CAPTION}].flatMap(
+    ({role, pattern}) => {
+      const match = pattern.exec(text);
+      return match ? {role, start: match.index, end: match.index + match[0].length} : [];
+    },
+  );
+  return captions.sort((first, second) => first.start - second.start)[0];
+}
+
+/** Splits `text` at each caption: "From Leo for Ana" has a sender and an addressee. `role` is that of its start. */
+export function splitAtCaptions(text: string, role: CaptionRole | null = null): CaptionedText[] {
+  const caption = findFirstCaption(text);
+  if (!caption) return [{role, text}];
+  const before = text.slice(0, caption.start).replace(/[\s,;(-]+$/, '');
+  const rest = text.slice(caption.end).replace(/^[\s:;.,!-]+/, '');
+  // In "From: Name: Leo Park" the outer caption stays, with no text.
+  return [...(before || role ? [{role, text: before}] : []), ...splitAtCaptions(rest, caption.role)];
+}
