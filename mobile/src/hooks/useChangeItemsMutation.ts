@@ -1,16 +1,15 @@
 import {MAX_CHANGE_ITEM_COUNT, changeItemsCallable, type StaffChange} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
 import {hasErrorCode} from '@postnook/domain/shared/errors';
-import {useMutation} from '@tanstack/react-query';
 import {chunk} from 'es-toolkit/array';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {showToast} from '@app/utils/toast';
 import {useRuntime} from './contexts';
+import {useIdempotentMutation} from './useIdempotentMutation';
 
 interface ItemsChange {
-  changeId: string;
   itemIds: string[];
   change: StaffChange;
 }
@@ -21,10 +20,10 @@ interface ItemsChange {
  */
 export function useChangeItemsMutation(onFinished?: () => void) {
   const {t} = useTranslation();
-  const {backend, services} = useRuntime();
+  const {backend} = useRuntime();
   const [completedCount, setCompletedCount] = useState(0);
 
-  async function sendChunks({changeId, itemIds, change}: ItemsChange): Promise<void> {
+  async function sendChunks({itemIds, change}: ItemsChange, changeId: string): Promise<void> {
     for (const [index, chunkIds] of chunk(itemIds, MAX_CHANGE_ITEM_COUNT).entries()) {
       const count = index * MAX_CHANGE_ITEM_COUNT;
       setCompletedCount(count);
@@ -38,7 +37,7 @@ export function useChangeItemsMutation(onFinished?: () => void) {
     }
   }
 
-  const {mutate, isPending, isError, variables} = useMutation({
+  const {mutate, isPending, variables} = useIdempotentMutation({
     mutationFn: sendChunks,
     onSuccess(_response, {itemIds, change}) {
       showToast('success', t(`packages.changed.${change.action}`, {count: itemIds.length}));
@@ -49,16 +48,9 @@ export function useChangeItemsMutation(onFinished?: () => void) {
     },
   });
 
-  /** A request that timed out may still have been applied, so trying the same one again keeps its id. */
-  function changeItems(items: Pick<Item, 'id'>[], change: StaffChange): void {
-    const itemIds = items.map(item => item.id);
-    const isRetry =
-      isError && JSON.stringify([variables.itemIds, variables.change]) === JSON.stringify([itemIds, change]);
-    mutate({changeId: isRetry ? variables.changeId : services.createId(), itemIds, change});
-  }
-
   return {
-    changeItems,
+    changeItems: (items: Pick<Item, 'id'>[], change: StaffChange) =>
+      mutate({itemIds: items.map(item => item.id), change}),
     pendingAction: isPending ? variables.change.action : null,
     progress: isPending ? {completedCount, totalCount: variables.itemIds.length} : null,
   };

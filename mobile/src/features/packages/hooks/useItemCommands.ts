@@ -7,8 +7,9 @@ import {resendNotificationCallable} from '@postnook/domain/notifications/callabl
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '@app/hooks/contexts';
+import {useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {showToast} from '@app/utils/toast';
 import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
@@ -17,17 +18,19 @@ import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 export function useItemCommands(item: Item) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {createId} = useServices();
+  const {backend} = useRuntime();
   const [openSheet, setOpenSheet] = useState<ItemCommand | 'more' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   const {changeItems, pendingAction} = useChangeItemsMutation(closeSheet);
   const notifyMutation = useNotifyAllMutation();
   const updateMutation = useCallableMutation(updateItemCallable);
-  const resendMutation = useCallableMutation(resendNotificationCallable, {
+  const resendMutation = useIdempotentMutation({
+    mutationFn: (itemId: string, emailId) => backend.call(resendNotificationCallable, {emailId, itemId}),
     onSuccess: () => showToast('info', t('emails.resending')),
   });
-  const logAgainMutation = useCallableMutation(logItemAgainCallable, {
+  const logAgainMutation = useIdempotentMutation({
+    mutationFn: (closedItemId: string, itemId) => backend.call(logItemAgainCallable, {itemId, closedItemId}),
     onSuccess({itemId}) {
       closeSheet();
       showToast('success', t('packages.loggedAgain'));
@@ -39,8 +42,7 @@ export function useItemCommands(item: Item) {
     const {id: itemId, recipientId} = item;
     closeSheet();
     if (command === 'notify') notifyMutation.mutate({scope: 'items', itemIds: [itemId]});
-    else if (command === 'resend')
-      resendMutation.mutate({emailId: resendMutation.isError ? resendMutation.variables.emailId : createId(), itemId});
+    else if (command === 'resend') resendMutation.mutate(itemId);
     else if (command === 'tell_in_person' || command === 'release') changeItems([item], {action: command});
     else if (command === 'pick_up' && recipientId) navigation.navigate('Pickup', {recipientId, itemId});
     else if (command === 'mark_sent' && !recipientId) navigation.navigate('OutboundReview', {itemId});
@@ -62,7 +64,7 @@ export function useItemCommands(item: Item) {
     runCommand,
     pendingCommand: getPendingCommand(),
     applyChange: (change: StaffChange) => changeItems([item], change),
-    logAgain: () => logAgainMutation.mutate({itemId: createId(), closedItemId: item.id}),
+    logAgain: () => logAgainMutation.mutate(item.id),
     setRecipient: ({id: recipientId, name}: Recipient) =>
       updateMutation.mutate(
         {itemId: item.id, recipientId},

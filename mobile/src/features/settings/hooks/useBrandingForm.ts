@@ -1,18 +1,18 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {brandingSchema, type Branding} from '@postnook/domain/organisations/branding';
 import {sendBrandingTestCallable, updateBrandingCallable} from '@postnook/domain/organisations/callables';
-import {useMutation} from '@tanstack/react-query';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {showDeliveryToast} from '@app/features/emails/showDeliveryToast';
 import {useMembership, useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {KEEP_USER_EDITS, pickChangedFields} from '@app/utils/forms';
-import {showErrorToast, showToast} from '@app/utils/toast';
+import {showToast} from '@app/utils/toast';
 
 export function useBrandingForm() {
   const {t} = useTranslation();
-  const {backend, services} = useRuntime();
+  const {backend} = useRuntime();
   const {organisation, staffUser} = useMembership();
   const {brandColor, senderName, replyToEmail, templateText} = organisation;
   const {control, formState, handleSubmit, reset, getValues} = useForm({
@@ -27,15 +27,15 @@ export function useBrandingForm() {
     onSuccess: () => showToast('success', t('settings.branding.saved')),
   });
 
-  const testMutation = useMutation({
-    async mutationFn(branding: Branding) {
+  const testMutation = useIdempotentMutation({
+    async mutationFn(branding: Branding, emailId) {
       if (isDirty) {
         const submittedValues = getValues();
         await backend.call(updateBrandingCallable, pickChangedFields(branding, organisation));
         // Text that was typed during the request stays, and counts as unsaved.
         reset(submittedValues, {keepValues: true, keepDirtyValues: false});
       }
-      return backend.call(sendBrandingTestCallable, {emailId: services.createId()});
+      return backend.call(sendBrandingTestCallable, {emailId});
     },
     onSuccess: ({delivery}) =>
       showDeliveryToast(delivery, {
@@ -43,7 +43,6 @@ export function useBrandingForm() {
         failed: t('settings.branding.testFailed'),
         failedHint: t('settings.branding.testFailedHint'),
       }),
-    onError: showErrorToast,
   });
 
   // The invalid field can be scrolled out of view.
