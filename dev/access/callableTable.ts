@@ -81,6 +81,7 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ],
   ['addItem (new id)', STAFF, ({batchId, recipientId}, newId) => ({itemId: newId, batchId, recipientId, details: {}})],
   ['addItem (used id)', STAFF, ({itemId}) => ({itemId, batchId: null, recipientId: null, details: {}})],
+  ['keepDuplicate', STAFF, ids => ({itemId: ids.itemId})],
   ['updateItem', STAFF, ids => ({itemId: ids.itemId, recipientId: ids.collectorId, details: {notes: 'Fragile'}})],
   ['finishBatch', STAFF, ({batchId}) => ({batchId})],
   ['changeItems', STAFF, (ids, newId) => ({changeId: newId, itemIds: [ids.itemId], change: {action: 'discard'}})],

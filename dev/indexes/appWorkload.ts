@@ -3,6 +3,7 @@ import {ATTENTION_FILTERS, getItemCriteria} from '@postnook/domain/items/itemFil
 import {itemStatusSchema} from '@postnook/domain/items/status';
 import {watchAlerts} from '@app/repositories/alerts';
 import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
+import {watchItemsByTrackingNumber} from '@app/repositories/duplicates';
 import {watchEmailGroup, watchFailedEmails} from '@app/repositories/emails';
 import {watchItemCopies, watchNewestEvent} from '@app/repositories/item';
 import {watchItemEvents} from '@app/repositories/itemHistory';
@@ -36,6 +37,7 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchAlerts(scope, staffUser.id, {createdAfter: 0, maxCount: 1}),
     watchBatchItems(scope, 'batch'),
     watchOpenBatches(scope),
+    watchItemsByTrackingNumber(scope, ['TBA1', 'TBA2']),
     watchConnectionProbe(scope),
     watchEmailGroup(scope, 'group', 1),
     watchFailedEmails(scope, 1),

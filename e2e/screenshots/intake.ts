@@ -83,7 +83,12 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
   await capture(page, 'review-attention');
   await press(page, /1 waiting/);
   await capture(page, 'upload-queue');
+  await page.route('**/putMedia', route => route.abort());
   await page.context().setOffline(false);
+  await waitForText(page, 'Not uploaded yet');
+  await capture(page, 'upload-queue-failing');
+  await page.unroute('**/putMedia');
+  await press(page, 'Retry');
   await waitForText(page, 'Everything is uploaded');
   await capture(page, 'upload-queue-empty');
 

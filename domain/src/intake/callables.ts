@@ -110,3 +110,11 @@ export const finishBatchCallable = defineCallable({
   request: z.object({batchId: idSchema}),
   response: emptyResponseSchema,
 });
+
+/** Confirms that an item is a package of its own, although another open one has its tracking number. */
+export const keepDuplicateCallable = defineCallable({
+  name: 'keepDuplicate',
+  access: 'staff',
+  request: z.object({itemId: idSchema}),
+  response: emptyResponseSchema,
+});

@@ -50,8 +50,8 @@ export const itemSchema = documentSchema.extend({
   batchId: z.string().nullable(),
   /** True while the item's batch is still being scanned or reviewed. */
   inReview: z.boolean(),
-  /** An item that was already open with the same tracking number when this one was logged. */
-  duplicateOfItemId: z.string().nullable(),
+  /** The tracking number for which staff confirmed that this item is not a copy of another. */
+  keptTrackingNumber: z.string().nullable(),
   /** The closed item that "Log again" created this one from. */
   previousItemId: z.string().nullable(),
 
@@ -104,7 +104,7 @@ export function buildItem(input: ItemInput): Item {
     perishable: false,
     batchId: null,
     inReview: false,
-    duplicateOfItemId: null,
+    keptTrackingNumber: null,
     previousItemId: null,
     pendingEmailId: null,
     emailFailure: null,

@@ -12,6 +12,7 @@ const ANNOTATION_KINDS = [
   'label_unreadable',
   'edited',
   'moved',
+  'duplicate_kept',
   'email_resent',
   'email_failed',
   'reminder_sent',

@@ -2,6 +2,7 @@ import {alertCodes} from './alertCodes';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
 import {labelEvidence} from './labelEvidence';
+import {liveDuplicates} from './liveDuplicates';
 import type {Migration} from './migration';
 import {sessionRevocation} from './sessionRevocation';
 
@@ -13,4 +14,5 @@ export const MIGRATIONS: Migration[] = [
   outboxTriggerFields,
   alertCodes,
   labelEvidence,
+  liveDuplicates,
 ];

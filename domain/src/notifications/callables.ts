@@ -24,6 +24,8 @@ export const notifyAllCallable = defineCallable({
     queuedCount: z.number(),
     /** The e-mails that an earlier call enqueued, and whose attempt has not ended. */
     alreadyQueuedCount: z.number(),
+    /** The items left out as possible copies. The scope `items` leaves none out. */
+    duplicateCount: z.number(),
   }),
   timeoutMs: 60_000,
 });

@@ -6,7 +6,6 @@ import {readRecipient} from '../recipients/recipientWriter';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {createItem} from './createItem';
-import {findDuplicateId} from './findDuplicate';
 import {buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
 
@@ -27,12 +26,11 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
   const addedItem = await database.firestore.runTransaction(async transaction => {
     const storedItem = findOwnedDocument(await transaction.get(database.items.doc(id)), orgId);
     if (storedItem) return storedItem;
-    const duplicateOfItemId = await findDuplicateId(dependencies, item);
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const {fields, changes} = recipient
       ? {fields: {}, changes: [buildRecipientChange(item, recipient, caller)]}
       : await readMatchChanges(dependencies, transaction, item, await matchItem(dependencies, item));
-    const addedChange: ItemChange = {kind: 'added_by_hand', actor: caller, fields: {...fields, duplicateOfItemId}};
+    const addedChange: ItemChange = {kind: 'added_by_hand', actor: caller, fields};
     return createItem(dependencies, transaction, item, addedChange, ...changes);
   });
   return {isAliasSaved: saveAlias && (await rememberSpelling(dependencies, addedItem))};

@@ -8,7 +8,6 @@ import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
 import type {Dependencies} from '../shared/dependencies';
-import {findDuplicateId} from './findDuplicate';
 
 export function isAwaitingExtraction(item: Item): boolean {
   return item.extractionStatus === 'pending' && !isClosedStatus(item.status);
@@ -21,10 +20,7 @@ export async function saveExtractionResult(
   reading: LabelReading,
 ): Promise<void> {
   const matchedItem = {...item, ...getReadFields(item, reading)};
-  const [match, duplicateId] = await Promise.all([
-    matchItem(dependencies, matchedItem),
-    findDuplicateId(dependencies, matchedItem),
-  ]);
+  const match = await matchItem(dependencies, matchedItem);
 
   await dependencies.database.firestore.runTransaction(async transaction => {
     const currentItem = await readItem(dependencies, transaction, item.orgId, item.id);
@@ -34,7 +30,6 @@ export async function saveExtractionResult(
     // The roster can find a name that layout alone did not take for one.
     if (Object.keys(match.fields).length > 0) fields.extractionStatus = 'done';
     const readItemState = {...currentItem, ...fields};
-    if (readItemState.trackingNumber === matchedItem.trackingNumber) fields.duplicateOfItemId = duplicateId;
 
     const isMatchCurrent =
       !currentItem.recipientId && isDeepStrictEqual(getItemSpans(readItemState), getItemSpans(matchedItem));

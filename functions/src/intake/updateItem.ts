@@ -5,7 +5,6 @@ import {readItem, writeItemChanges} from '../items/itemWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
 import {defineHandler} from '../shared/handler';
-import {findDuplicateId} from './findDuplicate';
 import {buildClearRecipientChange, buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
 
@@ -19,9 +18,6 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const fields = getEditedFields(item, details);
     const editedItem = {...item, ...fields};
-    if (editedItem.trackingNumber !== item.trackingNumber) {
-      fields.duplicateOfItemId = await findDuplicateId(dependencies, editedItem);
-    }
 
     const changes: ItemChange[] = [];
     if (Object.keys(fields).length > 0) changes.push({kind: 'edited', actor: caller, fields});

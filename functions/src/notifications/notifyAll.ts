@@ -4,6 +4,7 @@ import type {CallableRequest} from '@postnook/domain/shared/callable';
 import {FieldValue} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import pMap from 'p-map';
+import {findDuplicateIds} from '../intake/findDuplicateIds';
 import {finishBatchReview} from '../intake/finishBatchReview';
 import {readItems} from '../items/itemWriter';
 import {buildReadyItemsQuery} from '../items/readyItems';
@@ -53,17 +54,29 @@ async function selectItemIdChunks(
   }
 }
 
-/** Returns the number of new e-mails, and the items that an earlier call's e-mail is still announcing. */
-function enqueueEmails(dependencies: Dependencies, caller: StaffCaller, groupId: string, itemIds: string[]) {
-  return dependencies.database.firestore.runTransaction(async transaction => {
+/** Returns the numbers of new e-mails and of skipped copies, and the items that an earlier call's e-mail is still announcing. */
+function enqueueEmails(
+  dependencies: Dependencies,
+  caller: StaffCaller,
+  {groupId, skipsDuplicates}: {groupId: string; skipsDuplicates: boolean},
+  itemIds: string[],
+) {
+  const {database} = dependencies;
+  return database.firestore.runTransaction(async transaction => {
     const items = await readItems(dependencies, transaction, caller.orgId, itemIds);
     const awaitingItems = items.filter(item => item.status === 'awaiting_notification');
-    const itemsByRecipientId = groupByRecipient(awaitingItems.filter(item => !item.pendingEmailId));
+    const newItems = awaitingItems.filter(item => !item.pendingEmailId);
+    const duplicateIds = await findDuplicateIds(database, caller.orgId, skipsDuplicates ? newItems : []);
+    const itemsByRecipientId = groupByRecipient(newItems.filter(item => !duplicateIds.has(item.id)));
     for (const [recipientId, recipientItems] of itemsByRecipientId) {
       const email = {id: `arrival-${randomUUID()}`, recipientId, items: recipientItems, groupIds: [groupId]};
       enqueueArrivalEmail(dependencies, transaction, caller, email);
     }
-    return {newEmailCount: itemsByRecipientId.size, reservedItems: awaitingItems.filter(item => item.pendingEmailId)};
+    return {
+      newEmailCount: itemsByRecipientId.size,
+      duplicateCount: duplicateIds.size,
+      reservedItems: awaitingItems.filter(item => item.pendingEmailId),
+    };
   });
 }
 
@@ -88,12 +101,15 @@ async function joinEarlierEmails(dependencies: Dependencies, groupId: string, it
 export const notifyAll = defineHandler(notifyAllCallable, async (dependencies, caller, request) => {
   const groupId = randomUUID();
   const reservedItems: Item[] = [];
+  const options = {groupId, skipsDuplicates: request.scope !== 'items'};
   let newEmailCount = 0;
+  let duplicateCount = 0;
   for (const itemIds of await selectItemIdChunks(dependencies, caller.orgId, request)) {
-    const result = await enqueueEmails(dependencies, caller, groupId, itemIds);
+    const result = await enqueueEmails(dependencies, caller, options, itemIds);
     newEmailCount += result.newEmailCount;
+    duplicateCount += result.duplicateCount;
     reservedItems.push(...result.reservedItems);
   }
   const {requeuedCount, alreadyQueuedCount} = await joinEarlierEmails(dependencies, groupId, reservedItems);
-  return {groupId, queuedCount: newEmailCount + requeuedCount, alreadyQueuedCount};
+  return {groupId, queuedCount: newEmailCount + requeuedCount, alreadyQueuedCount, duplicateCount};
 });

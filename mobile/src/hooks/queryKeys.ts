@@ -37,6 +37,7 @@ export const queryKeys = {
     lists: ['itemList'] as const,
     list: (criteria: ItemCriteria) => ['itemList', criteria] as const,
     copies: (closedItemId: string) => ['itemCopies', closedItemId] as const,
+    byTrackingNumber: (trackingNumbers: string[]) => ['itemsByTrackingNumber', trackingNumbers] as const,
     outboundDrafts: ['outboundDrafts'] as const,
     openByRecipient: (recipientId: string) => ['recipientItems', recipientId, 'open'] as const,
     closedByRecipient: (recipientId: string, openItemIds: string[]) =>

@@ -13,10 +13,13 @@ export function useNotifyAllMutation() {
   const {t} = useTranslation();
   return useCallableMutation(notifyAllCallable, {
     mutationKey: MUTATION_KEY,
-    onSuccess({queuedCount, alreadyQueuedCount}) {
+    onSuccess({queuedCount, alreadyQueuedCount, duplicateCount}) {
       playHaptic('success');
-      if (queuedCount > 0) showToast('info', t('emails.queued', {count: queuedCount + alreadyQueuedCount}));
-      else if (alreadyQueuedCount > 0) showToast('info', t('emails.alreadyQueued', {count: alreadyQueuedCount}));
+      const skipped = duplicateCount > 0 ? t('intake.review.duplicatesSkipped', {count: duplicateCount}) : undefined;
+      if (queuedCount > 0) showToast('info', t('emails.queued', {count: queuedCount + alreadyQueuedCount}), skipped);
+      else if (alreadyQueuedCount > 0)
+        showToast('info', t('emails.alreadyQueued', {count: alreadyQueuedCount}), skipped);
+      else if (skipped) showToast('info', skipped, t('intake.review.duplicatesSkippedHint', {count: duplicateCount}));
       else showToast('info', t('emails.nobody'));
     },
   });

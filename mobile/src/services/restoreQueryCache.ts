@@ -21,6 +21,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   itemCopies: 'items',
   itemEvents: 'itemEvents',
   itemList: 'items',
+  itemsByTrackingNumber: null,
   mediaUri: null,
   newestEvent: 'itemEvents',
   openBatches: 'batches',

@@ -1,3 +1,4 @@
+import {findOriginalItem} from '@postnook/domain/intake/duplicates';
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
@@ -14,6 +15,8 @@ export interface BatchEntry {
   location: string | null;
   capture?: Capture;
   item?: Item;
+  /** The open item that `item` seems to be a copy of. */
+  original?: Item;
 }
 
 const ATTENTION_STATES: EntryState[] = ['refused', 'unreadable', 'unmatched', 'duplicate', 'archived'];
@@ -27,34 +30,28 @@ export function getCaptureState({refusalCode, failureCode}: Capture, isOnline: b
   return isOnline ? 'reading' : 'waiting';
 }
 
-/** The server misses two photos of one label that it reads at the same moment, so the batch is checked here too. */
-function isDuplicate(item: Item, items: Item[], removedIds: Set<string>): boolean {
-  const isEarlierCopy = (other: Item) =>
-    other.trackingNumber === item.trackingNumber &&
-    other.receivedAt < item.receivedAt &&
-    other.duplicateOfItemId !== item.id;
-  const originalIds = [
-    item.duplicateOfItemId,
-    ...(item.trackingNumber ? items.filter(isEarlierCopy).map(({id}) => id) : []),
-  ];
-  return originalIds.some(id => id !== null && !removedIds.has(id));
-}
-
-function getItemState(item: Item, items: Item[], removedIds: Set<string>): EntryState {
+function getItemState(item: Item, original: Item | undefined): EntryState {
   if (isClosedStatus(item.status)) return 'matched';
-  if (isDuplicate(item, items, removedIds)) return 'duplicate';
+  if (original) return 'duplicate';
   if (item.recipientId) return 'matched';
   if (item.extractionStatus === 'pending') return 'reading';
   return item.extractionStatus === 'failed' ? 'unreadable' : 'unmatched';
 }
 
 /** Merges a batch's items with its queued captures, in the order they were taken. Removed ones are left out. */
-export function getBatchEntries(items: Item[], captures: Capture[], isOnline: boolean): BatchEntry[] {
+export function getBatchEntries(
+  items: Item[],
+  duplicateCandidates: Item[],
+  captures: Capture[],
+  isOnline: boolean,
+): BatchEntry[] {
   const removedIds = new Set(
     [...items.filter(item => item.status === 'voided'), ...captures.filter(capture => capture.isDiscarded)].map(
       ({id}) => id,
     ),
   );
+  const otherCandidates = duplicateCandidates.filter(({id}) => !items.some(item => item.id === id));
+  const candidates = [...items, ...otherCandidates].filter(({id}) => !removedIds.has(id));
   const entriesById = new Map<string, BatchEntry>();
 
   for (const capture of captures) {
@@ -63,13 +60,15 @@ export function getBatchEntries(items: Item[], captures: Capture[], isOnline: bo
   }
   for (const item of items) {
     const {id, receivedAt, location} = item;
+    const original = findOriginalItem(item, candidates);
     entriesById.set(id, {
       takenAt: receivedAt,
       ...entriesById.get(id),
       id,
       location,
       item,
-      state: getItemState(item, items, removedIds),
+      original,
+      state: getItemState(item, original),
     });
   }
   return [...entriesById.values()]

@@ -140,7 +140,6 @@ export const packages = {
   photo: {title: 'Photo', hint: 'Pinch or double-tap to zoom'},
   request: {title: 'Open request: {{type}}', until: 'Until {{date}}', open: 'Go to Requests'},
   links: {
-    duplicate: 'Another package was logged with this tracking number',
     previous: 'Logged again from a closed package',
     copy: 'This was logged again as a new package',
     open: 'View that package',
@@ -171,6 +170,7 @@ export const packages = {
     label_unreadable: 'Label could not be read',
     edited: 'Details edited',
     moved: 'Shelf changed',
+    duplicate_kept: 'Confirmed as a separate package',
     set_recipient: 'Recipient chosen',
     change_recipient: 'Recipient changed',
     clear_recipient: 'Set back to unmatched',

@@ -35,6 +35,8 @@ const CARD_FIELD_NAMES: LabelFieldName[] = ['carrier', 'trackingNumber', 'sender
 interface ReviewCardProps {
   item: Item;
   state: EntryState;
+  /** The item that this one seems to be a copy of. */
+  original: Item | undefined;
   /** True when staff chose the recipient on this card. */
   isResolvedHere: boolean;
   onResolve: () => void;
@@ -61,7 +63,7 @@ function useSummaryText(item: Item, state: EntryState, recipient: Recipient | un
   return {title, lines: [joinParts(labelName && t('intake.card.asOnLabel'), shelf)]};
 }
 
-export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardProps) {
+export function ReviewCard({item, state, original, isResolvedHere, onResolve}: ReviewCardProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -112,7 +114,7 @@ export function ReviewCard({item, state, isResolvedHere, onResolve}: ReviewCardP
         {isNarrow && <View style={styles.pills}>{pills}</View>}
       </Touchable>
 
-      {state === 'duplicate' && <DuplicateNotice item={item} />}
+      {original && <DuplicateNotice item={item} original={original} />}
       {state === 'archived' && (
         <>
           <Notice

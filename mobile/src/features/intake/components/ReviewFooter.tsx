@@ -22,7 +22,10 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   const notifyAll = useNotifyAllMutation();
   const finishBatch = useCallableMutation(finishBatchCallable);
 
-  const items = entries.flatMap(({item}) => item ?? []);
+  const items = entries.flatMap(({item, original}) => (item && !original ? item : []));
+  const duplicateCount = entries.filter(
+    ({item, original}) => original && item?.status === 'awaiting_notification',
+  ).length;
   const recipientCount = new Set(
     items.filter(item => item.status === 'awaiting_notification').map(item => item.recipientId),
   ).size;
@@ -51,6 +54,11 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   return (
     <>
       <AppButton {...getButtonProps()} requiresConnection />
+      {duplicateCount > 0 && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('intake.review.duplicatesSkipped', {count: duplicateCount})}
+        </AppText>
+      )}
       {unmatchedCount > 0 && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t('intake.review.unmatchedStay', {count: unmatchedCount})}

@@ -80,6 +80,7 @@ export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'
       <ReviewCard
         item={entry.item}
         state={entry.state}
+        original={entry.original}
         isResolvedHere={resolvedIds.includes(entry.id)}
         onResolve={() => setResolvedIds(ids => [...ids, entry.id])}
       />

@@ -9,6 +9,7 @@ import {Notice} from '@app/components/primitives/notice';
 import {Screen} from '@app/components/mailroom/screen';
 import {Section} from '@app/components/primitives/section';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
+import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
 import {ItemFieldsForm} from '@app/features/intake/components/ItemFieldsForm';
 import {useDraftForm} from '../hooks/useDraftForm';
 import {RemoveDraftButton} from './RemoveDraftButton';
@@ -50,6 +51,7 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
       savedAt={savedAt}
       footer={footer}
     >
+      <LiveDuplicateNotice item={item} />
       {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
       {item.extractionStatus === 'failed' && (
         <Notice

@@ -1,14 +1,13 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
-import {isClosedStatus} from '@postnook/domain/items/status';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
-import Copy from 'lucide-react-native/icons/copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useTranslation} from 'react-i18next';
 import {AppButton, type AppButtonProps} from '@app/components/primitives/app-button';
 import {Row} from '@app/components/primitives/layout';
 import {Notice} from '@app/components/primitives/notice';
 import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNotice';
+import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
 import {useMembership} from '@app/hooks/contexts';
 import {space} from '@app/theme/tokens';
 import {formatDate, formatDayAndTime, joinParts} from '@app/utils/format';
@@ -52,15 +51,11 @@ function OpenRequestNotice({requestId}: {requestId: string}) {
   );
 }
 
-function LinkedItemNotice({link, itemId}: {link: 'duplicate' | 'previous' | 'copy'; itemId: string}) {
+function LinkedItemNotice({link, itemId}: {link: 'previous' | 'copy'; itemId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Notice
-      tone={link === 'duplicate' ? 'warning' : 'info'}
-      icon={link === 'duplicate' ? Copy : COMMAND_ICONS.log_again}
-      title={t(`packages.links.${link}`)}
-    >
+    <Notice tone="info" icon={COMMAND_ICONS.log_again} title={t(`packages.links.${link}`)}>
       <NoticeButton
         label={t('packages.links.open')}
         onPress={() => navigation.dispatch(StackActions.push('ItemDetail', {itemId}))}
@@ -76,9 +71,7 @@ export function ItemNotices({item}: {item: Item}) {
     <>
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
       {item.openRequestId && <OpenRequestNotice requestId={item.openRequestId} />}
-      {item.duplicateOfItemId && !isClosedStatus(item.status) && (
-        <LinkedItemNotice link="duplicate" itemId={item.duplicateOfItemId} />
-      )}
+      <LiveDuplicateNotice item={item} />
       {item.previousItemId && <LinkedItemNotice link="previous" itemId={item.previousItemId} />}
       {copy && <LinkedItemNotice link="copy" itemId={copy.id} />}
     </>

@@ -34,6 +34,7 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   set_recipient: BadgeCheck,
   clear_recipient: UserX,
   edited: Pencil,
+  duplicate_kept: BadgeCheck,
   moved: COMMAND_ICONS.move,
   notify: MailCheck,
   email_resent: MailCheck,

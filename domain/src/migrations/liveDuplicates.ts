@@ -1,0 +1,7 @@
+import type {Migration} from './migration';
+
+export const liveDuplicates: Migration = {
+  description: 'Replace duplicateOfItemId, which is now derived on read, with keptTrackingNumber',
+  collection: 'items',
+  migrateDocument: ({duplicateOfItemId, ...item}) => ({keptTrackingNumber: null, ...item}),
+};
