@@ -84,7 +84,8 @@ export const addItemCallable = defineCallable({
     recipientId: idSchema.nullable(),
     saveAlias: saveAliasSchema,
   }),
-  response: aliasResponseSchema,
+  /** `isCreated` is false when `itemId` already exists, and then none of the request's values is applied. */
+  response: aliasResponseSchema.extend({isCreated: z.boolean()}),
 });
 
 export const updateItemCallable = defineCallable({

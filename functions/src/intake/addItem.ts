@@ -24,8 +24,7 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
   });
 
   const addedItem = await database.firestore.runTransaction(async transaction => {
-    const storedItem = findOwnedDocument(await transaction.get(database.items.doc(id)), orgId);
-    if (storedItem) return storedItem;
+    if (findOwnedDocument(await transaction.get(database.items.doc(id)), orgId)) return null;
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const {fields, changes} = recipient
       ? {fields: {}, changes: [buildRecipientChange(item, recipient, caller)]}
@@ -33,5 +32,6 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
     const addedChange: ItemChange = {kind: 'added_by_hand', actor: caller, fields};
     return createItem(dependencies, transaction, item, addedChange, ...changes);
   });
-  return {isAliasSaved: saveAlias && (await rememberSpelling(dependencies, addedItem))};
+  if (!addedItem) return {isCreated: false, isAliasSaved: false};
+  return {isCreated: true, isAliasSaved: saveAlias && (await rememberSpelling(dependencies, addedItem))};
 });

@@ -1,8 +1,34 @@
-import {createMailroom, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
+import {createMailroom, fillIn, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
+import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
 import {AppError} from '@postnook/domain/shared/errors';
 import {screen, waitFor} from '@testing-library/react-native';
 
 const PHOTO_PATH = 'dev/fixtures/a-ruiz-4b.jpg';
+
+async function chooseRecipient(buttonName, name) {
+  await press(buttonName);
+  await fillIn('Name, unit or business', name);
+  await press(new RegExp(`^${name}`));
+}
+
+test('Add by hand applies the recipient that was chosen after a lost response', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({name: 'Kwame Mensah'});
+  const conor = await mailroom.addRecipient({name: 'Conor Walsh'});
+  await launchApp(mailroom);
+  await press('Scan packages');
+  await press('Add by hand');
+  await chooseRecipient(/^Choose recipient/, 'Kwame');
+  loseNextResponse('addItem');
+  await press('Save');
+  await screen.findByRole('button', {name: 'Save', disabled: false, busy: false});
+
+  await chooseRecipient(/^Kwame Mensah/, 'Conor');
+  await press('Save');
+
+  await screen.findByLabelText('1 of 50 photos');
+  expect(await mailroom.listDocuments('items')).toMatchObject([{recipientId: conor.id}]);
+});
 
 /** Uploads one photo, and takes a second whose upload fails until the returned spy is restored. */
 async function scanWithFailingUpload() {

@@ -1,20 +1,25 @@
-import {addItemCallable, createBatchCallable, type ItemDetails} from '@postnook/domain/intake/callables';
-import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
+import {
+  addItemCallable,
+  createBatchCallable,
+  updateItemCallable,
+  type ItemDetails,
+} from '@postnook/domain/intake/callables';
 import {useMembership, useRuntime} from '@app/hooks/contexts';
-import {showErrorToast} from '@app/utils/toast';
+import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {showAliasToast} from '../aliasToast';
 
 export function useAddItemMutation(batchId: string) {
-  const {backend, services} = useRuntime();
+  const {backend} = useRuntime();
   const {staffUser} = useMembership();
-  const [itemId] = useState(() => services.createId());
-  return useMutation({
-    async mutationFn(entry: {details: ItemDetails; recipientId: string | null; saveAlias: boolean}) {
+  return useIdempotentMutation({
+    isSingleRecord: true,
+    async mutationFn(entry: {details: ItemDetails; recipientId: string | null; saveAlias: boolean}, itemId) {
       await backend.call(createBatchCallable, {batchId, takenBy: staffUser.id});
-      return backend.call(addItemCallable, {itemId, batchId, ...entry});
+      const response = await backend.call(addItemCallable, {itemId, batchId, ...entry});
+      if (response.isCreated) return response;
+      // An earlier attempt arrived, and the form may have changed since.
+      return backend.call(updateItemCallable, {itemId, ...entry, clearRecipient: entry.recipientId === null});
     },
     onSuccess: ({isAliasSaved}, {saveAlias}) => saveAlias && showAliasToast(isAliasSaved),
-    onError: showErrorToast,
   });
 }
