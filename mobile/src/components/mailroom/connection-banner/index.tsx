@@ -26,7 +26,7 @@ function useBannerContent(savedAt: number | undefined) {
   const cacheSavedAt = useCacheSavedAt();
   const now = useNow();
   const captures = useCaptures();
-  const refusedCount = captures.filter(capture => capture.refusalCode).length;
+  const refusedCount = captures.filter(({refusalCode, failureCode}) => refusalCode || (failureCode && isOnline)).length;
   const waitingCount = captures.length - refusedCount;
   const waitingText = waitingCount > 0 ? t('common.connection.waiting', {count: waitingCount}) : null;
   const common = {waitingText, hasCaptures: captures.length > 0, note: null};
