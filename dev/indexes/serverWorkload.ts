@@ -13,6 +13,7 @@ import {
   updateRecipientCallable,
 } from '@postnook/domain/recipients/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
+import {migratePage} from '@postnook/functions/migrations/migratePage';
 import {retryDueEmails} from '@postnook/functions/outbox/retryDueEmails';
 import {releaseEndedHolds} from '@postnook/functions/notifications/releaseEndedHolds';
 import {sendStaleReminders} from '@postnook/functions/notifications/sendStaleReminders';
@@ -110,4 +111,5 @@ export async function runServerWorkload(workload: Workload): Promise<void> {
   await runPickupsAndPages(workload);
   await workload.server.waitForDeliveries();
   await runScheduledJobs(workload);
+  await migratePage(workload.server.dependencies.database.firestore, 'deployment', null, true);
 }
