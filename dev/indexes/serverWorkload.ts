@@ -75,7 +75,7 @@ async function runPickupsAndPages({server, fixtures, client: {call}}: Workload):
   await openLink({page: 'items'});
   await openLink({page: 'new_code'});
   const pickupPersonPage = await openLink({page: 'pickup_person'});
-  await pickupPersonPage.submitForm('Continue', {email: collector.email});
+  await pickupPersonPage.submitForm('Continue', {email: collector.email ?? ''});
   const holdPage = await openLink({page: 'request', itemId, recipientVersion: 0, type: 'hold'});
   await holdPage.submitForm('Ask to hold it');
 }

@@ -64,9 +64,9 @@ const capturePages: Scenario = async ({backend, createMailroom, openDocument, ca
   await captureSubmission('rate-limit', 'E-mail me a new code', 'Please try again later');
 
   await captureLink('pickup-person', {page: 'pickup_person'});
-  await fillIn(page, 'Their e-mail address', recipient.email);
+  await fillIn(page, 'Their e-mail address', recipient.email ?? '');
   await captureSubmission('pickup-person-invalid', 'Continue', 'That’s your own address');
-  await fillIn(page, 'Their e-mail address', pickupPerson.email);
+  await fillIn(page, 'Their e-mail address', pickupPerson.email ?? '');
   await captureSubmission('pickup-person-check-inbox', 'Continue', 'Check your inbox to confirm');
   await captureLink('confirm-pickup-person', {page: 'confirm_pickup_person', pickupPersonId: pickupPerson.id});
   const confirmationUrl = page.url();

@@ -4,6 +4,7 @@ import {eventParameters} from './eventParameters';
 import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import type {Migration} from './migration';
+import {recipientDetails} from './recipientDetails';
 import {sessionRevocation} from './sessionRevocation';
 
 export const MIGRATIONS: Migration[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: Migration[] = [
   alertCodes,
   labelEvidence,
   liveDuplicates,
+  recipientDetails,
 ];

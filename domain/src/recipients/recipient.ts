@@ -3,12 +3,26 @@ import {normalizeBusinessName} from '../matching/businessName';
 import {documentSchema, timeSchema} from '../shared/fields';
 
 export const MAX_ALIAS_COUNT = 20;
+export const MAX_HOUSEHOLD_NAME_COUNT = 12;
 
 export const recipientSchema = documentSchema.extend({
   name: z.string(),
-  email: z.string(),
+  /** A given name or a whole name. Screens and greetings show it through `getDisplayName`. */
+  preferredName: z.string().nullable(),
+  /** Unique in the organisation. `null` for a person whom staff tell in person. */
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  /** A student, employee or resident number. Unique in the organisation. */
+  externalId: z.string().nullable(),
+  building: z.string().nullable(),
   unit: z.string().nullable(),
   businessName: z.string().nullable(),
+  /** True for the one member of a business who gets the mail that names only the business. */
+  isMailContact: z.boolean(),
+  /** The other people whose packages are announced to this recipient. */
+  householdNames: z.array(z.string()),
+  /** Shown to staff only. */
+  deskNote: z.string().nullable(),
   designatedPickupId: z.string().nullable(),
   /** Other spellings of the name that labels carry. */
   aliases: z.array(z.string()),
@@ -27,5 +41,19 @@ export function getBusinessKey(businessName: string | null): string | null {
 type RecipientInput = Pick<Recipient, 'id' | 'orgId' | 'name' | 'email' | 'updatedAt'> & Partial<Recipient>;
 
 export function buildRecipient(input: RecipientInput): Recipient {
-  return {unit: null, businessName: null, designatedPickupId: null, aliases: [], archived: false, ...input};
+  return {
+    preferredName: null,
+    phone: null,
+    externalId: null,
+    building: null,
+    unit: null,
+    businessName: null,
+    isMailContact: false,
+    householdNames: [],
+    deskNote: null,
+    designatedPickupId: null,
+    aliases: [],
+    archived: false,
+    ...input,
+  };
 }

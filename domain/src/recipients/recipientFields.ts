@@ -1,3 +1,4 @@
+import {uniqWith} from 'es-toolkit/array';
 import {z} from 'zod';
 import {isCompleteName} from '../matching/alias';
 import {
@@ -8,14 +9,47 @@ import {
   emailSchema,
   idSchema,
 } from '../shared/fields';
-import {MAX_ALIAS_COUNT} from './recipient';
+import {areNamesEqual} from './household';
+import {MAX_ALIAS_COUNT, MAX_HOUSEHOLD_NAME_COUNT} from './recipient';
+
+export const MAX_DESK_NOTE_LENGTH = 200;
+
+/** At least three digits, with the punctuation of a written number and an optional extension. */
+const PHONE_PATTERN = /^[+(]*(?:\d[ ()./-]*){3,}(?:(?:x|ext\.?) ?\d+)?$/i;
+
+export const householdNameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter their name');
+
+/** The rule of each field that an admin types or imports. A blank text is `null`. */
+export const RECIPIENT_FIELD_SCHEMAS = {
+  name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter their name'),
+  preferredName: createOptionalTextSchema(MAX_NAME_LENGTH),
+  email: z
+    .string()
+    .trim()
+    .nullable()
+    .transform(text => text || null)
+    .pipe(emailSchema.nullable()),
+  phone: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH).refine(
+    phone => phone === null || PHONE_PATTERN.test(phone),
+    'Enter a phone number, such as 555 010 0123',
+  ),
+  externalId: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH),
+  building: createOptionalTextSchema(MAX_NAME_LENGTH),
+  unit: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH),
+  businessName: createOptionalTextSchema(MAX_NAME_LENGTH),
+  deskNote: createOptionalTextSchema(MAX_DESK_NOTE_LENGTH),
+  householdNames: z
+    .array(householdNameSchema)
+    .max(MAX_HOUSEHOLD_NAME_COUNT, `A household has ${MAX_HOUSEHOLD_NAME_COUNT} other people at most`)
+    .transform(names => uniqWith(names, areNamesEqual)),
+};
 
 /** The fields that a roster file can hold. */
 export const recipientDetailsSchema = z.object({
-  name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter their name'),
+  name: RECIPIENT_FIELD_SCHEMAS.name,
   email: emailSchema,
-  unit: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH),
-  businessName: createOptionalTextSchema(MAX_NAME_LENGTH),
+  unit: RECIPIENT_FIELD_SCHEMAS.unit,
+  businessName: RECIPIENT_FIELD_SCHEMAS.businessName,
 });
 
 export type RecipientDetails = z.output<typeof recipientDetailsSchema>;

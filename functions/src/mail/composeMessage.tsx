@@ -5,7 +5,7 @@ import {computeHmac} from '../shared/codes';
 import type {Config} from '../shared/config';
 import {Layout} from './components/Layout';
 import {POSTNOOK_COLOR} from './components/theme';
-import type {Draft, Sender} from './draft';
+import type {AddressedDraft, Sender} from './draft';
 import {createLogo} from './images';
 
 type Branding = Pick<Organisation, 'name' | 'senderName' | 'replyToEmail' | 'brandColor' | 'logoUrl'>;
@@ -36,7 +36,7 @@ export async function composeMessage(
   config: Config,
   emailId: string,
   sender: Sender,
-  draft: Draft,
+  draft: AddressedDraft,
 ): Promise<SendMailOptions> {
   const branding = getBranding(config, sender);
   const logo = branding.logoUrl ? await createLogo(branding.logoUrl) : null;

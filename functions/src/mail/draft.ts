@@ -7,7 +7,8 @@ import type {Dependencies} from '../shared/dependencies';
 
 /** What a template contributes to an e-mail. `composeMessage` adds the layout and the headers. */
 export interface Draft {
-  to: {name: string; email: string};
+  /** A draft for a recipient who has no address is not sent. */
+  to: {name: string; email: string | null};
   subject: string;
   /** The line that an inbox shows after the subject. */
   preview: string;
@@ -17,6 +18,12 @@ export interface Draft {
   replyTo?: string;
   /** Present when the e-mail carries a code. */
   revokeCode?: () => Promise<void>;
+}
+
+export type AddressedDraft = Draft & {to: {email: string}};
+
+export function hasAddress(draft: Draft): draft is AddressedDraft {
+  return draft.to.email !== null;
 }
 
 /** Sign-in codes and support requests come from Postnook, and every other e-mail from the organisation. */

@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@postnook/domain/shared/time';
-import type {Draft} from '../mail/draft';
+import type {AddressedDraft, Draft} from '../mail/draft';
 import type {Dependencies} from '../shared/dependencies';
 import {getEmailKind} from './emailKind';
 import {alertAboutFailure} from './failureAlerts';
@@ -40,7 +40,7 @@ async function revokeUnsentCode({logger}: Dependencies, draft: Draft): Promise<v
 
 async function attemptDelivery(dependencies: Dependencies, entry: OutboxEntry): Promise<AttemptResult> {
   const {config, mailer, logger} = dependencies;
-  let draft: Draft | undefined;
+  let draft: AddressedDraft | undefined;
   let isComposed = false;
   try {
     const email = await getEmailKind(dependencies, entry).draftEmail(dependencies, entry);

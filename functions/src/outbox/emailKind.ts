@@ -3,7 +3,14 @@ import type {EmailKindName} from '@postnook/domain/emails/emailKindName';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {z} from 'zod';
-import type {Draft, DraftContext, PostnookDraftContext, Sender} from '../mail/draft';
+import {
+  hasAddress,
+  type AddressedDraft,
+  type Draft,
+  type DraftContext,
+  type PostnookDraftContext,
+  type Sender,
+} from '../mail/draft';
 import {getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import type {EmailContent, OutboxEntry} from './outboxEntry';
@@ -50,7 +57,7 @@ type EmailDefinition<Content, Document> = {
 );
 
 export interface DraftedEmail {
-  draft: Draft;
+  draft: AddressedDraft;
   sender: Sender;
   documentIds: string[];
 }
@@ -94,7 +101,7 @@ export function defineEmailKind<Content extends object, Document extends {id: st
       const content = contentSchema.parse(entry.content);
       const documents = (await topic?.findDocuments(dependencies, entry, content)) ?? [];
       const {draft, sender} = await runTemplate({dependencies, entry}, content, documents);
-      return draft && {draft, sender, documentIds: documents.map(document => document.id)};
+      return draft && hasAddress(draft) ? {draft, sender, documentIds: documents.map(document => document.id)} : null;
     },
 
     async recordOutcome(dependencies, transaction, entry, outcome) {

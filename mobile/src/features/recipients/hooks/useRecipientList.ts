@@ -10,7 +10,7 @@ export function useRecipientList(query: string) {
     const matches =
       nameMatches.length > 0
         ? nameMatches
-        : index.map(entry => entry.recipient).filter(({email}) => email.includes(query.toLowerCase()));
+        : index.map(entry => entry.recipient).filter(({email}) => email?.includes(query.toLowerCase()));
     return {
       current: matches.filter(recipient => !recipient.archived),
       archived: matches.filter(recipient => recipient.archived),

@@ -14,7 +14,7 @@ export function useSaveRecipientMutation(recipient: Recipient | undefined) {
       recipient
         ? backend.call(updateRecipientCallable, {
             recipientId: recipient.id,
-            fields: pickChangedFields(fields, recipient),
+            fields: pickChangedFields(fields, {...recipient, email: recipient.email ?? ''}),
           })
         : backend.call(addRecipientCallable, {recipientId: newId, fields}),
     // The form shows each error.

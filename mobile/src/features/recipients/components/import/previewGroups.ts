@@ -1,5 +1,5 @@
 import type {ImportPlan, PlannedUpdate} from '@postnook/domain/recipients/importPlan';
-import type {RecipientDetails} from '@postnook/domain/recipients/recipientFields';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {NameConflict, ParsedRoster} from '@postnook/domain/recipients/roster';
 import {i18n} from '@app/i18n';
 import {joinParts} from '@app/utils/format';
@@ -14,7 +14,12 @@ interface PreviewEntry {
 /** An entry is formatted only when its row is on screen, as a group can hold 50,000. */
 type PreviewGroup = (() => PreviewEntry)[];
 
-function describePerson({name, email, unit, businessName}: RecipientDetails): PreviewEntry {
+function describePerson({
+  name,
+  email,
+  unit,
+  businessName,
+}: Pick<Recipient, 'name' | 'email' | 'unit' | 'businessName'>): PreviewEntry {
   return {title: name, subtitle: joinParts(unit && i18n.t('common.unit', {unit}), businessName, email)};
 }
 

@@ -1,0 +1,17 @@
+import {normalizeText} from '../text/normalize';
+import type {Recipient} from './recipient';
+
+/**
+ * Returns the name that screens and greetings use. A `preferredName` of several words is the whole name. One of a
+ * single word replaces the given name, so that "Sam" for "Samantha Lee" is "Sam Lee".
+ */
+export function getDisplayName({name, preferredName}: Pick<Recipient, 'name' | 'preferredName'>): string {
+  if (!preferredName) return name;
+  if (/\s/.test(preferredName)) return preferredName;
+
+  const words = name.split(/\s+/);
+  const index = words.findIndex(word => normalizeText(word) === normalizeText(preferredName));
+  // A preferred name that ends `name` is the given name of a name written surname first.
+  const surnames = index === words.length - 1 ? words.slice(0, -1) : words.slice(Math.max(index, 0) + 1);
+  return [preferredName, ...surnames].join(' ');
+}
