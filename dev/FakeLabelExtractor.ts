@@ -8,12 +8,18 @@ export type FakeExtraction = LabelFields | 'timeout' | 'failure';
 
 /** Answers each call with the next queued extraction, and passes the call to `fallback` when none is queued. */
 export class FakeLabelExtractor implements LabelExtractor {
+  warmUpCount = 0;
   private readonly queue: FakeExtraction[] = [];
 
   constructor(private readonly fallback: LabelExtractor) {}
 
   enqueue(...extractions: FakeExtraction[]): void {
     this.queue.push(...extractions);
+  }
+
+  /** Only counts, so that a test with queued extractions never loads the models. */
+  async warmUp(): Promise<void> {
+    this.warmUpCount++;
   }
 
   async extractLabel(photo: Buffer, signal: AbortSignal): Promise<LabelReading> {

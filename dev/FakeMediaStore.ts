@@ -15,7 +15,7 @@ export class FakeMediaStore implements MediaStore {
     this.files.set(key, bytes);
   }
 
-  url(key: string): Promise<string> {
-    return this.remote.url(key);
+  url(key: string, revision?: string): Promise<string> {
+    return this.remote.url(key, revision);
   }
 }

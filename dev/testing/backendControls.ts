@@ -52,6 +52,7 @@ export function createBackendControls(
     /** Makes the mail server give no reply to any message. */
     suspendSmtpReplies: async () => inbox.setReplyPolicy(() => new Promise(() => {})),
     enqueueExtractions: async (...extractions: FakeExtraction[]) => extractor.enqueue(...extractions),
+    getWarmUpCount: async () => extractor.warmUpCount,
     advanceServerClock: async (durationMs: number) => clock.advance(durationMs),
 
     /** Stops the server's clock at `time`. */

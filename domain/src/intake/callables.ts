@@ -60,15 +60,20 @@ export const createBatchCallable = defineCallable({
 export const extractItemCallable = defineCallable({
   name: 'extractItem',
   access: 'staff',
-  request: z.object({
-    /** Also the key that the photo was uploaded under. */
-    itemId: idSchema,
-    direction: directionSchema,
-    batchId: idSchema.nullable(),
-    location: locationSchema,
-    takenBy: idSchema,
-    takenAt: timeSchema,
-  }),
+  request: z.discriminatedUnion('warmUp', [
+    z.object({
+      warmUp: z.literal(false).optional(),
+      /** Also the key that the photo was uploaded under. */
+      itemId: idSchema,
+      direction: directionSchema,
+      batchId: idSchema.nullable(),
+      location: locationSchema,
+      takenBy: idSchema,
+      takenAt: timeSchema,
+    }),
+    // Only starts the reader. It is not a callable of its own, because it must reach this function's instances.
+    z.object({warmUp: z.literal(true)}),
+  ]),
   response: emptyResponseSchema,
   timeoutMs: 60_000,
 });

@@ -3,6 +3,7 @@ import {emailFailureSchema} from '../emails/emailFailure';
 import {labelFieldNameSchema} from '../labels/labelFields';
 import {nameSpanSchema} from '../labels/nameSpan';
 import {matchDoubtSchema} from '../matching/matchDoubt';
+import {photoFramingSchema} from '../media/photoFraming';
 import {confidenceSchema, documentSchema, timeSchema} from '../shared/fields';
 import {itemStatusSchema} from './status';
 
@@ -17,6 +18,8 @@ export const itemSchema = documentSchema.extend({
   status: itemStatusSchema,
   /** `null` for an item added by hand, and after its photo's retention period. */
   photoKey: z.string().nullable(),
+  /** `null` until the label has been read, and for a photo with no text. */
+  photoFraming: photoFramingSchema.nullable(),
 
   carrier: z.string().nullable(),
   trackingNumber: z.string().nullable(),
@@ -75,6 +78,7 @@ export const itemSchema = documentSchema.extend({
 });
 
 export type Item = z.infer<typeof itemSchema>;
+export type ItemPhoto = Pick<Item, 'photoKey' | 'photoFraming'>;
 
 type ItemInput = Pick<Item, 'id' | 'orgId' | 'direction' | 'createdBy' | 'receivedAt'> & Partial<Item>;
 
@@ -82,6 +86,7 @@ export function buildItem(input: ItemInput): Item {
   return {
     status: input.direction === 'inbound' ? 'unmatched' : 'draft',
     photoKey: null,
+    photoFraming: null,
     carrier: null,
     trackingNumber: null,
     retailer: null,

@@ -1,3 +1,4 @@
+import type {PhotoFraming} from '../media/photoFraming';
 import type {LabelFields} from './labelFields';
 import type {NameSpan} from './nameSpan';
 
@@ -7,4 +8,6 @@ export interface LabelReading {
   fields: LabelFields;
   /** The text that could name the addressee, the strongest first. */
   nameSpans: NameSpan[];
+  /** Absent when the photo shows no text. */
+  framing?: PhotoFraming;
 }

@@ -1,6 +1,7 @@
 export const MAX_MEDIA_BYTES = 900_000;
-export const MAX_IMAGE_PIXELS = 25_000_000;
 export const PHOTO_LONG_EDGE_PIXELS = 1600;
+/** The largest image that the app sends is a square photo. Decoding needs memory in proportion to this. */
+export const MAX_IMAGE_PIXELS = PHOTO_LONG_EDGE_PIXELS ** 2;
 
 export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png'] as const;
 export type ImageMimeType = (typeof IMAGE_MIME_TYPES)[number];
@@ -8,8 +9,8 @@ export type ImageMimeType = (typeof IMAGE_MIME_TYPES)[number];
 /** The app's access to photos and signatures. */
 export interface MediaStore {
   put(key: string, bytes: Uint8Array, mime: ImageMimeType): Promise<void>;
-  /** Returns a URI that an image component can show. */
-  url(key: string): Promise<string>;
+  /** Returns a URI that an image component can show. A copy that was cached for another `revision` is not used. */
+  url(key: string, revision?: string): Promise<string>;
 }
 
 /** A client-supplied key cannot contain an underscore, so it never collides with a thumbnail's. */

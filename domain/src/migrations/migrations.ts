@@ -5,6 +5,7 @@ import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import type {Migration} from './migration';
 import {recipientDetails} from './recipientDetails';
+import {photoFraming} from './photoFraming';
 import {sessionRevocation} from './sessionRevocation';
 
 export const MIGRATIONS: Migration[] = [
@@ -17,4 +18,5 @@ export const MIGRATIONS: Migration[] = [
   labelEvidence,
   liveDuplicates,
   recipientDetails,
+  photoFraming,
 ];

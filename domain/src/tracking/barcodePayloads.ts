@@ -1,14 +1,18 @@
 import {verifyDeutschePost, verifyGs1} from './checkDigits';
 import {SPECIFICITY, TRACKING_FORMATS} from './trackingFormats';
 
+/** Tells whether `number` is the routing code of Deutsche Post and DHL Paket. */
+export function isLeitcode(number: string): boolean {
+  return /^\d{14}$/.test(number) && verifyDeutschePost(number);
+}
+
 /** Barcodes that many parcels share, so that none of them is a tracking number. */
 const SHARED_CODES: {pattern: RegExp; verifyCheckDigit?: (code: string) => boolean}[] = [
   // GS1's destination postcode, alone or after a country code, and its routing code.
   {pattern: /^420(\d{4,5}|\d{9})$/},
   {pattern: /^421\d{3}[A-Z\d]{3,9}$/},
   {pattern: /^(403|2L)[A-Z\d]+\+/},
-  // Deutsche Post's Leitcode and Colissimo's sorting code.
-  {pattern: /^\d{14}$/, verifyCheckDigit: verifyDeutschePost},
+  // Colissimo's sorting code.
   {pattern: /^\d[A-Z]\d{22}$/},
   // A product's GTIN, alone or with further GS1 fields, and Amazon's product and returns labels.
   {pattern: /^\d{13,14}$/, verifyCheckDigit: verifyGs1},
@@ -35,5 +39,8 @@ export function getBarcodeNumber(payload: string): string {
 
 export function isRoutingOrProductCode(payload: string): boolean {
   const text = removeDecoderMarks(payload);
-  return SHARED_CODES.some(({pattern, verifyCheckDigit}) => pattern.test(text) && (verifyCheckDigit?.(text) ?? true));
+  return (
+    isLeitcode(text) ||
+    SHARED_CODES.some(({pattern, verifyCheckDigit}) => pattern.test(text) && (verifyCheckDigit?.(text) ?? true))
+  );
 }

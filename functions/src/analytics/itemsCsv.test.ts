@@ -24,7 +24,7 @@ test.each(['=1+1', '+1', '-1+2', '@SUM(A1)', '\t=1', ' =1', '＝1', '=1+1\nsecon
 test('groups an all-digit tracking number so that a spreadsheet keeps every digit', () => {
   const row = exportAndParseItem({trackingNumber: '9400111899223197428490'});
 
-  expect(row['Tracking number']).toBe('9400 1118 9922 3197 4284 90');
+  expect(row['Tracking number']).toBe('94 0011 1899 2231 9742 8490');
 });
 
 test('leaves a tracking number with letters unchanged', () => {

@@ -3,6 +3,7 @@ import type {ItemStatus} from '@postnook/domain/items/status';
 import type {PickupProof, ProofMethod} from '@postnook/domain/pickups/pickupProof';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {HOUR_MS} from '@postnook/domain/shared/time';
+import {groupTrackingNumber} from '@postnook/domain/tracking/groupTrackingNumber';
 import {formatInTimeZone} from 'date-fns-tz';
 import Papa from 'papaparse';
 
@@ -43,11 +44,9 @@ function formatTime(time: number | null, timeZone: string): string | null {
   return time === null ? null : formatInTimeZone(time, timeZone, 'yyyy-MM-dd HH:mm');
 }
 
-/** Excel rounds a number to 15 digits and drops leading zeros. In groups of four, as on a label, it stays text. */
+/** Excel rounds a number to 15 digits and drops leading zeros. In groups of four it stays text. */
 function formatTrackingNumber(trackingNumber: string | null): string | null {
-  return trackingNumber && /^\d+$/.test(trackingNumber)
-    ? trackingNumber.replace(/\d{4}(?=\d)/g, '$& ')
-    : trackingNumber;
+  return trackingNumber && /^\d+$/.test(trackingNumber) ? groupTrackingNumber(trackingNumber) : trackingNumber;
 }
 
 type GetCell = (row: ExportRow, timeZone: string) => string | number | null | undefined;

@@ -2,6 +2,7 @@ import {readFixture} from '@postnook/dev/testing/fixtures';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {buildOcrAssets} from '../../scripts/ocr/buildOcrAssets';
+import {renderFramedThumbnail} from '../media/image';
 import {loadBarcodeReader} from './barcodes/readBarcodes';
 import {decodePhoto, openImage} from './image/grayImage';
 import {getCoveringStrip, sampleStrip} from './image/strip';
@@ -46,6 +47,31 @@ test.each([90, 180, 305])('a label turned by %i degrees is read', async degrees 
     .rotate(degrees, {background: '#888'})
     .toBuffer();
   expect(await extractValues(photo)).toMatchObject(ONTRAC_VALUES);
+});
+
+test.each([
+  [0, 0],
+  [90, 270],
+  [180, 180],
+  [270, 90],
+])('a photo turned by %i degrees is framed upright on its addressee', async (degrees, rotationDegrees) => {
+  const photo = await sharp(await readOnTracPhoto())
+    .rotate(degrees)
+    .toBuffer();
+
+  const {framing} = await extractor.extractLabel(photo, new AbortController().signal);
+  const thumbnail = await renderFramedThumbnail(photo, framing);
+
+  expect(framing).toMatchObject({rotationDegrees, aspectRatio: expect.closeTo(0.75)});
+  const readThumbnail = await extractor.extractLabel(thumbnail.bytes, new AbortController().signal);
+  expect(readThumbnail.framing.rotationDegrees).toBe(0);
+  expect(readThumbnail.fields.recipientNameRaw.value).toBe('TARIQ EBERT');
+});
+
+test('a label is read after a warm-up', async () => {
+  await extractor.warmUp();
+
+  expect(await extractValues(await readOnTracPhoto())).toMatchObject(ONTRAC_VALUES);
 });
 
 test('a label with print of half the size is read', async () => {

@@ -1,10 +1,11 @@
 import path from 'node:path';
 import {loadBarcodeReader} from './barcodes/readBarcodes';
 import {readLabel} from './fields/parseLabel';
+import {framePhoto} from './framePhoto';
 import {decodePhoto} from './image/grayImage';
 import type {LabelExtractor} from './labelExtractor';
 import {OCR_ASSET_DIRECTORY_NAME} from './ocr/assetNames';
-import {bindAbortSignal, loadOcrModels} from './ocr/models';
+import {bindAbortSignal, loadOcrModels, warmUpModels} from './ocr/models';
 import {scanLabel} from './scanLabel';
 
 const getBundledAssetDirectory = () => path.join(__dirname, OCR_ASSET_DIRECTORY_NAME);
@@ -29,7 +30,12 @@ export function createOcrLabelExtractor(
       signal.throwIfAborted();
       const image = await decodePhoto(photo);
       const [models, barcodeReader] = await getEngines();
-      return readLabel(await scanLabel(bindAbortSignal(models, signal), barcodeReader, image));
+      const scan = await scanLabel(bindAbortSignal(models, signal), barcodeReader, image);
+      return {...readLabel(scan), framing: framePhoto(scan)};
+    },
+    async warmUp() {
+      const [models] = await getEngines();
+      await warmUpModels(models);
     },
   };
 }

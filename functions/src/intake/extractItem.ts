@@ -3,6 +3,7 @@ import {buildItem} from '@postnook/domain/items/item';
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {withTimeout} from '@postnook/domain/shared/timeout';
 import {requireMedia} from '../media/requireMedia';
+import {saveFramedThumbnail} from '../media/saveFramedThumbnail';
 import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
@@ -26,34 +27,42 @@ async function readLabel(
 }
 
 /** Saves the item before it reads the label, so the item exists whatever happens to the reading. */
-export const extractItem = defineHandler(
-  extractItemCallable,
-  async (dependencies, caller, {itemId, takenBy, takenAt, ...placement}) => {
-    const {database, mediaStore, getTime} = dependencies;
-    const {orgId} = caller;
-    const [photo, photographer] = await Promise.all([
-      requireMedia(mediaStore, orgId, itemId),
-      getPhotographer(database, caller, takenBy),
-    ]);
-    const newItem = buildItem({
-      ...placement,
-      id: itemId,
-      orgId,
-      photoKey: itemId,
-      extractionStatus: 'pending',
-      createdBy: photographer.id,
-      receivedAt: Math.min(takenAt, getTime()),
-    });
-
-    const item = await database.firestore.runTransaction(async transaction => {
-      const storedItem = findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
-      if (storedItem) return storedItem;
-      const createdItem = await createItem(dependencies, transaction, newItem, {kind: 'scanned', actor: photographer});
-      mediaStore.claimMedia(transaction, itemId);
-      return createdItem;
-    });
-    if (isAwaitingExtraction(item))
-      await saveExtractionResult(dependencies, item, await readLabel(dependencies, itemId, photo.bytes));
+export const extractItem = defineHandler(extractItemCallable, async (dependencies, caller, request) => {
+  if (request.warmUp) {
+    await dependencies.labelExtractor.warmUp();
     return {};
-  },
-);
+  }
+  const {itemId, takenBy, takenAt, direction, batchId, location} = request;
+  const {database, mediaStore, getTime} = dependencies;
+  const {orgId} = caller;
+  const [photo, photographer] = await Promise.all([
+    requireMedia(mediaStore, orgId, itemId),
+    getPhotographer(database, caller, takenBy),
+  ]);
+  const newItem = buildItem({
+    direction,
+    batchId,
+    location,
+    id: itemId,
+    orgId,
+    photoKey: itemId,
+    extractionStatus: 'pending',
+    createdBy: photographer.id,
+    receivedAt: Math.min(takenAt, getTime()),
+  });
+
+  const item = await database.firestore.runTransaction(async transaction => {
+    const storedItem = findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
+    if (storedItem) return storedItem;
+    const createdItem = await createItem(dependencies, transaction, newItem, {kind: 'scanned', actor: photographer});
+    mediaStore.claimMedia(transaction, itemId);
+    return createdItem;
+  });
+  if (!isAwaitingExtraction(item)) return {};
+
+  const reading = await readLabel(dependencies, itemId, photo.bytes);
+  // Phones fetch the thumbnail again when the item gets its framing, so the thumbnail is replaced first.
+  if (reading.framing) await saveFramedThumbnail(dependencies, itemId, photo.bytes, reading.framing);
+  await saveExtractionResult(dependencies, item, reading);
+  return {};
+});

@@ -27,6 +27,7 @@ export async function saveExtractionResult(
     if (!isAwaitingExtraction(currentItem)) return;
 
     const fields = getReadFields(currentItem, reading);
+    fields.photoFraming = reading.framing ?? null;
     // The roster can find a name that layout alone did not take for one.
     if (Object.keys(match.fields).length > 0) fields.extractionStatus = 'done';
     const readItemState = {...currentItem, ...fields};

@@ -48,6 +48,7 @@ function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'cre
     orgId: closedItem.orgId,
     direction: closedItem.direction,
     previousItemId: closedItem.id,
+    photoFraming: closedItem.photoFraming,
     carrier: closedItem.carrier,
     trackingNumber: closedItem.trackingNumber,
     retailer: closedItem.retailer,

@@ -39,6 +39,10 @@ export function createFirestoreMediaStore(firestore: Firestore, getTime: () => n
       for (const reference of getReferences(key)) transaction.update(reference, {deleteAt: null});
     },
 
+    async replaceThumbnail(key, {bytes, mime}) {
+      await headers.doc(getThumbnailKey(key)).update({bytes, mime});
+    },
+
     async getMedia(orgId, key) {
       const document = findOwnedDocument(await collection.doc(key).get(), orgId);
       return document ? {bytes: document.bytes, mime: document.mime} : null;

@@ -64,9 +64,9 @@ test('refuses a file over 900 KB', async () => {
   await expect(call(putMedia, buildRequest(Buffer.alloc(900_001)))).rejects.toMatchObject({code: 'image_too_large'});
 });
 
-test('refuses a small file with more than 25 megapixels', async () => {
+test('refuses a small file with more pixels than the app sends', async () => {
   const {call} = await createTestMailroom();
-  const image = await createBlankImage(5001).png().toBuffer();
+  const image = await createBlankImage(1601).png().toBuffer();
 
   await expect(call(putMedia, buildRequest(image))).rejects.toMatchObject({code: 'image_too_large'});
 });

@@ -44,7 +44,7 @@ export const queryKeys = {
       ['recipientItems', recipientId, 'closed', openItemIds] as const,
   },
   media: {
-    storedUri: (mediaKey: string | null | undefined) => ['mediaUri', mediaKey] as const,
+    storedUri: (mediaKey: string | null | undefined, revision?: string) => ['mediaUri', mediaKey, revision] as const,
     captureUri: (captureId: string | null | undefined) => ['captureUri', captureId] as const,
   },
   organisation: ['organisation'] as const,

@@ -12,11 +12,11 @@ const FILE_QUERY_OPTIONS = {
 } as const;
 
 /** The URI of a stored image. One that the device has seen before is found offline too. */
-export function useMediaUriQuery(key: string | null) {
+export function useMediaUriQuery(key: string | null, revision?: string) {
   const {mediaStore} = useServices();
   return useQuery({
-    queryKey: queryKeys.media.storedUri(key),
-    queryFn: key ? () => mediaStore.url(key) : skipToken,
+    queryKey: queryKeys.media.storedUri(key, revision),
+    queryFn: key ? () => mediaStore.url(key, revision) : skipToken,
     retry: (failureCount, error) => failureCount < 3 && !hasErrorCode(error, 'not_found'),
     ...FILE_QUERY_OPTIONS,
   });

@@ -18,12 +18,13 @@ export function createFirestoreMediaStore({firestore, functions}: FirebaseClient
       await callFunction(functions, putMediaCallable, {key, base64: fromByteArray(bytes), mime});
     },
 
-    async url(key) {
-      const cachedUri = await cacheFiles.getFileUri(key);
+    async url(key, revision) {
+      const fileName = revision ? `${key}_${revision}` : key;
+      const cachedUri = await cacheFiles.getFileUri(fileName);
       if (cachedUri) return cachedUri;
       const document = await fetchDocument(doc(firestore, 'media', key), mediaDocumentSchema);
       if (!document) throw new AppError('not_found', `Media ${key} does not exist`);
-      return cacheFiles.writeFile(key, document.bytes.toUint8Array());
+      return cacheFiles.writeFile(fileName, document.bytes.toUint8Array());
     },
   };
 }

@@ -1,5 +1,6 @@
 import {addCalendarDays, getCalendarDate, MINUTE_MS} from '@postnook/domain/shared/time';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {groupTrackingNumber} from '@postnook/domain/tracking/groupTrackingNumber';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 import {formatInTimeZone} from 'date-fns-tz';
 import {i18n} from '@app/i18n';
@@ -41,7 +42,7 @@ export function formatDayAndTime(time: number, timeZone: string, now = Date.now(
 /** "…6859 3742": the end of a tracking number, which is what staff compare with a label. */
 export function formatTrackingSuffix(trackingNumber: string, length = VISIBLE_TRACKING_LENGTH): string {
   if (trackingNumber.length <= length) return trackingNumber;
-  return `…${trackingNumber.slice(-length).replace(/(.{4})(?=.)/g, '$1 ')}`;
+  return `…${groupTrackingNumber(trackingNumber.slice(-length))}`;
 }
 
 export function formatPercent(fraction: number): string {

@@ -110,8 +110,12 @@ test.each([
 });
 
 test("a Leitcode is not taken for DHL's fourteen-digit number", () => {
-  const barcodes = ['21348075016401', '563102430313'];
-  expect(parseShipment(['DHL PAKET', '21348.075.016.40 1'], barcodes)).toEqual(['DHL', '563102430313']);
+  const barcodes = ['21348075016401'];
+  expect(parseShipment(['DHL PAKET', '21348.075.016.40 1'], barcodes)).toEqual(['DHL', undefined]);
+});
+
+test("DPD's number counts although it passes a routing code's check digit by chance", () => {
+  expect(parseShipment(['DPD'], ['21348075016401'])).toEqual(['DPD', '21348075016401']);
 });
 
 test.each(['ORDER 11288457261', 'SKU: 11288457261'])('the barcode above "%s" is not a tracking number', text => {

@@ -1,5 +1,5 @@
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
-import {isRoutingOrProductCode} from '@postnook/domain/tracking/barcodePayloads';
+import {isLeitcode} from '@postnook/domain/tracking/barcodePayloads';
 import {identifyTrackingNumber, type TrackingIdentification} from '@postnook/domain/tracking/identifyTrackingNumber';
 import {SPECIFICITY, TRACKING_FORMATS} from '@postnook/domain/tracking/trackingFormats';
 import {maxBy} from 'es-toolkit';
@@ -62,7 +62,7 @@ function listBarcodeCandidates(barcodes: Barcode[], namedCarrier: string | undef
     ];
     return identifications.flatMap(found => {
       if (!found) return [];
-      const isCertain = isDistinctive(found) || (found.carrier === namedCarrier && !isRoutingOrProductCode(payload));
+      const isCertain = isDistinctive(found) || found.carrier === namedCarrier;
       return isCertain ? {...found, source: 'barcode', center, confidence: CONFIDENCE.barcode} : [];
     });
   });
@@ -81,7 +81,6 @@ function listTextCandidates(line: TextLine, namedCarrier: string | undefined): C
         ? compactText(number).endsWith(compactText(run))
         : compactText(run) === compactText(number);
       if (!found || !(isDistinctive(found) || (isWholeLine && found.carrier === namedCarrier))) return [];
-      if (!hasCaption && !isDistinctive(found) && isRoutingOrProductCode(spelling)) return [];
       const confidence = found.hasValidCheckDigit ? CONFIDENCE.checkedText : line.confidence;
       return {...found, source: hasCaption ? 'captionedText' : 'text', center: getCenter(line), confidence};
     }),
@@ -125,7 +124,8 @@ export function readShipmentFields(barcodes: Barcode[], lines: TextLine[], addre
   const candidates = [
     ...listBarcodeCandidates(barcodes, namedCarrier),
     ...lines.flatMap(line => listTextCandidates(line, namedCarrier)),
-  ];
+    // DHL's routing code has the shape of one of its tracking numbers.
+  ].filter(({carrier, trackingNumber}) => !(carrier === 'DHL' && isLeitcode(trackingNumber)));
   const rankCandidate = (found: Candidate) =>
     (isDistinctive(found) ? SPECIFICITY.high : found.specificity) + SOURCE_RANKS[found.source];
   const topRank = Math.max(...candidates.map(rankCandidate));

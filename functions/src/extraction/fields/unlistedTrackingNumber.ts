@@ -1,5 +1,5 @@
 import {getBarcodeNumber, isRoutingOrProductCode} from '@postnook/domain/tracking/barcodePayloads';
-import {maxBy, uniq} from 'es-toolkit';
+import {maxBy, union, uniq} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {Barcode} from '../barcodes/readBarcodes';
 import {findAdjacentLine, getLineSpacing, type TextLine} from '../layout/textLine';
@@ -55,7 +55,7 @@ export function findUnlistedBarcodeNumber(barcodes: Barcode[], lines: TextLine[]
         .map(({payload}) => getBarcodeNumber(payload)),
     ).filter(isNumberShaped);
   const linearNumbers = listNumbers(barcodes.filter(barcode => barcode.isLinear));
-  const candidates = listNumbers(barcodes)
+  const candidates = union(linearNumbers, listNumbers(barcodes))
     .flatMap(number => weighBarcode(number, lines))
     .filter(
       ({value, evidence}) =>

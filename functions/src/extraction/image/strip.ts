@@ -3,6 +3,8 @@ import type {GrayImage} from './grayImage';
 /** Keeps all four interpolated pixels inside the image: a read past the end of an array is slow. */
 const EDGE_INSET = 1.001;
 
+type Size = Pick<GrayImage, 'width' | 'height'>;
+
 export interface Point {
   x: number;
   y: number;
@@ -36,7 +38,7 @@ export function getAspectRatio(strip: Strip): number {
 }
 
 /** Returns the smallest strip in the direction `angle` that covers all of an image. */
-export function getCoveringStrip({width, height}: GrayImage, angle: number): Strip {
+export function getCoveringStrip({width, height}: Size, angle: number): Strip {
   const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
   const center = {x: width / 2, y: height / 2};
   return {center, angle, length: width * cos + height * sin, height: width * sin + height * cos, bend: 0};
@@ -54,7 +56,7 @@ export function getBoundingStrip(strips: Strip[], angle: number): Strip {
 }
 
 /** Returns the whole pixels of an image that `strip` spans; at least one. */
-export function getBoundingBox(strip: Strip, image: Pick<GrayImage, 'width' | 'height'>) {
+export function getBoundingBox(strip: Strip, image: Size) {
   const {center, length, height} = getBoundingStrip([strip], 0);
   const left = clamp(Math.floor(center.x - length / 2), image.width - 1);
   const top = clamp(Math.floor(center.y - height / 2), image.height - 1);

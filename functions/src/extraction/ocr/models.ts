@@ -1,6 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import {range} from 'es-toolkit';
 import type {GrayImage} from '../image/grayImage';
+import {scoreWord} from '../patterns/lexicon';
 import {EXTRACTION_RUNTIME_OPTIONS} from '../runtimeOptions';
 import {OCR_ASSET_NAMES} from './assetNames';
 import {createTextDecoder, type DecodedText} from './decodeText';
@@ -9,6 +11,7 @@ import type {InferenceTask} from './inferenceWorker';
 const CORE_COUNT = EXTRACTION_RUNTIME_OPTIONS.cpu;
 /** How many lines of one photo to submit at a time. More would only delay other photos, and an abort. */
 export const LINE_CONCURRENCY = 2 * CORE_COUNT;
+const WARM_UP_EDGE_PIXELS = 64;
 
 /** Runs a network on one image and returns its output tensor, flattened. */
 export type Model = (image: GrayImage) => Promise<Float32Array>;
@@ -53,6 +56,19 @@ export async function loadOcrModels(assetDirectory: string): Promise<OcrModels> 
     recognizer: image => linePool.run({modelPath: getAssetPath('recognizer'), threadCount: 1, image}),
     decodeText: createTextDecoder(alphabet.split('\n')),
   };
+}
+
+/** Runs each network on a blank image in every worker, and scores one word, which loads the lexicon. */
+export async function warmUpModels({detector, directionClassifier, recognizer}: OcrModels): Promise<void> {
+  const image = {
+    pixels: new Uint8Array(WARM_UP_EDGE_PIXELS ** 2),
+    width: WARM_UP_EDGE_PIXELS,
+    height: WARM_UP_EDGE_PIXELS,
+  };
+  const runInEachWorker = (model: Model) => Promise.all(range(CORE_COUNT).map(() => model(image)));
+  await Promise.all([detector(image), runInEachWorker(recognizer)]);
+  await runInEachWorker(directionClassifier);
+  scoreWord('Name');
 }
 
 /** Returns models that reject once `signal` has aborted. All slow work is model runs, and each of them is short. */

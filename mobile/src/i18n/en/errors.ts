@@ -16,7 +16,7 @@ export const errors = {
   invitation_accepted: '{{name}} has already signed in, so the invitation is used.',
   last_admin: 'Your organisation needs at least one active admin. Make someone else an admin first.',
   not_an_image: 'That file is not a photo. Use a JPEG or PNG image.',
-  image_too_large: 'That image is too large. Use one under 900 KB and 25 megapixels.',
+  image_too_large: 'That image is too large. Use one under 900 KB and 1,600 pixels a side.',
   storage_full: 'This phone could not save the photo. Free up some storage and take it again.',
   batch_full: 'A batch holds 50 packages. Finish this one and start another.',
   item_closed: '{{name}} has already closed this package.',

@@ -59,7 +59,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
 
   const picture = (
     <View>
-      <Thumbnail photoKey={item.photoKey} size={isNarrow ? 44 : 52} />
+      <Thumbnail item={item} size={isNarrow ? 44 : 52} />
       {isSelected !== undefined && !disabled && (
         <View style={styles.checkbox}>
           <CheckboxMark isChecked={isSelected} />

@@ -9,4 +9,5 @@ export const useStyles = createStylesHook(({colors}) => ({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.muted,
   },
+  square: {borderRadius: 0},
 }));

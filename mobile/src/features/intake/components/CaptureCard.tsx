@@ -51,7 +51,7 @@ export function CaptureCard({capture}: {capture: Capture}) {
   return (
     <Card style={hasFailed && styles.attention}>
       <Row gap="sm">
-        <Thumbnail photoKey={id} isQueued size={CARD_THUMBNAIL_SIZE} />
+        <Thumbnail captureId={id} size={CARD_THUMBNAIL_SIZE} />
         <Column fill>
           <AppText weight="bold">{title}</AppText>
           <AppText variant="label" color={hasFailed ? 'error' : 'textSecondary'}>

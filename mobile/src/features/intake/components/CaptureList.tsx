@@ -46,7 +46,7 @@ function Shot({entry, number, onPress}: {entry: BatchEntry; number: number; onPr
 
   return (
     <Touchable label={t('intake.scan.shot', {number, state: caption})} onPress={onPress} style={styles.shot}>
-      <Thumbnail photoKey={entry.item ? entry.item.photoKey : entry.id} isQueued={!entry.item} size={THUMBNAIL_SIZE} />
+      <Thumbnail item={entry.item} captureId={entry.id} size={THUMBNAIL_SIZE} />
       <View style={[styles.badge, {backgroundColor: colors[color]}]}>
         {Icon ? (
           <Icon size={13} strokeWidth={2.75} color={colors.navy} />

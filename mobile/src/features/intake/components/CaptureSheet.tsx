@@ -37,7 +37,7 @@ export function CaptureSheet({entries, selectedId, onClose}: CaptureSheetProps) 
       onConfirm={() => removeEntry.mutate(id, {onSuccess: onClose})}
     >
       <Row justify="center">
-        <Thumbnail photoKey={item ? item.photoKey : id} isQueued={!item} size={160} />
+        <Thumbnail item={item} captureId={id} size={160} />
       </Row>
     </ConfirmSheet>
   );

@@ -97,7 +97,7 @@ export function ReviewCard({item, state, original, isResolvedHere, onResolve}: R
         onPress={openItem}
       >
         <Row gap="sm" align="flex-start">
-          <Thumbnail photoKey={item.photoKey} size={CARD_THUMBNAIL_SIZE} />
+          <Thumbnail item={item} size={CARD_THUMBNAIL_SIZE} />
           <Column fill>
             <NameText variant="title" numberOfLines={3}>
               {title}

@@ -61,7 +61,7 @@ function ItemEditor({item}: {item: Item}) {
         </>
       }
     >
-      {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
+      <LabelPhoto item={item} />
       <ItemForm form={form} item={item} />
       {isActionAllowed(item.status, 'remove') && (
         <AppButton

@@ -17,6 +17,7 @@ import {Touchable} from '@app/components/primitives/touchable';
 import {useServices} from '@app/hooks/contexts';
 import {useCaptureActions} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
+import {useReaderWarmUp} from '@app/hooks/useReaderWarmUp';
 import {useShutter} from '@app/hooks/useShutter';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useTheme} from '@app/theme/ThemeContext';
@@ -63,6 +64,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
   const {cameraRef, takePhoto, pendingCount} = useShutter(uri => queuePhoto(uri, target));
   const libraryImport = useLibraryImportMutation(target);
   useMatchHaptics(entries);
+  useReaderWarmUp();
 
   const freeCount = MAX_BATCH_SIZE - entries.length - pendingCount;
   const canAdd = freeCount > 0 && !libraryImport.isPending;

@@ -52,7 +52,7 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
       footer={footer}
     >
       <LiveDuplicateNotice item={item} />
-      {item.photoKey && <LabelPhoto photoKey={item.photoKey} />}
+      <LabelPhoto item={item} />
       {item.extractionStatus === 'failed' && (
         <Notice
           tone="warning"

@@ -54,7 +54,7 @@ export function DraftProgress({item, capture, onEnterManually}: DraftProgressPro
       {(item || capture) && (
         <ListCard>
           <ListRow
-            leading={<Thumbnail photoKey={capture?.id ?? item?.photoKey ?? null} isQueued={capture !== undefined} />}
+            leading={<Thumbnail item={item} captureId={capture?.id} />}
             title={t(item ? 'outbound.review.reading' : 'outbound.review.uploading')}
             trailing={<ActivityIndicator color={colors.accentText} />}
           />

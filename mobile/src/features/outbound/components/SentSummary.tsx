@@ -47,7 +47,7 @@ export function SentSummary({item}: {item: Item}) {
       />
       <Card>
         <Row gap="sm">
-          <Thumbnail photoKey={item.photoKey} />
+          <Thumbnail item={item} />
           <Column fill gap="xxs">
             <AppText weight="bold">{t('outbound.drafts.from', {name})}</AppText>
             <Row wrap gap="xxs">

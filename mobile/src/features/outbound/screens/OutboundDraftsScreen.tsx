@@ -19,7 +19,7 @@ function DraftRow({draft, onPress}: {draft: Item; onPress: () => void}) {
   const senderName = useRecipient(draft.recipientId)?.name ?? draft.senderName;
   return (
     <ListRow
-      leading={<Thumbnail photoKey={draft.photoKey} />}
+      leading={<Thumbnail item={draft} />}
       title={draft.recipientNameRaw ?? draft.destinationAddress ?? t('outbound.drafts.noDestination')}
       subtitle={joinParts(
         senderName && t('outbound.drafts.from', {name: senderName}),

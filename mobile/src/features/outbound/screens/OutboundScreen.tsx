@@ -8,6 +8,7 @@ import {ShutterButton} from '@app/components/mailroom/shutter-button';
 import {useServices} from '@app/hooks/contexts';
 import {useCaptureActions} from '@app/hooks/useCaptureQueue';
 import {useIsOnline} from '@app/hooks/useConnection';
+import {useReaderWarmUp} from '@app/hooks/useReaderWarmUp';
 import {useShutter} from '@app/hooks/useShutter';
 import type {ScreenProps} from '@app/navigation/routes';
 import {showErrorToast, showToast} from '@app/utils/toast';
@@ -20,6 +21,7 @@ export function OutboundScreen({navigation}: ScreenProps<'Outbound'>) {
   const {queuePhoto} = useCaptureActions();
   const isOnline = useIsOnline();
   const draftCount = useDraftsQuery().data?.length ?? 0;
+  useReaderWarmUp();
 
   async function startDraft(uri: string): Promise<void> {
     const itemId = await queuePhoto(uri, {direction: 'outbound', batchId: null, location: null});

@@ -1,6 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import type {LabelFieldName} from '@postnook/domain/labels/labelFields';
+import {groupTrackingNumber} from '@postnook/domain/tracking/groupTrackingNumber';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
@@ -29,7 +30,7 @@ const LABEL_FIELDS: LabelFieldName[] = [
 
 /** A tracking number shows in groups of four, which are easier to compare with the label. */
 function formatField(item: Item, field: LabelFieldName): string | null | undefined {
-  return field === 'trackingNumber' ? item.trackingNumber?.match(/.{1,4}/g)?.join(' ') : item[field];
+  return field === 'trackingNumber' ? item.trackingNumber && groupTrackingNumber(item.trackingNumber) : item[field];
 }
 
 export function ItemSummaryCard({item}: {item: Item}) {
@@ -56,7 +57,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
 
   return (
     <Card style={styles.card}>
-      {item.photoKey && <LabelPhoto photoKey={item.photoKey} style={styles.photo} />}
+      <LabelPhoto item={item} style={styles.photo} />
       <Column gap="sm" style={styles.body}>
         <Row gap="sm" wrap>
           <TextColumn name={name}>

@@ -58,11 +58,7 @@ export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSum
 
   return (
     <Column fill gap="xs">
-      <ItemHeading
-        picture={hasThumbnail && <Thumbnail photoKey={item.photoKey} size={48} />}
-        title={title}
-        shelf={item.location}
-      >
+      <ItemHeading picture={hasThumbnail && <Thumbnail item={item} size={48} />} title={title} shelf={item.location}>
         {addressee ? <AppText variant="label">{addressee}</AppText> : null}
         <AppText variant="label" color="textSecondary">
           {details}

@@ -20,12 +20,7 @@ export function RequestedItem({request, item}: {request: ActionRequest; item: It
   );
 
   return (
-    <ItemHeading
-      picture={<Thumbnail photoKey={item?.photoKey ?? null} />}
-      title={name}
-      unit={unit}
-      shelf={item?.location ?? null}
-    >
+    <ItemHeading picture={<Thumbnail item={item} />} title={name} unit={unit} shelf={item?.location ?? null}>
       {details ? (
         <AppText variant="label" color="textSecondary" numberOfLines={3}>
           {details}

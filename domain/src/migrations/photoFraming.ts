@@ -1,0 +1,3 @@
+import {defineDefaults} from './migration';
+
+export const photoFraming = defineDefaults('items', {photoFraming: null});
