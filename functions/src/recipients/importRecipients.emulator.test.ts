@@ -15,6 +15,22 @@ test('adds nobody twice when an import is repeated', async () => {
   expect(await call(importRecipients, {rows}, admin)).toEqual({addedCount: 1, updatedCount: 0});
 });
 
+test('stores a name with a character outside the Basic Multilingual Plane', async () => {
+  const {admin, call, listDocuments} = await createTestMailroom();
+
+  await call(importRecipients, {rows: [buildRow({name: '𠮷田 太郎'})]}, admin);
+
+  expect(await listDocuments('recipients')).toMatchObject([{name: '𠮷田 太郎'}]);
+});
+
+test('rejects a name with a lone surrogate as an invalid request', async () => {
+  const {admin, call} = await createTestMailroom();
+
+  await expect(call(importRecipients, {rows: [buildRow({name: '\ud842田 太郎'})]}, admin)).rejects.toMatchObject({
+    code: 'invalid_request',
+  });
+});
+
 test('adds nobody twice when two imports overlap', async () => {
   const {admin, call, listDocuments} = await createTestMailroom();
 

@@ -36,6 +36,8 @@ describe('an address', () => {
     [['QT4410 Ana Ruiz']],
     [['Ana Ruiz ID 5529']],
     [['Frau Ana Ruiz']],
+    [['Herrn', 'Ana Ruiz']],
+    [['Ana Ruiz', 'Institute for Advanced Study']],
   ])('matches Ana Ruiz in %j', async nameLines => {
     expect((await matchAddress(nameLines)).recipientId).toBe('Ana Ruiz');
   });
@@ -62,7 +64,7 @@ describe('an address', () => {
     });
   });
 
-  test.each(['Leo Park Elementary School', 'Friends of Leo Park', 'John Leo Park'])(
+  test.each(['Leo Park Elementary School', 'Friends of Leo Park', 'Oluwaseun Leo Park'])(
     'does not match the name inside "%s"',
     async name => {
       expect((await matchAddress([name])).recipientId).toBeNull();
@@ -192,6 +194,17 @@ describe('a recipient in another role', () => {
     const footer = buildParagraph({left: 300, top: 1300}, ['USPS TRACKING #', '9400 1000']);
 
     expect((await matchParagraphs([header, sender, footer])).recipientId).toBeNull();
+  });
+
+  test.each(['Imani Love', 'LOVE, IMANI', 'Tom Best'])(
+    'is not matched as the sender of a parcel for %s',
+    async name => {
+      expect((await matchParagraphs([SMALL_SENDER, buildText([name, ...POSTAL_LINES])])).recipientId).toBeNull();
+    },
+  );
+
+  test('is not matched from a full return address above a name alone', async () => {
+    expect((await matchParagraphs([SMALL_SENDER, buildText(['Helen Cole'])])).recipientId).toBeNull();
   });
 
   test('is not matched from a full return address above a name and a room', async () => {

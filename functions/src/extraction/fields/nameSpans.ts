@@ -101,7 +101,7 @@ export function listBlockSpans(block: TextBlock): BlockSpan[] {
     if (role && role !== 'contact') evidence.push(CAPTION_EVIDENCE[role]);
     if (isStreet(name)) evidence.push('streetName');
     if (followsPerson) evidence.push('laterName');
-    followsPerson ||= kind === 'person' && !['careOf', 'sender', 'other'].includes(role ?? '');
+    followsPerson ||= kind === 'person' && !['careOf', 'signOff', 'sender', 'other'].includes(role ?? '');
 
     const {confidence} = line;
     const parts = classifyName(text) === 'phrase' ? [] : listNameParts(text);

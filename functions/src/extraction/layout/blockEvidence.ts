@@ -68,6 +68,8 @@ function isInReturnPosition({lines}: TextBlock, context: LabelContext): boolean 
   return hasLinesBelow && isInUpperHalf && getTextHeight(lines) <= 1.1 * getTextHeight(labelLines);
 }
 
+const isNameParagraph = ({lines}: TextBlock) => lines.length >= 2 || lines.some(({text}) => isKnownFullName(text));
+
 /** Tells the role of an address with no caption from the `others` on the label. */
 function classifyAddress(block: NamedBlock, others: NamedBlock[], context: LabelContext): AddressEvidence {
   const destination = compareDestination(block, context);
@@ -84,7 +86,7 @@ function classifyAddress(block: NamedBlock, others: NamedBlock[], context: Label
   if (hasSender || destination === 'equal') return 'destinationAddress';
   // A full return address must not win because the addressee's is short or partly unread.
   const hasShorterCompetitor = others.some(
-    other => !other.role && other.lines.length >= 2 && compareLayout(other, block) > 0,
+    other => !other.role && isNameParagraph(other) && compareLayout(other, block) > 0,
   );
   return hasShorterCompetitor || isInReturnPosition(block, context) ? 'unclearAddress' : 'destinationAddress';
 }
@@ -140,6 +142,7 @@ export const CAPTION_EVIDENCE = {
   attention: 'attentionCaption',
   careOf: 'careOfCaption',
   unknown: 'unknownCaption',
+  signOff: 'otherRoleCaption',
   sender: 'otherRoleCaption',
   other: 'otherRoleCaption',
 } as const satisfies Record<string, LabelEvidence>;

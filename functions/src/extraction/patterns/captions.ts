@@ -4,7 +4,7 @@
 const BLOCK_ROLES = ['finalRecipient', 'recipient', 'for', 'sender', 'other'] as const;
 
 export type BlockRole = (typeof BLOCK_ROLES)[number];
-export type CaptionRole = BlockRole | 'name' | 'attention' | 'contact' | 'careOf' | 'unknown';
+export type CaptionRole = BlockRole | 'name' | 'attention' | 'contact' | 'careOf' | 'signOff' | 'unknown';
 
 export interface CaptionedText {
   role: CaptionRole | null;
@@ -23,7 +23,8 @@ const RECIPIENT_WORDS =
 /** What follows "TO" and "SHIP" in the carrier's data and in the notices on a bag or a box. */
 const SENTENCE_WORDS =
   'date|ref|id|via|wt|weight|open|avoid|prevent|(?:re)?seal|reuse|recycle|return|order|schedule|track|learn|be';
-const SIGN_OFFS = '(?:with |much |lots of )?love|thanks|thank you|regards|wishes|best|cheers|sincerely|yours|xo(?:xo)?';
+const SIGN_OFFS =
+  '(?:(?:with|much|lots of|many|best|kind|warm) )*(?:love|thanks|regards|wishes)|thank you|best(?=,)|cheers|sincerely|yours|xo(?:xo)?';
 
 /** Of two captions at one position, the earlier in this list applies. OCR confuses O with 0, and I with 1 and L. */
 const CAPTION_SOURCES: [CaptionRole, string][] = [
@@ -34,10 +35,8 @@ const CAPTION_SOURCES: [CaptionRole, string][] = [
   ['sender', '^(?:(?:sh[i1l]p(?:ped)?|sent) ?fr[o0]m|sent ?by|retur[nm]s? ?(?:address|t[o0]|:)|pick ?up ?address)'],
   ['sender', `^if ?(?:undeliver|not deliver).*return(?: ?t[o0])?|^fr[o0]m ?/ ?de|^(?:fr[aå]n?|von|van|de|exp|abs):`],
   ['sender', `${START}(?:fr[o0]m${STOP}|(?:${SENDER_WORDS})(?: ?(?:address|name|details))?\\b)`],
-  [
-    'sender',
-    `\\bfr[o0]m(?=:|$| \\D| \\d{7})|\\b(?:${SIGN_OFFS})(?= ?[,!]|$)|^(?:with )?love(?= \\S+ \\S)|^[-~](?= ?\\p{L})`,
-  ],
+  ['sender', `\\bfr[o0]m(?=:|$| \\D| \\d{7})`],
+  ['signOff', `(?:^|(?<=\\p{L}{3}[!.] ))(?:${SIGN_OFFS})(?= ?[,!]|$| \\S+ \\S+$)|^[-~](?= ?\\p{L})`],
   ['other', '\\b\\p{L}{2,}ed ?by\\b|\\bby(?=[: ]|$)'],
   ['recipient', '^(?:sh[i1l]p(?:ped)? ?t[o0]|shipping ?address|deliver(?:y|ed)? ?(?:t[o0]|address)|send ?t[o0])'],
   // A cursive T reads as J or 7.
@@ -46,7 +45,7 @@ const CAPTION_SOURCES: [CaptionRole, string][] = [
   ['recipient', `^(?:t[o0]|ship)(?= (?!(?:${SENTENCE_WORDS})\\b))|\\bt[o0](?= ?:)`],
   [
     'for',
-    '\\b(?:(?:give|deliver|belongs|addressed|forward|hand)(?: this| it)? to|for(?! the attention))\\b|^(?:dear|pour|für|voor) ',
+    '\\b(?:(?:give|deliver|belongs|addressed|forward|hand)(?: this| it)? to|(?<!(?:cent(?:er|re)|institute|school|society|office) )for(?! the attention))\\b|^(?:dear|pour|für|voor) ',
   ],
   [
     'attention',

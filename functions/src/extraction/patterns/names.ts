@@ -143,14 +143,14 @@ export interface NamePart {
 
 /** Returns each run of two or three words in a longer `name`. */
 export function listNameParts(name: string): NamePart[] {
-  const words = name.split(/ +|(?<=\p{L}{3})-(?=\p{L}+ )/u).slice(0, MAX_WORD_COUNT);
+  const words = name.split(/ +/).slice(0, MAX_WORD_COUNT);
   const isOrganisationWord = (word: string) => containsWord(splitWords(word), ORGANISATION_WORDS);
   const continuesName = (word: string) => PLACE_WORD.test(word) || word.length === 1 || isKnownName(word);
   return [2, 3].flatMap(length =>
     windowed(words, length).flatMap((part, index) => {
       const [before, after] = [words.slice(0, index), words.slice(index + length)];
       if (words.length === length || part.some(isCommonWord)) return [];
-      const followsName = before.length > 1 || before.some(word => continuesName(word) || /^of$/i.test(word));
+      const followsName = before.some(word => word.length > 2 || continuesName(word) || /^of$/i.test(word));
       const followsOrganisation = isOrganisationWord(before.at(-1) ?? '') && !/^of$/i.test(before.at(-1) ?? '');
       const precedesName =
         !part.at(-1)?.endsWith(',') && after.some(word => continuesName(word) || isOrganisationWord(word));
