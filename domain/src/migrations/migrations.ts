@@ -6,6 +6,7 @@ import {liveDuplicates} from './liveDuplicates';
 import type {Migration} from './migration';
 import {recipientDetails} from './recipientDetails';
 import {photoFraming} from './photoFraming';
+import {recipientStatus} from './recipientStatus';
 import {sessionRevocation} from './sessionRevocation';
 
 export const MIGRATIONS: Migration[] = [
@@ -19,4 +20,5 @@ export const MIGRATIONS: Migration[] = [
   liveDuplicates,
   recipientDetails,
   photoFraming,
+  recipientStatus,
 ];

@@ -27,6 +27,18 @@ export const recipientSchema = documentSchema.extend({
   /** Other spellings of the name that labels carry. */
   aliases: z.array(z.string()),
   archived: z.boolean(),
+  /** Where to send the packages of an archived recipient. */
+  forwardAddress: z.string().nullable(),
+  /** The last moment of an absence. It stays after it has passed, so read it through `getAwayUntil`. */
+  awayUntil: timeSchema.nullable(),
+  /** A guest exists only to be a designated pickup person, and has only a name. */
+  isGuest: z.boolean(),
+  /** The last moment at which a guest may collect; `null` for no limit. */
+  guestUntil: timeSchema.nullable(),
+  /** The record that replaced this one, which is archived and keeps its `email` and `externalId` for imports. */
+  mergedIntoId: z.string().nullable(),
+  /** True until every item of a merged record has moved to `mergedIntoId`. */
+  isMergePending: z.boolean(),
   /** Phones fetch the recipients that changed since their last synchronisation by this field. */
   updatedAt: timeSchema,
 });
@@ -54,6 +66,12 @@ export function buildRecipient(input: RecipientInput): Recipient {
     designatedPickupId: null,
     aliases: [],
     archived: false,
+    forwardAddress: null,
+    awayUntil: null,
+    isGuest: false,
+    guestUntil: null,
+    mergedIntoId: null,
+    isMergePending: false,
     ...input,
   };
 }

@@ -1,4 +1,5 @@
 import type {Recipient} from '../recipients/recipient';
+import {isOnRoster} from '../recipients/recipientStatus';
 import {splitWords} from '../text/normalize';
 import {getNameWords, getUnitKey, getUnitWords, parseSearchTerms} from '../text/searchWords';
 
@@ -30,13 +31,12 @@ function getEntry(recipient: Recipient): IndexEntry {
   return entry;
 }
 
-/** Returns the recipients sorted by name and prepared for `searchRecipients`. */
+/** Returns the recipients who are on the roster, sorted by name and prepared for `searchRecipients`. */
 export function getRecipientIndex(recipientsById: ReadonlyMap<string, Recipient>): RecipientIndex {
   let index = indexCache.get(recipientsById);
   if (!index) {
-    index = Array.from(recipientsById.values(), getEntry).sort((left, right) =>
-      left.searchText < right.searchText ? -1 : 1,
-    );
+    const entries = [...recipientsById.values()].filter(isOnRoster).map(getEntry);
+    index = entries.sort((left, right) => (left.searchText < right.searchText ? -1 : 1));
     indexCache.set(recipientsById, index);
   }
   return index;
