@@ -149,6 +149,8 @@ describe('a note', () => {
     [['Thanks!', 'Leo Park']],
     [['Imani Cole', 'Leo Park']],
     [['For Zhanerke Nurlanova', 'Leo Park']],
+    [['For Grandma', 'Leo Park']],
+    [['A gift for Zhanerke Nurlanova', 'Leo Park']],
     [['Stylist: Leo Park']],
   ])('matches nobody in %j', async texts => {
     expect((await matchParagraphs([buildText(texts)])).recipientId).toBeNull();

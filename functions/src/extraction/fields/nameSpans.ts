@@ -17,6 +17,7 @@ const MIN_ALTERNATIVE_LIKELIHOOD = 0.05;
 const MAX_ALTERNATIVE_EDIT_COUNT = 3;
 /** Below this, text outside an address is as often a box's print read upside down as a name. */
 const MIN_NOTE_CONFIDENCE = 0.4;
+const CAPITALISED_WORDS = /^(\p{Lu}\p{Ll}{2,}( |$))+$/u;
 
 /** A span with only the evidence that its own block gives. */
 export type BlockSpan = Omit<NameSpan, 'blockIndex' | 'units'>;
@@ -71,8 +72,8 @@ function getSpanKind(name: LineName, names: LineName[], isAddressed: boolean): N
 
   // Outside an address, capitals above a name in mixed case are a shop's heading.
   const isHeading = !/\p{Ll}/u.test(text) && laterPeople.some(other => /\p{Ll}/u.test(other.text));
-  const isNameShaped =
-    line.text === text || (!/^\d/.test(line.text) && words.some(word => word.length > 2 && isKnownName(word)));
+  const hasKnownName = !/^\d/.test(line.text) && words.some(word => word.length > 2 && isKnownName(word));
+  const isNameShaped = line.text === text || hasKnownName || CAPITALISED_WORDS.test(text);
   return isNameShaped && /\p{L}{3}/u.test(text) && !isHeading && line.confidence >= MIN_NOTE_CONFIDENCE
     ? 'person'
     : 'other';
@@ -81,7 +82,7 @@ function getSpanKind(name: LineName, names: LineName[], isAddressed: boolean): N
 /** Returns the spans of `block`: each name, and each part of a longer one. */
 export function listBlockSpans(block: TextBlock): BlockSpan[] {
   const {nameLines, postalLines} = splitAddress(block.lines);
-  const isAddressed = block.addressPartCount > 0 || (block.role !== null && block.role !== 'for');
+  const isAddressed = block.addressPartCount > 0 || block.role !== null;
   const isPostal = ({line, role}: LineName) =>
     (!role || role === 'unknown') && block.addressPartCount > 0 && postalLines.includes(line);
   const isStreet = (name: LineName) => {
