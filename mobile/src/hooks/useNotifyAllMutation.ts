@@ -13,6 +13,8 @@ export function useNotifyAllMutation() {
   const {t} = useTranslation();
   return useCallableMutation(notifyAllCallable, {
     mutationKey: MUTATION_KEY,
+    // Home reads the result after the screen that called it has closed.
+    gcTime: Infinity,
     onSuccess({queuedCount, alreadyQueuedCount, duplicateCount}) {
       playHaptic('success');
       const skipped = duplicateCount > 0 ? t('intake.review.duplicatesSkipped', {count: duplicateCount}) : undefined;
