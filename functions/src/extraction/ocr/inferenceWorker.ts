@@ -1,6 +1,6 @@
 // Runs in a worker thread: onnxruntime-node blocks the thread that calls it until the network has finished.
 import {InferenceSession, Tensor} from 'onnxruntime-node';
-import {move} from 'piscina';
+import {move, transferableSymbol, valueSymbol} from 'piscina';
 import type {GrayImage} from '../image/grayImage';
 
 export interface InferenceTask {
@@ -31,5 +31,6 @@ export default async function runInference({modelPath, threadCount, image}: Infe
   const input = new Tensor(image.pixels, [1, 1, image.height, image.width]);
   const [output] = Object.values(await session.run({x: input}));
   if (!(output?.data instanceof Float32Array)) throw new Error(`Model ${modelPath} returned no float32 tensor`);
-  return move(output.data);
+  // The input is transferred too, which frees it now: this thread allocates too little to collect garbage often.
+  return move({[valueSymbol]: output.data, [transferableSymbol]: [output.data.buffer, image.pixels.buffer]});
 }

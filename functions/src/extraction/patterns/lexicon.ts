@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {getNameVariants} from '@postnook/domain/matching/nicknames';
 import {normalizeText, splitWords} from '@postnook/domain/text/normalize';
 import {requirePackage} from '../packageFiles';
@@ -21,9 +22,14 @@ const GIVEN_NAMES = new Set(
 
 let knownNames: Set<string> | undefined;
 
+/** Reads the file without `require`, whose cache would keep a second copy of the names in memory. */
+function loadKnownNames(): Set<string> {
+  return new Set(Object.keys(JSON.parse(readFileSync(requirePackage.resolve('humannames'), 'utf8').toLowerCase())));
+}
+
 /** Tells whether `word` is among the 197,000 given names and surnames of `humannames`, which loads on first use. */
 export function isKnownName(word: string): boolean {
-  knownNames ??= new Set(Object.keys(requirePackage('humannames')).map(name => name.toLowerCase()));
+  knownNames ??= loadKnownNames();
   return knownNames.has(normalizeText(word));
 }
 
