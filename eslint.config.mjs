@@ -36,6 +36,7 @@ const SERVER_DIRECTORIES = [
   // Features.
   'media',
   'extraction',
+  'packageNumbers',
   'items',
   'matching',
   'auth',

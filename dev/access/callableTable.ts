@@ -83,6 +83,11 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ['addItem (used id)', STAFF, ({itemId}) => ({itemId, batchId: null, recipientId: null, details: {}})],
   ['keepDuplicate', STAFF, ids => ({itemId: ids.itemId})],
   ['updateItem', STAFF, ids => ({itemId: ids.itemId, recipientId: ids.collectorId, details: {notes: 'Fragile'}})],
+  [
+    'leasePackageNumbers',
+    STAFF_OF_ANY_ORGANISATION,
+    (_ids, newId) => ({leaseId: newId, count: 1, returnedNumbers: []}),
+  ],
   ['finishBatch', STAFF, ({batchId}) => ({batchId})],
   ['changeItems', STAFF, (ids, newId) => ({changeId: newId, itemIds: [ids.itemId], change: {action: 'discard'}})],
   ['logItemAgain (new id)', STAFF, ({closedItemId}, newId) => ({itemId: newId, closedItemId})],

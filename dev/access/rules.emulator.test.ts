@@ -26,6 +26,8 @@ const EXPECTED_ACCESS = {
   media: {...NO_ACCESS, get: MEMBERS},
   staffUsers: {...NO_ACCESS, get: ['admin'], list: ['admin']},
   staffAlerts: NO_ACCESS,
+  packageNumbers: NO_ACCESS,
+  packageNumberCounters: NO_ACCESS,
   pickupCodes: NO_ACCESS,
   pickupLocks: NO_ACCESS,
   signInCodes: NO_ACCESS,

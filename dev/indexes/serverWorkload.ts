@@ -6,6 +6,7 @@ import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/
 import {changeItemsCallable, logItemAgainCallable} from '@postnook/domain/items/callables';
 import {notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
+import {leasePackageNumbersCallable} from '@postnook/domain/packageNumbers/callables';
 import {sendPickupCodeCallable, verifyPickupCodeCallable} from '@postnook/domain/pickups/callables';
 import {
   addRecipientCallable,
@@ -43,6 +44,7 @@ async function runIntake({server, fixtures, client: {call, staffUser}}: Workload
     carrier: {value: 'Amazon', confidence: 1},
     trackingNumber: {value: 'TBA310568030814', confidence: 1},
   });
+  await call(leasePackageNumbersCallable, {leaseId: randomUUID(), count: 1, returnedNumbers: []});
   await call(createBatchCallable, {batchId, takenBy});
   await call(extractItemCallable, {
     itemId,

@@ -8,6 +8,7 @@ import {buildActionRequest, requestTypeSchema} from '@postnook/domain/requests/a
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@postnook/domain/shared/time';
 import {writeItemChanges} from '@postnook/functions/items/itemWriter';
 import {prepareUpload} from '@postnook/functions/media/image';
+import {IN_USE, allocateNumbers} from '@postnook/functions/packageNumbers/numberPool';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import type {Transaction} from 'firebase-admin/firestore';
 import pMap from 'p-map';
@@ -70,6 +71,17 @@ function planDeliveries({faker, organisation, recipients, actors, dayCount}: His
     ...history.flat(),
     ...OPEN_DELIVERIES.map(([outcome, ageHours]) => planDelivery(outcome, now - ageHours * HOUR_MS)),
   ];
+}
+
+/** Numbers the parcels that will stay open. */
+async function addPackageNumbers(dependencies: Dependencies, {organisation}: HistoryOptions, deliveries: Delivery[]) {
+  const isOpen = ({outcome, pickupAt}: Delivery) => outcome !== 'collected' || pickupAt >= dependencies.getTime();
+  const numbers = await dependencies.database.firestore.runTransaction(transaction =>
+    allocateNumbers(dependencies, transaction, organisation.id, deliveries.filter(isOpen).length, IN_USE),
+  );
+  return deliveries.map(delivery =>
+    isOpen(delivery) ? {...delivery, item: {...delivery.item, packageNumber: numbers.shift() ?? null}} : delivery,
+  );
 }
 
 function writeDelivery(dependencies: Dependencies, transaction: Transaction, delivery: Delivery, index: number): void {
@@ -144,7 +156,7 @@ async function storeLabelPhoto({mediaStore}: Dependencies, item: Item): Promise<
 
 /** Stores `dayCount` days of parcels, each with its photo and its events. Returns how many. */
 export async function seedHistory(dependencies: Dependencies, options: HistoryOptions): Promise<number> {
-  const deliveries = planDeliveries(options, dependencies.getTime());
+  const deliveries = await addPackageNumbers(dependencies, options, planDeliveries(options, dependencies.getTime()));
   const seedDelivery = async (delivery: Delivery, index: number) => {
     await storeLabelPhoto(dependencies, delivery.item);
     await dependencies.database.firestore.runTransaction(async transaction =>

@@ -6,6 +6,7 @@ import {itemActionsFeature} from './itemActions';
 import {mediaFeature} from './media';
 import {notificationsFeature} from './notifications';
 import {organisationsFeature} from './organisations';
+import {packageNumbersFeature} from './packageNumbers';
 import {pagesFeature} from './pages';
 import {pickupsFeature} from './pickups';
 import {recipientsFeature} from './recipients';
@@ -23,6 +24,7 @@ const FEATURES: Feature[] = [
   mediaFeature,
   notificationsFeature,
   organisationsFeature,
+  packageNumbersFeature,
   pagesFeature,
   pickupsFeature,
   recipientsFeature,

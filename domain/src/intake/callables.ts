@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {directionSchema} from '../items/item';
+import {leasedNumberSchema} from '../packageNumbers/packageNumber';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
 import {
   MAX_ADDRESS_LENGTH,
@@ -70,6 +71,8 @@ export const extractItemCallable = defineCallable({
       location: locationSchema,
       takenBy: idSchema,
       takenAt: timeSchema,
+      /** The number that the phone showed at the shutter. Without one, the server chooses. */
+      leasedNumber: leasedNumberSchema.nullish(),
     }),
     // Only starts the reader. It is not a callable of its own, because it must reach this function's instances.
     z.object({warmUp: z.literal(true)}),

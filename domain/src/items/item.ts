@@ -47,6 +47,8 @@ export const itemSchema = documentSchema.extend({
   /** Increases with each change of recipient, which invalidates the links in earlier e-mails. */
   recipientVersion: z.number(),
 
+  /** The number on the box, unique among open items. `null` for an outbound item, and while numbers are off. */
+  packageNumber: z.number().nullable(),
   location: z.string().nullable(),
   notes: z.string().nullable(),
   perishable: z.boolean(),
@@ -104,6 +106,7 @@ export function buildItem(input: ItemInput): Item {
     suggestions: [],
     matchDoubt: null,
     recipientVersion: 0,
+    packageNumber: null,
     location: null,
     notes: null,
     perishable: false,

@@ -11,7 +11,9 @@ type NotificationField = 'pendingEmailId' | 'emailFailure' | 'notifiedAt' | 'rem
 export interface ItemChange {
   kind: ItemEventKind;
   actor: Actor;
-  fields?: Partial<Omit<Item, 'id' | 'orgId' | 'direction' | 'status' | 'closedAt' | NotificationField>>;
+  fields?: Partial<
+    Omit<Item, 'id' | 'orgId' | 'direction' | 'status' | 'closedAt' | 'packageNumber' | NotificationField>
+  >;
   parameters?: EventParameters;
 }
 

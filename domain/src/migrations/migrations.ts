@@ -5,6 +5,7 @@ import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import type {Migration} from './migration';
 import {recipientDetails} from './recipientDetails';
+import {itemPackageNumbers, packageNumberSetting} from './packageNumbers';
 import {photoFraming} from './photoFraming';
 import {recipientStatus} from './recipientStatus';
 import {sessionRevocation} from './sessionRevocation';
@@ -21,4 +22,6 @@ export const MIGRATIONS: Migration[] = [
   recipientDetails,
   photoFraming,
   recipientStatus,
+  itemPackageNumbers,
+  packageNumberSetting,
 ];

@@ -30,6 +30,7 @@ export const mailroomSettingsSchema = z.object({
   staleDays: staleDaysSchema,
   timeZone: timeZoneSchema,
   shelves: shelvesSchema,
+  hasPackageNumbers: z.boolean(),
   photoRetentionDays: z.literal(PHOTO_RETENTION_DAY_COUNTS).nullable(),
 });
 

@@ -16,6 +16,8 @@ export const organisationSchema = documentSchema.extend({
   staleDays: z.number(),
   timeZone: z.string(),
   shelves: z.array(z.string()),
+  /** Whether new packages get a number to write on the box. */
+  hasPackageNumbers: z.boolean(),
   /** Days to keep the photos of closed items; `null` keeps them. */
   photoRetentionDays: z.number().nullable(),
   /** The retention job has finished every item that closed before this time. */
@@ -36,6 +38,7 @@ export function buildOrganisation(input: OrganisationInput): Organisation {
     templateText: 'Hi {firstName}, you have {packages} ready to collect at {organisation}.',
     staleDays: 7,
     shelves: [],
+    hasPackageNumbers: true,
     photoRetentionDays: null,
     photosDeletedUntil: 0,
     ...input,

@@ -9,6 +9,8 @@ export const COLLECTION_NAMES = [
   'actionRequests',
   'media',
   'staffAlerts',
+  'packageNumbers',
+  'packageNumberCounters',
   'pickupCodes',
   'pickupLocks',
   'outbox',

@@ -30,7 +30,7 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
       ? {fields: {}, changes: [buildRecipientChange(item, recipient, caller)]}
       : await readMatchChanges(dependencies, transaction, item, await matchItem(dependencies, item));
     const addedChange: ItemChange = {kind: 'added_by_hand', actor: caller, fields};
-    return createItem(dependencies, transaction, item, addedChange, ...changes);
+    return createItem(dependencies, transaction, item, null, addedChange, ...changes);
   });
   if (!addedItem) return {isCreated: false, isAliasSaved: false};
   return {isCreated: true, isAliasSaved: saveAlias && (await rememberSpelling(dependencies, addedItem))};

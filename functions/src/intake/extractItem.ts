@@ -32,7 +32,7 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
     await dependencies.labelExtractor.warmUp();
     return {};
   }
-  const {itemId, takenBy, takenAt, direction, batchId, location} = request;
+  const {itemId, takenBy, takenAt, direction, batchId, location, leasedNumber = null} = request;
   const {database, mediaStore, getTime} = dependencies;
   const {orgId} = caller;
   const [photo, photographer] = await Promise.all([
@@ -54,7 +54,10 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
   const item = await database.firestore.runTransaction(async transaction => {
     const storedItem = findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
     if (storedItem) return storedItem;
-    const createdItem = await createItem(dependencies, transaction, newItem, {kind: 'scanned', actor: photographer});
+    const createdItem = await createItem(dependencies, transaction, newItem, leasedNumber, {
+      kind: 'scanned',
+      actor: photographer,
+    });
     mediaStore.claimMedia(transaction, itemId);
     return createdItem;
   });

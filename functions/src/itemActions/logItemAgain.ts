@@ -7,6 +7,7 @@ import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
 import {writeItemChanges} from '../items/itemWriter';
+import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
 import type {StaffCaller} from '../shared/caller';
 import {findOwnedDocument, getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -93,9 +94,11 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
     // A media key is written once, so a retry of the transaction makes no second copy.
     const photoKey = await copyPhoto(dependencies, closedItem, `${itemId}-photo`);
-    if (photoKey) mediaStore.claimMedia(transaction, photoKey);
     const item = buildCopy(closedItem, {id: itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
-    writeItemChanges(dependencies, transaction, item, ...buildChanges(item, recipient, caller));
+    const writtenNumber = closedItem.packageNumber === null ? null : {number: closedItem.packageNumber, leaseId: null};
+    const packageNumber = await assignPackageNumber(dependencies, transaction, item, writtenNumber);
+    if (photoKey) mediaStore.claimMedia(transaction, photoKey);
+    writeItemChanges(dependencies, transaction, {...item, packageNumber}, ...buildChanges(item, recipient, caller));
     return {itemId};
   });
 });

@@ -2,7 +2,10 @@ import {getAnalyticsIndexFields} from '@postnook/domain/analytics/indexFields';
 import type {Item} from '@postnook/domain/items/item';
 import {applyItemChange, type ItemChange} from '@postnook/domain/items/itemChange';
 import {getSearchTokens} from '@postnook/domain/items/searchTokens';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {FREE, writeNumberState} from '../packageNumbers/numberPool';
 import {getOwnedDocument, readOwnedDocuments} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
@@ -58,6 +61,10 @@ export function writeItemChanges(
   }
   if (item.batchId && changedItem.status === 'voided') {
     transaction.update(database.batches.doc(item.batchId), {itemCount: FieldValue.increment(-1)});
+  }
+  const packageNumber = getOpenPackageNumber(item);
+  if (packageNumber !== null && isClosedStatus(changedItem.status)) {
+    writeNumberState(database, transaction, item.orgId, packageNumber, FREE);
   }
   return changedItem;
 }

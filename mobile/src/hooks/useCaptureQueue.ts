@@ -16,7 +16,7 @@ export function useCaptures(): Capture[] {
 }
 
 export function useCaptureActions() {
-  const {captureQueue, services} = useRuntime();
+  const {captureQueue, packageNumbers, services} = useRuntime();
   const {staffUser} = useMembership();
 
   function buildCaptureDetails(target: CaptureTarget, takenAt = Date.now()): CaptureDetails {
@@ -28,7 +28,9 @@ export function useCaptureActions() {
     /** Shrinks the photo at `uri` and queues it. Returns the id that its item will have. */
     async queuePhoto(uri: string, target: CaptureTarget): Promise<string> {
       const details = buildCaptureDetails(target);
-      await captureQueue.addCapture(details, await services.photos.shrinkPhoto(uri));
+      const jpegBytes = await services.photos.shrinkPhoto(uri);
+      const leasedNumber = target.direction === 'inbound' ? await packageNumbers.takeNumber() : null;
+      await captureQueue.addCapture({...details, leasedNumber}, jpegBytes);
       return details.id;
     },
     retryCapture: (id: string) => captureQueue.retryCapture(id, services.createId()),

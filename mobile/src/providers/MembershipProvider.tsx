@@ -1,5 +1,5 @@
 import {useIsRestoring} from '@tanstack/react-query';
-import {useMemo, type PropsWithChildren} from 'react';
+import {useEffect, useMemo, type PropsWithChildren} from 'react';
 import {LaunchState} from '@app/components/mailroom/launch-state';
 import {MembershipContext, useRuntime} from '@app/hooks/contexts';
 import {queryKeys} from '@app/hooks/queryKeys';
@@ -11,7 +11,7 @@ const ESSENTIAL = {meta: {isEssential: true}};
 
 /** Renders its children once the staff member and their organisation are known, from the device or the server. */
 export function MembershipProvider({uid, children}: PropsWithChildren<{uid: string}>) {
-  const {sessionService} = useRuntime();
+  const {sessionService, packageNumbers} = useRuntime();
   const isRestoring = useIsRestoring();
   const staffUserQuery = useLiveQuery(queryKeys.staff.currentUser, scope => watchStaffUser(scope, uid), ESSENTIAL);
   const organisationQuery = useLiveQuery(queryKeys.organisation, watchOrganisation, ESSENTIAL);
@@ -28,6 +28,9 @@ export function MembershipProvider({uid, children}: PropsWithChildren<{uid: stri
     () => staffUser && organisation && {staffUser, organisation, isAdmin: staffUser.role === 'admin'},
     [staffUser, organisation],
   );
+
+  const numberedOrgId = organisation?.hasPackageNumbers ? organisation.id : null;
+  useEffect(() => (numberedOrgId ? packageNumbers.start(numberedOrgId) : undefined), [packageNumbers, numberedOrgId]);
 
   if (membership) return <MembershipContext value={membership}>{children}</MembershipContext>;
   return (

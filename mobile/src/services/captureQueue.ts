@@ -71,7 +71,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   }
 
   async function uploadCapture(capture: Capture): Promise<void> {
-    const {id, direction, batchId, location, takenBy, takenAt} = capture;
+    const {id, direction, batchId, location, takenBy, takenAt, leasedNumber} = capture;
     if (!capture.hasStarted) await queueStore.changeCapture(id, {hasStarted: true});
     const bytes = await captureFiles.readFile(id);
     if (!bytes) throw new AppError('not_found', `The photo file of capture ${id} is missing`);
@@ -84,7 +84,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     assertSessionActive(capture);
     await backend.run(() => mediaStore.put(id, bytes, 'image/jpeg'));
     assertSessionActive(capture);
-    await backend.call(extractItemCallable, {itemId: id, direction, batchId, location, takenBy, takenAt});
+    await backend.call(extractItemCallable, {itemId: id, direction, batchId, location, takenBy, takenAt, leasedNumber});
   }
 
   async function removeItem(capture: Capture): Promise<void> {

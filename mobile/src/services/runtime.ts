@@ -7,6 +7,7 @@ import {createSessionStore} from '@app/store/sessionStore';
 import {createBackend} from './backend';
 import {createCaptureQueue} from './captureQueue';
 import {createLibraryImport} from './libraryImport';
+import {createPackageNumberStock} from './packageNumberStock';
 import type {Services} from './services';
 import {createSessionService} from './sessionService';
 
@@ -17,9 +18,10 @@ export function createRuntime(services: Services) {
   const preferencesStore = createPreferencesStore(services.storage);
   const queueStore = createCaptureQueueStore(services.storage, services.reportError);
   const sessionService = createSessionService(services, sessionStore);
-  const {firebase, readTimeoutMs, captureFiles, mediaStore} = services;
+  const {firebase, readTimeoutMs, captureFiles, mediaStore, storage, createId} = services;
   const backend = createBackend({firebase, sessionService, sessionStore, connectionStore, readTimeoutMs});
   const captureQueue = createCaptureQueue({queueStore, connectionStore, captureFiles, mediaStore, backend});
+  const packageNumbers = createPackageNumberStock({storage, connectionStore, backend, createId});
   const importPhotos = createLibraryImport({storage: services.storage, photos: services.photos, captureQueue});
 
   queueStore.loading.catch(services.reportError);
@@ -51,6 +53,7 @@ export function createRuntime(services: Services) {
     sessionService,
     backend,
     captureQueue,
+    packageNumbers,
     importPhotos,
     reconnect,
     start,

@@ -1,4 +1,5 @@
 import {directionSchema} from '@postnook/domain/items/item';
+import {leasedNumberSchema} from '@postnook/domain/packageNumbers/packageNumber';
 import {errorCodeSchema} from '@postnook/domain/shared/errors';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
@@ -18,6 +19,7 @@ export const captureDetailsSchema = z.object({
   location: z.string().nullable(),
   takenBy: z.string(),
   takenAt: z.number(),
+  leasedNumber: leasedNumberSchema.nullish(),
 });
 
 const captureSchema = captureDetailsSchema.extend({

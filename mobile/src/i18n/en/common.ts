@@ -19,6 +19,7 @@ export const common = {
   dayAndTime: '{{day}}, {{time}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  packageNumber: 'Number {{number}}',
   shelf: 'Shelf',
   shelfName: 'Shelf {{shelf}}',
   unit: 'Unit {{unit}}',

@@ -74,6 +74,8 @@ export const settings = {
     timeZoneNoResults: 'Nothing matches “{{query}}”. Try your country, or a large city near you.',
     shelves: 'Shelves',
     shelvesEmpty: 'Add the places where you keep packages, and staff can choose one with a tap.',
+    packageNumbers: 'Package numbers',
+    packageNumbersHint: 'Give each new package a short number to write on its box.',
     shelvesHint: 'Tap a shelf to remove it. Packages already on it keep their shelf.',
     newShelves: 'Add shelves',
     newShelvesPlaceholder: 'A1, A2, Fridge',

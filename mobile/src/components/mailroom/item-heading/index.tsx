@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
 import {TextColumn} from '@app/components/primitives/layout';
-import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
+import {PackageBadge} from '@app/components/mailroom/package-badge';
 import {NameText} from '@app/components/primitives/name-text';
 import {useStyles} from './styles';
 
@@ -10,11 +10,19 @@ interface ItemHeadingProps {
   picture: ReactNode;
   title: string;
   unit?: string | null;
+  packageNumber: number | null;
   shelf: string | null;
 }
 
-/** A package's picture, title and shelf, with `children` under the title. With large text the shelf wraps. */
-export function ItemHeading({picture, title, unit, shelf, children}: PropsWithChildren<ItemHeadingProps>) {
+/** A package's picture, title and badge, with `children` under the title. With large text the badge wraps. */
+export function ItemHeading({
+  picture,
+  title,
+  unit,
+  packageNumber,
+  shelf,
+  children,
+}: PropsWithChildren<ItemHeadingProps>) {
   const styles = useStyles();
   const unitText = unit ? (
     <AppText variant="label" weight="bold" color="textSecondary">
@@ -30,7 +38,7 @@ export function ItemHeading({picture, title, unit, shelf, children}: PropsWithCh
         </NameText>
         {children}
       </TextColumn>
-      <ShelfBadge location={shelf} />
+      <PackageBadge packageNumber={packageNumber} location={shelf} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
+import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
@@ -12,6 +13,7 @@ import {useStatusLabel} from '@app/components/mailroom/status-pill';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import {formatTimeAgo, joinParts} from '@app/utils/format';
+import {formatPackageBadge} from '@app/utils/formatPackageBadge';
 import {ItemPills, getItemFlags} from './ItemPills';
 import {useStyles} from './styles';
 import {useItemTitle} from './useItemTitle';
@@ -38,6 +40,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
   const pills = <ItemPills item={item} isCompact />;
   const {name, unit} = useItemTitle(item);
   const shelf = isClosedStatus(item.status) ? null : item.location;
+  const packageNumber = getOpenPackageNumber(item);
   const hasMovedOut = useRecipient(item.recipientId)?.archived;
   const source = joinParts(
     hasMovedOut && t('common.movedOut'),
@@ -53,7 +56,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
     timeAgo,
     useStatusLabel(item),
     ...getItemFlags(item).map(flag => t(flag.labelKey)),
-    shelf && t('common.shelfName', {shelf}),
+    formatPackageBadge(packageNumber, shelf),
     caption,
   );
 
@@ -78,7 +81,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
       onPress={onPress ?? (() => navigation.navigate('ItemDetail', {itemId: item.id}))}
       onLongPress={onLongPress}
     >
-      <ItemHeading picture={picture} title={name} unit={unit} shelf={shelf}>
+      <ItemHeading picture={picture} title={name} unit={unit} packageNumber={packageNumber} shelf={shelf}>
         <AppText variant="label" color="textSecondary" numberOfLines={3} style={styles.source}>
           {joinParts(source, timeAgo)}
         </AppText>

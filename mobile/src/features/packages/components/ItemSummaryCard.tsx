@@ -2,13 +2,14 @@ import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import type {LabelFieldName} from '@postnook/domain/labels/labelFields';
 import {groupTrackingNumber} from '@postnook/domain/tracking/groupTrackingNumber';
+import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
 import {Card, Divider} from '@app/components/primitives/card';
 import {LabelPhoto} from '@app/components/mailroom/label-photo';
 import {Column, Row, TextColumn} from '@app/components/primitives/layout';
-import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
+import {PackageBadge} from '@app/components/mailroom/package-badge';
 import {NameText} from '@app/components/primitives/name-text';
 import {useRecipient} from '@app/hooks/useRoster';
 import {joinParts} from '@app/utils/format';
@@ -73,7 +74,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
               <ItemPills item={item} />
             </View>
           </TextColumn>
-          <ShelfBadge location={isClosed ? null : item.location} />
+          <PackageBadge packageNumber={getOpenPackageNumber(item)} location={isClosed ? null : item.location} />
         </Row>
         {fields.length > 0 && (
           <>

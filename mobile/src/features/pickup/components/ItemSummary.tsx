@@ -58,7 +58,12 @@ export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSum
 
   return (
     <Column fill gap="xs">
-      <ItemHeading picture={hasThumbnail && <Thumbnail item={item} size={48} />} title={title} shelf={item.location}>
+      <ItemHeading
+        picture={hasThumbnail && <Thumbnail item={item} size={48} />}
+        title={title}
+        packageNumber={item.packageNumber}
+        shelf={item.location}
+      >
         {addressee ? <AppText variant="label">{addressee}</AppText> : null}
         <AppText variant="label" color="textSecondary">
           {details}

@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {AppText} from '@app/components/primitives/app-text';
 import {ItemHeading} from '@app/components/mailroom/item-heading';
@@ -20,7 +21,13 @@ export function RequestedItem({request, item}: {request: ActionRequest; item: It
   );
 
   return (
-    <ItemHeading picture={<Thumbnail item={item} />} title={name} unit={unit} shelf={item?.location ?? null}>
+    <ItemHeading
+      picture={<Thumbnail item={item} />}
+      title={name}
+      unit={unit}
+      packageNumber={item ? getOpenPackageNumber(item) : null}
+      shelf={item?.location ?? null}
+    >
       {details ? (
         <AppText variant="label" color="textSecondary" numberOfLines={3}>
           {details}

@@ -37,7 +37,14 @@ function createFormSchema(storedShelves: string[]) {
 }
 
 export function useMailroomForm() {
-  const {name, staleDays, timeZone, shelves: storedShelves, photoRetentionDays} = useMembership().organisation;
+  const {
+    name,
+    staleDays,
+    timeZone,
+    shelves: storedShelves,
+    photoRetentionDays,
+    hasPackageNumbers,
+  } = useMembership().organisation;
   const form = useForm({
     resolver: zodResolver(createFormSchema(storedShelves)),
     values: {
@@ -45,6 +52,7 @@ export function useMailroomForm() {
       staleDays: String(staleDays),
       timeZone,
       photoRetentionDays,
+      hasPackageNumbers,
       shelfEdits: {added: [], removed: []},
       newShelves: '',
     },

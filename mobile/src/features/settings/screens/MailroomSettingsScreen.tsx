@@ -1,5 +1,6 @@
 import {updateMailroomSettingsCallable} from '@postnook/domain/organisations/callables';
 import type {MailroomSettings} from '@postnook/domain/organisations/mailroomSettings';
+import Hash from 'lucide-react-native/icons/hash';
 import {useState} from 'react';
 import {Controller, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +8,8 @@ import {AppButton} from '@app/components/primitives/app-button';
 import {ListCard} from '@app/components/primitives/card';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {FormTextField} from '@app/components/primitives/form-text-field';
+import {IconTile} from '@app/components/primitives/icon-tile';
+import {ToggleRow} from '@app/components/primitives/list-row';
 import {Screen} from '@app/components/mailroom/screen';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {useMembership} from '@app/hooks/contexts';
@@ -72,6 +75,19 @@ export function MailroomSettingsScreen() {
           control={control}
           name="photoRetentionDays"
           render={({field}) => <PhotoRetentionRow value={field.value} onChange={field.onChange} />}
+        />
+        <Controller
+          control={control}
+          name="hasPackageNumbers"
+          render={({field}) => (
+            <ToggleRow
+              leading={<IconTile icon={Hash} tone="accent" />}
+              title={t('settings.mailroom.packageNumbers')}
+              subtitle={t('settings.mailroom.packageNumbersHint')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
         />
       </ListCard>
       <ShelvesSection control={control} shelves={shelves} onChange={setShelves} onAdd={addNewShelves} />

@@ -1,0 +1,34 @@
+import {View} from 'react-native';
+import {AppText} from '@app/components/primitives/app-text';
+import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
+import {formatPackageBadge} from '@app/utils/formatPackageBadge';
+import {useStyles} from './styles';
+
+interface PackageBadgeProps {
+  /** From `getOpenPackageNumber`. */
+  packageNumber: number | null;
+  location: string | null;
+}
+
+/** The number that is written on the box, above its shelf. A package without a number shows its shelf alone. */
+export function PackageBadge({packageNumber, location}: PackageBadgeProps) {
+  const styles = useStyles();
+  if (packageNumber === null) return <ShelfBadge location={location} />;
+  return (
+    <View style={styles.badge} accessible aria-label={formatPackageBadge(packageNumber, location)}>
+      <AppText variant="heading">{packageNumber}</AppText>
+      {location ? (
+        <AppText
+          variant="label"
+          weight="bold"
+          color="textSecondary"
+          align="center"
+          numberOfLines={3}
+          style={styles.shelf}
+        >
+          {location}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
