@@ -1,9 +1,12 @@
 import {MemoryStorage} from '@postnook/dev/app/memoryStores';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import {range} from 'es-toolkit/math';
-import {expect, onTestFinished, test, vi} from 'vitest';
 import {createConnectionStore} from '@app/store/connectionStore';
 import {createPackageNumberStock} from './packageNumberStock';
+
+let stop = () => undefined;
+
+afterEach(() => stop());
 
 function createPhone() {
   const storage = new MemoryStorage();
@@ -11,9 +14,7 @@ function createPhone() {
   const clock = {now: 0};
   let maxNumber = 0;
   let idCount = 0;
-  const call = vi.fn(async (_contract, {count}) => ({numbers: range(maxNumber + 1, (maxNumber += count) + 1)}));
-  let stop = () => undefined;
-  onTestFinished(() => stop());
+  const call = jest.fn(async (_contract, {count}) => ({numbers: range(maxNumber + 1, (maxNumber += count) + 1)}));
 
   async function launch(orgId = 'harlow') {
     stop();
@@ -106,7 +107,7 @@ test('does not give one organisation the numbers of another', async () => {
 test('returns null when the removal of the number cannot be stored', async () => {
   const phone = createPhone();
   const stock = await phone.launch();
-  vi.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('The storage is full'));
+  jest.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('The storage is full'));
 
   expect(await stock.takeNumber()).toBeNull();
 });
