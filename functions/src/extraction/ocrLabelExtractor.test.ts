@@ -162,3 +162,7 @@ test('no further line is recognised after an abort', async () => {
   await expect(scan).rejects.toThrow('timeout');
   expect(runCount).toBe(1);
 });
+
+test('a note that lies upside down among the print of its box is read', async () => {
+  expect((await extractValues(await readFixture('reversed-note.jpg'))).recipientNameRaw).toBe('Ana Ruiz');
+});

@@ -11,6 +11,7 @@ import {listLinePitches} from './layout/paragraphs';
 import {findTextLines, getPixelSize, type TextLayout} from './ocr/findTextLines';
 import type {OcrModels} from './ocr/models';
 import {readLines} from './readLines';
+import {readReversedLines} from './readReversedLines';
 import {hasReturnAddress} from './patterns/carriers';
 
 /** The long edge of the photo as the detector sees it: by default, and for small print. */
@@ -77,7 +78,7 @@ export async function scanLabel(models: OcrModels, reader: BarcodeReader, image:
     return sumConfidences(fineScan) > sumConfidences(coarseScan) ? fineScan : coarseScan;
   };
 
-  const scan = await readText();
+  const scan = await readReversedLines(models, image, await readText(), layout.angle);
   if (!mayHaveUnreadBarcode(barcodes, scan.lines)) return scan;
   return {...scan, barcodes: [...barcodes, ...(await findSmallBarcodes(reader, image, textRegion))]};
 }
