@@ -39,6 +39,8 @@ export const itemSchema = documentSchema.extend({
 
   /** The addressee of an inbound item, or the sender of an outbound one. */
   recipientId: z.string().nullable(),
+  /** The member of the recipient's household whom the item is for. `null` when it is for the recipient. */
+  householdName: z.string().nullable(),
   /** The match score, or 1 when staff chose the recipient. */
   matchConfidence: confidenceSchema,
   suggestions: z.array(suggestionSchema),
@@ -102,6 +104,7 @@ export function buildItem(input: ItemInput): Item {
     nameSpans: [],
     extractionStatus: 'manual',
     recipientId: null,
+    householdName: null,
     matchConfidence: 0,
     suggestions: [],
     matchDoubt: null,

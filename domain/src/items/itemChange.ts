@@ -37,6 +37,7 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
     case 'clear_recipient':
       return {
         recipientVersion: item.recipientVersion + 1,
+        householdName: null,
         suggestions: [],
         matchDoubt: null,
         notifiedAt: null,

@@ -36,6 +36,8 @@ export const nameSpanSchema = z.object({
   kind: z.enum(['person', 'organisation', 'other']),
   /** Spans of one address or paragraph share this index. */
   blockIndex: z.number(),
+  /** The text of the block's lines, which can name a building. Absent when the span was not read from a photo. */
+  blockLines: z.array(z.string()).optional(),
   /** The units in the span's block, the most specific first. */
   units: z.array(z.object({value: z.string(), confidence: confidenceSchema})),
   evidence: z.array(labelEvidenceSchema),

@@ -23,7 +23,7 @@ export function addAlias(recipient: Recipient, alias: string): Recipient {
 }
 
 /** Returns a finder for the roster of `findCandidates` as it would be after a change to `recipient`. */
-function replaceRecipient(findCandidates: CandidateFinder, recipient: Recipient): CandidateFinder {
+export function replaceRecipient(findCandidates: CandidateFinder, recipient: Recipient): CandidateFinder {
   const recipientKeys = new Set(getRecipientMatchKeys(recipient));
   return async (matchKeys, limit) => {
     const others = (await findCandidates(matchKeys, limit)).filter(({id}) => id !== recipient.id);

@@ -13,7 +13,7 @@ import {
 import {parsePersonName} from './personName';
 import type {RecipientName} from './recipientNames';
 import {MIN_ADDRESSEE_MARGIN, MIN_ADDRESSEE_WEIGHT} from './roleWeights';
-import {HALF_NAME_SCORE, type ScoredRecipient} from './scoreRecipient';
+import {HALF_NAME_SCORE, isMailContactMatch, type ScoredRecipient} from './scoreRecipient';
 
 const MIN_NAME_CONFIDENCE = 0.3;
 const MAX_SUGGESTION_COUNT = 3;
@@ -63,7 +63,9 @@ function findIdentityDoubt(mention: Mention, lookups: SpanLookup[]): MatchDoubt 
   if (recipient.archived) return 'archived';
   if (mention.unitComparison === 'different' && isUnitContradicted) return 'other_unit';
   const isUnclear = span.confidence < MIN_NAME_CONFIDENCE || others.some(other => isConfusable(mention, other));
-  return isUnclear || lookup?.isTruncated ? 'unclear_name' : null;
+  // The members that a query's limit hides cannot compete with their mail contact.
+  const canHideNamesake = lookup?.isTruncated && !isMailContactMatch(recipient, mention);
+  return isUnclear || canHideNamesake ? 'unclear_name' : null;
 }
 
 /** Returns false when `nameScore` is 0.5 or less, unless the unit agrees or the span is a person's only word. */

@@ -15,7 +15,7 @@ import {foldLookalikes} from './wordCredit';
 
 const PREFIX_LENGTH = 3;
 
-type MatchableRecipient = NamedRecipient & Pick<Recipient, 'unit'>;
+type MatchableRecipient = NamedRecipient & Pick<Recipient, 'unit' | 'isMailContact'>;
 
 /** Leaves out the forms that cannot reach an automatic match without the unit and a complete other half. */
 function getIndexedTexts(forms: NameForm[]): string[] {
@@ -46,6 +46,11 @@ function getBroadKeys({words}: PersonName, unit: string): string[] {
   return unit ? [...wordKeys, `unit:${unit}`] : wordKeys;
 }
 
+/** Finds the mail contact of a business that has more members than one query returns. */
+export function getMailContactKey(businessName: string): string {
+  return `contact:${foldLookalikes(normalizeBusinessName(businessName))}`;
+}
+
 export function getRecipientMatchKeys(recipient: MatchableRecipient): string[] {
   const unit = normalizeUnit(recipient.unit);
   const nameKeys = listPersonNames(recipient)
@@ -59,7 +64,9 @@ export function getRecipientMatchKeys(recipient: MatchableRecipient): string[] {
       ];
     });
   const businessNames = listRecipientNames(recipient).map(({text}) => normalizeBusinessName(text));
-  return [...new Set([...nameKeys, ...getWholeTextKeys(businessNames)])];
+  const {isMailContact, businessName} = recipient;
+  const contactKeys = isMailContact && businessName ? [getMailContactKey(businessName)] : [];
+  return [...new Set([...nameKeys, ...getWholeTextKeys(businessNames), ...contactKeys])];
 }
 
 function getReadingKeys(text: string, units: string[]): string[] {

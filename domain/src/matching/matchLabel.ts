@@ -3,7 +3,7 @@ import {isLowConfidence} from '../labels/labelFields';
 import type {NameSpan} from '../labels/nameSpan';
 import type {Recipient} from '../recipients/recipient';
 import {decideMatch, type MatchResult} from './decideMatch';
-import {getDecisiveKeys, getSuggestionKeys} from './matchKeys';
+import {getDecisiveKeys, getMailContactKey, getSuggestionKeys} from './matchKeys';
 import {reachesThreshold, type SpanLookup} from './mentions';
 import {weighEvidence} from './roleWeights';
 import {scoreRecipients} from './scoreRecipient';
@@ -33,6 +33,14 @@ async function addCandidates(
   };
 }
 
+async function lookUpSpan(span: NameSpan, findCandidates: CandidateFinder): Promise<SpanLookup> {
+  const keyGroups = chunk(getDecisiveKeys(span), MAX_KEYS_PER_QUERY);
+  const emptyLookup = {span, candidates: [], isTruncated: false};
+  const lookup = await addCandidates(emptyLookup, keyGroups, CANDIDATE_QUERY_LIMIT, findCandidates);
+  if (!lookup.isTruncated || !lookup.candidates.some(({isBusiness}) => isBusiness)) return lookup;
+  return addCandidates(lookup, [[getMailContactKey(span.text)]], CANDIDATE_QUERY_LIMIT, findCandidates);
+}
+
 /** An unsure name could be a misreading of one that no decisive key finds, unless the unit agrees. */
 function needsMisreadingCheck({candidates}: SpanLookup, recipientId: string): boolean {
   return candidates.some(
@@ -54,17 +62,7 @@ function selectWidenedLookups(lookups: SpanLookup[], {recipientId}: MatchResult)
 
 /** Looks the `spans` of a label up in the roster, and returns the one recipient whom it addresses or the likeliest few. */
 export async function matchLabel(spans: NameSpan[], findCandidates: CandidateFinder): Promise<MatchResult> {
-  const lookups = await Promise.all(
-    spans.map(span => {
-      const keyGroups = chunk(getDecisiveKeys(span), MAX_KEYS_PER_QUERY);
-      return addCandidates(
-        {span, candidates: [], isTruncated: false},
-        keyGroups,
-        CANDIDATE_QUERY_LIMIT,
-        findCandidates,
-      );
-    }),
-  );
+  const lookups = await Promise.all(spans.map(span => lookUpSpan(span, findCandidates)));
   const result = decideMatch(lookups);
 
   const widenedLookups = selectWidenedLookups(lookups, result);

@@ -3,6 +3,7 @@ import {distance} from 'fastest-levenshtein';
 import type {LabelField} from '../labels/labelFields';
 import type {NameSpan} from '../labels/nameSpan';
 import type {Recipient} from '../recipients/recipient';
+import {namesOtherBuilding} from './building';
 import {normalizeBusinessName} from './businessName';
 import {CREDIT, getUnspacedForms} from './nameForms';
 import {joinWords, parsePersonName, type PersonName} from './personName';
@@ -83,10 +84,20 @@ function listNameMatches(span: NameSpan, matchedName: RecipientName): NameMatch[
 
 const UNIT_RANKS: Record<UnitComparison, number> = {equal: 2, inconclusive: 1, different: 0};
 
-function scoreRecipient(span: NameSpan, recipient: Recipient, match: NameMatch): ScoredRecipient {
+/** Returns whether the label names only the business of `recipient`, who is its mail contact. */
+export function isMailContactMatch({isMailContact, archived}: Recipient, {matchedName, nameScore}: NameMatch): boolean {
+  return isMailContact && !archived && matchedName.kind === 'business' && nameScore >= AUTO_MATCH_THRESHOLD;
+}
+
+function scoreRecipient(span: NameSpan, recipient: Recipient, match: NameMatch, buildings: string[]): ScoredRecipient {
   const compareUnit = (unit?: LabelField) => compareUnits(unit?.value ?? '', recipient.unit ?? '');
   const labelUnit = maxBy(span.units, unit => UNIT_RANKS[compareUnit(unit)]);
-  const unitComparison = compareUnit(labelUnit);
+  let unitComparison = compareUnit(labelUnit);
+  if (unitComparison === 'equal' && labelUnit && recipient.building) {
+    if (namesOtherBuilding(span, labelUnit.value, recipient.building, buildings)) unitComparison = 'inconclusive';
+  }
+  // A business's mail can carry the unit of any of its members.
+  if (unitComparison === 'different' && isMailContactMatch(recipient, match)) unitComparison = 'inconclusive';
   const score = Math.min(1, match.nameScore + (unitComparison === 'equal' ? UNIT_BONUS : 0));
   return {
     ...match,
@@ -105,19 +116,31 @@ function isSuperseded(match: NameMatch, exactMatch: NameMatch): boolean {
   return match.nameScore < 1 && [match, exactMatch].some(({matchedName}) => matchedName.kind === 'alias');
 }
 
-/** Scores each of `candidates` by the name of theirs that fits `span` best. */
+function areColleagues(left: Recipient, right: Recipient): boolean {
+  return normalizeBusinessName(left.businessName) === normalizeBusinessName(right.businessName);
+}
+
+/** Scores each of `candidates` by the name of theirs that fits `span` best. A business's name is its mail contact's. */
 export function scoreRecipients(span: NameSpan, candidates: Recipient[]): ScoredRecipient[] {
   const matchLists = candidates.map(recipient => ({
     recipient,
     matches: listRecipientNames(recipient).flatMap(name => listNameMatches(span, name)),
   }));
   const exactMatches = matchLists.flatMap(({matches}) => matches.filter(({nameScore}) => nameScore === 1));
-  const limitScore = (match: NameMatch) =>
-    exactMatches.some(exactMatch => isSuperseded(match, exactMatch))
-      ? {...match, nameScore: Math.min(match.nameScore, HALF_NAME_SCORE)}
-      : match;
+  const mailContacts = matchLists
+    .filter(({recipient, matches}) => matches.some(match => isMailContactMatch(recipient, match)))
+    .map(({recipient}) => recipient);
+  const buildings = candidates.flatMap(({building}) => building ?? []);
+
   return matchLists.flatMap(({recipient, matches}) => {
+    const hasOtherContact =
+      !mailContacts.includes(recipient) && mailContacts.some(contact => areColleagues(contact, recipient));
+    const limitScore = (match: NameMatch) =>
+      (hasOtherContact && match.matchedName.kind === 'business') ||
+      exactMatches.some(exactMatch => isSuperseded(match, exactMatch))
+        ? {...match, nameScore: Math.min(match.nameScore, HALF_NAME_SCORE)}
+        : match;
     const bestMatch = maxBy(matches.map(limitScore), ({nameScore}) => nameScore);
-    return bestMatch ? scoreRecipient(span, recipient, bestMatch) : [];
+    return bestMatch ? scoreRecipient(span, recipient, bestMatch, buildings) : [];
   });
 }

@@ -6,7 +6,7 @@ const DESIGNATORS = new Set(
 );
 
 /** Splits a unit into runs of letters and of digits: "Apt 04-B" is ["4", "b"]. */
-function splitUnit(unit: string): string[] {
+export function splitUnit(unit: string): string[] {
   return splitWords(unit)
     .flatMap(word => word.match(/\d+|\D+/g) ?? [])
     .filter(run => !DESIGNATORS.has(run))

@@ -1,6 +1,7 @@
 import {alertCodes} from './alertCodes';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
+import {householdName} from './householdName';
 import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import type {Migration} from './migration';
@@ -24,4 +25,5 @@ export const MIGRATIONS: Migration[] = [
   recipientStatus,
   itemPackageNumbers,
   packageNumberSetting,
+  householdName,
 ];

@@ -26,6 +26,8 @@ export const notifyAllCallable = defineCallable({
     alreadyQueuedCount: z.number(),
     /** The items left out as possible copies. The scope `items` leaves none out. */
     duplicateCount: z.number(),
+    /** The recipients who have no e-mail address. Their items still await notification. */
+    inPersonCount: z.number(),
   }),
   timeoutMs: 60_000,
 });

@@ -1,3 +1,4 @@
+import type {Item} from '../items/item';
 import {normalizeText} from '../text/normalize';
 import type {Recipient} from './recipient';
 
@@ -14,4 +15,9 @@ export function getDisplayName({name, preferredName}: Pick<Recipient, 'name' | '
   // A preferred name that ends `name` is the given name of a name written surname first.
   const surnames = index === words.length - 1 ? words.slice(0, -1) : words.slice(Math.max(index, 0) + 1);
   return [preferredName, ...surnames].join(' ');
+}
+
+/** Returns the name of the person whom `item` is for: its `recipient`, or a member of their household. */
+export function getAddresseeName({householdName}: Pick<Item, 'householdName'>, recipient: Recipient): string {
+  return householdName ?? getDisplayName(recipient);
 }

@@ -8,7 +8,14 @@ import {
 } from '../items/searchTokens';
 import type {Recipient} from '../recipients/recipient';
 import {splitWords} from '../text/normalize';
-import {getNameWords, getUnitKey, getUnitWords, parseSearchTerms, type SearchTerm} from '../text/searchWords';
+import {
+  getExternalIdWords,
+  getNameWords,
+  getUnitKey,
+  getUnitWords,
+  parseSearchTerms,
+  type SearchTerm,
+} from '../text/searchWords';
 
 export const SEARCH_MODES = [
   'all',
@@ -29,7 +36,9 @@ export interface SearchQuery {
   includeVoided: boolean;
 }
 
-type RosterField = 'name' | 'unit' | 'businessName' | 'aliases';
+const PERSON_FIELDS = ['name', 'preferredName', 'aliases', 'householdNames', 'externalId'] as const;
+const ROSTER_FIELDS = [...PERSON_FIELDS, 'unit', 'building', 'businessName'] as const;
+type RosterField = (typeof ROSTER_FIELDS)[number];
 
 /** What one mode looks at. */
 interface SearchScope {
@@ -44,13 +53,13 @@ interface SearchScope {
 }
 
 export const SEARCH_SCOPES: Record<SearchMode, SearchScope> = {
-  all: {itemFields: TOKEN_FIELDS, rosterFields: ['name', 'unit', 'businessName', 'aliases'], hasTrackingNumber: true},
-  recipient: {itemFields: ['recipientNameRaw', 'businessNameRaw'], rosterFields: ['name', 'businessName', 'aliases']},
+  all: {itemFields: TOKEN_FIELDS, rosterFields: ROSTER_FIELDS, hasTrackingNumber: true},
+  recipient: {itemFields: ['recipientNameRaw', 'businessNameRaw'], rosterFields: [...PERSON_FIELDS, 'businessName']},
   unit: {itemFields: ['unitRaw'], rosterFields: ['unit'], normalizeCode: getUnitKey},
   trackingNumber: {itemFields: [], rosterFields: [], hasTrackingNumber: true, normalizeCode: joinWords},
   carrier: {itemFields: ['carrier'], rosterFields: []},
   retailer: {itemFields: ['retailer'], rosterFields: []},
-  sender: {itemFields: ['senderName'], rosterFields: ['name', 'aliases'], isRosterOutboundOnly: true},
+  sender: {itemFields: ['senderName'], rosterFields: PERSON_FIELDS, isRosterOutboundOnly: true},
   senderAddress: {itemFields: ['senderAddress'], rosterFields: []},
 };
 
@@ -78,13 +87,20 @@ export function isTrackingSuffixTooShort({text, mode}: SearchQuery): boolean {
 /** Normalizing a whole roster is the slow part of a search, so each recipient's words are computed once. */
 const rosterValuesCache = new WeakMap<Recipient, Record<RosterField, SearchableValue[]>>();
 
+function createValues(field: RosterField, texts: (string | null)[], getWords: (text: string) => string[]) {
+  return texts.flatMap((text): SearchableValue[] => (text ? [{field, text, words: getWords(text)}] : []));
+}
+
 function getRosterValues(recipient: Recipient, {rosterFields}: SearchScope): SearchableValue[] {
-  const {name, unit, businessName, aliases} = recipient;
   const values = rosterValuesCache.get(recipient) ?? {
-    name: [{field: 'name', text: name, words: getNameWords(name)}],
-    unit: unit ? [{field: 'unit', text: unit, words: getUnitWords(unit)}] : [],
-    businessName: businessName ? [{field: 'businessName', text: businessName, words: splitWords(businessName)}] : [],
-    aliases: aliases.map((alias): SearchableValue => ({field: 'aliases', text: alias, words: getNameWords(alias)})),
+    name: createValues('name', [recipient.name], getNameWords),
+    preferredName: createValues('preferredName', [recipient.preferredName], getNameWords),
+    aliases: createValues('aliases', recipient.aliases, getNameWords),
+    householdNames: createValues('householdNames', recipient.householdNames, getNameWords),
+    externalId: createValues('externalId', [recipient.externalId], getExternalIdWords),
+    unit: createValues('unit', [recipient.unit], getUnitWords),
+    building: createValues('building', [recipient.building], splitWords),
+    businessName: createValues('businessName', [recipient.businessName], splitWords),
   };
   rosterValuesCache.set(recipient, values);
   return rosterFields.flatMap(field => values[field]);

@@ -41,6 +41,8 @@ export const errorCodeSchema = z.enum([
   'photo_required',
   // Recipients
   'email_in_use',
+  'external_id_in_use',
+  'no_email',
   'invalid_roster',
 ]);
 

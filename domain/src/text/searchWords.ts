@@ -33,6 +33,13 @@ export function getUnitWords(unit: string | null): string[] {
   return unit ? [...splitWords(unit), getUnitKey(unit)] : [];
 }
 
+/** Returns the searchable words of an id, so that "S-00412" is found by "s00412", "00412" and "412". */
+export function getExternalIdWords(externalId: string): string[] {
+  const words = splitWords(externalId);
+  const wholeId = words.join('');
+  return [...new Set([...words, wholeId, wholeId.replace(/^\D+/, ''), wholeId.replace(/^\D*0*/, '')])].filter(Boolean);
+}
+
 /** Returns the searchable words of a person's name, so that "Mc Dermott" is also found by "mcdermott". */
 export function getNameWords(name: string): string[] {
   const words = splitWords(name);

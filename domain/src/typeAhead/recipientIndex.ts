@@ -1,7 +1,8 @@
+import {getDisplayName} from '../recipients/displayName';
 import type {Recipient} from '../recipients/recipient';
 import {isOnRoster} from '../recipients/recipientStatus';
 import {splitWords} from '../text/normalize';
-import {getNameWords, getUnitKey, getUnitWords, parseSearchTerms} from '../text/searchWords';
+import {getExternalIdWords, getNameWords, getUnitKey, getUnitWords, parseSearchTerms} from '../text/searchWords';
 
 interface IndexEntry {
   recipient: Recipient;
@@ -19,11 +20,14 @@ const indexCache = new WeakMap<object, RecipientIndex>();
 function getEntry(recipient: Recipient): IndexEntry {
   let entry = entryCache.get(recipient);
   if (!entry) {
-    const {name, unit, businessName, aliases} = recipient;
+    const {name, unit, building, businessName, aliases, householdNames, externalId} = recipient;
+    const names = new Set([getDisplayName(recipient), name, ...aliases, ...householdNames]);
     const words = [
-      ...[name, ...aliases].flatMap(getNameWords),
+      ...[...names].flatMap(getNameWords),
       ...splitWords(businessName ?? ''),
       ...getUnitWords(unit),
+      ...(building ? splitWords(building) : []),
+      ...(externalId ? getExternalIdWords(externalId) : []),
     ];
     entry = {recipient, searchText: ['', ...words].join(' '), unitKey: getUnitKey(unit)};
     entryCache.set(recipient, entry);
@@ -52,7 +56,7 @@ interface SearchOptions {
 }
 
 /**
- * Returns the recipients whose name, aliases, unit or business has a word that starts with each word of `query`.
+ * Returns the recipients whose names, household, id, unit, building or business have a word that starts with each word of `query`.
  * Those in exactly that unit come first, then those whose name starts with the query. A blank query matches everyone.
  */
 export function searchRecipients(

@@ -1,16 +1,19 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
 import type {Actor} from '@postnook/domain/items/itemEvent';
+import {findHouseholdName} from '@postnook/domain/matching/householdMember';
+import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 
 /** Returns the change by which staff give `item` to `recipient`, or name them as an outbound item's sender. */
 export function buildRecipientChange(item: Item, recipient: Recipient, actor: Actor): ItemChange {
   if (recipient.archived) throw new AppError('recipient_archived', `Recipient ${recipient.id} is archived`);
+  const householdName = item.direction === 'inbound' ? findHouseholdName(recipient, item.recipientNameRaw) : null;
   const change = {
     actor,
-    fields: {recipientId: recipient.id, matchConfidence: 1},
-    parameters: {personName: recipient.name},
+    fields: {recipientId: recipient.id, householdName, matchConfidence: 1},
+    parameters: {personName: getAddresseeName({householdName}, recipient)},
   };
   if (item.direction === 'outbound') return {kind: 'edited', ...change};
   return {kind: item.status === 'unmatched' ? 'set_recipient' : 'change_recipient', ...change};

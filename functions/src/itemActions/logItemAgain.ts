@@ -3,6 +3,7 @@ import {buildItem, type Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
 import {OPEN_STATUSES, isClosedStatus} from '@postnook/domain/items/status';
 import {getThumbnailKey} from '@postnook/domain/media/mediaStore';
+import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
@@ -68,13 +69,20 @@ function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'cre
   });
 }
 
-function buildChanges({direction}: Item, recipient: Recipient | undefined, actor: StaffCaller): ItemChange[] {
+function buildChanges(
+  {direction, householdName}: Item,
+  recipient: Recipient | undefined,
+  actor: StaffCaller,
+): ItemChange[] {
   const loggedAgain: ItemChange = {kind: 'logged_again', actor};
   if (!recipient) return [loggedAgain];
-  const fields = {recipientId: recipient.id, matchConfidence: 1};
+  const fields = {recipientId: recipient.id, householdName, matchConfidence: 1};
   return direction === 'outbound'
     ? [{...loggedAgain, fields}]
-    : [loggedAgain, {kind: 'set_recipient', actor, fields, parameters: {personName: recipient.name}}];
+    : [
+        loggedAgain,
+        {kind: 'set_recipient', actor, fields, parameters: {personName: getAddresseeName(fields, recipient)}},
+      ];
 }
 
 export const logItemAgain = defineHandler(logItemAgainCallable, async (dependencies, caller, request) => {
@@ -98,7 +106,8 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     const writtenNumber = closedItem.packageNumber === null ? null : {number: closedItem.packageNumber, leaseId: null};
     const packageNumber = await assignPackageNumber(dependencies, transaction, item, writtenNumber);
     if (photoKey) mediaStore.claimMedia(transaction, photoKey);
-    writeItemChanges(dependencies, transaction, {...item, packageNumber}, ...buildChanges(item, recipient, caller));
+    const changes = buildChanges(closedItem, recipient, caller);
+    writeItemChanges(dependencies, transaction, {...item, packageNumber}, ...changes);
     return {itemId};
   });
 });

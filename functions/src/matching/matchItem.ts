@@ -3,8 +3,10 @@ import type {Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
 import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
 import type {MatchResult} from '@postnook/domain/matching/decideMatch';
+import {findHouseholdName} from '@postnook/domain/matching/householdMember';
 import type {MatchDoubt} from '@postnook/domain/matching/matchDoubt';
 import {matchLabel, type CandidateFinder} from '@postnook/domain/matching/matchLabel';
+import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import type {Transaction} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
@@ -44,11 +46,12 @@ export async function readMatchChanges(
   if (!match.recipientId) return {fields: getMatchFields(item, match), changes: []};
   const recipient = getOwnedDocument(await transaction.get(database.recipients.doc(match.recipientId)), item.orgId);
   if (recipient.archived) return {fields: getMatchFields(item, requireConfirmation(match, 'archived')), changes: []};
+  const householdName = findHouseholdName(recipient, match.fields.recipientNameRaw?.value ?? null);
   const change: ItemChange = {
     kind: 'set_recipient',
     actor: SYSTEM_ACTOR,
-    fields: {recipientId: recipient.id},
-    parameters: {personName: recipient.name},
+    fields: {recipientId: recipient.id, householdName},
+    parameters: {personName: getAddresseeName({householdName}, recipient)},
   };
   return {fields: getMatchFields(item, match), changes: [change]};
 }

@@ -10,6 +10,7 @@ import {readItems} from '../items/itemWriter';
 import {buildReadyItemsQuery} from '../items/readyItems';
 import {getOutbox} from '../outbox/outboxEntry';
 import {requeueEmail} from '../outbox/undeliveredEmails';
+import {readRecipients} from '../recipients/recipientWriter';
 import type {StaffCaller} from '../shared/caller';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
@@ -54,7 +55,7 @@ async function selectItemIdChunks(
   }
 }
 
-/** Returns the numbers of new e-mails and of skipped copies, and the items that an earlier call's e-mail is still announcing. */
+/** Returns the counts of new e-mails and of what was skipped, and the items that an earlier call's e-mail is still announcing. */
 function enqueueEmails(
   dependencies: Dependencies,
   caller: StaffCaller,
@@ -68,6 +69,9 @@ function enqueueEmails(
     const newItems = awaitingItems.filter(item => !item.pendingEmailId);
     const duplicateIds = await findDuplicateIds(database, caller.orgId, skipsDuplicates ? newItems : []);
     const itemsByRecipientId = groupByRecipient(newItems.filter(item => !duplicateIds.has(item.id)));
+    const recipients = await readRecipients(dependencies, transaction, caller.orgId, [...itemsByRecipientId.keys()]);
+    const inPersonRecipients = recipients.filter(recipient => recipient.email === null);
+    for (const {id} of inPersonRecipients) itemsByRecipientId.delete(id);
     for (const [recipientId, recipientItems] of itemsByRecipientId) {
       const email = {id: `arrival-${randomUUID()}`, recipientId, items: recipientItems, groupIds: [groupId]};
       enqueueArrivalEmail(dependencies, transaction, caller, email);
@@ -75,6 +79,7 @@ function enqueueEmails(
     return {
       newEmailCount: itemsByRecipientId.size,
       duplicateCount: duplicateIds.size,
+      inPersonCount: inPersonRecipients.length,
       reservedItems: awaitingItems.filter(item => item.pendingEmailId),
     };
   });
@@ -104,12 +109,14 @@ export const notifyAll = defineHandler(notifyAllCallable, async (dependencies, c
   const options = {groupId, skipsDuplicates: request.scope !== 'items'};
   let newEmailCount = 0;
   let duplicateCount = 0;
+  let inPersonCount = 0;
   for (const itemIds of await selectItemIdChunks(dependencies, caller.orgId, request)) {
     const result = await enqueueEmails(dependencies, caller, options, itemIds);
     newEmailCount += result.newEmailCount;
     duplicateCount += result.duplicateCount;
+    inPersonCount += result.inPersonCount;
     reservedItems.push(...result.reservedItems);
   }
   const {requeuedCount, alreadyQueuedCount} = await joinEarlierEmails(dependencies, groupId, reservedItems);
-  return {groupId, queuedCount: newEmailCount + requeuedCount, alreadyQueuedCount, duplicateCount};
+  return {groupId, queuedCount: newEmailCount + requeuedCount, alreadyQueuedCount, duplicateCount, inPersonCount};
 });

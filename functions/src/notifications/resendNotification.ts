@@ -4,6 +4,7 @@ import {resendNotificationCallable} from '@postnook/domain/notifications/callabl
 import {AppError} from '@postnook/domain/shared/errors';
 import {readItem} from '../items/itemWriter';
 import {getOutbox} from '../outbox/outboxEntry';
+import {readRecipient} from '../recipients/recipientWriter';
 import {defineHandler} from '../shared/handler';
 import {enqueueArrivalEmail} from './arrivalEmail';
 
@@ -22,6 +23,8 @@ export const resendNotification = defineHandler(resendNotificationCallable, (dep
     if ((await transaction.get(getOutbox(database).doc(id))).exists) return {};
     const item = await readItem(dependencies, transaction, caller.orgId, request.itemId);
     const recipientId = requireRecipientId(item);
+    const recipient = await readRecipient(dependencies, transaction, caller.orgId, recipientId);
+    if (!recipient.email) throw new AppError('no_email', `Recipient ${recipientId} has no e-mail address`);
     if (!item.pendingEmailId) enqueueArrivalEmail(dependencies, transaction, caller, {id, recipientId, items: [item]});
     return {};
   });

@@ -39,7 +39,14 @@ export function listWeighedBlocks(lines: TextLine[], context: LabelContext): Wei
   return blocks.map((block, blockIndex) => {
     const evidence = listEvidence(block);
     const units = listUnits(splitAddress(block.lines));
-    const spans = block.spans.map(span => ({...span, blockIndex, units, evidence: combineEvidence(evidence, span)}));
+    const blockLines = block.lines.map(({text}) => text);
+    const spans = block.spans.map(span => ({
+      ...span,
+      blockIndex,
+      blockLines,
+      units,
+      evidence: combineEvidence(evidence, span),
+    }));
     return {...block, evidence, units, spans};
   });
 }

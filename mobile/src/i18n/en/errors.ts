@@ -30,6 +30,8 @@ export const errors = {
   pickup_code_locked: 'Code entry is locked after 5 wrong tries. Use another proof, or wait.',
   request_resolved: 'This request has already been dealt with.',
   email_in_use: 'Another recipient already has that e-mail address.',
+  external_id_in_use: '{{name}} already has this ID.',
+  no_email: 'This person has no e-mail address. Tell them in person.',
   invalid_roster: '{{problem}}',
   hold_date_passed: 'The date they asked for has passed. Decline the request instead.',
   photo_required: 'Take a photo to send first.',

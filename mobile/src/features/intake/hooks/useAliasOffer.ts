@@ -1,7 +1,7 @@
 import {getItemSpans} from '@postnook/domain/intake/itemMatch';
 import type {Item} from '@postnook/domain/items/item';
-import {canSaveAlias} from '@postnook/domain/matching/alias';
 import {createMemoryCandidateFinder} from '@postnook/domain/matching/memoryCandidates';
+import {planRememberedLabel} from '@postnook/domain/matching/rememberLabel';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {splitWords} from '@postnook/domain/text/normalize';
 import {searchRecipients} from '@postnook/domain/typeAhead/recipientIndex';
@@ -12,20 +12,20 @@ import {useRecipientIndex} from '@app/hooks/useRoster';
 /** Returns the label's name if saving it for `recipient` would make the label of `item` match them, and else `null`. */
 export function useAliasOffer(item: Item, recipient: Recipient | undefined): string | null {
   const index = useRecipientIndex();
-  const alias = item.direction === 'inbound' ? item.recipientNameRaw : null;
   const spans = getItemSpans(item);
-  const {data: canSave} = useQuery({
+  const {data: alias} = useQuery({
     queryKey: queryKeys.recipients.aliasOffer(recipient, spans),
-    queryFn() {
-      if (!alias || !recipient) return false;
+    async queryFn() {
+      if (!recipient) return null;
       // Indexing a whole roster is slow on a phone, and only those who share a word with the label can affect its match.
       const words = new Set(spans.flatMap(({text}) => splitWords(text)).filter(word => word.length > 1));
       const candidates = new Set([...words].flatMap(word => searchRecipients(index, word, {includeArchived: true})));
-      return canSaveAlias(alias, recipient, spans, createMemoryCandidateFinder([...candidates]));
+      const label = await planRememberedLabel(item, recipient, createMemoryCandidateFinder([...candidates]));
+      return label?.text ?? null;
     },
     networkMode: 'always',
     gcTime: 0,
     meta: {isPersisted: false},
   });
-  return canSave ? alias : null;
+  return alias ?? null;
 }

@@ -1,0 +1,3 @@
+import {defineDefaults} from './migration';
+
+export const householdName = defineDefaults('items', {householdName: null});
