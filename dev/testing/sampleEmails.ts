@@ -78,6 +78,13 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   await sendResolution('request-resolved-photo', {type: 'snap_send'}, {action: 'complete', resultPhotoKey});
   await sendResolution('request-resolved-held', holdRequest, {action: 'accept'});
 
+  await callAs(staff.id, 'changeItems', {changeId: randomUUID(), itemIds: [itemId], change: {action: 'release'}});
+  keepNewestEmail('hold-ended');
+  const {id: returnedItemId} = await mailroom.addItem({status: 'returned', recipientId, carrier: 'DHL'});
+  const outcome = {itemIds: [returnedItemId], requestIds: []};
+  await sendContent('item-closed', {kind: 'item_closed', recipientId, ...outcome});
+  await sendContent('item-reassigned', {kind: 'item_reassigned', recipientId: pickupPersonId, ...outcome});
+
   await mailroom.setDocument(`recipients/${recipientId}`, {designatedPickupId: pickupPersonId});
   const proofId = randomUUID();
   const proof = {method: 'attestation'};

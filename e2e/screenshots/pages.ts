@@ -96,7 +96,7 @@ const capturePages: Scenario = async ({backend, createMailroom, openDocument, ca
   await captureLink('no-items', {page: 'items'});
 
   await mailroom.setDocument(`recipients/${recipientId}`, {archived: true});
-  await captureLink('moved-out', {page: 'new_code'});
+  await captureLink('moved-out', {page: 'pickup_person'});
   await mailroom.setDocument(`recipients/${recipientId}`, {email: 'ana.ruiz@example.com'});
   await captureLink('address-changed', {page: 'items'});
   await dependencies.database.recipients.doc(recipientId).delete();

@@ -1,11 +1,12 @@
 import {signInCodeEmail} from './auth/signInCodeEmail';
 import {outboundSentEmail} from './itemActions/outboundSentEmail';
+import {holdEndedEmail, itemClosedEmail, itemReassignedEmail} from './itemActions/outcomeEmails';
 import {arrivalEmail} from './notifications/arrivalEmail';
 import {reminderEmail} from './notifications/reminderEmail';
 import {brandingTestEmail} from './organisations/brandingTestEmail';
 import type {EmailKind} from './outbox/emailKind';
-import {pickupPersonChangedEmail, pickupPersonConfirmationEmail} from './pages/pickupPerson/pickupPersonEmails';
 import {newCodeEmail} from './pickups/newCodeEmail';
+import {pickupPersonChangedEmail, pickupPersonConfirmationEmail} from './pickups/pickupPersonEmails';
 import {pickupReceiptEmail} from './pickups/pickupReceiptEmail';
 import {requestResolvedEmail} from './requests/requestResolvedEmail';
 import {invitationEmail} from './staff/invitationEmail';
@@ -14,7 +15,10 @@ import {supportRequestEmail} from './support/supportRequestEmail';
 export const EMAIL_KINDS: EmailKind[] = [
   arrivalEmail,
   brandingTestEmail,
+  holdEndedEmail,
   invitationEmail,
+  itemClosedEmail,
+  itemReassignedEmail,
   newCodeEmail,
   outboundSentEmail,
   pickupPersonChangedEmail,

@@ -5,6 +5,9 @@ export const emailKindNameSchema = z.enum([
   'arrival',
   'reminder',
   'new_code',
+  'hold_ended',
+  'item_closed',
+  'item_reassigned',
   'request_resolved',
   'pickup_receipt',
   'outbound_sent',
@@ -20,5 +23,5 @@ export type EmailKindName = z.infer<typeof emailKindNameSchema>;
 
 /** Each of these carries a pickup code that covers all the recipient's items, so any one replaces the others. */
 export function isCollectionEmail(kind: EmailKindName): boolean {
-  return kind === 'arrival' || kind === 'reminder' || kind === 'new_code';
+  return kind === 'arrival' || kind === 'reminder' || kind === 'new_code' || kind === 'hold_ended';
 }

@@ -4,13 +4,13 @@ import {emailFailureSchema} from './emailFailure';
 /** The fields of an `outbox` document that the app reads. */
 export const outboxEmailSchema = z.object({
   id: z.string(),
-  /** `cancelled` means that nothing was left to send, or that staff dismissed the failure. */
+  /** `cancelled` means that nothing was left to send, that a newer e-mail replaced it, or that staff dismissed the failure. */
   status: z.enum(['pending', 'sent', 'failed', 'cancelled']),
   /** `null` until an attempt fails, and again once the e-mail is requeued, sent or cancelled. */
   failure: emailFailureSchema.nullable(),
   /** True while `failure` is shown on no item. The app then lists the e-mail by itself. */
   needsAttention: z.boolean(),
-  /** The Notify all calls whose progress includes this e-mail. */
+  /** The Notify all calls whose progress includes this e-mail, or the key that it shares with its replacements. */
   groupIds: z.array(z.string()),
 });
 

@@ -20,6 +20,7 @@ const ANNOTATION_KINDS = [
   'request_accepted',
   'request_completed',
   'request_declined',
+  'request_cancelled',
 ] as const;
 
 export const itemEventKindSchema = z.enum([...ITEM_ACTIONS, ...ANNOTATION_KINDS]);

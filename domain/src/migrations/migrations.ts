@@ -1,4 +1,5 @@
 import {alertCodes} from './alertCodes';
+import {designatedBy} from './designatedBy';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
 import {householdName} from './householdName';
@@ -26,4 +27,5 @@ export const MIGRATIONS: Migration[] = [
   itemPackageNumbers,
   packageNumberSetting,
   householdName,
+  designatedBy,
 ];

@@ -1,3 +1,5 @@
+import {getFirstName} from '../text/firstName';
+
 /** The names that an organisation's template text may hold in braces, as in `Hi {firstName}`. */
 export const TEMPLATE_PLACEHOLDERS = ['firstName', 'name', 'packages', 'organisation'] as const;
 
@@ -11,12 +13,8 @@ export function fillTemplate(text: string, values: TemplateValues): string {
   return text.replace(PLACEHOLDER_PATTERN, (_match, placeholder: TemplatePlaceholder) => values[placeholder]);
 }
 
-export function formatPackageCount(count: number): string {
-  return count === 1 ? '1 package' : `${count} packages`;
-}
-
-export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
+export function formatPackageCount(count: number, adjective?: string): string {
+  return [count, adjective, count === 1 ? 'package' : 'packages'].filter(part => part !== undefined).join(' ');
 }
 
 export function getTemplateValues(recipientName: string, itemCount: number, organisationName: string): TemplateValues {

@@ -24,7 +24,8 @@ export const updateRecipientCallable = defineCallable({
   name: 'updateRecipient',
   access: 'admin',
   request: z.object({recipientId: idSchema, fields: recipientFieldsSchema.partial()}),
-  response: rematchResponseSchema,
+  /** A change of address ends the requests and the pickup person that came from the earlier one. */
+  response: rematchResponseSchema.extend({cancelledRequestCount: z.number(), isPickupPersonRemoved: z.boolean()}),
   timeoutMs: 60_000,
 });
 

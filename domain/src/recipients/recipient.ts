@@ -24,6 +24,8 @@ export const recipientSchema = documentSchema.extend({
   /** Shown to staff only. */
   deskNote: z.string().nullable(),
   designatedPickupId: z.string().nullable(),
+  /** Who chose the pickup person. A change of address removes one who was chosen through an e-mail's link. */
+  designatedBy: z.enum(['staff', 'link']),
   /** Other spellings of the name that labels carry. */
   aliases: z.array(z.string()),
   archived: z.boolean(),
@@ -64,6 +66,7 @@ export function buildRecipient(input: RecipientInput): Recipient {
     householdNames: [],
     deskNote: null,
     designatedPickupId: null,
+    designatedBy: 'staff',
     aliases: [],
     archived: false,
     forwardAddress: null,

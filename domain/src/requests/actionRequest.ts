@@ -21,7 +21,7 @@ export const actionRequestSchema = documentSchema.extend({
   type: requestTypeSchema,
   forwardAddress: z.string().nullable(),
   holdUntil: timeSchema.nullable(),
-  /** `cancelled` means that the item was closed or changed recipient before staff resolved the request. */
+  /** `cancelled` means that the item closed, or its recipient or their address changed, before staff resolved it. */
   status: z.enum([...UNRESOLVED_REQUEST_STATUSES, 'completed', 'declined', 'cancelled']),
   reason: z.string().nullable(),
   resultPhotoKey: z.string().nullable(),

@@ -1,6 +1,7 @@
 import {updateItemCallable} from '@postnook/domain/intake/callables';
 import {getEditedFields} from '@postnook/domain/intake/itemFields';
 import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
+import {enqueueOutcomeEmails} from '../itemActions/outcomeEmails';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
@@ -35,7 +36,10 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
       Object.assign(fields, matched.fields);
       changes.push(...matched.changes);
     }
-    return changes.length > 0 ? writeItemChanges(dependencies, transaction, item, ...changes) : item;
+    if (changes.length === 0) return item;
+    const changedItem = writeItemChanges(dependencies, transaction, item, ...changes);
+    enqueueOutcomeEmails(dependencies, transaction, [{before: item, after: changedItem}]);
+    return changedItem;
   });
   return {isAliasSaved: saveAlias && (await rememberSpelling(dependencies, updatedItem))};
 });

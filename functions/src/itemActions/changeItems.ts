@@ -15,6 +15,7 @@ import {getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {outboundSentEmail} from './outboundSentEmail';
+import {enqueueOutcomeEmails, type ItemVersions} from './outcomeEmails';
 
 /** Records that a `changeId` has been applied, so that a late repeat cannot undo a newer change. */
 const appliedChangeSchema = z.object({
@@ -94,6 +95,7 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
     const openRequests = await readOpenRequests(dependencies, transaction, items);
 
     transaction.create(appliedChangeReference, {orgId, deleteAt: new Date(getTime() + APPLIED_CHANGE_LIFETIME_MS)});
+    const unrequestedChanges: ItemVersions[] = [];
     for (const item of items) {
       const openRequest = openRequests.find(({id}) => id === item.openRequestId);
       const completedRequest = openRequest && completeRequestByChange(openRequest, change, caller, getTime());
@@ -101,10 +103,11 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
         writeItemChanges(dependencies, transaction, item, buildCompletionChange(completedRequest, caller), itemChange);
         writeRequest(dependencies, transaction, completedRequest);
       } else {
-        writeItemChanges(dependencies, transaction, item, itemChange);
+        unrequestedChanges.push({before: item, after: writeItemChanges(dependencies, transaction, item, itemChange)});
       }
       if (change.action === 'mark_sent') enqueueSentEmail(dependencies, transaction, item);
     }
+    enqueueOutcomeEmails(dependencies, transaction, unrequestedChanges);
   });
   return {};
 });

@@ -1,9 +1,8 @@
 import type {Item} from '@postnook/domain/items/item';
-import {getFirstName} from '@postnook/domain/notifications/template';
 import {DetailsPanel, Paragraph, Title} from '../mail/components/elements';
 import {ItemSummary} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatDateTime} from '../mail/format';
+import {formatDateTime, formatGreeting} from '../mail/format';
 import {findThumbnail} from '../mail/images';
 
 const SUBJECT = 'Your package has been sent';
@@ -21,7 +20,7 @@ export async function draftOutboundSentEmail(
     findThumbnail(context, item),
   ]);
   const destination = [item.recipientNameRaw, item.businessNameRaw, item.destinationAddress].filter(Boolean).join('\n');
-  const greeting = `Hi ${getFirstName(sender.name)}, your package has left ${organisation.name}.`;
+  const greeting = formatGreeting(sender, `your package has left ${organisation.name}.`);
   const detail = `Sent ${formatDateTime(item.closedAt, organisation.timeZone)}`;
 
   return {

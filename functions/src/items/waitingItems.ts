@@ -1,10 +1,27 @@
+import type {Item} from '@postnook/domain/items/item';
+import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
+import {getReadableDocuments} from '../shared/collection';
 import type {Database} from '../shared/database';
 
-/** Returns the query for the items that a recipient can collect, newest first. */
-export function buildWaitingItemsQuery(database: Database, orgId: string | null, recipientId: string) {
+function buildItemsQuery(database: Database, orgId: string | null, recipientId: string, statuses: readonly string[]) {
   return database.items
     .where('orgId', '==', orgId)
     .where('recipientId', '==', recipientId)
-    .where('status', 'in', ['awaiting_pickup', 'held'])
+    .where('status', 'in', statuses)
     .orderBy('receivedAt', 'desc');
+}
+
+/** Returns the query for the items that a recipient can collect, newest first. */
+export function buildWaitingItemsQuery(database: Database, orgId: string | null, recipientId: string) {
+  return buildItemsQuery(database, orgId, recipientId, ['awaiting_pickup', 'held']);
+}
+
+export async function hasWaitingItem(database: Database, orgId: string, recipientId: string): Promise<boolean> {
+  return !(await buildWaitingItemsQuery(database, orgId, recipientId).limit(1).get()).empty;
+}
+
+/** Returns the recipient's waiting items, and those whose arrival e-mail is in the outbox. */
+export async function findAnnouncedItems(database: Database, orgId: string, recipientId: string): Promise<Item[]> {
+  const {docs} = await buildItemsQuery(database, orgId, recipientId, COLLECTABLE_STATUSES).get();
+  return getReadableDocuments(docs).filter(item => item.status !== 'awaiting_notification' || item.pendingEmailId);
 }

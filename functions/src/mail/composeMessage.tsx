@@ -21,10 +21,10 @@ function getBranding({supportEmail}: Config, sender: Sender): Branding {
   };
 }
 
-/** The same for every attempt, so that a mailbox can drop the repeat that follows a lost SMTP reply. */
-function getMessageId(config: Config, emailId: string): string {
+/** The same for every attempt to one address, so that a mailbox can drop the repeat that follows a lost SMTP reply. */
+function getMessageId(config: Config, emailId: string, address: string): string {
   const domain = config.mailFromAddress.split('@').at(-1);
-  return `<${computeHmac(config, 'message-id', emailId).slice(0, 32)}@${domain}>`;
+  return `<${computeHmac(config, 'message-id', emailId, address).slice(0, 32)}@${domain}>`;
 }
 
 function collapseWhitespace(text: string): string {
@@ -47,7 +47,7 @@ export async function composeMessage(
   );
 
   return {
-    messageId: getMessageId(config, emailId),
+    messageId: getMessageId(config, emailId, draft.to.email),
     from: {name: collapseWhitespace(branding.senderName), address: config.mailFromAddress},
     to: {name: collapseWhitespace(draft.to.name), address: draft.to.email},
     replyTo: draft.replyTo ?? branding.replyToEmail,

@@ -8,7 +8,12 @@ import type {Dependencies} from '../shared/dependencies';
 /** What a template contributes to an e-mail. `composeMessage` adds the layout and the headers. */
 export interface Draft {
   /** A draft for a recipient who has no address is not sent. */
-  to: {name: string; email: string | null};
+  to: {
+    /** Present for a recipient. */
+    id?: string;
+    name: string;
+    email: string | null;
+  };
   subject: string;
   /** The line that an inbox shows after the subject. */
   preview: string;

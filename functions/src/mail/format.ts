@@ -1,11 +1,14 @@
 import type {Item} from '@postnook/domain/items/item';
-import {formatPackageCount} from '@postnook/domain/notifications/template';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {getFirstName} from '@postnook/domain/text/firstName';
 import {formatInTimeZone} from 'date-fns-tz';
 
 const TRACKING_SUFFIX_LENGTH = 4;
 
+/** Includes the year, because a hold can end a whole year ahead. */
 export function formatDate(time: number, timeZone: string): string {
-  return formatInTimeZone(time, timeZone, 'EEE d MMM');
+  return formatInTimeZone(time, timeZone, 'EEE d MMM yyyy');
 }
 
 /** Names the day instead of "tomorrow", because an e-mail may be read days later. */
@@ -13,8 +16,12 @@ export function formatDateTime(time: number, timeZone: string): string {
   return formatInTimeZone(time, timeZone, 'EEE d MMM, H:mm');
 }
 
-export function formatArrivalSubject(itemCount: number): string {
-  return `You have ${formatPackageCount(itemCount)} waiting`;
+export function formatGreeting(recipient: Recipient, sentence: string): string {
+  return `Hi ${getFirstName(getDisplayName(recipient))}, ${sentence}`;
+}
+
+export function formatList(names: string[]): string {
+  return new Intl.ListFormat('en-GB').format(names);
 }
 
 export function formatCode(code: string): string {
@@ -25,7 +32,12 @@ export function formatItemTitle({carrier, retailer, senderName}: Item): string {
   return [...new Set([carrier, retailer ?? senderName])].filter(Boolean).join(' · ') || 'Package';
 }
 
-export function formatItemDetail({trackingNumber, receivedAt}: Item, timeZone: string): string {
+export function formatArrivalDate({receivedAt}: Item, timeZone: string): string {
+  return `Arrived ${formatInTimeZone(receivedAt, timeZone, 'd MMM')}`;
+}
+
+export function formatItemDetail(item: Item, timeZone: string): string {
+  const {trackingNumber} = item;
   const tracking = trackingNumber && `Tracking …${[...trackingNumber].slice(-TRACKING_SUFFIX_LENGTH).join('')}`;
-  return [tracking, `Arrived ${formatInTimeZone(receivedAt, timeZone, 'd MMM')}`].filter(Boolean).join(' · ');
+  return [tracking, formatArrivalDate(item, timeZone)].filter(Boolean).join(' · ');
 }

@@ -1,12 +1,13 @@
 import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
+import {enqueueOutcomeEmails} from '../itemActions/outcomeEmails';
 import {readItems, writeItemChanges} from '../items/itemWriter';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
 
 const PAGE_SIZE = 100;
 
-/** Returns the items whose hold has passed its end date to `awaiting_pickup`. */
+/** Returns the items whose hold has passed its end date to `awaiting_pickup`, and tells their recipients. */
 export async function releaseEndedHolds(dependencies: Dependencies, {id: orgId}: Organisation): Promise<void> {
   const {database, getTime} = dependencies;
   const now = getTime();
@@ -19,10 +20,14 @@ export async function releaseEndedHolds(dependencies: Dependencies, {id: orgId}:
   for await (const page of readPages(query, PAGE_SIZE)) {
     const itemIds = page.map(item => item.id);
     await database.firestore.runTransaction(async transaction => {
-      for (const item of await readItems(dependencies, transaction, orgId, itemIds)) {
-        if (item.status !== 'held' || item.holdUntil === null || item.holdUntil > now) continue;
-        writeItemChanges(dependencies, transaction, item, {kind: 'release', actor: SYSTEM_ACTOR});
-      }
+      const items = await readItems(dependencies, transaction, orgId, itemIds);
+      const releasedItems = items
+        .filter(({status, holdUntil}) => status === 'held' && holdUntil !== null && holdUntil <= now)
+        .map(before => ({
+          before,
+          after: writeItemChanges(dependencies, transaction, before, {kind: 'release', actor: SYSTEM_ACTOR}),
+        }));
+      enqueueOutcomeEmails(dependencies, transaction, releasedItems);
     });
   }
 }

@@ -4,7 +4,7 @@ import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {CollectionNotice} from '../mail/components/CollectionNotice';
 import {Footnote} from '../mail/components/elements';
 import type {Draft, DraftContext} from '../mail/draft';
-import {formatArrivalSubject, formatDateTime} from '../mail/format';
+import {formatDateTime} from '../mail/format';
 import {createQrCodeImage} from '../mail/images';
 import {getOwnedDocument} from '../shared/database';
 
@@ -26,7 +26,7 @@ export async function draftBrandingTestEmail(
 
   return {
     to: {name: displayName, email},
-    subject: `Test: ${formatArrivalSubject(EXAMPLE_ITEMS.length)}`,
+    subject: 'Test: You have 2 packages waiting from Amazon and FedEx',
     preview: 'This is how your recipients will see it.',
     attachments: [qrCode],
     body: (

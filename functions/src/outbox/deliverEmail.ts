@@ -10,8 +10,9 @@ import {classifySendError, getLoggableFields, isReplyLost} from './sendError';
 /** Longer than an attempt can take within the mailer's timeouts. */
 export const LEASE_MS = 5 * MINUTE_MS;
 
-type AttemptResult =
-  {status: 'sent'; documentIds: string[]} | {status: 'cancelled'} | {status: 'failed'; failure: AttemptFailure};
+type AttemptResult = {to?: Draft['to']} & (
+  {status: 'sent'; documentIds: string[]} | {status: 'cancelled'} | {status: 'failed'; failure: AttemptFailure}
+);
 
 function claimEntry({database, getTime}: Dependencies, emailId: string): Promise<OutboxEntry | null> {
   return database.firestore.runTransaction(async transaction => {
@@ -27,7 +28,7 @@ function claimEntry({database, getTime}: Dependencies, emailId: string): Promise
 }
 
 /**
- * Each attempt issues a code, and each live code is one more value that a guess can match. An error is only logged, so
+ * Each live code is one more value that a guess can match. An error is only logged, so
  * that the caller still records the attempt.
  */
 async function revokeUnsentCode({logger}: Dependencies, draft: Draft): Promise<void> {
@@ -51,14 +52,14 @@ async function attemptDelivery(dependencies: Dependencies, entry: OutboxEntry): 
     const message = await composeMessage(config, entry.id, email.sender, draft);
     isComposed = true;
     await mailer.sendMail(message);
-    return {status: 'sent', documentIds: email.documentIds};
+    return {status: 'sent', documentIds: email.documentIds, to: draft.to};
   } catch (error) {
     const {content, attemptCount} = entry;
     logger.error('E-mail delivery failed', {kind: content.kind, attemptCount, ...getLoggableFields(error)});
     if (draft && !isReplyLost(error)) await revokeUnsentCode(dependencies, draft);
     const cause = isComposed ? classifySendError(error) : ({reason: 'internal', serverReply: null} as const);
     const addressee = draft ? {name: draft.to.name, email: draft.to.email} : null;
-    return {status: 'failed', failure: {...cause, addressee}};
+    return {status: 'failed', failure: {...cause, addressee}, to: draft?.to};
   }
 }
 
@@ -71,7 +72,7 @@ export async function deliverEmail(dependencies: Dependencies, emailId: string):
   if (!entry) return;
 
   const result = await attemptDelivery(dependencies, entry);
-  if (result.status !== 'failed') return recordCompletion(dependencies, entry, result);
-  const recordedFailure = await recordFailure(dependencies, entry, result.failure);
+  if (result.status !== 'failed') return recordCompletion(dependencies, entry, result, result.to);
+  const recordedFailure = await recordFailure(dependencies, entry, result.failure, result.to);
   if (recordedFailure) await alertAboutFailure(dependencies, entry, recordedFailure);
 }

@@ -1,4 +1,6 @@
 import type {EmailFailure} from '@postnook/domain/emails/emailFailure';
+import type {Transaction} from 'firebase-admin/firestore';
+import type {Draft} from '../mail/draft';
 import type {Dependencies} from '../shared/dependencies';
 import {getEmailKind, type EmailOutcome} from './emailKind';
 import {NO_FAILURE_FIELDS, getFinishedFields, getOutbox, getRetryTime, type OutboxEntry} from './outboxEntry';
@@ -12,16 +14,33 @@ export interface RecordedFailure {
   itemId: string | null;
 }
 
+/** Whether `to` is a recipient whose address was corrected during the attempt. */
+async function hasAddressChanged({database}: Dependencies, transaction: Transaction, to: Draft['to'] | undefined) {
+  if (!to?.id) return false;
+  const recipient = (await transaction.get(database.recipients.doc(to.id))).data();
+  return recipient !== undefined && recipient.email !== to.email;
+}
+
+/** Returns the fields that make the trigger attempt the entry again at once. */
+function getRepeatFields({queueCount}: OutboxEntry) {
+  return {leaseEndsAt: 0, queueCount: queueCount + 1};
+}
+
 export function recordCompletion(
   dependencies: Dependencies,
   entry: OutboxEntry,
   outcome: Extract<EmailOutcome, {status: 'sent' | 'cancelled'}>,
+  to: Draft['to'] | undefined,
 ): Promise<void> {
   const {database} = dependencies;
   const reference = getOutbox(database).doc(entry.id);
   return database.firestore.runTransaction(async transaction => {
     // Every transaction on an entry locks it before its topic's documents, which prevents a deadlock.
-    await transaction.get(reference);
+    const storedEntry = (await transaction.get(reference)).data();
+    if (storedEntry && (await hasAddressChanged(dependencies, transaction, to))) {
+      transaction.update(reference, getRepeatFields(storedEntry));
+      return;
+    }
     await getEmailKind(dependencies, entry).recordOutcome(dependencies, transaction, entry, outcome);
     transaction.update(reference, {...getFinishedFields(outcome.status), ...NO_FAILURE_FIELDS});
   });
@@ -29,12 +48,14 @@ export function recordCompletion(
 
 /**
  * Schedules the next attempt or ends the entry, and shows the failure on its topic. Returns `null` when the failure is
- * out of date: the entry was cancelled or requeued during the attempt, or a later attempt has taken over.
+ * out of date: during the attempt the entry was cancelled or requeued, the address changed, or
+ * a later attempt has taken over.
  */
 export function recordFailure(
   dependencies: Dependencies,
   entry: OutboxEntry,
   attemptFailure: AttemptFailure,
+  to: Draft['to'] | undefined,
 ): Promise<RecordedFailure | null> {
   const {database, getTime} = dependencies;
   const reference = getOutbox(database).doc(entry.id);
@@ -43,9 +64,9 @@ export function recordFailure(
   return database.firestore.runTransaction(async transaction => {
     const storedEntry = (await transaction.get(reference)).data();
     if (storedEntry?.status !== 'pending' || storedEntry.attemptCount !== entry.attemptCount) return null;
-    if (storedEntry.queueCount !== entry.queueCount) {
-      // The trigger of that requeue found the lease held, so it has to run again.
-      transaction.update(reference, {leaseEndsAt: 0, queueCount: storedEntry.queueCount + 1});
+    // The trigger of a requeue found the lease held, so it has to run again.
+    if (storedEntry.queueCount !== entry.queueCount || (await hasAddressChanged(dependencies, transaction, to))) {
+      transaction.update(reference, getRepeatFields(storedEntry));
       return null;
     }
 

@@ -19,19 +19,31 @@ export async function requeueEntry(dependencies: Dependencies, transaction: Tran
   });
 }
 
-/** Clears a final failure without sending the e-mail. It reads before it writes. */
-export async function dismissEntry(dependencies: Dependencies, transaction: Transaction, entry: OutboxEntry) {
-  if (entry.status !== 'failed') return;
+async function cancelEntry(dependencies: Dependencies, transaction: Transaction, entry: OutboxEntry) {
   await getEmailKind(dependencies, entry).recordOutcome(dependencies, transaction, entry, {status: 'cancelled'});
   const fields = {...getFinishedFields('cancelled'), ...NO_FAILURE_FIELDS};
   transaction.update(getOutbox(dependencies.database).doc(entry.id), fields);
 }
 
-/** Runs `requeueEntry` in a transaction of its own. */
-export function requeueEmail(dependencies: Dependencies, emailId: string): Promise<void> {
+/** Clears a final failure without sending the e-mail. It reads before it writes. */
+export async function dismissEntry(dependencies: Dependencies, transaction: Transaction, entry: OutboxEntry) {
+  if (entry.status === 'failed') await cancelEntry(dependencies, transaction, entry);
+}
+
+function updateEntry(dependencies: Dependencies, emailId: string, applyUpdate: typeof requeueEntry): Promise<void> {
   const {database} = dependencies;
   return database.firestore.runTransaction(async transaction => {
     const entry = (await transaction.get(getOutbox(database).doc(emailId))).data();
-    if (entry) await requeueEntry(dependencies, transaction, entry);
+    if (entry && entry.status !== 'sent') await applyUpdate(dependencies, transaction, entry);
   });
+}
+
+/** Runs `requeueEntry` in a transaction of its own. */
+export function requeueEmail(dependencies: Dependencies, emailId: string): Promise<void> {
+  return updateEntry(dependencies, emailId, requeueEntry);
+}
+
+/** Ends the retries of an e-mail that has not been sent, and clears its failure. */
+export function cancelEmail(dependencies: Dependencies, emailId: string): Promise<void> {
+  return updateEntry(dependencies, emailId, cancelEntry);
 }

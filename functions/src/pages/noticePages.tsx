@@ -1,5 +1,4 @@
-import {CircleCheckBig, Clock, CloudAlert, Link2Off, MailX, PackageOpen, Timer, UserRoundX} from 'lucide-react';
-import {LINK_LIFETIME_DAYS} from '../shared/pageLinks';
+import {CircleCheckBig, CloudAlert, Link2Off, MailX, PackageOpen, Timer, UserRoundX} from 'lucide-react';
 import type {Page} from './page';
 
 export const INVALID_LINK_PAGE: Page = {
@@ -13,14 +12,6 @@ export const INVALID_LINK_PAGE: Page = {
       e-mail to reach your mailroom.
     </p>
   ),
-};
-
-export const EXPIRED_LINK_PAGE: Page = {
-  status: 410,
-  title: 'This link has expired',
-  icon: Clock,
-  tone: 'warning',
-  content: <p>Links work for {LINK_LIFETIME_DAYS} days. Use a newer e-mail, or ask the mailroom to send it again.</p>,
 };
 
 export const SPENT_LINK_PAGE: Page = {

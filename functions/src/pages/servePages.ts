@@ -7,14 +7,8 @@ import type {Dependencies} from '../shared/dependencies';
 import type {HttpHandler} from '../shared/handler';
 import {verifyPageToken} from '../shared/pageLinks';
 import {handleItemsLink} from './items/handleItemsLink';
-import {handleNewCodeLink} from './newCode/handleNewCodeLink';
-import {
-  ADDRESS_CHANGED_PAGE,
-  ARCHIVED_RECIPIENT_PAGE,
-  EXPIRED_LINK_PAGE,
-  INVALID_LINK_PAGE,
-  SERVER_ERROR_PAGE,
-} from './noticePages';
+import {handleExpiredLink, handleNewCodeLink} from './newCode/handleNewCodeLink';
+import {ADDRESS_CHANGED_PAGE, ARCHIVED_RECIPIENT_PAGE, INVALID_LINK_PAGE, SERVER_ERROR_PAGE} from './noticePages';
 import type {Page, PageRequest} from './page';
 import {handleConfirmationLink} from './pickupPerson/handleConfirmationLink';
 import {handlePickupPersonLink} from './pickupPerson/handlePickupPersonLink';
@@ -52,14 +46,13 @@ async function routePageRequest(dependencies: Dependencies, pageRequest: PageReq
   if (link.addressHash !== getAddressHash(dependencies.config, recipient)) return ADDRESS_CHANGED_PAGE;
   // A request link reports a closed item or an open request before it reports its own expiry.
   if (link.page === 'request') return handleRequestLink(dependencies, pageRequest, link);
-  if (isTokenExpired(dependencies, token)) return EXPIRED_LINK_PAGE;
-  // Someone who has moved out cannot collect, but can still ask for what remains to be forwarded.
+  if (isTokenExpired(dependencies, token)) return handleExpiredLink(dependencies, pageRequest);
+  // Someone who has moved out can still collect what remains, or ask for it to be forwarded.
   if (link.page === 'items') return handleItemsLink(dependencies, pageRequest);
+  if (link.page === 'new_code') return handleNewCodeLink(dependencies, pageRequest);
   if (recipient.archived) return ARCHIVED_RECIPIENT_PAGE;
 
   switch (link.page) {
-    case 'new_code':
-      return handleNewCodeLink(dependencies, pageRequest);
     case 'pickup_person':
       return handlePickupPersonLink(dependencies, pageRequest);
     case 'confirm_pickup_person':

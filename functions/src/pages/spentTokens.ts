@@ -6,11 +6,11 @@ import type {PageToken} from '../shared/pageLinks';
 
 const spentTokenSchema = z.object({
   orgId: z.string(),
+  /** The newest request that the token opened. Release 1.0.0 gave it the token's id. */
+  requestId: z.string().nullable().default(null),
   /** An expired token is refused without this document. */
   deleteAt: deleteAtSchema,
 });
-
-type TokenState = 'usable' | 'spent' | 'expired';
 
 function getReference({database}: Dependencies, token: PageToken) {
   return getCollection(database.firestore, 'spentTokens', spentTokenSchema).doc(token.id);
@@ -20,15 +20,20 @@ export function isTokenExpired({getTime}: Dependencies, token: PageToken): boole
   return token.expiresAt <= getTime();
 }
 
-export async function readTokenState(
+export async function isTokenSpent(dependencies: Dependencies, transaction: Transaction, token: PageToken) {
+  const spentToken = (await transaction.get(getReference(dependencies, token))).data();
+  if (!spentToken) return false;
+  // A declined request gives its button back.
+  const request = await transaction.get(dependencies.database.actionRequests.doc(spentToken.requestId ?? token.id));
+  return request.data()?.status !== 'declined';
+}
+
+export function spendToken(
   dependencies: Dependencies,
   transaction: Transaction,
   token: PageToken,
-): Promise<TokenState> {
-  if (isTokenExpired(dependencies, token)) return 'expired';
-  return (await transaction.get(getReference(dependencies, token))).exists ? 'spent' : 'usable';
-}
-
-export function spendToken(dependencies: Dependencies, transaction: Transaction, token: PageToken): void {
-  transaction.create(getReference(dependencies, token), {orgId: token.link.orgId, deleteAt: new Date(token.expiresAt)});
+  requestId: string | null = null,
+): void {
+  const deleteAt = new Date(token.expiresAt);
+  transaction.set(getReference(dependencies, token), {orgId: token.link.orgId, requestId, deleteAt});
 }

@@ -5,9 +5,9 @@ import type {PageToken} from '../shared/pageLinks';
 export const SUBMISSION_ID_FIELD = 'submissionId';
 
 /**
- * Returns the outbox id for the e-mail that a form asks for. Each rendering of a form has its own submission id, so a
- * double press or a reload sends one e-mail.
+ * Returns the id for what a form creates, such as an e-mail or a request. Each rendering of a form has its own random
+ * field, so a double press or a reload has the same id.
  */
-export function getSubmissionEmailId({config}: Dependencies, token: PageToken, form: Record<string, string>): string {
+export function getSubmissionId({config}: Dependencies, token: PageToken, form: Record<string, string>): string {
   return computeHmac(config, 'page-submission', token.id, JSON.stringify(form));
 }

@@ -2,17 +2,21 @@ import {hasErrorCode} from '@postnook/domain/shared/errors';
 import type {Dependencies} from '../shared/dependencies';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
 import {buildRateLimitPage} from './noticePages';
-import type {Page} from './page';
+import type {Page, PageRequest} from './page';
+import {getSubmissionId} from './submission';
 
-/** Runs `handleSubmission` unless the recipient has exceeded `limit`, in which case the page says how long to wait. */
+/**
+ * Runs `handleSubmission` unless the recipient has exceeded `limit`, in which case the page says how long to wait. A
+ * reload counts once.
+ */
 export async function withRateLimit(
   dependencies: Dependencies,
   limit: RateLimit,
-  recipientId: string,
+  {token, recipient, form}: PageRequest,
   handleSubmission: () => Promise<Page>,
 ): Promise<Page> {
   try {
-    await consumeRateLimit(dependencies, limit, recipientId);
+    await consumeRateLimit(dependencies, limit, recipient.id, getSubmissionId(dependencies, token, form ?? {}));
   } catch (error) {
     if (hasErrorCode(error, 'rate_limited')) return buildRateLimitPage(Number(error.parameters.count));
     throw error;

@@ -3,10 +3,9 @@ import {addWrongEntry, getCodeLockState, type CodeLock} from '@postnook/domain/p
 import {getCodeHolderIds, getCodeHolders} from '@postnook/domain/pickups/eligibility';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {getAddressHash} from '../shared/addressHash';
 import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
-import {getPickupCodeReference} from './pickupCodes';
+import {getPickupCodeReference, readCodeStatus} from './pickupCodes';
 import type {PickupParties} from './pickupParties';
 
 const storedCodeLockSchema = z.object({
@@ -31,10 +30,6 @@ export async function readCodeLocks(
   return snapshots.map(snapshot => ({holderId: snapshot.id, lock: snapshot.data()}));
 }
 
-function isSentToCurrentAddress({config}: Dependencies, {recipient, collector}: PickupParties, addressHash: string) {
-  return getCodeHolders(collector, recipient).some(holder => getAddressHash(config, holder) === addressHash);
-}
-
 /**
  * Compares `code` with the codes of every possible holder. A wrong code was an attempt on each of them, so it counts
  * against each. The count is a write: the caller must commit `transaction` before it reports the failure.
@@ -53,13 +48,10 @@ export async function checkPickupCode(
   );
   if (lock.remainingLockMs > 0) return {result: 'locked', lock};
 
-  const references = holders.map(({holderId}) => getPickupCodeReference(dependencies, holderId, code));
-  const storedCode = (await transaction.getAll(...references)).find(snapshot => snapshot.exists)?.data();
-  if (storedCode) {
-    const holderId = storedCode.recipientId;
-    if (storedCode.spentAt !== null) return {result: 'spent', holderId, lock};
-    const isLive = now < storedCode.expiresAt && isSentToCurrentAddress(dependencies, parties, storedCode.addressHash);
-    return {result: isLive ? 'accepted' : 'expired', holderId, lock};
+  for (const holder of getCodeHolders(parties.collector, parties.recipient)) {
+    const storedCode = (await transaction.get(getPickupCodeReference(dependencies, holder.id, code))).data();
+    if (!storedCode) continue;
+    return {result: await readCodeStatus(dependencies, transaction, holder, storedCode), holderId: holder.id, lock};
   }
 
   const {orgId} = parties.recipient;

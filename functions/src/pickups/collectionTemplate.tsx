@@ -1,11 +1,15 @@
 import type {Item} from '@postnook/domain/items/item';
 import {fillTemplate, formatPackageCount, getTemplateValues} from '@postnook/domain/notifications/template';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
+import {difference} from 'es-toolkit';
+import {findAnnouncedItems} from '../items/waitingItems';
+import {formatArrivalSubject} from '../mail/arrivalSubject';
 import {CollectionNotice, type ListedItem} from '../mail/components/CollectionNotice';
 import {MAX_LISTED_ITEM_COUNT, loadItemSummary} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatArrivalSubject, formatCode, formatDateTime} from '../mail/format';
+import {formatCode, formatDateTime} from '../mail/format';
 import {createQrCodeImage} from '../mail/images';
 import {createPageUrl} from '../shared/pageLinks';
 import {issuePickupCode} from './pickupCodes';
@@ -16,7 +20,10 @@ interface Content {
 
 interface Wording {
   subject: string;
+  /** Its `{packages}` counts everything that waits. */
   template: string;
+  /** Says which of the waiting items the e-mail is about. It shows only when there are others. */
+  listTitle?: string;
 }
 
 async function loadListedItem(context: DraftContext, recipient: Recipient, item: Item): Promise<ListedItem> {
@@ -37,29 +44,42 @@ async function createRecipientUrls({dependencies}: DraftContext, recipient: Reci
   return {
     newCode: await createPageUrl(dependencies, recipient, {page: 'new_code'}),
     allItems: await createPageUrl(dependencies, recipient, {page: 'items'}),
-    pickupPerson: await createPageUrl(dependencies, recipient, {page: 'pickup_person'}),
+    // Someone who has moved out can collect, but cannot name a pickup person.
+    pickupPerson: recipient.archived ? null : await createPageUrl(dependencies, recipient, {page: 'pickup_person'}),
   };
 }
 
-/** Returns `null` when the recipient has nothing left to collect. */
+/** Returns `null` when the recipient has no address, or nothing left to collect. */
 async function draftCollectionEmail(
   context: DraftContext,
   {recipientId}: Content,
   items: Item[],
-  {subject, template}: Wording,
+  getWording: (totalCount: number) => Wording,
 ): Promise<Draft | null> {
-  const {dependencies, organisation} = context;
+  const {dependencies, organisation, entry} = context;
   if (items.length === 0) return null;
 
   const recipient = await getRecipient(context, recipientId);
+  if (!recipient.email) return null;
   const itemIds = items.map(item => item.id);
-  const [listedItems, urls, pickupPerson] = await Promise.all([
+  const [announcedItems, listedItems, urls, pickupPerson] = await Promise.all([
+    findAnnouncedItems(dependencies.database, organisation.id, recipientId),
     Promise.all(items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => loadListedItem(context, recipient, item))),
     createRecipientUrls(context, recipient),
     recipient.designatedPickupId ? getRecipient(context, recipient.designatedPickupId) : null,
   ]);
+  const otherItemIds = difference(
+    announcedItems.map(item => item.id),
+    itemIds,
+  );
+  const totalCount = itemIds.length + otherItemIds.length;
+  const {subject, template, listTitle} = getWording(totalCount);
   // Issued after the reads, so that a failed read leaves no code behind.
-  const {code, expiresAt, revokeCode} = await issuePickupCode(dependencies, recipient, itemIds);
+  const {code, expiresAt, revokeCode} = await issuePickupCode(dependencies, recipient, {
+    sourceId: entry.id,
+    itemIds,
+    otherItemIds,
+  });
   const qrCode = await createQrCodeImage({recipientId: recipient.id, code});
 
   return {
@@ -70,12 +90,16 @@ async function draftCollectionEmail(
     attachments: [qrCode, ...listedItems.map(({summary}) => summary.thumbnail)],
     body: (
       <CollectionNotice
-        openingText={fillTemplate(template, getTemplateValues(recipient.name, items.length, organisation.name))}
+        openingText={fillTemplate(
+          template,
+          getTemplateValues(getDisplayName(recipient), totalCount, organisation.name),
+        )}
         code={code}
         qrCode={qrCode}
         validUntil={formatDateTime(expiresAt, organisation.timeZone)}
         listedItems={listedItems}
-        itemCount={items.length}
+        listTitle={otherItemIds.length > 0 ? listTitle : undefined}
+        itemCount={totalCount}
         pickupPersonName={pickupPerson?.archived ? undefined : pickupPerson?.name}
         urls={urls}
       />
@@ -84,22 +108,33 @@ async function draftCollectionEmail(
 }
 
 export function draftArrivalEmail(context: DraftContext, content: Content, items: Item[]) {
-  return draftCollectionEmail(context, content, items, {
-    subject: formatArrivalSubject(items.length),
+  const isNew = items.every(item => item.status === 'awaiting_notification');
+  return draftCollectionEmail(context, content, items, totalCount => ({
+    subject: formatArrivalSubject(items, totalCount),
     template: context.organisation.templateText,
-  });
+    listTitle: isNew ? formatPackageCount(items.length, 'new') : undefined,
+  }));
 }
 
 export function draftReminderEmail(context: DraftContext, content: Content, items: Item[]) {
-  return draftCollectionEmail(context, content, items, {
-    subject: `Reminder: you still have ${formatPackageCount(items.length)} waiting`,
+  return draftCollectionEmail(context, content, items, totalCount => ({
+    subject: `Reminder: you still have ${formatPackageCount(totalCount)} waiting`,
     template: 'Hi {firstName}, you still have {packages} to collect at {organisation}. Here is a fresh code.',
-  });
+    listTitle: `Waiting more than ${context.organisation.staleDays === 1 ? 'a day' : `${context.organisation.staleDays} days`}`,
+  }));
+}
+
+export function draftHoldEndedEmail(context: DraftContext, content: Content, items: Item[]) {
+  return draftCollectionEmail(context, content, items, () => ({
+    subject: `The hold on ${items.length === 1 ? 'your package' : `${items.length} of your packages`} has ended`,
+    template: 'Hi {firstName}, your hold has ended. You have {packages} to collect at {organisation}.',
+    listTitle: 'No longer on hold',
+  }));
 }
 
 export function draftNewCodeEmail(context: DraftContext, content: Content, items: Item[]) {
-  return draftCollectionEmail(context, content, items, {
+  return draftCollectionEmail(context, content, items, () => ({
     subject: 'Your new pickup code',
     template: 'Hi {firstName}, here is your new code. You have {packages} waiting at {organisation}.',
-  });
+  }));
 }

@@ -1,55 +1,107 @@
-import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
+import {isClosedStatus} from '@postnook/domain/items/status';
+import {PICKUP_CODE_LENGTH, PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS} from '@postnook/domain/shared/time';
+import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {getAddressHash} from '../shared/addressHash';
-import {computeHmac, generateSixDigitCode, type IssuedCode} from '../shared/codes';
-import {deleteAtSchema, getCollection} from '../shared/collection';
+import {computeHmac, type IssuedCode} from '../shared/codes';
+import {deleteAtSchema, getCollection, getReadableDocuments} from '../shared/collection';
+import type {Config} from '../shared/config';
 import type {Dependencies} from '../shared/dependencies';
 
 /** A code is kept this long after it expires, so that entering it is reported as expired instead of wrong. */
 const EXPIRED_CODE_RETENTION_MS = 30 * DAY_MS;
 
-const pickupCodeSchema = z.object({
+/** A code releases all of its holder's items, but only while one of those that it was issued for is open. */
+const storedCodeSchema = z.object({
   orgId: z.string(),
   recipientId: z.string(),
   addressHash: z.string(),
-  /** The items that the code's e-mail listed. The code covers all of the recipient's open items. */
+  /** The items that the code's e-mail is about. */
   itemIds: z.array(z.string()),
+  /** The holder's other items that were waiting when the code was issued. */
+  otherItemIds: z.array(z.string()).default([]),
   expiresAt: z.number(),
   spentAt: z.number().nullable(),
   deleteAt: deleteAtSchema,
 });
 
-/** The document id is the HMAC of the recipient's id and the code; the code itself is not stored. */
-export function getPickupCodeReference({database, config}: Dependencies, recipientId: string, code: string) {
-  const codes = getCollection(database.firestore, 'pickupCodes', pickupCodeSchema);
-  return codes.doc(computeHmac(config, 'pickup_code', recipientId, code));
+type StoredCode = z.infer<typeof storedCodeSchema>;
+
+interface CodeRequest {
+  /** Names what asks for the code, such as an outbox entry. One source has one live code at most. */
+  sourceId: string;
+  itemIds: string[];
+  otherItemIds?: string[];
 }
 
-/** Creates a code for an e-mail to `recipient`. Their earlier codes and their lock stay as they are. */
-export async function issuePickupCode(
+export function getPickupCodes({database}: Dependencies) {
+  return getCollection(database.firestore, 'pickupCodes', storedCodeSchema);
+}
+
+/** The document id is the HMAC of the recipient's id and the code; the code itself is not stored. */
+export function getPickupCodeReference(dependencies: Dependencies, recipientId: string, code: string) {
+  return getPickupCodes(dependencies).doc(computeHmac(dependencies.config, 'pickup_code', recipientId, code));
+}
+
+/** Returns those of `itemIds` that are open and still belong to `recipientId`. */
+export async function readOpenItemIds(
+  {database}: Dependencies,
+  transaction: Transaction,
+  recipientId: string,
+  itemIds: string[],
+): Promise<string[]> {
+  if (itemIds.length === 0) return [];
+  const items = getReadableDocuments(await transaction.getAll(...itemIds.map(id => database.items.doc(id))));
+  return items.filter(item => item.recipientId === recipientId && !isClosedStatus(item.status)).map(item => item.id);
+}
+
+export async function readCodeStatus(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  holder: Recipient,
+  {spentAt, expiresAt, addressHash, itemIds, otherItemIds}: StoredCode,
+): Promise<'accepted' | 'expired' | 'spent'> {
+  const {config, getTime} = dependencies;
+  if (spentAt !== null) return 'spent';
+  if (expiresAt <= getTime() || addressHash !== getAddressHash(config, holder)) return 'expired';
+  const openItemIds = await readOpenItemIds(dependencies, transaction, holder.id, [...itemIds, ...otherItemIds]);
+  return openItemIds.length > 0 ? 'accepted' : 'expired';
+}
+
+/** The digits are unpredictable without the signing secret, and a retry can compute them again although none is stored. */
+function deriveCode(config: Config, ...parts: string[]): string {
+  const digest = BigInt(`0x${computeHmac(config, 'pickup_code_digits', ...parts)}`);
+  return digest.toString().slice(-PICKUP_CODE_LENGTH);
+}
+
+/** Returns the live code of `sourceId`, or else creates one. The recipient's other codes and their lock stay as they are. */
+export function issuePickupCode(
   dependencies: Dependencies,
   recipient: Recipient,
-  itemIds: string[],
-): Promise<IssuedCode> {
-  const code = generateSixDigitCode();
-  const expiresAt = dependencies.getTime() + PICKUP_CODE_LIFETIME_MS;
-  const reference = getPickupCodeReference(dependencies, recipient.id, code);
-  await reference.set({
-    orgId: recipient.orgId,
-    recipientId: recipient.id,
-    addressHash: getAddressHash(dependencies.config, recipient),
-    itemIds,
-    expiresAt,
-    spentAt: null,
-    deleteAt: new Date(expiresAt + EXPIRED_CODE_RETENTION_MS),
+  {sourceId, itemIds, otherItemIds = []}: CodeRequest,
+): Promise<IssuedCode & {id: string}> {
+  const {config, database, getTime} = dependencies;
+  const addressHash = getAddressHash(config, recipient);
+
+  return database.firestore.runTransaction(async transaction => {
+    for (let index = 0; ; index++) {
+      const code = deriveCode(config, sourceId, addressHash, String(index));
+      const reference = getPickupCodeReference(dependencies, recipient.id, code);
+      const storedCode = (await transaction.get(reference)).data();
+
+      if (!storedCode) {
+        const expiresAt = getTime() + PICKUP_CODE_LIFETIME_MS;
+        const deleteAt = new Date(expiresAt + EXPIRED_CODE_RETENTION_MS);
+        const holderFields = {orgId: recipient.orgId, recipientId: recipient.id, addressHash};
+        transaction.create(reference, {...holderFields, itemIds, otherItemIds, expiresAt, spentAt: null, deleteAt});
+        return {id: reference.id, code, expiresAt, revokeCode: async () => void (await reference.delete())};
+      }
+      if ((await readCodeStatus(dependencies, transaction, recipient, storedCode)) === 'accepted') {
+        // An earlier attempt may have delivered this code, so a later attempt's failure must not revoke it.
+        return {id: reference.id, code, expiresAt: storedCode.expiresAt, revokeCode: async () => {}};
+      }
+    }
   });
-  return {
-    code,
-    expiresAt,
-    async revokeCode() {
-      await reference.delete();
-    },
-  };
 }

@@ -4,7 +4,7 @@ import {defineEmailKind} from '../outbox/emailKind';
 
 const contentSchema = z.object({recipientId: z.string(), proofId: z.string()});
 
-/** Tells a recipient that someone else collected their items. */
+/** Tells a recipient of a pickup of their items that they did not prove with a code in person. */
 export const pickupReceiptEmail = defineEmailKind({
   name: 'pickup_receipt',
   sender: 'organisation',

@@ -1,11 +1,20 @@
 import type {Item} from '@postnook/domain/items/item';
-import {formatPackageCount, getFirstName} from '@postnook/domain/notifications/template';
-import {Fragment} from 'react';
-import {Caption, DetailsPanel, Divider, Paragraph, Title} from '../mail/components/elements';
-import {ItemSummary, MAX_LISTED_ITEM_COUNT, loadItemSummary} from '../mail/components/ItemSummary';
+import {formatPackageCount} from '@postnook/domain/notifications/template';
+import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
+import {Caption, DetailsPanel, Paragraph, Title} from '../mail/components/elements';
+import {ItemList, loadItemSummaries} from '../mail/components/ItemList';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatDateTime} from '../mail/format';
+import {formatDateTime, formatGreeting} from '../mail/format';
 import {getOwnedDocument} from '../shared/database';
+
+function getWording(proof: PickupProof, recipientId: string, itemCount: number) {
+  const packages = formatPackageCount(itemCount);
+  if (proof.collectedById === recipientId) {
+    return {title: 'Your pickup receipt', subject: `You collected ${packages}`, sentence: `you collected ${packages}.`};
+  }
+  const subject = `${proof.collectedByName} collected ${packages} for you`;
+  return {title: 'Collected for you', subject, sentence: `${subject}.`};
+}
 
 export async function draftPickupReceiptEmail(
   context: DraftContext,
@@ -16,11 +25,8 @@ export async function draftPickupReceiptEmail(
   const {database} = dependencies;
   const recipient = await getRecipient(context, recipientId);
   const proof = getOwnedDocument(await database.pickupProofs.doc(proofId).get(), organisation.id);
-  const summaries = await Promise.all(
-    items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => loadItemSummary(context, item)),
-  );
-  const unlistedCount = items.length - summaries.length;
-  const subject = `${proof.collectedByName} collected ${formatPackageCount(items.length)} for you`;
+  const summaries = await loadItemSummaries(context, items);
+  const {title, subject, sentence} = getWording(proof, recipientId, items.length);
   const collectedAt = formatDateTime(proof.at, organisation.timeZone);
 
   return {
@@ -30,21 +36,15 @@ export async function draftPickupReceiptEmail(
     attachments: summaries.map(summary => summary.thumbnail),
     body: (
       <>
-        <Title>Collected for you</Title>
-        <Paragraph>{`Hi ${getFirstName(recipient.name)}, ${subject}.`}</Paragraph>
+        <Title>{title}</Title>
+        <Paragraph>{formatGreeting(recipient, sentence)}</Paragraph>
         <DetailsPanel
           details={[
             ['When', collectedAt],
             ['Handed over by', proof.staffName],
           ]}
         />
-        {summaries.map((summary, index) => (
-          <Fragment key={index}>
-            <ItemSummary summary={summary} />
-            <Divider />
-          </Fragment>
-        ))}
-        {unlistedCount > 0 && <Paragraph>{`And ${unlistedCount} more.`}</Paragraph>}
+        <ItemList summaries={summaries} itemCount={items.length} />
         <Caption>Not what you expected? Reply to this e-mail to reach the desk.</Caption>
       </>
     ),

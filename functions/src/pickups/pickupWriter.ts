@@ -14,7 +14,7 @@ interface Pickup {
   addressees: Recipient[];
 }
 
-/** Writes the proof, closes its items, and enqueues a receipt for each absent addressee. */
+/** Writes the proof, closes its items, and enqueues the receipts. */
 export function writePickup(
   dependencies: Dependencies,
   transaction: Transaction,
@@ -36,7 +36,9 @@ export function writePickup(
     writeItemChanges(dependencies, transaction, item, ...changes);
   }
 
-  for (const addressee of addressees.filter(({id}) => id !== proof.collectedById)) {
+  for (const addressee of addressees) {
+    // Without a code, only staff say who collected, so the receipt lets the addressee object.
+    if (proof.method === 'code' && addressee.id === proof.collectedById) continue;
     enqueueEmail(dependencies, transaction, {
       id: `receipt-${proof.id}-${addressee.id}`,
       orgId: proof.orgId,

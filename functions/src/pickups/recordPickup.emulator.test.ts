@@ -28,7 +28,9 @@ async function setUpPickup({businessName = null} = {}) {
   }
 
   async function issueCodeProof(recipient) {
-    return {method: 'code', code: (await issuePickupCode(dependencies, recipient, [])).code};
+    const items = await mailroom.listDocuments('items');
+    const request = {sourceId: randomUUID(), itemIds: items.map(item => item.id)};
+    return {method: 'code', code: (await issuePickupCode(dependencies, recipient, request)).code};
   }
 
   const sendDueEmails = () => runRetryJob(mailroom, MINUTE_MS);
@@ -201,10 +203,27 @@ describe('a code', () => {
   });
 });
 
+test('a pickup without a code mails the recipient a receipt', async () => {
+  const {pickUp, inbox, ana} = await setUpPickup();
+
+  await pickUp();
+
+  expect(inbox.emails).toMatchObject([{address: ana.email, subject: 'You collected 2 packages'}]);
+});
+
+test("a pickup with the recipient's own code mails nothing", async () => {
+  const {pickUp, issueCodeProof, inbox, ana} = await setUpPickup();
+
+  await pickUp({proof: await issueCodeProof(ana)});
+
+  expect(inbox.emails).toEqual([]);
+});
+
 describe('a business pickup', () => {
   test.each(['leo', 'ana'])("releases a colleague's item with %s's code", async holderName => {
     const scenario = await setUpPickup({businessName: 'Acme'});
     const {pickUp, issueCodeProof, leo, firstId, bensItemId} = scenario;
+    await scenario.addItemFor(leo);
     const proof = await issueCodeProof(scenario[holderName]);
 
     expect(await pickUp({collectorId: leo.id, itemIds: [firstId, bensItemId], proof})).toHaveProperty(

@@ -1,7 +1,7 @@
 import {sendPickupCodeCallable} from '@postnook/domain/pickups/callables';
 import {HOUR_MS} from '@postnook/domain/shared/time';
-import {buildWaitingItemsQuery} from '../items/waitingItems';
-import {enqueueEmailOnce} from '../outbox/enqueueEmail';
+import {hasWaitingItem} from '../items/waitingItems';
+import {replaceEmail} from '../outbox/replaceEmail';
 import {getOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
@@ -14,12 +14,11 @@ export const sendPickupCode = defineHandler(
   sendPickupCodeCallable,
   async (dependencies, {orgId}, {emailId, recipientId}) => {
     getOwnedDocument(await dependencies.database.recipients.doc(recipientId).get(), orgId);
-    const waitingItems = await buildWaitingItemsQuery(dependencies.database, orgId, recipientId).limit(1).get();
-    if (waitingItems.empty) return {isQueued: false};
+    if (!(await hasWaitingItem(dependencies.database, orgId, recipientId))) return {isQueued: false};
 
-    await consumeRateLimit(dependencies, NEW_CODE_LIMIT, recipientId);
+    await consumeRateLimit(dependencies, NEW_CODE_LIMIT, recipientId, emailId);
     const id = `new-code-${recipientId}-${emailId}`;
-    await enqueueEmailOnce(dependencies, {id, orgId, content: newCodeEmail.buildContent({recipientId})});
+    await replaceEmail(dependencies, {id, orgId, content: newCodeEmail.buildContent({recipientId})});
     return {isQueued: true};
   },
 );

@@ -12,7 +12,9 @@ async function setUpCode() {
   const mailroom = await createTestMailroom();
   mailroom.clock.setTime(Date.now());
   const ana = await mailroom.addRecipient();
-  const {code} = await issuePickupCode(mailroom.dependencies, ana, []);
+  const item = await mailroom.addItem({status: 'awaiting_pickup', recipientId: ana.id});
+  const issueCode = () => issuePickupCode(mailroom.dependencies, ana, {sourceId: randomUUID(), itemIds: [item.id]});
+  const {code} = await issueCode();
   const partyIds = {recipientId: ana.id, collectorId: ana.id};
   const wrongCode = code === '000000' ? '000001' : '000000';
   const verifyCode = enteredCode => mailroom.call(verifyPickupCode, {...partyIds, code: enteredCode});
@@ -21,7 +23,7 @@ async function setUpCode() {
     for (let index = 0; index < entryCount; index++) await verifyCode(wrongCode);
   }
 
-  return {...mailroom, ana, code, wrongCode, partyIds, verifyCode, enterWrongCodes};
+  return {...mailroom, ana, code, wrongCode, partyIds, issueCode, verifyCode, enterWrongCodes};
 }
 
 test('accepts a code until 24 hours have passed', async () => {
@@ -39,8 +41,8 @@ test('reports a 24-hour-old code as expired without counting an attempt', async 
 });
 
 test('keeps an earlier code valid when another is issued', async () => {
-  const {verifyCode, code, dependencies, ana} = await setUpCode();
-  await issuePickupCode(dependencies, ana, []);
+  const {verifyCode, code, issueCode} = await setUpCode();
+  await issueCode();
 
   expect(await verifyCode(code)).toMatchObject({result: 'accepted'});
 });
@@ -84,10 +86,10 @@ test('accepts the code when the lock has ended', async () => {
 });
 
 test('keeps the lock when a new code is issued', async () => {
-  const {verifyCode, enterWrongCodes, dependencies, ana} = await setUpCode();
+  const {verifyCode, enterWrongCodes, issueCode} = await setUpCode();
   await enterWrongCodes(5);
 
-  const {code} = await issuePickupCode(dependencies, ana, []);
+  const {code} = await issueCode();
 
   expect(await verifyCode(code)).toMatchObject({result: 'locked'});
 });
@@ -132,8 +134,7 @@ test.each([
 });
 
 test('accepts the new code that staff send', async () => {
-  const {call, addItem, inbox, verifyCode, ana} = await setUpCode();
-  await addItem({status: 'awaiting_pickup', recipientId: ana.id});
+  const {call, inbox, verifyCode, ana} = await setUpCode();
 
   await call(sendPickupCode, {emailId: randomUUID(), recipientId: ana.id});
 
@@ -142,8 +143,7 @@ test('accepts the new code that staff send', async () => {
 });
 
 test('sends one e-mail when a request for a new code is repeated', async () => {
-  const {call, addItem, inbox, ana} = await setUpCode();
-  await addItem({status: 'awaiting_pickup', recipientId: ana.id});
+  const {call, inbox, ana} = await setUpCode();
   const request = {emailId: randomUUID(), recipientId: ana.id};
   await call(sendPickupCode, request);
 
@@ -153,8 +153,7 @@ test('sends one e-mail when a request for a new code is repeated', async () => {
 });
 
 test('refuses a sixth new code within an hour', async () => {
-  const {call, addItem, ana} = await setUpCode();
-  await addItem({status: 'awaiting_pickup', recipientId: ana.id});
+  const {call, ana} = await setUpCode();
   const sendCode = () => call(sendPickupCode, {emailId: randomUUID(), recipientId: ana.id});
   for (let index = 0; index < 5; index++) await sendCode();
 

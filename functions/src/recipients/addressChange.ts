@@ -1,4 +1,5 @@
 import type {EmailFailure} from '@postnook/domain/emails/emailFailure';
+import type {Actor} from '@postnook/domain/items/itemEvent';
 import {MAX_NOTIFY_ITEM_COUNT} from '@postnook/domain/notifications/callables';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {uniqBy} from 'es-toolkit';
@@ -7,11 +8,13 @@ import {randomUUID} from 'node:crypto';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import {requeueEmail} from '../outbox/undeliveredEmails';
 import {newCodeEmail} from '../pickups/newCodeEmail';
+import {enqueueDesignationEmails} from '../pickups/pickupPersonEmails';
+import {cancelRequests} from '../requests/cancelRequests';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 
 /** Returns one failure for each e-mail that the recipient's items, open or closed, show as undelivered. */
-export async function findEmailFailures({database}: Dependencies, {id, orgId}: Recipient): Promise<EmailFailure[]> {
+async function findEmailFailures({database}: Dependencies, {id, orgId}: Recipient): Promise<EmailFailure[]> {
   const {docs} = await database.items
     .where('orgId', '==', orgId)
     .where('recipientId', '==', id)
@@ -22,16 +25,38 @@ export async function findEmailFailures({database}: Dependencies, {id, orgId}: R
   return uniqBy(failures, failure => failure.emailId);
 }
 
-/** Replaces the code and the links that a change of address ends, unless resending one of `failures` will. */
-export function enqueueNewAddressEmail(
+export interface AddressChange {
+  /** For `resendFailedEmails`, once the transaction has committed. */
+  failures: EmailFailure[];
+  cancelledRequestCount: number;
+  /** When true, the caller must store the recipient without `designatedPickupId`. */
+  isPickupPersonRemoved: boolean;
+}
+
+export const NO_ADDRESS_CHANGE: AddressChange = {failures: [], cancelledRequestCount: 0, isPickupPersonRemoved: false};
+
+/**
+ * The earlier address may be a stranger's, so this ends what was asked for through its links. The links and the codes
+ * themselves end by their address hash, and a new e-mail replaces them. It reads before it writes.
+ */
+export async function applyAddressChange(
   dependencies: Dependencies,
   transaction: Transaction,
-  {id: recipientId, orgId}: Recipient,
-  failures: EmailFailure[],
-): void {
-  if (failures.some(({kind}) => kind === 'arrival' || kind === 'new_code')) return;
-  const content = newCodeEmail.buildContent({recipientId});
-  enqueueEmail(dependencies, transaction, {id: `new-address-${randomUUID()}`, orgId, content});
+  recipient: Recipient,
+  actor: Actor,
+): Promise<AddressChange> {
+  const {id: recipientId, orgId, designatedPickupId, designatedBy} = recipient;
+  const failures = await findEmailFailures(dependencies, recipient);
+  const cancelledRequestCount = await cancelRequests(dependencies, transaction, recipient, actor);
+
+  const isPickupPersonRemoved = designatedPickupId !== null && designatedBy === 'link';
+  if (isPickupPersonRemoved) enqueueDesignationEmails(dependencies, transaction, recipient, null);
+  // A resent arrival or code e-mail carries a new code itself.
+  if (!failures.some(({kind}) => kind === 'arrival' || kind === 'new_code')) {
+    const content = newCodeEmail.buildContent({recipientId});
+    enqueueEmail(dependencies, transaction, {id: `new-address-${randomUUID()}`, orgId, content});
+  }
+  return {failures, cancelledRequestCount, isPickupPersonRemoved};
 }
 
 export async function resendFailedEmails(dependencies: Dependencies, failures: EmailFailure[]): Promise<void> {

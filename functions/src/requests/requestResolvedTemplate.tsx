@@ -1,12 +1,11 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
-import {getFirstName} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {Img, Section} from 'react-email';
 import {DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
 import {ItemSummary, loadItemSummary} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatDate} from '../mail/format';
+import {formatDate, formatGreeting} from '../mail/format';
 import {findPhoto, getImageSource} from '../mail/images';
 import {getOwnedDocument} from '../shared/database';
 import {createPageUrl} from '../shared/pageLinks';
@@ -19,6 +18,13 @@ function getWording({status, type, holdUntil}: ActionRequest, timeZone: string) 
     return {
       subject: `Your ${REQUEST_TYPE_LABELS[type]} request was declined`,
       sentence: 'we could not do what you asked for this package.',
+    };
+  }
+  if (status === 'cancelled') {
+    return {
+      subject: `A ${REQUEST_TYPE_LABELS[type]} request was cancelled`,
+      sentence:
+        'we corrected your e-mail address, and cancelled this request because it came from the old one. If it was yours, please ask again.',
     };
   }
   switch (type) {
@@ -53,7 +59,7 @@ export async function draftRequestResolvedEmail(
   ]);
   const itemsUrl = await createPageUrl(dependencies, recipient, {page: 'items'});
   const {subject, sentence} = getWording(request, organisation.timeZone);
-  const greeting = `Hi ${getFirstName(recipient.name)}, ${sentence}`;
+  const greeting = formatGreeting(recipient, sentence);
   const isForwarded = request.status === 'completed' && request.type === 'forward';
 
   return {

@@ -1,4 +1,4 @@
-import {getFirstName} from '@postnook/domain/notifications/template';
+import {getFirstName} from '@postnook/domain/text/firstName';
 import {Caption, DetailsPanel, Paragraph, Title} from '../mail/components/elements';
 import type {Draft, DraftContext} from '../mail/draft';
 import {findOwnedDocument} from '../shared/database';

@@ -22,10 +22,13 @@ interface CollectionNoticeProps {
   qrCode: InlineImage;
   validUntil: string;
   listedItems: ListedItem[];
+  listTitle?: string;
+  /** Everything that waits, listed or not. */
   itemCount: number;
   /** The name of the recipient's designated pickup person. */
   pickupPersonName?: string;
-  urls: {newCode?: string; allItems?: string; pickupPerson?: string};
+  /** An absent URL gives a link that does nothing, and `null` leaves the link out. */
+  urls: {newCode?: string; allItems?: string; pickupPerson?: string | null};
 }
 
 function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
@@ -42,7 +45,7 @@ function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
 
 /** The body of every e-mail that carries a pickup code. */
 export function CollectionNotice(props: CollectionNoticeProps) {
-  const {openingText, code, qrCode, validUntil, listedItems, itemCount, pickupPersonName, urls} = props;
+  const {openingText, code, qrCode, validUntil, listedItems, listTitle, itemCount, pickupPersonName, urls} = props;
   return (
     <>
       <Paragraph>
@@ -67,6 +70,7 @@ export function CollectionNotice(props: CollectionNoticeProps) {
           </Column>
         </Row>
       </Panel>
+      {listTitle && <Text style={{...TEXT_STYLES.title, marginBottom: 12}}>{listTitle}</Text>}
       {listedItems.map(({summary, actions}, index) => (
         <Fragment key={index}>
           <ItemSummary summary={summary} />
@@ -79,12 +83,14 @@ export function CollectionNotice(props: CollectionNoticeProps) {
           <PrimaryButton href={urls.allItems}>{`See all ${itemCount} packages`}</PrimaryButton>
         </Section>
       )}
-      <Caption>
-        {pickupPersonName ? `${pickupPersonName} can collect for you with this code. ` : 'Can’t come yourself? '}
-        <TextLink href={urls.pickupPerson}>
-          {pickupPersonName ? 'Change your pickup person' : 'Name a pickup person'}
-        </TextLink>
-      </Caption>
+      {urls.pickupPerson !== null && (
+        <Caption>
+          {pickupPersonName ? `${pickupPersonName} can collect for you with this code. ` : 'Can’t come yourself? '}
+          <TextLink href={urls.pickupPerson}>
+            {pickupPersonName ? 'Change your pickup person' : 'Name a pickup person'}
+          </TextLink>
+        </Caption>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
-import {openPage} from '@postnook/dev/testing/pageClient';
+import {runRetryJob} from '@postnook/dev/testing/emails';
+import {getLinkUrls, openPage} from '@postnook/dev/testing/pageClient';
 import {createPagesMailroom} from '@postnook/dev/testing/pagesMailroom';
-import {HOUR_MS} from '@postnook/domain/shared/time';
+import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
 import {expect, test} from 'vitest';
 
 const BUTTON_LABEL = 'E-mail me a new code';
@@ -59,4 +60,38 @@ test('offers no code when nothing is waiting', async () => {
   const {createRecipientUrl} = await createPagesMailroom({status: 'picked_up'});
 
   expect((await openPage(await createRecipientUrl('new_code'))).heading).toBe('Nothing is waiting for you');
+});
+
+test('reloading a failure reports the failure each time', async () => {
+  const {createRecipientUrl, inbox} = await createPagesMailroom();
+  inbox.setReplyPolicy(() => 451);
+  const formPage = await openPage(await createRecipientUrl('new_code'));
+  for (let index = 0; index < 3; index++) await formPage.submitForm(BUTTON_LABEL);
+
+  expect((await formPage.submitForm(BUTTON_LABEL)).heading).toBe('We couldn’t send your code');
+});
+
+test('three requests during an outage end in one e-mail', async () => {
+  const mailroom = await createPagesMailroom();
+  mailroom.inbox.setReplyPolicy(() => 451);
+  await requestCodes(await mailroom.createRecipientUrl('new_code'), 3);
+  mailroom.inbox.setReplyPolicy(() => 250);
+
+  await runRetryJob(mailroom);
+
+  expect(mailroom.inbox.emails).toHaveLength(1);
+});
+
+test.each([
+  ['request', mailroom => mailroom.createRequestUrl('hold')],
+  ['items', mailroom => mailroom.createRecipientUrl('items')],
+])('an expired %s link mails fresh ones', async (_page, createUrl) => {
+  const mailroom = await createPagesMailroom({status: 'held'});
+  const url = await createUrl(mailroom);
+  mailroom.clock.advance(30 * DAY_MS);
+
+  await (await openPage(url)).submitForm('E-mail me a fresh link');
+
+  const [holdUrl] = getLinkUrls(mailroom.inbox.emails[0].html, 'Hold');
+  expect((await openPage(holdUrl)).heading).toBe('Change how long we hold it?');
 });

@@ -1,19 +1,22 @@
 import type {DeliveryState} from '@postnook/domain/emails/outboxEmail';
 import {HOUR_MS} from '@postnook/domain/shared/time';
-import {MailCheck, MailWarning, QrCode} from 'lucide-react';
-import {buildWaitingItemsQuery} from '../../items/waitingItems';
-import {enqueueEmailOnce} from '../../outbox/enqueueEmail';
+import {Clock, MailCheck, MailWarning, QrCode} from 'lucide-react';
+import {hasWaitingItem} from '../../items/waitingItems';
+import {replaceEmail} from '../../outbox/replaceEmail';
 import {waitForDelivery} from '../../outbox/waitForDelivery';
 import {newCodeEmail} from '../../pickups/newCodeEmail';
 import type {Dependencies} from '../../shared/dependencies';
+import {LINK_LIFETIME_DAYS} from '../../shared/pageLinks';
 import type {RateLimit} from '../../shared/rateLimit';
 import {Form} from '../components/Form';
 import {NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
-import {getSubmissionEmailId} from '../submission';
+import {getSubmissionId} from '../submission';
 import {withRateLimit} from '../withRateLimit';
 
 const NEW_CODE_LIMIT: RateLimit = {name: 'new-pickup-code', maxCount: 3, windowMs: HOUR_MS};
+
+const RENEW_INTENT = 'renew';
 
 const FORM_PAGE: Page = {
   title: 'Get a new pickup code',
@@ -26,11 +29,19 @@ const FORM_PAGE: Page = {
   ),
 };
 
-const SENT_PAGE: Page = {
-  title: 'Your new code is on its way',
-  icon: MailCheck,
-  tone: 'success',
-  content: <p>Check your inbox, and show the code at the desk within 24 hours.</p>,
+const EXPIRED_LINK_PAGE: Page = {
+  status: 410,
+  title: 'This link has expired',
+  icon: Clock,
+  tone: 'warning',
+  content: (
+    <>
+      <p>Links work for {LINK_LIFETIME_DAYS} days. We can send you a fresh e-mail, with new buttons and a new code.</p>
+      <Form submitLabel="E-mail me a fresh link">
+        <input type="hidden" name="intent" value={RENEW_INTENT} />
+      </Form>
+    </>
+  ),
 };
 
 const NOT_DELIVERED_PAGE: Page = {
@@ -42,26 +53,42 @@ const NOT_DELIVERED_PAGE: Page = {
 };
 
 const PAGES_BY_DELIVERY_STATE: Record<DeliveryState, Page> = {
-  queued: SENT_PAGE,
-  sent: SENT_PAGE,
+  sent: {
+    title: 'Your new code is on its way',
+    icon: MailCheck,
+    tone: 'success',
+    content: <p>Check your inbox. The e-mail has fresh buttons too, and its code works for 24 hours.</p>,
+  },
+  queued: {
+    title: 'We’re still sending your code',
+    icon: Clock,
+    content: <p>Our mail is slow just now. Reload this page to check, or collect without a code at the desk.</p>,
+  },
   delayed: NOT_DELIVERED_PAGE,
   failed: NOT_DELIVERED_PAGE,
-  cancelled: NO_ITEMS_PAGE,
+  cancelled: NOT_DELIVERED_PAGE,
 };
 
-/** The code goes to the recipient's address and never onto the page, because arrival e-mails get forwarded. */
-export async function handleNewCodeLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
+/** Shows `formPage` for a GET, and mails a new code and new links for a POST. */
+export async function handleNewCodeLink(
+  dependencies: Dependencies,
+  pageRequest: PageRequest,
+  formPage = FORM_PAGE,
+): Promise<Page> {
   const {token, recipient, form} = pageRequest;
-  const waitingItems = await buildWaitingItemsQuery(dependencies.database, recipient.orgId, recipient.id)
-    .limit(1)
-    .get();
-  if (waitingItems.empty) return NO_ITEMS_PAGE;
-  if (!form) return FORM_PAGE;
+  if (!(await hasWaitingItem(dependencies.database, recipient.orgId, recipient.id))) return NO_ITEMS_PAGE;
+  if (!form) return formPage;
 
-  return withRateLimit(dependencies, NEW_CODE_LIMIT, recipient.id, async () => {
-    const id = getSubmissionEmailId(dependencies, token, form);
+  return withRateLimit(dependencies, NEW_CODE_LIMIT, pageRequest, async () => {
+    const id = getSubmissionId(dependencies, token, form);
     const content = newCodeEmail.buildContent({recipientId: recipient.id});
-    await enqueueEmailOnce(dependencies, {id, orgId: recipient.orgId, content});
+    await replaceEmail(dependencies, {id, orgId: recipient.orgId, content});
     return PAGES_BY_DELIVERY_STATE[await waitForDelivery(dependencies, id)];
   });
+}
+
+/** Only the form of the page itself asks for an e-mail, not one that was opened before its link expired. */
+export function handleExpiredLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
+  const form = pageRequest.form?.intent === RENEW_INTENT ? pageRequest.form : null;
+  return handleNewCodeLink(dependencies, {...pageRequest, form}, EXPIRED_LINK_PAGE);
 }

@@ -1,13 +1,12 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {Transaction} from 'firebase-admin/firestore';
-import {enqueueEmail} from '../../outbox/enqueueEmail';
+import {enqueueDesignationEmails} from '../../pickups/pickupPersonEmails';
 import {readRecipient, writeRecipient} from '../../recipients/recipientWriter';
 import type {Dependencies} from '../../shared/dependencies';
-import type {LinkTo, PageToken} from '../../shared/pageLinks';
+import type {LinkTo} from '../../shared/pageLinks';
 import {SPENT_LINK_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
-import {readTokenState, spendToken} from '../spentTokens';
-import {pickupPersonChangedEmail} from './pickupPersonEmails';
+import {isTokenSpent, spendToken} from '../spentTokens';
 import {
   NO_PERSON_PAGE,
   PERSON_UNAVAILABLE_PAGE,
@@ -37,34 +36,6 @@ async function readDesignation(
   };
 }
 
-/** Stores the designation, and enqueues a notice to the recipient, the new person and the replaced one. */
-function writeDesignation(
-  dependencies: Dependencies,
-  transaction: Transaction,
-  token: PageToken,
-  {recipient, currentPerson, newPerson}: Designation,
-): void {
-  writeRecipient(dependencies, transaction, {...recipient, designatedPickupId: newPerson?.id ?? null});
-  spendToken(dependencies, transaction, token);
-
-  const enqueueNotice = (addressee: Recipient | null, person: Recipient | null) => {
-    if (!addressee || !person) return;
-    enqueueEmail(dependencies, transaction, {
-      id: `pickup-person-${token.id}-${addressee.id}`,
-      orgId: recipient.orgId,
-      content: pickupPersonChangedEmail.buildContent({
-        addresseeId: addressee.id,
-        recipientId: recipient.id,
-        pickupPersonId: person.id,
-        isRemoved: person !== newPerson,
-      }),
-    });
-  };
-  enqueueNotice(recipient, newPerson ?? currentPerson);
-  enqueueNotice(newPerson, newPerson);
-  enqueueNotice(currentPerson, currentPerson);
-}
-
 function buildResultPage(person: Recipient | null): Page {
   return person ? buildDesignatedPage(person) : NO_PERSON_PAGE;
 }
@@ -81,13 +52,16 @@ export function handleConfirmationLink(
 ): Promise<Page> {
   return dependencies.database.firestore.runTransaction(async transaction => {
     const designation = await readDesignation(dependencies, transaction, link);
-    const {currentPerson, newPerson} = designation;
+    const {recipient, currentPerson, newPerson} = designation;
     if (newPerson?.archived) return PERSON_UNAVAILABLE_PAGE;
     // This precedes the token's state, so that a double press shows the result.
     if (newPerson?.id === currentPerson?.id) return buildResultPage(newPerson);
-    if ((await readTokenState(dependencies, transaction, token)) !== 'usable') return SPENT_LINK_PAGE;
+    if (await isTokenSpent(dependencies, transaction, token)) return SPENT_LINK_PAGE;
     if (!form) return buildConfirmationPage(designation);
-    writeDesignation(dependencies, transaction, token, designation);
+    const {pickupPersonId} = link;
+    writeRecipient(dependencies, transaction, {...recipient, designatedPickupId: pickupPersonId, designatedBy: 'link'});
+    spendToken(dependencies, transaction, token);
+    enqueueDesignationEmails(dependencies, transaction, recipient, pickupPersonId);
     return buildResultPage(newPerson);
   });
 }

@@ -1,14 +1,14 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {emailSchema} from '@postnook/domain/shared/fields';
 import {HOUR_MS, SECOND_MS} from '@postnook/domain/shared/time';
-import {enqueueEmailOnce} from '../../outbox/enqueueEmail';
+import {replaceEmail} from '../../outbox/replaceEmail';
 import {getOwnedDocument, type Database} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
 import type {RateLimit} from '../../shared/rateLimit';
 import type {Page, PageRequest} from '../page';
-import {getSubmissionEmailId} from '../submission';
+import {getSubmissionId} from '../submission';
 import {withRateLimit} from '../withRateLimit';
-import {pickupPersonConfirmationEmail} from './pickupPersonEmails';
+import {pickupPersonConfirmationEmail} from '../../pickups/pickupPersonEmails';
 import {
   CHECK_INBOX_FOR_REMOVAL_PAGE,
   CHECK_INBOX_PAGE,
@@ -42,15 +42,15 @@ export async function handlePickupPersonLink(dependencies: Dependencies, pageReq
   if (!form) return buildPickupPersonFormPage({recipient, currentPerson});
 
   const sendConfirmation = (pickupPersonId: string | null) =>
-    enqueueEmailOnce(dependencies, {
-      id: getSubmissionEmailId(dependencies, token, form),
+    replaceEmail(dependencies, {
+      id: getSubmissionId(dependencies, token, form),
       orgId: recipient.orgId,
       content: pickupPersonConfirmationEmail.buildContent({recipientId: recipient.id, pickupPersonId}),
     });
 
   if (form.intent === 'remove') {
     if (!currentPerson) return NO_PERSON_PAGE;
-    return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, recipient.id, async () => {
+    return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, pageRequest, async () => {
       await sendConfirmation(null);
       return CHECK_INBOX_FOR_REMOVAL_PAGE;
     });
@@ -63,7 +63,7 @@ export async function handlePickupPersonLink(dependencies: Dependencies, pageReq
     return buildPickupPersonFormPage({recipient, currentPerson, email: form.email, error: error.issues[0]?.message});
   }
 
-  return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, recipient.id, async () => {
+  return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, pageRequest, async () => {
     const person = await findActiveRecipient(database, recipient.orgId, email);
     await Promise.all([person && sendConfirmation(person.id), sleep(MIN_RESPONSE_TIME_MS)]);
     return CHECK_INBOX_PAGE;

@@ -82,8 +82,7 @@ test('a pickup person who has moved out is not shown as the current one', async 
 
 test('refuses a sixth attempt within an hour', async () => {
   const {openForm, submitAddress, leo} = await createMailroom({isDesignated: true});
-  const formPage = await openForm();
-  for (let index = 0; index < 5; index++) await formPage.submitForm('Remove my pickup person');
+  for (let index = 0; index < 5; index++) await (await openForm()).submitForm('Remove my pickup person');
 
   expect((await submitAddress(leo.email)).status).toBe(429);
 });

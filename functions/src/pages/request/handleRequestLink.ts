@@ -2,7 +2,8 @@ import type {Item} from '@postnook/domain/items/item';
 import type {Dependencies} from '../../shared/dependencies';
 import type {LinkTo} from '../../shared/pageLinks';
 import {readThumbnailUrl} from '../items/readThumbnailUrl';
-import {EXPIRED_LINK_PAGE, SPENT_LINK_PAGE} from '../noticePages';
+import {handleExpiredLink} from '../newCode/handleNewCodeLink';
+import {SPENT_LINK_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {openRequest, readRequestLinkState} from './openRequest';
 import {createRequestFormSchema} from './requestForm';
@@ -19,7 +20,7 @@ export async function handleRequestLink(
   pageRequest: PageRequest,
   link: LinkTo<'request'>,
 ): Promise<Page> {
-  const {token, organisation, form} = pageRequest;
+  const {organisation, form} = pageRequest;
   const {timeZone} = organisation;
   const now = dependencies.getTime();
   const readSummary = async (item: Item) => ({
@@ -32,7 +33,7 @@ export async function handleRequestLink(
   const state = submission?.success
     ? await openRequest(dependencies, pageRequest, link, submission.data)
     : await dependencies.database.firestore.runTransaction(
-        transaction => readRequestLinkState(dependencies, transaction, token, link),
+        transaction => readRequestLinkState(dependencies, transaction, pageRequest, link),
         {readOnly: true},
       );
 
@@ -42,7 +43,7 @@ export async function handleRequestLink(
     case 'reassigned':
       return REASSIGNED_ITEM_PAGE;
     case 'expired':
-      return EXPIRED_LINK_PAGE;
+      return handleExpiredLink(dependencies, pageRequest);
     case 'spent':
       return SPENT_LINK_PAGE;
     case 'requested':

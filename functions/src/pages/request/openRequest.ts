@@ -9,20 +9,21 @@ import {alertStaff} from '../../alerts/alertStaff';
 import {readItem, writeItemChanges} from '../../items/itemWriter';
 import {getOwnedDocument} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
-import type {LinkTo, PageToken} from '../../shared/pageLinks';
+import type {LinkTo} from '../../shared/pageLinks';
 import type {PageRequest} from '../page';
-import {readTokenState, spendToken} from '../spentTokens';
+import {isTokenExpired, isTokenSpent, spendToken} from '../spentTokens';
+import {getSubmissionId} from '../submission';
 import type {RequestDetails} from './requestForm';
 
 type RequestLinkState =
   | {kind: 'closed' | 'reassigned' | 'expired' | 'spent'}
-  | {kind: 'usable'; item: Item}
+  | {kind: 'usable'; item: Item; requestId: string}
   | {kind: 'requested' | 'opened'; item: Item; request: ActionRequest};
 
 export async function readRequestLinkState(
   dependencies: Dependencies,
   transaction: Transaction,
-  token: PageToken,
+  {token, form}: PageRequest,
   link: LinkTo<'request'>,
 ): Promise<RequestLinkState> {
   const item = await readItem(dependencies, transaction, link.orgId, link.itemId);
@@ -35,8 +36,12 @@ export async function readRequestLinkState(
     const snapshot = await transaction.get(dependencies.database.actionRequests.doc(item.openRequestId));
     return {kind: 'requested', item, request: getOwnedDocument(snapshot, link.orgId)};
   }
-  const tokenState = await readTokenState(dependencies, transaction, token);
-  return tokenState === 'usable' ? {kind: 'usable', item} : {kind: tokenState};
+  if (isTokenExpired(dependencies, token)) return {kind: 'expired'};
+  // Reloading a submitted form does not ask again, even after its request was declined.
+  const requestId = getSubmissionId(dependencies, token, form ?? {});
+  const isRepeat = form && (await transaction.get(dependencies.database.actionRequests.doc(requestId))).exists;
+  if (isRepeat || (await isTokenSpent(dependencies, transaction, token))) return {kind: 'spent'};
+  return {kind: 'usable', item, requestId};
 }
 
 function getOpeningChanges(item: Item, request: ActionRequest, recipient: Recipient): ItemChange[] {
@@ -53,20 +58,21 @@ function getOpeningChanges(item: Item, request: ActionRequest, recipient: Recipi
 /** Opens the request that `link` names and alerts staff. When the link is not usable it only returns the reason. */
 export async function openRequest(
   dependencies: Dependencies,
-  {token, recipient}: PageRequest,
+  pageRequest: PageRequest,
   link: LinkTo<'request'>,
   details: RequestDetails,
 ): Promise<RequestLinkState> {
   const {database, getTime} = dependencies;
+  const {token, recipient} = pageRequest;
   const {orgId, itemId, recipientId, type} = link;
 
   const state = await database.firestore.runTransaction(async (transaction): Promise<RequestLinkState> => {
-    const storedState = await readRequestLinkState(dependencies, transaction, token, link);
+    const storedState = await readRequestLinkState(dependencies, transaction, pageRequest, link);
     if (storedState.kind !== 'usable') return storedState;
 
-    const {item} = storedState;
+    const {item, requestId} = storedState;
     const request = buildActionRequest({
-      id: token.id,
+      id: requestId,
       orgId,
       itemId,
       recipientId,
@@ -76,7 +82,7 @@ export async function openRequest(
     });
     transaction.create(database.actionRequests.doc(request.id), request);
     writeItemChanges(dependencies, transaction, item, ...getOpeningChanges(item, request, recipient));
-    spendToken(dependencies, transaction, token);
+    spendToken(dependencies, transaction, token, requestId);
     return {kind: 'opened', item, request};
   });
 

@@ -1,7 +1,20 @@
 import {i18n} from '@app/i18n';
+import {joinParts} from '@app/utils/format';
 import {showToast} from '@app/utils/toast';
 
-/** Confirms a change to the roster, and says how many unmatched packages it resolved. */
-export function showSavedToast(title: string, {matchedCount}: {matchedCount: number}): void {
-  showToast('success', title, matchedCount > 0 ? i18n.t('recipients.matched', {count: matchedCount}) : undefined);
+interface SaveResult {
+  matchedCount: number;
+  cancelledRequestCount?: number;
+  isPickupPersonRemoved?: boolean;
+}
+
+/** Confirms a change to the roster, and says which packages it matched and what a change of address ended. */
+export function showSavedToast(title: string, result: SaveResult): void {
+  const {matchedCount, cancelledRequestCount = 0, isPickupPersonRemoved = false} = result;
+  const message = joinParts(
+    matchedCount > 0 && i18n.t('recipients.matched', {count: matchedCount}),
+    cancelledRequestCount > 0 && i18n.t('recipients.requestsCancelled', {count: cancelledRequestCount}),
+    isPickupPersonRemoved && i18n.t('recipients.pickupPersonRemoved'),
+  );
+  showToast('success', title, message || undefined);
 }

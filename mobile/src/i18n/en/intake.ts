@@ -107,7 +107,6 @@ export const intake = {
     chooseHint: 'Search by name, unit or business',
     clearRecipient: 'Not this person',
     clearHint: 'Set back to unmatched. Nobody is notified.',
-    changeWarning: 'They will need to be notified, and the earlier e-mail’s buttons stop working.',
     aliasHint: 'Labels with this name will match next time',
     perishableHint: 'Flagged on Home after a day',
     notes: 'Notes',

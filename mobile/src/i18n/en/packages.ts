@@ -47,8 +47,8 @@ export const packages = {
     return_to_sender: 'Return',
     returnTitle_one: 'Return this package to its sender?',
     returnTitle_other: 'Return {{count}} packages to their senders?',
-    returnMessage_one: 'It closes as Returned and can no longer be picked up.',
-    returnMessage_other: 'They close as Returned and can no longer be picked up.',
+    returnMessage_one: 'It closes as Returned, and a notified recipient gets an e-mail.',
+    returnMessage_other: 'They close as Returned, and notified recipients get an e-mail.',
   },
   commands: {
     set_recipient: 'Choose recipient',
@@ -85,9 +85,19 @@ export const packages = {
   },
   loggedAgain: 'Package logged again',
   recipientSet: 'Now for {{name}}',
-  changeRecipientHint:
-    'The package will wait for you to notify the new recipient. The earlier one’s e-mail buttons and request will end.',
+  warning: {
+    requestEnds: 'This ends the request without doing what it asks.',
+    email: '{{name}} will get an e-mail about this',
+    noEmail: '{{name}} has no e-mail, so please tell them yourself',
+    requests_one: '{{count}} of them has an open request, which this ends',
+    requests_other: '{{count}} of them have an open request, which this ends',
+  },
   confirm: {
+    change_recipient: {
+      title: 'Give this package to {{name}}?',
+      message: 'It will wait for you to notify {{name}}.',
+      button: 'Yes, change it',
+    },
     discard: {
       title: 'Discard this package?',
       message: 'It closes as Discarded and can no longer be picked up.',
@@ -185,6 +195,7 @@ export const packages = {
     request_accepted: 'Request accepted',
     request_completed: 'Request completed',
     request_declined: 'Request declined',
+    request_cancelled: 'Request cancelled: the address changed',
     pick_up: 'Handed over',
     forward: 'Sent on',
     discard: 'Thrown away',

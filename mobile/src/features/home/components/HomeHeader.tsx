@@ -1,4 +1,4 @@
-import {getFirstName} from '@postnook/domain/notifications/template';
+import {getFirstName} from '@postnook/domain/text/firstName';
 import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';

@@ -1,4 +1,4 @@
-import {getFirstName} from '@postnook/domain/notifications/template';
+import {getFirstName} from '@postnook/domain/text/firstName';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';

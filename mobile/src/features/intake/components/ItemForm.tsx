@@ -3,7 +3,6 @@ import type {Item} from '@postnook/domain/items/item';
 import {isActionAllowed} from '@postnook/domain/items/status';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -16,11 +15,11 @@ import {ListCard} from '@app/components/primitives/card';
 import {FormTextField} from '@app/components/primitives/form-text-field';
 import {IconTile} from '@app/components/primitives/icon-tile';
 import {ListRow, ToggleRow} from '@app/components/primitives/list-row';
-import {Notice} from '@app/components/primitives/notice';
 import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {Section} from '@app/components/primitives/section';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import {SuggestionRow} from '@app/components/mailroom/suggestion-row';
+import {RecipientWarning} from '@app/features/packages/components/RecipientWarning';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatRecipientDetails} from '@app/utils/format';
 import {useAliasOffer} from '../hooks/useAliasOffer';
@@ -92,9 +91,7 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
         ) : null}
       </ListCard>
       {!recipientId && <MatchDoubtNote item={item} />}
-      {isChanged && item.notifiedAt !== null && (
-        <Notice tone="info" icon={Info} title={t('intake.edit.changeWarning')} />
-      )}
+      {isChanged && <RecipientWarning item={item} command="change_recipient" />}
       <RecipientPickerSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}

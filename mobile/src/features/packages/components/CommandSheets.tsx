@@ -4,14 +4,15 @@ import type {Item} from '@postnook/domain/items/item';
 import type {ItemCommand} from '@postnook/domain/items/itemCommands';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@app/components/primitives/app-text';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {FormTextField} from '@app/components/primitives/form-text-field';
 import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {Sheet} from '@app/components/primitives/sheet';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import type {ItemCommands} from '../hooks/useItemCommands';
+import {ChangeRecipientSheets} from './ChangeRecipientSheets';
 import {HoldForm} from './HoldForm';
+import {RecipientWarning} from './RecipientWarning';
 
 const CONFIRMED_ACTIONS = ['discard', 'return_to_sender', 'remove', 'mark_sent'] as const;
 
@@ -41,10 +42,13 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
           {...getConfirmProps(action)}
           isDestructive={action !== 'mark_sent'}
           onConfirm={() => applyChange({action})}
-        />
+        >
+          <RecipientWarning item={item} command={action} />
+        </ConfirmSheet>
       ))}
       <ConfirmSheet {...getConfirmProps('log_again')} onConfirm={commands.logAgain} />
       <ConfirmSheet {...getConfirmProps('forward')} onConfirm={() => void submitForward()}>
+        <RecipientWarning item={item} command="forward" />
         <FormTextField
           control={forwardForm.control}
           name="forwardAddress"
@@ -75,14 +79,7 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
         unmatchedItem={item}
         onSelect={commands.setRecipient}
       />
-      <RecipientPickerSheet
-        {...getSheetProps('change_recipient')}
-        title={t('packages.commands.change_recipient')}
-        excludedId={item.recipientId ?? undefined}
-        onSelect={commands.setRecipient}
-      >
-        <AppText color="textSecondary">{t('packages.changeRecipientHint')}</AppText>
-      </RecipientPickerSheet>
+      <ChangeRecipientSheets item={item} commands={commands} />
     </>
   );
 }

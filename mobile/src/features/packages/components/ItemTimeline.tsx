@@ -44,6 +44,7 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   request_accepted: Inbox,
   request_completed: Inbox,
   request_declined: Inbox,
+  request_cancelled: Inbox,
 };
 
 function TimelineEntry({event, isLast}: {event: ItemEvent; isLast: boolean}) {

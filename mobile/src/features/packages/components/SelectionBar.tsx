@@ -1,9 +1,11 @@
 import {isCommandAllowed, type ItemCommand} from '@postnook/domain/items/itemCommands';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {Row} from '@app/components/primitives/layout';
+import {Notice} from '@app/components/primitives/notice';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import {ProgressBar} from '@app/components/primitives/progress-bar';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
@@ -25,6 +27,7 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
   const {changeItems, progress} = useChangeItemsMutation(selection.stop);
   const getItemsFor = (command: ItemCommand) => selection.selectedItems.filter(item => isCommandAllowed(item, command));
   const returnableItems = getItemsFor('return_to_sender');
+  const requestCount = returnableItems.filter(item => item.openRequestId).length;
 
   function runCommand(command: BulkCommand): void {
     if (command !== 'notify') return setOpenSheet(command);
@@ -78,7 +81,11 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
         isDestructive
         requiresConnection
         onConfirm={returnItems}
-      />
+      >
+        {requestCount > 0 && (
+          <Notice tone="warning" icon={TriangleAlert} title={t('packages.warning.requests', {count: requestCount})} />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {getCalendarDate} from '@postnook/domain/shared/time';
 import {screen} from '@testing-library/react-native';
 
@@ -119,12 +120,27 @@ test('changing the recipient makes the package await notification again', async 
 
   await fillIn('Name, unit or business', 'leo');
   await press(/^Leo Park/);
+  await screen.findByText('Ana Ruiz will get an e-mail about this');
+  await press('Yes, change it');
 
   await screen.findByText('Recipient changed');
   expect(await mailroom.getItem(item.id)).toMatchObject({
     status: 'awaiting_notification',
     recipientId: newRecipient.id,
   });
+});
+
+test('Return warns of the open request that it ends', async () => {
+  const {mailroom, item, recipient} = await openItem({status: 'awaiting_pickup'});
+  const ids = {id: `request-${item.id}`, orgId: item.orgId, itemId: item.id, recipientId: recipient.id};
+  await mailroom.setDocument(`actionRequests/${ids.id}`, buildActionRequest({...ids, type: 'hold', createdAt: 0}));
+  await mailroom.setDocument(`items/${item.id}`, {openRequestId: ids.id});
+  await screen.findByText('Open request: Hold');
+
+  await press('More');
+  await press('Return to sender');
+
+  expect(await screen.findByText('This ends the request without doing what it asks.')).toBeOnTheScreen();
 });
 
 test('Log again opens a new package that links to the closed one', async () => {

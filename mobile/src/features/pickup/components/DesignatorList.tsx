@@ -1,4 +1,4 @@
-import {getFirstName} from '@postnook/domain/notifications/template';
+import {getFirstName} from '@postnook/domain/text/firstName';
 import type {Collector} from '@postnook/domain/pickups/eligibility';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {getFirstName} from '@postnook/domain/notifications/template';
+import {getFirstName} from '@postnook/domain/text/firstName';
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useTranslation} from 'react-i18next';

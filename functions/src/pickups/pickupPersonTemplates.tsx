@@ -1,8 +1,8 @@
-import {getFirstName} from '@postnook/domain/notifications/template';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {Caption, Footnote, Paragraph, PrimaryButton, TextLink, Title} from '../../mail/components/elements';
-import {getRecipient, type Draft, type DraftContext} from '../../mail/draft';
-import {createPageUrl} from '../../shared/pageLinks';
+import {Caption, Footnote, Paragraph, PrimaryButton, TextLink, Title} from '../mail/components/elements';
+import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
+import {formatGreeting} from '../mail/format';
+import {createPageUrl} from '../shared/pageLinks';
 
 /** A business's packages are released to the pickup person of any of its members. */
 function describePackages(owner: string, {businessName}: Recipient): string {
@@ -31,7 +31,9 @@ export async function draftPickupPersonConfirmationEmail(
     body: (
       <>
         <Title>{subject}</Title>
-        <Paragraph>{`Hi ${getFirstName(recipient.name)}, you asked us to ${change}. Nothing changes until you confirm.`}</Paragraph>
+        <Paragraph>
+          {formatGreeting(recipient, `you asked us to ${change}. Nothing changes until you confirm.`)}
+        </Paragraph>
         <PrimaryButton href={url}>Review and confirm</PrimaryButton>
         <Footnote>If you did not ask for this, ignore this e-mail and do not forward it.</Footnote>
       </>
@@ -82,7 +84,7 @@ export async function draftPickupPersonChangedEmail(
   const {subject, sentence} = isToRecipient
     ? getRecipientWording(recipient, pickupPerson, isRemoved)
     : getPickupPersonWording(recipient, isRemoved);
-  const greeting = `Hi ${getFirstName(addressee.name)}, ${sentence}`;
+  const greeting = formatGreeting(addressee, sentence);
 
   return {
     to: addressee,

@@ -1,0 +1,106 @@
+import type {Item} from '@postnook/domain/items/item';
+import type {ItemStatus} from '@postnook/domain/items/status';
+import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
+import {uniq} from 'es-toolkit';
+import {Caption, DetailsPanel, Paragraph, Title} from '../mail/components/elements';
+import {ItemList, loadItemSummaries} from '../mail/components/ItemList';
+import {MAX_LISTED_ITEM_COUNT} from '../mail/components/ItemSummary';
+import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
+import {formatArrivalDate, formatGreeting, formatList} from '../mail/format';
+import {getReadableDocuments} from '../shared/collection';
+import type {OutcomeContent} from './outcomeEmails';
+
+const PARTICIPLES_BY_STATUS: Partial<Record<ItemStatus, string>> = {
+  returned: 'returned to the sender',
+  discarded: 'discarded',
+  forwarded: 'forwarded',
+};
+
+/** Returns the sentence that answers the ended requests, or `null` when there are none. */
+async function describeEndedRequests({dependencies: {database}}: DraftContext, requestIds: string[]) {
+  const requests = getReadableDocuments(await Promise.all(requestIds.map(id => database.actionRequests.doc(id).get())));
+  if (requests.length === 0) return null;
+  const labels = formatList(uniq(requests.map(({type}) => REQUEST_TYPE_LABELS[type])));
+  return `This also ends your ${labels} ${requests.length === 1 ? 'request' : 'requests'}.`;
+}
+
+/** One change closes all of `items`, so they share their status and their forwarding address. */
+export async function draftItemClosedEmail(
+  context: DraftContext,
+  {recipientId, requestIds}: OutcomeContent,
+  items: Item[],
+): Promise<Draft | null> {
+  const [firstItem] = items;
+  if (!firstItem) return null;
+  const [recipient, summaries, requestSentence] = await Promise.all([
+    getRecipient(context, recipientId),
+    loadItemSummaries(context, items),
+    describeEndedRequests(context, requestIds),
+  ]);
+  const isSingle = items.length === 1;
+  const participle = PARTICIPLES_BY_STATUS[firstItem.status] ?? 'taken off our list';
+  const subject = `${isSingle ? 'Your package has' : `${items.length} of your packages have`} been ${participle}`;
+  const greeting = formatGreeting(
+    recipient,
+    `${isSingle ? 'this package is' : 'these packages are'} no longer waiting for you at ${context.organisation.name}.`,
+  );
+
+  return {
+    to: recipient,
+    subject,
+    preview: greeting,
+    attachments: summaries.map(summary => summary.thumbnail),
+    body: (
+      <>
+        <Title>{subject}</Title>
+        <Paragraph>{greeting}</Paragraph>
+        {requestSentence && <Paragraph>{requestSentence}</Paragraph>}
+        {firstItem.forwardAddress && <DetailsPanel details={[['Forwarded to', firstItem.forwardAddress]]} />}
+        <ItemList summaries={summaries} itemCount={items.length} />
+        <Caption>Not what you expected? Reply to this e-mail to reach the desk.</Caption>
+      </>
+    ),
+  };
+}
+
+/** The items are someone else's, so it names only their carrier and day, and shows no label. */
+export async function draftItemReassignedEmail(
+  context: DraftContext,
+  {recipientId, itemIds, requestIds}: OutcomeContent,
+): Promise<Draft | null> {
+  const {dependencies, organisation} = context;
+  const [recipient, snapshots, requestSentence] = await Promise.all([
+    getRecipient(context, recipientId),
+    Promise.all(itemIds.map(id => dependencies.database.items.doc(id).get())),
+    describeEndedRequests(context, requestIds),
+  ]);
+  const items = getReadableDocuments(snapshots).filter(item => item.recipientId !== recipientId);
+  if (items.length === 0) return null;
+
+  const summaries = items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => ({
+    title: item.carrier ?? 'Package',
+    detail: formatArrivalDate(item, organisation.timeZone),
+    thumbnail: null,
+  }));
+  const isSingle = items.length === 1;
+  const subject = `Correction: ${isSingle ? 'that package isn’t' : 'those packages aren’t'} yours`;
+  const greeting = formatGreeting(
+    recipient,
+    `we told you about ${isSingle ? 'this package' : 'these packages'} by mistake. We’re sorry for the mix-up.`,
+  );
+
+  return {
+    to: recipient,
+    subject,
+    preview: greeting,
+    body: (
+      <>
+        <Title>{subject}</Title>
+        <Paragraph>{greeting}</Paragraph>
+        {requestSentence && <Paragraph>{requestSentence}</Paragraph>}
+        <ItemList summaries={summaries} itemCount={items.length} />
+        <Caption>Were you expecting it? Reply to this e-mail to reach the desk.</Caption>
+      </>
+    ),
+  };
+}

@@ -1,0 +1,39 @@
+import type {Actor} from '@postnook/domain/items/itemEvent';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {UNRESOLVED_REQUEST_STATUSES} from '@postnook/domain/requests/actionRequest';
+import type {Transaction} from 'firebase-admin/firestore';
+import {readItem, writeItemChanges} from '../items/itemWriter';
+import {getReadableDocuments} from '../shared/collection';
+import type {Dependencies} from '../shared/dependencies';
+import {writeRequest} from './requestWriter';
+
+/** Cancels the recipient's unresolved requests, tells them, and returns the count. It reads before it writes. */
+export async function cancelRequests(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  {id: recipientId, orgId}: Recipient,
+  actor: Actor,
+): Promise<number> {
+  const query = dependencies.database.actionRequests
+    .where('orgId', '==', orgId)
+    .where('recipientId', '==', recipientId)
+    .where('status', 'in', UNRESOLVED_REQUEST_STATUSES);
+  const requestedItems = await Promise.all(
+    getReadableDocuments((await transaction.get(query)).docs).map(async request => ({
+      request,
+      item: await readItem(dependencies, transaction, orgId, request.itemId),
+    })),
+  );
+
+  const resolution = {status: 'cancelled', resolvedAt: dependencies.getTime(), resolvedByName: actor.name} as const;
+  for (const {request, item} of requestedItems) {
+    writeItemChanges(dependencies, transaction, item, {
+      kind: 'request_cancelled',
+      actor,
+      fields: {openRequestId: null},
+      parameters: {requestType: request.type},
+    });
+    writeRequest(dependencies, transaction, {...request, ...resolution});
+  }
+  return requestedItems.length;
+}
