@@ -1,12 +1,12 @@
 import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
-import {LOOPBACK_HOST, PROJECT_ID} from '@postnook/dev/config';
+import {PROJECT_ID} from '@postnook/dev/config';
 import {EMULATOR_ENVIRONMENT, getFunctionUrl} from '@postnook/dev/functions/environment';
 import {createUniqueEmail, getSignInCode} from '@postnook/dev/testing/accounts';
-import {startTestBackend} from '@postnook/dev/testing/testBackend';
 import {expect, onTestFinished, test} from 'vitest';
 import {fillIn, press, takePhoto, waitForText} from './support/actions';
 import {launchBrowser, openPreview} from './support/browser';
+import {waitForEmails} from './support/inbox';
 
 function runNpmScript(name, options) {
   const flags = Object.entries(options).flatMap(([option, value]) => [`--${option}`, value]);
@@ -15,13 +15,21 @@ function runNpmScript(name, options) {
   });
 }
 
+async function waitForSignInCode(address, emailCount) {
+  const emails = await waitForEmails(address, emailCount);
+  return getSignInCode(
+    emails.map(({text}) => ({address, text})),
+    address,
+  );
+}
+
 /** Runs the provider's two commands, and answers the second one's prompt from the inbox. */
-async function createOrganisationAsSupport(backend, adminEmail) {
+async function createOrganisationAsSupport(adminEmail) {
   const supportEmail = createUniqueEmail();
   await runNpmScript('support:grant', {project: PROJECT_ID, email: supportEmail});
 
   const command = runNpmScript('organisation:create', {
-    'functions-url': getFunctionUrl('', LOOPBACK_HOST, backend.port),
+    'functions-url': getFunctionUrl(''),
     'api-key': 'emulator',
     'support-email': supportEmail,
     name: 'Alder Court',
@@ -29,29 +37,24 @@ async function createOrganisationAsSupport(backend, adminEmail) {
     'admin-name': 'Priya Shah',
     'admin-email': adminEmail,
   });
-  command.child.stdout.once('data', () => {
-    command.child.stdin.end(`${getSignInCode(backend.getServer().inbox.emails, supportEmail)}\n`);
-  });
+  command.child.stdin.end(`${await waitForSignInCode(supportEmail, 1)}\n`);
   await command;
 }
 
 test('a new customer goes from createOrganisation to the first notification', async () => {
-  const backend = await startTestBackend();
-  onTestFinished(backend.stop);
-  const {inbox, waitForDeliveries} = backend.getServer();
   const adminEmail = createUniqueEmail();
 
-  await createOrganisationAsSupport(backend, adminEmail);
-  expect(inbox.getEmailsTo(adminEmail).map(email => email.text)).toEqual([expect.stringContaining('Alder Court')]);
+  await createOrganisationAsSupport(adminEmail);
+  expect(await waitForEmails(adminEmail)).toMatchObject([{text: expect.stringContaining('Alder Court')}]);
 
   const browser = await launchBrowser();
   onTestFinished(() => browser.close());
-  const page = await openPreview(browser, {functionsPort: backend.port});
+  const page = await openPreview(browser, {});
   await press(page, 'E-mail me a code', 'tab');
   await fillIn(page, 'Work e-mail', adminEmail);
   await press(page, 'Send code');
   await waitForText(page, 'Check your e-mail');
-  await fillIn(page, '6-digit code', getSignInCode(inbox.emails, adminEmail));
+  await fillIn(page, '6-digit code', await waitForSignInCode(adminEmail, 2));
   await fillIn(page, 'New password', 'three blue parcels');
   await press(page, 'Save password');
 
@@ -70,8 +73,7 @@ test('a new customer goes from createOrganisation to the first notification', as
   await press(page, 'Notify all · 1 person');
   await waitForText(page, '1 person notified');
 
-  await waitForDeliveries();
-  expect(inbox.getEmailsTo('conor@example.org').map(email => email.text)).toEqual([
-    expect.stringContaining('Hi Conor, you have 1 package ready to collect at Alder Court.'),
+  expect(await waitForEmails('conor@example.org')).toMatchObject([
+    {text: expect.stringContaining('Hi Conor, you have 1 package ready to collect at Alder Court.')},
   ]);
 });

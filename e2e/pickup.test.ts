@@ -1,23 +1,25 @@
-import {startTestBackend} from '@postnook/dev/testing/testBackend';
+import {randomUUID} from 'node:crypto';
+import {createLocalDependencies} from '@postnook/dev/functions/localDependencies';
+import {createUniqueEmail} from '@postnook/dev/testing/accounts';
+import {createFixtures} from '@postnook/dev/testing/fixtures';
+import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import {expect, onTestFinished, test} from 'vitest';
 import {press, waitForText} from './support/actions';
-import {launchBrowser} from './support/browser';
+import {launchBrowser, openPreview} from './support/browser';
 import {showToCamera} from './support/camera';
-import {createScenarioTools} from './support/scenario';
+import {waitForEmails} from './support/inbox';
 
 test("the QR image in the arrival e-mail collects the recipient's package", async () => {
-  const [backend, browser] = await Promise.all([startTestBackend(), launchBrowser()]);
-  onTestFinished(backend.stop);
-  onTestFinished(() => browser.close());
-  const {createMailroom, openApp} = createScenarioTools(browser, backend);
-  const mailroom = await createMailroom();
-  const recipient = await mailroom.addRecipient({name: 'Ana Ruiz'});
+  const mailroom = createFixtures(createLocalDependencies(), randomUUID());
+  const {staff} = await mailroom.addMailroom();
+  const recipient = await mailroom.addRecipient({name: 'Ana Ruiz', email: createUniqueEmail()});
   await mailroom.addItem({status: 'awaiting_notification', recipientId: recipient.id});
-  const page = await openApp(mailroom.staff);
+  const browser = await launchBrowser();
+  onTestFinished(() => browser.close());
+  const page = await openPreview(browser, {login: {email: staff.email, password: TEST_PASSWORD}});
   await press(page, 'Notify all');
   await waitForText(page, '1 person notified');
-  await backend.getServer().waitForDeliveries();
-  const [email] = backend.getServer().inbox.getEmailsTo(recipient.email);
+  const [email] = await waitForEmails(recipient.email);
 
   await press(page, 'Pickup');
   await showToCamera(page, email.attachments.find(({cid}) => cid === 'pickup-code@postnook').content);

@@ -4,17 +4,19 @@ import {launchBrowser} from '../../e2e/support/browser';
 import {createScenarioTools, type Scenario} from '../../e2e/support/scenario';
 import {PORTS} from '../config';
 import {startTestBackend} from '../testing/testBackend';
-import {SetupError, isListening} from './lib/prerequisites';
+import {SetupError, isListening, requireFreePorts} from './lib/prerequisites';
 import {runScript} from './lib/processes';
 import {startEmulators, startExpo} from './lib/services';
 
 const SCENARIO_DIRECTORY = path.resolve('e2e/screenshots');
 
-// Usage: npm run screenshots:capture -- [scenario name ...]. It shares the services of a running `npm run dev`.
+// Usage: npm run screenshots:capture -- [scenario name ...]. It shares the services of a running `npm run emulators`.
 runScript(async () => {
   const allNames = (await readdir(SCENARIO_DIRECTORY)).map(fileName => path.parse(fileName).name);
   const names = process.argv.length > 2 ? process.argv.slice(2) : allNames;
 
+  // A Functions emulator's trigger would take the e-mails that the scenarios read from their own inbox.
+  await requireFreePorts([PORTS.functions]);
   if (!(await isListening(PORTS.firestore))) await startEmulators();
   if (!(await isListening(PORTS.preview))) await startExpo('preview');
   const [backend, browser] = await Promise.all([startTestBackend(), launchBrowser()]);
