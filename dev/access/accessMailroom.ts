@@ -67,6 +67,15 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
   }));
   const proofId = addDocument('pickupProofs', id => buildPickupProof({id, orgId, itemIds: [closedItemId], at: now}));
 
+  const codeId = addDocument('pickupCodes', () => ({
+    recipientId,
+    addressHash: 'fixture',
+    itemIds: [itemId],
+    expiresAt: now,
+    spentAt: null,
+    deleteAt: new Date(now),
+  }));
+
   const photoKey = randomUUID();
   const {media, thumbnail} = await prepareUpload(await readFixture('logo.png'));
   const [invitee] = await Promise.all([
@@ -77,7 +86,7 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
   const issuedCode = await issueSignInCode(dependencies, invitee.id, now);
   assert(issuedCode);
 
-  const ids = {batchId, itemId, closedItemId, photoKey, proofId, recipientId, collectorId, requestId};
+  const ids = {batchId, codeId, itemId, closedItemId, photoKey, proofId, recipientId, collectorId, requestId};
   return {
     ...ids,
     recipientEmail,

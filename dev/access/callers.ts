@@ -18,6 +18,8 @@ export type CallerName = (typeof CALLER_NAMES)[number];
 /** The values by which a request can name one organisation's data. */
 export interface References {
   batchId: string;
+  /** The document of a pickup code for `itemId`. */
+  codeId: string;
   /** An item that awaits pickup by `recipientId`. */
   itemId: string;
   closedItemId: string;

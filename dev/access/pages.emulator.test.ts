@@ -20,6 +20,7 @@ const ROWS = [
   buildRequestRow('discard'),
   {title: 'items', buildLink: ({recipientId}) => ({page: 'items', recipientId})},
   {title: 'new_code', buildLink: ({recipientId}) => ({page: 'new_code', recipientId}), form: {}},
+  {title: 'on_my_way', buildLink: ({recipientId, codeId}) => ({page: 'on_my_way', recipientId, codeId}), form: {}},
   {
     title: 'pickup_person',
     buildLink: ({recipientId}) => ({page: 'pickup_person', recipientId}),

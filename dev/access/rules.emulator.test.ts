@@ -23,6 +23,7 @@ const EXPECTED_ACCESS = {
   pickupProofs: MEMBERS_READ,
   actionRequests: MEMBERS_READ,
   outbox: MEMBERS_READ,
+  expectedPickups: MEMBERS_READ,
   media: {...NO_ACCESS, get: MEMBERS},
   staffUsers: {...NO_ACCESS, get: ['admin'], list: ['admin']},
   staffAlerts: NO_ACCESS,

@@ -5,6 +5,7 @@ import {watchAlerts} from '@app/repositories/alerts';
 import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
 import {watchItemsByTrackingNumber} from '@app/repositories/duplicates';
 import {watchEmailGroup, watchFailedEmails} from '@app/repositories/emails';
+import {watchExpectedPickups} from '@app/repositories/expectedPickups';
 import {watchItemCopies, watchNewestEvent} from '@app/repositories/item';
 import {watchItemEvents} from '@app/repositories/itemHistory';
 import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
@@ -40,6 +41,7 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchItemsByTrackingNumber(scope, ['TBA1', 'TBA2']),
     watchConnectionProbe(scope),
     watchEmailGroup(scope, 'group', 1),
+    watchExpectedPickups(scope, 0),
     watchFailedEmails(scope, 1),
     watchNewestEvent(scope),
     watchItemCopies(scope, 'item'),

@@ -19,6 +19,7 @@ import {retryDueEmails} from '@postnook/functions/outbox/retryDueEmails';
 import {releaseEndedHolds} from '@postnook/functions/notifications/releaseEndedHolds';
 import {sendStaleReminders} from '@postnook/functions/notifications/sendStaleReminders';
 import {deleteExpiredPhotos} from '@postnook/functions/organisations/deleteExpiredPhotos';
+import {issuePickupCode} from '@postnook/functions/pickups/pickupCodes';
 import {createPageUrl} from '@postnook/functions/shared/pageLinks';
 import type {Fixtures} from '../testing/fixtures';
 import {openPage} from '../testing/pageClient';
@@ -76,6 +77,8 @@ async function runPickupsAndPages({server, fixtures, client: {call}}: Workload):
     openPage(await createPageUrl(server.dependencies, recipient, target));
   await openLink({page: 'items'});
   await openLink({page: 'new_code'});
+  const {id: codeId} = await issuePickupCode(server.dependencies, recipient, {sourceId: itemId, itemIds: [itemId]});
+  await (await openLink({page: 'on_my_way', codeId})).submitForm('I’m on my way');
   const pickupPersonPage = await openLink({page: 'pickup_person'});
   await pickupPersonPage.submitForm('Continue', {email: collector.email ?? ''});
   const holdPage = await openLink({page: 'request', itemId, recipientVersion: 0, type: 'hold'});

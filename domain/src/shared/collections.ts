@@ -11,6 +11,7 @@ export const COLLECTION_NAMES = [
   'staffAlerts',
   'packageNumbers',
   'packageNumberCounters',
+  'expectedPickups',
   'pickupCodes',
   'pickupLocks',
   'outbox',

@@ -77,7 +77,7 @@ test("the QR code holds the recipient's id and the printed code", async () => {
   expect(parseQrPayload(await decodeQrCode(attachments[0].content))).toEqual({recipientId: recipient.id, code});
 });
 
-test('the arrival e-mail links to a new code, the four requests and the pickup person', async () => {
+test('the arrival e-mail links to I’m on my way, a new code, the four requests and the pickup person', async () => {
   const mailroom = await createTestMailroom();
   const {item} = await addDelivery(mailroom, {recipientVersion: 3});
 
@@ -85,6 +85,7 @@ test('the arrival e-mail links to a new code, the four requests and the pickup p
 
   const request = {page: 'request', itemId: item.id, recipientVersion: 3};
   expect(await getLinks(mailroom, html)).toMatchObject([
+    {page: 'on_my_way'},
     {page: 'new_code'},
     {...request, type: 'hold'},
     {...request, type: 'forward'},

@@ -37,7 +37,9 @@ export function formatArrivalDate({receivedAt}: Item, timeZone: string): string 
 }
 
 export function formatItemDetail(item: Item, timeZone: string): string {
-  const {trackingNumber} = item;
+  const {trackingNumber, householdName} = item;
   const tracking = trackingNumber && `Tracking …${[...trackingNumber].slice(-TRACKING_SUFFIX_LENGTH).join('')}`;
-  return [tracking, formatArrivalDate(item, timeZone)].filter(Boolean).join(' · ');
+  return [householdName && `For ${householdName}`, tracking, formatArrivalDate(item, timeZone)]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -52,7 +52,7 @@ export const SERVER_ERROR_PAGE: Page = {
   content: <p>The problem is on our side. Reload this page in a minute to try again.</p>,
 };
 
-export function buildRateLimitPage(minuteCount: number): Page {
+export function buildRateLimitPage(minuteCount: number, advice = 'Check your inbox and your spam folder first.'): Page {
   return {
     status: 429,
     title: 'Please try again later',
@@ -60,7 +60,7 @@ export function buildRateLimitPage(minuteCount: number): Page {
     tone: 'warning',
     content: (
       <p>
-        You’ve asked several times already, so check your inbox and your spam folder first. You can ask again{' '}
+        You’ve asked several times already. {advice} You can ask again{' '}
         {new Intl.RelativeTimeFormat('en-GB').format(minuteCount, 'minute')}.
       </p>
     ),

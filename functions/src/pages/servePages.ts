@@ -9,6 +9,7 @@ import {verifyPageToken} from '../shared/pageLinks';
 import {handleItemsLink} from './items/handleItemsLink';
 import {handleExpiredLink, handleNewCodeLink} from './newCode/handleNewCodeLink';
 import {ADDRESS_CHANGED_PAGE, ARCHIVED_RECIPIENT_PAGE, INVALID_LINK_PAGE, SERVER_ERROR_PAGE} from './noticePages';
+import {handleOnMyWayLink} from './onMyWay/handleOnMyWayLink';
 import type {Page, PageRequest} from './page';
 import {handleConfirmationLink} from './pickupPerson/handleConfirmationLink';
 import {handlePickupPersonLink} from './pickupPerson/handlePickupPersonLink';
@@ -50,6 +51,7 @@ async function routePageRequest(dependencies: Dependencies, pageRequest: PageReq
   // Someone who has moved out can still collect what remains, or ask for it to be forwarded.
   if (link.page === 'items') return handleItemsLink(dependencies, pageRequest);
   if (link.page === 'new_code') return handleNewCodeLink(dependencies, pageRequest);
+  if (link.page === 'on_my_way') return handleOnMyWayLink(dependencies, pageRequest, link);
   if (recipient.archived) return ARCHIVED_RECIPIENT_PAGE;
 
   switch (link.page) {

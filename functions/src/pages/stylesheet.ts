@@ -82,6 +82,10 @@ li .item { padding: 0; border: 0; }
 dl { display: grid; grid-template-columns: max-content 1fr; gap: 8px 20px; padding: 14px 16px; border-radius: 16px; background: var(--muted); }
 dd { font-weight: 600; white-space: pre-line; }
 
+.pickup-code { display: grid; justify-items: center; padding: 16px; border-radius: 16px; background: var(--muted); text-align: center; }
+.pickup-code img { width: 100%; max-width: 260px; margin-bottom: 8px; border-radius: 12px; }
+.pickup-code strong { font-size: 2rem; letter-spacing: .04em; }
+
 .field { display: flex; flex-direction: column; gap: 6px; }
 label { font-weight: 600; }
 input, textarea {

@@ -46,5 +46,5 @@ test("every link of an archived recipient's reminder opens", async () => {
 
   const pages = await Promise.all(getLinkUrls(mailroom.inbox.emails[0].html).map(url => openPage(url)));
 
-  expect(pages.map(page => page.status)).toEqual([200, 200, 200, 200, 200]);
+  expect(pages.map(page => page.status)).toEqual([200, 200, 200, 200, 200, 200]);
 });

@@ -75,11 +75,17 @@ async function draftCollectionEmail(
   const totalCount = itemIds.length + otherItemIds.length;
   const {subject, template, listTitle} = getWording(totalCount);
   // Issued after the reads, so that a failed read leaves no code behind.
-  const {code, expiresAt, revokeCode} = await issuePickupCode(dependencies, recipient, {
+  const {
+    id: codeId,
+    code,
+    expiresAt,
+    revokeCode,
+  } = await issuePickupCode(dependencies, recipient, {
     sourceId: entry.id,
     itemIds,
     otherItemIds,
   });
+  const onMyWay = await createPageUrl(dependencies, recipient, {page: 'on_my_way', codeId});
   const qrCode = await createQrCodeImage({recipientId: recipient.id, code});
 
   return {
@@ -101,7 +107,7 @@ async function draftCollectionEmail(
         listTitle={otherItemIds.length > 0 ? listTitle : undefined}
         itemCount={totalCount}
         pickupPersonName={pickupPerson?.archived ? undefined : pickupPerson?.name}
-        urls={urls}
+        urls={{...urls, onMyWay}}
       />
     ),
   };

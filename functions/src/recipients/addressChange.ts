@@ -7,6 +7,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import {requeueEmail} from '../outbox/undeliveredEmails';
+import {deleteExpectedPickup} from '../pickups/expectedPickups';
 import {newCodeEmail} from '../pickups/newCodeEmail';
 import {enqueueDesignationEmails} from '../pickups/pickupPersonEmails';
 import {cancelRequests} from '../requests/cancelRequests';
@@ -51,6 +52,7 @@ export async function applyAddressChange(
 
   const isPickupPersonRemoved = designatedPickupId !== null && designatedBy === 'link';
   if (isPickupPersonRemoved) enqueueDesignationEmails(dependencies, transaction, recipient, null);
+  deleteExpectedPickup(dependencies, transaction, recipientId);
   // A resent arrival or code e-mail carries a new code itself.
   if (!failures.some(({kind}) => kind === 'arrival' || kind === 'new_code')) {
     const content = newCodeEmail.buildContent({recipientId});

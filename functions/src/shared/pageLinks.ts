@@ -18,6 +18,8 @@ export const pageTargetSchema = z.discriminatedUnion('page', [
   z.object({page: z.literal('request'), itemId: z.string(), recipientVersion: z.number(), type: requestTypeSchema}),
   z.object({page: z.literal('items')}),
   z.object({page: z.literal('new_code')}),
+  // `codeId` is the document of the e-mail's own pickup code, which outlives the link.
+  z.object({page: z.literal('on_my_way'), codeId: z.string()}),
   z.object({page: z.literal('pickup_person')}),
   // A `pickupPersonId` of `null` confirms the removal of the current pickup person.
   z.object({page: z.literal('confirm_pickup_person'), pickupPersonId: z.string().nullable()}),

@@ -49,6 +49,7 @@ export const queryKeys = {
   },
   organisation: ['organisation'] as const,
   pickups: {
+    expected: ['expectedPickups'] as const,
     items: (recipientId: string) => ['pickupItems', recipientId] as const,
     colleagueItems: (colleagueIds: string[]) => ['pickupItems', colleagueIds] as const,
     codeLock: ({recipientId, collectorId}: PickupPartyIds) => ['pickupLock', recipientId, collectorId] as const,

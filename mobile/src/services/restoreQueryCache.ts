@@ -15,6 +15,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   captureUri: null,
   connectionProbe: null,
   emailGroup: null,
+  expectedPickups: 'expectedPickups',
   failedEmails: 'outbox',
   homeCounts: getHomeCountsCallable.response,
   item: 'items',

@@ -28,7 +28,7 @@ interface CollectionNoticeProps {
   /** The name of the recipient's designated pickup person. */
   pickupPersonName?: string;
   /** An absent URL gives a link that does nothing, and `null` leaves the link out. */
-  urls: {newCode?: string; allItems?: string; pickupPerson?: string | null};
+  urls: {onMyWay?: string; newCode?: string; allItems?: string; pickupPerson?: string | null};
 }
 
 function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
@@ -51,10 +51,14 @@ export function CollectionNotice(props: CollectionNoticeProps) {
       <Paragraph>
         <MultilineText text={openingText} />
       </Paragraph>
+      <PrimaryButton href={urls.onMyWay}>I’m on my way</PrimaryButton>
+      <Text style={{...TEXT_STYLES.caption, margin: '8px 0 16px', textAlign: 'center'}}>
+        Tap it when you set off, on any day. You get a fresh code, and we get ready.
+      </Text>
       <Panel>
         <Row>
           <Column align="center">
-            <Caption>Show this at the desk</Caption>
+            <Caption>Or show this at the desk</Caption>
             <Img
               src={getImageSource(qrCode)}
               alt="QR code for pickup"
@@ -80,7 +84,7 @@ export function CollectionNotice(props: CollectionNoticeProps) {
       ))}
       {itemCount > listedItems.length && (
         <Section style={{paddingBottom: 14}}>
-          <PrimaryButton href={urls.allItems}>{`See all ${itemCount} packages`}</PrimaryButton>
+          <OutlineButton href={urls.allItems}>{`See all ${itemCount} packages`}</OutlineButton>
         </Section>
       )}
       {urls.pickupPerson !== null && (

@@ -7,16 +7,24 @@ import {waitForDelivery} from '../../outbox/waitForDelivery';
 import {newCodeEmail} from '../../pickups/newCodeEmail';
 import type {Dependencies} from '../../shared/dependencies';
 import {LINK_LIFETIME_DAYS} from '../../shared/pageLinks';
-import type {RateLimit} from '../../shared/rateLimit';
 import {Form} from '../components/Form';
 import {NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
-import {withRateLimit} from '../withRateLimit';
+import {withRateLimit, type PageRateLimit} from '../withRateLimit';
 
-const NEW_CODE_LIMIT: RateLimit = {name: 'new-pickup-code', maxCount: 3, windowMs: HOUR_MS};
+const NEW_CODE_LIMIT: PageRateLimit = {name: 'new-pickup-code', maxCount: 3, windowMs: HOUR_MS};
 
 const RENEW_INTENT = 'renew';
+
+/** The form of a page that `offerNewCode` shows. */
+export function NewCodeOffer() {
+  return (
+    <Form submitLabel="E-mail me a fresh link">
+      <input type="hidden" name="intent" value={RENEW_INTENT} />
+    </Form>
+  );
+}
 
 const FORM_PAGE: Page = {
   title: 'Get a new pickup code',
@@ -37,9 +45,7 @@ const EXPIRED_LINK_PAGE: Page = {
   content: (
     <>
       <p>Links work for {LINK_LIFETIME_DAYS} days. We can send you a fresh e-mail, with new buttons and a new code.</p>
-      <Form submitLabel="E-mail me a fresh link">
-        <input type="hidden" name="intent" value={RENEW_INTENT} />
-      </Form>
+      <NewCodeOffer />
     </>
   ),
 };
@@ -87,8 +93,12 @@ export async function handleNewCodeLink(
   });
 }
 
-/** Only the form of the page itself asks for an e-mail, not one that was opened before its link expired. */
-export function handleExpiredLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
+/** Shows `offerPage` in place of a link that has ended. Only its own form mails a code, not the link's earlier one. */
+export function offerNewCode(dependencies: Dependencies, pageRequest: PageRequest, offerPage: Page): Promise<Page> {
   const form = pageRequest.form?.intent === RENEW_INTENT ? pageRequest.form : null;
-  return handleNewCodeLink(dependencies, {...pageRequest, form}, EXPIRED_LINK_PAGE);
+  return handleNewCodeLink(dependencies, {...pageRequest, form}, offerPage);
+}
+
+export function handleExpiredLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
+  return offerNewCode(dependencies, pageRequest, EXPIRED_LINK_PAGE);
 }

@@ -4,10 +4,9 @@ import {HOUR_MS, SECOND_MS} from '@postnook/domain/shared/time';
 import {replaceEmail} from '../../outbox/replaceEmail';
 import {getOwnedDocument, type Database} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
-import type {RateLimit} from '../../shared/rateLimit';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
-import {withRateLimit} from '../withRateLimit';
+import {withRateLimit, type PageRateLimit} from '../withRateLimit';
 import {pickupPersonConfirmationEmail} from '../../pickups/pickupPersonEmails';
 import {
   CHECK_INBOX_FOR_REMOVAL_PAGE,
@@ -16,7 +15,7 @@ import {
   buildPickupPersonFormPage,
 } from './pickupPersonPages';
 
-const PICKUP_PERSON_LIMIT: RateLimit = {name: 'pickup-person', maxCount: 5, windowMs: HOUR_MS};
+const PICKUP_PERSON_LIMIT: PageRateLimit = {name: 'pickup-person', maxCount: 5, windowMs: HOUR_MS};
 
 /** Longer than enqueueing an e-mail takes, so that the response time does not tell a known address from an unknown one. */
 const MIN_RESPONSE_TIME_MS = 2 * SECOND_MS;

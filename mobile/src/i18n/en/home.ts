@@ -26,6 +26,16 @@ export const home = {
   received: 'Received',
   pickedUp: 'Picked up',
   trend: 'Received on each of the last seven days: {{counts}}',
+  expected: {
+    title: 'On their way',
+    unknownName: 'A recipient',
+    packages_zero: 'Nothing waiting',
+    packages_one: '{{count}} package',
+    packages_other: '{{count, number}} packages',
+    moreBadges: '+{{count, number}}',
+    showAll: 'Show all {{count}}',
+    showFewer: 'Show fewer',
+  },
   batches: {
     title: 'Unfinished batches',
     resume_one: 'Resume batch of {{count}} package',

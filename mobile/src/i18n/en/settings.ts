@@ -57,7 +57,8 @@ export const settings = {
     preview: {
       label: 'Preview',
       from: 'From {{name}}',
-      codeCaption: 'Show this at the desk',
+      onMyWay: 'I’m on my way',
+      codeCaption: 'Or show this at the desk',
       code: '123 456',
     },
   },

@@ -11,6 +11,7 @@ import {useMembership} from '@app/hooks/contexts';
 import {useIsShortWindow} from '@app/hooks/useIsShortWindow';
 import {AttentionList} from '../components/AttentionList';
 import {CountTiles} from '../components/CountTiles';
+import {ExpectedPickups} from '../components/ExpectedPickups';
 import {HomeHeader} from '../components/HomeHeader';
 import {NotifyProgress} from '../components/NotifyProgress';
 import {QuickActions, SearchButton} from '../components/QuickActions';
@@ -48,6 +49,7 @@ export function HomeScreen() {
         </View>
         <Column gap="md" style={[styles.content, contentStyle]}>
           <NotifyProgress />
+          <ExpectedPickups />
           {isAdmin && hasHistory !== undefined && <SetupChecklist hasHistory={hasHistory} />}
           <Column gap="sm">
             <SearchButton />

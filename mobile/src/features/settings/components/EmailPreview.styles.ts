@@ -15,5 +15,6 @@ export const useStyles = createStylesHook(({colors}) => ({
   logo: {height: 28, maxWidth: 96},
   body: {padding: space.sm, backgroundColor: colors.card},
   codePanel: {padding: space.xs, borderRadius: radius.thumbnail, backgroundColor: colors.page},
+  mainButton: {padding: space.xs, borderRadius: radius.thumbnail},
   button: {flexGrow: 1, paddingVertical: space.xxs, paddingHorizontal: 2, borderRadius: space.xs, borderWidth: 1},
 }));

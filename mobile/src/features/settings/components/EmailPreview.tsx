@@ -51,6 +51,11 @@ function PreviewMessage({brandColor, templateText}: Pick<Branding, 'brandColor' 
         <AppText>
           {fillTemplate(templateText, getTemplateValues(staffUser.displayName, EXAMPLE_ITEM_COUNT, organisation.name))}
         </AppText>
+        <View style={[styles.mainButton, {backgroundColor: brandColor}]} aria-hidden>
+          <AppText variant="label" weight="bold" align="center" style={{color: getTextColorOnBrand(brandColor)}}>
+            {t('settings.branding.preview.onMyWay')}
+          </AppText>
+        </View>
         <Row gap="sm" style={styles.codePanel} aria-hidden>
           <QrCode size={44} strokeWidth={1.5} color={lightTheme.colors.text} />
           <Column fill>

@@ -1,0 +1,56 @@
+import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {attestAndConfirm} from '@postnook/dev/app/testing/pickupSteps';
+import {HOUR_MS, MINUTE_MS} from '@postnook/domain/shared/time';
+import {screen, waitFor} from '@testing-library/react-native';
+
+async function addExpectedPerson(mailroom, name, elapsedMs = 0) {
+  const {id, orgId} = await mailroom.addRecipient({name});
+  await mailroom.addItem({status: 'awaiting_pickup', recipientId: id, packageNumber: 402, location: 'B2'});
+  const createdAt = Date.now() - elapsedMs;
+  await mailroom.setDocument(`expectedPickups/${id}`, {id, orgId, createdAt, expiresAt: createdAt + HOUR_MS});
+}
+
+test('someone who sets off appears with the number and shelf of their package', async () => {
+  const mailroom = await createMailroom();
+  await launchApp(mailroom);
+  await screen.findByRole('button', {name: 'Awaiting pickup: 0'});
+
+  await addExpectedPerson(mailroom, 'Ana Ruiz');
+
+  expect(await screen.findByRole('button', {name: /^Ana Ruiz, 1 package/})).toHaveTextContent(/402B2/);
+});
+
+test('an entry that is over an hour old is not shown', async () => {
+  const mailroom = await createMailroom();
+  await addExpectedPerson(mailroom, 'Ana Ruiz', 61 * MINUTE_MS);
+  await addExpectedPerson(mailroom, 'Leo Park', 50 * MINUTE_MS);
+
+  await launchApp(mailroom);
+
+  await screen.findByText('Leo Park');
+  expect(screen.queryByText('Ana Ruiz')).toBeNull();
+});
+
+test('a row opens the pickup, which ends the entry', async () => {
+  const mailroom = await createMailroom();
+  await addExpectedPerson(mailroom, 'Ana Ruiz');
+  await launchApp(mailroom);
+  await press(/^Ana Ruiz, 1 package/);
+
+  await attestAndConfirm(1);
+
+  await waitFor(() => expect(screen.queryByText('On their way', {includeHiddenElements: true})).toBeNull());
+});
+
+test('Show all reveals the people who set off before the newest four', async () => {
+  const mailroom = await createMailroom();
+  const names = ['Eli Stone', 'Dee Moss', 'Cai Lin', 'Ben Okafor', 'Ana Ruiz'];
+  await Promise.all(names.map((name, index) => addExpectedPerson(mailroom, name, index * MINUTE_MS)));
+  await launchApp(mailroom);
+  await screen.findByText('Eli Stone');
+  expect(screen.queryByText('Ana Ruiz')).toBeNull();
+
+  await press('Show all 5');
+
+  expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+});
