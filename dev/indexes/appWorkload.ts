@@ -12,6 +12,7 @@ import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
 import {watchConnectionProbe} from '@app/repositories/membership';
 import {watchNewestDrafts} from '@app/repositories/outbound';
 import {watchCollectableItems} from '@app/repositories/pickup';
+import {watchReadyItems} from '@app/repositories/readyItems';
 import {fetchClosedRecipientItems, watchOpenRecipientItems} from '@app/repositories/recipientItems';
 import {countUnresolvedRequests, watchUnresolvedRequests} from '@app/repositories/requests';
 import {fetchChangedRecipients, watchChangedRecipients} from '@app/repositories/roster';
@@ -47,6 +48,7 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchItemCopies(scope, 'item'),
     watchItemEvents(scope, 'item'),
     watchNewestDrafts(scope, 1),
+    watchReadyItems(scope),
     watchCollectableItems(scope, 'recipient'),
     watchOpenRecipientItems(scope, 'recipient'),
     watchUnresolvedRequests(scope),

@@ -88,7 +88,7 @@ async function runPickupsAndPages({server, fixtures, client: {call}}: Workload):
 async function runAdministration({fixtures, client: {call, staffUser}}: Workload): Promise<void> {
   const details = {name: 'Cai Lin', unit: null, businessName: null};
   const recipientId = randomUUID();
-  await call(addRecipientCallable, {recipientId, fields: {...details, email: 'cai@example.com'}});
+  await call(addRecipientCallable, {recipientId, fields: {...details, email: 'cai@example.com', externalId: 'S1'}});
   await call(updateRecipientCallable, {recipientId, fields: {...details, email: 'cai.lin@example.com'}});
   await call(importRecipientsCallable, {rows: [{...details, email: 'lin@example.com'}]});
   await call(updateStaffCallable, {staffId: (await fixtures.addStaffUser({role: 'admin'})).id, active: false});

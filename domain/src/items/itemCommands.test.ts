@@ -22,3 +22,9 @@ test.each([
 test('an item that shows a failed e-mail leaves Resend to that failure', () => {
   expect(getItemCommands({status: 'held', emailFailure: {reason: 'rejected'}})).not.toContain('resend');
 });
+
+test('makes Told in person the main command for a recipient without an e-mail address', () => {
+  expect(getItemCommands({status: 'awaiting_notification', emailFailure: null}, {email: null})[0]).toBe(
+    'tell_in_person',
+  );
+});

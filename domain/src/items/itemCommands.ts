@@ -1,3 +1,4 @@
+import type {Recipient} from '../recipients/recipient';
 import type {Item} from './item';
 import {isActionAllowed, isClosedStatus, type ItemAction} from './status';
 
@@ -37,6 +38,10 @@ export function isCommandAllowed({status, emailFailure}: Item, command: ItemComm
   }
 }
 
-export function getItemCommands(item: Item): ItemCommand[] {
-  return COMMANDS.filter(command => isCommandAllowed(item, command));
+/** A recipient without an e-mail address can only be told in person. */
+export function getItemCommands(item: Item, recipient?: Pick<Recipient, 'email'>): ItemCommand[] {
+  const commands = COMMANDS.filter(command => isCommandAllowed(item, command));
+  return recipient?.email === null
+    ? commands.filter(command => command !== 'notify' && command !== 'resend')
+    : commands;
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
 import {createBase64Schema, createIdListSchema, idSchema} from '../shared/fields';
-import {recipientDetailsSchema, recipientFieldsSchema} from './recipientFields';
+import {newRecipientSchema, recipientDetailsSchema, recipientFieldsSchema} from './recipientFields';
 import {MAX_ROSTER_BYTES, columnMappingSchema, parsedRosterSchema} from './roster';
 
 /** The most recipients that one call imports or archives. The app sends a longer list in several calls. */
@@ -15,7 +15,7 @@ const rematchResponseSchema = z.object({matchedCount: z.number()});
 export const addRecipientCallable = defineCallable({
   name: 'addRecipient',
   access: 'admin',
-  request: z.object({recipientId: idSchema, fields: recipientDetailsSchema}),
+  request: z.object({recipientId: idSchema, fields: newRecipientSchema}),
   response: rematchResponseSchema,
 });
 

@@ -59,8 +59,13 @@ export const aliasSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the 
   'Enter a first and last name. An initial could fit someone else.',
 );
 
+const profileSchema = z.object({...RECIPIENT_FIELD_SCHEMAS, isMailContact: z.boolean()});
+
+/** The fields of a recipient whom an admin adds. Only the name is required. */
+export const newRecipientSchema = profileSchema.partial().required({name: true});
+
 /** The fields that an admin edits. */
-export const recipientFieldsSchema = recipientDetailsSchema.extend({
+export const recipientFieldsSchema = profileSchema.extend({
   aliases: z
     .array(aliasSchema)
     .max(MAX_ALIAS_COUNT, `Keep ${MAX_ALIAS_COUNT} other names or fewer`)

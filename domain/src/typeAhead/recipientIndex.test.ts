@@ -49,3 +49,20 @@ test('lists a name that starts with the query first, and leaves out archived peo
 test('finds archived people on request', () => {
   expect(searchNames('gone', {includeArchived: true})).toEqual(['Andy Gone']);
 });
+
+test.each(['grace', 'xiaoyu', 'marta', 's00412', '412', 'baker 214'])('finds a recipient by "%s"', query => {
+  const recipient = buildRecipient({
+    id: 'xiaoyu',
+    orgId: 'org',
+    name: 'Xiaoyu Chen',
+    preferredName: 'Grace',
+    householdNames: ['Marta Costa'],
+    externalId: 'S-00412',
+    building: 'Baker Hall',
+    unit: '214',
+    email: null,
+    updatedAt: 0,
+  });
+
+  expect(searchRecipients(getRecipientIndex(new Map([[recipient.id, recipient]])), query)).toEqual([recipient]);
+});

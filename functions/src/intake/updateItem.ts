@@ -1,6 +1,7 @@
 import {updateItemCallable} from '@postnook/domain/intake/callables';
 import {getEditedFields} from '@postnook/domain/intake/itemFields';
 import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
+import {findHouseholdName} from '@postnook/domain/matching/householdMember';
 import {enqueueOutcomeEmails} from '../itemActions/outcomeEmails';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
@@ -18,12 +19,16 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
     assertItemOpen(item);
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const fields = getEditedFields(item, details);
+    if (fields.recipientNameRaw !== undefined && item.direction === 'inbound' && item.recipientId) {
+      const currentRecipient = await readRecipient(dependencies, transaction, orgId, item.recipientId);
+      fields.householdName = findHouseholdName(currentRecipient, fields.recipientNameRaw);
+    }
     const editedItem = {...item, ...fields};
 
     const changes: ItemChange[] = [];
     if (Object.keys(fields).length > 0) changes.push({kind: 'edited', actor: caller, fields});
     if (recipient) {
-      if (recipient.id !== item.recipientId) changes.push(buildRecipientChange(item, recipient, caller));
+      if (recipient.id !== item.recipientId) changes.push(buildRecipientChange(editedItem, recipient, caller));
     } else if (clearRecipient && item.recipientId) {
       changes.push(buildClearRecipientChange(item, caller));
     } else if (item.status === 'unmatched' && ('recipientNameRaw' in fields || 'unitRaw' in fields)) {

@@ -4,15 +4,21 @@ import {rematchItems} from '../matching/rematchItems';
 import {findOwnedDocument} from '../shared/database';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
-import {assertEmailUnused, writeRecipient} from './recipientWriter';
+import {isMailContactAfter, readReplacedContacts} from './mailContact';
+import {assertKeyUnused, writeRecipient} from './recipientWriter';
 
 export const addRecipient = defineHandler(addRecipientCallable, async (dependencies, {orgId}, request) => {
   const {database, getTime} = dependencies;
+  const {recipientId: id, fields} = request;
   const recipient = await runExclusiveTransaction(database, orgId, 'recipientEmails', async transaction => {
     // A retry after a timeout may carry corrected fields, so it replaces what the first call stored.
-    const stored = findOwnedDocument(await transaction.get(database.recipients.doc(request.recipientId)), orgId);
-    const added = buildRecipient({...stored, ...request.fields, id: request.recipientId, orgId, updatedAt: getTime()});
-    await assertEmailUnused(dependencies, added);
+    const stored = findOwnedDocument(await transaction.get(database.recipients.doc(id)), orgId);
+    const isMailContact = isMailContactAfter(stored, fields);
+    const added = buildRecipient({email: null, ...stored, ...fields, isMailContact, id, orgId, updatedAt: getTime()});
+    await assertKeyUnused(dependencies, added, 'email');
+    await assertKeyUnused(dependencies, added, 'externalId');
+    const replacedContacts = await readReplacedContacts(dependencies, transaction, added);
+    for (const contact of replacedContacts) writeRecipient(dependencies, transaction, contact);
     return writeRecipient(dependencies, transaction, added);
   });
   return {matchedCount: await rematchItems(dependencies, orgId, recipient)};

@@ -38,3 +38,13 @@ test('a change of recipient clears the household member', async () => {
 
   expect(await mailroom.getItem(item.id)).toMatchObject({recipientId: ana.id, householdName: null});
 });
+
+test("a corrected label name changes the household's member", async () => {
+  const mailroom = await createTestMailroom();
+  const piet = await mailroom.addRecipient(PIET);
+  const item = await mailroom.addItem({status: 'awaiting_notification', recipientId: piet.id});
+
+  await mailroom.call(updateItem, {itemId: item.id, details: {recipientNameRaw: 'Marta Costa'}});
+
+  expect(await mailroom.getItem(item.id)).toMatchObject({householdName: 'Marta Costa'});
+});

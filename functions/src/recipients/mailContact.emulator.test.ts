@@ -1,6 +1,7 @@
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {expect, test} from 'vitest';
 import {updateItem} from '../intake/updateItem';
+import {updateRecipient} from './updateRecipient';
 
 async function createBusiness(leoFields = {}) {
   const mailroom = await createTestMailroom();
@@ -29,4 +30,33 @@ test('Remember does not replace a mail contact', async () => {
   await mailroom.call(updateItem, {itemId: item.id, recipientId: ana.id, saveAlias: true});
 
   expect(await listContactNames()).toEqual(['Leo Park']);
+});
+
+test('a new mail contact replaces the earlier one', async () => {
+  const {mailroom, ana, listContactNames} = await createBusiness({isMailContact: true});
+
+  await mailroom.call(updateRecipient, {recipientId: ana.id, fields: {isMailContact: true}}, mailroom.admin);
+
+  expect(await listContactNames()).toEqual(['Ana Ruiz']);
+});
+
+test("a new mail contact gets the business's unmatched items", async () => {
+  const {mailroom, ana, addBusinessItem} = await createBusiness();
+  await addBusinessItem();
+
+  const response = await mailroom.call(
+    updateRecipient,
+    {recipientId: ana.id, fields: {isMailContact: true}},
+    mailroom.admin,
+  );
+
+  expect(response.matchedCount).toBe(1);
+});
+
+test('a mail contact who moves to another business loses the role', async () => {
+  const {mailroom, leo, listContactNames} = await createBusiness({isMailContact: true});
+
+  await mailroom.call(updateRecipient, {recipientId: leo.id, fields: {businessName: 'Sable'}}, mailroom.admin);
+
+  expect(await listContactNames()).toEqual([]);
 });

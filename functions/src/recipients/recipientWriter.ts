@@ -1,6 +1,9 @@
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {isOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
+import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument, readOwnedDocuments} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {addRecipientIndexFields} from './recipientIndexFields';
@@ -24,14 +27,19 @@ export function writeRecipient(
   return updatedRecipient;
 }
 
-/** Throws when another recipient, archived or not, has the same address. The caller holds the `recipientEmails` lock. */
-export async function assertEmailUnused({database}: Dependencies, recipient: Recipient) {
-  const query = database.recipients.where('orgId', '==', recipient.orgId).where('email', '==', recipient.email);
-  const {docs} = await query.limit(2).get();
-  const owner = docs.find(snapshot => snapshot.id !== recipient.id)?.data();
+const IN_USE_CODES = {email: 'email_in_use', externalId: 'external_id_in_use'} as const;
+/** Merged records keep their keys, so one value can have several besides its owner's. */
+const MAX_KEY_HOLDER_COUNT = 20;
+
+/** Throws when another recipient, archived or not, has the same `field`. The caller holds the `recipientEmails` lock. */
+export async function assertKeyUnused({database}: Dependencies, recipient: Recipient, field: 'email' | 'externalId') {
+  if (recipient[field] === null) return;
+  const query = database.recipients.where('orgId', '==', recipient.orgId).where(field, '==', recipient[field]);
+  const holders = getReadableDocuments((await query.limit(MAX_KEY_HOLDER_COUNT).get()).docs);
+  const owner = holders.find(holder => holder.id !== recipient.id && isOnRoster(holder));
   if (owner) {
-    throw new AppError('email_in_use', `Recipient ${owner.id} already has the e-mail address`, {
-      name: owner.name,
+    throw new AppError(IN_USE_CODES[field], `Recipient ${owner.id} already has the same ${field}`, {
+      name: getDisplayName(owner),
       recipientId: owner.id,
     });
   }

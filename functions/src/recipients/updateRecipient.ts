@@ -3,7 +3,8 @@ import {rematchItems} from '../matching/rematchItems';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
 import {NO_ADDRESS_CHANGE, applyAddressChange, resendFailedEmails} from './addressChange';
-import {assertEmailUnused, assertPickupPersonValid, readRecipient, writeRecipient} from './recipientWriter';
+import {isMailContactAfter, readReplacedContacts} from './mailContact';
+import {assertKeyUnused, assertPickupPersonValid, readRecipient, writeRecipient} from './recipientWriter';
 
 export const updateRecipient = defineHandler(updateRecipientCallable, async (dependencies, caller, request) => {
   const {orgId} = caller;
@@ -16,18 +17,21 @@ export const updateRecipient = defineHandler(updateRecipientCallable, async (dep
     'recipientEmails',
     async transaction => {
       const stored = await readRecipient(dependencies, transaction, orgId, recipientId);
-      const updated = {...stored, ...fields};
+      const updated = {...stored, ...fields, isMailContact: isMailContactAfter(stored, fields)};
       if (updated.designatedPickupId !== stored.designatedPickupId) {
         await assertPickupPersonValid(dependencies, transaction, updated);
         updated.designatedBy = 'staff';
       }
+      if (updated.externalId !== stored.externalId) await assertKeyUnused(dependencies, updated, 'externalId');
+      const replacedContacts = await readReplacedContacts(dependencies, transaction, updated);
 
       let addressChange = NO_ADDRESS_CHANGE;
       if (updated.email !== stored.email) {
-        await assertEmailUnused(dependencies, updated);
+        await assertKeyUnused(dependencies, updated, 'email');
         addressChange = await applyAddressChange(dependencies, transaction, updated, caller);
         if (addressChange.isPickupPersonRemoved) updated.designatedPickupId = null;
       }
+      for (const contact of replacedContacts) writeRecipient(dependencies, transaction, contact);
       return {...addressChange, recipient: writeRecipient(dependencies, transaction, updated)};
     },
   );

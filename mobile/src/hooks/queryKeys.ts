@@ -38,6 +38,7 @@ export const queryKeys = {
     list: (criteria: ItemCriteria) => ['itemList', criteria] as const,
     copies: (closedItemId: string) => ['itemCopies', closedItemId] as const,
     byTrackingNumber: (trackingNumbers: string[]) => ['itemsByTrackingNumber', trackingNumbers] as const,
+    ready: ['readyItems'] as const,
     outboundDrafts: ['outboundDrafts'] as const,
     openByRecipient: (recipientId: string) => ['recipientItems', recipientId, 'open'] as const,
     closedByRecipient: (recipientId: string, openItemIds: string[]) =>

@@ -2,6 +2,7 @@ import {notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {CallableResponse} from '@postnook/domain/shared/callable';
 import {useMutationState} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {joinParts} from '@app/utils/format';
 import {playHaptic} from '@app/utils/haptics';
 import {showToast} from '@app/utils/toast';
 import {useCallableMutation} from './useCallableMutation';
@@ -15,12 +16,15 @@ export function useNotifyAllMutation() {
     mutationKey: MUTATION_KEY,
     // Home reads the result after the screen that called it has closed.
     gcTime: Infinity,
-    onSuccess({queuedCount, alreadyQueuedCount, duplicateCount}) {
+    onSuccess({queuedCount, alreadyQueuedCount, duplicateCount, inPersonCount}) {
       playHaptic('success');
       const skipped = duplicateCount > 0 ? t('intake.review.duplicatesSkipped', {count: duplicateCount}) : undefined;
-      if (queuedCount > 0) showToast('info', t('emails.queued', {count: queuedCount + alreadyQueuedCount}), skipped);
+      const inPerson = inPersonCount > 0 ? t('people.inPerson.toast', {count: inPersonCount}) : undefined;
+      const leftOut = joinParts(skipped, inPerson) || undefined;
+      if (queuedCount > 0) showToast('info', t('emails.queued', {count: queuedCount + alreadyQueuedCount}), leftOut);
       else if (alreadyQueuedCount > 0)
-        showToast('info', t('emails.alreadyQueued', {count: alreadyQueuedCount}), skipped);
+        showToast('info', t('emails.alreadyQueued', {count: alreadyQueuedCount}), leftOut);
+      else if (inPerson) showToast('info', inPerson, joinParts(t('people.inPerson.toastHint'), skipped));
       else if (skipped) showToast('info', skipped, t('intake.review.duplicatesSkippedHint', {count: duplicateCount}));
       else showToast('info', t('emails.nobody'));
     },

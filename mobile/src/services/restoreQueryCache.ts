@@ -31,6 +31,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   pickupItems: 'items',
   pickupLock: null,
   pickupProof: 'pickupProofs',
+  readyItems: 'items',
   recipientItems: 'items',
   requests: 'actionRequests',
   search: null,

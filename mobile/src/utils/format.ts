@@ -49,9 +49,9 @@ export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }
 
-/** "Unit 4B · Lumen Labs". */
-export function formatRecipientDetails({unit, businessName}: Recipient): string {
-  return joinParts(unit && i18n.t('common.unit', {unit}), businessName);
+/** "Baker Hall · Unit 214 · Lumen Labs". */
+export function formatRecipientDetails({building, unit, businessName}: Recipient): string {
+  return joinParts(building, unit && i18n.t('common.unit', {unit}), businessName);
 }
 
 export function getInitials(name: string): string {

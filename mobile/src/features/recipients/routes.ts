@@ -7,8 +7,8 @@ import {RosterImportScreen} from './screens/RosterImportScreen';
 export type RecipientsRoutes = {
   Recipients: undefined;
   RecipientDetail: {recipientId: string};
-  /** Without `recipientId` it adds a recipient, starting from `name` and `unit`. */
-  RecipientForm: {recipientId?: string; name?: string; unit?: string};
+  /** Without `recipientId` it adds a recipient, starting from `name` and `unit`, for the picker `pickerId`. */
+  RecipientForm: {recipientId?: string; name?: string; unit?: string; pickerId?: string};
   RosterImport: undefined;
 };
 

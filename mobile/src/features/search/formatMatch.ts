@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {findMatchedValues, type SearchQuery} from '@postnook/domain/search/searchQuery';
 import {i18n} from '@app/i18n';
@@ -6,7 +7,9 @@ import {formatTrackingSuffix, joinParts} from '@app/utils/format';
 
 /** "Sender: Müller International": the matched values that the item's row does not show by itself. */
 export function formatMatch(item: Item, recipient: Recipient | undefined, query: SearchQuery): string {
-  const titleTexts = recipient ? [recipient.name, recipient.unit] : [item.recipientNameRaw, item.unitRaw];
+  const titleTexts = recipient
+    ? [getAddresseeName(item, recipient), recipient.unit]
+    : [item.recipientNameRaw, item.unitRaw];
   const visibleTexts = [...titleTexts, item.carrier, item.retailer];
   const parts = findMatchedValues(item, recipient, query)
     .filter(({text}) => !visibleTexts.includes(text))

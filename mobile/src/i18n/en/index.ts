@@ -9,6 +9,7 @@ import {home} from './home';
 import {intake} from './intake';
 import {outbound} from './outbound';
 import {packages} from './packages';
+import {people} from './people';
 import {pickup} from './pickup';
 import {recipients} from './recipients';
 import {requests} from './requests';
@@ -30,6 +31,7 @@ export const en = {
   intake,
   outbound,
   packages,
+  people,
   pickup,
   recipients,
   requests,

@@ -31,7 +31,6 @@ export const recipients = {
   },
   form: {
     editTitle: 'Edit recipient',
-    emailHint: 'Package notifications and pickup codes go here.',
     unitLabel: 'Unit (optional)',
     unitHint: 'The apartment, room or mailbox on their labels. It lets “A. Ruiz” find the right person.',
     businessLabel: 'Business (optional)',

@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import {useTranslation} from 'react-i18next';
 import {useRecipient} from '@app/hooks/useRoster';
 
@@ -6,7 +7,7 @@ import {useRecipient} from '@app/hooks/useRoster';
 export function useItemTitle(item: Item): {name: string; unit: string | null} {
   const {t} = useTranslation();
   const recipient = useRecipient(item.recipientId);
-  if (recipient) return {name: recipient.name, unit: recipient.unit};
+  if (recipient) return {name: getAddresseeName(item, recipient), unit: recipient.unit};
   if (item.direction === 'outbound') return {name: item.senderName ?? t('packages.noSender'), unit: null};
   const fallback = t(item.extractionStatus === 'pending' ? 'packages.readingLabel' : 'packages.noName');
   return {name: item.recipientNameRaw ?? item.businessNameRaw ?? fallback, unit: item.unitRaw};

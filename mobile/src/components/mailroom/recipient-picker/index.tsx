@@ -5,26 +5,25 @@ import {useMemo, useRef, useState, type PropsWithChildren, type ReactNode} from 
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
-import {Avatar} from '@app/components/primitives/avatar';
 import {Column} from '@app/components/primitives/layout';
-import {ListRow} from '@app/components/primitives/list-row';
 import {SearchField} from '@app/components/primitives/search-field';
 import {Sheet, type SheetProps} from '@app/components/primitives/sheet';
 import type {TextFieldProps} from '@app/components/primitives/text-field';
 import {useRecipientIndex, useRoster} from '@app/hooks/useRoster';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
-import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {AddRecipientOffer} from './AddRecipientOffer';
+import {PersonRow} from './PersonRow';
+import {useNewRecipientForm} from './useNewRecipientForm';
 
 const MAX_RESULT_COUNT = 20;
 
 interface RecipientSearchProps extends Pick<TextFieldProps, 'inputRef'> {
-  onSelect: (recipient: Recipient) => void;
+  /** `householdName` is the member of the household whom the search named. */
+  onSelect: (recipient: Recipient, householdName: string | null) => void;
   /** Also finds people who have moved out, whose packages may still be here. */
   includeArchived?: boolean;
   excludedId?: string;
-  /** Shows when a search finds nobody, or the roster is empty. */
-  emptyFooter?: ReactNode;
+  renderFooter?: (search: {query: string; isNobodyFound: boolean}) => ReactNode;
 }
 
 /** A type-ahead over the roster on the device. `children` show until something is typed. */
@@ -33,7 +32,7 @@ export function RecipientSearch({
   includeArchived,
   excludedId,
   inputRef,
-  emptyFooter,
+  renderFooter,
   children,
 }: PropsWithChildren<RecipientSearchProps>) {
   const {t} = useTranslation();
@@ -68,27 +67,18 @@ export function RecipientSearch({
       />
       <Column>
         {recipients.map(recipient => (
-          <ListRow
-            key={recipient.id}
-            leading={<Avatar name={recipient.name} />}
-            title={recipient.name}
-            subtitle={joinParts(
-              recipient.archived && t('common.movedOut'),
-              formatRecipientDetails(recipient) || recipient.email,
-            )}
-            onPress={() => onSelect(recipient)}
-          />
+          <PersonRow key={recipient.id} recipient={recipient} results={recipients} query={query} onSelect={onSelect} />
         ))}
       </Column>
       {recipients.length === 0 && ((!query && children) || <AppText color="textSecondary">{getEmptyText()}</AppText>)}
-      {isNobodyFound && emptyFooter}
+      {renderFooter?.({query, isNobodyFound})}
     </Column>
   );
 }
 
 interface RecipientPickerSheetProps
-  extends Omit<SheetProps, 'isTall' | 'onOpened'>, Omit<RecipientSearchProps, 'inputRef' | 'emptyFooter'> {
-  /** Offers to add this item's addressee when nobody is found. */
+  extends Omit<SheetProps, 'isTall' | 'onOpened'>, Omit<RecipientSearchProps, 'inputRef' | 'renderFooter'> {
+  /** The item whose label a new recipient starts from. */
   unmatchedItem?: Item;
 }
 
@@ -101,6 +91,18 @@ export function RecipientPickerSheet({
   ...searchProps
 }: PropsWithChildren<RecipientPickerSheetProps>) {
   const inputRef = useRef<Pick<TextInput, 'focus'> | null | undefined>(null);
+  const openNewRecipientForm = useNewRecipientForm(onSelect);
+
+  function renderFooter({query, isNobodyFound}: {query: string; isNobodyFound: boolean}) {
+    // A search that includes archived people is for someone's packages, and a new recipient has none.
+    if (searchProps.includeArchived) return null;
+    const addRecipient = () => {
+      onClose();
+      openNewRecipientForm(query, unmatchedItem);
+    };
+    return <AddRecipientOffer hasStaffHint={isNobodyFound && unmatchedItem !== undefined} onAdd={addRecipient} />;
+  }
+
   return (
     <Sheet isVisible={isVisible} onClose={onClose} onOpened={() => inputRef.current?.focus()} title={title} isTall>
       <RecipientSearch
@@ -108,10 +110,10 @@ export function RecipientPickerSheet({
         inputRef={input => {
           inputRef.current = input;
         }}
-        emptyFooter={unmatchedItem && <AddRecipientOffer item={unmatchedItem} onLeave={onClose} />}
-        onSelect={recipient => {
+        renderFooter={renderFooter}
+        onSelect={(recipient, householdName) => {
           onClose();
-          onSelect(recipient);
+          onSelect(recipient, householdName);
         }}
       />
     </Sheet>

@@ -1,13 +1,16 @@
 import type {Item, Suggestion} from '@postnook/domain/items/item';
+import {findHouseholdName} from '@postnook/domain/matching/householdMember';
 import {compareUnits} from '@postnook/domain/matching/unit';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Avatar} from '@app/components/primitives/avatar';
 import {ListRow} from '@app/components/primitives/list-row';
 import {Pill} from '@app/components/primitives/pill';
-import {useRecipient} from '@app/hooks/useRoster';
+import {useRoster} from '@app/hooks/useRoster';
 import {formatPercent, formatRecipientDetails, joinParts} from '@app/utils/format';
+import {formatDistinction, joinLines} from '@app/utils/formatRecipient';
 
 interface SuggestionRowProps {
   item: Item;
@@ -19,19 +22,22 @@ interface SuggestionRowProps {
 /** A person whom a label may name, with a one-tap Choose. */
 export function SuggestionRow({item, suggestion, onChoose, isLoading}: SuggestionRowProps) {
   const {t} = useTranslation();
-  const recipient = useRecipient(suggestion.recipientId);
+  const {recipientsById} = useRoster();
+  const recipient = recipientsById.get(suggestion.recipientId);
   if (!recipient) return null;
 
+  const suggestedRecipients = item.suggestions.flatMap(({recipientId}) => recipientsById.get(recipientId) ?? []);
+  const name = findHouseholdName(recipient, item.recipientNameRaw) ?? getDisplayName(recipient);
   const unit = recipient.unit ?? '';
   // The label's unit ranks a suggestion above a higher score. An outbound label's unit is not the sender's.
   const isSameUnit = item.direction === 'inbound' && compareUnits(item.unitRaw ?? '', unit) === 'equal';
   const details = isSameUnit
-    ? joinParts(t('common.suggestion.sameUnit', {unit}), recipient.businessName)
+    ? joinParts(recipient.building, t('common.suggestion.sameUnit', {unit}), recipient.businessName)
     : formatRecipientDetails(recipient);
   const chooseButton = (
     <AppButton
       label={t('common.suggestion.choose')}
-      accessibilityLabel={t('common.suggestion.chooseName', {name: recipient.name})}
+      accessibilityLabel={t('common.suggestion.chooseName', {name})}
       variant="secondary"
       size="compact"
       requiresConnection
@@ -41,9 +47,12 @@ export function SuggestionRow({item, suggestion, onChoose, isLoading}: Suggestio
   );
   return (
     <ListRow
-      leading={<Avatar name={recipient.name} />}
-      title={recipient.name}
-      subtitle={joinParts(details, t('common.suggestion.score', {percent: formatPercent(suggestion.score)}))}
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={joinLines(
+        joinParts(details, t('common.suggestion.score', {percent: formatPercent(suggestion.score)})),
+        formatDistinction(recipient, suggestedRecipients),
+      )}
       trailing={recipient.archived ? <Pill tone="neutral" label={t('common.movedOut')} /> : chooseButton}
     />
   );

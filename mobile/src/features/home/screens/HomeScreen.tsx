@@ -16,9 +16,11 @@ import {HomeHeader} from '../components/HomeHeader';
 import {NotifyProgress} from '../components/NotifyProgress';
 import {QuickActions, SearchButton} from '../components/QuickActions';
 import {SetupChecklist} from '../components/SetupChecklist';
+import {TellInPersonList} from '../components/TellInPersonList';
 import {TodayCard} from '../components/TodayCard';
 import {UnfinishedBatches} from '../components/UnfinishedBatches';
 import {useHomeQueries} from '../hooks/useHomeQueries';
+import {subtractInPersonItems, useInPersonItems} from '../hooks/useInPersonItems';
 import {useStyles} from './HomeScreen.styles';
 
 /** The index of the connection banner's wrapper among the scroll view's children. */
@@ -33,6 +35,7 @@ export function HomeScreen() {
   const {isAdmin} = useMembership();
   const {countsQuery, refresh, batches, hasHistory} = useHomeQueries();
   const counts = countsQuery.data;
+  const inPersonItems = useInPersonItems();
 
   return (
     <View style={styles.screen}>
@@ -43,7 +46,11 @@ export function HomeScreen() {
         refreshControl={<PullToRefresh onRefresh={refresh} isOnDark />}
         contentContainerStyle={styles.scrollContent}
       >
-        <HomeHeader counts={counts} batchId={batches[0]?.id} hasError={countsQuery.error !== null} />
+        <HomeHeader
+          counts={counts && subtractInPersonItems(counts, inPersonItems)}
+          batchId={batches[0]?.id}
+          hasError={countsQuery.error !== null}
+        />
         <View>
           <ConnectionBanner savedAt={countsQuery.updatedAt} />
         </View>
@@ -56,6 +63,7 @@ export function HomeScreen() {
             {!countsQuery.error && <CountTiles counts={counts} />}
             <QuickActions />
           </Column>
+          <TellInPersonList items={inPersonItems} />
           {batches.length > 0 && <UnfinishedBatches batches={batches} />}
           {countsQuery.error ? (
             <ErrorState error={countsQuery.error} onRetry={countsQuery.retry} isCompact={isShortWindow} />

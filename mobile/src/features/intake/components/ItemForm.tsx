@@ -1,6 +1,8 @@
 import {getEditedFields} from '@postnook/domain/intake/itemFields';
 import type {Item} from '@postnook/domain/items/item';
 import {isActionAllowed} from '@postnook/domain/items/status';
+import {findHouseholdName} from '@postnook/domain/matching/householdMember';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -52,14 +54,20 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
     unitRaw: labelUnit?.trim() || null,
   });
   const alias = useAliasOffer({...item, ...editedFields}, isChanged ? recipient : undefined);
-  const chooseRecipient = ({id}: Recipient) => setValue('recipientId', id, MARK_DIRTY);
+  const name = recipient && (findHouseholdName(recipient, labelName) ?? getDisplayName(recipient));
+
+  function chooseRecipient({id}: Recipient, householdName: string | null = null): void {
+    setValue('recipientId', id, MARK_DIRTY);
+    // The server takes the member of a household from the label's name.
+    if (isInbound && householdName && !labelName) setValue('recipientNameRaw', householdName, MARK_DIRTY);
+  }
 
   return (
     <Section title={t(isInbound ? 'intake.edit.recipient' : 'intake.edit.sentBy')}>
       <ListCard>
         <ListRow
-          leading={recipient ? <Avatar name={recipient.name} /> : <IconTile icon={UserSearch} tone="accent" />}
-          title={recipient?.name ?? t('intake.edit.chooseRecipient')}
+          leading={name ? <Avatar name={name} /> : <IconTile icon={UserSearch} tone="accent" />}
+          title={name ?? t('intake.edit.chooseRecipient')}
           subtitle={recipient ? formatRecipientDetails(recipient) : t('intake.edit.chooseHint')}
           onPress={() => setIsPickerVisible(true)}
         />
@@ -75,7 +83,7 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
         {alias && recipient ? (
           <ToggleRow
             leading={<IconTile icon={BookmarkPlus} tone="indigo" />}
-            title={t('intake.card.rememberAlias', {alias, name: recipient.name})}
+            title={t('intake.card.rememberAlias', {alias, name: getDisplayName(recipient)})}
             subtitle={t('intake.edit.aliasHint')}
             value={saveAlias}
             onChange={value => setValue('saveAlias', value, MARK_DIRTY)}
@@ -96,6 +104,7 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
         title={t('intake.edit.chooseRecipient')}
+        unmatchedItem={{...item, ...editedFields}}
         onSelect={chooseRecipient}
       />
     </Section>

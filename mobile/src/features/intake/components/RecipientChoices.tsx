@@ -1,5 +1,6 @@
 import {updateItemCallable} from '@postnook/domain/intake/callables';
 import type {Item} from '@postnook/domain/items/item';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Search from 'lucide-react-native/icons/search';
@@ -77,7 +78,7 @@ export function AliasButton({item, recipient}: {item: Item; recipient: Recipient
 
   return (
     <AppButton
-      label={t('intake.card.rememberAlias', {alias, name: recipient.name})}
+      label={t('intake.card.rememberAlias', {alias, name: getDisplayName(recipient)})}
       icon={BookmarkPlus}
       variant="secondary"
       size="compact"

@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import {useState} from 'react';
@@ -30,8 +31,8 @@ export function SenderField({item, control}: {item: Item; control: DraftFormCont
       {sender ? (
         <ListCard>
           <ListRow
-            leading={<Avatar name={sender.name} isProminent />}
-            title={sender.name}
+            leading={<Avatar name={getDisplayName(sender)} isProminent />}
+            title={getDisplayName(sender)}
             subtitle={formatRecipientDetails(sender) || sender.email}
             trailing={
               <AppButton

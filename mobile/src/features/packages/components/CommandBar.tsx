@@ -8,6 +8,7 @@ import {IconTile} from '@app/components/primitives/icon-tile';
 import {Row} from '@app/components/primitives/layout';
 import {ListRow} from '@app/components/primitives/list-row';
 import {Sheet} from '@app/components/primitives/sheet';
+import {useRecipient} from '@app/hooks/useRoster';
 import type {ItemCommands} from '../hooks/useItemCommands';
 import {useStyles} from './ButtonRow.styles';
 import {COMMAND_ICONS} from './commandIcons';
@@ -21,7 +22,7 @@ export function CommandBar({item, commands}: {item: Item; commands: ItemCommands
   const styles = useStyles();
   const {t} = useTranslation();
   const {pendingCommand, runCommand} = commands;
-  const [mainCommand, ...otherCommands] = getItemCommands(item);
+  const [mainCommand, ...otherCommands] = getItemCommands(item, useRecipient(item.recipientId));
   const hasWideCommand = otherCommands.slice(0, 2).some(command => WIDE_COMMANDS.includes(command));
   const rowCommands = otherCommands.slice(0, hasWideCommand ? 1 : 2);
   const sheetCommands = otherCommands.slice(rowCommands.length);

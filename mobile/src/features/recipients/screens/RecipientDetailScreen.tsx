@@ -1,8 +1,10 @@
 import {isActionAllowed} from '@postnook/domain/items/status';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import Archive from 'lucide-react-native/icons/archive';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
+import {DeskNote} from '@app/components/mailroom/desk-note';
 import {AppButton} from '@app/components/primitives/app-button';
 import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
@@ -16,6 +18,7 @@ import type {ScreenProps} from '@app/navigation/routes';
 import {formatRecipientDetails} from '@app/utils/format';
 import {AliasesSection} from '../components/AliasesSection';
 import {ArchiveButton, RestoreButton} from '../components/ArchiveButton';
+import {DetailsSection} from '../components/DetailsSection';
 import {ClosedItemsSection, OpenItemsSection} from '../components/ItemSections';
 import {DesignatorsSection, PickupPersonSection} from '../components/PickupPersonSection';
 import {RosterLoadingState} from '../components/RosterLoadingState';
@@ -63,17 +66,18 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
       }
     >
       <Row gap="sm">
-        <Avatar name={recipient.name} size={64} isProminent />
+        <Avatar name={getDisplayName(recipient)} size={64} isProminent />
         <Column fill>
           <NameText variant="heading" role="heading">
-            {recipient.name}
+            {getDisplayName(recipient)}
           </NameText>
           {details ? <AppText color="textSecondary">{details}</AppText> : null}
           <AppText variant="label" color="textSecondary" selectable>
-            {recipient.email}
+            {recipient.email ?? t('people.noEmail')}
           </AppText>
         </Column>
       </Row>
+      <DeskNote recipient={recipient} />
       {recipient.archived && (
         <Column gap="xs">
           <Notice
@@ -86,6 +90,7 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
         </Column>
       )}
       <OpenItemsSection recipient={recipient} query={openItemsQuery} />
+      <DetailsSection recipient={recipient} />
       <PickupPersonSection recipient={recipient} />
       <DesignatorsSection recipient={recipient} />
       <AliasesSection recipient={recipient} />

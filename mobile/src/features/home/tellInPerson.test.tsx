@@ -1,0 +1,39 @@
+import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {screen, waitFor} from '@testing-library/react-native';
+import {openURL} from 'expo-linking';
+
+jest.mock('expo-linking', () => ({openURL: jest.fn(async () => true)}));
+
+async function launchWithPackage() {
+  const mailroom = await createMailroom();
+  const {id: recipientId} = await mailroom.addRecipient({name: 'Ida Olsen', email: null, phone: '(555) 010-0123 x12'});
+  await mailroom.addItem({status: 'awaiting_notification', recipientId});
+  await launchApp(mailroom);
+  return mailroom;
+}
+
+test('the call button dials the number', async () => {
+  await launchWithPackage();
+
+  await press('Call Ida Olsen');
+
+  expect(openURL).toHaveBeenCalledWith('tel:5550100123,12');
+});
+
+test('Told leaves the package awaiting pickup, and takes the person off the list', async () => {
+  const mailroom = await launchWithPackage();
+
+  await press('I told Ida Olsen');
+
+  await waitFor(() => expect(screen.queryByText('To tell in person')).not.toBeOnTheScreen());
+  expect(await mailroom.listDocuments('items')).toMatchObject([{status: 'awaiting_pickup'}]);
+});
+
+test('Notify all is not offered when nobody who waits has an e-mail address', async () => {
+  await launchWithPackage();
+
+  await screen.findByText('To tell in person');
+  await screen.findByRole('button', {name: /^Held.*0/});
+
+  expect(screen.queryByRole('button', {name: 'Notify all'})).not.toBeOnTheScreen();
+});
