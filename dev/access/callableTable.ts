@@ -132,6 +132,10 @@ export const CALLABLE_ROWS: CallableRow[] = [
     }),
   ],
 
+  ['setAway', STAFF, ({recipientId}) => ({recipientId, endDate: null})],
+  ['designateGuest', ADMIN, ({recipientId}, guestId) => ({recipientId, guestId, name: 'Rosa Vega', endDate: null})],
+  ['mergeRecipients', ADMIN, ids => ({keptId: ids.recipientId, mergedId: ids.collectorId})],
+
   ['addRecipient', ADMIN, ids => ({recipientId: ids.recipientId, fields: {...PERSON, email: 'ben@example.com'}})],
   ['updateRecipient', ADMIN, ids => ({recipientId: ids.collectorId, fields: {designatedPickupId: ids.recipientId}})],
   ['archiveRecipients', ADMIN, ids => ({recipientIds: [ids.recipientId, ids.collectorId]})],
@@ -170,4 +174,11 @@ export const CALLABLE_ROWS: CallableRow[] = [
 ];
 
 /** Cloud Scheduler's service account alone can invoke these, and they take no input. */
-export const SCHEDULED_JOB_NAMES = ['deleteExpiredPhotos', 'releaseEndedHolds', 'retryDueEmails', 'sendStaleReminders'];
+export const SCHEDULED_JOB_NAMES = [
+  'deleteExpiredPhotos',
+  'releaseEndedHolds',
+  'removeExpiredGuests',
+  'resumeMerges',
+  'retryDueEmails',
+  'sendStaleReminders',
+];

@@ -2,10 +2,13 @@ import {addReferences, createAccessMailroom, trackChanges} from './accessMailroo
 import {startPagesServer} from '../testing/pageClient';
 import {startTestServer} from '../testing/testServer';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
+import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {HTTP_HANDLERS} from '@postnook/functions/features';
 import {createPageUrl, pageTargetSchema} from '@postnook/functions/shared/pageLinks';
 import {CALLER_NAMES, replaceEachReference} from './callers';
+
+const NEXT_WEEK = Date.now() + 7 * DAY_MS;
 
 function buildRequestRow(type, form = {}) {
   const buildLink = ({recipientId, itemId}) => ({page: 'request', type, recipientId, itemId, recipientVersion: 0});
@@ -29,6 +32,22 @@ const ROWS = [
   {
     title: 'confirm_pickup_person',
     buildLink: ids => ({page: 'confirm_pickup_person', recipientId: ids.collectorId, pickupPersonId: ids.recipientId}),
+    form: {},
+  },
+  {title: 'guest', buildLink: ({recipientId}) => ({page: 'guest', recipientId}), form: {name: 'Rosa Vega'}},
+  {
+    title: 'confirm_guest',
+    buildLink: ({recipientId}) => ({page: 'confirm_guest', recipientId, name: 'Rosa Vega', guestUntil: null}),
+    form: {},
+  },
+  {
+    title: 'away',
+    buildLink: ({recipientId}) => ({page: 'away', recipientId}),
+    form: {endDate: getCalendarDate(NEXT_WEEK, 'UTC')},
+  },
+  {
+    title: 'confirm_away',
+    buildLink: ({recipientId}) => ({page: 'confirm_away', recipientId, awayUntil: NEXT_WEEK}),
     form: {},
   },
 ];

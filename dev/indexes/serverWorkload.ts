@@ -4,6 +4,7 @@ import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import {getHomeCountsCallable} from '@postnook/domain/home/callables';
 import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable, logItemAgainCallable} from '@postnook/domain/items/callables';
+import {mergeRecipientsCallable} from '@postnook/domain/merge/callables';
 import {notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {leasePackageNumbersCallable} from '@postnook/domain/packageNumbers/callables';
@@ -14,6 +15,8 @@ import {
   updateRecipientCallable,
 } from '@postnook/domain/recipients/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
+import {removeExpiredGuests} from '@postnook/functions/guests/removeExpiredGuests';
+import {resumeMerges} from '@postnook/functions/merge/moveHistory';
 import {migratePage} from '@postnook/functions/migrations/migratePage';
 import {retryDueEmails} from '@postnook/functions/outbox/retryDueEmails';
 import {releaseEndedHolds} from '@postnook/functions/notifications/releaseEndedHolds';
@@ -98,11 +101,18 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(exportItemsCallable, {firstDate: '2026-03-01', lastDate: '2026-03-09', cursor: null});
 }
 
+async function runMerge({server: {dependencies}, fixtures, organisation, client: {call}}: Workload): Promise<void> {
+  const [kept, merged] = await Promise.all([fixtures.addRecipient(), fixtures.addRecipient()]);
+  await call(mergeRecipientsCallable, {keptId: kept.id, mergedId: merged.id});
+  await resumeMerges(dependencies, organisation);
+}
+
 async function runScheduledJobs({server: {dependencies, clock}, fixtures, organisation}: Workload): Promise<void> {
   clock.setTime(MIDDAY_IN_NEW_YORK);
   await fixtures.addItem({status: 'discarded', closedAt: 1, photoKey: 'expired-photo'});
   await sendStaleReminders(dependencies, organisation);
   await releaseEndedHolds(dependencies, organisation);
+  await removeExpiredGuests(dependencies, organisation);
   await deleteExpiredPhotos(dependencies, {...organisation, photoRetentionDays: 30});
   // This job covers every organisation. At time 0, no e-mail of another test is due.
   clock.setTime(0);
@@ -113,6 +123,7 @@ async function runScheduledJobs({server: {dependencies, clock}, fixtures, organi
 export async function runServerWorkload(workload: Workload): Promise<void> {
   await runIntake(workload);
   await runAdministration(workload);
+  await runMerge(workload);
   await runPickupsAndPages(workload);
   await workload.server.waitForDeliveries();
   await runScheduledJobs(workload);

@@ -85,6 +85,10 @@ export function createFixtures({database, auth, mediaStore, getTime}: Dependenci
       return (await database.items.doc(itemId).get()).data();
     },
 
+    async getRecipient(recipientId: string): Promise<Recipient | undefined> {
+      return (await database.recipients.doc(recipientId).get()).data();
+    },
+
     /** Returns the organisation's documents in a collection. */
     async listDocuments(collectionName: string) {
       const {docs} = await database.firestore.collection(collectionName).where('orgId', '==', orgId).get();

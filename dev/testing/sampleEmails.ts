@@ -119,6 +119,18 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
     isRemoved: false,
   });
 
+  const endTime = Date.now() + 9 * DAY_MS;
+  await sendContent('guest-confirmation', {
+    kind: 'guest_confirmation',
+    recipientId,
+    name: 'Rosa Vega',
+    guestUntil: endTime,
+  });
+  await sendContent('away-confirmation', {kind: 'away_confirmation', recipientId, awayUntil: endTime});
+  await mailroom.setDocument(`recipients/${recipientId}`, {awayUntil: endTime});
+  await mailroom.addItem({status: 'awaiting_pickup', recipientId, carrier: 'FedEx', perishable: true});
+  await sendContent('away-set', {kind: 'away_set', recipientId, awayUntil: endTime});
+
   const email = `sam@harlow-${orgId.slice(0, 6)}.example`;
   await callAs(admin.id, 'inviteStaff', {emailId: randomUUID(), displayName: 'Sam Okafor', email, role: 'staff'});
   keepNewestEmail('invitation');

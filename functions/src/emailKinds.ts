@@ -1,4 +1,6 @@
 import {signInCodeEmail} from './auth/signInCodeEmail';
+import {awayConfirmationEmail, awaySetEmail} from './away/awayEmails';
+import {guestConfirmationEmail} from './guests/guestEmail';
 import {outboundSentEmail} from './itemActions/outboundSentEmail';
 import {holdEndedEmail, itemClosedEmail, itemReassignedEmail} from './itemActions/outcomeEmails';
 import {arrivalEmail} from './notifications/arrivalEmail';
@@ -14,7 +16,10 @@ import {supportRequestEmail} from './support/supportRequestEmail';
 
 export const EMAIL_KINDS: EmailKind[] = [
   arrivalEmail,
+  awayConfirmationEmail,
+  awaySetEmail,
   brandingTestEmail,
+  guestConfirmationEmail,
   holdEndedEmail,
   invitationEmail,
   itemClosedEmail,

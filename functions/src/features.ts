@@ -1,9 +1,12 @@
 import {analyticsFeature} from './analytics';
 import {authFeature} from './auth';
+import {awayFeature} from './away';
 import {deploymentFeature} from './deployment';
+import {guestsFeature} from './guests';
 import {intakeFeature} from './intake';
 import {itemActionsFeature} from './itemActions';
 import {mediaFeature} from './media';
+import {mergeFeature} from './merge';
 import {notificationsFeature} from './notifications';
 import {organisationsFeature} from './organisations';
 import {packageNumbersFeature} from './packageNumbers';
@@ -18,10 +21,13 @@ import {supportFeature} from './support';
 const FEATURES: Feature[] = [
   analyticsFeature,
   authFeature,
+  awayFeature,
   deploymentFeature,
+  guestsFeature,
   intakeFeature,
   itemActionsFeature,
   mediaFeature,
+  mergeFeature,
   notificationsFeature,
   organisationsFeature,
   packageNumbersFeature,

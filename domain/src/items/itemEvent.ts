@@ -13,6 +13,7 @@ const ANNOTATION_KINDS = [
   'edited',
   'moved',
   'duplicate_kept',
+  'recipient_merged',
   'email_resent',
   'email_failed',
   'reminder_sent',

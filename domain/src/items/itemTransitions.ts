@@ -35,6 +35,11 @@ export function clearCollectionEmailFailure(item: Item): Item {
   return item.emailFailure && isCollectionEmail(item.emailFailure.kind) ? {...item, emailFailure: null} : item;
 }
 
+/** For a merge of two records of one person. It ends the e-mails to the merged record, and keeps the status. */
+export function moveToRecipient(item: Item, recipientId: string): Item {
+  return {...clearCollectionEmailFailure(item), recipientId, pendingEmailId: null};
+}
+
 export function markReminded(item: Item, now: number): Item {
   return {...item, remindedAt: now};
 }

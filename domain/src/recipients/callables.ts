@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
-import {createBase64Schema, createIdListSchema, idSchema} from '../shared/fields';
+import {
+  MAX_ADDRESS_LENGTH,
+  createBase64Schema,
+  createIdListSchema,
+  createOptionalTextSchema,
+  idSchema,
+} from '../shared/fields';
 import {newRecipientSchema, recipientDetailsSchema, recipientFieldsSchema} from './recipientFields';
 import {MAX_ROSTER_BYTES, columnMappingSchema, parsedRosterSchema} from './roster';
 
@@ -29,10 +35,13 @@ export const updateRecipientCallable = defineCallable({
   timeoutMs: 60_000,
 });
 
+export const archiveFormSchema = z.object({forwardAddress: createOptionalTextSchema(MAX_ADDRESS_LENGTH)});
+
+/** A `forwardAddress` also replaces that of someone who is already archived. Without one, the stored address stays. */
 export const archiveRecipientsCallable = defineCallable({
   name: 'archiveRecipients',
   access: 'admin',
-  request: z.object({recipientIds: createIdListSchema(MAX_RECIPIENT_BATCH_SIZE)}),
+  request: archiveFormSchema.partial().extend({recipientIds: createIdListSchema(MAX_RECIPIENT_BATCH_SIZE)}),
   response: z.object({archivedCount: z.number()}),
   timeoutMs: BULK_TIMEOUT_MS,
 });

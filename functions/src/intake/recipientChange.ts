@@ -4,10 +4,12 @@ import type {Actor} from '@postnook/domain/items/itemEvent';
 import {findHouseholdName} from '@postnook/domain/matching/householdMember';
 import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {assertOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import {AppError} from '@postnook/domain/shared/errors';
 
 /** Returns the change by which staff give `item` to `recipient`, or name them as an outbound item's sender. */
 export function buildRecipientChange(item: Item, recipient: Recipient, actor: Actor): ItemChange {
+  assertOnRoster(recipient);
   if (recipient.archived) throw new AppError('recipient_archived', `Recipient ${recipient.id} is archived`);
   const householdName = item.direction === 'inbound' ? findHouseholdName(recipient, item.recipientNameRaw) : null;
   const change = {

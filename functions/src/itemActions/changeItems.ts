@@ -6,6 +6,7 @@ import {AppError} from '@postnook/domain/shared/errors';
 import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
+import {readAwayHolds} from '../items/awayHolds';
 import {readItems, writeItemChanges} from '../items/itemWriter';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import {writeRequest} from '../requests/requestWriter';
@@ -93,6 +94,7 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
     const items = await readItems(dependencies, transaction, orgId, itemIds);
     if (change.action === 'mark_sent') items.forEach(assertSenderChosen);
     const openRequests = await readOpenRequests(dependencies, transaction, items);
+    const awayHolds = await readAwayHolds(dependencies, transaction, change.action === 'tell_in_person' ? items : []);
 
     transaction.create(appliedChangeReference, {orgId, deleteAt: new Date(getTime() + APPLIED_CHANGE_LIFETIME_MS)});
     const unrequestedChanges: ItemVersions[] = [];
@@ -103,7 +105,8 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
         writeItemChanges(dependencies, transaction, item, buildCompletionChange(completedRequest, caller), itemChange);
         writeRequest(dependencies, transaction, completedRequest);
       } else {
-        unrequestedChanges.push({before: item, after: writeItemChanges(dependencies, transaction, item, itemChange)});
+        const after = writeItemChanges(dependencies, transaction, item, itemChange, ...(awayHolds.get(item.id) ?? []));
+        unrequestedChanges.push({before: item, after});
       }
       if (change.action === 'mark_sent') enqueueSentEmail(dependencies, transaction, item);
     }

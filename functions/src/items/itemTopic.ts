@@ -16,6 +16,7 @@ import type {EmailOutcome, EmailTopic} from '../outbox/emailKind';
 import type {OutboxEntry} from '../outbox/outboxEntry';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
+import {readAwayHolds} from './awayHolds';
 import {writeItemChanges} from './itemWriter';
 
 interface ItemTopicDefinition<Content> {
@@ -95,8 +96,11 @@ export function defineItemTopic<Content>(definition: ItemTopicDefinition<Content
 
     async recordOutcome(dependencies, transaction, entry, content, outcome) {
       let failedItemId: string | null = null;
-      for (const storedItem of await findItems(dependencies, transaction, entry, content)) {
+      const storedItems = await findItems(dependencies, transaction, entry, content);
+      const awayHolds = await readAwayHolds(dependencies, transaction, storedItems);
+      for (const storedItem of storedItems) {
         const {item, changes = []} = getUpdate(storedItem, entry, content, outcome);
+        if (changes.some(({kind}) => kind === 'notify')) changes.push(...(awayHolds.get(item.id) ?? []));
         if (changes.length > 0 || !isDeepStrictEqual(item, storedItem)) {
           writeItemChanges(dependencies, transaction, item, ...changes);
         }

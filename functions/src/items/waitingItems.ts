@@ -3,7 +3,12 @@ import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
 import {getReadableDocuments} from '../shared/collection';
 import type {Database} from '../shared/database';
 
-function buildItemsQuery(database: Database, orgId: string | null, recipientId: string, statuses: readonly string[]) {
+export function buildItemsQuery(
+  database: Database,
+  orgId: string | null,
+  recipientId: string,
+  statuses: readonly string[],
+) {
   return database.items
     .where('orgId', '==', orgId)
     .where('recipientId', '==', recipientId)

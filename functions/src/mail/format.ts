@@ -11,6 +11,11 @@ export function formatDate(time: number, timeZone: string): string {
   return formatInTimeZone(time, timeZone, 'EEE d MMM yyyy');
 }
 
+/** Returns " until Mon 18 Jan 2027" for the end of a sentence, or nothing without an `endTime`. */
+export function formatUntil(endTime: number | null, timeZone: string): string {
+  return endTime === null ? '' : ` until ${formatDate(endTime, timeZone)}`;
+}
+
 /** Names the day instead of "tomorrow", because an e-mail may be read days later. */
 export function formatDateTime(time: number, timeZone: string): string {
   return formatInTimeZone(time, timeZone, 'EEE d MMM, H:mm');

@@ -6,6 +6,10 @@ import {getOrganisation, getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import type {HttpHandler} from '../shared/handler';
 import {verifyPageToken} from '../shared/pageLinks';
+import {handleAwayLink} from './away/handleAwayLink';
+import {handleConfirmAwayLink} from './away/handleConfirmAwayLink';
+import {handleConfirmGuestLink} from './guest/handleConfirmGuestLink';
+import {handleGuestLink} from './guest/handleGuestLink';
 import {handleItemsLink} from './items/handleItemsLink';
 import {handleExpiredLink, handleNewCodeLink} from './newCode/handleNewCodeLink';
 import {ADDRESS_CHANGED_PAGE, ARCHIVED_RECIPIENT_PAGE, INVALID_LINK_PAGE, SERVER_ERROR_PAGE} from './noticePages';
@@ -43,6 +47,7 @@ async function readPageRequest({config, database}: Dependencies, request: Reques
 async function routePageRequest(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
   const {token, recipient} = pageRequest;
   const {link} = token;
+  if (recipient.mergedIntoId) return ADDRESS_CHANGED_PAGE;
   // The earlier address may be a stranger's, who must learn nothing more about the recipient's items.
   if (link.addressHash !== getAddressHash(dependencies.config, recipient)) return ADDRESS_CHANGED_PAGE;
   // A request link reports a closed item or an open request before it reports its own expiry.
@@ -59,6 +64,14 @@ async function routePageRequest(dependencies: Dependencies, pageRequest: PageReq
       return handlePickupPersonLink(dependencies, pageRequest);
     case 'confirm_pickup_person':
       return handleConfirmationLink(dependencies, pageRequest, link);
+    case 'guest':
+      return handleGuestLink(dependencies, pageRequest);
+    case 'confirm_guest':
+      return handleConfirmGuestLink(dependencies, pageRequest, link);
+    case 'away':
+      return handleAwayLink(dependencies, pageRequest);
+    case 'confirm_away':
+      return handleConfirmAwayLink(dependencies, pageRequest, link);
   }
 }
 

@@ -2,6 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {fillTemplate, formatPackageCount, getTemplateValues} from '@postnook/domain/notifications/template';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {getAwayUntil} from '@postnook/domain/recipients/recipientStatus';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {difference} from 'es-toolkit';
 import {findAnnouncedItems} from '../items/waitingItems';
@@ -9,7 +10,7 @@ import {formatArrivalSubject} from '../mail/arrivalSubject';
 import {CollectionNotice, type ListedItem} from '../mail/components/CollectionNotice';
 import {MAX_LISTED_ITEM_COUNT, loadItemSummary} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatCode, formatDateTime} from '../mail/format';
+import {formatCode, formatDate, formatDateTime} from '../mail/format';
 import {createQrCodeImage} from '../mail/images';
 import {createPageUrl} from '../shared/pageLinks';
 import {issuePickupCode} from './pickupCodes';
@@ -46,7 +47,17 @@ async function createRecipientUrls({dependencies}: DraftContext, recipient: Reci
     allItems: await createPageUrl(dependencies, recipient, {page: 'items'}),
     // Someone who has moved out can collect, but cannot name a pickup person.
     pickupPerson: recipient.archived ? null : await createPageUrl(dependencies, recipient, {page: 'pickup_person'}),
+    away: recipient.archived ? null : await createPageUrl(dependencies, recipient, {page: 'away'}),
   };
+}
+
+function getAwayText({dependencies, organisation}: DraftContext, recipient: Recipient, items: Item[]) {
+  const awayUntil = getAwayUntil(recipient, dependencies.getTime());
+  if (awayUntil === null) return undefined;
+  const absence = `You’re away until ${formatDate(awayUntil, organisation.timeZone)}`;
+  return items.some(item => item.perishable)
+    ? `${absence}, but we can’t hold perishable packages. Please have someone collect them, or tap Forward or Discard.`
+    : `${absence}, so we’re holding new packages until then.`;
 }
 
 /** Returns `null` when the recipient has no address, or nothing left to collect. */
@@ -107,6 +118,7 @@ async function draftCollectionEmail(
         listTitle={otherItemIds.length > 0 ? listTitle : undefined}
         itemCount={totalCount}
         pickupPersonName={pickupPerson?.archived ? undefined : pickupPerson?.name}
+        awayText={getAwayText(context, recipient, items)}
         urls={{...urls, onMyWay}}
       />
     ),

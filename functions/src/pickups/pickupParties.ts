@@ -1,6 +1,7 @@
 import type {PickupPartyIds} from '@postnook/domain/pickups/callables';
 import {getCollectorRole, type Collector} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {isGuestExpired} from '@postnook/domain/recipients/recipientStatus';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
@@ -32,13 +33,16 @@ async function fetchDesignators(database: Database, {id, orgId}: Recipient): Pro
 
 /** Throws unless both people belong to the organisation and the collector may collect for the recipient. */
 export async function readPickupParties(
-  {database}: Dependencies,
+  {database, getTime}: Dependencies,
   transaction: Transaction,
   orgId: string,
   {recipientId, collectorId}: PickupPartyIds,
 ): Promise<PickupParties> {
   const recipient = getOwnedDocument(await transaction.get(database.recipients.doc(recipientId)), orgId);
   const person = getOwnedDocument(await transaction.get(database.recipients.doc(collectorId)), orgId);
+  if (isGuestExpired(person, getTime())) {
+    throw new AppError('collector_not_allowed', `Guest ${person.id} could collect until ${person.guestUntil}`);
+  }
   const designators = recipient.businessName ? await fetchDesignators(database, person) : [];
 
   const collector = {person, designators};

@@ -1,11 +1,12 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {Caption, Footnote, Paragraph, PrimaryButton, TextLink, Title} from '../mail/components/elements';
+import {Caption, Paragraph, TextLink, Title} from '../mail/components/elements';
+import {draftConfirmationEmail} from '../mail/confirmationTemplate';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatGreeting} from '../mail/format';
+import {formatGreeting, formatUntil} from '../mail/format';
 import {createPageUrl} from '../shared/pageLinks';
 
 /** A business's packages are released to the pickup person of any of its members. */
-function describePackages(owner: string, {businessName}: Recipient): string {
+export function describePackages(owner: string, {businessName}: Recipient): string {
   return businessName ? `${owner} packages and those of ${businessName}` : `${owner} packages`;
 }
 
@@ -17,36 +18,26 @@ export async function draftPickupPersonConfirmationEmail(
     getRecipient(context, recipientId),
     pickupPersonId ? getRecipient(context, pickupPersonId) : null,
   ]);
-  const url = await createPageUrl(context.dependencies, recipient, {page: 'confirm_pickup_person', pickupPersonId});
   const subject = pickupPerson ? 'Confirm your pickup person' : 'Confirm removing your pickup person';
   // The address is what the recipient typed. The name would tell them something about the roster.
   const change = pickupPerson
     ? `let ${pickupPerson.email} collect ${describePackages('your', recipient)}`
     : 'remove your pickup person';
-
-  return {
-    to: recipient,
-    subject,
-    preview: 'Nothing changes until you confirm.',
-    body: (
-      <>
-        <Title>{subject}</Title>
-        <Paragraph>
-          {formatGreeting(recipient, `you asked us to ${change}. Nothing changes until you confirm.`)}
-        </Paragraph>
-        <PrimaryButton href={url}>Review and confirm</PrimaryButton>
-        <Footnote>If you did not ask for this, ignore this e-mail and do not forward it.</Footnote>
-      </>
-    ),
-  };
+  const target = {page: 'confirm_pickup_person', pickupPersonId} as const;
+  return draftConfirmationEmail(context, recipient, {target, subject, change});
 }
 
-function getRecipientWording(recipient: Recipient, {name}: Recipient, isRemoved: boolean) {
+function getRecipientWording(
+  recipient: Recipient,
+  {name, guestUntil}: Recipient,
+  isRemoved: boolean,
+  timeZone: string,
+) {
   return isRemoved
     ? {subject: `${name} is no longer your pickup person`, sentence: `${name} can no longer collect your packages.`}
     : {
         subject: `${name} is now your pickup person`,
-        sentence: `${name} can now collect ${describePackages('your', recipient)}. Give them the pickup code from your e-mail.`,
+        sentence: `${name} can now collect ${describePackages('your', recipient)}${formatUntil(guestUntil, timeZone)}. Give them the pickup code from your e-mail.`,
       };
 }
 
@@ -82,7 +73,7 @@ export async function draftPickupPersonChangedEmail(
   const isToRecipient = addresseeId === recipientId;
   const addressee = isToRecipient ? recipient : pickupPerson;
   const {subject, sentence} = isToRecipient
-    ? getRecipientWording(recipient, pickupPerson, isRemoved)
+    ? getRecipientWording(recipient, pickupPerson, isRemoved, context.organisation.timeZone)
     : getPickupPersonWording(recipient, isRemoved);
   const greeting = formatGreeting(addressee, sentence);
 

@@ -1,6 +1,6 @@
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {isOnRoster} from '@postnook/domain/recipients/recipientStatus';
+import {assertOnRoster, isOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
@@ -14,6 +14,18 @@ export async function readRecipient({database}: Dependencies, transaction: Trans
 
 export function readRecipients({database}: Dependencies, transaction: Transaction, orgId: string, ids: string[]) {
   return readOwnedDocuments(transaction, database.recipients, orgId, ids);
+}
+
+/** Reads the recipients whose `field` refers to the recipient `id`. */
+export async function readRecipientsByField(
+  {database}: Dependencies,
+  transaction: Transaction,
+  orgId: string,
+  field: 'designatedPickupId' | 'mergedIntoId',
+  id: string,
+) {
+  const query = database.recipients.where('orgId', '==', orgId).where(field, '==', id);
+  return getReadableDocuments((await transaction.get(query)).docs);
 }
 
 /** Stores `recipient` with its index fields and a fresh `updatedAt`, and returns it. */
@@ -56,6 +68,7 @@ export async function assertPickupPersonValid(
     throw new AppError('invalid_request', `designatedPickupId equals the recipient's own id ${id}`, {problem});
   }
   const pickupPerson = await readRecipient(dependencies, transaction, orgId, designatedPickupId);
+  assertOnRoster(pickupPerson);
   if (pickupPerson.archived) {
     throw new AppError('recipient_archived', `Pickup person ${pickupPerson.id} is archived`, {name: pickupPerson.name});
   }

@@ -1,4 +1,5 @@
 import {updateRecipientCallable} from '@postnook/domain/recipients/callables';
+import {assertOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import {rematchItems} from '../matching/rematchItems';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
@@ -17,6 +18,7 @@ export const updateRecipient = defineHandler(updateRecipientCallable, async (dep
     'recipientEmails',
     async transaction => {
       const stored = await readRecipient(dependencies, transaction, orgId, recipientId);
+      assertOnRoster(stored);
       const updated = {...stored, ...fields, isMailContact: isMailContactAfter(stored, fields)};
       if (updated.designatedPickupId !== stored.designatedPickupId) {
         await assertPickupPersonValid(dependencies, transaction, updated);

@@ -23,6 +23,11 @@ export const pageTargetSchema = z.discriminatedUnion('page', [
   z.object({page: z.literal('pickup_person')}),
   // A `pickupPersonId` of `null` confirms the removal of the current pickup person.
   z.object({page: z.literal('confirm_pickup_person'), pickupPersonId: z.string().nullable()}),
+  z.object({page: z.literal('guest')}),
+  z.object({page: z.literal('confirm_guest'), name: z.string(), guestUntil: z.number().nullable()}),
+  z.object({page: z.literal('away')}),
+  // An `awayUntil` of `null` confirms the end of the absence.
+  z.object({page: z.literal('confirm_away'), awayUntil: z.number().nullable()}),
 ]);
 
 const pageLinkSchema = pageTargetSchema.and(

@@ -27,8 +27,10 @@ interface CollectionNoticeProps {
   itemCount: number;
   /** The name of the recipient's designated pickup person. */
   pickupPersonName?: string;
+  /** Present while the recipient is away. */
+  awayText?: string;
   /** An absent URL gives a link that does nothing, and `null` leaves the link out. */
-  urls: {onMyWay?: string; newCode?: string; allItems?: string; pickupPerson?: string | null};
+  urls: {onMyWay?: string; newCode?: string; allItems?: string; pickupPerson?: string | null; away?: string | null};
 }
 
 function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
@@ -51,6 +53,7 @@ export function CollectionNotice(props: CollectionNoticeProps) {
       <Paragraph>
         <MultilineText text={openingText} />
       </Paragraph>
+      {props.awayText && <Paragraph>{props.awayText}</Paragraph>}
       <PrimaryButton href={urls.onMyWay}>I’m on my way</PrimaryButton>
       <Text style={{...TEXT_STYLES.caption, margin: '8px 0 16px', textAlign: 'center'}}>
         Tap it when you set off, on any day. You get a fresh code, and we get ready.
@@ -93,6 +96,12 @@ export function CollectionNotice(props: CollectionNoticeProps) {
           <TextLink href={urls.pickupPerson}>
             {pickupPersonName ? 'Change your pickup person' : 'Name a pickup person'}
           </TextLink>
+        </Caption>
+      )}
+      {urls.away !== null && (
+        <Caption>
+          {props.awayText ? 'Plans changed? ' : 'Going away? '}
+          <TextLink href={urls.away}>{props.awayText ? 'Change your away date' : 'Hold my packages'}</TextLink>
         </Caption>
       )}
     </>

@@ -4,6 +4,7 @@ import {HOUR_MS, SECOND_MS} from '@postnook/domain/shared/time';
 import {replaceEmail} from '../../outbox/replaceEmail';
 import {getOwnedDocument, type Database} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
+import {createPageUrl} from '../../shared/pageLinks';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
 import {withRateLimit, type PageRateLimit} from '../withRateLimit';
@@ -38,7 +39,9 @@ export async function handlePickupPersonLink(dependencies: Dependencies, pageReq
   const {database, sleep} = dependencies;
   const {token, recipient, form} = pageRequest;
   const currentPerson = await readCurrentPerson(database, recipient);
-  if (!form) return buildPickupPersonFormPage({recipient, currentPerson});
+  const guestUrl = await createPageUrl(dependencies, recipient, {page: 'guest'}, token.expiresAt);
+  const formOptions = {recipient, currentPerson, guestUrl, timeZone: pageRequest.organisation.timeZone};
+  if (!form) return buildPickupPersonFormPage(formOptions);
 
   const sendConfirmation = (pickupPersonId: string | null) =>
     replaceEmail(dependencies, {
@@ -59,7 +62,7 @@ export async function handlePickupPersonLink(dependencies: Dependencies, pageReq
     .refine(address => address !== recipient.email, 'That’s your own address. Enter someone else’s.')
     .safeParse(form.email ?? '');
   if (error) {
-    return buildPickupPersonFormPage({recipient, currentPerson, email: form.email, error: error.issues[0]?.message});
+    return buildPickupPersonFormPage({...formOptions, email: form.email, error: error.issues[0]?.message});
   }
 
   return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, pageRequest, async () => {

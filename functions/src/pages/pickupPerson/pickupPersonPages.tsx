@@ -9,6 +9,7 @@ import {
   UserRoundPlus,
   UserRoundX,
 } from 'lucide-react';
+import {formatUntil} from '../../mail/format';
 import {Field} from '../components/Field';
 import {Form} from '../components/Form';
 import type {Page} from '../page';
@@ -45,7 +46,7 @@ export const NO_PERSON_PAGE: Page = {
   content: <p>You can name one from any package e-mail.</p>,
 };
 
-function BusinessNote({recipient}: {recipient: Recipient}) {
+export function BusinessNote({recipient}: {recipient: Recipient}) {
   if (!getBusinessKey(recipient.businessName)) return null;
   return (
     <p className="note">
@@ -58,11 +59,14 @@ function BusinessNote({recipient}: {recipient: Recipient}) {
 interface FormPageOptions {
   recipient: Recipient;
   currentPerson: Recipient | null;
+  guestUrl: string;
+  timeZone: string;
   email?: string;
   error?: string;
 }
 
-export function buildPickupPersonFormPage({recipient, currentPerson, email, error}: FormPageOptions): Page {
+export function buildPickupPersonFormPage(options: FormPageOptions): Page {
+  const {recipient, currentPerson, guestUrl, timeZone, email, error} = options;
   return {
     status: error ? 422 : 200,
     title: currentPerson ? 'Your pickup person' : 'Name a pickup person',
@@ -80,7 +84,7 @@ export function buildPickupPersonFormPage({recipient, currentPerson, email, erro
               </span>
               <div>
                 <strong>{currentPerson.name}</strong>
-                <small>Collects for you now</small>
+                <small>Collects for you{formatUntil(currentPerson.guestUntil, timeZone) || ' now'}</small>
               </div>
             </div>
           </Form>
@@ -98,6 +102,10 @@ export function buildPickupPersonFormPage({recipient, currentPerson, email, erro
             required
           />
         </Form>
+        <h2>They don’t get mail here?</h2>
+        <a className="button secondary" href={guestUrl}>
+          Name a guest
+        </a>
       </>
     ),
   };

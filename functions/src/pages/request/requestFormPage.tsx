@@ -1,11 +1,11 @@
 import type {RequestType} from '@postnook/domain/requests/actionRequest';
+import {getEndDateRange} from '@postnook/domain/shared/endDate';
 import {MAX_ADDRESS_LENGTH} from '@postnook/domain/shared/fields';
 import {Camera, Forward, Pause, Trash2, TriangleAlert} from 'lucide-react';
 import {Field} from '../components/Field';
 import {Form} from '../components/Form';
 import {ItemSummary, type ItemSummaryProps} from '../components/ItemSummary';
 import type {Page, PageRequest} from '../page';
-import {getHoldDateRange} from './requestForm';
 
 interface RequestFormOptions {
   summary: ItemSummaryProps;
@@ -31,7 +31,7 @@ function buildHoldPage({summary, form, error, now}: RequestFormOptions): Page {
             hint="Leave this empty if you don’t know yet."
             defaultValue={form?.holdDate}
             error={error}
-            {...getHoldDateRange(now, summary.timeZone)}
+            {...getEndDateRange(now, summary.timeZone)}
           />
         </Form>
       </>

@@ -12,6 +12,7 @@ import {packages} from './packages';
 import {people} from './people';
 import {pickup} from './pickup';
 import {recipients} from './recipients';
+import {recipientStatus} from './recipientStatus';
 import {requests} from './requests';
 import {search} from './search';
 import {settings} from './settings';
@@ -34,6 +35,7 @@ export const en = {
   people,
   pickup,
   recipients,
+  recipientStatus,
   requests,
   search,
   settings,

@@ -181,6 +181,7 @@ export const packages = {
     edited: 'Details edited',
     moved: 'Shelf changed',
     duplicate_kept: 'Confirmed as a separate package',
+    recipient_merged: 'Recipient’s records merged',
     set_recipient: 'Recipient chosen',
     change_recipient: 'Recipient changed',
     clear_recipient: 'Set back to unmatched',

@@ -9,6 +9,8 @@ import {FormTextField} from '@app/components/primitives/form-text-field';
 import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {Sheet} from '@app/components/primitives/sheet';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
+import {useMovedOutAddressee} from '@app/features/recipients/hooks/useRecipientStatus';
+import {KEEP_USER_EDITS} from '@app/utils/forms';
 import type {ItemCommands} from '../hooks/useItemCommands';
 import {ChangeRecipientSheets} from './ChangeRecipientSheets';
 import {HoldForm} from './HoldForm';
@@ -21,7 +23,11 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
   const {t} = useTranslation();
   const {openSheet, closeSheet, pendingCommand, applyChange} = commands;
   // The form lives outside its sheet, so that a dismissed sheet keeps the typed address.
-  const forwardForm = useForm({resolver: zodResolver(forwardFormSchema), defaultValues: {forwardAddress: ''}});
+  const forwardForm = useForm({
+    resolver: zodResolver(forwardFormSchema),
+    values: {forwardAddress: useMovedOutAddressee(item)?.forwardAddress ?? ''},
+    resetOptions: KEEP_USER_EDITS,
+  });
   const submitForward = forwardForm.handleSubmit(values => applyChange({action: 'forward', ...values}));
 
   const getSheetProps = (command: ItemCommand) => ({isVisible: openSheet === command, onClose: closeSheet});

@@ -35,6 +35,7 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   clear_recipient: UserX,
   edited: Pencil,
   duplicate_kept: BadgeCheck,
+  recipient_merged: BadgeCheck,
   moved: COMMAND_ICONS.move,
   notify: MailCheck,
   email_resent: MailCheck,

@@ -11,6 +11,7 @@ import {Screen} from '@app/components/mailroom/screen';
 import {Section} from '@app/components/primitives/section';
 import {Skeleton, SkeletonList} from '@app/components/primitives/skeleton';
 import {SuggestionRow} from '@app/components/mailroom/suggestion-row';
+import {AddresseeNotice} from '@app/features/recipients/components/AddresseeNotice';
 import type {ScreenProps} from '@app/navigation/routes';
 import {radius} from '@app/theme/tokens';
 import {CommandBar} from '../components/CommandBar';
@@ -46,6 +47,7 @@ function ItemDetail({item, savedAt}: {item: Item; savedAt: number}) {
       footer={<CommandBar item={item} commands={commands} />}
     >
       <ItemNotices item={item} />
+      <AddresseeNotice item={item} />
       <ItemSummaryCard item={item} />
       {item.status === 'unmatched' && item.suggestions.length > 0 && (
         <Section title={t('packages.detail.suggestions')}>

@@ -1,64 +1,82 @@
-import {archiveRecipientsCallable, restoreRecipientCallable} from '@postnook/domain/recipients/callables';
+import type {Item} from '@postnook/domain/items/item';
+import {restoreRecipientCallable} from '@postnook/domain/recipients/callables';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Package from 'lucide-react-native/icons/package';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {Notice} from '@app/components/primitives/notice';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
-import {showToast} from '@app/utils/toast';
+import {formatTimeAgo, joinParts} from '@app/utils/format';
+import {useArchiveForm} from '../hooks/useArchiveForm';
 import {showSavedToast} from '../showSavedToast';
+import {ForwardAddressField} from './moved-out/ForwardAddressRow';
+
+const MAX_LISTED_ITEM_COUNT = 3;
+
+function OpenItemsNotice({items}: {items: Item[]}) {
+  const {t} = useTranslation();
+  const lines = items
+    .slice(0, MAX_LISTED_ITEM_COUNT)
+    .map(({carrier, retailer, perishable, location, receivedAt}) =>
+      joinParts(
+        carrier,
+        retailer,
+        perishable && t('common.perishable'),
+        location && t('common.shelfName', {shelf: location}),
+        formatTimeAgo(receivedAt),
+      ),
+    );
+  const unlistedCount = items.length - lines.length;
+  if (unlistedCount > 0) lines.push(t('recipientStatus.movedOut.moreItems', {count: unlistedCount}));
+  return (
+    <Notice
+      tone="warning"
+      icon={Package}
+      title={t('recipients.archive.openItems', {count: items.length})}
+      message={[...lines, t('recipients.archive.openItemsHint')].join('\n')}
+    />
+  );
+}
 
 interface ArchiveButtonProps {
   recipient: Recipient;
-  /** `undefined` while it is unknown, which disables the button: the confirmation must mention open items. */
-  openItemCount: number | undefined;
+  /** `undefined` while they are unknown, which disables the button: the confirmation must mention them. */
+  openItems: Item[] | undefined;
 }
 
-export function ArchiveButton({recipient: {id, name, archived}, openItemCount}: ArchiveButtonProps) {
+export function ArchiveButton({recipient, openItems}: ArchiveButtonProps) {
   const {t} = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const archiveMutation = useCallableMutation(archiveRecipientsCallable, {
-    onSuccess() {
-      setIsConfirming(false);
-      showToast('success', t('recipients.archive.done', {name}));
-    },
-  });
+  const name = getDisplayName(recipient);
+  const form = useArchiveForm(recipient, t('recipients.archive.done', {name}));
 
   return (
     <>
-      {!archived && (
+      {!recipient.archived && (
         <AppButton
           variant="dangerLink"
           icon={Archive}
           label={t('recipients.archive.action')}
           requiresConnection
-          disabled={openItemCount === undefined}
-          onPress={() => setIsConfirming(true)}
+          disabled={openItems === undefined}
+          onPress={form.openSheet}
         />
       )}
       <ConfirmSheet
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...form.sheetProps}
         title={t('recipients.archive.title', {name})}
         message={t('recipients.archive.message')}
         confirmLabel={t('recipients.archive.confirm')}
         isDestructive
         requiresConnection
-        isLoading={archiveMutation.isPending}
-        onConfirm={() => archiveMutation.mutate({recipientIds: [id]})}
+        isLoading={form.isPending}
+        onConfirm={form.submitForm}
       >
-        {openItemCount ? (
-          <Notice
-            tone="warning"
-            icon={Package}
-            title={t('recipients.archive.openItems', {count: openItemCount})}
-            message={t('recipients.archive.openItemsHint')}
-          />
-        ) : null}
+        {openItems && openItems.length > 0 && <OpenItemsNotice items={openItems} />}
+        <ForwardAddressField control={form.control} />
       </ConfirmSheet>
     </>
   );

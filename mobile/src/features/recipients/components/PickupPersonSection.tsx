@@ -1,6 +1,7 @@
 import {updateRecipientCallable} from '@postnook/domain/recipients/callables';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import Handshake from 'lucide-react-native/icons/handshake';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,11 +17,15 @@ import {useIsOnline} from '@app/hooks/useConnection';
 import {useRecipient, useRoster} from '@app/hooks/useRoster';
 import {formatRecipientDetails} from '@app/utils/format';
 import {showToast} from '@app/utils/toast';
+import {useGuestFormatter} from '../hooks/useRecipientStatus';
+import {GuestSheet} from './guests/GuestSheet';
 import {RecipientRow} from './RecipientRow';
 
 export function PickupPersonSection({recipient}: {recipient: Recipient}) {
   const {t} = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
+  const [isNamingGuest, setIsNamingGuest] = useState(false);
+  const formatGuest = useGuestFormatter();
   const pickupPerson = useRecipient(recipient.designatedPickupId);
   const updateMutation = useCallableMutation(updateRecipientCallable);
   const isDisabled = !useIsOnline() || updateMutation.isPending;
@@ -46,7 +51,7 @@ export function PickupPersonSection({recipient}: {recipient: Recipient}) {
             subtitle={
               pickupPerson.archived
                 ? t('recipients.pickupPerson.archived')
-                : formatRecipientDetails(pickupPerson) || pickupPerson.email
+                : (formatGuest(pickupPerson) ?? (formatRecipientDetails(pickupPerson) || pickupPerson.email))
             }
             trailing={
               <IconButton
@@ -70,7 +75,17 @@ export function PickupPersonSection({recipient}: {recipient: Recipient}) {
             onPress={() => setIsPicking(true)}
           />
         )}
+        {!pickupPerson && (
+          <ListRow
+            leading={<IconTile icon={UserPlus} tone="neutral" />}
+            title={t('recipientStatus.guests.add')}
+            subtitle={t('recipientStatus.guests.hint')}
+            disabled={isDisabled}
+            onPress={() => setIsNamingGuest(true)}
+          />
+        )}
       </ListCard>
+      <GuestSheet recipient={recipient} isVisible={isNamingGuest} onClose={() => setIsNamingGuest(false)} />
       <RecipientPickerSheet
         isVisible={isPicking}
         onClose={() => setIsPicking(false)}

@@ -18,8 +18,11 @@ import type {ScreenProps} from '@app/navigation/routes';
 import {formatRecipientDetails} from '@app/utils/format';
 import {AliasesSection} from '../components/AliasesSection';
 import {ArchiveButton, RestoreButton} from '../components/ArchiveButton';
+import {AwayRow} from '../components/away/AwayRow';
 import {DetailsSection} from '../components/DetailsSection';
 import {ClosedItemsSection, OpenItemsSection} from '../components/ItemSections';
+import {MergeButton} from '../components/merge/MergeButton';
+import {ForwardAddressRow} from '../components/moved-out/ForwardAddressRow';
 import {DesignatorsSection, PickupPersonSection} from '../components/PickupPersonSection';
 import {RosterLoadingState} from '../components/RosterLoadingState';
 import {useOpenItemsQuery} from '../hooks/useRecipientItemsQuery';
@@ -86,16 +89,19 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
             title={t('recipients.detail.archivedTitle')}
             message={t('recipients.detail.archivedMessage')}
           />
+          <ForwardAddressRow recipient={recipient} />
           <RestoreButton recipient={recipient} />
         </Column>
       )}
       <OpenItemsSection recipient={recipient} query={openItemsQuery} />
+      <AwayRow recipient={recipient} />
       <DetailsSection recipient={recipient} />
       <PickupPersonSection recipient={recipient} />
       <DesignatorsSection recipient={recipient} />
       <AliasesSection recipient={recipient} />
       {openItems && <ClosedItemsSection recipientId={recipientId} openItems={openItems} />}
-      <ArchiveButton recipient={recipient} openItemCount={openItems?.length} />
+      <MergeButton recipient={recipient} />
+      <ArchiveButton recipient={recipient} openItems={openItems} />
     </Screen>
   );
 }

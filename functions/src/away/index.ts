@@ -1,0 +1,4 @@
+import type {Feature} from '../shared/handler';
+import {setAway} from './setAway';
+
+export const awayFeature: Feature = {callables: [setAway]};
