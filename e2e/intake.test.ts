@@ -45,7 +45,7 @@ test('ten photographed labels are read, matched and e-mailed through the Functio
     await showToCamera(page, await readFixture(`labels/${name}`));
     await takePhoto(page);
   }
-  await waitForText(page, 'Conor O.');
+  await waitForText(page, "Conor O'Keefe");
   await pickFiles(
     page,
     'Add from photo library',

@@ -68,7 +68,7 @@ test('a new customer goes from createOrganisation to the first notification', as
 
   await press(page, 'Scan packages');
   await takePhoto(page);
-  await waitForText(page, 'Conor O.');
+  await waitForText(page, "Conor O'Keefe");
   await press(page, 'Done');
   await press(page, 'Notify all · 1 person');
   await waitForText(page, '1 person notified');

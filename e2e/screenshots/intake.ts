@@ -29,14 +29,14 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
   await capture(page, 'scan-empty');
 
   await takePhoto(page);
-  await waitForText(page, 'Conor O.');
+  await waitForText(page, "Conor O'Keefe");
   await pickFiles(
     page,
     'Add from photo library',
     ['015', '002', '001', '011'].map(name => `dev/fixtures/labels/${name}.jpg`),
   );
-  await waitForText(page, 'Dandre T.');
-  await waitForText(page, 'Susan K.');
+  await waitForText(page, 'Dandre Adela');
+  await page.getByLabel('Photo 4: Susan Klocko').waitFor();
   await capture(page, 'scan');
   await press(page, /^Photo 5/);
   await capture(page, 'scan-remove');
@@ -71,9 +71,9 @@ const captureIntake: Scenario = async ({createMailroom, openApp, capture}) => {
   await press(page, 'Scan more');
   await mailroom.enqueueExtractions('failure');
   await takePhoto(page);
-  await waitForText(page, 'Unreadable');
+  await waitForText(page, 'The label could not be read');
   await takePhoto(page);
-  await waitForText(page, 'Duplicate');
+  await waitForText(page, 'This tracking number is already here');
   await page.context().setOffline(true);
   await takePhoto(page);
   await waitForText(page, '1 waiting');

@@ -15,6 +15,8 @@ const ACTION_TIMEOUT_MS = 120_000;
 /** The first load waits for Metro to bundle the app. */
 const LOAD_TIMEOUT_MS = 420_000;
 
+const AUTO_CAPTURE_OFF_JSON = JSON.stringify({version: 1, state: {isAutoCaptureOn: false}});
+
 /** Starts Chromium with a fake camera. It can reach no host but this machine. */
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
@@ -39,12 +41,14 @@ export async function setPhoneSize(page: Page, {width, height, insets}: (typeof 
 
 export interface PreviewOptions extends PreviewSettings {
   isCameraPermitted?: boolean;
+  /** The app's default is on, which would photograph the camera's default label as soon as Scan opens. */
+  isAutoCaptureOn?: boolean;
 }
 
 /** Opens the preview in a new browser profile at phone size. */
 export async function openPreview(
   browser: Browser,
-  {isCameraPermitted = true, ...settings}: PreviewOptions,
+  {isCameraPermitted = true, isAutoCaptureOn = false, ...settings}: PreviewOptions,
 ): Promise<Page> {
   const context = await browser.newContext({
     deviceScaleFactor: 2,
@@ -60,6 +64,7 @@ export async function openPreview(
     () => undefined,
   );
   await installCamera(context);
+  if (!isAutoCaptureOn) await context.addInitScript(`localStorage.preferences ??= '${AUTO_CAPTURE_OFF_JSON}'`);
   await context.addInitScript(`window.previewSettings = ${JSON.stringify(settings)}`);
 
   const page = await context.newPage();

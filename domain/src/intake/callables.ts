@@ -12,6 +12,8 @@ import {
   timeSchema,
 } from '../shared/fields';
 import type {LabelFieldName} from '../labels/labelFields';
+import {MAX_DAMAGE_PHOTO_COUNT} from './damagePhotos';
+import {MAX_BARCODE_COUNT, MAX_BARCODE_LENGTH} from './phoneBarcodes';
 
 export const MAX_LABEL_FIELD_LENGTHS: Record<LabelFieldName, number> = {
   carrier: MAX_SHORT_TEXT_LENGTH,
@@ -24,6 +26,8 @@ export const MAX_LABEL_FIELD_LENGTHS: Record<LabelFieldName, number> = {
   businessNameRaw: MAX_NAME_LENGTH,
   destinationAddress: MAX_ADDRESS_LENGTH,
 };
+
+const MAX_DAMAGE_NOTE_LENGTH = 300;
 
 const locationSchema = createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH);
 
@@ -42,6 +46,9 @@ export const itemDetailsSchema = z.object({
   location: locationSchema,
   notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
   perishable: z.boolean(),
+  isLetter: z.boolean(),
+  isDamaged: z.boolean(),
+  damageNote: createOptionalTextSchema(MAX_DAMAGE_NOTE_LENGTH),
 });
 
 export type ItemDetails = z.output<typeof itemDetailsSchema>;
@@ -71,6 +78,8 @@ export const extractItemCallable = defineCallable({
       location: locationSchema,
       takenBy: idSchema,
       takenAt: timeSchema,
+      /** The label's barcodes, as the phone decoded them from its live picture. */
+      barcodes: z.array(z.string().max(MAX_BARCODE_LENGTH)).max(MAX_BARCODE_COUNT).nullish(),
       /** The number that the phone showed at the shutter. Without one, the server chooses. */
       leasedNumber: leasedNumberSchema.nullish(),
     }),
@@ -103,6 +112,8 @@ export const updateItemCallable = defineCallable({
     itemId: idSchema,
     /** Only the fields to change or to confirm, so that two people's edits of different fields both hold. */
     details: itemDetailsSchema.partial().default({}),
+    /** Replaces the item's damage photos. Each new one was uploaded under a key from `getDamagePhotoKey`. */
+    damagePhotoKeys: z.array(idSchema).max(MAX_DAMAGE_PHOTO_COUNT).nullish(),
     /** The addressee of an inbound item, or the sender of an outbound one. */
     recipientId: idSchema.nullish(),
     /** Sets an inbound item that has not been notified back to unmatched, unless `recipientId` names someone. */

@@ -5,6 +5,7 @@ import type {LabelReading} from '../labels/labelReading';
 import type {NameSpan} from '../labels/nameSpan';
 import {truncateText} from '../text/truncate';
 import {MAX_LABEL_FIELD_LENGTHS, itemDetailsSchema, type ItemDetails} from './callables';
+import {findPerishableSender} from './perishableSenders';
 
 /** Returns the item's fields that store `labelFields`. */
 export function getLabelFieldChanges(item: Item, labelFields: LabelFields): Partial<Item> {
@@ -27,8 +28,11 @@ function replaceUnits(nameSpans: NameSpan[], typedUnit: string | null): NameSpan
 export function getReadFields(item: Item, {fields, nameSpans}: LabelReading): Partial<Item> {
   const emptyNames = labelFieldNameSchema.options.filter(name => item[name] === null);
   const spans = item.direction === 'inbound' && item.recipientNameRaw === null ? nameSpans : [];
+  const labelFields = getLabelFieldChanges(item, pick(fields, emptyNames));
+  const isFromGrocer = item.direction === 'inbound' && findPerishableSender({...item, ...labelFields}) !== undefined;
   return {
-    ...getLabelFieldChanges(item, pick(fields, emptyNames)),
+    ...labelFields,
+    perishable: item.perishable || isFromGrocer,
     nameSpans: item.unitRaw ? replaceUnits(spans, item.unitRaw) : spans,
     extractionStatus: Object.keys(fields).length > 0 ? 'done' : 'failed',
   };

@@ -54,6 +54,12 @@ export const itemSchema = documentSchema.extend({
   location: z.string().nullable(),
   notes: z.string().nullable(),
   perishable: z.boolean(),
+  isLetter: z.boolean(),
+  isDamaged: z.boolean(),
+  /** Shown to the recipient, unlike `notes`, while `isDamaged` is true. */
+  damageNote: z.string().nullable(),
+  /** Empty unless `isDamaged` is true, and after the photos' retention period. */
+  damagePhotoKeys: z.array(z.string()),
   batchId: z.string().nullable(),
   /** True while the item's batch is still being scanned or reviewed. */
   inReview: z.boolean(),
@@ -113,6 +119,10 @@ export function buildItem(input: ItemInput): Item {
     location: null,
     notes: null,
     perishable: false,
+    isLetter: false,
+    isDamaged: false,
+    damageNote: null,
+    damagePhotoKeys: [],
     batchId: null,
     inReview: false,
     keptTrackingNumber: null,

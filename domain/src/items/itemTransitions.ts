@@ -48,6 +48,6 @@ export function finishReview(item: Item): Item {
   return {...item, inReview: false};
 }
 
-export function removePhoto(item: Item): Item {
-  return {...item, photoKey: null};
+export function removePhotos(item: Item): Item {
+  return {...item, photoKey: null, damagePhotoKeys: []};
 }

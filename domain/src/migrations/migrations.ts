@@ -3,6 +3,7 @@ import {designatedBy} from './designatedBy';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
 import {householdName} from './householdName';
+import {itemMarks} from './itemMarks';
 import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import type {Migration} from './migration';
@@ -28,4 +29,5 @@ export const MIGRATIONS: Migration[] = [
   packageNumberSetting,
   householdName,
   designatedBy,
+  itemMarks,
 ];

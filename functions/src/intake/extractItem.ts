@@ -1,4 +1,5 @@
 import {extractItemCallable} from '@postnook/domain/intake/callables';
+import {applyPhoneBarcodes} from '@postnook/domain/intake/phoneBarcodes';
 import {buildItem} from '@postnook/domain/items/item';
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {withTimeout} from '@postnook/domain/shared/timeout';
@@ -66,6 +67,7 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
   const reading = await readLabel(dependencies, itemId, photo.bytes);
   // Phones fetch the thumbnail again when the item gets its framing, so the thumbnail is replaced first.
   if (reading.framing) await saveFramedThumbnail(dependencies, itemId, photo.bytes, reading.framing);
-  await saveExtractionResult(dependencies, item, reading);
+  const fields = applyPhoneBarcodes(reading.fields, request.barcodes ?? []);
+  await saveExtractionResult(dependencies, item, {...reading, fields});
   return {};
 });

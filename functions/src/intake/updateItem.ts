@@ -7,12 +7,13 @@ import {readItem, writeItemChanges} from '../items/itemWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
 import {defineHandler} from '../shared/handler';
+import {getDamagePhotoFields, writeDamagePhotos} from './damagePhotos';
 import {buildClearRecipientChange, buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
 
 export const updateItem = defineHandler(updateItemCallable, async (dependencies, caller, request) => {
   const {orgId} = caller;
-  const {itemId, details, recipientId, clearRecipient, saveAlias} = request;
+  const {itemId, details, damagePhotoKeys, recipientId, clearRecipient, saveAlias} = request;
 
   const updatedItem = await dependencies.database.firestore.runTransaction(async transaction => {
     const item = await readItem(dependencies, transaction, orgId, itemId);
@@ -24,6 +25,7 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
       fields.householdName = findHouseholdName(currentRecipient, fields.recipientNameRaw);
     }
     const editedItem = {...item, ...fields};
+    Object.assign(fields, await getDamagePhotoFields(dependencies, editedItem, damagePhotoKeys));
 
     const changes: ItemChange[] = [];
     if (Object.keys(fields).length > 0) changes.push({kind: 'edited', actor: caller, fields});
@@ -43,6 +45,7 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
     }
     if (changes.length === 0) return item;
     const changedItem = writeItemChanges(dependencies, transaction, item, ...changes);
+    writeDamagePhotos(dependencies, transaction, item, changedItem);
     enqueueOutcomeEmails(dependencies, transaction, [{before: item, after: changedItem}]);
     return changedItem;
   });

@@ -66,6 +66,9 @@ function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'cre
     location: closedItem.location,
     notes: closedItem.notes,
     perishable: closedItem.perishable,
+    isLetter: closedItem.isLetter,
+    isDamaged: closedItem.isDamaged,
+    damageNote: closedItem.damageNote,
   });
 }
 

@@ -39,6 +39,10 @@ export function createFirestoreMediaStore(firestore: Firestore, getTime: () => n
       for (const reference of getReferences(key)) transaction.update(reference, {deleteAt: null});
     },
 
+    releaseMedia(transaction, key) {
+      for (const reference of getReferences(key)) transaction.delete(reference);
+    },
+
     async replaceThumbnail(key, {bytes, mime}) {
       await headers.doc(getThumbnailKey(key)).update({bytes, mime});
     },

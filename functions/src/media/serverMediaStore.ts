@@ -18,6 +18,8 @@ export interface ServerMediaStore {
    * checks the key's organisation beforehand. The transaction fails when the image no longer exists.
    */
   claimMedia(transaction: Transaction, key: string): void;
+  /** Deletes the image in the transaction that removes the last reference to it. It only writes, as `claimMedia` does. */
+  releaseMedia(transaction: Transaction, key: string): void;
   /** Overwrites the thumbnail of `key`, whose organisation the caller has checked. Rejects when there is none. */
   replaceThumbnail(key: string, thumbnail: Media): Promise<void>;
   /** Also reads a thumbnail, by `getThumbnailKey(key)`. Returns `null` when nothing is stored under `key`. */

@@ -32,6 +32,16 @@ test('deletes the photo and thumbnail of an item closed before the retention per
   expect(await getItem(item.id)).toMatchObject({status: 'picked_up', photoKey: null});
 });
 
+test('deletes the damage photos of an expired item, and keeps its note', async () => {
+  const {addClosedItem, addPhoto, getItem, listDocuments, runJob} = await createMailroom();
+  const item = await addClosedItem(31, {isDamaged: true, damageNote: 'Wet', damagePhotoKeys: [await addPhoto()]});
+
+  await runJob();
+
+  expect(await listDocuments('media')).toEqual([]);
+  expect(await getItem(item.id)).toMatchObject({damageNote: 'Wet', damagePhotoKeys: []});
+});
+
 test('keeps the photos of an open item and of a recently closed one', async () => {
   const {addClosedItem, addItem, addPhoto, hasPhoto, runJob} = await createMailroom();
   const open = await addItem({receivedAt: NOW - 400 * DAY_MS, photoKey: await addPhoto()});

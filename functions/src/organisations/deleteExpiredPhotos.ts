@@ -1,5 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
-import {removePhoto} from '@postnook/domain/items/itemTransitions';
+import {removePhotos} from '@postnook/domain/items/itemTransitions';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
 import pMap from 'p-map';
@@ -18,12 +18,13 @@ const PAGE_SIZE = 200;
 
 // Each function deletes the image before the reference to it, so an interrupted run leaves nothing unreferenced.
 
-async function deleteLabelPhoto(dependencies: Dependencies, {id, orgId, photoKey}: Item) {
+async function deleteIntakePhotos(dependencies: Dependencies, {id, orgId, photoKey, damagePhotoKeys}: Item) {
   const {database, mediaStore} = dependencies;
-  if (!photoKey) return;
-  await mediaStore.deleteMedia(orgId, photoKey);
+  const keys = [photoKey, ...damagePhotoKeys].filter(key => key !== null);
+  if (keys.length === 0) return;
+  for (const key of keys) await mediaStore.deleteMedia(orgId, key);
   await database.firestore.runTransaction(async transaction => {
-    writeItemChanges(dependencies, transaction, removePhoto(await readItem(dependencies, transaction, orgId, id)));
+    writeItemChanges(dependencies, transaction, removePhotos(await readItem(dependencies, transaction, orgId, id)));
   });
 }
 
@@ -62,7 +63,7 @@ export async function deleteExpiredPhotos(
   const saveProgress = (time: number) => database.organisations.doc(orgId).update({photosDeletedUntil: time});
 
   async function deleteItemPhotos(item: Item) {
-    await deleteLabelPhoto(dependencies, item);
+    await deleteIntakePhotos(dependencies, item);
     await deletePickupPhoto(dependencies, item);
     await deleteRequestPhotos(dependencies, item);
   }

@@ -1,6 +1,7 @@
+import type {BarcodeBounds, Detection} from '@postnook/domain/intake/autoCapture';
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import type {CameraView} from 'expo-camera';
-import {useRef} from 'react';
+import {useEffect, useRef, type RefObject} from 'react';
 import {Platform} from 'react-native';
 import {LABEL_BARCODE_TYPES} from '@app/utils/barcodeTypes';
 import {takePicture} from '@app/utils/takePicture';
@@ -12,9 +13,15 @@ const PHOTO_SCAN_INTERVAL_MS = SECOND_MS;
  * Returns the props of a `CameraScreen` that looks for one of a label's barcodes. Android reports only the first barcode
  * of each frame, so when `acceptBarcode` returns false for it, a photo is scanned for the others.
  */
-export function useBarcodeScanner(acceptBarcode: (text: string) => boolean) {
+export function useBarcodeScanner(
+  acceptBarcode: (text: string, details: Pick<Detection, 'bounds' | 'isFromPhoto'>) => boolean,
+  cameraRef: RefObject<CameraView | null>,
+) {
   const {photos} = useServices();
-  const cameraRef = useRef<CameraView>(null);
+  const acceptLatestRef = useRef(acceptBarcode);
+  useEffect(() => {
+    acceptLatestRef.current = acceptBarcode;
+  });
   const nextPhotoTimeRef = useRef(0);
 
   async function scanPhoto(): Promise<void> {
@@ -24,11 +31,11 @@ export function useBarcodeScanner(acceptBarcode: (text: string) => boolean) {
       .then(uri => photos.readBarcodes(uri))
       .catch(() => []);
     nextPhotoTimeRef.current = Date.now() + PHOTO_SCAN_INTERVAL_MS;
-    if (cameraRef.current) texts.some(acceptBarcode);
+    if (cameraRef.current) texts.some(text => acceptLatestRef.current(text, {isFromPhoto: true}));
   }
 
-  function onBarcode(text: string): void {
-    const isAccepted = acceptBarcode(text);
+  function onBarcode(text: string, bounds?: BarcodeBounds): void {
+    const isAccepted = acceptBarcode(text, {bounds});
     if (!isAccepted && Platform.OS === 'android' && Date.now() >= nextPhotoTimeRef.current) void scanPhoto();
   }
 

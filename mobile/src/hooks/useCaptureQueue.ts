@@ -26,8 +26,8 @@ export function useCaptureActions() {
   return {
     buildCaptureDetails,
     /** Shrinks the photo at `uri` and queues it. Returns the id that its item will have. */
-    async queuePhoto(uri: string, target: CaptureTarget): Promise<string> {
-      const details = buildCaptureDetails(target);
+    async queuePhoto(uri: string, target: CaptureTarget, shot?: Pick<Capture, 'id' | 'barcodes'>): Promise<string> {
+      const details = {...buildCaptureDetails(target), ...shot};
       const jpegBytes = await services.photos.shrinkPhoto(uri);
       const leasedNumber = target.direction === 'inbound' ? await packageNumbers.takeNumber() : null;
       await captureQueue.addCapture({...details, leasedNumber}, jpegBytes);

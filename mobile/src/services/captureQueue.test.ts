@@ -64,6 +64,34 @@ test('a lost response is retried with the same item id', async () => {
   expect(calls).toEqual(['extractItem a', 'extractItem a', 'extractItem a']);
 });
 
+test('an edit made while an earlier one is being sent is sent too', async () => {
+  const sentDetails = [];
+  const respond = async (name, {details}) => {
+    if (name === 'updateItem' && sentDetails.push(details) === 1) await queue.editItem('a', {perishable: true});
+  };
+  const {queue, getIds} = createQueue({respond});
+  await queue.addCapture(buildDetails('a'), PHOTO);
+  await queue.editItem('a', {isLetter: true});
+
+  queue.start('harlow');
+
+  await waitFor(() => expect(getIds()).toEqual([]));
+  expect(sentDetails).toEqual([{isLetter: true}, {isLetter: true, perishable: true}]);
+});
+
+test('an edit of an item that has closed meanwhile does not keep its capture queued', async () => {
+  const respond = async name => {
+    if (name === 'updateItem') throw new AppError('item_closed', 'Closed');
+  };
+  const {queue, getIds} = createQueue({respond});
+  await queue.addCapture(buildDetails('a'), PHOTO);
+  await queue.editItem('a', {isLetter: true});
+
+  queue.start('harlow');
+
+  await waitFor(() => expect(getIds()).toEqual([]));
+});
+
 test('refused captures do not block the ones behind them', async () => {
   const respond = async (_name, {itemId}) => {
     if (itemId === 'a' || itemId === 'b') throw new AppError('not_an_image', 'Refused');

@@ -1,11 +1,11 @@
-import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
+import {createBatchCallable, extractItemCallable, updateItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable} from '@postnook/domain/items/callables';
 import type {MediaStore} from '@postnook/domain/media/mediaStore';
 import {getBackoffDelayMs} from '@postnook/domain/shared/backoff';
 import {AppError, hasErrorCode, type ErrorCode} from '@postnook/domain/shared/errors';
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import {convertToAppError} from '@app/firebase/errors';
-import type {Capture, CaptureDetails, CaptureQueueStore} from '@app/store/captureQueueStore';
+import type {Capture, CaptureDetails, CaptureEdits, CaptureQueueStore} from '@app/store/captureQueueStore';
 import type {ConnectionStore} from '@app/store/connectionStore';
 import type {Backend} from './backend';
 import type {FileStore} from './services';
@@ -34,6 +34,10 @@ interface CaptureQueueDependencies {
   retryDelayMs?: number;
 }
 
+function listFileNames({id, edits}: Capture): string[] {
+  return [id, ...(edits?.damagePhotoKeys ?? [])];
+}
+
 /** Keeps each photo on the device until the server has confirmed its item. */
 export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   const {queueStore, connectionStore, captureFiles, mediaStore, backend, retryDelayMs = 2 * SECOND_MS} = dependencies;
@@ -51,17 +55,25 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     // A file without an entry may then be the photo of an unreadable one.
     if (await queueStore.hasBackup()) return;
     for (const name of await captureFiles.listFileNames()) {
-      if (!findCapture(name)) await captureFiles.deleteFile(name);
+      if (!queueStore.store.getState().captures.flatMap(listFileNames).includes(name))
+        await captureFiles.deleteFile(name);
     }
   }
 
   // A failure only postpones the clean-up to the next launch.
   const orphanCleanup = deleteOrphanedFiles().catch(() => undefined);
 
-  async function deleteCapture(id: string): Promise<void> {
-    await queueStore.deleteCapture(id);
-    failureCounts.delete(id);
-    await captureFiles.deleteFile(id);
+  async function deleteFiles(names: string[] = []): Promise<void> {
+    for (const name of names) await captureFiles.deleteFile(name);
+  }
+
+  /** Returns false, and keeps the capture, when it has been edited or discarded since it was read. */
+  async function deleteCapture(capture: Capture): Promise<boolean> {
+    await queueStore.deleteUnchangedCapture(capture);
+    if (findCapture(capture.id)) return false;
+    failureCounts.delete(capture.id);
+    await deleteFiles(listFileNames(capture));
+    return true;
   }
 
   /** Requests go out under whoever is signed in, so an upload stops when its organisation's session ends. */
@@ -71,7 +83,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   }
 
   async function uploadCapture(capture: Capture): Promise<void> {
-    const {id, direction, batchId, location, takenBy, takenAt, leasedNumber} = capture;
+    const {id, direction, batchId, location, takenBy, takenAt, leasedNumber, barcodes} = capture;
     if (!capture.hasStarted) await queueStore.changeCapture(id, {hasStarted: true});
     const bytes = await captureFiles.readFile(id);
     if (!bytes) throw new AppError('not_found', `The photo file of capture ${id} is missing`);
@@ -84,7 +96,35 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     assertSessionActive(capture);
     await backend.run(() => mediaStore.put(id, bytes, 'image/jpeg'));
     assertSessionActive(capture);
-    await backend.call(extractItemCallable, {itemId: id, direction, batchId, location, takenBy, takenAt, leasedNumber});
+    await backend.call(extractItemCallable, {
+      itemId: id,
+      direction,
+      batchId,
+      location,
+      takenBy,
+      takenAt,
+      leasedNumber,
+      barcodes,
+    });
+  }
+
+  /** A damage photo without a file was uploaded by an earlier edit. */
+  async function sendEdits(itemId: string, {damagePhotoKeys, ...details}: CaptureEdits): Promise<void> {
+    for (const key of damagePhotoKeys ?? []) {
+      const bytes = await captureFiles.readFile(key);
+      if (bytes) await backend.run(() => mediaStore.put(key, bytes, 'image/jpeg'));
+    }
+    await backend.call(updateItemCallable, {itemId, details, damagePhotoKeys});
+  }
+
+  async function editUploadedItem(capture: Capture, edits: CaptureEdits): Promise<void> {
+    assertSessionActive(capture);
+    try {
+      await sendEdits(capture.id, edits);
+    } catch (error) {
+      // Staff have dealt with the item since.
+      if (!hasErrorCode(error, 'item_closed')) throw error;
+    }
   }
 
   async function removeItem(capture: Capture): Promise<void> {
@@ -120,14 +160,23 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
     failureCounts.clear();
   }
 
+  /** Sends what staff did to the capture after the shot, again if they do more meanwhile, and then deletes it. */
+  async function finishCapture(id: string): Promise<void> {
+    const capture = findCapture(id);
+    if (!capture) return;
+    if (capture.isDiscarded) await removeItem(capture);
+    else if (capture.edits) await editUploadedItem(capture, capture.edits);
+    if (!(await deleteCapture(capture))) await finishCapture(id);
+  }
+
   async function processCapture(capture: Capture): Promise<void> {
     try {
       if (!capture.isDiscarded) await uploadCapture(capture);
-      if (findCapture(capture.id)?.isDiscarded) await removeItem(capture);
-      await deleteCapture(capture.id);
+      await finishCapture(capture.id);
     } catch (error) {
       if (!hasErrorCode(error, ...NON_RETRYABLE_ERROR_CODES)) throw error;
-      if (findCapture(capture.id)?.isDiscarded) await deleteCapture(capture.id);
+      const current = findCapture(capture.id);
+      if (current?.isDiscarded) await deleteCapture(current);
       else await queueStore.changeCapture(capture.id, {refusalCode: error.code});
     }
   }
@@ -191,6 +240,23 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
       }
     },
 
+    /** Keeps a damage photo on the device, for the `editItem` that names its key. */
+    async storeDamagePhoto(key: string, jpegBytes: Uint8Array): Promise<void> {
+      await orphanCleanup;
+      await captureFiles.writeFile(key, jpegBytes).catch(error => {
+        throw new AppError('storage_full', `Damage photo ${key} could not be stored: ${String(error)}`);
+      });
+    },
+
+    /** While the item's capture is queued, `edits` are stored and follow it. Afterwards they are sent at once. */
+    async editItem(id: string, edits: CaptureEdits): Promise<void> {
+      if (findCapture(id)) await queueStore.addEdits(id, edits);
+      // The capture may have left the queue just before that write.
+      if (findCapture(id)) return;
+      await sendEdits(id, edits);
+      await deleteFiles(edits.damagePhotoKeys);
+    },
+
     /** Tries a refused or failing capture again at once. One that a full batch refused moves to the batch `newBatchId`. */
     async retryCapture(id: string, newBatchId: string): Promise<void> {
       const batchFields = findCapture(id)?.refusalCode === 'batch_full' ? {batchId: newBatchId} : {};
@@ -201,11 +267,10 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
 
     /** Drops a queued photo. When its upload has started, the item that it may have created is removed too. */
     async discardCapture(id: string): Promise<void> {
-      if (findCapture(id)?.hasStarted || uploadingIds.has(id)) {
-        await queueStore.changeCapture(id, {isDiscarded: true, refusalCode: null});
-      } else {
-        await deleteCapture(id);
-      }
+      const capture = findCapture(id);
+      if (!capture) return;
+      const isDeleted = !capture.hasStarted && !uploadingIds.has(id) && (await deleteCapture(capture));
+      if (!isDeleted) await queueStore.changeCapture(id, {isDiscarded: true, refusalCode: null});
     },
   };
 }

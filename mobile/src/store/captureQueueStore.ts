@@ -1,4 +1,4 @@
-import {directionSchema} from '@postnook/domain/items/item';
+import {directionSchema, itemSchema} from '@postnook/domain/items/item';
 import {leasedNumberSchema} from '@postnook/domain/packageNumbers/packageNumber';
 import {errorCodeSchema} from '@postnook/domain/shared/errors';
 import {z} from 'zod';
@@ -19,8 +19,13 @@ export const captureDetailsSchema = z.object({
   location: z.string().nullable(),
   takenBy: z.string(),
   takenAt: z.number(),
+  barcodes: z.array(z.string()).optional(),
   leasedNumber: leasedNumberSchema.nullish(),
 });
+
+const captureEditsSchema = itemSchema
+  .pick({location: true, perishable: true, isLetter: true, isDamaged: true, damageNote: true, damagePhotoKeys: true})
+  .partial();
 
 const captureSchema = captureDetailsSchema.extend({
   /** True once an upload has started, after which its item may exist on the server. */
@@ -31,9 +36,12 @@ const captureSchema = captureDetailsSchema.extend({
   refusalCode: errorCodeSchema.nullable(),
   /** The latest error of an upload that keeps failing and is still retried. */
   failureCode: errorCodeSchema.nullish(),
+  /** What staff have set since the shot. Each damage photo is a file named by its key. */
+  edits: captureEditsSchema.optional(),
 });
 
 export type CaptureDetails = z.infer<typeof captureDetailsSchema>;
+export type CaptureEdits = z.infer<typeof captureEditsSchema>;
 export type Capture = z.infer<typeof captureSchema>;
 
 const storedQueueSchema = z.object({version: z.literal(FORMAT_VERSION), captures: z.array(z.unknown())});
@@ -102,7 +110,13 @@ ${json}`
     addCapture: (capture: Capture) => updateCaptures(captures => [...captures, capture]),
     changeCapture: (id: string, fields: Partial<Capture>) =>
       updateCaptures(captures => captures.map(capture => (capture.id === id ? {...capture, ...fields} : capture))),
-    deleteCapture: (id: string) => updateCaptures(captures => captures.filter(capture => capture.id !== id)),
+    addEdits: (id: string, edits: CaptureEdits) =>
+      updateCaptures(captures =>
+        captures.map(capture => (capture.id === id ? {...capture, edits: {...capture.edits, ...edits}} : capture)),
+      ),
+    /** Deletes `capture` unless it has been changed since it was read. */
+    deleteUnchangedCapture: (capture: Capture) =>
+      updateCaptures(captures => captures.filter(other => other !== capture)),
   };
 }
 

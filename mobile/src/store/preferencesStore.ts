@@ -9,14 +9,24 @@ interface PreferencesState {
   appearance: Appearance;
   /** The organisations whose first-day checklist an admin has hidden. */
   hiddenChecklistOrgIds: string[];
+  isAutoCaptureOn: boolean;
+  lastShelfByOrgId: Record<string, string | null>;
 }
 
 export function createPreferencesStore(storage: KeyValueStorage) {
   return createStore<PreferencesState>()(
-    persist((): PreferencesState => ({appearance: 'system', hiddenChecklistOrgIds: []}), {
-      name: 'preferences',
-      version: 1,
-      storage: createJSONStorage(() => storage),
-    }),
+    persist(
+      (): PreferencesState => ({
+        appearance: 'system',
+        hiddenChecklistOrgIds: [],
+        isAutoCaptureOn: true,
+        lastShelfByOrgId: {},
+      }),
+      {
+        name: 'preferences',
+        version: 1,
+        storage: createJSONStorage(() => storage),
+      },
+    ),
   );
 }

@@ -1,4 +1,4 @@
-import type {CameraViewProps} from 'expo-camera';
+import type {CameraPictureOptions, CameraViewProps} from 'expo-camera';
 import {useEffect, useImperativeHandle, useRef, type Ref} from 'react';
 import {View} from 'react-native';
 
@@ -8,11 +8,12 @@ const INITIAL_STATE = {
   photoUri: 'dev/fixtures/labels/001.jpg',
   photoBarcodes: [] as string[],
   exposure: Promise.resolve(),
+  takenPhotos: [] as CameraPictureOptions[],
 };
 
 /**
  * What the camera does in the current test. A shot waits for `exposure`, and returns the file at `photoUri`, in which a
- * decoder finds `photoBarcodes`.
+ * decoder finds `photoBarcodes`. `takenPhotos` records each shot's options.
  */
 export const testCamera = {...INITIAL_STATE};
 
@@ -30,10 +31,11 @@ export function CameraView({ref, onCameraReady, ...props}: CameraViewProps & {re
   const isCapturingRef = useRef(false);
   useEffect(() => onCameraReady?.(), [onCameraReady]);
   useImperativeHandle(ref, () => ({
-    async takePictureAsync() {
+    async takePictureAsync(options: CameraPictureOptions) {
       if (testCamera.isFailing) throw new Error('The test camera is set to fail');
       if (isCapturingRef.current) throw new Error('iOS rejects a capture while another is in progress');
       isCapturingRef.current = true;
+      testCamera.takenPhotos = [...testCamera.takenPhotos, options];
       await testCamera.exposure;
       isCapturingRef.current = false;
       return {uri: testCamera.photoUri};

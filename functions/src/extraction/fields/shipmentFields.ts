@@ -1,5 +1,7 @@
+import {BARCODE_CONFIDENCE} from '@postnook/domain/intake/phoneBarcodes';
 import type {LabelFields} from '@postnook/domain/labels/labelFields';
 import {isLeitcode} from '@postnook/domain/tracking/barcodePayloads';
+import {findCertainTrackingNumbers, isDistinctive} from '@postnook/domain/tracking/findTrackingNumbers';
 import {identifyTrackingNumber, type TrackingIdentification} from '@postnook/domain/tracking/identifyTrackingNumber';
 import {SPECIFICITY, TRACKING_FORMATS} from '@postnook/domain/tracking/trackingFormats';
 import {maxBy} from 'es-toolkit';
@@ -15,7 +17,7 @@ import {EVIDENCE, findCaptionedNumber, findUnlistedBarcodeNumber} from './unlist
 const MIN_DIGIT_COUNT = 6;
 const MAX_WORD_COUNT = 14;
 
-const CONFIDENCE = {barcode: 0.99, checkedText: 0.95, printedBarcode: 0.9, namedCarrier: 0.9, doubtful: 0.6};
+const CONFIDENCE = {checkedText: 0.95, printedBarcode: 0.9, namedCarrier: 0.9, doubtful: 0.6};
 /** A waybill number under its caption outranks a piece id in a barcode, by its check digit. */
 const SOURCE_RANKS = {barcode: 1, captionedText: 0.9, text: 0};
 
@@ -48,24 +50,15 @@ function listSpellings(number: string): string[] {
   ];
 }
 
-function isDistinctive({specificity}: TrackingIdentification): boolean {
-  return specificity >= SPECIFICITY.medium;
-}
-
 function listBarcodeCandidates(barcodes: Barcode[], namedCarrier: string | undefined): Candidate[] {
-  return barcodes.flatMap(({payload, center}) => {
-    // A matrix barcode holds several fields, of which only a distinctive one can be told to be the tracking number.
-    const fields = payload.split(/[^A-Z\d]+/i).filter(field => field !== payload);
-    const identifications = [
-      identifyTrackingNumber(payload, namedCarrier),
-      ...fields.map(field => identifyTrackingNumber(field)).filter(found => found && isDistinctive(found)),
-    ];
-    return identifications.flatMap(found => {
-      if (!found) return [];
-      const isCertain = isDistinctive(found) || found.carrier === namedCarrier;
-      return isCertain ? {...found, source: 'barcode', center, confidence: CONFIDENCE.barcode} : [];
-    });
-  });
+  return barcodes.flatMap(({payload, center}) =>
+    findCertainTrackingNumbers(payload, namedCarrier).map(found => ({
+      ...found,
+      source: 'barcode',
+      center,
+      confidence: BARCODE_CONFIDENCE,
+    })),
+  );
 }
 
 /** One number in ten passes a check digit by chance, so plain digits count only as a whole line, for the named carrier. */

@@ -1,23 +1,31 @@
 import {findOriginalItem} from '@postnook/domain/intake/duplicates';
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
+import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import type {Capture} from '@app/store/captureQueueStore';
+import type {Capture, CaptureEdits} from '@app/store/captureQueueStore';
 
 export type EntryState =
   'waiting' | 'reading' | 'refused' | 'unreadable' | 'unmatched' | 'duplicate' | 'archived' | 'matched';
+
+/** What staff can set on the camera. */
+export type EntryDetails = Required<CaptureEdits>;
 
 /** One package of a batch: its queued capture, its item, or both while the upload finishes. */
 export interface BatchEntry {
   id: string;
   state: EntryState;
   takenAt: number;
-  location: string | null;
+  packageNumber: number | null;
+  /** Includes the edits that still wait in the capture queue. */
+  details: EntryDetails;
   capture?: Capture;
   item?: Item;
   /** The open item that `item` seems to be a copy of. */
   original?: Item;
 }
+
+const UNMARKED = {isLetter: false, perishable: false, isDamaged: false, damageNote: null, damagePhotoKeys: []};
 
 const ATTENTION_STATES: EntryState[] = ['refused', 'unreadable', 'unmatched', 'duplicate', 'archived'];
 
@@ -55,17 +63,26 @@ export function getBatchEntries(
   const entriesById = new Map<string, BatchEntry>();
 
   for (const capture of captures) {
-    const {id, takenAt, location} = capture;
-    entriesById.set(id, {id, takenAt, location, capture, state: getCaptureState(capture, isOnline)});
+    const {id, takenAt, location, leasedNumber, edits} = capture;
+    entriesById.set(id, {
+      id,
+      takenAt,
+      packageNumber: leasedNumber?.number ?? null,
+      details: {...UNMARKED, location, ...edits},
+      capture,
+      state: getCaptureState(capture, isOnline),
+    });
   }
   for (const item of items) {
-    const {id, receivedAt, location} = item;
+    const {id, receivedAt} = item;
+    const {capture, takenAt = receivedAt} = entriesById.get(id) ?? {};
     const original = findOriginalItem(item, candidates);
     entriesById.set(id, {
-      takenAt: receivedAt,
-      ...entriesById.get(id),
       id,
-      location,
+      takenAt,
+      packageNumber: getOpenPackageNumber(item),
+      details: {...item, ...capture?.edits},
+      capture,
       item,
       original,
       state: getItemState(item, original),

@@ -6,7 +6,7 @@ import {ScanScreen} from './screens/ScanScreen';
 import {UploadQueueScreen} from './screens/UploadQueueScreen';
 
 export type IntakeRoutes = {
-  Scan: {batchId: string; location: string | null} | undefined;
+  Scan: {batchId: string} | undefined;
   BatchReview: {batchId: string};
   ItemEdit: {itemId: string};
   ItemAdd: {batchId: string; location: string | null};

@@ -42,7 +42,8 @@ export const support = {
       summary: 'From the van to everyone notified',
       steps: [
         'Tap Scan and choose the shelf. It stays set until you change it.',
-        'Fill the frame with one label and take the photo. Carry on: labels are read while you work, up to 50 in a batch.',
+        'Hold one label in the frame. Auto takes the photo of a tracking barcode, and the shutter takes any other. A batch holds 50.',
+        'Read the card over the camera, and tap Letter, Perishable or Damaged while you still hold the package.',
         'Tap Done and check the cards that need you. Highlighted details were hard to read.',
         'Tap Notify all. Each person gets one e-mail for all their packages.',
       ],

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {CameraView, type BarcodeType, type CameraViewProps} from 'expo-camera';
+import {CameraView, type BarcodeBounds, type BarcodeType, type CameraViewProps} from 'expo-camera';
 import {LinearGradient} from 'expo-linear-gradient';
 import {StatusBar} from 'expo-status-bar';
 import Flashlight from 'lucide-react-native/icons/flashlight';
@@ -62,7 +62,11 @@ interface CameraScreenProps {
   hint?: string;
   barcodeTypes?: BarcodeType[];
   /** Called many times a second while a code is in view. */
-  onBarcode?: (text: string) => void;
+  onBarcode?: (text: string, bounds: BarcodeBounds) => void;
+  /** False for a camera that reads barcodes and must still fit a whole label. */
+  isZoomed?: boolean;
+  /** Shows over the bottom of the picture. */
+  overlay?: ReactNode;
   /** The bottom panel. It is dark in both themes, and stays usable without the camera. */
   children?: ReactNode;
 }
@@ -76,6 +80,8 @@ export function CameraScreen({
   hint,
   barcodeTypes,
   onBarcode,
+  isZoomed = onBarcode !== undefined,
+  overlay,
   children,
 }: CameraScreenProps) {
   const styles = useStyles();
@@ -99,12 +105,12 @@ export function CameraScreen({
             <LiveCamera
               cameraRef={cameraRef}
               enableTorch={isTorchOn}
-              zoom={onBarcode && Platform.OS === 'ios' ? IOS_BARCODE_ZOOM : 0}
+              zoom={isZoomed && Platform.OS === 'ios' ? IOS_BARCODE_ZOOM : 0}
               animateShutter={!onBarcode}
               onReadyChange={setIsReady}
               onMountError={() => setHasMountFailed(true)}
               barcodeScannerSettings={barcodeTypes && {barcodeTypes}}
-              onBarcodeScanned={onBarcode && (({data}) => onBarcode(data))}
+              onBarcodeScanned={onBarcode && (({data, bounds}) => onBarcode(data, bounds))}
             />
           )}
           <View style={[styles.header, {paddingTop: insets.top + space.xxs}]}>
@@ -146,6 +152,7 @@ export function CameraScreen({
           ) : (
             <CameraProblem permission={permission} onRetry={() => setHasMountFailed(false)} />
           )}
+          {isLive && overlay}
         </View>
         <View style={[styles.panel, {paddingBottom: insets.bottom + space.xs}]}>
           <IsCameraReadyContext value={isReady}>{children}</IsCameraReadyContext>

@@ -1,8 +1,10 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Mail from 'lucide-react-native/icons/mail';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
+import PackageX from 'lucide-react-native/icons/package-x';
 import Send from 'lucide-react-native/icons/send';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
@@ -12,9 +14,11 @@ import {StatusPill} from '@app/components/mailroom/status-pill';
 
 /** What staff should notice about an item, besides its status. */
 export function getItemFlags(item: Item) {
-  const {perishable, emailFailure, pendingEmailId, openRequestId, status} = item;
+  const {perishable, isLetter, isDamaged, emailFailure, pendingEmailId, openRequestId, status} = item;
   const flags = [
     {isSet: perishable && !isClosedStatus(status), labelKey: 'common.perishable', tone: 'danger', icon: Snowflake},
+    {isSet: isDamaged, labelKey: 'common.damaged', tone: 'warning', icon: PackageX},
+    {isSet: isLetter, labelKey: 'common.letter', tone: 'neutral', icon: Mail},
     {isSet: pendingEmailId !== null && !emailFailure, labelKey: 'emails.sendingPill', tone: 'info', icon: Send},
     {isSet: emailFailure?.willRetry === true, labelKey: 'emails.delayedPill', tone: 'warning', icon: MailWarning},
     {isSet: emailFailure?.willRetry === false, labelKey: 'packages.emailFailed', tone: 'danger', icon: MailX},

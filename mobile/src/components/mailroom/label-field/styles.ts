@@ -11,7 +11,7 @@ export const useStyles = createStylesHook(({tones}) => ({
     marginHorizontal: -CELL_PADDING,
     marginVertical: -space.xxs,
   },
-  // A cell takes a row of its own when its content, or its `flexBasis`, exceeds half the grid.
+  // A cell takes a row of its own when its content exceeds half the grid.
   cell: {
     flexGrow: 1,
     minWidth: '49.5%',

@@ -21,17 +21,15 @@ export function PhotoCapture({title, hint, onCapture, onClose}: PhotoCaptureProp
   const {photos} = useServices();
   // A toast would show behind the modal.
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const {cameraRef, takePhoto, pendingCount} = useShutter(
-    async uri => onCapture(await photos.shrinkPhoto(uri)),
-    setErrorMessage,
-  );
+  const {cameraRef, takePhoto, pendingCount} = useShutter(setErrorMessage);
+  const shrinkPhoto = async (uri: string) => onCapture(await photos.shrinkPhoto(uri));
   useAnnouncement(errorMessage);
 
   return (
     <FullScreenModal onClose={onClose}>
       <CameraScreen header={title} hint={hint} cameraRef={cameraRef} onClose={onClose}>
         {errorMessage && <Notice tone="danger" icon={CircleAlert} title={errorMessage} />}
-        <ShutterButton onPress={takePhoto} disabled={pendingCount > 0} />
+        <ShutterButton onPress={() => void takePhoto(shrinkPhoto)} disabled={pendingCount > 0} />
       </CameraScreen>
     </FullScreenModal>
   );

@@ -8,8 +8,9 @@ import {AppText} from '@app/components/primitives/app-text';
 import {Card} from '@app/components/primitives/card';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {IconButton} from '@app/components/primitives/icon-button';
-import {Column, Row} from '@app/components/primitives/layout';
+import {Row, TextColumn} from '@app/components/primitives/layout';
 import {Thumbnail} from '@app/components/mailroom/media-image';
+import {PackageBadge} from '@app/components/mailroom/package-badge';
 import {useCaptureActions} from '@app/hooks/useCaptureQueue';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useNow} from '@app/hooks/useNow';
@@ -45,26 +46,23 @@ export function CaptureCard({capture}: {capture: Capture}) {
   const now = useNow();
   const {retryCapture, discardCapture} = useCaptureActions();
   const [isConfirmVisible, setIsConfirmVisible] = useState(false);
-  const {id, location, takenAt, direction} = capture;
+  const {id, location, takenAt, direction} = {...capture, ...capture.edits};
   const {title, message, hasFailed} = getStatusText(capture, useIsOnline());
 
   return (
     <Card style={hasFailed && styles.attention}>
-      <Row gap="sm">
+      <Row gap="xs" wrap justify="flex-end">
         <Thumbnail captureId={id} size={CARD_THUMBNAIL_SIZE} />
-        <Column fill>
+        <TextColumn>
           <AppText weight="bold">{title}</AppText>
           <AppText variant="label" color={hasFailed ? 'error' : 'textSecondary'}>
             {message}
           </AppText>
           <AppText variant="label" color="textSecondary">
-            {joinParts(
-              direction === 'outbound' && t('intake.queue.outbound'),
-              location && t('common.shelfName', {shelf: location}),
-              formatTimeAgo(takenAt, now),
-            )}
+            {joinParts(direction === 'outbound' && t('intake.queue.outbound'), formatTimeAgo(takenAt, now))}
           </AppText>
-        </Column>
+        </TextColumn>
+        <PackageBadge packageNumber={capture.leasedNumber?.number ?? null} location={location} />
         <IconButton icon={Trash} label={t('intake.card.discard')} onPress={() => setIsConfirmVisible(true)} />
       </Row>
       {hasFailed && (

@@ -11,10 +11,11 @@ interface CaptureSheetProps {
   entries: BatchEntry[];
   selectedId: string | null;
   onClose: () => void;
+  onRemoved: (id: string) => void;
 }
 
 /** Shows one photo of the tray, and offers to remove it. */
-export function CaptureSheet({entries, selectedId, onClose}: CaptureSheetProps) {
+export function CaptureSheet({entries, selectedId, onClose, onRemoved}: CaptureSheetProps) {
   const {t} = useTranslation();
   const removeEntry = useRemoveEntryMutation();
   const index = entries.findIndex(({id}) => id === selectedId);
@@ -22,19 +23,28 @@ export function CaptureSheet({entries, selectedId, onClose}: CaptureSheetProps) 
   const recipient = useRecipient(entry?.item?.recipientId);
   if (!entry) return null;
 
-  const {id, item, state} = entry;
+  const {id, item, state, packageNumber} = entry;
+  function handleRemoved() {
+    onRemoved(id);
+    onClose();
+  }
+
   return (
     <ConfirmSheet
       isVisible
       onClose={onClose}
-      title={t('intake.scan.shotTitle', {number: index + 1})}
+      title={
+        packageNumber === null
+          ? t('intake.scan.shotTitle', {number: index + 1})
+          : t('intake.scan.packageTitle', {number: packageNumber})
+      }
       message={joinParts(recipient?.name ?? item?.recipientNameRaw, item?.carrier) || t(`intake.state.${state}`)}
       confirmLabel={t('intake.scan.removeShot')}
       cancelLabel={t('intake.scan.keepShot')}
       isDestructive
       isLoading={removeEntry.isPending}
       requiresConnection={!entry.capture}
-      onConfirm={() => removeEntry.mutate(id, {onSuccess: onClose})}
+      onConfirm={() => removeEntry.mutate(id, {onSuccess: handleRemoved})}
     >
       <Row justify="center">
         <Thumbnail item={item} captureId={id} size={160} />

@@ -5,7 +5,9 @@ import {findHouseholdName} from '@postnook/domain/matching/householdMember';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PackageX from 'lucide-react-native/icons/package-x';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -114,7 +116,10 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
 function StorageCard({form: {control, setValue}}: Pick<ItemFormProps, 'form'>) {
   const {t} = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const [location, perishable] = useWatch({control, name: ['location', 'perishable']});
+  const [location, perishable, isLetter, isDamaged] = useWatch({
+    control,
+    name: ['location', 'perishable', 'isLetter', 'isDamaged'],
+  });
   return (
     <>
       <ListCard>
@@ -130,7 +135,22 @@ function StorageCard({form: {control, setValue}}: Pick<ItemFormProps, 'form'>) {
           value={perishable}
           onChange={value => setValue('perishable', value, MARK_DIRTY)}
         />
+        <ToggleRow
+          leading={<IconTile icon={Mail} tone="indigo" />}
+          title={t('common.letter')}
+          subtitle={t('intake.edit.letterHint')}
+          value={isLetter}
+          onChange={value => setValue('isLetter', value, MARK_DIRTY)}
+        />
+        <ToggleRow
+          leading={<IconTile icon={PackageX} tone="warning" />}
+          title={t('common.damaged')}
+          subtitle={t('intake.edit.damagedHint')}
+          value={isDamaged}
+          onChange={value => setValue('isDamaged', value, MARK_DIRTY)}
+        />
       </ListCard>
+      {isDamaged && <FormTextField control={control} name="damageNote" label={t('intake.damage.note')} multiline />}
       <ShelfPickerSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}

@@ -29,24 +29,29 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   const recipientCount = new Set(
     items.filter(item => item.status === 'awaiting_notification').map(item => item.recipientId),
   ).size;
-  const uploadingCount = entries.filter(
-    ({capture}) => capture && getCaptureState(capture, isOnline) !== 'refused',
-  ).length;
+  const uploadingEntries = entries.filter(({capture}) => capture && getCaptureState(capture, isOnline) !== 'refused');
+  const unreadCount = uploadingEntries.filter(({state}) => state === 'reading' || state === 'waiting').length;
+  // The e-mail must not leave before the marks and photos that it is to show.
+  const hasUnsentEdits = uploadingEntries.some(({item, capture}) => item?.recipientId && capture?.edits);
   const unmatchedCount = entries.filter(({item, state}) => item?.status === 'unmatched' && state !== 'reading').length;
+  const captions = [
+    isOnline && recipientCount > 0 && unreadCount > 0 && t('intake.review.unreadStay', {count: unreadCount}),
+    duplicateCount > 0 && t('intake.review.duplicatesSkipped', {count: duplicateCount}),
+    unmatchedCount > 0 && t('intake.review.unmatchedStay', {count: unmatchedCount}),
+  ].filter(caption => caption !== false);
 
   function getButtonProps(): AppButtonProps {
-    const notify = () => notifyAll.mutate({scope: 'batch', batchId}, {onSuccess: onFinish});
-    if (uploadingCount > 0) {
-      const label = isOnline
-        ? t('intake.review.reading', {count: uploadingCount})
-        : t('intake.review.waitingForConnection');
-      return {label, icon: CloudOff, isLoading: isOnline, onPress: notify};
+    const onPress = () => notifyAll.mutate({scope: 'batch', batchId}, {onSuccess: onFinish});
+    if (notifyAll.isPending) return {label: t('intake.review.notifying'), isLoading: true, onPress};
+    if (!isOnline && uploadingEntries.length > 0) {
+      return {label: t('intake.review.waitingForConnection'), icon: CloudOff, onPress};
     }
-    if (recipientCount > 0 || notifyAll.isPending) {
+    if (hasUnsentEdits) return {label: t('intake.review.savingEdits'), isLoading: true, onPress};
+    if (recipientCount > 0) {
       const people = t('common.peopleCount', {count: recipientCount});
-      const label = notifyAll.isPending ? t('intake.review.notifying') : t('intake.review.notifyAll', {people});
-      return {label, icon: Send, isLoading: notifyAll.isPending, onPress: notify};
+      return {label: t('intake.review.notifyAll', {people}), icon: Send, onPress};
     }
+    if (unreadCount > 0) return {label: t('intake.review.reading', {count: unreadCount}), isLoading: true, onPress};
     const finish = () => finishBatch.mutate({batchId}, {onSuccess: onFinish});
     return {label: t('intake.review.finish'), icon: Check, isLoading: finishBatch.isPending, onPress: finish};
   }
@@ -54,16 +59,11 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   return (
     <>
       <AppButton {...getButtonProps()} requiresConnection />
-      {duplicateCount > 0 && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('intake.review.duplicatesSkipped', {count: duplicateCount})}
+      {captions.map(caption => (
+        <AppText key={caption} variant="caption" color="textSecondary" align="center">
+          {caption}
         </AppText>
-      )}
-      {unmatchedCount > 0 && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('intake.review.unmatchedStay', {count: unmatchedCount})}
-        </AppText>
-      )}
+      ))}
     </>
   );
 }

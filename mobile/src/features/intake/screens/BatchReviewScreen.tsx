@@ -8,17 +8,21 @@ import {FlatList} from 'react-native';
 import {MAX_BATCH_SIZE} from '@postnook/domain/intake/batch';
 import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
 import {Chip, ChipBar} from '@app/components/primitives/chip';
 import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
 import {IconButton} from '@app/components/primitives/icon-button';
 import {Screen} from '@app/components/mailroom/screen';
 import {SkeletonList} from '@app/components/primitives/skeleton';
 import type {ScreenProps} from '@app/navigation/routes';
+import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {needsAttention, type BatchEntry} from '../batchEntries';
 import {CaptureCard} from '../components/CaptureCard';
 import {ReviewCard} from '../components/ReviewCard';
 import {ReviewFooter} from '../components/ReviewFooter';
+import {formatCarrierCounts} from '../entryText';
 import {useBatchEntries} from '../hooks/useBatchEntries';
+import {useScanPreferences} from '../hooks/useScanPreferences';
 import {useStyles} from './BatchReviewScreen.styles';
 
 const FILTER_NAMES = ['all', 'attention', 'ready'] as const;
@@ -29,6 +33,7 @@ export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'
   const {t} = useTranslation();
   const {batchId} = route.params;
   const {entries, itemsQuery} = useBatchEntries(batchId);
+  const {location} = useScanPreferences();
   const [filterName, setFilterName] = useState<FilterName>('all');
   // A card that was resolved here keeps its position, so the list does not jump under the thumb.
   const [resolvedIds, setResolvedIds] = useState<string[]>([]);
@@ -43,15 +48,15 @@ export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'
   };
   const counts = {all: entries.length, attention: entries.filter(needsAttention).length, ready: readyEntries.length};
 
-  const additionParams = {batchId, location: entries.at(-1)?.location ?? null};
-  const scanMore = () => navigation.replace('Scan', additionParams);
+  const carrierCounts = formatCarrierCounts(entries);
+  const scanMore = () => navigation.replace('Scan', {batchId});
   const isFull = entries.length >= MAX_BATCH_SIZE;
   const addByHandButton = (
     <AppButton
       label={t('intake.scan.addByHand')}
       icon={PenLine}
       variant="link"
-      onPress={() => navigation.navigate('ItemAdd', additionParams)}
+      onPress={() => navigation.navigate('ItemAdd', {batchId, location})}
     />
   );
 
@@ -78,9 +83,8 @@ export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'
     if (!entry.item) return entry.capture ? <CaptureCard capture={entry.capture} /> : null;
     return (
       <ReviewCard
+        entry={entry}
         item={entry.item}
-        state={entry.state}
-        original={entry.original}
         isResolvedHere={resolvedIds.includes(entry.id)}
         onResolve={() => setResolvedIds(ids => [...ids, entry.id])}
       />
@@ -103,6 +107,11 @@ export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'
       savedAt={itemsQuery.updatedAt}
       footer={<ReviewFooter batchId={batchId} entries={entries} onFinish={() => navigation.popToTop()} />}
     >
+      {carrierCounts ? (
+        <AppText weight="bold" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.carriers}>
+          {carrierCounts}
+        </AppText>
+      ) : null}
       <ChipBar>
         {FILTER_NAMES.map(name => (
           <Chip

@@ -1,124 +1,149 @@
 import {MAX_BATCH_SIZE} from '@postnook/domain/intake/batch';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useKeepAwake} from 'expo-keep-awake';
 import Images from 'lucide-react-native/icons/images';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {AppButton} from '@app/components/primitives/app-button';
-import {AppText} from '@app/components/primitives/app-text';
 import {CameraScreen} from '@app/components/mailroom/camera-screen';
 import {ConnectionBanner} from '@app/components/mailroom/connection-banner';
-import {IconButton} from '@app/components/primitives/icon-button';
-import {Row} from '@app/components/primitives/layout';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
-import {ShutterButton} from '@app/components/mailroom/shutter-button';
-import {Touchable} from '@app/components/primitives/touchable';
+import {IconButton} from '@app/components/primitives/icon-button';
 import {useServices} from '@app/hooks/contexts';
 import {useCaptureActions} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
 import {useReaderWarmUp} from '@app/hooks/useReaderWarmUp';
 import {useShutter} from '@app/hooks/useShutter';
 import type {ScreenProps} from '@app/navigation/routes';
-import {useTheme} from '@app/theme/ThemeContext';
-import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
-import {CaptureSheet} from '../components/CaptureSheet';
+import type {BatchEntry} from '../batchEntries';
 import {CaptureList} from '../components/CaptureList';
+import {CaptureSheet} from '../components/CaptureSheet';
+import {DamageNoteSheet} from '../components/DamageNoteSheet';
+import {DamagePanel} from '../components/DamagePanel';
+import {MarkChips} from '../components/MarkChips';
+import {ParcelCard} from '../components/ParcelCard';
+import {ScanHeader} from '../components/ScanHeader';
+import {ShutterRow} from '../components/ShutterRow';
+import {useAutoCapture} from '../hooks/useAutoCapture';
 import {useBatchEntries} from '../hooks/useBatchEntries';
+import {useEntryEditor} from '../hooks/useEntryEditor';
 import {useLibraryImportMutation} from '../hooks/useLibraryImportMutation';
 import {useMatchHaptics} from '../hooks/useMatchHaptics';
-import {useStyles} from './ScanScreen.styles';
-
-function ShelfButton({location, onPress}: {location: string | null; onPress: () => void}) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  return (
-    <Touchable
-      label={location ? t('intake.scan.changeShelf', {shelf: location}) : t('intake.scan.chooseShelf')}
-      onPress={onPress}
-      style={useStyles().shelfButton}
-    >
-      <MapPin size={16} color={colors.accent} />
-      <AppText weight="bold" color="onDark" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {location ? t('common.shelfName', {shelf: location}) : t('intake.scan.chooseShelf')}
-      </AppText>
-      <ChevronDown size={16} color={colors.onDark} />
-    </Touchable>
-  );
-}
+import {useScanPreferences} from '../hooks/useScanPreferences';
 
 export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
-  const styles = useStyles();
   const {t} = useTranslation();
   const {createId} = useServices();
   const isOnline = useIsOnline();
   const isServerResponding = useIsServerResponding();
+  const {location, setLocation, isAutoCaptureOn} = useScanPreferences();
   const [batchId] = useState(() => route.params?.batchId ?? createId());
-  const [location, setLocation] = useState(route.params?.location ?? null);
   const [isShelfPickerVisible, setIsShelfPickerVisible] = useState(false);
+  const [isNoteSheetVisible, setIsNoteSheetVisible] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [damagedId, setDamagedId] = useState<string | null>(null);
 
   const {entries} = useBatchEntries(batchId);
   const {queuePhoto} = useCaptureActions();
+  const {getDetails, editEntry, addDamagePhoto, isSaving} = useEntryEditor();
   const target = {direction: 'inbound', batchId, location} as const;
-  const {cameraRef, takePhoto, pendingCount} = useShutter(uri => queuePhoto(uri, target));
   const libraryImport = useLibraryImportMutation(target);
+  const shutter = useShutter();
+  const isShooting = shutter.pendingCount > 0;
+  const damagedEntry = entries.find(({id}) => id === damagedId);
+  // During a shot the package in hand has no entry yet, and the one before must not get its marks or lend its number.
+  const currentEntry = damagedEntry ?? (isShooting ? undefined : entries.at(-1));
+  const freeCount = MAX_BATCH_SIZE - entries.length - shutter.pendingCount;
+  const canAdd = freeCount > 0 && !libraryImport.isPending;
+
+  const {cameraProps, takeLabelPhoto, releaseBarcodes} = useAutoCapture({
+    shutter,
+    entries,
+    isEnabled: isAutoCaptureOn && canAdd && !damagedEntry && !isShelfPickerVisible && selectedId === null,
+    onPhoto: (uri, details) => queuePhoto(uri, target, details),
+  });
   useMatchHaptics(entries);
   useReaderWarmUp();
+  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
 
-  const freeCount = MAX_BATCH_SIZE - entries.length - pendingCount;
-  const canAdd = freeCount > 0 && !libraryImport.isPending;
-  const emptyHint = entries.length === 0 ? t('intake.scan.hint') : undefined;
+  function getHint(): string | undefined {
+    if (damagedEntry) return t('intake.damage.hint');
+    if (freeCount <= 0) return t('intake.scan.full');
+    if (entries.length === 0) return t(isAutoCaptureOn ? 'intake.scan.autoHint' : 'intake.scan.hint');
+  }
+
+  function markDamaged(entry: BatchEntry): void {
+    if (!getDetails(entry).isDamaged) editEntry(entry, {isDamaged: true});
+    setDamagedId(entry.id);
+  }
+
+  const labelPanel = (
+    <>
+      <MarkChips
+        details={currentEntry && getDetails(currentEntry)}
+        onEdit={edits => currentEntry && editEntry(currentEntry, edits)}
+        onDamaged={() => currentEntry && markDamaged(currentEntry)}
+      />
+      <CaptureList entries={entries} onSelect={setSelectedId} />
+      <ShutterRow
+        canShoot={canAdd}
+        onShoot={takeLabelPhoto}
+        doneButton={{
+          label: entries.length > 0 ? t('intake.scan.done', {count: entries.length}) : t('common.done'),
+          accessibilityLabel: t('common.done'),
+          disabled: entries.length === 0 || isShooting || isSaving || libraryImport.isPending,
+          onPress: () => navigation.replace('BatchReview', {batchId}),
+        }}
+      >
+        <IconButton
+          icon={Images}
+          color="onDark"
+          label={t('intake.scan.library')}
+          disabled={!canAdd}
+          onPress={() => libraryImport.mutate(freeCount)}
+        />
+        <IconButton
+          icon={PenLine}
+          color="onDark"
+          label={t('intake.scan.addByHand')}
+          disabled={!canAdd}
+          onPress={() => navigation.navigate('ItemAdd', {batchId, location})}
+        />
+      </ShutterRow>
+    </>
+  );
 
   return (
     <>
       <CameraScreen
-        cameraRef={cameraRef}
-        onClose={() => navigation.goBack()}
-        header={<ShelfButton location={location} onPress={() => setIsShelfPickerVisible(true)} />}
+        {...cameraProps}
+        isZoomed={false}
+        onClose={() => (damagedEntry ? setDamagedId(null) : navigation.goBack())}
+        header={damagedEntry ? t('common.damaged') : <ScanHeader onChooseShelf={() => setIsShelfPickerVisible(true)} />}
         banner={!(isOnline && isServerResponding) && <ConnectionBanner />}
-        hint={freeCount <= 0 ? t('intake.scan.full') : emptyHint}
+        hint={getHint()}
+        overlay={
+          currentEntry && (
+            <ParcelCard
+              key={currentEntry.id}
+              entry={currentEntry}
+              details={getDetails(currentEntry)}
+              onMove={shelf => editEntry(currentEntry, {location: shelf})}
+            />
+          )
+        }
       >
-        <CaptureList
-          entries={entries}
-          onSelect={setSelectedId}
-          onAddByHand={() => navigation.navigate('ItemAdd', {batchId, location})}
-        />
-        <Row>
-          <Row fill>
-            <IconButton
-              icon={Images}
-              color="onDark"
-              label={t('intake.scan.library')}
-              disabled={!canAdd}
-              onPress={() => libraryImport.mutate(freeCount)}
-              style={styles.libraryButton}
-            />
-            <View
-              accessible
-              role="group"
-              aria-label={t('intake.scan.progress', {count: entries.length, max: MAX_BATCH_SIZE})}
-              style={styles.counter}
-            >
-              <AppText variant="title" color="onDark" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {entries.length}
-              </AppText>
-              <AppText variant="label" color="onDarkSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {t('intake.scan.ofMax', {max: MAX_BATCH_SIZE})}
-              </AppText>
-            </View>
-          </Row>
-          <ShutterButton onPress={takePhoto} disabled={!canAdd} />
-          <Row fill justify="flex-end">
-            <AppButton
-              label={t('common.done')}
-              variant="accent"
-              disabled={entries.length === 0 || pendingCount > 0 || libraryImport.isPending}
-              onPress={() => navigation.replace('BatchReview', {batchId})}
-              style={styles.doneButton}
-            />
-          </Row>
-        </Row>
+        {!damagedEntry && labelPanel}
+        {damagedEntry && (
+          <DamagePanel
+            entry={damagedEntry}
+            details={getDetails(damagedEntry)}
+            isShooting={isShooting}
+            onShoot={() => void shutter.takePhoto(uri => addDamagePhoto(damagedEntry, uri))}
+            onEdit={edits => editEntry(damagedEntry, edits)}
+            onWriteNote={() => setIsNoteSheetVisible(true)}
+            onClose={() => setDamagedId(null)}
+          />
+        )}
       </CameraScreen>
       <ShelfPickerSheet
         isVisible={isShelfPickerVisible}
@@ -126,7 +151,20 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
         value={location}
         onChange={setLocation}
       />
-      <CaptureSheet entries={entries} selectedId={selectedId} onClose={() => setSelectedId(null)} />
+      {damagedEntry && (
+        <DamageNoteSheet
+          isVisible={isNoteSheetVisible}
+          onClose={() => setIsNoteSheetVisible(false)}
+          note={getDetails(damagedEntry).damageNote}
+          onSave={damageNote => editEntry(damagedEntry, {damageNote})}
+        />
+      )}
+      <CaptureSheet
+        entries={entries}
+        selectedId={selectedId}
+        onClose={() => setSelectedId(null)}
+        onRemoved={releaseBarcodes}
+      />
     </>
   );
 }

@@ -34,7 +34,7 @@ export function OutboundScreen({navigation}: ScreenProps<'Outbound'>) {
     if (uri) await startDraft(uri);
   }
 
-  const {cameraRef, takePhoto, pendingCount} = useShutter(startDraft);
+  const {cameraRef, takePhoto, pendingCount} = useShutter();
   const total = draftCount < MAX_DRAFT_COUNT ? `${draftCount}` : `${MAX_DRAFT_COUNT}+`;
 
   return (
@@ -51,7 +51,7 @@ export function OutboundScreen({navigation}: ScreenProps<'Outbound'>) {
           label={t('outbound.camera.library')}
           onPress={() => void pickPhoto().catch(showErrorToast)}
         />
-        <ShutterButton onPress={takePhoto} disabled={pendingCount > 0} />
+        <ShutterButton onPress={() => void takePhoto(startDraft)} disabled={pendingCount > 0} />
         <CameraAction
           icon={FilePen}
           label={draftCount > 0 ? t('outbound.drafts.withCount', {total}) : t('outbound.drafts.title')}

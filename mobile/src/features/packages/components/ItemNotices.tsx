@@ -13,6 +13,7 @@ import {space} from '@app/theme/tokens';
 import {formatDate, formatDayAndTime, joinParts} from '@app/utils/format';
 import {useActionRequestQuery, useNewestCopy} from '../hooks/useItemDetailQueries';
 import {COMMAND_ICONS} from './commandIcons';
+import {DamageNotice} from './DamageNotice';
 
 function NoticeButton(props: AppButtonProps) {
   return (
@@ -72,6 +73,7 @@ export function ItemNotices({item}: {item: Item}) {
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
       {item.openRequestId && <OpenRequestNotice requestId={item.openRequestId} />}
       <LiveDuplicateNotice item={item} />
+      {item.isDamaged && <DamageNotice item={item} />}
       {item.previousItemId && <LinkedItemNotice link="previous" itemId={item.previousItemId} />}
       {copy && <LinkedItemNotice link="copy" itemId={copy.id} />}
     </>

@@ -30,7 +30,7 @@ export function BarcodeSearchScreen({navigation}: ScreenProps<'BarcodeSearch'>) 
     return identification !== null;
   }
 
-  const scannerProps = useBarcodeScanner(acceptBarcode);
+  const scannerProps = useBarcodeScanner(acceptBarcode, useRef(null));
 
   return (
     <CameraScreen

@@ -2,17 +2,16 @@ import {createStylesHook} from '@app/theme/createStylesHook';
 import {MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
 
 export const useStyles = createStylesHook(({colors}) => ({
-  shelfButton: {
+  header: {flexShrink: 1},
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexShrink: 1,
-    gap: 6,
+    gap: space.xxs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.onDarkFill,
   },
-  libraryButton: {marginLeft: -10},
-  counter: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xxs},
-  doneButton: {minWidth: 88},
+  shelfButton: {flexShrink: 1},
+  switchedOn: {backgroundColor: colors.accent},
 }));
