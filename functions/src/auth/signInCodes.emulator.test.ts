@@ -6,6 +6,7 @@ import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {decodeJwt} from 'jose';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
+import {resolveEmailFailure} from '../notifications/resolveEmailFailure';
 import {grantSupport} from './grantSupport';
 import {requestSignInCode} from './requestSignInCode';
 import {verifySignInCode} from './verifySignInCode';
@@ -145,6 +146,26 @@ test('two delivered attempts of one e-mail leave only the later code valid', asy
   await expect(verifyCode(staff.email, getSignInCode(inbox.emails, staff.email))).resolves.toHaveProperty(
     'customToken',
   );
+});
+
+test('resending a failed e-mail adds no attempts to its request', async () => {
+  const signIn = await setUpSignIn();
+  const {admin, call, inbox, listDocuments, receiveCode, verifyCode, enterWrongCodes} = signIn;
+  const resendWithReply = async reply => {
+    inbox.setReplyPolicy(() => reply);
+    const [{id: emailId}] = await listDocuments('outbox');
+    await call(resolveEmailFailure, {emailId, itemId: null, action: 'resend'});
+  };
+  inbox.setReplyPolicy(() => 'lost');
+  await enterWrongCodes(admin.email, await receiveCode(admin.email), 4);
+  await resendWithReply(451);
+  await resendWithReply(250);
+  const code = getSignInCode(inbox.emails, admin.email);
+
+  await enterWrongCodes(admin.email, code, 1);
+
+  expect(inbox.emails).toHaveLength(2);
+  await expect(verifyCode(admin.email, code)).rejects.toMatchObject(WRONG_CODE_ERROR);
 });
 
 test('does not retry an e-mail whose code has been used', async () => {
