@@ -38,6 +38,17 @@ test('saves the mailroom settings', async () => {
   expect(await listDocuments('organisations')).toMatchObject([SETTINGS]);
 });
 
+test('a delivered test e-mail clears the failure of the earlier one', async () => {
+  const {admin, call, inbox, listDocuments} = await createTestMailroom();
+  inbox.setReplyPolicy(() => 550);
+  await call(sendBrandingTest, {emailId: 'first'}, admin);
+  inbox.setReplyPolicy(() => 250);
+
+  await call(sendBrandingTest, {emailId: 'second'}, admin);
+
+  expect(await listDocuments('outbox')).toMatchObject([{needsAttention: false}, {needsAttention: false}]);
+});
+
 test.each([
   ['updateBranding', updateBranding, {senderName: 'Front Desk'}],
   ['updateBranding', updateBranding, {}],

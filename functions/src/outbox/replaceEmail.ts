@@ -2,22 +2,41 @@ import {computeHmac} from '../shared/codes';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import {enqueueEmailOnce, type Email} from './enqueueEmail';
-import {getOutbox} from './outboxEntry';
+import {getOutbox, type OutboxEntry} from './outboxEntry';
 import {cancelEmail} from './undeliveredEmails';
+
+type EmailKey = Pick<Email, 'orgId' | 'content'>;
+
+function getGroupId({config}: Dependencies, {content}: EmailKey): string {
+  return computeHmac(config, 'email-content', JSON.stringify(content));
+}
+
+async function findEqualEntries(dependencies: Dependencies, email: EmailKey): Promise<OutboxEntry[]> {
+  const {docs} = await getOutbox(dependencies.database)
+    .where('orgId', '==', email.orgId)
+    .where('groupIds', 'array-contains', getGroupId(dependencies, email))
+    .get();
+  return getReadableDocuments(docs);
+}
+
+async function cancelUndeliveredEntries(dependencies: Dependencies, entries: OutboxEntry[]): Promise<void> {
+  for (const {id, status} of entries) {
+    if (status === 'pending' || status === 'failed') await cancelEmail(dependencies, id);
+  }
+}
 
 /**
  * Enqueues an e-mail that someone asked for, and cancels the undelivered ones with the same content, so that several
  * requests during an outage end in one e-mail. A repeated id changes nothing.
  */
 export async function replaceEmail(dependencies: Dependencies, email: Email): Promise<void> {
-  const outbox = getOutbox(dependencies.database);
-  const groupId = computeHmac(dependencies.config, 'email-content', JSON.stringify(email.content));
-  const {docs} = await outbox.where('orgId', '==', email.orgId).where('groupIds', 'array-contains', groupId).get();
-  if (docs.some(({id}) => id === email.id)) return;
+  const entries = await findEqualEntries(dependencies, email);
+  if (entries.some(({id}) => id === email.id)) return;
+  await cancelUndeliveredEntries(dependencies, entries);
+  await enqueueEmailOnce(dependencies, {...email, groupIds: [getGroupId(dependencies, email)]});
+}
 
-  const undeliveredEntries = getReadableDocuments(docs).filter(
-    ({status}) => status === 'pending' || status === 'failed',
-  );
-  for (const {id} of undeliveredEntries) await cancelEmail(dependencies, id);
-  await enqueueEmailOnce(dependencies, {...email, groupIds: [groupId]});
+/** Cancels the undelivered e-mails that `replaceEmail` enqueued with this content, and clears their failures. */
+export async function withdrawEmail(dependencies: Dependencies, email: EmailKey): Promise<void> {
+  await cancelUndeliveredEntries(dependencies, await findEqualEntries(dependencies, email));
 }

@@ -105,6 +105,27 @@ test('resends a pending invitation', async () => {
   expect(mailroom.inbox.getEmailsTo(email)).toHaveLength(2);
 });
 
+test('a delivered invitation clears the failure of the earlier one', async () => {
+  const mailroom = await createTestMailroom();
+  mailroom.inbox.setReplyPolicy(() => 550);
+  const {staffId} = await inviteMember(mailroom);
+  mailroom.inbox.setReplyPolicy(() => 250);
+
+  await resendTo(mailroom, staffId);
+
+  expect(await mailroom.listDocuments('outbox')).toMatchObject([{needsAttention: false}, {needsAttention: false}]);
+});
+
+test('withdrawing an invitation clears its failure', async () => {
+  const mailroom = await createTestMailroom();
+  mailroom.inbox.setReplyPolicy(() => 550);
+  const {staffId} = await inviteMember(mailroom);
+
+  await mailroom.call(withdrawInvitation, {staffId}, mailroom.admin);
+
+  expect(await mailroom.listDocuments('outbox')).toMatchObject([{status: 'cancelled', needsAttention: false}]);
+});
+
 test('does not resend to a member who has joined', async () => {
   const mailroom = await createTestMailroom();
 

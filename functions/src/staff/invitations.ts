@@ -7,7 +7,7 @@ import type {UserRecord} from 'firebase-admin/auth';
 import type {Transaction} from 'firebase-admin/firestore';
 import {isSupportAccount} from '../auth/accounts';
 import {syncStaffClaims} from '../auth/staffClaims';
-import {enqueueEmailOnce} from '../outbox/enqueueEmail';
+import {replaceEmail} from '../outbox/replaceEmail';
 import {waitForDelivery} from '../outbox/waitForDelivery';
 import type {Dependencies} from '../shared/dependencies';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
@@ -55,6 +55,6 @@ export async function sendInvitation(dependencies: Dependencies, {id: staffId, o
   await consumeRateLimit(dependencies, INVITEE_LIMIT, staffId, emailId);
   await syncStaffClaims(dependencies, staffId);
   const id = `invitation-${staffId}-${emailId}`;
-  await enqueueEmailOnce(dependencies, {id, orgId, content: invitationEmail.buildContent({staffId})});
+  await replaceEmail(dependencies, {id, orgId, content: invitationEmail.buildContent({staffId})});
   return {staffId, delivery: await waitForDelivery(dependencies, id)};
 }

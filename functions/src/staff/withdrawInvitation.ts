@@ -1,7 +1,9 @@
 import {withdrawInvitationCallable} from '@postnook/domain/staff/callables';
 import {syncStaffClaims} from '../auth/staffClaims';
+import {withdrawEmail} from '../outbox/replaceEmail';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {invitationEmail} from './invitationEmail';
 import {assertNotJoined} from './invitations';
 
 export const withdrawInvitation = defineHandler(
@@ -19,6 +21,7 @@ export const withdrawInvitation = defineHandler(
 
     // Without a staff document, `staffId` could name any account, such as a support account.
     if (wasDeleted) await syncStaffClaims(dependencies, staffId);
+    await withdrawEmail(dependencies, {orgId, content: invitationEmail.buildContent({staffId})});
     return {};
   },
 );
