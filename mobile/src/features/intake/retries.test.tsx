@@ -30,6 +30,39 @@ test('Add by hand applies the recipient that was chosen after a lost response', 
   expect(await mailroom.listDocuments('items')).toMatchObject([{recipientId: conor.id}]);
 });
 
+/** Saves a package for the typed name Kwame Mensah, which matches automatically, and loses the response. */
+async function addByNameWithLostResponse() {
+  const mailroom = await createMailroom();
+  const kwame = await mailroom.addRecipient({name: 'Kwame Mensah'});
+  await launchApp(mailroom);
+  await press('Scan packages');
+  await press('Add by hand');
+  await fillIn('Name on label', 'Kwame Mensah');
+  loseNextResponse('addItem');
+  await press('Save');
+  await screen.findByRole('button', {name: 'Save', disabled: false, busy: false});
+  return {mailroom, kwame};
+}
+
+test('repeating Add by hand after a lost response keeps its automatic match', async () => {
+  const {mailroom, kwame} = await addByNameWithLostResponse();
+
+  await press('Save');
+
+  await screen.findByLabelText('1 of 50 photos');
+  expect(await mailroom.listDocuments('items')).toMatchObject([{recipientId: kwame.id}]);
+});
+
+test('Add by hand clears the automatic match of a name that was replaced after a lost response', async () => {
+  const {mailroom} = await addByNameWithLostResponse();
+
+  await fillIn('Name on label', 'Conor Walsh');
+  await press('Save');
+
+  await screen.findByLabelText('1 of 50 photos');
+  expect(await mailroom.listDocuments('items')).toMatchObject([{recipientNameRaw: 'Conor Walsh', recipientId: null}]);
+});
+
 /** Uploads one photo, and takes a second whose upload fails until the returned spy is restored. */
 async function scanWithFailingUpload() {
   const mailroom = await createMailroom();
@@ -61,6 +94,14 @@ test('Home counts a photo whose upload is failing in its batch', async () => {
   await press('Close');
 
   expect(await screen.findByRole('button', {name: /^Resume batch of 2 packages, Jo Marsh/})).toBeOnTheScreen();
+});
+
+test('the connection banner counts a photo whose upload keeps failing', async () => {
+  await scanWithFailingUpload();
+
+  await press('Close');
+
+  expect(await screen.findByRole('button', {name: '1 photo could not be uploaded'})).toBeOnTheScreen();
 });
 
 test('a library import continues after a restart', async () => {

@@ -26,8 +26,8 @@ function useBannerContent(savedAt: number | undefined) {
   const cacheSavedAt = useCacheSavedAt();
   const now = useNow();
   const captures = useCaptures();
-  const refusedCount = captures.filter(({refusalCode, failureCode}) => refusalCode || (failureCode && isOnline)).length;
-  const waitingCount = captures.length - refusedCount;
+  const failedCount = captures.filter(({refusalCode, failureCode}) => refusalCode || (failureCode && isOnline)).length;
+  const waitingCount = captures.length - failedCount;
   const waitingText = waitingCount > 0 ? t('common.connection.waiting', {count: waitingCount}) : null;
   const common = {waitingText, hasCaptures: captures.length > 0, note: null};
 
@@ -39,12 +39,12 @@ function useBannerContent(savedAt: number | undefined) {
     const note = isMember && !isOnline ? t('common.connection.changesPaused') : null;
     return {...common, tone: 'warning', icon: CloudOff, title, note} as const;
   }
-  if (refusedCount > 0) {
+  if (failedCount > 0) {
     return {
       ...common,
       tone: 'danger',
       icon: CircleAlert,
-      title: t('common.connection.refused', {count: refusedCount}),
+      title: t('common.connection.refused', {count: failedCount}),
     } as const;
   }
   return waitingText
