@@ -79,18 +79,22 @@ describe('a pickup', () => {
     expect(await listDocuments('itemEvents')).toHaveLength(2);
   });
 
-  test('from two phones at once makes one proof and tells the loser who won', {timeout: 90_000}, async () => {
-    const {pickUp, issueCodeProof, listDocuments, ana, staff, admin} = await setUpPickup();
-    const proof = await issueCodeProof(ana);
+  test(
+    "from two phones at once makes one proof and rejects the other with the first staff member's name",
+    {timeout: 90_000},
+    async () => {
+      const {pickUp, issueCodeProof, listDocuments, ana, staff, admin} = await setUpPickup();
+      const proof = await issueCodeProof(ana);
 
-    const results = await Promise.allSettled([pickUp({proof}, staff), pickUp({proof}, admin)]);
+      const results = await Promise.allSettled([pickUp({proof}, staff), pickUp({proof}, admin)]);
 
-    const proofs = await listDocuments('pickupProofs');
-    expect(proofs).toHaveLength(1);
-    expect(results.filter(result => result.status === 'rejected')).toMatchObject([
-      {reason: {code: 'item_closed', parameters: {status: 'picked_up', name: proofs[0].staffName}}},
-    ]);
-  });
+      const proofs = await listDocuments('pickupProofs');
+      expect(proofs).toHaveLength(1);
+      expect(results.filter(result => result.status === 'rejected')).toMatchObject([
+        {reason: {code: 'item_closed', parameters: {status: 'picked_up', name: proofs[0].staffName}}},
+      ]);
+    },
+  );
 });
 
 describe('a refusal', () => {

@@ -39,7 +39,7 @@ async function applyPickup(
   const storedProof = findOwnedDocument(await transaction.get(dependencies.database.pickupProofs.doc(proofId)), orgId);
   if (storedProof) return storedProof;
 
-  // Items are checked before the code, so that the loser of a race learns who won and not that the code is spent.
+  // Items are checked before the code, so that a concurrent pickup fails with `item_closed` and not with a spent code.
   const items = await readItems(dependencies, transaction, orgId, itemIds);
   items.forEach(assertItemOpen);
   const parties = await readPickupParties(dependencies, transaction, orgId, partyIds);
