@@ -9,6 +9,7 @@ import {Avatar} from '@app/components/primitives/avatar';
 import {ListRow} from '@app/components/primitives/list-row';
 import {Pill} from '@app/components/primitives/pill';
 import {useRoster} from '@app/hooks/useRoster';
+import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import {formatPercent, formatRecipientDetails, joinParts} from '@app/utils/format';
 import {formatDistinction, joinLines} from '@app/utils/formatRecipient';
 
@@ -22,6 +23,7 @@ interface SuggestionRowProps {
 /** A person whom a label may name, with a one-tap Choose. */
 export function SuggestionRow({item, suggestion, onChoose, isLoading}: SuggestionRowProps) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const {recipientsById} = useRoster();
   const recipient = recipientsById.get(suggestion.recipientId);
   if (!recipient) return null;
@@ -47,7 +49,7 @@ export function SuggestionRow({item, suggestion, onChoose, isLoading}: Suggestio
   );
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={!isNarrow && <Avatar name={name} />}
       title={name}
       subtitle={joinLines(
         joinParts(details, t('common.suggestion.score', {percent: formatPercent(suggestion.score)})),

@@ -11,6 +11,7 @@ import {Section} from '@app/components/primitives/section';
 import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
+import {joinLines} from '@app/utils/formatRecipient';
 
 function RecipientItemsRow({recipientId, items}: {recipientId: string; items: Item[]}) {
   const {t} = useTranslation();
@@ -22,10 +23,12 @@ function RecipientItemsRow({recipientId, items}: {recipientId: string; items: It
   return (
     <ListRow
       title={name}
-      subtitle={joinParts(
+      subtitle={joinLines(
         formatRecipientDetails(recipient),
-        t('common.packageCount', {count: items.length}),
-        items.some(item => item.perishable) && t('common.perishable'),
+        joinParts(
+          t('common.packageCount', {count: items.length}),
+          items.some(item => item.perishable) && t('common.perishable'),
+        ),
       )}
       trailing={
         <Row gap="xxs">
