@@ -23,7 +23,7 @@ test("the QR image in the arrival e-mail collects the recipient's package", asyn
 
   await press(page, 'Pickup');
   await showToCamera(page, email.attachments.find(({cid}) => cid === 'pickup-code@postnook').content);
-  await press(page, 'Confirm pickup of 1');
+  await press(page, 'Hand over 1 package');
   await waitForText(page, '1 package picked up');
 
   expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([{collectedById: recipient.id, method: 'code'}]);

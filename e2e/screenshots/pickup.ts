@@ -30,13 +30,20 @@ async function createPickupMailroom({createMailroom}: ScenarioTools) {
     carrier: 'UPS',
     retailer: 'Amazon',
     trackingNumber: '1Z84X2210398760707',
+    packageNumber: 402,
     location: 'B2',
   });
-  await addItem(ana.id, '006.jpg', 3 * DAY_MS, {carrier: 'FedEx', trackingNumber: '277137250437', location: 'A1'});
+  await addItem(ana.id, '006.jpg', 3 * DAY_MS, {
+    carrier: 'FedEx',
+    trackingNumber: '277137250437',
+    packageNumber: 377,
+    location: 'A1',
+  });
   await addItem(owner.id, '010.jpg', HOUR_MS, {
     status: 'awaiting_notification',
     carrier: 'USPS',
     retailer: 'HelloFresh',
+    packageNumber: 9,
     location: 'Fridge',
     perishable: true,
   });
@@ -123,11 +130,9 @@ const capturePickup: Scenario = async tools => {
   await fillIn(page, 'Pickup code', code);
   await waitForText(page, 'Code accepted');
   await capture(page, 'pickup-code-accepted', 'Code accepted');
-  await press(page, 'Confirm pickup of 2');
+  await press(page, 'Hand over 2 packages');
   await waitForText(page, '2 packages picked up');
-  await capture(page, 'pickup-success');
 
-  await press(page, 'Next pickup');
   await findPerson(page, 'Leo Park');
   await waitForText(page, 'Nothing to collect');
   await capture(page, 'pickup-empty');
@@ -159,7 +164,6 @@ const capturePickup: Scenario = async tools => {
   await capture(page, 'pickup-signature', 'Sign again');
 
   await press(page, 'Attest', 'tab');
-  await press(page, /^I know /, 'checkbox');
   await page.context().setOffline(true);
   await waitForText(page, /^Offline/);
   await capture(page, 'pickup-attestation-offline', /^I know /);

@@ -1,5 +1,7 @@
+import {readFixture} from '@postnook/dev/testing/fixtures';
 import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
 import {fillIn, press, waitForText} from '../support/actions';
+import {showToCamera} from '../support/camera';
 import {holdFirestoreRequests} from '../support/network';
 import type {Scenario} from '../support/scenario';
 
@@ -11,6 +13,7 @@ const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
     recipientId,
     status: 'awaiting_pickup',
     carrier: 'UPS',
+    packageNumber: 418,
     location: 'B2',
     photoKey: await mailroom.addPhoto('013.jpg'),
     receivedAt: Date.now() - HOUR_MS,
@@ -20,6 +23,7 @@ const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
   await mailroom.addItem({
     recipientNameRaw: 'Ann Featherstonehaugh',
     senderAddress: '2 Ridge Ave',
+    packageNumber: 7,
     location: 'Refrigerator',
   });
   const page = await openApp(mailroom.staff);
@@ -35,12 +39,17 @@ const captureSearch: Scenario = async ({createMailroom, openApp, capture}) => {
   await fillIn(page, placeholder, 'Unit 2');
   await waitForText(page, 'Sender address: 2 Ridge Ave');
   await capture(page, 'search-unit');
+  await fillIn(page, placeholder, '418');
+  await waitForText(page, 'Number 418');
+  await capture(page, 'search-package-number');
   await fillIn(page, placeholder, '784');
   await waitForText(page, 'No packages match “784”');
   await capture(page, 'search-short-tracking-number');
   await fillIn(page, placeholder, 'zebra');
   await waitForText(page, 'No packages match “zebra”');
   await capture(page, 'search-no-results');
+  // The camera's default picture is a label, whose barcode would end the scan at once.
+  await showToCamera(page, await readFixture('logo.png'));
   await press(page, 'Scan a barcode');
   await waitForText(page, 'Point at the tracking barcode');
   await capture(page, 'search-scanner');

@@ -1,6 +1,6 @@
 import type {ItemStatus} from '@postnook/domain/items/status';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {createMailroom, fillIn, press} from './launchApp';
 
 /** Ana has a UPS and a FedEx item awaiting pickup, and has designated Leo. */
@@ -27,10 +27,14 @@ export async function openPickup(name: string): Promise<void> {
   await press(new RegExp(`^${name}`));
 }
 
+export async function scanQrCode(data: string): Promise<void> {
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', {data});
+}
+
 export async function attestAndConfirm(itemCount: number): Promise<void> {
   await press('Attest', 'tab');
-  await press(/^I know /, 'checkbox');
-  await press(`Confirm pickup of ${itemCount}`);
+  await screen.findByText(new RegExp(`^Hands over ${itemCount} package`));
+  await press(/^I know /);
 }
 
 export async function captureSignature(): Promise<void> {

@@ -1,3 +1,4 @@
+import {getOpenPackageNumber} from '../packageNumbers/packageNumber';
 import {splitWords} from '../text/normalize';
 import {getUnitWords} from '../text/searchWords';
 import type {Item} from './item';
@@ -56,6 +57,11 @@ export function getOutboundSenderToken(recipientId: string): string {
   return `o:${recipientId}`;
 }
 
+/** Only an open item has this token. */
+export function getPackageNumberToken(packageNumber: number): string {
+  return `#:${packageNumber}`;
+}
+
 const PREFIX_LENGTHS = Array.from({length: MAX_INDEXED_LENGTH}, (_, index) => index + 1);
 const SUFFIX_LENGTHS = PREFIX_LENGTHS.filter(length => length >= MIN_TRACKING_SUFFIX_LENGTH);
 
@@ -70,5 +76,7 @@ export function getSearchTokens(item: Item): string[] {
   if (trackingNumber) tokens.push(...SUFFIX_LENGTHS.map(length => getTrackingToken(getSuffix(trackingNumber, length))));
   if (item.recipientId) tokens.push(getRecipientToken(item.recipientId));
   if (item.recipientId && item.direction === 'outbound') tokens.push(getOutboundSenderToken(item.recipientId));
+  const packageNumber = getOpenPackageNumber(item);
+  if (packageNumber !== null) tokens.push(getPackageNumberToken(packageNumber));
   return [...new Set(tokens)];
 }

@@ -266,3 +266,19 @@ test('paging to the end finds exactly the items that match', async () => {
     {seed: 4, numRuns: 100},
   );
 });
+
+test.each(['418', '#418', ' 0418 '])('"%s" finds the open package with that number, and no closed one', async text => {
+  const {search} = createMailroom([
+    {packageNumber: 418},
+    {packageNumber: 418, status: 'picked_up'},
+    {packageNumber: 4180},
+  ]);
+
+  expect(getIds(await search({text}))).toEqual(['item-0']);
+});
+
+test('an old package is found by its number although many newer labels contain it', async () => {
+  const {search} = createMailroom([{packageNumber: 12}, ...createList(300, () => ({senderAddress: '12 Ridge Ave'}))]);
+
+  expect(getIds(await search({text: '12'}))).toContain('item-0');
+});

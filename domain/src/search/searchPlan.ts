@@ -1,6 +1,7 @@
 import {chunk} from 'es-toolkit/array';
 import {
   getOutboundSenderToken,
+  getPackageNumberToken,
   getPrefixToken,
   getRecipientToken,
   getTrackingToken,
@@ -11,6 +12,7 @@ import {getUnitKey, type SearchTerm} from '../text/searchWords';
 import {
   SEARCH_SCOPES,
   canMatchTrackingNumber,
+  getQueryPackageNumber,
   getQueryUnitKey,
   getSearchTerms,
   matchesRecipient,
@@ -41,8 +43,8 @@ export function getLabelTokens(query: SearchQuery, {word, spellings}: SearchTerm
 }
 
 /**
- * Plans the queries for `indexedTerm`, one of the query's terms. The people in exactly that unit, and those who match
- * every term, get groups of their own, so that their items are not queued behind those of weaker matches.
+ * Plans the queries for `indexedTerm`, one of the query's terms. A package number, the people in exactly that unit, and
+ * those who match every term get groups of their own, so that their items are not queued behind weaker matches.
  */
 export function planSearch(query: SearchQuery, indexedTerm: SearchTerm, recipients: Iterable<Recipient>): SearchPlan {
   const scope = SEARCH_SCOPES[query.mode];
@@ -66,8 +68,10 @@ export function planSearch(query: SearchQuery, indexedTerm: SearchTerm, recipien
   const allGroups = [...fullMatchGroups, ...chunk(partialMatchTokens, MAX_TOKENS_PER_QUERY)];
   const rosterGroups =
     [allGroups, fullMatchGroups, unitGroups].find(groups => groups.length <= MAX_ROSTER_QUERY_COUNT) ?? [];
+  const packageNumber = getQueryPackageNumber(query);
+  const numberGroups = packageNumber === null ? [] : [[getPackageNumberToken(packageNumber)]];
   return {
-    tokenGroups: [getLabelTokens(query, indexedTerm), ...rosterGroups],
+    tokenGroups: [...numberGroups, getLabelTokens(query, indexedTerm), ...rosterGroups],
     isRosterSkipped: rosterGroups.length < (fullMatchGroups.length || allGroups.length),
   };
 }

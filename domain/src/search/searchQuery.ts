@@ -6,6 +6,7 @@ import {
   joinWords,
   type TokenField,
 } from '../items/searchTokens';
+import {getOpenPackageNumber} from '../packageNumbers/packageNumber';
 import type {Recipient} from '../recipients/recipient';
 import {splitWords} from '../text/normalize';
 import {
@@ -65,7 +66,7 @@ export const SEARCH_SCOPES: Record<SearchMode, SearchScope> = {
 
 /** A stored value, with the words that it is found by. */
 export interface SearchableValue {
-  field: RosterField | TokenField | 'trackingNumber';
+  field: RosterField | TokenField | 'trackingNumber' | 'packageNumber';
   text: string;
   words: string[];
 }
@@ -119,6 +120,17 @@ export function getQueryUnitKey({text, mode}: SearchQuery): string | null {
   return (SEARCH_SCOPES[mode].rosterFields.includes('unit') && getUnitKey(text)) || null;
 }
 
+/** Returns the package number that the whole of `query` is, as in "418" or "#418", or `null`. */
+export function getQueryPackageNumber({text, mode}: SearchQuery): number | null {
+  const digits = mode === 'all' ? /^#?\s*(\d{1,6})$/.exec(text.trim())?.[1] : undefined;
+  return digits ? Number(digits) : null;
+}
+
+export function hasQueryPackageNumber(item: Item, query: SearchQuery): boolean {
+  const packageNumber = getOpenPackageNumber(item);
+  return packageNumber !== null && packageNumber === getQueryPackageNumber(query);
+}
+
 export function canMatchTrackingNumber(suffix: string, scope: SearchScope): boolean {
   return Boolean(scope.hasTrackingNumber) && suffix.length >= MIN_TRACKING_SUFFIX_LENGTH;
 }
@@ -130,6 +142,7 @@ export function canMatchTrackingNumber(suffix: string, scope: SearchScope): bool
 export function findMatchedValues(item: Item, recipient: Recipient | undefined, query: SearchQuery): SearchableValue[] {
   const scope = SEARCH_SCOPES[query.mode];
   if (item.status === 'voided' && !query.includeVoided) return [];
+  if (hasQueryPackageNumber(item, query)) return [{field: 'packageNumber', text: `${item.packageNumber}`, words: []}];
 
   const person = scope.isRosterOutboundOnly && item.direction === 'inbound' ? undefined : recipient;
   const values = [

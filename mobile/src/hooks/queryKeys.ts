@@ -52,7 +52,7 @@ export const queryKeys = {
   pickups: {
     expected: ['expectedPickups'] as const,
     items: (recipientId: string) => ['pickupItems', recipientId] as const,
-    colleagueItems: (colleagueIds: string[]) => ['pickupItems', colleagueIds] as const,
+    itemsByRecipients: (recipientIds: string[]) => ['pickupItems', recipientIds] as const,
     codeLock: ({recipientId, collectorId}: PickupPartyIds) => ['pickupLock', recipientId, collectorId] as const,
     proof: (proofId: string) => ['pickupProof', proofId] as const,
   },

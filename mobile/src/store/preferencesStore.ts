@@ -1,3 +1,4 @@
+import type {ProofMethod} from '@postnook/domain/pickups/pickupProof';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {createStore} from 'zustand/vanilla';
 import type {KeyValueStorage} from '@app/services/services';
@@ -6,6 +7,8 @@ export type Appearance = 'system' | 'light' | 'dark';
 
 /** Settings of this device, whoever is signed in. */
 interface PreferencesState {
+  /** The proof method of the last pickup without a scanned code. */
+  lastProofMethod?: ProofMethod;
   appearance: Appearance;
   /** The organisations whose first-day checklist an admin has hidden. */
   hiddenChecklistOrgIds: string[];

@@ -8,7 +8,7 @@ test('a package whose recipient has been archived needs attention in Review', as
   await mailroom.addItem({batchId, recipientId, status: 'awaiting_notification', matchConfidence: 1, inReview: true});
   await launchApp(mailroom);
 
-  await press('Review');
+  await press(/^Resume batch/);
 
   expect(await screen.findByText('This person has moved out')).toBeOnTheScreen();
   expect(screen.queryByText('100%')).not.toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import type {ScreenMap} from '@app/navigation/routes';
+import type {RecordedPickup} from './hooks/useRecordPickupMutation';
 import {PickupScreen} from './screens/PickupScreen';
 import {PickupStartScreen} from './screens/PickupStartScreen';
 
@@ -10,10 +11,18 @@ export interface PickupParams {
   itemId?: string;
   /** From a scanned QR code. */
   code?: string;
+  /** The pickup then returns to the scanner by itself. */
+  isFromScanner?: boolean;
+}
+
+interface PickupStartParams {
+  lastPickup?: RecordedPickup;
+  /** The code of the last pickup, whose QR code may still be in front of the camera. */
+  ignoredCode?: string;
 }
 
 export type PickupRoutes = {
-  PickupStart: undefined;
+  PickupStart: PickupStartParams | undefined;
   Pickup: PickupParams;
 };
 

@@ -125,7 +125,7 @@ describe('a change by someone else', () => {
 
     await notifyElsewhere();
 
-    expect(screen.getByRole('button', {name: 'Confirm pickup of 2'})).toBeEnabled();
+    expect(screen.getByRole('button', {name: 'Hand over 2 packages'})).toBeEnabled();
   });
 
   test('to the designated person blocks Confirm until a collector is chosen', async () => {
@@ -154,10 +154,10 @@ test('success shows the stored pickup when a failed request arrives before its c
     return Promise.reject(new TypeError('Network request failed'));
   });
   await attestAndConfirm(2);
-  await screen.findByRole('button', {name: 'Confirm pickup of 2', disabled: false});
+  await screen.findByRole('button', {name: /^I know /, disabled: false});
 
   await press(/^FedEx/, 'checkbox');
-  await press('Confirm pickup of 1');
+  await press(/^I know /);
 
   expect(await screen.findByText('2 packages picked up')).toBeOnTheScreen();
   expect(screen.getByText('Your earlier try had already been saved')).toBeOnTheScreen();

@@ -11,13 +11,13 @@ export function formatMatch(item: Item, recipient: Recipient | undefined, query:
     ? [getAddresseeName(item, recipient), recipient.unit]
     : [item.recipientNameRaw, item.unitRaw];
   const visibleTexts = [...titleTexts, item.carrier, item.retailer];
-  const parts = findMatchedValues(item, recipient, query)
-    .filter(({text}) => !visibleTexts.includes(text))
-    .map(({field, text}) =>
-      i18n.t('search.match', {
-        field: i18n.t(`search.fields.${field}`),
-        text: field === 'trackingNumber' ? formatTrackingSuffix(text) : text,
-      }),
-    );
+  const parts = findMatchedValues(item, recipient, query).flatMap(({field, text}) =>
+    field === 'packageNumber' || visibleTexts.includes(text)
+      ? []
+      : i18n.t('search.match', {
+          field: i18n.t(`search.fields.${field}`),
+          text: field === 'trackingNumber' ? formatTrackingSuffix(text) : text,
+        }),
+  );
   return joinParts(...parts);
 }

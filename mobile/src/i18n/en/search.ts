@@ -22,7 +22,7 @@ export const search = {
   },
   start: {
     title: 'Find any package',
-    message: 'Type the start of a name or word, or the last 4 digits of a tracking number.',
+    message: 'Type the number on the box, the start of a name or word, or the last 4 digits of a tracking number.',
   },
   match: '{{field}}: {{text}}',
   fields: {

@@ -10,10 +10,11 @@ interface PersonRowProps {
   /** Every result of the search, `recipient` included. */
   results: Recipient[];
   query: string;
+  highlight?: string;
   onSelect: (recipient: Recipient, householdName: string | null) => void;
 }
 
-export function PersonRow({recipient, results, query, onSelect}: PersonRowProps) {
+export function PersonRow({recipient, results, query, highlight, onSelect}: PersonRowProps) {
   const {t} = useTranslation();
   const {title, subtitle, householdName} = formatRecipientRow(recipient, results, query);
   return (
@@ -21,6 +22,7 @@ export function PersonRow({recipient, results, query, onSelect}: PersonRowProps)
       leading={<Avatar name={title} />}
       title={title}
       subtitle={joinParts(recipient.archived && t('common.movedOut'), subtitle)}
+      highlight={highlight}
       onPress={() => onSelect(recipient, householdName)}
     />
   );

@@ -1,7 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {searchRecipients} from '@postnook/domain/typeAhead/recipientIndex';
-import {useMemo, useRef, useState, type PropsWithChildren, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type ComponentType, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
@@ -15,7 +15,18 @@ import {AddRecipientOffer} from './AddRecipientOffer';
 import {PersonRow} from './PersonRow';
 import {useNewRecipientForm} from './useNewRecipientForm';
 
-const MAX_RESULT_COUNT = 20;
+export const MAX_RESULT_COUNT = 20;
+
+export interface RecipientResultsProps extends Pick<RecipientSearchProps, 'onSelect'> {
+  recipients: Recipient[];
+  query: string;
+}
+
+function RecipientResults({recipients, ...rowProps}: RecipientResultsProps) {
+  return recipients.map(recipient => (
+    <PersonRow key={recipient.id} recipient={recipient} results={recipients} {...rowProps} />
+  ));
+}
 
 interface RecipientSearchProps extends Pick<TextFieldProps, 'inputRef'> {
   /** `householdName` is the member of the household whom the search named. */
@@ -24,6 +35,9 @@ interface RecipientSearchProps extends Pick<TextFieldProps, 'inputRef'> {
   includeArchived?: boolean;
   excludedId?: string;
   renderFooter?: (search: {query: string; isNobodyFound: boolean}) => ReactNode;
+  /** Replaces the plain rows. It gets up to `maxCount` matches, best first. */
+  Results?: ComponentType<RecipientResultsProps>;
+  maxCount?: number;
 }
 
 /** A type-ahead over the roster on the device. `children` show until something is typed. */
@@ -33,6 +47,8 @@ export function RecipientSearch({
   excludedId,
   inputRef,
   renderFooter,
+  Results = RecipientResults,
+  maxCount = MAX_RESULT_COUNT,
   children,
 }: PropsWithChildren<RecipientSearchProps>) {
   const {t} = useTranslation();
@@ -42,12 +58,8 @@ export function RecipientSearch({
   const query = text.trim();
   const recipients = useMemo(
     () =>
-      query
-        ? searchRecipients(index, query, {includeArchived, maxCount: MAX_RESULT_COUNT}).filter(
-            ({id}) => id !== excludedId,
-          )
-        : [],
-    [index, query, includeArchived, excludedId],
+      query ? searchRecipients(index, query, {includeArchived, maxCount}).filter(({id}) => id !== excludedId) : [],
+    [index, query, includeArchived, excludedId, maxCount],
   );
   const isNobodyFound = isLoaded && recipients.length === 0 && (query !== '' || index.length === 0);
 
@@ -66,9 +78,7 @@ export function RecipientSearch({
         inputRef={inputRef}
       />
       <Column>
-        {recipients.map(recipient => (
-          <PersonRow key={recipient.id} recipient={recipient} results={recipients} query={query} onSelect={onSelect} />
-        ))}
+        <Results recipients={recipients} query={query} onSelect={onSelect} />
       </Column>
       {recipients.length === 0 && ((!query && children) || <AppText color="textSecondary">{getEmptyText()}</AppText>)}
       {renderFooter?.({query, isNobodyFound})}

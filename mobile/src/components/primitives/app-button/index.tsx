@@ -12,6 +12,7 @@ const LABEL_COLORS = {
   secondary: 'text',
   accent: 'onAccent',
   danger: 'onDark',
+  onDark: 'onDark',
   link: 'accentText',
   dangerLink: 'error',
 } as const satisfies Record<string, ColorName>;

@@ -16,6 +16,7 @@ export const useStyles = createStylesHook(({colors}) => ({
   secondary: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border},
   accent: {backgroundColor: colors.accent},
   danger: {backgroundColor: colors.dangerFill},
+  onDark: {backgroundColor: colors.onDarkFill},
   link: {},
   dangerLink: {},
   muted: {backgroundColor: colors.muted, boxShadow: `inset 0 0 0 1px ${colors.border}`},

@@ -13,6 +13,8 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
+  /** A line under the subtitle that stands out. */
+  highlight?: string;
   /** An `IconTile`, an `Avatar` or a `Thumbnail`. */
   leading?: ReactNode;
   /** Defaults to a chevron on a row that can be tapped; `null` shows nothing. */
@@ -21,7 +23,7 @@ interface ListRowProps {
   disabled?: boolean;
 }
 
-export function ListRow({title, titleColor, subtitle, leading, trailing, onPress, disabled}: ListRowProps) {
+export function ListRow({title, titleColor, subtitle, highlight, leading, trailing, onPress, disabled}: ListRowProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   const content = (
@@ -34,6 +36,11 @@ export function ListRow({title, titleColor, subtitle, leading, trailing, onPress
             {subtitle}
           </AppText>
         ) : null}
+        {highlight ? (
+          <AppText variant="label" weight="bold" color="accentText">
+            {highlight}
+          </AppText>
+        ) : null}
       </TextColumn>
       {trailing === undefined && onPress ? <ChevronRight size={18} color={colors.textSecondary} /> : trailing}
     </>
@@ -42,7 +49,7 @@ export function ListRow({title, titleColor, subtitle, leading, trailing, onPress
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      label={subtitle ? `${title}, ${subtitle}` : title}
+      label={[title, subtitle, highlight].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       disabled={disabled}
       style={[styles.row, disabled && styles.disabled]}

@@ -1,5 +1,5 @@
 import {createStylesHook} from '@app/theme/createStylesHook';
-import {CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, space} from '@app/theme/tokens';
+import {radius, space} from '@app/theme/tokens';
 
 export const TREND_HEIGHT = 44;
 
@@ -13,21 +13,11 @@ export const useStyles = createStylesHook(({colors}) => ({
     gap: space.xs,
     paddingHorizontal: space.md,
   },
-  notificationCount: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
+  notificationCount: {flexGrow: 1, flexShrink: 1},
   notificationButton: {borderRadius: radius.pill, paddingHorizontal: space.md},
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: 14,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.card,
-  },
-  tile: {flexGrow: 1, gap: space.xxs, paddingHorizontal: 10},
-  action: {flexGrow: 1, paddingHorizontal: 6, gap: 6},
+  tile: {flexGrow: 1, flexBasis: 0, gap: 0, paddingHorizontal: space.xs},
+  halfWidthTile: {flexBasis: '45%', paddingHorizontal: space.sm},
+  action: {flexGrow: 1, minWidth: '45%'},
   total: {flexGrow: 1},
   today: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.md},
   trend: {height: TREND_HEIGHT, gap: 5},

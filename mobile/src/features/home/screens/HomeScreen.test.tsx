@@ -64,6 +64,18 @@ test("today's totals leave out removed, outbound and older items", async () => {
   expect(screen.getByLabelText('Picked up: 1')).toBeOnTheScreen();
 });
 
+test('offers Pickup and Search, and no Notify all while nothing is ready', async () => {
+  const mailroom = await createMailroom();
+  const {id: recipientId} = await mailroom.addRecipient();
+  await mailroom.addItem({status: 'awaiting_notification', recipientId, inReview: true});
+
+  await launchApp(mailroom);
+
+  await screen.findByRole('button', {name: 'Awaiting notification: 1'});
+  expect(screen.getAllByRole('button', {name: /^(Pickup|Search|Notify all)$/})).toHaveLength(2);
+  expect(screen.queryByRole('button', {name: 'Notify all'})).not.toBeOnTheScreen();
+});
+
 test('Notify all leaves out a batch that is still in review', async () => {
   const mailroom = await createMailroom();
   const ana = await mailroom.addRecipient({email: 'ana@example.com'});

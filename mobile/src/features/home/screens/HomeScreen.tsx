@@ -14,7 +14,7 @@ import {CountTiles} from '../components/CountTiles';
 import {ExpectedPickups} from '../components/ExpectedPickups';
 import {HomeHeader} from '../components/HomeHeader';
 import {NotifyProgress} from '../components/NotifyProgress';
-import {QuickActions, SearchButton} from '../components/QuickActions';
+import {QuickActions} from '../components/QuickActions';
 import {SetupChecklist} from '../components/SetupChecklist';
 import {TellInPersonList} from '../components/TellInPersonList';
 import {TodayCard} from '../components/TodayCard';
@@ -46,11 +46,7 @@ export function HomeScreen() {
         refreshControl={<PullToRefresh onRefresh={refresh} isOnDark />}
         contentContainerStyle={styles.scrollContent}
       >
-        <HomeHeader
-          counts={counts && subtractInPersonItems(counts, inPersonItems)}
-          batchId={batches[0]?.id}
-          hasError={countsQuery.error !== null}
-        />
+        <HomeHeader counts={counts && subtractInPersonItems(counts, inPersonItems)} />
         <View>
           <ConnectionBanner savedAt={countsQuery.updatedAt} />
         </View>
@@ -59,7 +55,6 @@ export function HomeScreen() {
           <ExpectedPickups />
           {isAdmin && hasHistory !== undefined && <SetupChecklist hasHistory={hasHistory} />}
           <Column gap="sm">
-            <SearchButton />
             {!countsQuery.error && <CountTiles counts={counts} />}
             <QuickActions />
           </Column>
@@ -69,11 +64,11 @@ export function HomeScreen() {
             <ErrorState error={countsQuery.error} onRetry={countsQuery.retry} isCompact={isShortWindow} />
           ) : (
             <>
-              <Section title={t('home.today')}>
-                <TodayCard counts={counts} />
-              </Section>
               <Section title={t('home.attention.title')}>
                 <AttentionList counts={counts} />
+              </Section>
+              <Section title={t('home.today')}>
+                <TodayCard counts={counts} />
               </Section>
             </>
           )}

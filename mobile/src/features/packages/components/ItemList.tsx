@@ -26,8 +26,8 @@ interface ItemListProps extends Pick<
 > {
   /** Newest first. */
   items: Item[];
-  /** Items that are listed first, under a heading of their own. */
-  topSection?: {heading: string; items: Item[]};
+  /** Items that are listed first, under headings of their own. An empty section is left out. */
+  topSections?: {heading: string; items: Item[]}[];
   getCaption?: (item: Item) => string;
   selection?: ItemSelection;
   onRefresh: () => Promise<unknown>;
@@ -56,16 +56,16 @@ function getSelectionProps(item: Item, {isActive, isSelected, toggle}: ItemSelec
   return {isSelected: !isClosed && isSelected(item), disabled: isClosed, onPress: () => toggle(item), onLongPress};
 }
 
-export function ItemList({items, topSection, getCaption, selection, onRefresh, ...listProps}: ItemListProps) {
+export function ItemList({items, topSections, getCaption, selection, onRefresh, ...listProps}: ItemListProps) {
   const styles = useStyles();
   const now = useNow();
   const {timeZone} = useMembership().organisation;
   const entries = useMemo(
     () => [
-      ...(topSection ? [topSection.heading, ...topSection.items] : []),
+      ...(topSections ?? []).flatMap(section => (section.items.length > 0 ? [section.heading, ...section.items] : [])),
       ...insertDayHeadings(items, timeZone, now),
     ],
-    [topSection, items, timeZone, now],
+    [topSections, items, timeZone, now],
   );
 
   return (

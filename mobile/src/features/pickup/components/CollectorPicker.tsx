@@ -27,6 +27,7 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
   const styles = useStyles();
   const {t} = useTranslation();
   const flexBasis = MIN_COLLECTOR_WIDTH * useFontScale();
+  if (selection.collector.role && selection.collectors.length === 1) return null;
   return (
     <Section title={t('pickup.collector.title')}>
       {!selection.collector.role && <IneligibleCollectorNotice name={selection.collector.person.name} />}

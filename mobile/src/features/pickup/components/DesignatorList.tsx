@@ -8,13 +8,17 @@ import {ListRow} from '@app/components/primitives/list-row';
 import {Section} from '@app/components/primitives/section';
 import {formatRecipientDetails} from '@app/utils/format';
 
+export function listOtherDesignators({person, designators}: Collector, excludedId: string) {
+  return person.archived ? [] : designators.filter(designator => designator.id !== excludedId);
+}
+
 /** Links to the pickups of the people who designated `collector`, other than `excludedId`. */
 export function DesignatorList({collector, excludedId}: {collector: Collector; excludedId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {person} = collector;
-  const designators = collector.designators.filter(designator => designator.id !== excludedId);
-  if (person.archived || designators.length === 0) return null;
+  const designators = listOtherDesignators(collector, excludedId);
+  if (designators.length === 0) return null;
 
   return (
     <Section title={t('pickup.collector.alsoCollectsFor', {name: getFirstName(person.name)})}>

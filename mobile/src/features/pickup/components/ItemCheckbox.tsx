@@ -9,6 +9,7 @@ import {Notice} from '@app/components/primitives/notice';
 import {Touchable} from '@app/components/primitives/touchable';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import {joinParts} from '@app/utils/format';
+import {formatPackageBadge} from '@app/utils/formatPackageBadge';
 import {ItemSummary, useItemText} from './ItemSummary';
 import {useStyles} from './styles';
 
@@ -56,7 +57,7 @@ export function ItemCheckbox({row, recipientId, isChecked, onToggle}: ItemCheckb
     addressee,
     details,
     useStatusLabel(item),
-    item.location && t('common.shelfName', {shelf: item.location}),
+    formatPackageBadge(item.packageNumber, item.location),
     item.openRequestId && t('packages.openRequest'),
     item.notes,
   );

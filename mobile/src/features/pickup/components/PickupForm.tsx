@@ -1,15 +1,14 @@
 import type {Item} from '@postnook/domain/items/item';
-import {MAX_PICKUP_ITEM_COUNT} from '@postnook/domain/pickups/callables';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {hasErrorCode} from '@postnook/domain/shared/errors';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '@app/components/primitives/app-button';
 import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
 import {Column, Row} from '@app/components/primitives/layout';
 import {Screen} from '@app/components/mailroom/screen';
 import {NameText} from '@app/components/primitives/name-text';
+import {Pill} from '@app/components/primitives/pill';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {usePickupSelection} from '../hooks/usePickupSelection';
@@ -20,7 +19,8 @@ import {BusinessToggle} from './BusinessToggle';
 import {CollectorPicker} from './CollectorPicker';
 import {DesignatorList} from './DesignatorList';
 import {ItemChecklist} from './ItemChecklist';
-import {PickupSuccess} from './PickupSuccess';
+import {PickupFooter} from './PickupFooter';
+import {PickupOutcome} from './PickupOutcome';
 import {ProofSection} from './ProofSection';
 
 interface PickupFormProps {
@@ -36,11 +36,10 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
   const selection = usePickupSelection(recipient, ownItems, params, isPending);
   const proofDraft = useProofDraft(recipient.id, selection, params.code);
 
-  if (recordedPickup) return <PickupSuccess recipient={recipient} pickup={recordedPickup} />;
+  if (recordedPickup) return <PickupOutcome recipient={recipient} pickup={recordedPickup} params={params} />;
 
   const {collector, collectableCount, selectedItems} = selection;
-  const {completeProof} = proofDraft;
-  const selectedCount = selectedItems.length;
+  const {needsInput, isCodeSufficient} = proofDraft;
   const hasItems = collectableCount > 0;
 
   function refreshAfterError(error: Error): void {
@@ -48,32 +47,17 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
     else if (selection.isBusinessPickup) selection.colleagueItemsQuery.retry();
   }
 
-  /** The proof is often below the visible area, so the disabled button says what is missing. */
-  function getDisabledReason(): string | null {
-    if (!collector.role) return t('pickup.noCollector');
-    if (selectedCount === 0) return t('pickup.noneSelected');
-    if (selectedCount > MAX_PICKUP_ITEM_COUNT) return t('pickup.tooMany', {count: MAX_PICKUP_ITEM_COUNT});
-    if (completeProof) return null;
-    return t(proofDraft.codeEntry.isVerifying ? 'pickup.code.checking' : 'pickup.proofMissing');
-  }
-
-  const disabledReason = getDisabledReason();
-  const confirmButton = (
-    <AppButton
-      label={disabledReason ?? t('pickup.confirm', {count: selectedCount})}
-      icon={disabledReason ? undefined : Check}
-      requiresConnection
-      disabled={disabledReason !== null || selection.isWaitingForColleagues}
-      isLoading={isPending}
-      onPress={() =>
-        completeProof &&
-        recordPickup({collector, items: selectedItems, proof: completeProof}, {onError: refreshAfterError})
-      }
+  const footer = hasItems && (
+    <PickupFooter
+      selection={selection}
+      draft={proofDraft}
+      isPending={isPending}
+      onConfirm={proof => recordPickup({collector, items: selectedItems, proof}, {onError: refreshAfterError})}
     />
   );
 
   return (
-    <Screen title={t('pickup.title')} savedAt={savedAt} footer={hasItems && confirmButton}>
+    <Screen title={t('pickup.title')} savedAt={savedAt} footer={footer}>
       <Row gap="sm">
         <Avatar name={recipient.name} size={52} isProminent />
         <Column fill>
@@ -87,12 +71,17 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
               hasItems && t('common.packageCount', {count: collectableCount}),
             )}
           </AppText>
+          {!needsInput && isCodeSufficient && (
+            <Row>
+              <Pill tone="success" icon={CircleCheck} label={t('pickup.code.accepted')} />
+            </Row>
+          )}
         </Column>
       </Row>
       <ItemChecklist recipient={recipient} selection={selection} />
       {hasItems && <CollectorPicker recipient={recipient} selection={selection} />}
       {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}
-      {hasItems && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
+      {hasItems && needsInput && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
       <DesignatorList collector={collector} excludedId={recipient.id} />
       <UnsavedChangesGuard isDirty={proofDraft.hasEvidence} />
     </Screen>

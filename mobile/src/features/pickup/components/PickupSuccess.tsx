@@ -1,6 +1,6 @@
-import {buildCollector} from '@postnook/domain/pickups/eligibility';
+import type {Collector} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import {useTranslation} from 'react-i18next';
@@ -11,21 +11,25 @@ import {Row} from '@app/components/primitives/layout';
 import {Screen} from '@app/components/mailroom/screen';
 import {Notice} from '@app/components/primitives/notice';
 import {SuccessHeader} from '@app/components/primitives/success-header';
-import {useRoster} from '@app/hooks/useRoster';
-import {joinParts} from '@app/utils/format';
+import {formatProof} from '../formatProof';
 import type {RecordedPickup} from '../hooks/useRecordPickupMutation';
 import {DesignatorList} from './DesignatorList';
 import {ItemSummary} from './ItemSummary';
 import {useStyles} from './styles';
 
+interface PickupSuccessProps {
+  recipient: Recipient;
+  collector: Collector | undefined;
+  pickup: RecordedPickup;
+  onNext: () => void;
+}
+
 /** Keeps the shelves in view, because staff may confirm first and fetch the packages afterwards. */
-export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup: RecordedPickup}) {
+export function PickupSuccess({recipient, collector, pickup, onNext}: PickupSuccessProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {items, proof, isEarlierAttempt} = pickup;
-  const {recipientsById} = useRoster();
-  const person = recipientsById.get(proof.collectedById);
 
   const footer = (
     <Row gap="xs" wrap>
@@ -33,7 +37,7 @@ export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup
         label={t('pickup.success.next')}
         icon={ScanQrCode}
         variant="secondary"
-        onPress={() => navigation.dispatch(StackActions.replace('PickupStart'))}
+        onPress={onNext}
         style={styles.footerButton}
       />
       <AppButton label={t('common.done')} onPress={() => navigation.goBack()} style={styles.footerButton} />
@@ -42,13 +46,7 @@ export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup
 
   return (
     <Screen title={t('pickup.title')} footer={footer}>
-      <SuccessHeader
-        title={t('pickup.success.title', {count: proof.itemIds.length})}
-        message={joinParts(
-          t('pickup.success.collectedBy', {name: proof.collectedByName}),
-          t(`pickup.success.method.${proof.method}`),
-        )}
-      />
+      <SuccessHeader title={t('pickup.success.title', {count: proof.itemIds.length})} message={formatProof(proof)} />
       {isEarlierAttempt && (
         <Notice
           tone="warning"
@@ -64,9 +62,7 @@ export function PickupSuccess({recipient, pickup}: {recipient: Recipient; pickup
           </View>
         ))}
       </ListCard>
-      {person && (
-        <DesignatorList collector={buildCollector(person, [...recipientsById.values()])} excludedId={recipient.id} />
-      )}
+      {collector && <DesignatorList collector={collector} excludedId={recipient.id} />}
     </Screen>
   );
 }

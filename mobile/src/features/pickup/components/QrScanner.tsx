@@ -12,6 +12,7 @@ interface QrScannerProps {
   isRecipientAccepted: (recipientId: string) => boolean;
   /** Shows for a pickup code whose recipient is not accepted. */
   refusalMessage: string;
+  ignoredCode?: string;
   /** Called once, for the first accepted code. */
   onScan: (payload: QrPayload) => void;
   onClose: () => void;
@@ -21,6 +22,7 @@ export function QrScanner({
   title,
   isRecipientAccepted,
   refusalMessage,
+  ignoredCode,
   onScan,
   onClose,
   children,
@@ -33,6 +35,7 @@ export function QrScanner({
   function handleBarcode(text: string): void {
     if (hasScannedRef.current) return;
     const payload = parseQrPayload(text);
+    if (payload && payload.code === ignoredCode) return;
     if (payload && isRecipientAccepted(payload.recipientId)) {
       hasScannedRef.current = true;
       onScan(payload);

@@ -23,6 +23,7 @@ export const useStyles = createStylesHook(({colors}) => ({
     paddingHorizontal: space.sm - 1,
     paddingVertical: space.xs - 1,
   },
+  badges: {gap: space.xs},
   footerButton: {flexGrow: 1, minWidth: '48%', paddingHorizontal: space.xs},
   countdown: {flexShrink: 0, fontVariant: ['tabular-nums']},
   preview: {height: 160, borderRadius: radius.thumbnail, backgroundColor: colors.muted},

@@ -66,7 +66,7 @@ export function usePickupSelection(
 
   const colleagueIds = colleagues.map(colleague => colleague.id);
   const colleagueItemsQuery = useServerQuery(
-    queryKeys.pickups.colleagueItems(colleagueIds),
+    queryKeys.pickups.itemsByRecipients(colleagueIds),
     scope => fetchCollectableItems(scope, colleagueIds),
     {enabled: isBusinessOffered, gcTime: 0, meta: {isPersisted: false}},
   );

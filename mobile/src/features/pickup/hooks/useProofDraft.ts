@@ -1,7 +1,7 @@
 import {doesCodeCover} from '@postnook/domain/pickups/eligibility';
 import type {ProofMethod} from '@postnook/domain/pickups/pickupProof';
 import {useState} from 'react';
-import {useServices} from '@app/hooks/contexts';
+import {useRuntime} from '@app/hooks/contexts';
 import {useCodeEntry} from './useCodeEntry';
 import type {PickupSelection} from './usePickupSelection';
 
@@ -24,20 +24,20 @@ export type CompleteProof = {method: 'code'; code: string} | {method: 'attestati
 const EVIDENCE_MIME_TYPES = {photo: 'image/jpeg', signature: 'image/png'} as const;
 
 /**
- * Holds the input of every proof method, so that switching between them loses nothing. A photo, a signature and an
- * attestation count only for the collector they were given for, and a signature only for the items signed for.
+ * Holds the input of every proof method, so that switching between them loses nothing. A photo and a signature
+ * count only for the collector they were given for, and a signature only for the items signed for.
  */
 export function useProofDraft(
   recipientId: string,
   {collector, addressees, selectedItems}: PickupSelection,
   initialCode: string | undefined,
 ) {
-  const {createId} = useServices();
+  const {services, preferencesStore} = useRuntime();
   const collectorId = collector.person.id;
   const codeEntry = useCodeEntry({recipientId, collectorId}, initialCode);
-  const [method, setMethod] = useState<ProofMethod>('code');
+  const {lastProofMethod = 'code'} = preferencesStore.getState();
+  const [method, setMethod] = useState<ProofMethod>(initialCode ? 'code' : lastProofMethod);
   const [evidenceByCollectorId, setEvidenceByCollectorId] = useState<Record<string, EvidenceByMethod>>({});
-  const [attestedCollectorId, setAttestedCollectorId] = useState<string | null>(null);
 
   const {check, code} = codeEntry;
   const isCodeSufficient = check?.result === 'accepted' && doesCodeCover(check.holderId, collector, addressees);
@@ -45,17 +45,18 @@ export function useProofDraft(
   const {photo, signature} = evidenceByCollectorId[collectorId] ?? {};
   const isSignedFor = (itemId: string) => signature?.itemIds.includes(itemId);
   const evidenceByMethod: EvidenceByMethod = {photo, signature: itemIds.every(isSignedFor) ? signature : undefined};
-  const isAttested = attestedCollectorId === collectorId;
+  const isScannedCode = method === 'code' && code === initialCode;
+  const hasCodeResult = check !== undefined || codeEntry.error !== null;
 
   function getCompleteProof(): CompleteProof | undefined {
     if (method === 'code') return isCodeSufficient ? {method, code} : undefined;
-    if (method === 'attestation') return isAttested ? {method} : undefined;
+    if (method === 'attestation') return {method};
     return evidenceByMethod[method];
   }
 
   function setEvidence(evidenceMethod: EvidenceMethod, base64: string): void {
     const mime = EVIDENCE_MIME_TYPES[evidenceMethod];
-    const evidence = {method: evidenceMethod, key: createId(), base64, mime, itemIds};
+    const evidence = {method: evidenceMethod, key: services.createId(), base64, mime, itemIds};
     setEvidenceByCollectorId(previous => ({
       ...previous,
       [collectorId]: {...previous[collectorId], [evidenceMethod]: evidence},
@@ -70,8 +71,8 @@ export function useProofDraft(
     evidenceByMethod,
     hasEvidence: Object.keys(evidenceByCollectorId).length > 0,
     setEvidence,
-    isAttested,
-    toggleAttestation: () => setAttestedCollectorId(isAttested ? null : collectorId),
+    /** False while the scanned code is being checked, and for as long as it is proof enough. */
+    needsInput: !isScannedCode || (hasCodeResult && !isCodeSufficient),
     completeProof: getCompleteProof(),
   };
 }

@@ -1,7 +1,13 @@
 import {partitionByUnit} from '@postnook/domain/search/searchItems';
-import type {SearchMode, SearchQuery} from '@postnook/domain/search/searchQuery';
+import {
+  getQueryPackageNumber,
+  hasQueryPackageNumber,
+  type SearchMode,
+  type SearchQuery,
+} from '@postnook/domain/search/searchQuery';
 import {getUnitKey} from '@postnook/domain/text/searchWords';
 import {searchRecipients} from '@postnook/domain/typeAhead/recipientIndex';
+import {partition} from 'es-toolkit/array';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Users from 'lucide-react-native/icons/users';
@@ -91,16 +97,19 @@ export function SearchResults({query, onChange}: SearchResultsProps) {
     [recipientIndex, query],
   );
   const {recipientsById} = useRoster();
-  const {unitItems, otherItems} = useMemo(
-    () => partitionByUnit(result.items ?? [], recipientsById, query),
-    [result.items, recipientsById, query],
-  );
-  const unitHeading = t('common.unit', {unit: getUnitKey(query.text).toUpperCase()});
+  const {numberedItems, unitItems, otherItems} = useMemo(() => {
+    const [matches, rest] = partition(result.items ?? [], item => hasQueryPackageNumber(item, query));
+    return {numberedItems: matches, ...partitionByUnit(rest, recipientsById, query)};
+  }, [result.items, recipientsById, query]);
+  const topSections = [
+    {heading: t('common.packageNumber', {number: getQueryPackageNumber(query) ?? ''}), items: numberedItems},
+    {heading: t('common.unit', {unit: getUnitKey(query.text).toUpperCase()}), items: unitItems},
+  ];
 
   const isErrorStateShown = result.error !== null && result.items?.length === 0;
   const header = (
     <Column gap="xs" style={{paddingBottom: space.xs}}>
-      <TrackingSuffixHint query={query} />
+      {numberedItems.length === 0 && <TrackingSuffixHint query={query} />}
       <PeopleCard people={people} />
       {result.isSavedOnly && !isErrorStateShown && (
         <Notice
@@ -125,7 +134,7 @@ export function SearchResults({query, onChange}: SearchResultsProps) {
     <ItemList
       key={JSON.stringify(query)}
       items={otherItems}
-      topSection={unitItems.length > 0 ? {heading: unitHeading, items: unitItems} : undefined}
+      topSections={topSections}
       getCaption={item => formatMatch(item, recipientsById.get(item.recipientId ?? ''), query)}
       onRefresh={result.refresh}
       ListHeaderComponent={header}

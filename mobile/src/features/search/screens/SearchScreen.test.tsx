@@ -51,7 +51,7 @@ test('a person’s name leads straight to their pickup', async () => {
   await fillIn(ALL_FIELDS_LABEL, 'ana');
   await press('Start a pickup for Ana Ruiz');
 
-  expect(await screen.findByText('Who is collecting?')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Pickup code')).toBeOnTheScreen();
 });
 
 test('a scanned barcode finds its package, and a routing barcode does not end the scan', async () => {
@@ -147,4 +147,17 @@ test('three digits get a hint that a tracking number needs four', async () => {
   await fillIn(ALL_FIELDS_LABEL, '784');
 
   expect(await screen.findByText('For a tracking number, type at least its last 4 digits')).toBeOnTheScreen();
+});
+
+test('the number on a box finds its package, ahead of the unit with that number', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addItem({recipientNameRaw: 'Ana Ruiz', packageNumber: 418, receivedAt: 1000});
+  await mailroom.addItem({recipientNameRaw: 'Leo Park', unitRaw: '418'});
+  await mailroom.addItem({recipientNameRaw: 'Mia Chen', packageNumber: 418, status: 'picked_up'});
+  await launchApp(mailroom);
+  await press('Search');
+
+  await fillIn(ALL_FIELDS_LABEL, '418');
+
+  expect(await findResultNames()).toEqual(['Ana Ruiz', 'Leo Park']);
 });

@@ -13,7 +13,7 @@ import {SearchField} from '@app/components/primitives/search-field';
 import type {ScreenProps} from '@app/navigation/routes';
 import {SearchResults} from '../components/SearchResults';
 import {TrackingSuffixHint} from '../components/TrackingSuffixHint';
-import {useDebouncedValue} from '../hooks/useDebouncedValue';
+import {useDebouncedValue} from '@app/hooks/useDebouncedValue';
 import {useStyles} from './SearchScreen.styles';
 
 /** Every search is billed, so one starts only when typing pauses. */

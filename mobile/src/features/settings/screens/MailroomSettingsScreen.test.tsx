@@ -1,5 +1,5 @@
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 async function openMailroomSettings(organisationFields = {}) {
   const mailroom = await createMailroom(organisationFields);
@@ -88,4 +88,13 @@ test('saving shelves keeps a shelf that another admin added', async () => {
   await press('Save');
 
   expect(await getSavedOrganisation()).toMatchObject({shelves: ['A2', 'Fridge', 'B1']});
+});
+
+test('switches package numbers off', async () => {
+  const {getSavedOrganisation} = await openMailroomSettings();
+
+  fireEvent(await screen.findByLabelText('Package numbers'), 'valueChange', false);
+  await press('Save');
+
+  expect(await getSavedOrganisation()).toMatchObject({hasPackageNumbers: false});
 });
