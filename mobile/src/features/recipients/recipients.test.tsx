@@ -78,6 +78,20 @@ test("an edit keeps another admin's corrected e-mail address", async () => {
   expect(await mailroom.listDocuments('recipients')).toMatchObject([{email: 'ana@example.com', unit: '9D'}]);
 });
 
+test('correcting an address says that it removed the pickup person named from the old one', async () => {
+  const mailroom = await createMailroom();
+  const {id: designatedPickupId} = await mailroom.addRecipient({name: 'Leo Park'});
+  await mailroom.addRecipient({email: 'typo@example.com', designatedPickupId, designatedBy: 'link'});
+  await openRecipients(mailroom);
+  await press(/^Ana Ruiz/);
+  await press('Edit recipient');
+  await fillIn(/^E-mail/, 'ana@example.com');
+
+  await press('Save');
+
+  expect(await screen.findByText('The pickup person named from the old address was removed')).toBeOnTheScreen();
+});
+
 test('shows an edit on the recipient', async () => {
   const mailroom = await createMailroom();
   await mailroom.addRecipient({unit: '4B'});

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import type {Item} from '@postnook/domain/items/item';
 import {isItemWaiting} from '@postnook/domain/items/itemOutcome';
 import type {ExpectedPickup} from '@postnook/domain/pickups/expectedPickup';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
-import {uniqBy} from 'es-toolkit/array';
+import {sortBy, uniqBy} from 'es-toolkit/array';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PackageBadge} from '@app/components/mailroom/package-badge';
@@ -16,11 +17,18 @@ import {Section} from '@app/components/primitives/section';
 import {useCollectableItemsQuery} from '@app/features/pickup/hooks/useCollectableItemsQuery';
 import {useNow} from '@app/hooks/useNow';
 import {useRecipient} from '@app/hooks/useRoster';
-import {formatRecipientDetails, formatTimeAgo, joinParts} from '@app/utils/format';
+import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {useExpectedPickups} from '../hooks/useExpectedPickups';
 
 const COLLAPSED_ROW_COUNT = 4;
-const MAX_BADGE_COUNT = 6;
+const MAX_BADGE_COUNT = 4;
+
+/** Orders the items by shelf. Those without a number that share a shelf need one badge. */
+function listBadgeItems(items: Item[]): Item[] {
+  const labelledItems = items.filter(({packageNumber, location}) => packageNumber !== null || location);
+  const distinctItems = uniqBy(labelledItems, ({packageNumber, location}) => packageNumber ?? location);
+  return sortBy(distinctItems, [item => item.location ?? '', item => item.packageNumber ?? 0]);
+}
 
 function ExpectedPickupRow({pickup: {id: recipientId, createdAt}, now}: {pickup: ExpectedPickup; now: number}) {
   const {t} = useTranslation();
@@ -28,21 +36,13 @@ function ExpectedPickupRow({pickup: {id: recipientId, createdAt}, now}: {pickup:
   const recipient = useRecipient(recipientId);
   const items = useCollectableItemsQuery(recipientId).data?.filter(isItemWaiting);
   const name = recipient ? getDisplayName(recipient) : t('home.expected.unknownName');
-  // Packages without a number that share a shelf need one badge.
-  const badgeItems = uniqBy(
-    (items ?? []).filter(({packageNumber, location}) => packageNumber !== null || location),
-    ({packageNumber, location}) => packageNumber ?? location,
-  );
+  const badgeItems = listBadgeItems(items ?? []);
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
-      title={name}
-      subtitle={joinParts(
-        recipient && formatRecipientDetails(recipient),
-        items && t('home.expected.packages', {count: items.length}),
-        formatTimeAgo(createdAt, now),
-      )}
+      title={joinParts(name, recipient?.unit)}
+      subtitle={joinParts(items && t('home.expected.packages', {count: items.length}), formatTimeAgo(createdAt, now))}
       trailing={
         <Row gap="xs" wrap justify="flex-end" style={{flexShrink: 1}}>
           {badgeItems.slice(0, MAX_BADGE_COUNT).map(({id, packageNumber, location}) => (
