@@ -19,11 +19,23 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Defaults to a chevron on a row that can be tapped; `null` shows nothing. */
   trailing?: ReactNode;
+  /** What a screen reader says for `trailing`, after the row's text. */
+  trailingLabel?: string;
   onPress?: () => void;
   disabled?: boolean;
 }
 
-export function ListRow({title, titleColor, subtitle, highlight, leading, trailing, onPress, disabled}: ListRowProps) {
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  highlight,
+  leading,
+  trailing,
+  trailingLabel,
+  onPress,
+  disabled,
+}: ListRowProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   const content = (
@@ -49,7 +61,7 @@ export function ListRow({title, titleColor, subtitle, highlight, leading, traili
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      label={[title, subtitle, highlight].filter(Boolean).join(', ')}
+      label={[title, subtitle, highlight, trailingLabel].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       disabled={disabled}
       style={[styles.row, disabled && styles.disabled]}

@@ -18,6 +18,7 @@ import {useCollectableItemsQuery} from '@app/features/pickup/hooks/useCollectabl
 import {useNow} from '@app/hooks/useNow';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatTimeAgo, joinParts} from '@app/utils/format';
+import {formatPackageBadge} from '@app/utils/formatPackageBadge';
 import {useExpectedPickups} from '../hooks/useExpectedPickups';
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -43,6 +44,7 @@ function ExpectedPickupRow({pickup: {id: recipientId, createdAt}, now}: {pickup:
       leading={<Avatar name={name} />}
       title={joinParts(name, recipient?.unit)}
       subtitle={joinParts(items && t('home.expected.packages', {count: items.length}), formatTimeAgo(createdAt, now))}
+      trailingLabel={badgeItems.map(item => formatPackageBadge(item.packageNumber, item.location)).join(', ')}
       trailing={
         <Row gap="xs" wrap justify="flex-end" style={{flexShrink: 1}}>
           {badgeItems.slice(0, MAX_BADGE_COUNT).map(({id, packageNumber, location}) => (
