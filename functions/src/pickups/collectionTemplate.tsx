@@ -117,7 +117,7 @@ async function draftCollectionEmail(
         listedItems={listedItems}
         listTitle={otherItemIds.length > 0 ? listTitle : undefined}
         itemCount={totalCount}
-        pickupPersonName={pickupPerson?.archived ? undefined : pickupPerson?.name}
+        pickupPersonName={pickupPerson && !pickupPerson.archived ? getDisplayName(pickupPerson) : undefined}
         awayText={getAwayText(context, recipient, items)}
         urls={{...urls, onMyWay}}
       />

@@ -1,3 +1,4 @@
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {getEndDateRange} from '@postnook/domain/shared/endDate';
 import {MAX_NAME_LENGTH} from '@postnook/domain/shared/fields';
@@ -61,7 +62,7 @@ export function buildConfirmGuestPage(
         <p>
           <strong>{name}</strong> will be able to collect all your packages
           {formatUntil(guestUntil, organisation.timeZone)}
-          {currentPerson && `, in place of ${currentPerson.name}`}.
+          {currentPerson && `, in place of ${getDisplayName(currentPerson)}`}.
         </p>
         <BusinessNote recipient={recipient} />
         <Form submitLabel="Confirm guest" />

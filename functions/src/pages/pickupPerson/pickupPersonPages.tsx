@@ -1,3 +1,4 @@
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import {getBusinessKey, type Recipient} from '@postnook/domain/recipients/recipient';
 import {
   Building2,
@@ -83,7 +84,7 @@ export function buildPickupPersonFormPage(options: FormPageOptions): Page {
                 <UserRound />
               </span>
               <div>
-                <strong>{currentPerson.name}</strong>
+                <strong>{getDisplayName(currentPerson)}</strong>
                 <small>Collects for you{formatUntil(currentPerson.guestUntil, timeZone) || ' now'}</small>
               </div>
             </div>
@@ -124,7 +125,7 @@ export function buildConfirmDesignationPage(
       <>
         <p>
           <strong>{person.email}</strong> will be able to collect all your packages
-          {currentPerson && `, in place of ${currentPerson.name}`}. We’ll e-mail you both.
+          {currentPerson && `, in place of ${getDisplayName(currentPerson)}`}. We’ll e-mail you both.
         </p>
         <BusinessNote recipient={recipient} />
         <Form submitLabel="Confirm pickup person" />
@@ -135,7 +136,7 @@ export function buildConfirmDesignationPage(
 
 export function buildConfirmRemovalPage(currentPerson: Recipient): Page {
   return {
-    title: `Stop ${currentPerson.name} collecting for you?`,
+    title: `Stop ${getDisplayName(currentPerson)} collecting for you?`,
     icon: UserRoundMinus,
     content: (
       <>
@@ -148,7 +149,7 @@ export function buildConfirmRemovalPage(currentPerson: Recipient): Page {
 
 export function buildDesignatedPage(person: Recipient): Page {
   return {
-    title: `${person.name} can collect for you`,
+    title: `${getDisplayName(person)} can collect for you`,
     icon: Check,
     tone: 'success',
     content: <p>You can pass them your pickup code. To change this, use the link in any package e-mail.</p>,

@@ -79,6 +79,20 @@ test("the picker proposes the label's name in normal case, and assigns the packa
   expect(recipients.find(({id}) => id === recipientId)).toMatchObject({name: 'Ana Ruiz', unit: '4B'});
 });
 
+test('Review shows the member of the household and the desk note', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({
+    name: 'Piet Costa',
+    householdNames: ['Marta Costa'],
+    deskNote: 'Carry heavy parcels up',
+  });
+
+  await scanLabel(mailroom, {recipientNameRaw: 'MARTA COSTA'});
+
+  expect(await screen.findByRole('button', {name: /^Marta Costa.*Awaiting notification/})).toBeOnTheScreen();
+  expect(screen.getByText('Desk note')).toBeOnTheScreen();
+});
+
 test('suggestions show the e-mail address of namesakes', async () => {
   const mailroom = await createMailroom();
   await mailroom.addRecipient({unit: '4B', email: 'ana@example.com'});

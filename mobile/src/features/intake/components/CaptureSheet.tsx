@@ -1,3 +1,4 @@
+import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {Row} from '@app/components/primitives/layout';
@@ -38,7 +39,10 @@ export function CaptureSheet({entries, selectedId, onClose, onRemoved}: CaptureS
           ? t('intake.scan.shotTitle', {number: index + 1})
           : t('intake.scan.packageTitle', {number: packageNumber})
       }
-      message={joinParts(recipient?.name ?? item?.recipientNameRaw, item?.carrier) || t(`intake.state.${state}`)}
+      message={
+        joinParts(item && recipient ? getAddresseeName(item, recipient) : item?.recipientNameRaw, item?.carrier) ||
+        t(`intake.state.${state}`)
+      }
       confirmLabel={t('intake.scan.removeShot')}
       cancelLabel={t('intake.scan.keepShot')}
       isDestructive

@@ -6,6 +6,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
+import {DeskNote} from '@app/components/mailroom/desk-note';
 import {LabelFieldGrid} from '@app/components/mailroom/label-field';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Card} from '@app/components/primitives/card';
@@ -48,6 +49,7 @@ export function ReviewCard({entry, item, isResolvedHere, onResolve}: ReviewCardP
         </Pressable>
       )}
 
+      <DeskNote recipient={recipient} />
       {original && <DuplicateNotice item={item} original={original} />}
       {state === 'archived' && (
         <>

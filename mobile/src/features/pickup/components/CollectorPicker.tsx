@@ -1,3 +1,4 @@
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
@@ -30,7 +31,7 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
   if (selection.collector.role && selection.collectors.length === 1) return null;
   return (
     <Section title={t('pickup.collector.title')}>
-      {!selection.collector.role && <IneligibleCollectorNotice name={selection.collector.person.name} />}
+      {!selection.collector.role && <IneligibleCollectorNotice name={getDisplayName(selection.collector.person)} />}
       <Row wrap gap="xs" align="stretch" role="radiogroup">
         {selection.collectors.map(({person, role}) => {
           const isChecked = person.id === selection.collector.person.id;
@@ -40,16 +41,16 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
               key={person.id}
               role="radio"
               aria-checked={isChecked}
-              label={`${person.name}, ${roleText}`}
+              label={`${getDisplayName(person)}, ${roleText}`}
               onPress={() => selection.dispatch({type: 'choose_collector', collectorId: person.id})}
               style={[
                 styles.collector,
                 {flexBasis},
-                person.name.length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidthCollector,
+                getDisplayName(person).length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidthCollector,
                 isChecked && styles.checkedCollector,
               ]}
             >
-              <NameText>{person.name}</NameText>
+              <NameText>{getDisplayName(person)}</NameText>
               <AppText variant="caption" color="textSecondary">
                 {roleText}
               </AppText>

@@ -1,3 +1,4 @@
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import {getFirstName} from '@postnook/domain/text/firstName';
 import type {Collector} from '@postnook/domain/pickups/eligibility';
 import {StackActions, useNavigation} from '@react-navigation/native';
@@ -21,13 +22,13 @@ export function DesignatorList({collector, excludedId}: {collector: Collector; e
   if (designators.length === 0) return null;
 
   return (
-    <Section title={t('pickup.collector.alsoCollectsFor', {name: getFirstName(person.name)})}>
+    <Section title={t('pickup.collector.alsoCollectsFor', {name: getFirstName(getDisplayName(person))})}>
       <ListCard>
         {designators.map(designator => (
           <ListRow
             key={designator.id}
-            leading={<Avatar name={designator.name} />}
-            title={designator.name}
+            leading={<Avatar name={getDisplayName(designator)} />}
+            title={getDisplayName(designator)}
             subtitle={formatRecipientDetails(designator)}
             onPress={() =>
               navigation.dispatch(StackActions.replace('Pickup', {recipientId: designator.id, collectorId: person.id}))

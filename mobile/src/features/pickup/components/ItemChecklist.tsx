@@ -1,4 +1,5 @@
 import {getRowChange, type PickupRow} from '@postnook/domain/pickups/pickupSelection';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useNavigation} from '@react-navigation/native';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -38,7 +39,7 @@ export function ItemChecklist({recipient, selection}: {recipient: Recipient; sel
       <EmptyState
         icon={PackageOpen}
         title={t('pickup.empty.title')}
-        message={t('pickup.empty.message', {name: recipient.name})}
+        message={t('pickup.empty.message', {name: getDisplayName(recipient)})}
         action={{label: t('pickup.empty.action'), variant: 'secondary', onPress: openUnmatched}}
       />
     );

@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Bell from 'lucide-react-native/icons/bell';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -19,13 +20,14 @@ const TRACKING_SUFFIX_LENGTH = 4;
 /** Above this font scale, the text needs the thumbnail's width. */
 const MAX_THUMBNAIL_FONT_SCALE = 1.3;
 
-/** The lines that identify an item. `addressee` is set only for an item that is not `recipientId`'s own. */
+/** The lines that identify an item. `addressee` is set only for a colleague's or a household member's item. */
 export function useItemText(item: Item, recipientId: string) {
   const {t} = useTranslation();
   const colleague = useRecipient(item.recipientId === recipientId ? null : item.recipientId);
+  const addresseeName = colleague ? getAddresseeName(item, colleague) : item.householdName;
   return {
     title: joinParts(item.carrier, item.retailer ?? item.senderName) || t('pickup.item.unnamed'),
-    addressee: colleague && t('pickup.item.forName', {name: colleague.name}),
+    addressee: addresseeName && t('pickup.item.forName', {name: addresseeName}),
     details: joinParts(
       item.trackingNumber && formatTrackingSuffix(item.trackingNumber, TRACKING_SUFFIX_LENGTH),
       formatTimeAgo(item.receivedAt),

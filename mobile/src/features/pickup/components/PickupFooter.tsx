@@ -1,4 +1,5 @@
 import {MAX_PICKUP_ITEM_COUNT} from '@postnook/domain/pickups/callables';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -34,7 +35,7 @@ export function PickupFooter({selection, draft, isPending, onConfirm}: PickupFoo
   const disabledReason = getDisabledReason();
   const isAttestation = !disabledReason && draft.method === 'attestation';
   const label = isAttestation
-    ? t('pickup.attestation.statement', {name: collector.person.name})
+    ? t('pickup.attestation.statement', {name: getDisplayName(collector.person)})
     : t('pickup.confirm', {count});
 
   return (

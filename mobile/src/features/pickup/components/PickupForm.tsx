@@ -1,8 +1,10 @@
 import type {Item} from '@postnook/domain/items/item';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {hasErrorCode} from '@postnook/domain/shared/errors';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
+import {DeskNote} from '@app/components/mailroom/desk-note';
 import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
 import {Column, Row} from '@app/components/primitives/layout';
@@ -34,7 +36,7 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
   const {t} = useTranslation();
   const {recordPickup, isPending, recordedPickup} = useRecordPickupMutation(recipient.id);
   const selection = usePickupSelection(recipient, ownItems, params, isPending);
-  const proofDraft = useProofDraft(recipient.id, selection, params.code);
+  const proofDraft = useProofDraft(recipient, selection, params.code);
 
   if (recordedPickup) return <PickupOutcome recipient={recipient} pickup={recordedPickup} params={params} />;
 
@@ -59,10 +61,10 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
   return (
     <Screen title={t('pickup.title')} savedAt={savedAt} footer={footer}>
       <Row gap="sm">
-        <Avatar name={recipient.name} size={52} isProminent />
+        <Avatar name={getDisplayName(recipient)} size={52} isProminent />
         <Column fill>
           <NameText variant="heading" role="heading">
-            {recipient.name}
+            {getDisplayName(recipient)}
           </NameText>
           <AppText variant="label" color="textSecondary">
             {joinParts(
@@ -78,6 +80,7 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
           )}
         </Column>
       </Row>
+      <DeskNote recipient={recipient} />
       <ItemChecklist recipient={recipient} selection={selection} />
       {hasItems && <CollectorPicker recipient={recipient} selection={selection} />}
       {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}

@@ -1,4 +1,4 @@
-import {proofMethodSchema} from '@postnook/domain/pickups/pickupProof';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
@@ -21,8 +21,8 @@ export function ProofSection({recipient, selection: {collector, selectedItems}, 
   const {t} = useTranslation();
   const {staffUser} = useMembership();
   const {method} = draft;
-  const collectorName = collector.person.name;
-  const options = proofMethodSchema.options.map(value => ({value, label: t(`pickup.proof.${value}`)}));
+  const collectorName = getDisplayName(collector.person);
+  const options = draft.methods.map(value => ({value, label: t(`pickup.proof.${value}`)}));
 
   return (
     <Section title={t('pickup.proof.title')}>

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {CameraScreen} from '@app/components/mailroom/camera-screen';
 import {Notice} from '@app/components/primitives/notice';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
+import {ID_CARD_BARCODE_TYPES} from '@app/utils/barcodeTypes';
 import {playHaptic} from '@app/utils/haptics';
 
 interface QrScannerProps {
@@ -15,6 +16,8 @@ interface QrScannerProps {
   ignoredCode?: string;
   /** Called once, for the first accepted code. */
   onScan: (payload: QrPayload) => void;
+  /** Lets the scanner read ID cards too. Returns whether `text` is a known ID, which ends the scan. */
+  acceptIdCard?: (text: string) => boolean;
   onClose: () => void;
 }
 
@@ -24,6 +27,7 @@ export function QrScanner({
   refusalMessage,
   ignoredCode,
   onScan,
+  acceptIdCard,
   onClose,
   children,
 }: PropsWithChildren<QrScannerProps>) {
@@ -41,7 +45,11 @@ export function QrScanner({
       onScan(payload);
       return;
     }
-    const message = payload ? refusalMessage : t('pickup.scanner.notPickupCode');
+    if (!payload && acceptIdCard?.(text)) {
+      hasScannedRef.current = true;
+      return;
+    }
+    const message = payload ? refusalMessage : t(acceptIdCard ? 'people.unknownCard' : 'pickup.scanner.notPickupCode');
     if (message !== errorMessage) playHaptic('failure');
     setErrorMessage(message);
   }
@@ -49,8 +57,8 @@ export function QrScanner({
   return (
     <CameraScreen
       header={title}
-      hint={t('pickup.scanner.hint')}
-      barcodeTypes={['qr']}
+      hint={t(acceptIdCard ? 'people.scannerHint' : 'pickup.scanner.hint')}
+      barcodeTypes={acceptIdCard ? ID_CARD_BARCODE_TYPES : ['qr']}
       onBarcode={handleBarcode}
       onClose={onClose}
     >

@@ -1,5 +1,6 @@
 import {doesCodeCover} from '@postnook/domain/pickups/eligibility';
-import type {ProofMethod} from '@postnook/domain/pickups/pickupProof';
+import {proofMethodSchema, type ProofMethod} from '@postnook/domain/pickups/pickupProof';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useState} from 'react';
 import {useRuntime} from '@app/hooks/contexts';
 import {useCodeEntry} from './useCodeEntry';
@@ -28,7 +29,7 @@ const EVIDENCE_MIME_TYPES = {photo: 'image/jpeg', signature: 'image/png'} as con
  * count only for the collector they were given for, and a signature only for the items signed for.
  */
 export function useProofDraft(
-  recipientId: string,
+  {id: recipientId, email}: Recipient,
   {collector, addressees, selectedItems}: PickupSelection,
   initialCode: string | undefined,
 ) {
@@ -36,7 +37,10 @@ export function useProofDraft(
   const collectorId = collector.person.id;
   const codeEntry = useCodeEntry({recipientId, collectorId}, initialCode);
   const {lastProofMethod = 'code'} = preferencesStore.getState();
-  const [method, setMethod] = useState<ProofMethod>(initialCode ? 'code' : lastProofMethod);
+  const [chosenMethod, setMethod] = useState<ProofMethod>(initialCode ? 'code' : lastProofMethod);
+  // A code is sent by e-mail.
+  const methods = proofMethodSchema.options.filter(option => option !== 'code' || email !== null);
+  const method = methods.includes(chosenMethod) ? chosenMethod : 'photo';
   const [evidenceByCollectorId, setEvidenceByCollectorId] = useState<Record<string, EvidenceByMethod>>({});
 
   const {check, code} = codeEntry;
@@ -64,6 +68,7 @@ export function useProofDraft(
   }
 
   return {
+    methods,
     method,
     setMethod,
     codeEntry,

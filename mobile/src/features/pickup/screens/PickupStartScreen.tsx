@@ -1,5 +1,7 @@
+import {findByExternalId} from '@postnook/domain/recipients/externalId';
+import {isOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {AppText} from '@app/components/primitives/app-text';
@@ -14,6 +16,16 @@ export function PickupStartScreen({navigation, route}: ScreenProps<'PickupStart'
   const {recipientsById, isLoaded} = useRoster();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const {lastPickup, ignoredCode} = route.params ?? {};
+  const cardHolders = useMemo(
+    () => [...recipientsById.values()].filter(recipient => recipient.externalId !== null && isOnRoster(recipient)),
+    [recipientsById],
+  );
+
+  function acceptIdCard(text: string): boolean {
+    const holder = findByExternalId(cardHolders, text);
+    if (holder) navigation.replace('Pickup', {recipientId: holder.id, isFromScanner: true});
+    return holder !== undefined;
+  }
 
   return (
     <>
@@ -23,6 +35,7 @@ export function PickupStartScreen({navigation, route}: ScreenProps<'PickupStart'
         ignoredCode={ignoredCode}
         refusalMessage={t('pickup.scanner.unknownPerson')}
         onScan={payload => navigation.replace('Pickup', {...payload, isFromScanner: true})}
+        acceptIdCard={cardHolders.length > 0 ? acceptIdCard : undefined}
         onClose={() => navigation.goBack()}
       >
         {lastPickup ? (

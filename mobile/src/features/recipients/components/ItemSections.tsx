@@ -1,3 +1,4 @@
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import {getFirstName} from '@postnook/domain/text/firstName';
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
@@ -34,7 +35,7 @@ export function OpenItemsSection({recipient, query}: {recipient: Recipient; quer
     return (
       <Card>
         <AppText color="textSecondary">
-          {t('recipients.packages.noneOpen', {name: getFirstName(recipient.name)})}
+          {t('recipients.packages.noneOpen', {name: getFirstName(getDisplayName(recipient))})}
         </AppText>
       </Card>
     );

@@ -1,4 +1,5 @@
 import {updateRecipientCallable} from '@postnook/domain/recipients/callables';
+import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import Handshake from 'lucide-react-native/icons/handshake';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -33,7 +34,7 @@ export function PickupPersonSection({recipient}: {recipient: Recipient}) {
 
   function savePickupPerson(person: Recipient | null): void {
     const message = person
-      ? t('recipients.pickupPerson.saved', {name: person.name})
+      ? t('recipients.pickupPerson.saved', {name: getDisplayName(person)})
       : t('recipients.pickupPerson.removed');
     updateMutation.mutate(
       {recipientId: recipient.id, fields: {designatedPickupId: person?.id ?? null}},
@@ -46,8 +47,8 @@ export function PickupPersonSection({recipient}: {recipient: Recipient}) {
       <ListCard>
         {pickupPerson ? (
           <ListRow
-            leading={<Avatar name={pickupPerson.name} />}
-            title={pickupPerson.name}
+            leading={<Avatar name={getDisplayName(pickupPerson)} />}
+            title={getDisplayName(pickupPerson)}
             subtitle={
               pickupPerson.archived
                 ? t('recipients.pickupPerson.archived')
@@ -56,7 +57,7 @@ export function PickupPersonSection({recipient}: {recipient: Recipient}) {
             trailing={
               <IconButton
                 icon={X}
-                label={t('recipients.pickupPerson.remove', {name: pickupPerson.name})}
+                label={t('recipients.pickupPerson.remove', {name: getDisplayName(pickupPerson)})}
                 disabled={isDisabled}
                 onPress={() => savePickupPerson(null)}
               />

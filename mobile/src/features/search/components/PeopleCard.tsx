@@ -5,7 +5,7 @@ import {AppButton} from '@app/components/primitives/app-button';
 import {Avatar} from '@app/components/primitives/avatar';
 import {ListCard} from '@app/components/primitives/card';
 import {ListRow} from '@app/components/primitives/list-row';
-import {formatRecipientDetails} from '@app/utils/format';
+import {formatRecipientRow} from '@app/utils/formatRecipient';
 
 /** The people whom the search text names, each one tap from their pickup. */
 export function PeopleCard({people}: {people: Recipient[]}) {
@@ -14,22 +14,25 @@ export function PeopleCard({people}: {people: Recipient[]}) {
   if (people.length === 0) return null;
   return (
     <ListCard>
-      {people.map(person => (
-        <ListRow
-          key={person.id}
-          leading={<Avatar name={person.name} isProminent />}
-          title={person.name}
-          subtitle={formatRecipientDetails(person) || person.email}
-          trailing={
-            <AppButton
-              label={t('search.startPickup')}
-              accessibilityLabel={t('search.startPickupFor', {name: person.name})}
-              size="compact"
-              onPress={() => navigation.navigate('Pickup', {recipientId: person.id})}
-            />
-          }
-        />
-      ))}
+      {people.map(person => {
+        const {title, subtitle} = formatRecipientRow(person, people);
+        return (
+          <ListRow
+            key={person.id}
+            leading={<Avatar name={title} isProminent />}
+            title={title}
+            subtitle={subtitle}
+            trailing={
+              <AppButton
+                label={t('search.startPickup')}
+                accessibilityLabel={t('search.startPickupFor', {name: title})}
+                size="compact"
+                onPress={() => navigation.navigate('Pickup', {recipientId: person.id})}
+              />
+            }
+          />
+        );
+      })}
     </ListCard>
   );
 }
