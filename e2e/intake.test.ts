@@ -3,7 +3,7 @@ import {readdir} from 'node:fs/promises';
 import {createLocalDependencies} from '@postnook/dev/functions/localDependencies';
 import {createFixtures, readFixture} from '@postnook/dev/testing/fixtures';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
-import {parseRoster} from '@postnook/functions/recipients/roster/parseRoster';
+import {previewRoster} from '@postnook/functions/recipients/roster/previewRoster';
 import {expect, onTestFinished, test} from 'vitest';
 import {fillIn, pickFiles, press, takePhoto, waitForText} from './support/actions';
 import {launchBrowser, openPreview} from './support/browser';
@@ -27,7 +27,7 @@ const EXPECTED_ADDRESSES = [
 test('ten photographed labels are read, matched and e-mailed through the Functions emulator', async () => {
   const fixtures = createFixtures(createLocalDependencies(), randomUUID());
   const {staff} = await fixtures.addMailroom();
-  for (const {name, email, unit} of parseRoster(await readFixture('labels/recipients.csv')).recipients) {
+  for (const {name, email, unit} of (await previewRoster(await readFixture('labels/recipients.csv'))).recipients) {
     await fixtures.addRecipient({name, email, unit});
   }
   const libraryPhotos = (await readdir(LABEL_DIRECTORY)).filter(

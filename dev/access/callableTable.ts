@@ -146,6 +146,7 @@ export const CALLABLE_ROWS: CallableRow[] = [
     () => ({base64: btoa('Name,Email\nBen Okafor,b@b.example'), mapping: null}),
   ],
   ['importRecipients', ADMIN_OF_ANY_ORGANISATION, ids => ({rows: [{...PERSON, email: ids.recipientEmail}]})],
+  ['countOpenItems', ADMIN_OF_ANY_ORGANISATION, () => ({})],
   ['finishImport', ADMIN_OF_ANY_ORGANISATION, () => ({})],
 
   [

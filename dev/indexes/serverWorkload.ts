@@ -9,11 +9,8 @@ import {notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {leasePackageNumbersCallable} from '@postnook/domain/packageNumbers/callables';
 import {sendPickupCodeCallable, verifyPickupCodeCallable} from '@postnook/domain/pickups/callables';
-import {
-  addRecipientCallable,
-  importRecipientsCallable,
-  updateRecipientCallable,
-} from '@postnook/domain/recipients/callables';
+import {addRecipientCallable, updateRecipientCallable} from '@postnook/domain/recipients/callables';
+import {countOpenItemsCallable, importRecipientsCallable} from '@postnook/domain/rosterImport/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import {removeExpiredGuests} from '@postnook/functions/guests/removeExpiredGuests';
 import {resumeMerges} from '@postnook/functions/merge/moveHistory';
@@ -93,7 +90,8 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   const recipientId = randomUUID();
   await call(addRecipientCallable, {recipientId, fields: {...details, email: 'cai@example.com', externalId: 'S1'}});
   await call(updateRecipientCallable, {recipientId, fields: {...details, email: 'cai.lin@example.com'}});
-  await call(importRecipientsCallable, {rows: [{...details, email: 'lin@example.com'}]});
+  await call(importRecipientsCallable, {rows: [{...details, email: 'lin@example.com', externalId: '7'}]});
+  await call(countOpenItemsCallable, {});
   await call(updateStaffCallable, {staffId: (await fixtures.addStaffUser({role: 'admin'})).id, active: false});
   await call(requestSignInCodeCallable, {emailId: randomUUID(), email: staffUser.email});
   await call(getHomeCountsCallable, {});

@@ -1,6 +1,6 @@
 import type {Faker} from '@faker-js/faker';
 import {buildRecipient, type Recipient} from '@postnook/domain/recipients/recipient';
-import {parseRoster} from '@postnook/functions/recipients/roster/parseRoster';
+import {previewRoster} from '@postnook/functions/recipients/roster/previewRoster';
 import {readFixture} from '../testing/fixtures';
 
 const BUSINESS_NAMES = ['Lumen Labs', 'Fern & Field Studio', 'Northgate Legal'];
@@ -12,7 +12,7 @@ export async function buildRecipients(
   recipientCount: number,
   updatedAt: number,
 ): Promise<Recipient[]> {
-  const samplePeople = parseRoster(await readFixture('labels/recipients.csv')).recipients;
+  const {recipients: samplePeople} = await previewRoster(await readFixture('labels/recipients.csv'));
   const inventedPeople = Array.from({length: recipientCount - samplePeople.length}, (_, index) => {
     const [firstName, lastName] = [faker.person.firstName(), faker.person.lastName()];
     return {

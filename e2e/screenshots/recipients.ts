@@ -1,13 +1,11 @@
-import path from 'node:path';
 import type {Page} from 'playwright-core';
-import {fillIn, pickFiles, press, waitForText} from '../support/actions';
+import {fillIn, press, waitForText} from '../support/actions';
 import {holdFirestoreRequests} from '../support/network';
 import type {Scenario, ScenarioTools} from '../support/scenario';
 
 type Capture = ScenarioTools['capture'];
 type Mailroom = Awaited<ReturnType<ScenarioTools['createMailroom']>>;
 
-const ROSTER_PATH = path.resolve('dev/fixtures/tenant-directory.csv');
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
 
 async function addPeople({addRecipient, addItem, addPhoto}: Mailroom) {
@@ -76,45 +74,6 @@ async function captureDetail(page: Page, capture: Capture) {
   await press(page, 'Discard changes');
 }
 
-async function captureImport(page: Page, capture: Capture) {
-  await press(page, 'Import a CSV file');
-  await waitForText(page, 'Bring in your list');
-  await capture(page, 'import-start');
-  await pickFiles(page, 'Choose a file', [path.resolve('dev/fixtures/logo.png')]);
-  await waitForText(page, 'This file can’t be imported');
-  await capture(page, 'import-unreadable');
-
-  await pickFiles(page, /Choose another file/, [ROSTER_PATH]);
-  await waitForText(page, 'tenant-directory.csv');
-  await capture(page, 'import-columns');
-  await press(page, /^Unit,/);
-  await waitForText(page, 'Column for Unit');
-  await capture(page, 'import-column-choice');
-  await press(page, 'Close');
-
-  await press(page, 'Preview import');
-  await waitForText(page, 'Zoë Müller');
-  await capture(page, 'import-preview');
-  await press(page, /^Archive 3 people/, 'switch');
-  await press(page, /^Skipped/, 'tab');
-  await capture(page, 'import-skipped', /^Skipped/);
-
-  await page.route('**/importRecipients', route => route.abort(), {times: 1});
-  await press(page, 'Import 6 people');
-  await press(page, 'Import and archive');
-  await waitForText(page, 'The import stopped part-way');
-  await press(page, /^Updated/, 'tab');
-  await capture(page, 'import-stopped');
-
-  await page.route('**/archiveRecipients', route => capture(page, 'import-progress').then(() => route.continue()), {
-    times: 1,
-  });
-  await press(page, 'Continue import');
-  await press(page, 'Import and archive');
-  await waitForText(page, 'Import complete');
-  await capture(page, 'import-complete');
-}
-
 async function openRecipients(page: Page) {
   await press(page, /^Settings/);
   await press(page, /^Recipients/);
@@ -147,7 +106,6 @@ const captureRecipients: Scenario = async ({createMailroom, openApp, capture}) =
   await addPeople(mailroom);
   await captureList(page, capture);
   await captureDetail(page, capture);
-  await captureImport(page, capture);
   await captureFirstSync(page, capture);
 };
 

@@ -1,23 +1,23 @@
 // Usage: npm run --silent roster:parse -- <file>
-// Prints, as one JSON object, what the import would read from a CSV file.
-import {getMappingProblem} from '@postnook/domain/recipients/roster';
-import {readFileSync} from 'node:fs';
-import {parseRoster} from '../src/recipients/roster/parseRoster';
+// Prints, as one JSON object, what the import would read from a CSV or .xlsx file.
+import {IMPORTED_TEXT_FIELDS} from '@postnook/domain/rosterImport/applyRow';
+import {pick} from 'es-toolkit';
+import {readFile} from 'node:fs/promises';
+import {previewRoster} from '../src/recipients/roster/previewRoster';
 
-function describeRoster(filePath: string | undefined) {
+async function describeRoster(filePath: string | undefined) {
   if (!filePath) throw new Error('Usage: npm run --silent roster:parse -- <file>');
-  const {mapping, recipients, skippedRows} = parseRoster(readFileSync(filePath));
-  const mappingProblem = getMappingProblem(mapping);
-  if (mappingProblem) throw new Error(mappingProblem);
+  const {recipients, skippedRows} = await previewRoster(await readFile(filePath));
   return {
-    recipients: recipients.map(({rowNumber, ...details}) => details),
+    recipients: recipients.map(recipient => pick(recipient, [...IMPORTED_TEXT_FIELDS, 'householdNames'])),
     skippedRows: skippedRows.map(({rowNumber, reason}) => ({rowNumber, reason})),
   };
 }
 
-try {
-  console.log(JSON.stringify(describeRoster(process.argv[2])));
-} catch (error) {
-  console.log(JSON.stringify({error: error instanceof Error ? error.message : String(error)}));
-  process.exitCode = 1;
-}
+describeRoster(process.argv[2]).then(
+  description => console.log(JSON.stringify(description)),
+  (error: unknown) => {
+    console.log(JSON.stringify({error: error instanceof Error ? error.message : String(error)}));
+    process.exitCode = 1;
+  },
+);

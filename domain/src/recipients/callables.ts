@@ -1,22 +1,15 @@
 import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
-import {
-  MAX_ADDRESS_LENGTH,
-  createBase64Schema,
-  createIdListSchema,
-  createOptionalTextSchema,
-  idSchema,
-} from '../shared/fields';
-import {newRecipientSchema, recipientDetailsSchema, recipientFieldsSchema} from './recipientFields';
-import {MAX_ROSTER_BYTES, columnMappingSchema, parsedRosterSchema} from './roster';
+import {MAX_ADDRESS_LENGTH, createIdListSchema, createOptionalTextSchema, idSchema} from '../shared/fields';
+import {newRecipientSchema, recipientFieldsSchema} from './recipientFields';
 
 /** The most recipients that one call imports or archives. The app sends a longer list in several calls. */
 export const MAX_RECIPIENT_BATCH_SIZE = 500;
 
-const BULK_TIMEOUT_MS = 120_000;
+export const BULK_TIMEOUT_MS = 120_000;
 
 /** `matchedCount` is the number of unmatched items that found their recipient as a result. */
-const rematchResponseSchema = z.object({matchedCount: z.number()});
+export const rematchResponseSchema = z.object({matchedCount: z.number()});
 
 export const addRecipientCallable = defineCallable({
   name: 'addRecipient',
@@ -51,31 +44,4 @@ export const restoreRecipientCallable = defineCallable({
   access: 'admin',
   request: z.object({recipientId: idSchema}),
   response: rematchResponseSchema,
-});
-
-/** Reads a CSV file and stores nothing. When `mapping` is `null`, it detects the columns. */
-export const readRosterCallable = defineCallable({
-  name: 'readRoster',
-  access: 'admin',
-  request: z.object({base64: createBase64Schema(MAX_ROSTER_BYTES), mapping: columnMappingSchema.nullable()}),
-  response: parsedRosterSchema,
-  timeoutMs: BULK_TIMEOUT_MS,
-});
-
-/** Adds or updates recipients by e-mail address. Rows that are close in e-mail order cost the fewest reads. */
-export const importRecipientsCallable = defineCallable({
-  name: 'importRecipients',
-  access: 'admin',
-  request: z.object({rows: z.array(recipientDetailsSchema).min(1).max(MAX_RECIPIENT_BATCH_SIZE)}),
-  response: z.object({addedCount: z.number(), updatedCount: z.number()}),
-  timeoutMs: BULK_TIMEOUT_MS,
-});
-
-/** Matches the unmatched items again. It is a separate call because a partly imported roster can hide a namesake. */
-export const finishImportCallable = defineCallable({
-  name: 'finishImport',
-  access: 'admin',
-  request: z.object({}),
-  response: rematchResponseSchema,
-  timeoutMs: BULK_TIMEOUT_MS,
 });

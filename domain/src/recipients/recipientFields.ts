@@ -44,16 +44,6 @@ export const RECIPIENT_FIELD_SCHEMAS = {
     .transform(names => uniqWith(names, areNamesEqual)),
 };
 
-/** The fields that a roster file can hold. */
-export const recipientDetailsSchema = z.object({
-  name: RECIPIENT_FIELD_SCHEMAS.name,
-  email: emailSchema,
-  unit: RECIPIENT_FIELD_SCHEMAS.unit,
-  businessName: RECIPIENT_FIELD_SCHEMAS.businessName,
-});
-
-export type RecipientDetails = z.output<typeof recipientDetailsSchema>;
-
 export const aliasSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the name as labels spell it').refine(
   isCompleteName,
   'Enter a first and last name. An initial could fit someone else.',

@@ -13,12 +13,17 @@ export const timeSchema = z.number().int().nonnegative();
 
 export const confidenceSchema = z.number().min(0).max(1);
 
+/** An unquoted RFC 5322 local part, and a domain that may be internationalised. Zod's default refuses `&` and `ü`. */
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@(?:[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
+
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
+  .normalize('NFC')
   .max(254, 'Use 254 characters or fewer')
-  .pipe(z.email('Enter a valid e-mail address'));
+  .pipe(z.email({pattern: EMAIL_PATTERN, error: 'Enter a valid e-mail address'}));
 
 /** A lone surrogate, which UTF-8 cannot encode, or a control character other than a tab or line break. */
 const INVALID_CHARACTER_PATTERN = /\p{Cs}|(?![\t\n\r])\p{Cc}/u;

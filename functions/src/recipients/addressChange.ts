@@ -10,7 +10,7 @@ import {requeueEmail} from '../outbox/undeliveredEmails';
 import {deleteExpectedPickup} from '../pickups/expectedPickups';
 import {newCodeEmail} from '../pickups/newCodeEmail';
 import {enqueueDesignationEmails} from '../pickups/pickupPersonEmails';
-import {cancelRequests} from '../requests/cancelRequests';
+import {cancelRequests, readUnresolvedRequests} from '../requests/cancelRequests';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 
@@ -36,19 +36,27 @@ export interface AddressChange {
 
 export const NO_ADDRESS_CHANGE: AddressChange = {failures: [], cancelledRequestCount: 0, isPickupPersonRemoved: false};
 
+/** Reads what `writeAddressChange` needs, apart from it so that one transaction can change many addresses. */
+export async function readAddressChange(dependencies: Dependencies, transaction: Transaction, recipient: Recipient) {
+  const [failures, requestedItems] = await Promise.all([
+    findEmailFailures(dependencies, recipient),
+    readUnresolvedRequests(dependencies, transaction, recipient),
+  ]);
+  return {recipient, failures, requestedItems};
+}
+
 /**
  * The earlier address may be a stranger's, so this ends what was asked for through its links. The links and the codes
- * themselves end by their address hash, and a new e-mail replaces them. It reads before it writes.
+ * themselves end by their address hash, and a new e-mail replaces them. It only writes.
  */
-export async function applyAddressChange(
+export function writeAddressChange(
   dependencies: Dependencies,
   transaction: Transaction,
-  recipient: Recipient,
+  {recipient, failures, requestedItems}: Awaited<ReturnType<typeof readAddressChange>>,
   actor: Actor,
-): Promise<AddressChange> {
+): AddressChange {
   const {id: recipientId, orgId, designatedPickupId, designatedBy} = recipient;
-  const failures = await findEmailFailures(dependencies, recipient);
-  const cancelledRequestCount = await cancelRequests(dependencies, transaction, recipient, actor);
+  cancelRequests(dependencies, transaction, requestedItems, actor);
 
   const isPickupPersonRemoved = designatedPickupId !== null && designatedBy === 'link';
   if (isPickupPersonRemoved) enqueueDesignationEmails(dependencies, transaction, recipient, null);
@@ -58,7 +66,7 @@ export async function applyAddressChange(
     const content = newCodeEmail.buildContent({recipientId});
     enqueueEmail(dependencies, transaction, {id: `new-address-${randomUUID()}`, orgId, content});
   }
-  return {failures, cancelledRequestCount, isPickupPersonRemoved};
+  return {failures, cancelledRequestCount: requestedItems.length, isPickupPersonRemoved};
 }
 
 export async function resendFailedEmails(dependencies: Dependencies, failures: EmailFailure[]): Promise<void> {

@@ -1,4 +1,4 @@
-import {finishImportCallable} from '@postnook/domain/recipients/callables';
+import {finishImportCallable} from '@postnook/domain/rosterImport/callables';
 import {rematchItems} from '../matching/rematchItems';
 import {defineHandler} from '../shared/handler';
 

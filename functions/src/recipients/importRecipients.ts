@@ -1,52 +1,92 @@
-import {importRecipientsCallable} from '@postnook/domain/recipients/callables';
-import {applyImportedRow, listChangedFields} from '@postnook/domain/recipients/importPlan';
-import {buildRecipient} from '@postnook/domain/recipients/recipient';
+import type {Actor} from '@postnook/domain/items/itemEvent';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {importRecipientsCallable} from '@postnook/domain/rosterImport/callables';
+import {planWrites, type ImportedRow} from '@postnook/domain/rosterImport/importedRows';
+import {difference, uniq} from 'es-toolkit';
+import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
+import pMap from 'p-map';
+import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
+import {readAddressChange, resendFailedEmails, writeAddressChange} from './addressChange';
+import {findIdsByEmail, findIdsByExternalId} from './findKeyOwners';
 import {readRecipients, writeRecipient} from './recipientWriter';
 
-/**
- * Returns the ids of the recipients who have one of `emails`. An `in` filter takes only 30 values, so this scans the
- * e-mail index instead, and starts each page at the next address that is still needed.
- */
-async function findRecipientIds({database}: Dependencies, orgId: string, emails: string[]): Promise<string[]> {
-  const idsByEmail = new Map<string, string>();
-  const query = database.recipients.where('orgId', '==', orgId).orderBy('email');
-  let remainingEmails = [...emails].sort();
-  while (remainingEmails.length > 0) {
-    const pageSize = remainingEmails.length;
-    const pageQuery = query.startAt(remainingEmails[0]).endAt(remainingEmails.at(-1)).limit(pageSize);
-    const {docs} = await pageQuery.get();
-    for (const snapshot of docs) idsByEmail.set(snapshot.get('email'), snapshot.id);
+const CONCURRENT_READ_COUNT = 20;
 
-    const lastEmail: string | undefined = docs[pageSize - 1]?.get('email');
-    remainingEmails = lastEmail === undefined ? [] : remainingEmails.filter(email => email > lastEmail);
-  }
-  return emails.flatMap(email => idsByEmail.get(email) ?? []);
+/** Reads everyone who has the id, the address or the external id of one of `rows`. */
+async function readAffectedRecipients(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  orgId: string,
+  rows: ImportedRow[],
+): Promise<Recipient[]> {
+  const requestedIds = uniq(rows.flatMap(row => row.recipientId ?? []));
+  const references = requestedIds.map(id => dependencies.database.recipients.doc(id));
+  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+  const requested = snapshots.flatMap(snapshot => findOwnedDocument(snapshot, orgId) ?? []);
+
+  const listUnknownValues = (field: 'email' | 'externalId') =>
+    difference(
+      rows.flatMap(row => row[field] ?? []),
+      requested.flatMap(recipient => recipient[field] ?? []),
+    );
+  const ownerIds = await Promise.all([
+    findIdsByEmail(dependencies, orgId, listUnknownValues('email')),
+    findIdsByExternalId(dependencies, orgId, listUnknownValues('externalId')),
+  ]);
+  // Read through the transaction, so that an alias or a pickup person saved in the meantime is kept.
+  const owners = await readRecipients(
+    dependencies,
+    transaction,
+    orgId,
+    difference(uniq(ownerIds.flat()), requestedIds),
+  );
+  return [...requested, ...owners];
 }
 
-export const importRecipients = defineHandler(importRecipientsCallable, (dependencies, {orgId}, {rows}) =>
-  runExclusiveTransaction(dependencies.database, orgId, 'recipientEmails', async transaction => {
-    const rowsByEmail = new Map(rows.map(row => [row.email, row]));
-    const recipientIds = await findRecipientIds(dependencies, orgId, [...rowsByEmail.keys()]);
-    // Read again through the transaction, so that an alias or a pickup person saved in the meantime is kept.
-    const recipients = await readRecipients(dependencies, transaction, orgId, recipientIds);
-    const recipientsByEmail = new Map(recipients.map(recipient => [recipient.email, recipient]));
+async function saveRows(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  caller: Actor & {orgId: string},
+  rows: ImportedRow[],
+) {
+  const {orgId} = caller;
+  const {writes, rejectedIndexes} = planWrites(
+    rows,
+    await readAffectedRecipients(dependencies, transaction, orgId, rows),
+  );
+  const pendingWrites = await pMap(
+    writes,
+    async ({stored, recipient, requestedId}) => ({
+      recipient: {...recipient, id: stored?.id ?? requestedId ?? randomUUID(), orgId},
+      pendingChange:
+        stored && stored.email !== recipient.email
+          ? await readAddressChange(dependencies, transaction, recipient)
+          : null,
+    }),
+    {concurrency: CONCURRENT_READ_COUNT},
+  );
 
-    const counts = {addedCount: 0, updatedCount: 0};
-    for (const row of rowsByEmail.values()) {
-      const stored = recipientsByEmail.get(row.email);
-      if (!stored) {
-        const added = buildRecipient({...row, id: randomUUID(), orgId, updatedAt: dependencies.getTime()});
-        writeRecipient(dependencies, transaction, added);
-        counts.addedCount += 1;
-      } else if (listChangedFields(stored, row).length > 0) {
-        writeRecipient(dependencies, transaction, applyImportedRow(stored, row));
-        counts.updatedCount += 1;
-      }
-    }
-    return counts;
-  }),
-);
+  for (const {recipient, pendingChange} of pendingWrites) {
+    const addressChange = pendingChange && writeAddressChange(dependencies, transaction, pendingChange, caller);
+    const designatedPickupId = addressChange?.isPickupPersonRemoved ? null : recipient.designatedPickupId;
+    writeRecipient(dependencies, transaction, {...recipient, designatedPickupId});
+  }
+  const addedCount = writes.filter(({stored}) => stored === null).length;
+  const failures = pendingWrites.flatMap(({pendingChange}) => pendingChange?.failures ?? []);
+  return {addedCount, updatedCount: writes.length - addedCount, rejectedIndexes, failures};
+}
+
+export const importRecipients = defineHandler(importRecipientsCallable, async (dependencies, caller, {rows}) => {
+  const {failures, ...response} = await runExclusiveTransaction(
+    dependencies.database,
+    caller.orgId,
+    'recipientEmails',
+    transaction => saveRows(dependencies, transaction, caller, rows),
+  );
+  await resendFailedEmails(dependencies, failures);
+  return response;
+});

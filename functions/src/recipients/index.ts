@@ -1,6 +1,7 @@
 import type {Feature} from '../shared/handler';
 import {addRecipient} from './addRecipient';
 import {archiveRecipients} from './archiveRecipients';
+import {countOpenItems} from './countOpenItems';
 import {finishImport} from './finishImport';
 import {importRecipients} from './importRecipients';
 import {readRoster} from './readRoster';
@@ -15,6 +16,7 @@ export const recipientsFeature: Feature = {
     restoreRecipient,
     readRoster,
     importRecipients,
+    countOpenItems,
     finishImport,
   ],
 };

@@ -1,7 +1,7 @@
-import {readRosterCallable} from '@postnook/domain/recipients/callables';
+import {readRosterCallable} from '@postnook/domain/rosterImport/callables';
 import {defineHandler} from '../shared/handler';
 import {parseRoster} from './roster/parseRoster';
 
-export const readRoster = defineHandler(readRosterCallable, async (_dependencies, _caller, {base64, mapping}) =>
-  parseRoster(Buffer.from(base64, 'base64'), mapping),
+export const readRoster = defineHandler(readRosterCallable, (_dependencies, _caller, {base64, ...options}) =>
+  parseRoster(Buffer.from(base64, 'base64'), options),
 );

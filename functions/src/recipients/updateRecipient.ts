@@ -3,7 +3,7 @@ import {assertOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import {rematchItems} from '../matching/rematchItems';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
-import {NO_ADDRESS_CHANGE, applyAddressChange, resendFailedEmails} from './addressChange';
+import {NO_ADDRESS_CHANGE, readAddressChange, resendFailedEmails, writeAddressChange} from './addressChange';
 import {isMailContactAfter, readReplacedContacts} from './mailContact';
 import {assertKeyUnused, assertPickupPersonValid, readRecipient, writeRecipient} from './recipientWriter';
 
@@ -30,7 +30,8 @@ export const updateRecipient = defineHandler(updateRecipientCallable, async (dep
       let addressChange = NO_ADDRESS_CHANGE;
       if (updated.email !== stored.email) {
         await assertKeyUnused(dependencies, updated, 'email');
-        addressChange = await applyAddressChange(dependencies, transaction, updated, caller);
+        const pendingChange = await readAddressChange(dependencies, transaction, updated);
+        addressChange = writeAddressChange(dependencies, transaction, pendingChange, caller);
         if (addressChange.isPickupPersonRemoved) updated.designatedPickupId = null;
       }
       for (const contact of replacedContacts) writeRecipient(dependencies, transaction, contact);

@@ -1,30 +1,42 @@
+import type {Item} from '@postnook/domain/items/item';
 import type {Actor} from '@postnook/domain/items/itemEvent';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
-import {UNRESOLVED_REQUEST_STATUSES} from '@postnook/domain/requests/actionRequest';
+import {UNRESOLVED_REQUEST_STATUSES, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import type {Transaction} from 'firebase-admin/firestore';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import {writeRequest} from './requestWriter';
 
-/** Cancels the recipient's unresolved requests, tells them, and returns the count. It reads before it writes. */
-export async function cancelRequests(
+export interface RequestedItem {
+  request: ActionRequest;
+  item: Item;
+}
+
+export async function readUnresolvedRequests(
   dependencies: Dependencies,
   transaction: Transaction,
   {id: recipientId, orgId}: Recipient,
-  actor: Actor,
-): Promise<number> {
+): Promise<RequestedItem[]> {
   const query = dependencies.database.actionRequests
     .where('orgId', '==', orgId)
     .where('recipientId', '==', recipientId)
     .where('status', 'in', UNRESOLVED_REQUEST_STATUSES);
-  const requestedItems = await Promise.all(
+  return Promise.all(
     getReadableDocuments((await transaction.get(query)).docs).map(async request => ({
       request,
       item: await readItem(dependencies, transaction, orgId, request.itemId),
     })),
   );
+}
 
+/** Cancels the requests and tells their recipient. It only writes. */
+export function cancelRequests(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  requestedItems: RequestedItem[],
+  actor: Actor,
+): void {
   const resolution = {status: 'cancelled', resolvedAt: dependencies.getTime(), resolvedByName: actor.name} as const;
   for (const {request, item} of requestedItems) {
     writeItemChanges(dependencies, transaction, item, {
@@ -35,5 +47,4 @@ export async function cancelRequests(
     });
     writeRequest(dependencies, transaction, {...request, ...resolution});
   }
-  return requestedItems.length;
 }

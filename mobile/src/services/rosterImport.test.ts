@@ -1,16 +1,19 @@
-import {saveRosterChanges} from './rosterImport';
+import {planImport} from '@postnook/domain/rosterImport/importPlan';
+import {buildRow} from '@postnook/domain/rosterImport/testRows';
+import {createImportJob} from './rosterImport';
 
-const rows = Array.from({length: 501}, (_, index) => ({
-  name: 'Ana Ruiz',
-  email: `${1500 - index}@example.com`,
-  unit: null,
-  businessName: null,
-}));
+const rows = Array.from({length: 501}, (_, index) =>
+  buildRow({rowNumber: index, email: `${1500 - index}@example.com`}),
+);
+const REQUEST = {importId: 'import', plan: planImport({rows, skippedRows: []}, []), archivedIds: ['leo']};
+const RESPONSE = {rejectedIndexes: [], matchedCount: 0};
+
+function ignoreProgress() {}
 
 test('imports in batches of 500 in e-mail order, then archives, then matches', async () => {
-  const call = jest.fn().mockResolvedValue({});
+  const call = jest.fn().mockResolvedValue(RESPONSE);
 
-  await saveRosterChanges({call}, {rows, archivedIds: ['leo']}, () => {});
+  await createImportJob({call}, REQUEST).run(ignoreProgress);
 
   expect(call.mock.calls).toMatchObject([
     [{name: 'importRecipients'}, {rows: {length: 500}}],
@@ -21,9 +24,33 @@ test('imports in batches of 500 in e-mail order, then archives, then matches', a
 });
 
 test('archives nobody after a batch fails', async () => {
-  const call = jest.fn().mockResolvedValueOnce({}).mockRejectedValueOnce(new Error('timeout'));
+  const call = jest.fn().mockResolvedValueOnce(RESPONSE).mockRejectedValueOnce(new Error('timeout'));
 
-  await expect(saveRosterChanges({call}, {rows, archivedIds: ['leo']}, () => {})).rejects.toThrow('timeout');
+  await expect(createImportJob({call}, REQUEST).run(ignoreProgress)).rejects.toThrow('timeout');
 
   expect(call.mock.calls.map(([contract]) => contract.name)).toEqual(['importRecipients', 'importRecipients']);
+});
+
+test('continues with the batch that failed, and counts the whole import', async () => {
+  const call = jest
+    .fn()
+    .mockResolvedValueOnce(RESPONSE)
+    .mockRejectedValueOnce(new Error('timeout'))
+    .mockResolvedValue(RESPONSE);
+  const job = createImportJob({call}, REQUEST);
+  await expect(job.run(ignoreProgress)).rejects.toThrow('timeout');
+
+  expect(await job.run(ignoreProgress)).toMatchObject({addedCount: 501, archivedCount: 1});
+  expect(call.mock.calls[2]).toEqual(call.mock.calls[1]);
+});
+
+test('counts a rejected row as skipped, and names it', async () => {
+  const call = jest
+    .fn()
+    .mockResolvedValueOnce({rejectedIndexes: [3]})
+    .mockResolvedValue(RESPONSE);
+
+  const result = await createImportJob({call}, REQUEST).run(ignoreProgress);
+
+  expect(result).toMatchObject({addedCount: 500, skippedCount: 1, rejectedNames: ['Ana Ruiz']});
 });

@@ -1,40 +1,67 @@
-import {
-  MAX_RECIPIENT_BATCH_SIZE,
-  archiveRecipientsCallable,
-  finishImportCallable,
-  importRecipientsCallable,
-} from '@postnook/domain/recipients/callables';
-import type {RecipientDetails} from '@postnook/domain/recipients/recipientFields';
+import {MAX_RECIPIENT_BATCH_SIZE, archiveRecipientsCallable} from '@postnook/domain/recipients/callables';
+import {finishImportCallable, importRecipientsCallable} from '@postnook/domain/rosterImport/callables';
+import {listImportedRows, type ImportedRow} from '@postnook/domain/rosterImport/importedRows';
+import type {ImportPlan} from '@postnook/domain/rosterImport/importPlan';
 import {chunk} from 'es-toolkit/array';
 import type {Backend} from './backend';
 
-export interface RosterChanges {
-  rows: RecipientDetails[];
+export interface ImportRequest {
+  /** New recipients take their ids from it, so that a batch that is sent twice adds nobody twice. */
+  importId: string;
+  plan: ImportPlan;
   archivedIds: string[];
 }
 
-export interface ImportCounts {
+export interface ImportResult {
   addedCount: number;
   updatedCount: number;
+  skippedCount: number;
   archivedCount: number;
   matchedCount: number;
+  /** Those whom the server did not save, because the roster changed after the preview. */
+  rejectedNames: string[];
 }
 
-/**
- * Saves `changes` a batch at a time, and reports each batch's size and outcome to `onBatchSaved`. After a failure it
- * is safe to run again with the same changes.
- */
-export async function saveRosterChanges(
-  backend: Pick<Backend, 'call'>,
-  {rows, archivedIds}: RosterChanges,
-  onBatchSaved: (batchSize: number, counts: Partial<ImportCounts>) => void,
-): Promise<void> {
-  const sortedRows = [...rows].sort((left, right) => (left.email < right.email ? -1 : 1));
-  for (const batch of chunk(sortedRows, MAX_RECIPIENT_BATCH_SIZE)) {
-    onBatchSaved(batch.length, await backend.call(importRecipientsCallable, {rows: batch}));
+/** Saves a confirmed plan a batch at a time. After a failure, `run` continues with the batch that failed. */
+export function createImportJob(backend: Pick<Backend, 'call'>, {importId, plan, archivedIds}: ImportRequest) {
+  const rows = listImportedRows(plan, importId);
+  const pendingRowBatches = chunk(rows, MAX_RECIPIENT_BATCH_SIZE);
+  const pendingIdBatches = chunk(archivedIds, MAX_RECIPIENT_BATCH_SIZE);
+  const rejectedRows: ImportedRow[] = [];
+  let savedCount = 0;
+
+  /** Counts from the plan: a batch whose response was lost writes nothing when it is sent again. */
+  function buildResult(matchedCount: number): ImportResult {
+    const rejectedIds = new Set(rejectedRows.map(row => row.recipientId));
+    const updatedCount = plan.updates.filter(({stored}) => !rejectedIds.has(stored.id)).length;
+    return {
+      addedCount: rows.length - rejectedRows.length - updatedCount,
+      updatedCount,
+      skippedCount: plan.skippedRows.length + rejectedRows.length,
+      archivedCount: archivedIds.length,
+      matchedCount,
+      rejectedNames: rejectedRows.map(row => row.name),
+    };
   }
-  for (const recipientIds of chunk(archivedIds, MAX_RECIPIENT_BATCH_SIZE)) {
-    onBatchSaved(recipientIds.length, await backend.call(archiveRecipientsCallable, {recipientIds}));
+
+  async function run(onProgress: (savedCount: number) => void): Promise<ImportResult> {
+    for (const batch of [...pendingRowBatches]) {
+      const {rejectedIndexes} = await backend.call(importRecipientsCallable, {rows: batch});
+      rejectedRows.push(...rejectedIndexes.flatMap(index => batch[index] ?? []));
+      pendingRowBatches.shift();
+      savedCount += batch.length;
+      onProgress(savedCount);
+    }
+    for (const recipientIds of [...pendingIdBatches]) {
+      await backend.call(archiveRecipientsCallable, {recipientIds});
+      pendingIdBatches.shift();
+      savedCount += recipientIds.length;
+      onProgress(savedCount);
+    }
+    return buildResult((await backend.call(finishImportCallable, {})).matchedCount);
   }
-  onBatchSaved(0, await backend.call(finishImportCallable, {}));
+
+  return {totalCount: rows.length + archivedIds.length, run};
 }
+
+export type ImportJob = ReturnType<typeof createImportJob>;

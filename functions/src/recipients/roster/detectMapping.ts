@@ -1,8 +1,10 @@
-import {ROSTER_FIELDS, type ColumnMapping} from '@postnook/domain/recipients/roster';
+import {ROSTER_FIELDS, type ColumnMapping, type RosterField} from '@postnook/domain/rosterImport/roster';
 import {emailSchema} from '@postnook/domain/shared/fields';
+import {uniq} from 'es-toolkit';
 import {getFirstEmail} from './cells';
 import {findHeaderIndexes} from './headers';
-import type {Table, TableRow} from './readTable';
+import {isDepartureStatus} from './status';
+import type {Table, TableRow} from './table';
 
 const SAMPLE_ROW_COUNT = 200;
 /** A column of these holds addresses, but not the recipients' own. */
@@ -37,15 +39,36 @@ function resolveNameColumn(mapping: ColumnMapping, rows: TableRow[]): ColumnMapp
   return {...otherFields, givenName: givenName ?? name, surname: surname ?? name};
 }
 
+/** A bare "ID" that counts the rows would name other people in next week's file. */
+function isRowCounter(header: string, cells: string[]): boolean {
+  return /^id$/i.test(header) && cells.every((cell, index) => Number(cell) === index + 1);
+}
+
+/** A "Property" that is the same on every row is the mailroom's own name, not one of its buildings. */
+function isSoleProperty(header: string, cells: string[]): boolean {
+  return /^(?:property|community|site)/i.test(header) && new Set(cells.filter(Boolean)).size <= 1;
+}
+
+function chooseColumn({headers, rows}: Table, field: RosterField, usedIndexes: number[]): number | undefined {
+  const columns = findHeaderIndexes(headers, field)
+    .filter(index => !usedIndexes.includes(index))
+    .map(index => ({index, header: headers[index] ?? '', cells: getCells(rows, index)}))
+    .filter(({header, cells}) => !isRowCounter(header, cells) && !isSoleProperty(header, cells));
+  const departureColumn =
+    field === 'status'
+      ? columns.find(({header, cells}) => uniq(cells).some(cell => isDepartureStatus(header, cell)))
+      : undefined;
+  return (departureColumn ?? columns.find(({cells}) => cells.some(Boolean)) ?? columns[0])?.index;
+}
+
 /** Chooses a column for each field by its header, preferring one that has values. */
-export function detectMapping({headers, rows}: Table): ColumnMapping {
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+export function detectMapping(table: Table): ColumnMapping {
   const mapping: ColumnMapping = {};
   for (const field of ROSTER_FIELDS) {
-    const indexes = findHeaderIndexes(headers, field);
-    const columnIndex = indexes.find(index => getCells(sampleRows, index).some(Boolean)) ?? indexes[0];
+    const columnIndex = chooseColumn(table, field, Object.values(mapping));
     if (columnIndex !== undefined) mapping[field] = columnIndex;
   }
-  const email = mapping.email ?? findEmailColumnByContent(headers, sampleRows);
+  const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
+  const email = mapping.email ?? findEmailColumnByContent(table.headers, sampleRows);
   return resolveNameColumn(email === undefined ? mapping : {...mapping, email}, sampleRows);
 }

@@ -61,7 +61,7 @@ export const home = {
   checklist: {
     title: 'Get your mailroom ready',
     recipients: 'Add your recipients',
-    recipientsHint: 'Import a CSV file, or add them one by one',
+    recipientsHint: 'Import an Excel or CSV file, or add them one by one',
     shelves: 'Name your shelves',
     shelvesHint: 'So anyone can find a package',
     branding: 'Brand your e-mails',

@@ -14,6 +14,7 @@ import {pickup} from './pickup';
 import {recipients} from './recipients';
 import {recipientStatus} from './recipientStatus';
 import {requests} from './requests';
+import {rosterImport} from './rosterImport';
 import {search} from './search';
 import {settings} from './settings';
 import {staff} from './staff';
@@ -37,6 +38,7 @@ export const en = {
   recipients,
   recipientStatus,
   requests,
+  rosterImport,
   search,
   settings,
   staff,

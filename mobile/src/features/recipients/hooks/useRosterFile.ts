@@ -1,10 +1,10 @@
-import {readRosterCallable} from '@postnook/domain/recipients/callables';
+import {readRosterCallable} from '@postnook/domain/rosterImport/callables';
 import {
   MAX_ROSTER_BYTES,
   ROSTER_TOO_LARGE_MESSAGE,
   type ColumnMapping,
   type ParsedRoster,
-} from '@postnook/domain/recipients/roster';
+} from '@postnook/domain/rosterImport/roster';
 import {AppError} from '@postnook/domain/shared/errors';
 import {useMutation} from '@tanstack/react-query';
 import {fromByteArray} from 'base64-js';
@@ -18,14 +18,20 @@ export interface RosterFile {
   roster: ParsedRoster;
 }
 
+/** The server detects what is `null`. */
+interface FileChoices {
+  sheetIndex: number | null;
+  mapping: ColumnMapping | null;
+}
+
 /** Picks a file and has the server parse it, because Hermes cannot decode the legacy encodings that exports use. */
 export function useRosterFile() {
   const {backend} = useRuntime();
   const {documents} = useServices();
   const [file, setFile] = useState<RosterFile | null>(null);
 
-  async function parseFile({name, base64}: Omit<RosterFile, 'roster'>, mapping: ColumnMapping | null) {
-    setFile({name, base64, roster: await backend.call(readRosterCallable, {base64, mapping})});
+  async function parseFile({name, base64}: Omit<RosterFile, 'roster'>, choices: FileChoices) {
+    setFile({name, base64, roster: await backend.call(readRosterCallable, {base64, ...choices})});
   }
 
   const pickMutation = useMutation({
@@ -37,13 +43,16 @@ export function useRosterFile() {
         const message = `The file has ${document.byteCount} bytes; the limit is ${MAX_ROSTER_BYTES}`;
         throw new AppError('invalid_roster', message, {problem: ROSTER_TOO_LARGE_MESSAGE});
       }
-      await parseFile({name: document.name, base64: fromByteArray(await document.readBytes())}, null);
+      await parseFile(
+        {name: document.name, base64: fromByteArray(await document.readBytes())},
+        {sheetIndex: null, mapping: null},
+      );
     },
   });
 
   const remapMutation = useMutation({
-    async mutationFn(mapping: ColumnMapping) {
-      if (file && mapping !== file.roster.mapping) await parseFile(file, mapping);
+    async mutationFn(choices: FileChoices) {
+      if (file && choices.mapping !== file.roster.mapping) await parseFile(file, choices);
     },
     onError: showErrorToast,
     gcTime: 0,

@@ -20,47 +20,41 @@ export function RosterImportScreen({navigation}: ScreenProps<'RosterImport'>) {
   const {file, pickMutation, remapMutation} = useRosterFile();
   const importMutation = useImportMutation();
   const [isPreviewing, setIsPreviewing] = useState(false);
-  const [isArchivingAbsent, setIsArchivingAbsent] = useState(false);
   const pickFile = () => pickMutation.mutate();
 
   // From the preview, Back returns to the columns.
   usePreventRemove(isPreviewing && !importMutation.isSuccess, () => {
-    if (importMutation.isPending) return showToast('info', t('recipients.import.progress.message'));
+    if (importMutation.isPending) return showToast('info', t('rosterImport.progress.message'));
     importMutation.reset();
-    setIsArchivingAbsent(false);
     setIsPreviewing(false);
   });
 
   if (!file) return <FileStep isReading={pickMutation.isPending} error={pickMutation.error} onPickFile={pickFile} />;
   if (!isPreviewing) {
+    const {sheetIndex} = file.roster;
     return (
       <ColumnsStep
+        key={sheetIndex}
         file={file}
         isReading={remapMutation.isPending}
         onPickFile={pickFile}
-        onContinue={mapping => remapMutation.mutate(mapping, {onSuccess: () => setIsPreviewing(true)})}
+        onSelectSheet={index => index !== sheetIndex && remapMutation.mutate({sheetIndex: index, mapping: null})}
+        onContinue={mapping => remapMutation.mutate({sheetIndex, mapping}, {onSuccess: () => setIsPreviewing(true)})}
       />
     );
   }
-  if (importMutation.isPending) return <ProgressStep {...importMutation.progress} />;
-  if (importMutation.isSuccess) {
-    const skippedCount = file.roster.skippedRows.length + file.roster.nameConflicts.length;
-    return <ResultStep counts={importMutation.counts} skippedCount={skippedCount} onDone={() => navigation.goBack()} />;
+  if (importMutation.isSuccess) return <ResultStep result={importMutation.data} onDone={() => navigation.goBack()} />;
+  if (!importMutation.isIdle) {
+    return (
+      <ProgressStep {...importMutation.progress} error={importMutation.error} onResume={importMutation.resumeImport} />
+    );
   }
   if (!isLoaded) {
     return (
-      <Screen title={t('recipients.import.preview.title')}>
+      <Screen title={t('rosterImport.preview.title')}>
         <RosterLoadingState />
       </Screen>
     );
   }
-  return (
-    <PreviewStep
-      roster={file.roster}
-      importError={importMutation.error}
-      isArchivingAbsent={isArchivingAbsent}
-      onArchivingAbsentChange={setIsArchivingAbsent}
-      onImport={importMutation.mutate}
-    />
-  );
+  return <PreviewStep roster={file.roster} onImport={importMutation.startImport} />;
 }

@@ -27,14 +27,14 @@ interface FileStepProps {
 
 export function FileStep({isReading, error, onPickFile}: FileStepProps) {
   const {t} = useTranslation();
-  const idleLabel = t(error ? 'recipients.import.chooseAnotherFile' : 'recipients.import.chooseFile');
+  const idleLabel = t(error ? 'rosterImport.chooseAnotherFile' : 'rosterImport.chooseFile');
   return (
     <Screen
-      title={t('recipients.import.title')}
+      title={t('rosterImport.title')}
       footer={
         <AppButton
           icon={FileUp}
-          label={isReading ? t('recipients.import.reading') : idleLabel}
+          label={isReading ? t('rosterImport.reading') : idleLabel}
           requiresConnection
           isLoading={isReading}
           onPress={onPickFile}
@@ -42,21 +42,21 @@ export function FileStep({isReading, error, onPickFile}: FileStepProps) {
       }
     >
       {error ? (
-        <EmptyState icon={FileX} title={t('recipients.import.unreadable')} message={getErrorMessage(error)} />
+        <EmptyState icon={FileX} title={t('rosterImport.unreadable')} message={getErrorMessage(error)} />
       ) : (
         <>
           <EmptyState
             icon={FileSpreadsheet}
-            title={t('recipients.import.intro.title')}
-            message={t('recipients.import.intro.message')}
+            title={t('rosterImport.intro.title')}
+            message={t('rosterImport.intro.message')}
           />
           <ListCard>
             {FACTS.map(({key, icon, tone}) => (
               <ListRow
                 key={key}
                 leading={<IconTile icon={icon} tone={tone} />}
-                title={t(`recipients.import.intro.${key}Title`)}
-                subtitle={t(`recipients.import.intro.${key}Message`)}
+                title={t(`rosterImport.intro.${key}Title`)}
+                subtitle={t(`rosterImport.intro.${key}Message`)}
               />
             ))}
           </ListCard>

@@ -1,33 +1,46 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Row} from '@app/components/primitives/layout';
 import {Notice} from '@app/components/primitives/notice';
 import {Screen} from '@app/components/mailroom/screen';
 import {SuccessHeader} from '@app/components/primitives/success-header';
-import type {ImportCounts} from '@app/services/rosterImport';
+import type {ImportResult} from '@app/services/rosterImport';
 import {CountTile} from './CountTile';
+import {formatList} from './formatList';
+
+const MAX_REJECTED_NAME_COUNT = 10;
 
 interface ResultStepProps {
-  counts: ImportCounts;
-  skippedCount: number;
+  result: ImportResult;
   onDone: () => void;
 }
 
-export function ResultStep({counts, skippedCount, onDone}: ResultStepProps) {
+export function ResultStep({result, onDone}: ResultStepProps) {
   const {t} = useTranslation();
   return (
-    <Screen title={t('recipients.import.title')} footer={<AppButton label={t('common.done')} onPress={onDone} />}>
-      <SuccessHeader title={t('recipients.import.result.title')} message={t('recipients.import.result.message')} />
-      {counts.matchedCount > 0 && (
-        <Notice tone="success" icon={PackageCheck} title={t('recipients.matched', {count: counts.matchedCount})} />
+    <Screen title={t('rosterImport.title')} footer={<AppButton label={t('common.done')} onPress={onDone} />}>
+      <SuccessHeader title={t('rosterImport.result.title')} message={t('rosterImport.result.message')} />
+      {result.matchedCount > 0 && (
+        <Notice tone="success" icon={PackageCheck} title={t('recipients.matched', {count: result.matchedCount})} />
+      )}
+      {result.rejectedNames.length > 0 && (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          title={t('rosterImport.result.rejected', {count: result.rejectedNames.length})}
+          message={t('rosterImport.result.rejectedHint', {
+            names: formatList(result.rejectedNames, MAX_REJECTED_NAME_COUNT),
+          })}
+        />
       )}
       <Row gap="xs" align="stretch" wrap>
-        <CountTile label={t('recipients.import.result.added')} count={counts.addedCount} />
-        <CountTile label={t('recipients.import.preview.updates')} count={counts.updatedCount} />
-        <CountTile label={t('recipients.import.preview.skippedRows')} count={skippedCount} />
-        {counts.archivedCount > 0 && (
-          <CountTile label={t('recipients.import.result.archived')} count={counts.archivedCount} />
+        <CountTile label={t('rosterImport.result.added')} count={result.addedCount} />
+        <CountTile label={t('rosterImport.preview.updates')} count={result.updatedCount} />
+        <CountTile label={t('rosterImport.preview.skippedRows')} count={result.skippedCount} />
+        {result.archivedCount > 0 && (
+          <CountTile label={t('rosterImport.result.archived')} count={result.archivedCount} />
         )}
       </Row>
     </Screen>
