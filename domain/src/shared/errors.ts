@@ -22,6 +22,7 @@ export const errorCodeSchema = z.enum([
   'not_an_image',
   'image_too_large',
   'storage_full',
+  'capture_unreadable',
   // Items
   'batch_full',
   'item_closed',

@@ -10,14 +10,19 @@ export function showSkippedPhotosToast(errors: unknown[]): void {
   showToast('error', i18n.t('intake.scan.librarySkipped', {count: errors.length}), getErrorMessage(errors[0]));
 }
 
-/** Finishes a library import that an earlier launch began, and reports the photos that cannot be uploaded. */
-export function useCaptureRecovery(): void {
-  const {captureQueue, importPhotos, services} = useRuntime();
+/** Queues the photos that an unreadable queue or an interrupted library import left, and reports what failed. */
+export function useCaptureRecovery(orgId: string, staffId: string): void {
+  const {captureQueue, recoverPhotos, importPhotos, services} = useRuntime();
   const hasUnreadableCaptures = useStore(captureQueue.store, state => state.hasUnreadableCaptures);
 
   useEffect(() => {
-    importPhotos([]).then(showSkippedPhotosToast, services.reportError);
-  }, [importPhotos, services]);
+    const {createId, reportError} = services;
+    // The import starts second, because recovery would take a file whose entry is still being written.
+    recoverPhotos({orgId, takenBy: staffId, takenAt: Date.now(), direction: 'inbound', batchId: createId(), location: null})
+      .catch(reportError)
+      .then(() => importPhotos([]))
+      .then(showSkippedPhotosToast, reportError);
+  }, [recoverPhotos, importPhotos, services, orgId, staffId]);
 
   useEffect(() => {
     if (hasUnreadableCaptures)

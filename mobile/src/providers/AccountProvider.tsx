@@ -23,7 +23,7 @@ export function AccountProvider({uid, orgId, children}: PropsWithChildren<{uid: 
 
   useEffect(() => rosterSync.start(), [rosterSync]);
   useEffect(() => captureQueue.start(orgId), [captureQueue, orgId]);
-  useCaptureRecovery();
+  useCaptureRecovery(orgId, uid);
   // In the background no screen is mounting, so a query without observers is really unused.
   useEffect(
     () =>

@@ -5,7 +5,7 @@ import {getBackoffDelayMs} from '@postnook/domain/shared/backoff';
 import {AppError, hasErrorCode, type ErrorCode} from '@postnook/domain/shared/errors';
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import {convertToAppError} from '@app/firebase/errors';
-import type {Capture, CaptureDetails, CaptureEdits, CaptureQueueStore} from '@app/store/captureQueueStore';
+import {listFileNames, type Capture, type CaptureDetails, type CaptureEdits, type CaptureQueueStore} from '@app/store/captureQueueStore';
 import type {ConnectionStore} from '@app/store/connectionStore';
 import type {Backend} from './backend';
 import type {FileStore} from './services';
@@ -34,10 +34,6 @@ interface CaptureQueueDependencies {
   retryDelayMs?: number;
 }
 
-function listFileNames({id, edits}: Capture): string[] {
-  return [id, ...(edits?.damagePhotoKeys ?? [])];
-}
-
 /** Keeps each photo on the device until the server has confirmed its item. */
 export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   const {queueStore, connectionStore, captureFiles, mediaStore, backend, retryDelayMs = 2 * SECOND_MS} = dependencies;
@@ -53,7 +49,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   async function deleteOrphanedFiles(): Promise<void> {
     await queueStore.loading;
     // A file without an entry may then be the photo of an unreadable one.
-    if (await queueStore.hasBackup()) return;
+    if ((await queueStore.readBackup()) !== null) return;
     for (const name of await captureFiles.listFileNames()) {
       if (!queueStore.store.getState().captures.flatMap(listFileNames).includes(name))
         await captureFiles.deleteFile(name);

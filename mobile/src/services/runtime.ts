@@ -8,6 +8,7 @@ import {createBackend} from './backend';
 import {createCaptureQueue} from './captureQueue';
 import {createLibraryImport} from './libraryImport';
 import {createPackageNumberStock} from './packageNumberStock';
+import {createPhotoRecovery} from './photoRecovery';
 import type {Services} from './services';
 import {createSessionService} from './sessionService';
 
@@ -22,6 +23,7 @@ export function createRuntime(services: Services) {
   const backend = createBackend({firebase, sessionService, sessionStore, connectionStore, readTimeoutMs});
   const captureQueue = createCaptureQueue({queueStore, connectionStore, captureFiles, mediaStore, backend});
   const packageNumbers = createPackageNumberStock({storage, connectionStore, backend, createId});
+  const recoverPhotos = createPhotoRecovery({queueStore, captureFiles});
   const importPhotos = createLibraryImport({storage: services.storage, photos: services.photos, captureQueue});
 
   queueStore.loading.catch(services.reportError);
@@ -54,6 +56,7 @@ export function createRuntime(services: Services) {
     backend,
     captureQueue,
     packageNumbers,
+    recoverPhotos,
     importPhotos,
     reconnect,
     start,

@@ -6,7 +6,7 @@ import {createStore} from 'zustand/vanilla';
 import type {KeyValueStorage} from '@app/services/services';
 
 const STORAGE_KEY = 'captureQueue';
-/** Holds each queue that could not be parsed, one a line. */
+/** Holds each queue that could not be parsed, one a line, until its photos are queued again. */
 const BACKUP_KEY = 'captureQueueBackup';
 const FORMAT_VERSION = 1;
 
@@ -44,6 +44,10 @@ export type CaptureDetails = z.infer<typeof captureDetailsSchema>;
 export type CaptureEdits = z.infer<typeof captureEditsSchema>;
 export type Capture = z.infer<typeof captureSchema>;
 
+export function listFileNames({id, edits}: Capture): string[] {
+  return [id, ...(edits?.damagePhotoKeys ?? [])];
+}
+
 const storedQueueSchema = z.object({version: z.literal(FORMAT_VERSION), captures: z.array(z.unknown())});
 
 /** Returns the readable captures of `json`. `isComplete` is false when it holds anything else. */
@@ -77,10 +81,7 @@ export function createCaptureQueueStore(storage: KeyValueStorage, reportError?: 
       const earlierBackup = await storage.getItem(BACKUP_KEY);
       await storage.setItem(
         BACKUP_KEY,
-        earlierBackup
-          ? `${earlierBackup}
-${json}`
-          : json,
+        earlierBackup ? `${earlierBackup}\n${json}` : json
       );
       await saveCaptures(captures);
       reportError?.(new Error(`The capture queue is unreadable, and was copied to the storage key ${BACKUP_KEY}`));
@@ -106,8 +107,10 @@ ${json}`
   return {
     store,
     loading,
-    hasBackup: async () => (await storage.getItem(BACKUP_KEY)) !== null,
-    addCapture: (capture: Capture) => updateCaptures(captures => [...captures, capture]),
+    readBackup: () => storage.getItem(BACKUP_KEY),
+    deleteBackup: () => storage.removeItem(BACKUP_KEY),
+    addCapture: (capture: Capture) =>
+      updateCaptures(captures => (captures.some(({id}) => id === capture.id) ? captures : [...captures, capture])),
     changeCapture: (id: string, fields: Partial<Capture>) =>
       updateCaptures(captures => captures.map(capture => (capture.id === id ? {...capture, ...fields} : capture))),
     addEdits: (id: string, edits: CaptureEdits) =>

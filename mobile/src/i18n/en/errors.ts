@@ -18,6 +18,7 @@ export const errors = {
   not_an_image: 'That file is not a photo. Use a JPEG or PNG image.',
   image_too_large: 'That image is too large. Use one under 900 KB and 1,600 pixels a side.',
   storage_full: 'This phone could not save the photo. Free up some storage and take it again.',
+  capture_unreadable: 'Its shelf and batch were lost. Retry adds it as an incoming package.',
   batch_full: 'A batch holds 50 packages. Finish this one and start another.',
   item_closed: '{{name}} has already closed this package.',
   email_expired: 'This e-mail is too old to send again. Tell the person yourself, then dismiss it.',

@@ -155,7 +155,7 @@ export const intake = {
     empty: 'Everything is uploaded',
     emptyMessage: 'Photos taken without a connection wait here.',
     outbound: 'Outbound',
-    unreadable: 'Some waiting photos could not be read',
-    unreadableHint: 'Scan any package that is missing from Packages again.',
+    unreadable: 'Some waiting photos lost their details',
+    unreadableHint: 'Retry any that the banner lists, and scan again what is still missing.',
   },
 } as const;
