@@ -7,6 +7,8 @@ const homeCountsSchema = z.object({
   awaitingNotification: z.number(),
   /** Those of `awaitingNotification` whose batch is no longer in review. */
   readyToNotify: z.number(),
+  /** The flagged copies among `readyToNotify`, which Notify all leaves out. Empty while many items are ready. */
+  duplicateItemIds: z.array(z.string()).default([]),
   awaitingPickup: z.number(),
   held: z.number(),
   unmatched: z.number(),

@@ -2,10 +2,22 @@ import {TREND_DAY_COUNT, getHomeCountsCallable} from '@postnook/domain/home/call
 import type {StatusFilter} from '@postnook/domain/items/itemFilter';
 import {addCalendarDays, getCalendarDate, getDayRange} from '@postnook/domain/shared/time';
 import {allKeyed} from 'es-toolkit';
+import {findDuplicateIds} from '../intake/findDuplicateIds';
 import {buildReadyItemsQuery} from '../items/readyItems';
-import {getOrganisation} from '../shared/database';
+import {getReadableDocuments} from '../shared/collection';
+import {getOrganisation, type Database} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {countItems, countListedItems, countPickedUpItems, countReceivedItems} from './analyticsQueries';
+
+/** Checking an item costs two reads or more, so Home checks only a few: the remainder that a Notify all leaves. */
+const MAX_CHECKED_ITEM_COUNT = 5;
+
+async function findReadyDuplicateIds(database: Database, orgId: string, readyCount: number): Promise<string[]> {
+  if (readyCount === 0 || readyCount > MAX_CHECKED_ITEM_COUNT) return [];
+  const {docs} = await buildReadyItemsQuery(database, orgId).limit(readyCount).get();
+  const newItems = getReadableDocuments(docs).filter(item => !item.pendingEmailId);
+  return [...(await findDuplicateIds(database, orgId, newItems))];
+}
 
 export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({database, getTime}, {orgId}) => {
   const {timeZone, staleDays} = await getOrganisation(database, orgId);
@@ -16,10 +28,12 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
   );
   const items = database.items.where('orgId', '==', orgId);
   const countListed = (status: StatusFilter) => countListedItems(items, status, {now, staleDays, timeZone});
+  const readyToNotify = countItems(buildReadyItemsQuery(database, orgId));
 
   return allKeyed({
     awaitingNotification: countListed('awaiting_notification'),
-    readyToNotify: countItems(buildReadyItemsQuery(database, orgId)),
+    readyToNotify,
+    duplicateItemIds: readyToNotify.then(count => findReadyDuplicateIds(database, orgId, count)),
     awaitingPickup: countListed('awaiting_pickup'),
     held: countListed('held'),
     unmatched: countListed('unmatched'),

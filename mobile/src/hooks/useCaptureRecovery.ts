@@ -18,7 +18,14 @@ export function useCaptureRecovery(orgId: string, staffId: string): void {
   useEffect(() => {
     const {createId, reportError} = services;
     // The import starts second, because recovery would take a file whose entry is still being written.
-    recoverPhotos({orgId, takenBy: staffId, takenAt: Date.now(), direction: 'inbound', batchId: createId(), location: null})
+    recoverPhotos({
+      orgId,
+      takenBy: staffId,
+      takenAt: Date.now(),
+      direction: 'inbound',
+      batchId: createId(),
+      location: null,
+    })
       .catch(reportError)
       .then(() => importPhotos([]))
       .then(showSkippedPhotosToast, reportError);

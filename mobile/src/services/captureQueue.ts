@@ -5,7 +5,13 @@ import {getBackoffDelayMs} from '@postnook/domain/shared/backoff';
 import {AppError, hasErrorCode, type ErrorCode} from '@postnook/domain/shared/errors';
 import {SECOND_MS} from '@postnook/domain/shared/time';
 import {convertToAppError} from '@app/firebase/errors';
-import {listFileNames, type Capture, type CaptureDetails, type CaptureEdits, type CaptureQueueStore} from '@app/store/captureQueueStore';
+import {
+  listFileNames,
+  type Capture,
+  type CaptureDetails,
+  type CaptureEdits,
+  type CaptureQueueStore,
+} from '@app/store/captureQueueStore';
 import type {ConnectionStore} from '@app/store/connectionStore';
 import type {Backend} from './backend';
 import type {FileStore} from './services';

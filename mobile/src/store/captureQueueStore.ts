@@ -79,10 +79,7 @@ export function createCaptureQueueStore(storage: KeyValueStorage, reportError?: 
     const {captures, isComplete} = parseQueue(json);
     if (!isComplete) {
       const earlierBackup = await storage.getItem(BACKUP_KEY);
-      await storage.setItem(
-        BACKUP_KEY,
-        earlierBackup ? `${earlierBackup}\n${json}` : json
-      );
+      await storage.setItem(BACKUP_KEY, earlierBackup ? `${earlierBackup}\n${json}` : json);
       await saveCaptures(captures);
       reportError?.(new Error(`The capture queue is unreadable, and was copied to the storage key ${BACKUP_KEY}`));
     }

@@ -27,6 +27,30 @@ test('the warning ends when a colleague removes the first copy', async () => {
   await waitFor(() => expect(screen.queryByText(WARNING)).not.toBeOnTheScreen());
 });
 
+/** Opens Home with two ready packages, of which one is a flagged copy. */
+async function launchWithReadyCopy() {
+  const mailroom = await createMailroom();
+  const ana = await mailroom.addRecipient({name: 'Ana Ruiz'});
+  const fields = {trackingNumber, status: 'awaiting_notification', recipientId: ana.id};
+  await mailroom.addItem({...fields, receivedAt: Date.now() - 1000});
+  await mailroom.addItem(fields);
+  await launchApp(mailroom);
+}
+
+test('Home does not count a flagged copy as ready to notify', async () => {
+  await launchWithReadyCopy();
+
+  expect(await screen.findByText('1 package ready')).toBeOnTheScreen();
+});
+
+test('Needs attention opens a flagged copy', async () => {
+  await launchWithReadyCopy();
+
+  await press(/^1 possible duplicate is left out/);
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});
+
 test('the warning opens the other package', async () => {
   await reviewCopy();
 

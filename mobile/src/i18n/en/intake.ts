@@ -75,6 +75,7 @@ export const intake = {
     unmatchedStay_other: '{{count}} unmatched packages stay in Packages',
     duplicatesSkipped_one: '{{count}} possible duplicate is left out',
     duplicatesSkipped_other: '{{count}} possible duplicates are left out',
+    duplicateDecisionHint: 'Keep or remove before notifying',
     duplicatesSkippedHint_one: 'Open it in Packages to keep or remove it.',
     duplicatesSkippedHint_other: 'Open them in Packages to keep or remove them.',
     empty: 'This batch is empty',

@@ -2,6 +2,7 @@ import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -30,6 +31,7 @@ export function AttentionList({counts}: {counts: HomeCounts | undefined}) {
   if (!counts) return <SkeletonList rowCount={1} pictureSize={40} />;
 
   const groups = GROUPS.filter(({name}) => counts[name] > 0);
+  const [duplicateItemId] = counts.duplicateItemIds;
   const days = t('home.attention.days', {count: staleDays});
   return (
     <ListCard>
@@ -42,6 +44,14 @@ export function AttentionList({counts}: {counts: HomeCounts | undefined}) {
           onPress={() => openPackages(filter)}
         />
       ))}
+      {duplicateItemId && (
+        <ListRow
+          leading={<IconTile icon={Copy} tone="warning" />}
+          title={t('intake.review.duplicatesSkipped', {count: counts.duplicateItemIds.length})}
+          subtitle={t('intake.review.duplicateDecisionHint')}
+          onPress={() => navigation.navigate('ItemDetail', {itemId: duplicateItemId})}
+        />
+      )}
       {failedEmailCount > 0 && (
         <ListRow
           leading={<IconTile icon={MailX} tone="danger" />}
@@ -50,7 +60,7 @@ export function AttentionList({counts}: {counts: HomeCounts | undefined}) {
           onPress={() => navigation.navigate('FailedEmails')}
         />
       )}
-      {groups.length === 0 && failedEmailCount === 0 && (
+      {groups.length === 0 && !duplicateItemId && failedEmailCount === 0 && (
         <ListRow
           leading={<IconTile icon={CircleCheck} tone="success" />}
           title={t('home.attention.none')}

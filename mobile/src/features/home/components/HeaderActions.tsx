@@ -17,8 +17,8 @@ export function HeaderActions({counts}: {counts: HomeCounts | undefined}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const notifyAll = useNotifyAllMutation();
-  const readyCount = counts?.readyToNotify ?? 0;
-  const inReviewCount = (counts?.awaitingNotification ?? 0) - readyCount;
+  const readyCount = counts ? counts.readyToNotify - counts.duplicateItemIds.length : 0;
+  const inReviewCount = counts ? counts.awaitingNotification - counts.readyToNotify : 0;
 
   return (
     <>
