@@ -1,16 +1,18 @@
 import {updateItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useItemForm, type ItemFormValues} from '@app/features/intake/hooks/useItemForm';
 import {useRuntime} from '@app/hooks/contexts';
+import {queryKeys} from '@app/hooks/queryKeys';
 import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {showErrorToast, showToast} from '@app/utils/toast';
 
 export function useDraftForm(item: Item) {
   const {t} = useTranslation();
   const {backend} = useRuntime();
+  const queryClient = useQueryClient();
   const {form, isDirty, getEnteredDetails} = useItemForm(item);
 
   const updateItem = (values: ItemFormValues) =>
@@ -22,7 +24,15 @@ export function useDraftForm(item: Item) {
 
   const saveMutation = useMutation({
     mutationFn: updateItem,
-    onSuccess: () => showToast('success', t('outbound.review.draftSaved')),
+    onSuccess(_response, values) {
+      // Saving closes the screen, which can end the item's listener before it delivers the change.
+      const savedFields = {...getEnteredDetails(values), recipientId: values.recipientId};
+      queryClient.setQueryData<Item | null>(
+        queryKeys.items.detail(item.id),
+        cached => cached && {...cached, ...savedFields},
+      );
+      showToast('success', t('outbound.review.draftSaved'));
+    },
     onError: showErrorToast,
   });
 
