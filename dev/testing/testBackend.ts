@@ -17,6 +17,8 @@ const MAX_BODY_SIZE = '32mb';
 export async function startTestBackend() {
   const app = express().use(express.json({limit: MAX_BODY_SIZE}), express.urlencoded());
   const listener = app.listen(0, LOOPBACK_HOST);
+  // Closing an idle connection would fail a request that a busy client sends on it at that moment.
+  listener.keepAliveTimeout = 0;
   await once(listener, 'listening');
   const {port} = listener.address() as AddressInfo;
 
