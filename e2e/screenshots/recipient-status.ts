@@ -7,7 +7,7 @@ import type {Scenario, ScenarioTools} from '../support/scenario';
 const ADDRESS = '12 Elm Street, Apt 3\nDayton, OH 45402';
 
 async function captureScreens({createMailroom, openApp, capture}: ScenarioTools) {
-  const {admin, organisation, addRecipient, addItem, addPhoto} = await createMailroom();
+  const {admin, organisation, addRecipient, addItem, addPhoto, addBatch} = await createMailroom();
   const today = formatInTimeZone(Date.now(), organisation.timeZone, 'EEEE d MMMM');
   const ana = await addRecipient({email: 'ana.ruiz@example.com', unit: '4B'});
   await addRecipient({name: 'Ana Ruiz-Torres', email: 'a.torres@example.edu', unit: '4B', externalId: 'S204417'});
@@ -16,12 +16,19 @@ async function captureScreens({createMailroom, openApp, capture}: ScenarioTools)
   await addItem({...waitingItem, carrier: 'UPS', location: 'B2', photoKey: await addPhoto()});
   await addItem({...waitingItem, carrier: 'FedEx', location: 'Fridge', perishable: true});
   const suggestions = [{recipientId: walker.id, score: 1}];
-  await addItem({recipientNameRaw: 'WALKER STREICH', carrier: 'USPS', matchDoubt: 'archived', suggestions});
+  const inBatch = {batchId: (await addBatch({staffId: admin.id, itemCount: 2})).id, inReview: true};
+  await addItem({...inBatch, recipientNameRaw: 'WALKER STREICH', carrier: 'USPS', matchDoubt: 'archived', suggestions});
+  const kwame = await addRecipient({name: 'Kwame Okafor', unit: '2C', awayUntil: Date.now() + 9 * DAY_MS});
+  await addItem({...inBatch, status: 'awaiting_notification', recipientId: kwame.id, matchConfidence: 1});
 
   const page = await openApp(admin);
+  await press(page, /^Resume batch/);
+  await waitForText(page, 'Walker Streich has moved out');
+  await capture(page, 'review-moved-out-and-away');
+  await press(page, 'Back');
   await press(page, /^Settings/);
   await press(page, /^Recipients/);
-  await press(page, 'Ana Ruiz, Unit 4B');
+  await press(page, /^Ana Ruiz,/);
   await press(page, /^Mark as away/);
   await press(page, today);
   await capture(page, 'away-sheet');

@@ -34,7 +34,7 @@ test('does not take the building of another unit', () => {
 });
 
 test('keeps both desk notes', () => {
-  expect(combine({deskNote: 'Ask for ID'}, {deskNote: 'Uses a cart'}).deskNote).toBe('Ask for ID\nUses a cart');
+  expect(combine({deskNote: 'Ask for ID'}, {deskNote: 'Uses a cart'}).deskNote).toBe('Ask for ID · Uses a cart');
 });
 
 test.each([

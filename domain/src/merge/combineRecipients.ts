@@ -38,7 +38,7 @@ export function combineRecipients(kept: Recipient, merged: Recipient): Recipient
     building: kept.building ?? building,
     unit,
     businessName: kept.businessName ?? merged.businessName,
-    deskNote: uniq([kept.deskNote, merged.deskNote].filter(Boolean)).join('\n') || null,
+    deskNote: uniq([kept.deskNote, merged.deskNote].filter(Boolean)).join(' · ') || null,
     awayUntil: Math.max(kept.awayUntil ?? 0, merged.awayUntil ?? 0) || null,
     archived,
     forwardAddress: archived ? (kept.forwardAddress ?? merged.forwardAddress) : null,

@@ -1,6 +1,6 @@
 import {formatPackageCount} from '@postnook/domain/notifications/template';
 import {findAnnouncedItems} from '../items/waitingItems';
-import {Caption, Paragraph, PrimaryButton, TextLink, Title} from '../mail/components/elements';
+import {Footnote, Paragraph, PrimaryButton, TextLink, Title} from '../mail/components/elements';
 import {draftConfirmationEmail} from '../mail/confirmationTemplate';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
 import {formatDate, formatGreeting} from '../mail/format';
@@ -50,10 +50,10 @@ export async function draftAwaySetEmail(
         ) : (
           <Paragraph>We can’t hold anything perishable, and will tell you if something like that arrives.</Paragraph>
         )}
-        <Caption>
+        <Footnote>
           {'Plans changed? '}
           <TextLink href={await createPageUrl(dependencies, recipient, {page: 'away'})}>Change your away date</TextLink>
-        </Caption>
+        </Footnote>
       </>
     ),
   };

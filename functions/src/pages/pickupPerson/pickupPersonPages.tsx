@@ -74,7 +74,7 @@ export function buildPickupPersonFormPage(options: FormPageOptions): Page {
     icon: UserRoundPlus,
     content: (
       <>
-        <p>Someone else who gets their mail here can collect your packages for you.</p>
+        <p>Someone who gets their mail here, or a guest, can collect your packages for you.</p>
         <BusinessNote recipient={recipient} />
         {currentPerson && (
           <Form submitLabel="Remove my pickup person" variant="secondary">

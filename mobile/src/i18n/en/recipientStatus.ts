@@ -4,7 +4,7 @@ export const recipientStatus = {
     hint: 'Hold their packages until a date',
     until: 'Away until {{date}}',
     untilHint: 'Waiting and new packages are held',
-    sheetTitle: 'When is {{name}} back?',
+    sheetTitle: 'Until when is {{name}} away?',
     message: 'Choose their last day away. Waiting and new packages are held until then, except perishable ones.',
     chooseDate: 'Choose their last day away',
     save: 'Hold until {{date}}',

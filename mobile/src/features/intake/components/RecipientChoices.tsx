@@ -34,7 +34,8 @@ export function RecipientChoices({item, onChoose}: {item: Item; onChoose: () => 
 
   return (
     <>
-      <MatchDoubtNote item={item} />
+      {/* The card's `AddresseeNotice` says who has moved out. */}
+      {item.matchDoubt !== 'archived' && <MatchDoubtNote item={item} />}
       <Divider />
       <Column style={styles.choices}>
         {item.suggestions.map(suggestion => (

@@ -11,6 +11,7 @@ import {LabelFieldGrid} from '@app/components/mailroom/label-field';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Card} from '@app/components/primitives/card';
 import {Notice} from '@app/components/primitives/notice';
+import {AddresseeNotice} from '@app/features/recipients/components/AddresseeNotice';
 import {useRecipient} from '@app/hooks/useRoster';
 import type {BatchEntry} from '../batchEntries';
 import {DuplicateNotice} from './DuplicateNotice';
@@ -51,6 +52,7 @@ export function ReviewCard({entry, item, isResolvedHere, onResolve}: ReviewCardP
 
       <DeskNote recipient={recipient} />
       {original && <DuplicateNotice item={item} original={original} />}
+      {state !== 'archived' && <AddresseeNotice item={item} />}
       {state === 'archived' && (
         <>
           <Notice

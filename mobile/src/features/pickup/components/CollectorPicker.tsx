@@ -8,6 +8,7 @@ import {NameText} from '@app/components/primitives/name-text';
 import {Notice} from '@app/components/primitives/notice';
 import {Section} from '@app/components/primitives/section';
 import {Touchable} from '@app/components/primitives/touchable';
+import {useGuestFormatter} from '@app/features/recipients/hooks/useRecipientStatus';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useFontScale} from '@app/theme/useFontScale';
 import type {PickupSelection} from '../hooks/usePickupSelection';
@@ -27,6 +28,7 @@ function IneligibleCollectorNotice({name}: {name: string}) {
 export function CollectorPicker({recipient, selection}: {recipient: Recipient; selection: PickupSelection}) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const formatGuest = useGuestFormatter();
   const flexBasis = MIN_COLLECTOR_WIDTH * useFontScale();
   if (selection.collector.role && selection.collectors.length === 1) return null;
   return (
@@ -35,7 +37,8 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
       <Row wrap gap="xs" align="stretch" role="radiogroup">
         {selection.collectors.map(({person, role}) => {
           const isChecked = person.id === selection.collector.person.id;
-          const roleText = t(`pickup.collector.${role}`, {business: recipient.businessName ?? ''});
+          const roleText =
+            formatGuest(person) ?? t(`pickup.collector.${role}`, {business: recipient.businessName ?? ''});
           return (
             <Touchable
               key={person.id}

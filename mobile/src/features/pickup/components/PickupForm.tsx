@@ -12,6 +12,7 @@ import {Screen} from '@app/components/mailroom/screen';
 import {NameText} from '@app/components/primitives/name-text';
 import {Pill} from '@app/components/primitives/pill';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
+import {AwayRow} from '@app/features/recipients/components/away/AwayRow';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {usePickupSelection} from '../hooks/usePickupSelection';
 import {useProofDraft} from '../hooks/useProofDraft';
@@ -86,6 +87,7 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
       {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}
       {hasItems && needsInput && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
       <DesignatorList collector={collector} excludedId={recipient.id} />
+      <AwayRow recipient={recipient} />
       <UnsavedChangesGuard isDirty={proofDraft.hasEvidence} />
     </Screen>
   );
