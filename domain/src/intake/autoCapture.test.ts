@@ -50,6 +50,15 @@ test('waits until a moving barcode stops', () => {
   expect(runCamera(detections).photos).toEqual([{at: 1400, barcodes: [UPS]}]);
 });
 
+test('a number that a label repeats in three barcodes is steady', () => {
+  const detections = showBarcodes([AMAZON], 0, 2000).map((detection, index) => ({
+    ...detection,
+    bounds: {origin: {x: (index % 3) * 200, y: 0}, size: {width: 100, height: 100}},
+  }));
+
+  expect(runCamera(detections).photos).toEqual([{at: 600, barcodes: [AMAZON]}]);
+});
+
 test.each([ROUTING_CODE, '4006381333931', 'https://example.com/offer'])('ignores the barcode %s', payload => {
   expect(runCamera(showBarcodes([payload], 0, 2000)).photos).toEqual([]);
 });

@@ -25,12 +25,21 @@ export interface Detection {
   isFromPhoto?: boolean;
 }
 
-/** A tracking number in view. Several barcodes of one label can hold it. */
-interface Sighting extends Pick<TrackingIdentification, 'trackingNumber' | 'carrier'> {
-  /** The first barcode that held the number, and its bounds at `steadySince`. */
-  payload: string;
+/** Where a barcode has been since `firstSeenAt`. */
+interface Position {
   bounds?: BarcodeBounds;
-  steadySince: number;
+  firstSeenAt: number;
+  lastSeenAt: number;
+}
+
+/** A tracking number in view. */
+interface Sighting extends Pick<TrackingIdentification, 'trackingNumber' | 'carrier'> {
+  /** The first barcode that held the number. */
+  payload: string;
+  /** Several barcodes of one label can hold the number. The latest detection's position is last. */
+  positions: Position[];
+  /** When it came into view, or when the photographed parcel beside it was last seen. */
+  eligibleSince: number;
   lastSeenAt: number;
   /** True when its label has been photographed. */
   isCaptured: boolean;
@@ -55,10 +64,15 @@ function canShareLabel(left: Sighting, right: Sighting): boolean {
   );
 }
 
-function updateSighting(sighting: Sighting, {payload, at, bounds, isFromPhoto}: Detection): Sighting {
-  if (isFromPhoto) return {...sighting, lastSeenAt: at, steadySince: at - STEADY_DURATION_MS};
-  const isUnsteady = payload === sighting.payload && hasMoved(sighting.bounds, bounds);
-  return {...sighting, lastSeenAt: at, ...(isUnsteady && {bounds, steadySince: at})};
+function updateSighting(sighting: Sighting, {at, bounds}: Detection): Sighting {
+  const positions = sighting.positions.filter(({lastSeenAt}) => at - lastSeenAt < ABSENCE_TIMEOUT_MS);
+  const earlier = positions.find(position => !hasMoved(position.bounds, bounds));
+  const current = {bounds, firstSeenAt: at, ...earlier, lastSeenAt: at};
+  return {...sighting, lastSeenAt: at, positions: [...positions.filter(position => position !== earlier), current]};
+}
+
+function getSteadySince({positions, eligibleSince}: Sighting): number {
+  return Math.max(eligibleSince, positions.at(-1)?.firstSeenAt ?? eligibleSince);
 }
 
 export function hasTrackingBarcodeInView(state: AutoCaptureState, now: number): boolean {
@@ -74,23 +88,23 @@ export function recordDetection(
   detection: Detection,
   isInBatch: (trackingNumber: string) => boolean,
 ): {state: AutoCaptureState; isReady: boolean} {
-  const {payload, at, bounds} = detection;
+  const {payload, at, isFromPhoto = false} = detection;
   const sightings = state.filter(({lastSeenAt}) => at - lastSeenAt < ABSENCE_TIMEOUT_MS);
   const [found] = payload.length <= MAX_BARCODE_LENGTH ? findTrackingNumbers(payload) : [];
   if (!found) return {state: sightings, isReady: false};
 
   const {trackingNumber, carrier} = found;
   const earlier = sightings.find(sighting => sighting.trackingNumber === trackingNumber);
-  const first = {trackingNumber, carrier, payload, bounds, steadySince: at, lastSeenAt: at, isCaptured: false};
+  const first = {trackingNumber, carrier, payload, positions: [], eligibleSince: at, lastSeenAt: at, isCaptured: false};
   const current = updateSighting(earlier ?? first, detection);
   const others = sightings.filter(sighting => sighting !== earlier);
   if (!current.isCaptured && !isInBatch(trackingNumber)) {
-    return {state: [...others, current], isReady: at - current.steadySince >= STEADY_DURATION_MS};
+    return {state: [...others, current], isReady: isFromPhoto || at - getSteadySince(current) >= STEADY_DURATION_MS};
   }
 
   // A photographed label is in view. Another number is either on it, or on a parcel that waits until it has left.
   const suppressedOthers = others.map(other =>
-    canShareLabel(other, current) ? {...other, isCaptured: true} : {...other, steadySince: at},
+    canShareLabel(other, current) ? {...other, isCaptured: true} : {...other, eligibleSince: at},
   );
   return {state: [...suppressedOthers, {...current, isCaptured: true}], isReady: false};
 }
@@ -104,7 +118,7 @@ export function recordPhoto(state: AutoCaptureState, now: number): {state: AutoC
   const isOnLabel = (sighting: Sighting) =>
     canShareLabel(sighting, latest) &&
     sighting.isCaptured === latest.isCaptured &&
-    sighting.lastSeenAt >= Math.max(latest.steadySince, now - PHOTO_BARCODE_MAX_AGE_MS);
+    sighting.lastSeenAt >= Math.max(getSteadySince(latest), now - PHOTO_BARCODE_MAX_AGE_MS);
   return {
     state: state.map(sighting => (isOnLabel(sighting) ? {...sighting, isCaptured: true} : sighting)),
     barcodes: state

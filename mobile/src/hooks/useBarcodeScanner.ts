@@ -18,6 +18,7 @@ export function useBarcodeScanner(
   cameraRef: RefObject<CameraView | null>,
 ) {
   const {photos} = useServices();
+  // A barcode can arrive for a scan that started several renders ago.
   const acceptLatestRef = useRef(acceptBarcode);
   useEffect(() => {
     acceptLatestRef.current = acceptBarcode;
@@ -35,7 +36,7 @@ export function useBarcodeScanner(
   }
 
   function onBarcode(text: string, bounds?: BarcodeBounds): void {
-    const isAccepted = acceptBarcode(text, {bounds});
+    const isAccepted = acceptLatestRef.current(text, {bounds});
     if (!isAccepted && Platform.OS === 'android' && Date.now() >= nextPhotoTimeRef.current) void scanPhoto();
   }
 

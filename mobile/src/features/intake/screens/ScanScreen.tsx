@@ -14,6 +14,7 @@ import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
 import {useReaderWarmUp} from '@app/hooks/useReaderWarmUp';
 import {useShutter} from '@app/hooks/useShutter';
 import type {ScreenProps} from '@app/navigation/routes';
+import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import type {BatchEntry} from '../batchEntries';
 import {CaptureList} from '../components/CaptureList';
 import {CaptureSheet} from '../components/CaptureSheet';
@@ -34,6 +35,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
   const {t} = useTranslation();
   const {createId} = useServices();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const isServerResponding = useIsServerResponding();
   const {location, setLocation, isAutoCaptureOn} = useScanPreferences();
   const [batchId] = useState(() => route.params?.batchId ?? createId());
@@ -88,7 +90,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
         canShoot={canAdd}
         onShoot={takeLabelPhoto}
         doneButton={{
-          label: entries.length > 0 ? t('intake.scan.done', {count: entries.length}) : t('common.done'),
+          label: entries.length > 0 && !isNarrow ? t('intake.scan.done', {count: entries.length}) : t('common.done'),
           accessibilityLabel: t('common.done'),
           disabled: entries.length === 0 || isShooting || isSaving || libraryImport.isPending,
           onPress: () => navigation.replace('BatchReview', {batchId}),
