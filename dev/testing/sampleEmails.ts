@@ -44,6 +44,9 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
     retailer: 'Amazon',
     trackingNumber: '1Z999AA10123450707',
     photoKey: await mailroom.addPhoto(),
+    isDamaged: true,
+    damageNote: 'One corner is crushed',
+    damagePhotoKeys: [await mailroom.addPhoto('022.jpg')],
   });
   const {id: perishableItemId} = await mailroom.addItem({
     status: 'awaiting_notification',

@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {getItemNoun} from '@postnook/domain/notifications/template';
 import type {ItemStatus} from '@postnook/domain/items/status';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {uniq} from 'es-toolkit';
@@ -38,11 +39,12 @@ export async function draftItemClosedEmail(
     describeEndedRequests(context, requestIds),
   ]);
   const isSingle = items.length === 1;
+  const noun = getItemNoun(items);
   const participle = PARTICIPLES_BY_STATUS[firstItem.status] ?? 'taken off our list';
-  const subject = `${isSingle ? 'Your package has' : `${items.length} of your packages have`} been ${participle}`;
+  const subject = `${isSingle ? `Your ${noun} has` : `${items.length} of your ${noun}s have`} been ${participle}`;
   const greeting = formatGreeting(
     recipient,
-    `${isSingle ? 'this package is' : 'these packages are'} no longer waiting for you at ${context.organisation.name}.`,
+    `${isSingle ? `this ${noun} is` : `these ${noun}s are`} no longer waiting for you at ${context.organisation.name}.`,
   );
 
   return {
@@ -78,15 +80,16 @@ export async function draftItemReassignedEmail(
   if (items.length === 0) return null;
 
   const summaries = items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => ({
-    title: item.carrier ?? 'Package',
+    title: item.carrier ?? (item.isLetter ? 'Letter' : 'Package'),
     detail: formatArrivalDate(item, organisation.timeZone),
     thumbnail: null,
   }));
   const isSingle = items.length === 1;
-  const subject = `Correction: ${isSingle ? 'that package isn’t' : 'those packages aren’t'} yours`;
+  const noun = getItemNoun(items);
+  const subject = `Correction: ${isSingle ? `that ${noun} isn’t` : `those ${noun}s aren’t`} yours`;
   const greeting = formatGreeting(
     recipient,
-    `we told you about ${isSingle ? 'this package' : 'these packages'} by mistake. We’re sorry for the mix-up.`,
+    `we told you about ${isSingle ? `this ${noun}` : `these ${noun}s`} by mistake. We’re sorry for the mix-up.`,
   );
 
   return {

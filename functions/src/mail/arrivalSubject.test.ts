@@ -13,6 +13,8 @@ test.each([
   [[AMAZON, {carrier: 'DHL'}, {carrier: 'UPS'}], 3, 'You have 3 packages waiting from Amazon, DHL and others'],
   [[AMAZON], 3, '1 new package from Amazon, 3 waiting in all'],
   [[{...AMAZON, status: 'awaiting_pickup'}], 3, '1 package from Amazon, 3 waiting in all'],
+  [[{isLetter: true}], 1, 'You have 1 letter waiting'],
+  [[{}, {isLetter: true}, {}], 3, 'You have 2 packages and 1 letter waiting'],
   [[{retailer: 'HelloFresh', perishable: true}], 1, 'Perishable: You have 1 package waiting from HelloFresh'],
 ])('words %j of %i waiting as "%s"', (itemFields, totalCount, expectedSubject) => {
   const items = itemFields.map(fields => ({...NEW_ITEM, ...fields}));

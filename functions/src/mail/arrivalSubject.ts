@@ -1,5 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
-import {formatPackageCount} from '@postnook/domain/notifications/template';
+import {formatItemCount} from '@postnook/domain/notifications/template';
 import {truncateText} from '@postnook/domain/text/truncate';
 import {compact, uniq} from 'es-toolkit';
 import {formatList} from './format';
@@ -7,7 +7,7 @@ import {formatList} from './format';
 const MAX_SOURCE_COUNT = 2;
 const MAX_SOURCE_LENGTH = 40;
 
-type AnnouncedItem = Pick<Item, 'status' | 'retailer' | 'senderName' | 'carrier' | 'perishable'>;
+type AnnouncedItem = Pick<Item, 'status' | 'retailer' | 'senderName' | 'carrier' | 'perishable' | 'isLetter'>;
 
 /** Returns " from Amazon and FedEx", or an empty string when no item has a sender or a carrier. */
 function formatSources(items: AnnouncedItem[]): string {
@@ -24,7 +24,7 @@ export function formatArrivalSubject(items: AnnouncedItem[], totalCount: number)
   const isNew = items.every(item => item.status === 'awaiting_notification');
   const subject =
     totalCount > items.length
-      ? `${formatPackageCount(items.length, isNew ? 'new' : undefined)}${formatSources(items)}, ${totalCount} waiting in all`
-      : `You have ${formatPackageCount(items.length)} waiting${formatSources(items)}`;
+      ? `${formatItemCount(items, isNew ? 'new' : undefined)}${formatSources(items)}, ${totalCount} waiting in all`
+      : `You have ${formatItemCount(items)} waiting${formatSources(items)}`;
   return items.some(item => item.perishable) ? `Perishable: ${subject}` : subject;
 }

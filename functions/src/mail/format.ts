@@ -33,8 +33,8 @@ export function formatCode(code: string): string {
   return `${code.slice(0, 3)} ${code.slice(3)}`;
 }
 
-export function formatItemTitle({carrier, retailer, senderName}: Item): string {
-  return [...new Set([carrier, retailer ?? senderName])].filter(Boolean).join(' · ') || 'Package';
+export function formatItemTitle({carrier, retailer, senderName, isLetter}: Item): string {
+  return [...new Set([isLetter && 'Letter', carrier, retailer ?? senderName])].filter(Boolean).join(' · ') || 'Package';
 }
 
 export function formatArrivalDate({receivedAt}: Item, timeZone: string): string {

@@ -8,6 +8,7 @@ import type {DraftContext} from './draft';
 const QR_CODE_EDGE_PIXELS = 660;
 /** The standard's quiet zone. In dark mode nothing else around the code is white. */
 const QR_MARGIN_MODULES = 4;
+const REDUCED_PHOTO_EDGE_PIXELS = 800;
 const LOGO_MAX_WIDTH = 96;
 const LOGO_MAX_HEIGHT = 28;
 const LOGO_PADDING = 4;
@@ -68,6 +69,18 @@ export async function createLogo(logoUrl: string): Promise<Logo> {
 export async function findPhoto({dependencies, organisation}: DraftContext, name: string, key: string | null) {
   const media = key && (await dependencies.mediaStore.getMedia(organisation.id, key));
   return media ? createInlineImage(name, media.bytes, media.mime) : null;
+}
+
+/** Like `findPhoto`, at a size that lets one e-mail hold many. */
+export async function findReducedPhoto(context: DraftContext, name: string, key: string): Promise<InlineImage | null> {
+  const photo = await findPhoto(context, name, key);
+  if (!photo) return null;
+  const edge = REDUCED_PHOTO_EDGE_PIXELS;
+  const jpeg = await sharp(photo.content)
+    .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
+    .jpeg()
+    .toBuffer();
+  return createInlineImage(name, jpeg, 'image/jpeg');
 }
 
 export function findThumbnail(context: DraftContext, {id, photoKey}: Item): Promise<InlineImage | null> {

@@ -1,4 +1,4 @@
-import {fillTemplate, getTemplateValues} from '@postnook/domain/notifications/template';
+import {fillTemplate, formatPackageCount, getTemplateValues} from '@postnook/domain/notifications/template';
 import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {CollectionNotice} from '../mail/components/CollectionNotice';
@@ -22,7 +22,7 @@ export async function draftBrandingTestEmail(
   const {database, getTime} = dependencies;
   const {displayName, email} = getOwnedDocument(await database.staffUsers.doc(staffId).get(), organisation.id);
   const qrCode = await createQrCodeImage({recipientId: 'example', code: EXAMPLE_CODE});
-  const values = getTemplateValues(displayName, EXAMPLE_ITEMS.length, organisation.name);
+  const values = getTemplateValues(displayName, formatPackageCount(EXAMPLE_ITEMS.length), organisation.name);
 
   return {
     to: {name: displayName, email},

@@ -19,6 +19,29 @@ test('an arrival says what is new and what waits in all', async () => {
   expect(text).toContain('Hi Ana, you have 3 packages ready to collect');
 });
 
+test('a letter is called a letter', async () => {
+  const mailroom = await createPagesMailroom({status: 'awaiting_notification', isLetter: true});
+
+  await mailroom.call(notifyAll, {scope: 'ready'});
+
+  const [{subject, text}] = mailroom.inbox.emails;
+  expect(subject).toBe('You have 1 letter waiting from UPS');
+  expect(text).toContain('Hi Ana, you have 1 letter ready to collect');
+});
+
+test("shows a damaged package's note as text, and attaches its photo", async () => {
+  const mailroom = await createPagesMailroom({status: 'awaiting_notification'});
+  const {id} = mailroom.item;
+  const damage = {isDamaged: true, damageNote: 'Wet <b>', damagePhotoKeys: [await mailroom.addPhoto()]};
+  await mailroom.setDocument(`items/${id}`, damage);
+
+  await mailroom.call(notifyAll, {scope: 'ready'});
+
+  const [{html, attachments}] = mailroom.inbox.emails;
+  expect(html).toContain('Wet &lt;b&gt;');
+  expect(attachments.map(({filename}) => filename)).toContain(`damage-${id}-1.jpeg`);
+});
+
 test('counts past 200 waiting items', async () => {
   const mailroom = await createPagesMailroom();
   await addItems(mailroom, 201, 'awaiting_pickup');

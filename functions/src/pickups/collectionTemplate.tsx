@@ -1,13 +1,14 @@
 import type {Item} from '@postnook/domain/items/item';
-import {fillTemplate, formatPackageCount, getTemplateValues} from '@postnook/domain/notifications/template';
+import {fillTemplate, formatItemCount, getItemNoun, getTemplateValues} from '@postnook/domain/notifications/template';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {getAwayUntil} from '@postnook/domain/recipients/recipientStatus';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
-import {difference} from 'es-toolkit';
+import {differenceBy} from 'es-toolkit';
 import {findAnnouncedItems} from '../items/waitingItems';
 import {formatArrivalSubject} from '../mail/arrivalSubject';
 import {CollectionNotice, type ListedItem} from '../mail/components/CollectionNotice';
+import {loadDamageReport} from '../mail/components/DamageReport';
 import {MAX_LISTED_ITEM_COUNT, loadItemSummary} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
 import {formatCode, formatDate, formatDateTime} from '../mail/format';
@@ -29,8 +30,9 @@ interface Wording {
 
 async function loadListedItem(context: DraftContext, recipient: Recipient, item: Item): Promise<ListedItem> {
   const {id: itemId, recipientVersion, perishable} = item;
-  const [summary, actions] = await Promise.all([
+  const [summary, damage, actions] = await Promise.all([
     loadItemSummary(context, item),
+    loadDamageReport(context, item),
     Promise.all(
       requestTypeSchema.options.map(async type => ({
         type,
@@ -38,7 +40,7 @@ async function loadListedItem(context: DraftContext, recipient: Recipient, item:
       })),
     ),
   ]);
-  return {summary: {...summary, isPerishable: perishable}, actions};
+  return {summary: {...summary, isPerishable: perishable, damage}, actions};
 }
 
 async function createRecipientUrls({dependencies}: DraftContext, recipient: Recipient) {
@@ -65,7 +67,7 @@ async function draftCollectionEmail(
   context: DraftContext,
   {recipientId}: Content,
   items: Item[],
-  getWording: (totalCount: number) => Wording,
+  getWording: (waitingItems: Item[]) => Wording,
 ): Promise<Draft | null> {
   const {dependencies, organisation, entry} = context;
   if (items.length === 0) return null;
@@ -79,12 +81,10 @@ async function draftCollectionEmail(
     createRecipientUrls(context, recipient),
     recipient.designatedPickupId ? getRecipient(context, recipient.designatedPickupId) : null,
   ]);
-  const otherItemIds = difference(
-    announcedItems.map(item => item.id),
-    itemIds,
-  );
-  const totalCount = itemIds.length + otherItemIds.length;
-  const {subject, template, listTitle} = getWording(totalCount);
+  const otherItems = differenceBy(announcedItems, items, item => item.id);
+  const otherItemIds = otherItems.map(item => item.id);
+  const waitingItems = [...items, ...otherItems];
+  const {subject, template, listTitle} = getWording(waitingItems);
   // Issued after the reads, so that a failed read leaves no code behind.
   const {
     id: codeId,
@@ -104,19 +104,22 @@ async function draftCollectionEmail(
     subject,
     preview: `Show code ${formatCode(code)} at the desk.`,
     revokeCode,
-    attachments: [qrCode, ...listedItems.map(({summary}) => summary.thumbnail)],
+    attachments: [
+      qrCode,
+      ...listedItems.flatMap(({summary}) => [summary.thumbnail, ...(summary.damage?.photos ?? [])]),
+    ],
     body: (
       <CollectionNotice
         openingText={fillTemplate(
           template,
-          getTemplateValues(getDisplayName(recipient), totalCount, organisation.name),
+          getTemplateValues(getDisplayName(recipient), formatItemCount(waitingItems), organisation.name),
         )}
         code={code}
         qrCode={qrCode}
         validUntil={formatDateTime(expiresAt, organisation.timeZone)}
         listedItems={listedItems}
         listTitle={otherItemIds.length > 0 ? listTitle : undefined}
-        itemCount={totalCount}
+        itemCount={waitingItems.length}
         pickupPersonName={pickupPerson && !pickupPerson.archived ? getDisplayName(pickupPerson) : undefined}
         awayText={getAwayText(context, recipient, items)}
         urls={{...urls, onMyWay}}
@@ -127,16 +130,16 @@ async function draftCollectionEmail(
 
 export function draftArrivalEmail(context: DraftContext, content: Content, items: Item[]) {
   const isNew = items.every(item => item.status === 'awaiting_notification');
-  return draftCollectionEmail(context, content, items, totalCount => ({
-    subject: formatArrivalSubject(items, totalCount),
+  return draftCollectionEmail(context, content, items, waitingItems => ({
+    subject: formatArrivalSubject(items, waitingItems.length),
     template: context.organisation.templateText,
-    listTitle: isNew ? formatPackageCount(items.length, 'new') : undefined,
+    listTitle: isNew ? formatItemCount(items, 'new') : undefined,
   }));
 }
 
 export function draftReminderEmail(context: DraftContext, content: Content, items: Item[]) {
-  return draftCollectionEmail(context, content, items, totalCount => ({
-    subject: `Reminder: you still have ${formatPackageCount(totalCount)} waiting`,
+  return draftCollectionEmail(context, content, items, waitingItems => ({
+    subject: `Reminder: you still have ${formatItemCount(waitingItems)} waiting`,
     template: 'Hi {firstName}, you still have {packages} to collect at {organisation}. Here is a fresh code.',
     listTitle: `Waiting more than ${context.organisation.staleDays === 1 ? 'a day' : `${context.organisation.staleDays} days`}`,
   }));
@@ -144,7 +147,7 @@ export function draftReminderEmail(context: DraftContext, content: Content, item
 
 export function draftHoldEndedEmail(context: DraftContext, content: Content, items: Item[]) {
   return draftCollectionEmail(context, content, items, () => ({
-    subject: `The hold on ${items.length === 1 ? 'your package' : `${items.length} of your packages`} has ended`,
+    subject: `The hold on ${items.length === 1 ? `your ${getItemNoun(items)}` : `${items.length} of your ${getItemNoun(items)}s`} has ended`,
     template: 'Hi {firstName}, your hold has ended. You have {packages} to collect at {organisation}.',
     listTitle: 'No longer on hold',
   }));

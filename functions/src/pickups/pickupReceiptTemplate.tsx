@@ -1,5 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
-import {formatPackageCount} from '@postnook/domain/notifications/template';
+import {formatItemCount} from '@postnook/domain/notifications/template';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {Caption, DetailsPanel, Paragraph, Title} from '../mail/components/elements';
 import {ItemList, loadItemSummaries} from '../mail/components/ItemList';
@@ -7,8 +7,8 @@ import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
 import {formatDateTime, formatGreeting} from '../mail/format';
 import {getOwnedDocument} from '../shared/database';
 
-function getWording(proof: PickupProof, recipientId: string, itemCount: number) {
-  const packages = formatPackageCount(itemCount);
+function getWording(proof: PickupProof, recipientId: string, items: Item[]) {
+  const packages = formatItemCount(items);
   if (proof.collectedById === recipientId) {
     return {title: 'Your pickup receipt', subject: `You collected ${packages}`, sentence: `you collected ${packages}.`};
   }
@@ -26,7 +26,7 @@ export async function draftPickupReceiptEmail(
   const recipient = await getRecipient(context, recipientId);
   const proof = getOwnedDocument(await database.pickupProofs.doc(proofId).get(), organisation.id);
   const summaries = await loadItemSummaries(context, items);
-  const {title, subject, sentence} = getWording(proof, recipientId, items.length);
+  const {title, subject, sentence} = getWording(proof, recipientId, items);
   const collectedAt = formatDateTime(proof.at, organisation.timeZone);
 
   return {

@@ -1,5 +1,6 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
+import {getItemNoun} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {Img, Section} from 'react-email';
 import {DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
@@ -13,11 +14,11 @@ import {createPageUrl} from '../shared/pageLinks';
 /** The width of the layout's content, for mail clients that ignore a percentage. */
 const PHOTO_WIDTH = 488;
 
-function getWording({status, type, holdUntil}: ActionRequest, timeZone: string) {
+function getWording({status, type, holdUntil}: ActionRequest, noun: string, timeZone: string) {
   if (status === 'declined') {
     return {
       subject: `Your ${REQUEST_TYPE_LABELS[type]} request was declined`,
-      sentence: 'we could not do what you asked for this package.',
+      sentence: `we could not do what you asked for this ${noun}.`,
     };
   }
   if (status === 'cancelled') {
@@ -30,15 +31,15 @@ function getWording({status, type, holdUntil}: ActionRequest, timeZone: string) 
   switch (type) {
     case 'hold':
       return {
-        subject: 'Your package is on hold',
-        sentence: `we will keep this package ${holdUntil ? `until ${formatDate(holdUntil, timeZone)}` : 'until you collect it'}.`,
+        subject: `Your ${noun} is on hold`,
+        sentence: `we will keep this ${noun} ${holdUntil ? `until ${formatDate(holdUntil, timeZone)}` : 'until you collect it'}.`,
       };
     case 'forward':
-      return {subject: 'Your package has been forwarded', sentence: 'this package is on its way to you.'};
+      return {subject: `Your ${noun} has been forwarded`, sentence: `this ${noun} is on its way to you.`};
     case 'discard':
-      return {subject: 'Your package has been discarded', sentence: 'we have discarded this package, as you asked.'};
+      return {subject: `Your ${noun} has been discarded`, sentence: `we have discarded this ${noun}, as you asked.`};
     case 'snap_send':
-      return {subject: 'Here is the photo you asked for', sentence: 'we took this photo of your package.'};
+      return {subject: 'Here is the photo you asked for', sentence: `we took this photo of your ${noun}.`};
   }
 }
 
@@ -58,7 +59,7 @@ export async function draftRequestResolvedEmail(
     findPhoto(context, 'photo', request.resultPhotoKey),
   ]);
   const itemsUrl = await createPageUrl(dependencies, recipient, {page: 'items'});
-  const {subject, sentence} = getWording(request, organisation.timeZone);
+  const {subject, sentence} = getWording(request, getItemNoun([item]), organisation.timeZone);
   const greeting = formatGreeting(recipient, sentence);
   const isForwarded = request.status === 'completed' && request.type === 'forward';
 

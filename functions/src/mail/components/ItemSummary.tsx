@@ -3,6 +3,7 @@ import {Column, Row, Text} from 'react-email';
 import type {DraftContext} from '../draft';
 import {formatItemDetail, formatItemTitle} from '../format';
 import {findThumbnail, type InlineImage} from '../images';
+import {DamageReport, type DamageReportData} from './DamageReport';
 import {Caption} from './elements';
 import {ImageColumn} from './ImageColumn';
 import {TEXT_STYLES} from './theme';
@@ -17,6 +18,7 @@ export interface ItemSummaryData {
   detail: string;
   thumbnail: InlineImage | null;
   isPerishable?: boolean;
+  damage?: DamageReportData | null;
 }
 
 export async function loadItemSummary(context: DraftContext, item: Item): Promise<ItemSummaryData> {
@@ -27,19 +29,22 @@ export async function loadItemSummary(context: DraftContext, item: Item): Promis
   };
 }
 
-export function ItemSummary({summary: {title, detail, thumbnail, isPerishable}}: {summary: ItemSummaryData}) {
+export function ItemSummary({summary: {title, detail, thumbnail, isPerishable, damage}}: {summary: ItemSummaryData}) {
   return (
-    <Row>
-      {thumbnail && <ImageColumn image={thumbnail} alt="Label" size={THUMBNAIL_SIZE} borderRadius={12} />}
-      <Column>
-        <Text style={TEXT_STYLES.title}>{title}</Text>
-        <Caption>{detail}</Caption>
-        {isPerishable && (
-          <Caption>
-            <strong>Perishable: please collect it today</strong>
-          </Caption>
-        )}
-      </Column>
-    </Row>
+    <>
+      <Row>
+        {thumbnail && <ImageColumn image={thumbnail} alt="Label" size={THUMBNAIL_SIZE} borderRadius={12} />}
+        <Column>
+          <Text style={TEXT_STYLES.title}>{title}</Text>
+          <Caption>{detail}</Caption>
+          {isPerishable && (
+            <Caption>
+              <strong>Perishable: please collect it today</strong>
+            </Caption>
+          )}
+        </Column>
+      </Row>
+      {damage && <DamageReport damage={damage} />}
+    </>
   );
 }

@@ -15,6 +15,7 @@ export function ItemSummary({item, thumbnailUrl, timeZone}: ItemSummaryProps) {
       <div>
         <strong>{formatItemTitle(item)}</strong>
         <small>{formatItemDetail(item, timeZone)}</small>
+        {item.isDamaged && <small>{item.damageNote ? `Arrived damaged: ${item.damageNote}` : 'Arrived damaged'}</small>}
         {item.status === 'held' && (
           <span className="pill">
             <Pause />

@@ -30,7 +30,7 @@ export function formatCarrierCounts(entries: BatchEntry[]): string {
   const carriers = packages.flatMap(({item}) => item?.carrier ?? []);
   const otherCount = packages.length - unreadCount - carriers.length;
   return joinParts(
-    ...mergeCarrierSpellings(carriers.map(name => ({name, count: 1}))).map(({name, count}) => `${name} ${count}`),
+    ...mergeCarrierSpellings(carriers.map(name => ({name, count: 1}))).map(({name, count}) => `${name}\u00a0${count}`),
     otherCount > 0 && carriers.length > 0 && i18n.t('intake.review.otherCarrier', {count: otherCount}),
     unreadCount > 0 && i18n.t('intake.review.unread', {count: unreadCount}),
   );

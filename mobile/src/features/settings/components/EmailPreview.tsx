@@ -1,5 +1,5 @@
 import {getReadableBrandColor, getTextColorOnBrand} from '@postnook/domain/notifications/brandColors';
-import {fillTemplate, getTemplateValues} from '@postnook/domain/notifications/template';
+import {fillTemplate, formatPackageCount, getTemplateValues} from '@postnook/domain/notifications/template';
 import {brandColorSchema, type Branding} from '@postnook/domain/organisations/branding';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {Image} from 'expo-image';
@@ -49,7 +49,10 @@ function PreviewMessage({brandColor, templateText}: Pick<Branding, 'brandColor' 
       </Row>
       <Column gap="xs" style={styles.body}>
         <AppText>
-          {fillTemplate(templateText, getTemplateValues(staffUser.displayName, EXAMPLE_ITEM_COUNT, organisation.name))}
+          {fillTemplate(
+            templateText,
+            getTemplateValues(staffUser.displayName, formatPackageCount(EXAMPLE_ITEM_COUNT), organisation.name),
+          )}
         </AppText>
         <View style={[styles.mainButton, {backgroundColor: brandColor}]} aria-hidden>
           <AppText variant="label" weight="bold" align="center" style={{color: getTextColorOnBrand(brandColor)}}>
