@@ -27,6 +27,21 @@ test('the card shows the number that the item has', async () => {
   expect(screen.getByLabelText(`Write ${packageNumber} on the box`)).toBeOnTheScreen();
 });
 
+test('a photo taken offline shows a number at once, and its item keeps it', async () => {
+  const mailroom = await createMailroom();
+  const device = await launchApp(mailroom);
+  const stockKey = `packageNumbers:${mailroom.organisation.id}`;
+  await waitFor(() => expect(device.services.storage.values.get(stockKey)).toContain('leasedAt'));
+  await press('Scan packages');
+  await device.setOnline(false);
+
+  await press('Take photo');
+  await screen.findByLabelText('Write 1 on the box');
+  await device.setOnline(true);
+
+  await waitForScannedItem(mailroom, {packageNumber: 1});
+});
+
 test("one tap puts a parcel on the shelf of the person's others", async () => {
   const prepare = (mailroom, ana) =>
     mailroom.addItemsInBatch(Array(2).fill({recipientId: ana.id, status: 'awaiting_pickup', location: 'B1'}));

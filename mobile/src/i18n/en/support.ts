@@ -65,7 +65,7 @@ export const support = {
       steps: [
         'Tap Pickup on Home. Scan the QR code in their e-mail, or find them by name.',
         'Tick the packages they are taking, and choose who is collecting: the recipient or their designated pickup person.',
-        'Take the proof: their code, a photo, a signature or your own confirmation. Then confirm the pickup.',
+        'Take the proof: their code, a photo, a signature or your own confirmation. Then hand the packages over. The phone goes back to the scanner.',
       ],
       tip: 'A code lasts 24 hours, and their e-mail has a link for a new one. After 5 wrong tries codes are locked for 10 minutes, but the other proofs still work.',
     },

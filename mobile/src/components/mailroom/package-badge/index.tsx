@@ -1,6 +1,6 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
-import {ShelfBadge} from '@app/components/mailroom/shelf-badge';
+import {MAX_WINDOW_FRACTION, ShelfBadge, insertLineBreak} from '@app/components/mailroom/shelf-badge';
 import {formatPackageBadge} from '@app/utils/formatPackageBadge';
 import {useStyles} from './styles';
 
@@ -13,6 +13,7 @@ interface PackageBadgeProps {
 /** The number that is written on the box, above its shelf. A package without a number shows its shelf alone. */
 export function PackageBadge({packageNumber, location}: PackageBadgeProps) {
   const styles = useStyles();
+  const maxWidth = useWindowDimensions().width * MAX_WINDOW_FRACTION;
   if (packageNumber === null) return <ShelfBadge location={location} />;
   return (
     <View style={styles.badge} accessible aria-label={formatPackageBadge(packageNumber, location)}>
@@ -24,9 +25,9 @@ export function PackageBadge({packageNumber, location}: PackageBadgeProps) {
           color="textSecondary"
           align="center"
           numberOfLines={3}
-          style={styles.shelf}
+          style={[styles.shelf, {maxWidth}]}
         >
-          {location}
+          {insertLineBreak(location)}
         </AppText>
       ) : null}
     </View>

@@ -10,10 +10,10 @@ const MAX_LARGE_TEXT_LENGTH = 3;
 const MAX_SINGLE_LINE_LENGTH = 6;
 const MIN_WRAP_WIDTH = 68;
 /** The share of the window's width that a shelf's name may take. */
-const MAX_WINDOW_FRACTION = 0.5;
+export const MAX_WINDOW_FRACTION = 0.5;
 
 /** Text that wraps by itself keeps the badge at its maximum width; an explicit line break lets the badge shrink. */
-function insertLineBreak(location: string): string {
+export function insertLineBreak(location: string): string {
   return location.length > MAX_SINGLE_LINE_LENGTH ? location.replace(' ', '\n') : location;
 }
 
