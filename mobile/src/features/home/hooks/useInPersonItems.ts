@@ -26,5 +26,6 @@ export function subtractInPersonItems(counts: HomeCounts, inPersonItems: Item[])
     ...counts,
     awaitingNotification: counts.awaitingNotification - itemCount,
     readyToNotify: counts.readyToNotify - itemCount,
+    duplicateItemIds: counts.duplicateItemIds.filter(id => !inPersonItems.some(item => item.id === id)),
   };
 }
