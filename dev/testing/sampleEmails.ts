@@ -81,6 +81,7 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   await sendResolution('request-resolved-photo', {type: 'snap_send'}, {action: 'complete', resultPhotoKey});
   await sendResolution('request-resolved-held', holdRequest, {action: 'accept'});
 
+  await sendContent('hold-changed', {kind: 'hold_changed', recipientId, itemIds: [itemId], requestIds: []});
   await callAs(staff.id, 'changeItems', {changeId: randomUUID(), itemIds: [itemId], change: {action: 'release'}});
   keepNewestEmail('hold-ended');
   const {id: returnedItemId} = await mailroom.addItem({status: 'returned', recipientId, carrier: 'DHL'});

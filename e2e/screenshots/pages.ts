@@ -23,6 +23,9 @@ const capturePages: Scenario = async ({backend, createMailroom, openDocument, ca
     holdUntil: Date.now() + 9 * DAY_MS,
     recipientId,
     carrier: 'FedEx',
+    isDamaged: true,
+    damageNote: 'One corner is crushed.',
+    damagePhotoKeys: [await mailroom.addPhoto('006.jpg'), await mailroom.addPhoto('010.jpg')],
   });
 
   const page = await openDocument();

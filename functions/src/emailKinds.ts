@@ -2,7 +2,7 @@ import {signInCodeEmail} from './auth/signInCodeEmail';
 import {awayConfirmationEmail, awaySetEmail} from './away/awayEmails';
 import {guestConfirmationEmail} from './guests/guestEmail';
 import {outboundSentEmail} from './itemActions/outboundSentEmail';
-import {holdEndedEmail, itemClosedEmail, itemReassignedEmail} from './itemActions/outcomeEmails';
+import {holdChangedEmail, holdEndedEmail, itemClosedEmail, itemReassignedEmail} from './itemActions/outcomeEmails';
 import {arrivalEmail} from './notifications/arrivalEmail';
 import {reminderEmail} from './notifications/reminderEmail';
 import {brandingTestEmail} from './organisations/brandingTestEmail';
@@ -20,6 +20,7 @@ export const EMAIL_KINDS: EmailKind[] = [
   awaySetEmail,
   brandingTestEmail,
   guestConfirmationEmail,
+  holdChangedEmail,
   holdEndedEmail,
   invitationEmail,
   itemClosedEmail,

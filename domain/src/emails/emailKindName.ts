@@ -6,6 +6,7 @@ export const emailKindNameSchema = z.enum([
   'reminder',
   'new_code',
   'hold_ended',
+  'hold_changed',
   'item_closed',
   'item_reassigned',
   'request_resolved',

@@ -1,7 +1,8 @@
 import type {Item} from './item';
+import {isClosedStatus} from './status';
 
 /** What staff or the server did to an item that makes the last e-mail about it untrue. */
-export type ItemOutcome = 'closed' | 'reassigned' | 'hold_ended';
+export type ItemOutcome = 'closed' | 'reassigned' | 'hold_ended' | 'hold_changed';
 
 /** Whether the item's recipient has been told that it waits for them. */
 export function isItemWaiting({status}: Pick<Item, 'status'>): boolean {
@@ -10,8 +11,10 @@ export function isItemWaiting({status}: Pick<Item, 'status'>): boolean {
 
 /** Returns what to tell the recipient of `before`, or `null` for nothing. A pickup has its own receipt. */
 export function getItemOutcome(before: Item, after: Item): ItemOutcome | null {
-  if (!isItemWaiting(before) || after.status === 'picked_up') return null;
+  if (!isItemWaiting(before)) return null;
   if (after.recipientId !== before.recipientId) return 'reassigned';
-  if (!isItemWaiting(after)) return 'closed';
-  return before.status === 'held' && after.status === 'awaiting_pickup' ? 'hold_ended' : null;
+  if (isClosedStatus(after.status)) return after.status === 'picked_up' ? null : 'closed';
+  if (before.status !== 'held') return null;
+  if (after.status === 'awaiting_pickup') return 'hold_ended';
+  return after.holdUntil === before.holdUntil ? null : 'hold_changed';
 }

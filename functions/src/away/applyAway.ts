@@ -33,8 +33,9 @@ export async function applyAway(
     const change = getAwayChange(before, {...update, previousAwayUntil});
     return {before, after: change ? writeItemChanges(dependencies, transaction, before, change) : before};
   });
-  enqueueOutcomeEmails(dependencies, transaction, itemVersions);
-  if (awayUntil !== null) {
+  if (awayUntil === null) {
+    enqueueOutcomeEmails(dependencies, transaction, itemVersions);
+  } else {
     const content = awaySetEmail.buildContent({recipientId, awayUntil});
     enqueueEmail(dependencies, transaction, {id: `away-${randomUUID()}`, orgId, content});
   }

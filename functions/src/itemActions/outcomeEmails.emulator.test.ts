@@ -23,6 +23,7 @@ test.each([
   ['held', {action: 'discard'}, ['Your package has been discarded']],
   ['awaiting_pickup', {action: 'forward', forwardAddress: '9 Elm St'}, ['Your package has been forwarded']],
   ['held', {action: 'release'}, ['The hold on your package has ended']],
+  ['held', {action: 'hold', holdUntil: null}, []],
   ['awaiting_pickup', {action: 'move', location: 'B2'}, []],
   ['awaiting_notification', {action: 'return_to_sender'}, []],
 ])('in status %s, %j sends %j', async (status, change, expectedSubjects) => {
@@ -85,5 +86,18 @@ test('a hold that passes its date sends a fresh code', async () => {
   await waitForDeliveries();
   expect(inbox.emails).toMatchObject([
     {subject: 'The hold on your package has ended', text: expect.stringMatching(/\b\d{3} \d{3}\b/)},
+  ]);
+});
+
+test.each([
+  [Date.parse('2027-01-20T17:00:00Z'), 'Wed 20 Jan 2027'],
+  [null, 'You collect it'],
+])('changing holdUntil to %s tells the recipient "%s"', async (holdUntil, expectedText) => {
+  const {applyChange, inbox} = await setUpMailroom({status: 'held', holdUntil: Date.parse('2027-02-01T17:00:00Z')});
+
+  await applyChange({action: 'hold', holdUntil});
+
+  expect(inbox.emails).toMatchObject([
+    {subject: 'The hold on your package has changed', text: expect.stringContaining(expectedText)},
   ]);
 });

@@ -44,14 +44,30 @@ export const holdEndedEmail = defineEmailKind({
   loadTemplate: async () => (await import('../pickups/collectionTemplate')).draftHoldEndedEmail,
 });
 
-const EMAILS_BY_OUTCOME = {closed: itemClosedEmail, reassigned: itemReassignedEmail, hold_ended: holdEndedEmail};
+export const holdChangedEmail = defineEmailKind({
+  name: 'hold_changed',
+  sender: 'organisation',
+  contentSchema,
+  topic: defineItemTopic<OutcomeContent>({
+    findItemIds: (_dependencies, {itemIds}) => itemIds,
+    isItemCovered: (item, {recipientId}) => item.status === 'held' && item.recipientId === recipientId,
+  }),
+  loadTemplate: async () => (await import('./outcomeTemplates')).draftHoldChangedEmail,
+});
+
+const EMAILS_BY_OUTCOME = {
+  closed: itemClosedEmail,
+  reassigned: itemReassignedEmail,
+  hold_ended: holdEndedEmail,
+  hold_changed: holdChangedEmail,
+};
 
 export interface ItemVersions {
   before: Item;
   after: Item;
 }
 
-/** Enqueues one e-mail for each recipient and outcome among `changedItems`. It only writes. */
+/** Enqueues one e-mail for each recipient, outcome and resulting status among `changedItems`. It only writes. */
 export function enqueueOutcomeEmails(
   dependencies: Dependencies,
   transaction: Transaction,
@@ -63,7 +79,7 @@ export function enqueueOutcomeEmails(
     const outcome = getItemOutcome(before, after);
     if (!outcome || !recipientId) continue;
 
-    const key = `${outcome}/${recipientId}`;
+    const key = JSON.stringify([recipientId, outcome, after.status, after.forwardAddress]);
     const email = emails.get(key) ?? {orgId, outcome, content: {recipientId, itemIds: [], requestIds: []}};
     email.content.itemIds.push(itemId);
     if (openRequestId && !after.openRequestId) email.content.requestIds.push(openRequestId);

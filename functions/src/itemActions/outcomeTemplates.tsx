@@ -3,12 +3,13 @@ import {getItemNoun} from '@postnook/domain/notifications/template';
 import type {ItemStatus} from '@postnook/domain/items/status';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {uniq} from 'es-toolkit';
-import {Caption, DetailsPanel, Paragraph, Title} from '../mail/components/elements';
+import {Caption, DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
 import {ItemList, loadItemSummaries} from '../mail/components/ItemList';
 import {MAX_LISTED_ITEM_COUNT} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatArrivalDate, formatGreeting, formatList} from '../mail/format';
+import {formatArrivalDate, formatDate, formatGreeting, formatList} from '../mail/format';
 import {getReadableDocuments} from '../shared/collection';
+import {createPageUrl} from '../shared/pageLinks';
 import type {OutcomeContent} from './outcomeEmails';
 
 const PARTICIPLES_BY_STATUS: Partial<Record<ItemStatus, string>> = {
@@ -25,7 +26,7 @@ async function describeEndedRequests({dependencies: {database}}: DraftContext, r
   return `This also ends your ${labels} ${requests.length === 1 ? 'request' : 'requests'}.`;
 }
 
-/** One change closes all of `items`, so they share their status and their forwarding address. */
+/** `enqueueOutcomeEmails` groups `items` by status and forwarding address. */
 export async function draftItemClosedEmail(
   context: DraftContext,
   {recipientId, requestIds}: OutcomeContent,
@@ -76,7 +77,9 @@ export async function draftItemReassignedEmail(
     Promise.all(itemIds.map(id => dependencies.database.items.doc(id).get())),
     describeEndedRequests(context, requestIds),
   ]);
-  const items = getReadableDocuments(snapshots).filter(item => item.recipientId !== recipientId);
+  // A merged record and the kept one are the same person.
+  const currentRecipientId = recipient.mergedIntoId ?? recipientId;
+  const items = getReadableDocuments(snapshots).filter(item => item.recipientId !== currentRecipientId);
   if (items.length === 0) return null;
 
   const summaries = items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => ({
@@ -103,6 +106,43 @@ export async function draftItemReassignedEmail(
         {requestSentence && <Paragraph>{requestSentence}</Paragraph>}
         <ItemList summaries={summaries} itemCount={items.length} />
         <Caption>Were you expecting it? Reply to this e-mail to reach the desk.</Caption>
+      </>
+    ),
+  };
+}
+
+export async function draftHoldChangedEmail(
+  context: DraftContext,
+  {recipientId}: OutcomeContent,
+  items: Item[],
+): Promise<Draft | null> {
+  if (items.length === 0) return null;
+  const {dependencies, organisation} = context;
+  const [recipient, summaries] = await Promise.all([
+    getRecipient(context, recipientId),
+    loadItemSummaries(context, items),
+  ]);
+  const isSingle = items.length === 1;
+  const noun = getItemNoun(items);
+  const subject = `The hold on ${isSingle ? `your ${noun}` : `${items.length} of your ${noun}s`} has changed`;
+  const greeting = formatGreeting(recipient, `we’ve changed how long we’ll hold ${isSingle ? 'it' : 'them'} for you.`);
+  const endDates = items.map(({holdUntil}) =>
+    holdUntil === null ? `You collect ${isSingle ? 'it' : 'them'}` : formatDate(holdUntil, organisation.timeZone),
+  );
+  const itemsUrl = await createPageUrl(dependencies, recipient, {page: 'items'});
+
+  return {
+    to: recipient,
+    subject,
+    preview: greeting,
+    attachments: summaries.map(summary => summary.thumbnail),
+    body: (
+      <>
+        <Title>{subject}</Title>
+        <Paragraph>{greeting}</Paragraph>
+        <DetailsPanel details={[['Held until', formatList(uniq(endDates))]]} />
+        <ItemList summaries={summaries} itemCount={items.length} />
+        <PrimaryButton href={itemsUrl}>See what’s waiting</PrimaryButton>
       </>
     ),
   };

@@ -25,6 +25,8 @@ interface ItemTopicDefinition<Content> {
   isItemCovered?(item: Item, content: Content, emailId: string): boolean;
   /** Returns the event that the delivered e-mail adds to the item's history. */
   getSentEventKind?(item: Item): ItemChange['kind'];
+  /** Receives the items of a delivered e-mail that it ceased to cover while it was being sent. It may only write. */
+  handleStaleItems?(dependencies: Dependencies, transaction: Transaction, content: Content, items: Item[]): void;
   /** Whether the e-mail holds its items' `pendingEmailId` until it is finished. */
   reservesItems?: boolean;
 }
@@ -105,6 +107,12 @@ export function defineItemTopic<Content>(definition: ItemTopicDefinition<Content
           writeItemChanges(dependencies, transaction, item, ...changes);
         }
         if (item.emailFailure?.emailId === entry.id) failedItemId ??= item.id;
+      }
+      if (outcome.status === 'sent') {
+        const staleItems = storedItems.filter(
+          item => outcome.documentIds.includes(item.id) && !isItemCovered(item, content, entry.id),
+        );
+        definition.handleStaleItems?.(dependencies, transaction, content, staleItems);
       }
       return failedItemId;
     },

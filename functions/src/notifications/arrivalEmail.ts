@@ -2,6 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {reserveForEmail} from '@postnook/domain/items/itemTransitions';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
+import {enqueueOutcomeEmails} from '../itemActions/outcomeEmails';
 import {defineItemTopic} from '../items/itemTopic';
 import {writeItemChanges} from '../items/itemWriter';
 import {defineEmailKind} from '../outbox/emailKind';
@@ -11,14 +12,29 @@ import type {Dependencies} from '../shared/dependencies';
 
 const contentSchema = z.object({recipientId: z.string(), itemIds: z.array(z.string())});
 
+type ArrivalContent = z.infer<typeof contentSchema>;
+
+/** The delivered e-mail says that `items` wait for `recipientId`, but they changed while it was being sent. */
+function enqueueCorrections(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  {recipientId}: ArrivalContent,
+  items: Item[],
+): void {
+  const announcedFields = {status: 'awaiting_pickup', recipientId} as const;
+  const itemVersions = items.map(after => ({before: {...after, ...announcedFields}, after}));
+  enqueueOutcomeEmails(dependencies, transaction, itemVersions);
+}
+
 export const arrivalEmail = defineEmailKind({
   name: 'arrival',
   sender: 'organisation',
   contentSchema,
-  topic: defineItemTopic<z.infer<typeof contentSchema>>({
+  topic: defineItemTopic<ArrivalContent>({
     findItemIds: (_dependencies, {itemIds}) => itemIds,
     isItemCovered: (item, _content, emailId) => item.pendingEmailId === emailId,
     getSentEventKind: ({status}) => (status === 'awaiting_notification' ? 'notify' : 'email_resent'),
+    handleStaleItems: enqueueCorrections,
     reservesItems: true,
   }),
   loadTemplate: async () => (await import('../pickups/collectionTemplate')).draftArrivalEmail,

@@ -54,3 +54,29 @@ test('says so when nothing is waiting', async () => {
 
   expect((await openPage(await createRecipientUrl('items'))).heading).toBe('Nothing is waiting for you');
 });
+
+test('calls a letter a letter, also on its request page', async () => {
+  const {createRecipientUrl} = await createPagesMailroom({isLetter: true});
+
+  const page = await openPage(await createRecipientUrl('items'));
+
+  expect(page.heading).toBe('You have 1 letter waiting');
+  expect((await openPage(getLinkUrls(page.html, 'Hold')[0])).heading).toBe('Hold this letter?');
+});
+
+test("shows an item's damage note and photos", async () => {
+  const {createRecipientUrl, setDocument, addPhoto, item} = await createPagesMailroom();
+  const damagePhotoKeys = [await addPhoto(), await addPhoto()];
+  await setDocument(`items/${item.id}`, {isDamaged: true, damageNote: 'Wet <b>', damagePhotoKeys});
+
+  const page = await openPage(await createRecipientUrl('items'));
+
+  expect(page.text).toContain('Arrived damaged: Wet <b>');
+  expect(page.document.querySelectorAll('img[alt^="Damage photo"]')).toHaveLength(2);
+});
+
+test('names the household member whom an item is for', async () => {
+  const {createRecipientUrl} = await createPagesMailroom({householdName: 'Marco Ruiz'});
+
+  expect((await openPage(await createRecipientUrl('items'))).text).toContain('For Marco Ruiz');
+});

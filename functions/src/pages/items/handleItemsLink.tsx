@@ -1,5 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
-import {formatPackageCount} from '@postnook/domain/notifications/template';
+import {formatItemCount, formatPackageCount} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {Boxes, Inbox} from 'lucide-react';
 import {buildWaitingItemsQuery} from '../../items/waitingItems';
@@ -9,7 +9,7 @@ import {createPageUrl} from '../../shared/pageLinks';
 import {ItemSummary} from '../components/ItemSummary';
 import {NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
-import {readThumbnailUrl} from './readThumbnailUrl';
+import {readItemSummary} from './readItemSummary';
 
 const PAGE_SIZE = 50;
 
@@ -39,13 +39,13 @@ async function renderItemActions(dependencies: Dependencies, {token, recipient}:
 }
 
 async function renderItem(dependencies: Dependencies, pageRequest: PageRequest, item: Item) {
-  const [thumbnailUrl, actions] = await Promise.all([
-    readThumbnailUrl(dependencies, item),
+  const [summary, actions] = await Promise.all([
+    readItemSummary(dependencies, item, pageRequest.organisation.timeZone),
     renderItemActions(dependencies, pageRequest, item),
   ]);
   return (
     <li key={item.id}>
-      <ItemSummary item={item} thumbnailUrl={thumbnailUrl} timeZone={pageRequest.organisation.timeZone} />
+      <ItemSummary {...summary} />
       {actions}
     </li>
   );
@@ -76,7 +76,7 @@ export async function handleItemsLink(dependencies: Dependencies, pageRequest: P
   const lastItem = docs.length > PAGE_SIZE ? items.at(-1) : undefined;
   const newCodeUrl = await createPageUrl(dependencies, recipient, {page: 'new_code'}, token.expiresAt);
   return {
-    title: `You have ${formatPackageCount(itemCount)} waiting`,
+    title: `You have ${itemCount === items.length ? formatItemCount(items) : formatPackageCount(itemCount)} waiting`,
     icon: Boxes,
     content: (
       <>

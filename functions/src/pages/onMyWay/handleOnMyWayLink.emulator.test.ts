@@ -131,3 +131,10 @@ test('refuses a fourth press within an hour', async () => {
 
   expect((await pressButton()).status).toBe(429);
 });
+
+test('counts letters apart from packages', async () => {
+  const {pressButton, addItem, recipient} = await setUpArrival();
+  await addItem({status: 'awaiting_pickup', recipientId: recipient.id, isLetter: true});
+
+  expect((await pressButton()).text).toContain('collect your 1 package and 1 letter');
+});

@@ -41,8 +41,8 @@ export async function handleOnMyWayLink(
   const {token, organisation, recipient, form} = pageRequest;
   const itemIds = await findOpenEmailItemIds(dependencies, link);
   if (itemIds.length === 0) return offerNewCode(dependencies, pageRequest, ITEMS_GONE_PAGE);
-  const {length: itemCount} = await findAnnouncedItems(dependencies.database, recipient.orgId, recipient.id);
-  if (!form) return buildOnMyWayFormPage(itemCount);
+  const items = await findAnnouncedItems(dependencies.database, recipient.orgId, recipient.id);
+  if (!form) return buildOnMyWayFormPage(items);
 
   return withRateLimit(dependencies, ON_MY_WAY_LIMIT, pageRequest, async () => {
     // A reload gets the same code, and therefore does not extend the hour.
@@ -52,6 +52,6 @@ export async function handleOnMyWayLink(
       saveExpectedPickup(dependencies, recipient, expiresAt - PICKUP_CODE_LIFETIME_MS),
       createQrCodeImage({recipientId: recipient.id, code}),
     ]);
-    return buildCodePage({code, qrCode, expiresAt, timeZone: organisation.timeZone, itemCount, isExpected});
+    return buildCodePage({code, qrCode, expiresAt, timeZone: organisation.timeZone, items, isExpected});
   });
 }

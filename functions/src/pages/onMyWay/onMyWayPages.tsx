@@ -1,4 +1,5 @@
-import {formatPackageCount} from '@postnook/domain/notifications/template';
+import type {Item} from '@postnook/domain/items/item';
+import {formatItemCount} from '@postnook/domain/notifications/template';
 import {Check, Footprints, PackageCheck} from 'lucide-react';
 import {formatCode, formatDateTime} from '../../mail/format';
 import type {InlineImage} from '../../mail/images';
@@ -17,15 +18,15 @@ export const ITEMS_GONE_PAGE: Page = {
   ),
 };
 
-export function buildOnMyWayFormPage(itemCount: number): Page {
+export function buildOnMyWayFormPage(items: Item[]): Page {
   return {
     title: 'Coming to collect?',
     icon: Footprints,
     content: (
       <>
         <p>
-          You have {formatPackageCount(itemCount)} waiting. Tap when you set off: we’ll show you a fresh pickup code and
-          tell the desk to expect you.
+          You have {formatItemCount(items)} waiting. Tap when you set off: we’ll show you a fresh pickup code and tell
+          the desk to expect you.
         </p>
         <Form submitLabel="I’m on my way" />
       </>
@@ -38,19 +39,19 @@ interface CodePageOptions {
   qrCode: InlineImage;
   expiresAt: number;
   timeZone: string;
-  itemCount: number;
+  items: Item[];
   /** False when the page is reloaded after the desk has stopped expecting the recipient. */
   isExpected: boolean;
 }
 
-export function buildCodePage({code, qrCode, expiresAt, timeZone, itemCount, isExpected}: CodePageOptions): Page {
+export function buildCodePage({code, qrCode, expiresAt, timeZone, items, isExpected}: CodePageOptions): Page {
   return {
     title: isExpected ? 'The desk is expecting you' : 'Your pickup code',
     icon: Check,
     tone: 'success',
     content: (
       <>
-        <p>Show this to collect your {formatPackageCount(itemCount)}.</p>
+        <p>Show this to collect your {formatItemCount(items)}.</p>
         <div className="pickup-code">
           <img
             src={`data:${qrCode.contentType};base64,${qrCode.content.toString('base64')}`}

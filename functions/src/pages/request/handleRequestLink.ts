@@ -1,7 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {Dependencies} from '../../shared/dependencies';
 import type {LinkTo} from '../../shared/pageLinks';
-import {readThumbnailUrl} from '../items/readThumbnailUrl';
+import {readItemSummary} from '../items/readItemSummary';
 import {handleExpiredLink} from '../newCode/handleNewCodeLink';
 import {SPENT_LINK_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
@@ -23,11 +23,7 @@ export async function handleRequestLink(
   const {organisation, form} = pageRequest;
   const {timeZone} = organisation;
   const now = dependencies.getTime();
-  const readSummary = async (item: Item) => ({
-    item,
-    timeZone,
-    thumbnailUrl: await readThumbnailUrl(dependencies, item),
-  });
+  const readSummary = (item: Item) => readItemSummary(dependencies, item, timeZone);
 
   const submission = form && createRequestFormSchema(link.type, now, timeZone).safeParse(form);
   const state = submission?.success

@@ -1,3 +1,4 @@
+import {getItemNoun} from '@postnook/domain/notifications/template';
 import type {RequestType} from '@postnook/domain/requests/actionRequest';
 import {getEndDateRange} from '@postnook/domain/shared/endDate';
 import {MAX_ADDRESS_LENGTH} from '@postnook/domain/shared/fields';
@@ -17,7 +18,7 @@ interface RequestFormOptions {
 function buildHoldPage({summary, form, error, now}: RequestFormOptions): Page {
   const isHeld = summary.item.status === 'held';
   return {
-    title: isHeld ? 'Change how long we hold it?' : 'Hold this package?',
+    title: isHeld ? 'Change how long we hold it?' : `Hold this ${getItemNoun([summary.item])}?`,
     icon: Pause,
     content: (
       <>
@@ -41,7 +42,7 @@ function buildHoldPage({summary, form, error, now}: RequestFormOptions): Page {
 
 function buildForwardPage({summary, form, error}: RequestFormOptions): Page {
   return {
-    title: 'Forward this package?',
+    title: `Forward this ${getItemNoun([summary.item])}?`,
     icon: Forward,
     content: (
       <>
@@ -67,11 +68,11 @@ function buildForwardPage({summary, form, error}: RequestFormOptions): Page {
 
 function buildSnapAndSendPage({summary}: RequestFormOptions): Page {
   return {
-    title: 'Snap and send this package?',
+    title: `Snap and send this ${getItemNoun([summary.item])}?`,
     icon: Camera,
     content: (
       <>
-        <p>We’ll photograph it and e-mail you the picture. The package stays here until you collect it.</p>
+        <p>We’ll photograph it and e-mail you the picture. It stays here until you collect it.</p>
         <ItemSummary {...summary} />
         <Form submitLabel="Ask for a photo" />
       </>
@@ -81,7 +82,7 @@ function buildSnapAndSendPage({summary}: RequestFormOptions): Page {
 
 function buildDiscardPage({summary}: RequestFormOptions): Page {
   return {
-    title: 'Discard this package?',
+    title: `Discard this ${getItemNoun([summary.item])}?`,
     icon: Trash2,
     tone: 'danger',
     content: (

@@ -4,6 +4,7 @@ export const emails = {
     reminder: 'Reminder',
     new_code: 'New pickup code',
     hold_ended: 'End of a hold',
+    hold_changed: 'New date of a hold',
     item_closed: 'Package update',
     item_reassigned: 'Wrong recipient notice',
     request_resolved: 'Answer to a request',
