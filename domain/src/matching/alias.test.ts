@@ -46,6 +46,10 @@ test.each([{name: 'Daniel Chen'}, {name: 'Daniel Chen', archived: true}, {name: 
   },
 );
 
-test('refuses a label whose unit would still prevent the match', async () => {
-  expect(await checkAlias('Gracie Chen', {unit: '9D'})).toBe(false);
+test('allows a label with an old unit', async () => {
+  expect(await checkAlias('Gracie Chen', {unit: '9D'})).toBe(true);
+});
+
+test('refuses a label with the unit of someone who has part of the name', async () => {
+  expect(await checkAlias('Gracie Chen', {unit: '9D', others: [{name: 'Wei Chen', unit: '9D'}]})).toBe(false);
 });

@@ -299,6 +299,12 @@ describe('a saved spelling', () => {
     });
   });
 
+  test('matches although the label has an old unit', async () => {
+    const movedRoster = roster.map(recipient => ({...recipient, unit: '4B'}));
+
+    expect((await matchFields({name: 'Dan Carrion', unit: '9D'}, movedRoster)).recipientId).toBe('1');
+  });
+
   test('leaves the other recipient their own name', async () => {
     expect((await matchFields({name: 'Daniel Carrion'}, roster)).recipientId).toBe('0');
   });

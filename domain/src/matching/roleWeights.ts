@@ -26,8 +26,8 @@ const ROLE_WEIGHTS: Record<RoleEvidence, number> = {
   /** The address that its caption, size and position, or the routing barcode show to be the destination. */
   destinationAddress: 4,
   /** An address that could be the destination or the return address. */
-  unclearAddress: -3,
-  returnAddress: -7,
+  unclearAddress: -6,
+  returnAddress: -8,
   /** Text apart from the destination, on a label that has one. */
   outsideAddress: -3,
   /** The destination of a second label, further from the middle of the photo. */

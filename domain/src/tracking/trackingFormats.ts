@@ -81,6 +81,7 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
   defineFormat('FedEx', /^\d{18}$/, needsCarrierHint, number => verifyGs1(number.slice(2))),
 
   defineFormat('Amazon', /^TB[ACM]\d{12}$/, high),
+  defineFormat('Amazon', /^(?:DE|ES|FR|IT|UK)\d{10}$/, medium),
   defineFormat('Amazon', /^[ACF]\d{10}$/, needsCarrierHint),
 
   defineFormat('DHL', /^\d{10,11}$/, low, verifyModulo7),

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {renderFramedThumbnail} from '../media/image';
 import {putMedia} from '../media/putMedia';
+import {notifyAll} from '../notifications/notifyAll';
 import {extractItem} from './extractItem';
 
 async function prepareUpsideDownScan() {
@@ -34,6 +35,17 @@ test('an upside-down photo gets a framing and an upright thumbnail', async () =>
   const {photoFraming} = await getItem(itemId);
   expect(photoFraming.rotationDegrees).toBe(180);
   expect(await readBytes(getThumbnailKey(itemId))).toEqual((await renderFramedThumbnail(photo, photoFraming)).bytes);
+});
+
+test('the arrival e-mail carries the upright thumbnail', async () => {
+  const {scanPhoto, addRecipient, call, inbox, getItem, itemId, photo} = await prepareUpsideDownScan();
+  await addRecipient({name: 'Ana Ruiz', unit: '4B'});
+  await scanPhoto();
+
+  await call(notifyAll, {scope: 'ready'});
+
+  const thumbnail = await renderFramedThumbnail(photo, (await getItem(itemId)).photoFraming);
+  expect(inbox.emails[0].attachments.map(({content}) => content)).toContainEqual(thumbnail.bytes);
 });
 
 test('the stored photo stays as it was uploaded', async () => {

@@ -9,7 +9,6 @@ import {
   isReferenceLine,
   isStreetLine,
   parseUsLocality,
-  removeTrailingPhoneNumber,
 } from '../patterns/addressLines';
 import {splitAtCaptions} from '../patterns/captions';
 import {restoreDigits, restoreLetters} from '../patterns/confusions';
@@ -39,9 +38,7 @@ function findStreetIndex(lines: TextLine[]): number {
 }
 
 export function splitAddress(blockLines: CaptionedLine[]): AddressParts {
-  const lines = blockLines
-    .filter(({text}) => !isPhoneLine(text) && !isReferenceLine(text))
-    .map(line => ({...line, text: removeTrailingPhoneNumber(line.text)}));
+  const lines = blockLines.filter(({text}) => !isPhoneLine(text) && !isReferenceLine(text));
   const streetIndex = findStreetIndex(lines);
   return {nameLines: lines.slice(0, streetIndex), postalLines: lines.slice(streetIndex)};
 }

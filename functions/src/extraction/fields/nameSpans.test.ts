@@ -124,6 +124,7 @@ describe('the unit', () => {
     ['C', ['Ana Ruiz', `${STREET}, Unit C`, LOCALITY]],
     ['960', ['Ana Ruiz', '900LARKSPURCIRSUITE960', LOCALITY]],
     ['101', ['Ana Ruiz', STREET, 'Room IOl', LOCALITY]],
+    ['12', ['Ana Ruiz', 'Unit 12 14 Wattle St', 'Newtown NSW 2042']],
     ['28D', ['Ana Ruiz', '28D-77 Birch St W', 'Ottawa ON K1N 5U5']],
     ['12', ['Ana Ruiz', 'Flat 12', '8 Mill Road', 'Bristol', 'BS1 4DJ']],
   ])('is %s in %j', (expected, texts) => {
@@ -144,6 +145,7 @@ describe('the unit', () => {
     [['Am Markt 12', '28195 Bremen']],
     [['Ana Ruiz', '78 Collins Street', 'Melbourne VIC', '3000']],
     [['Ana Ruiz GC71263', STREET, LOCALITY]],
+    [['Ana Ruiz +1 650 555 0147', STREET, LOCALITY]],
     [['PS Form 2976-A']],
   ])('is absent from %j', texts => {
     expect(parseAddressee(texts).unitRaw).toBeUndefined();

@@ -1,14 +1,20 @@
 import type {LabelEvidence, NameSpan} from '@postnook/domain/labels/nameSpan';
 import {splitWords} from '@postnook/domain/text/normalize';
-import {minBy, uniq} from 'es-toolkit';
+import {minBy, uniq, without} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {TextBlock} from '../layout/addressBlocks';
-import {CAPTION_EVIDENCE} from '../layout/blockEvidence';
 import type {CaptionedLine} from '../layout/captionedLines';
-import {isCountryLine, isLocalityLine, isStreetLine} from '../patterns/addressLines';
-import {splitAtCaptions, type CaptionRole} from '../patterns/captions';
+import {isCountryLine, isPostalLine, isStreetLine} from '../patterns/addressLines';
+import {CAPTION_EVIDENCE, splitAtCaptions, type CaptionRole} from '../patterns/captions';
 import {isKnownName, startsWithGivenName} from '../patterns/lexicon';
-import {classifyName, listNameParts, repairPersonName, splitAtCommonWords, splitNames} from '../patterns/names';
+import {
+  classifyName,
+  listNameParts,
+  removeJoinedCaption,
+  repairPersonName,
+  splitAtCommonWords,
+  splitNames,
+} from '../patterns/names';
 import {endsInBuildingWord, findBareUnit, findDesignatedUnit} from '../patterns/units';
 import {splitAddress} from './addressParts';
 
@@ -47,7 +53,8 @@ function listAlternatives({text, line}: LineName): string[] {
   const alternatives = line.alternatives
     .filter(({likelihood}) => likelihood >= MIN_ALTERNATIVE_LIKELIHOOD)
     .flatMap(reading => minBy(listLineNames(line, reading.text), other => distance(other.text, text))?.text ?? []);
-  return uniq(alternatives).filter(other => other !== text && distance(other, text) <= MAX_ALTERNATIVE_EDIT_COUNT);
+  const closeAlternatives = alternatives.filter(other => distance(other, text) <= MAX_ALTERNATIVE_EDIT_COUNT);
+  return without(uniq([...closeAlternatives, removeJoinedCaption(text)]), text);
 }
 
 /** Returns what `name` is taken for when the roster does not have it. `names` are all names of its block, in order. */
@@ -65,8 +72,10 @@ function getSpanKind(name: LineName, names: LineName[], isAddressed: boolean): N
   const words = splitWords(text);
   if (words.length === 1) {
     const isWholeLine = !/\d/.test(removeUnits(line.text)) && classifyName(line.text) !== 'phrase';
-    const isName = isAddressed ? isWholeLine || startsWithGivenName(text) : isWholeLine && startsWithGivenName(text);
-    return isName && text.length > 2 ? 'person' : 'other';
+    const isGivenName = startsWithGivenName(text) || precedesCareOf || line.text === `${text},`;
+    const isName = isAddressed ? isWholeLine || isGivenName : isWholeLine && isGivenName;
+    // Three letters are more often a company's or a depot's initials.
+    return isName && text.length > (isKnownName(text) ? 2 : 3) ? 'person' : 'other';
   }
   if (isAddressed || (role && role !== 'for')) return 'person';
 
@@ -87,7 +96,7 @@ export function listBlockSpans(block: TextBlock): BlockSpan[] {
     (!role || role === 'unknown') && block.addressPartCount > 0 && postalLines.includes(line);
   const isStreet = (name: LineName) => {
     const {text} = name.line;
-    if (isPostal(name)) return isStreetLine(text) || isLocalityLine(text) || /\d/.test(removeUnits(text));
+    if (isPostal(name)) return isPostalLine(text) || /\d/.test(removeUnits(text));
     return !name.role && /^\d/.test(text) && isStreetLine(text);
   };
   const names = [...nameLines, ...postalLines]

@@ -8,7 +8,7 @@ import {joinFragments} from '../layout/joinFragments';
 import {getCenter, type TextLine} from '../layout/textLine';
 import {hasReturnAddress} from '../patterns/carriers';
 import {formatAddress, splitAddress} from './addressParts';
-import {findAddressee, findSender, listWeighedBlocks, type WeighedBlock} from './weighedBlocks';
+import {findParties, listWeighedBlocks, type WeighedBlock} from './weighedBlocks';
 import {readSenderFields} from './senderFields';
 import {readShipmentFields} from './shipmentFields';
 
@@ -48,11 +48,10 @@ export interface AddressLines {
 
 /** Tells the OCR stages which lines matter, from the lines of `scan` that have been read. */
 export function locateAddresses(scan: LabelScan): AddressLines {
-  const blocks = weighBlocks(scan);
-  const addressee = findAddressee(blocks);
+  const {addressee, sender} = findParties(weighBlocks(scan));
   return {
     addresseeLines: addressee?.lines ?? [],
-    senderLines: findSender(blocks, addressee)?.lines ?? [],
+    senderLines: sender?.lines ?? [],
     isAddresseeSettled: Boolean(
       addressee?.evidence.includes('destinationAddress') && addressee.spans.some(({kind}) => kind === 'person'),
     ),
@@ -95,8 +94,7 @@ function selectSpans(blocks: WeighedBlock[], addressee: WeighedBlock | undefined
 /** Turns the text lines and the barcodes of a photo into fields, and the spans to look up in the roster. */
 export function readLabel(scan: LabelScan): LabelReading {
   const blocks = weighBlocks(scan);
-  const addressee = findAddressee(blocks);
-  const sender = findSender(blocks, addressee);
+  const {addressee, sender} = findParties(blocks);
   const [addresseeCenter] = addressee?.lines.map(getCenter) ?? [];
   const shipmentFields = readShipmentFields(scan.barcodes, joinReadLines(scan.lines), addresseeCenter);
   const fields = removeEmptyFields({

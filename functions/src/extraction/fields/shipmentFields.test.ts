@@ -131,7 +131,21 @@ test('without a barcode, a captioned number of no listed format counts', () => {
   expect(parseShipment(['Tracking number: VH7K 2M9Q 44X1'])).toEqual([undefined, 'VH7K2M9Q44X1']);
 });
 
+test('a number beside its caption counts', () => {
+  const caption = buildParagraph({left: 100, top: 600}, ['Shipment ID:']);
+  const number = buildParagraph({left: 400, top: 600}, ['7316 5008 1312']);
+
+  expect(parseLabel(buildScan([caption, number])).trackingNumber?.value).toBe('731650081312');
+});
+
+test('the barcode of a street is not a tracking number', () => {
+  expect(parseShipment(['7100 MARKET STREET'], ['7100 MARKET STREET'])).toEqual([undefined, undefined]);
+});
+
 test.each([
+  ['(2L)FI80770+51000000', 'DHL'],
+  ['ACTWGT: 5.00 LB', 'FedEx'],
+  ['www.dpd.co.uk', 'DPD'],
   ['EVRi', 'Evri'],
   ['PostNL', 'PostNL'],
   ['Colissimo', 'La Poste'],

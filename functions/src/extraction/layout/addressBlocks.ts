@@ -1,10 +1,25 @@
-import {isLocalityLine, isShippingData, isStreetLine, splitAddressLine} from '../patterns/addressLines';
-import type {BlockRole} from '../patterns/captions';
-import {attachCaptions, removeJoinedCaption, type CaptionedLine} from './captionedLines';
-import {collectContactsBeside, collectLinesAbove, collectLinesBelow, endsAddress, hasUnit} from './collectLines';
-import type {TextLine} from './textLine';
+import {percentile} from 'es-toolkit';
+import {
+  isCountryLine,
+  isLocalityLine,
+  isPhoneLine,
+  isReferenceLine,
+  isShippingData,
+  isStreetLine,
+  parseUsLocality,
+  splitAddressLine,
+} from '../patterns/addressLines';
+import {splitAtCaptions, type BlockRole} from '../patterns/captions';
+import {isKnownFullName} from '../patterns/lexicon';
+import {findDesignatedUnit} from '../patterns/units';
+import {attachCaptions, type CaptionedLine} from './captionedLines';
+import {isAlignedAcrossGap, isNeighbor, MAX_SPACING_ABOVE_LOCALITY} from './paragraphs';
+import {findAdjacentLine, getLineSpacing, getVerticalDistance, type TextLine} from './textLine';
 
 const MIN_LINE_CONFIDENCE = 0.15;
+/** In line heights, for a name that differs from its street in size or indent. */
+const MAX_SPACING_BELOW_NAME = 2.6;
+const MIN_PARAGRAPH_GAP_RATIO = 1.5;
 
 /** An address, or any other paragraph. */
 export interface TextBlock {
@@ -15,36 +30,96 @@ export interface TextBlock {
   addressPartCount: number;
 }
 
-function createBlock(blockLines: CaptionedLine[]): TextBlock {
-  const lines = removeJoinedCaption(blockLines).flatMap(line =>
-    splitAddressLine(line.text).map(text => ({...line, text})),
-  );
-  const addressParts = [isStreetLine, isLocalityLine].filter(isPart => lines.some(({text}) => isPart(text)));
-  return {
-    lines,
-    role: lines.find(line => line.blockRole)?.blockRole ?? null,
-    addressPartCount: lines.length > 1 ? addressParts.length : 0,
-  };
+const getRole = (lines: CaptionedLine[]) => lines.find(line => line.blockRole)?.blockRole ?? null;
+const hasStreet = (lines: TextLine[]) => lines.some(({text}) => isStreetLine(text));
+const namesContact = ({nameRole, text}: CaptionedLine) =>
+  ['attention', 'contact', 'name'].includes(nameRole ?? splitAtCaptions(text)[0]?.role ?? '');
+
+/** Tells whether a line is of a kind that follows the name in an address. */
+function isBelowName({text}: TextLine): boolean {
+  if (splitAddressLine(text).length > 1) return /^\d/.test(text);
+  return isStreetLine(text) || isLocalityLine(text) || findDesignatedUnit(text)?.remainder === '';
 }
 
-const ANCHOR_TESTS = [endsAddress, ({text}: TextLine) => isStreetLine(text), hasUnit, () => true];
+/** Tells whether `lines` end an address. Near the top, what looks like a town may be a name with a number. */
+function isComplete(lines: TextLine[]): boolean {
+  const texts = lines.flatMap(({text}) => splitAddressLine(text));
+  const lastTexts = texts.slice(texts.findLastIndex(isStreetLine) + 1);
+  const isEnd = (text: string) => isLocalityLine(text) && (texts.indexOf(text) >= 2 || hasStreet(lines));
+  return lastTexts.some(text => isEnd(text) || parseUsLocality(text) !== null || isCountryLine(text));
+}
 
-/** Puts each of `textLines` in a block. Addresses come first, each grown from its most recognisable line. */
-export function findTextBlocks(textLines: TextLine[]): TextBlock[] {
-  let freeLines = attachCaptions(textLines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE)).sort(
-    (first, second) => second.y - first.y,
-  );
-  const blocks: TextBlock[] = [];
-  for (const isAnchor of ANCHOR_TESTS) {
-    for (const anchor of freeLines) {
-      if (!freeLines.includes(anchor) || isShippingData(anchor.text) || !isAnchor(anchor)) continue;
-      const column = [...collectLinesAbove(anchor, freeLines), ...collectLinesBelow(anchor, freeLines)];
-      const lines = [...column, ...(column.some(endsAddress) ? collectContactsBeside(column, freeLines) : [])];
-      const block = createBlock(lines);
-      if (block.lines.length === 1 && endsAddress(anchor)) continue;
-      blocks.push(block);
-      freeLines = freeLines.filter(line => !lines.includes(line));
-    }
+/** `next` is the line below `line`. */
+function continuesBlock(block: CaptionedLine[], bottom: CaptionedLine, line: CaptionedLine, next?: TextLine): boolean {
+  const isNear = isNeighbor(bottom, line);
+  // A caption starts its block, except that "SHIP" and "TO:" stacked beside an address may join any of its lines.
+  if (line.blockRole && line.blockRole !== getRole(block)) {
+    return isNear && isBelowName(line) && !getRole(block) && !isComplete(block);
   }
-  return [...blocks, ...freeLines.map(line => createBlock([line]))];
+  if (isComplete(block)) {
+    const isPostal = hasStreet(block) ? findDesignatedUnit(line.text) && !hasStreet([line]) : isBelowName(line);
+    return isNear && (Boolean(isPostal) || isCountryLine(line.text) || isPhoneLine(line.text) || namesContact(line));
+  }
+  // An address may have empty lines below its name and below its street.
+  if (isNear || (isKnownFullName(bottom.text) && isAlignedAcrossGap(bottom, line))) return true;
+  if (isLocalityLine(line.text) && isNeighbor(bottom, line, MAX_SPACING_ABOVE_LOCALITY)) return true;
+  const isInRange = isAlignedAcrossGap(bottom, line) || getLineSpacing(bottom, line) <= MAX_SPACING_BELOW_NAME;
+  const isTown = isStreetLine(bottom.text) && next !== undefined && isLocalityLine(next.text) && isNeighbor(line, next);
+  return isInRange && (isBelowName(line) || isPhoneLine(line.text) || isTown);
+}
+
+/** Splits off the text above an address's name, when the gap there is clearly wider than those inside the address. */
+function splitAtWideGap(lines: CaptionedLine[]): CaptionedLine[][] {
+  const gaps = lines.map((line, index) => getVerticalDistance(lines[index - 1] ?? line, line));
+  const nameIndex = lines.findLastIndex((line, index) => {
+    const isWide = (gaps[index] ?? 0) > MIN_PARAGRAPH_GAP_RATIO * percentile(gaps.slice(index + 1), 50);
+    const isName = isWide && !isBelowName(line) && !isPhoneLine(line.text) && hasStreet(lines.slice(index, -1));
+    return isName && !getRole(lines.slice(0, index)) && !isKnownFullName(lines[index - 1]?.text ?? '');
+  });
+  return nameIndex > 0 ? [lines.slice(0, nameIndex), lines.slice(nameIndex)] : [lines];
+}
+
+/** Returns the address that has `paragraph` as its contact in a column to the right, as on DHL's labels. */
+function findAddressBeside(paragraph: CaptionedLine[], paragraphs: CaptionedLine[][]): CaptionedLine[] | undefined {
+  const [top] = paragraph;
+  if (!top || !namesContact(top) || top.blockRole || paragraph.some(isBelowName)) return undefined;
+  const isBeside = (line: TextLine) =>
+    line.groupIndex === top.groupIndex && top.left > line.right && getLineSpacing(line, top) < 1;
+  return paragraphs.find(other => other.some(isBeside) && isComplete(other));
+}
+
+function createBlock(blockLines: CaptionedLine[]): TextBlock {
+  const lines = blockLines.flatMap(line => splitAddressLine(line.text).map(text => ({...line, text})));
+  const addressParts = [isStreetLine, isLocalityLine].filter(isPart => lines.some(({text}) => isPart(text)));
+  return {lines, role: getRole(lines), addressPartCount: lines.length > 1 ? addressParts.length : 0};
+}
+
+/** Puts each of `textLines`, but for the carrier's data, in the block of the line above it or in a new one. */
+export function findTextBlocks(textLines: TextLine[]): TextBlock[] {
+  const lines = attachCaptions(textLines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE))
+    .filter(({text}) => isReferenceLine(text) || !isShippingData(text))
+    .sort((first, second) => first.y - second.y);
+  const columns: CaptionedLine[][] = [];
+  for (const line of lines) {
+    // A stray piece of a letter must not hide the line that lies beyond it.
+    const above = findAdjacentLine(
+      line,
+      lines.filter(other => other.height > line.height / 2.5),
+      -1,
+    );
+    const column = above && columns.find(other => other.includes(above));
+    if (
+      column &&
+      continuesBlock(column.slice(0, column.indexOf(above) + 1), above, line, findAdjacentLine(line, lines, 1))
+    )
+      column.push(line);
+    else columns.push([line]);
+  }
+  const paragraphs = columns.flatMap(splitAtWideGap);
+  const addresses = paragraphs.map(paragraph => findAddressBeside(paragraph, paragraphs));
+  return paragraphs
+    .filter((_paragraph, index) => !addresses[index])
+    .map(paragraph =>
+      createBlock(paragraph.concat(...paragraphs.filter((_other, index) => addresses[index] === paragraph))),
+    );
 }

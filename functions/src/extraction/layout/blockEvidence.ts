@@ -1,8 +1,9 @@
-import type {LabelEvidence} from '@postnook/domain/labels/nameSpan';
+import type {LabelEvidence, NameSpan} from '@postnook/domain/labels/nameSpan';
 import {percentile} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {LabelScan} from '../labelScan';
-import {parseUsLocality} from '../patterns/addressLines';
+import {isPostalLine, parseUsLocality} from '../patterns/addressLines';
+import {CAPTION_EVIDENCE} from '../patterns/captions';
 import {restoreDigits} from '../patterns/confusions';
 import {isKnownFullName} from '../patterns/lexicon';
 import {findRetailer} from '../patterns/retailers';
@@ -11,115 +12,94 @@ import {getCenter, type TextLine} from './textLine';
 
 /** Fewer differing digits of a ZIP code may be a misreading. */
 const MIN_ZIP_CODE_DISTANCE = 3;
-const POST_OFFICE = /^(USPS ?\d{5}|POSTMASTER|POST ?OFFICE$|USPS$)/i;
 /** The least `compareLayout` that tells the destination from the return address. */
 const MIN_LAYOUT_MARGIN = 0.75;
 /** As a fraction of the photo's width or height. */
 const MIN_CENTER_MARGIN = 0.19;
 const MIN_LOGO_HEIGHT_RATIO = 1.8;
 const MIN_LABEL_LINE_COUNT = 10;
+const MAX_SMALL_PRINT_RATIO = 0.7;
+/** In line heights. */
+const MIN_INDENT = 3;
 
-export interface LabelContext extends LabelScan {
-  /** False for a carrier whose labels often have no return address. */
-  expectsSender: boolean;
-}
-
-export interface NamedBlock extends TextBlock {
-  /** True when some of the block's text could be a person's or an organisation's name. */
-  hasName: boolean;
-}
-
+/** `expectsSender` is false for a carrier whose labels often have no return address. */
+export type LabelContext = LabelScan & {expectsSender: boolean};
+type NamedBlock = TextBlock & {spans: Pick<NameSpan, 'kind'>[]};
 type AddressEvidence = 'destinationAddress' | 'unclearAddress' | 'returnAddress';
 
-const getHeights = (lines: TextLine[]) => lines.map(line => line.height);
-const getTextHeight = (lines: TextLine[]) => percentile(getHeights(lines), 50);
+const getMedian = (lines: TextLine[], key: 'height' | 'left') =>
+  percentile(
+    lines.map(line => line[key]),
+    50,
+  );
+const getTextHeight = ({lines}: {lines: TextLine[]}) => getMedian(lines, 'height');
 const isAddressed = ({role}: TextBlock) => role === 'recipient' || role === 'finalRecipient';
-export const isPostOffice = ({lines}: TextBlock) => lines.some(({text}) => POST_OFFICE.test(text));
+const hasKind = ({spans}: NamedBlock, kind: NameSpan['kind']) => spans.some(span => span.kind === kind);
+const isLoneWord = (text: string) => /^\p{Lu}\p{Ll}{3,}$/u.test(text);
+const isPostOffice = ({lines}: TextBlock) =>
+  lines.some(({text}) => /^(USPS ?\d{5}|POSTMASTER|POST ?OFFICE$|USPS$)/i.test(text));
+const isSender = ({role, lines, addressPartCount}: TextBlock) =>
+  role
+    ? role === 'sender'
+    : addressPartCount > 0 && lines.some(({text}) => findRetailer(text) && !isKnownFullName(text));
 
-/** Compares the ZIP code of `block` with the destination that USPS and UPS barcodes hold after "420". */
-function compareDestination({lines}: TextBlock, {barcodes}: LabelContext): 'equal' | 'inconclusive' | 'different' {
+/** Returns in how many digits the ZIP code of `block` differs from a barcode's after "420", or `NaN` without both. */
+function getZipCodeDistance({lines}: TextBlock, {barcodes}: LabelContext): number {
   const zipCode = lines.map(({text}) => parseUsLocality(text)?.zipCode).findLast(Boolean);
   const destinations = barcodes.flatMap(({payload}) => /^420(\d{5})(\d{4})?($|\D|9\d{21})/.exec(payload)?.[1] ?? []);
-  if (!zipCode || destinations.length === 0) return 'inconclusive';
-  const editCount = Math.min(...destinations.map(destination => distance(destination, restoreDigits(zipCode))));
-  if (editCount === 0) return 'equal';
-  return editCount >= MIN_ZIP_CODE_DISTANCE ? 'different' : 'inconclusive';
+  if (!zipCode || destinations.length === 0) return NaN;
+  return Math.min(...destinations.map(destination => distance(destination, restoreDigits(zipCode))));
 }
 
 /** Positive when `block` is larger than `other` and lies below it or to its right, in the main reading direction. */
 function compareLayout(block: TextBlock, other: TextBlock): number {
   const [[top], [otherTop]] = [block.lines, other.lines];
   if (!top || !otherTop) return 0;
-  const sizeScore = 3 * Math.log(getTextHeight(block.lines) / getTextHeight(other.lines));
+  const sizeScore = 3 * Math.log(getTextHeight(block) / getTextHeight(other));
   if (top.groupIndex !== otherTop.groupIndex) return sizeScore + Math.sign(otherTop.groupIndex - top.groupIndex);
   // A sender's address may be a letterhead, so larger print above does not outweigh the position.
-  const positionScore = Math.sign(top.y - otherTop.y + (top.left - otherTop.left) / 2);
-  return 1.5 * positionScore + sizeScore;
+  return 1.5 * Math.sign(top.y - otherTop.y + (top.left - otherTop.left) / 2) + sizeScore;
 }
 
-/** The only address of a label may be the sender's, with the addressee torn off, if it is small and at the top. */
-function isInReturnPosition({lines}: TextBlock, context: LabelContext): boolean {
-  const [top] = lines;
+/** The only whole address may be the sender's, with the addressee's short or torn off. */
+function mayBeReturnAddress(block: TextBlock, others: NamedBlock[], context: LabelContext): boolean {
+  const [top] = block.lines;
   if (!top || !context.expectsSender) return false;
-  const labelLines = context.lines.filter(line => line.groupIndex === top.groupIndex);
-  const offsets = labelLines.map(line => line.y - top.y);
-  const hasLinesBelow = offsets.filter(offset => offset > 0).length >= lines.length + 1;
-  const isInUpperHalf = Math.max(...offsets) > -Math.min(...offsets);
-  return hasLinesBelow && isInUpperHalf && getTextHeight(lines) <= 1.1 * getTextHeight(labelLines);
-}
+  const isAddressee = (other: NamedBlock) =>
+    (hasKind(other, 'person') && (other.lines.length >= 2 || other.lines.some(({text}) => isKnownFullName(text)))) ||
+    (getTextHeight(other) > getTextHeight(block) &&
+      getMedian(other.lines, 'left') > top.left + MIN_INDENT * top.height);
+  if (others.some(other => !isSender(other) && compareLayout(other, block) > 0 && isAddressee(other))) return true;
 
-const isNameParagraph = ({lines}: TextBlock) => lines.length >= 2 || lines.some(({text}) => isKnownFullName(text));
+  const lines = context.lines.filter(line => line.groupIndex === top.groupIndex);
+  const offsets = lines.map(line => line.y - top.y);
+  const linesBelow = lines.filter(line => line.y > top.y).slice(block.lines.length - 1);
+  const isTopLeft =
+    Math.max(...offsets) > -Math.min(...offsets) && top.left < getMedian(linesBelow, 'left') + MIN_INDENT * top.height;
+  return linesBelow.length >= 2 && isTopLeft && getTextHeight(block) <= 1.1 * getTextHeight({lines});
+}
 
 /** Tells the role of an address with no caption from the `others` on the label. */
 function classifyAddress(block: NamedBlock, others: NamedBlock[], context: LabelContext): AddressEvidence {
-  const destination = compareDestination(block, context);
-  if (destination === 'different' || others.some(isAddressed)) return 'returnAddress';
-  const competitors = others.filter(other => !other.role && other.addressPartCount >= block.addressPartCount);
+  const zipCodeDistance = getZipCodeDistance(block, context);
+  if (zipCodeDistance >= MIN_ZIP_CODE_DISTANCE || others.some(isAddressed)) return 'returnAddress';
+  const addresses = others.filter(other => !other.role && !isSender(other) && other.addressPartCount > 0);
+  const competitors = addresses.filter(
+    other =>
+      other.addressPartCount >= block.addressPartCount &&
+      !(getZipCodeDistance(other, context) >= MIN_ZIP_CODE_DISTANCE),
+  );
   if (competitors.length > 0) {
     const margin = Math.min(...competitors.map(other => compareLayout(block, other)));
-    if (Math.abs(margin) < MIN_LAYOUT_MARGIN) return 'unclearAddress';
-    return margin > 0 ? 'destinationAddress' : 'returnAddress';
+    if (Math.abs(margin) >= MIN_LAYOUT_MARGIN) return margin > 0 ? 'destinationAddress' : 'returnAddress';
+    const isOnlyPerson =
+      hasKind(block, 'person') &&
+      competitors.every(other => !hasKind(other, 'person') && hasKind(other, 'organisation'));
+    return isOnlyPerson ? 'destinationAddress' : 'unclearAddress';
   }
-  const hasSender = others.some(
-    other => other.role === 'sender' || (other.addressPartCount > 0 && compareLayout(block, other) > 0),
-  );
-  if (hasSender || destination === 'equal') return 'destinationAddress';
-  // A full return address must not win because the addressee's is short or partly unread.
-  const hasShorterCompetitor = others.some(
-    other => !other.role && isNameParagraph(other) && compareLayout(other, block) > 0,
-  );
-  return hasShorterCompetitor || isInReturnPosition(block, context) ? 'unclearAddress' : 'destinationAddress';
-}
-
-const isRetailer = ({role, lines}: TextBlock) =>
-  !role && lines.some(({text}) => findRetailer(text) && !isKnownFullName(text));
-
-/** Returns the role of each block that is an address or has an addressee's caption. */
-function classifyAddresses(blocks: NamedBlock[], context: LabelContext): Map<TextBlock, AddressEvidence> {
-  const hasTwoAddresses = blocks.filter(block => block.addressPartCount === 2).length >= 2;
-  // Beside two whole addresses, a part of one is the carrier's data.
-  const isAddress = (block: NamedBlock) =>
-    block.addressPartCount === 2 || (block.addressPartCount === 1 && (block.role !== null || !hasTwoAddresses));
-  const candidates = blocks
-    .filter(
-      block =>
-        !isPostOffice(block) && (block.hasName || block.addressPartCount === 2 || (block.role && isAddress(block))),
-    )
-    .map(block => ({block, role: isRetailer(block) && isAddress(block) ? 'sender' : block.role}) as const);
-
-  const classify = ({block, role}: (typeof candidates)[number]): AddressEvidence | null => {
-    if (isAddressed(block)) return 'destinationAddress';
-    if (!isAddress(block) || role === 'other') return null;
-    if (role === 'sender') return 'returnAddress';
-    const others = candidates.filter(other => other.block !== block).map(other => ({...other.block, role: other.role}));
-    return classifyAddress(block, others, context);
-  };
-  return new Map(
-    candidates.flatMap(candidate => {
-      const evidence = classify(candidate);
-      return evidence ? [[candidate.block, evidence]] : [];
-    }),
-  );
+  const hasSender = others.some(isSender) || addresses.some(other => compareLayout(block, other) > 0);
+  const isClear = hasSender || zipCodeDistance === 0 || !mayBeReturnAddress(block, others, context);
+  return isClear ? 'destinationAddress' : 'unclearAddress';
 }
 
 /** Staff aim at the label that they mean. Returns 0 for a block in the middle of the photo, and 0.5 at its edge. */
@@ -128,44 +108,57 @@ function getCenterDistance({lines}: TextBlock, {photoSize}: LabelContext): numbe
   return Math.max(Math.abs(x / photoSize.width - 0.5), Math.abs(y / photoSize.height - 0.5));
 }
 
-/** On a note, the largest text is the name. On a label of many lines it is a brand. */
-function isLogo({lines}: TextBlock, context: LabelContext): boolean {
-  const isLarge = getTextHeight(lines) > MIN_LOGO_HEIGHT_RATIO * getTextHeight(context.lines);
-  return isLarge && context.lines.length >= MIN_LABEL_LINE_COUNT;
-}
-
-export const CAPTION_EVIDENCE = {
-  finalRecipient: 'finalRecipientCaption',
-  recipient: 'recipientCaption',
-  for: 'forCaption',
-  name: 'nameCaption',
-  attention: 'attentionCaption',
-  careOf: 'careOfCaption',
-  unknown: 'unknownCaption',
-  signOff: 'otherRoleCaption',
-  sender: 'otherRoleCaption',
-  other: 'otherRoleCaption',
-} as const satisfies Record<string, LabelEvidence>;
-
-/** Returns a function that lists what the caption, size and position of one of `blocks` say about its names. */
-export function createEvidenceLister(blocks: NamedBlock[], context: LabelContext) {
-  const addresses = classifyAddresses(blocks, context);
-  const listAddresses = (evidence: AddressEvidence) => blocks.filter(block => addresses.get(block) === evidence);
-  const destinations = listAddresses('destinationAddress');
-  const minCenterDistance = Math.min(
-    ...destinations.filter(({hasName}) => hasName).map(block => getCenterDistance(block, context)),
+/** Returns, for each of `blocks`, what its caption, size and position say about the names in it. */
+export function listBlockEvidence(blocks: NamedBlock[], context: LabelContext): LabelEvidence[][] {
+  const wholeAddresses = blocks.filter(block => block.addressPartCount === 2);
+  const maxAddressHeight = Math.max(0, ...wholeAddresses.map(getTextHeight));
+  const isSmallPrint = (block: TextBlock) =>
+    block.addressPartCount === 0 && getTextHeight(block) < MAX_SMALL_PRINT_RATIO * maxAddressHeight;
+  const hasName = (block: NamedBlock) => hasKind(block, 'person') || hasKind(block, 'organisation');
+  // Beside two whole addresses, a part of one is the carrier's data.
+  const isAddress = (block: NamedBlock) =>
+    block.addressPartCount === 2 ||
+    (block.addressPartCount === 1 && (block.role !== null || (hasName(block) && wholeAddresses.length < 2)));
+  const candidates = blocks.filter(
+    block =>
+      !isPostOffice(block) &&
+      !isSmallPrint(block) &&
+      (isAddress(block) ||
+        hasName(block) ||
+        (!block.role && block.lines.some(({text}) => isPostalLine(text) || isLoneWord(text)))),
   );
+  const addressRoles = blocks.map((block): AddressEvidence | null => {
+    if (!candidates.includes(block) || block.role === 'other') return null;
+    if (isAddressed(block)) return 'destinationAddress';
+    if (!isAddress(block)) return null;
+    return isSender(block)
+      ? 'returnAddress'
+      : classifyAddress(
+          block,
+          candidates.filter(other => other !== block),
+          context,
+        );
+  });
+  const destinations = blocks.filter((_block, index) => addressRoles[index] === 'destinationAddress');
+  const minCenterDistance = Math.min(...destinations.filter(hasName).map(block => getCenterDistance(block, context)));
 
-  return (block: NamedBlock): LabelEvidence[] => {
-    const evidence: LabelEvidence[] = block.role ? [CAPTION_EVIDENCE[block.role]] : [];
-    const address = addresses.get(block);
-    if (address) {
-      const isOffCenter = getCenterDistance(block, context) > minCenterDistance + MIN_CENTER_MARGIN;
-      return [...evidence, address, ...(isOffCenter && address === 'destinationAddress' ? ['offCenter' as const] : [])];
+  return blocks.map((block, index) => {
+    const evidence: LabelEvidence[] = block.role && !isPostOffice(block) ? [CAPTION_EVIDENCE[block.role]] : [];
+    const addressRole = addressRoles[index];
+    if (addressRole) {
+      const isOffCenter =
+        destinations.includes(block) && getCenterDistance(block, context) > minCenterDistance + MIN_CENTER_MARGIN;
+      return isOffCenter ? [...evidence, addressRole, 'offCenter'] : [...evidence, addressRole];
     }
-    if (block.role) return evidence;
-    const isAbove = (other: TextBlock) => (block.lines[0]?.y ?? 0) < (other.lines[0]?.y ?? 0);
-    if (destinations.length > 0 || listAddresses('unclearAddress').some(isAbove)) return ['outsideAddress'];
-    return isLogo(block, context) ? ['logo'] : [];
-  };
+    if (block.role && !isSmallPrint(block)) return evidence;
+    const isAboveAddress = blocks.some(
+      (other, otherIndex) => addressRoles[otherIndex] === 'unclearAddress' && otherIndex > index,
+    );
+    if (destinations.length > 0 || isAboveAddress) return [...evidence, 'outsideAddress'];
+    // On a note, the largest text is the name. On a label of many lines it is a brand.
+    const isLogo =
+      context.lines.length >= MIN_LABEL_LINE_COUNT &&
+      getTextHeight(block) > MIN_LOGO_HEIGHT_RATIO * getTextHeight(context);
+    return isLogo ? ['logo'] : evidence;
+  });
 }

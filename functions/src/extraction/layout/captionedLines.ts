@@ -1,7 +1,6 @@
 import {minBy} from 'es-toolkit';
-import {isShippingData} from '../patterns/addressLines';
+import {isShippingData, removeTrailingData} from '../patterns/addressLines';
 import {isBlockRole, splitAtCaptions, type BlockRole, type CaptionRole} from '../patterns/captions';
-import {isKnownName} from '../patterns/lexicon';
 import {getVerticalDistance, getWidth, type TextLine} from './textLine';
 
 /** In line heights. */
@@ -46,34 +45,25 @@ function getHeadingDistance(heading: TextLine, line: TextLine): number {
   return isInRange ? Math.abs(drop + 0.2) + GAP_COST * Math.max(0, gap) : Infinity;
 }
 
+/** Returns the one of `lines` that `heading` introduces. */
+export function findHeadedLine<Line extends TextLine>(heading: TextLine, lines: Line[]): Line | undefined {
+  const targets = lines.filter(line => line.strips !== heading.strips && getHeadingDistance(heading, line) < Infinity);
+  return minBy(targets, line => getHeadingDistance(heading, line));
+}
+
 /** Gives the role of each caption to its own line, or, when it ends a line, to the line that it introduces. */
 export function attachCaptions(textLines: TextLine[]): CaptionedLine[] {
-  const headings = textLines.flatMap(line => {
-    const last = splitAtCaptions(line.text).at(-1);
-    return last?.role && !last.text ? {line, role: last.role} : [];
-  });
-  const hasText = (line: TextLine) => splitAtCaptions(line.text).some(({text}) => text);
-  let lines = textLines.filter(hasText).map(removeLeadingCaption);
-  for (const {line: heading, role} of headings) {
-    const targets = lines.filter(
-      line =>
-        line.strips !== heading.strips && !isShippingData(line.text) && getHeadingDistance(heading, line) < Infinity,
+  let lines = textLines
+    .filter(line => splitAtCaptions(line.text).some(({text}) => text))
+    .map(line => removeLeadingCaption({...line, text: removeTrailingData(line.text)}));
+  for (const heading of textLines) {
+    const {role, text} = splitAtCaptions(heading.text).at(-1) ?? {};
+    if (!role || text) continue;
+    const target = findHeadedLine(
+      heading,
+      lines.filter(line => !isShippingData(line.text)),
     );
-    const target = minBy(targets, line => getHeadingDistance(heading, line));
     lines = lines.map(line => (line === target ? assignRole(line, role) : line));
   }
   return lines;
-}
-
-/** Takes off a "TO" or "SHIP" that lost its space or a letter, and shows only in that the line starts left of the rest. */
-export function removeJoinedCaption(block: CaptionedLine[]): CaptionedLine[] {
-  const [first, second, third] = block;
-  if (!first || !second || !third || first.blockRole) return block;
-  const protrusion = (third.left - first.left) / first.height;
-  const isRestAligned = second.blockRole !== null || Math.abs(third.left - second.left) < 0.4 * first.height;
-  const isProtruding = protrusion > 0.6 && protrusion < 4 && isRestAligned;
-  const [firstWord = ''] = first.text.split(' ');
-  const text = first.text.replace(/^(SHIP|[T1I7r][O0o]|T(?= \S+ \S))[ .]?(?=\p{Lu})/u, '');
-  if (!isProtruding || text === first.text || (firstWord.length > 2 && isKnownName(firstWord))) return block;
-  return [{...first, text, blockRole: 'recipient'}, ...block.slice(1)];
 }

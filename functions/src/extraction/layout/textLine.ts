@@ -67,7 +67,7 @@ export function isInSameColumn(first: TextLine, second: TextLine): boolean {
   const overlap = Math.min(first.right, second.right) - Math.max(first.left, second.left);
   const leftOffset = Math.abs(first.left - second.left);
   const centerOffset = Math.abs(first.left + first.right - second.left - second.right) / 2;
-  return overlap > 0 && (leftOffset < 3 * height || centerOffset < height);
+  return overlap > 0 && (leftOffset < 4.5 * height || centerOffset < height);
 }
 
 /** Returns the nearest of `lines` in the column of `line`, above it (`direction` -1) or below it (1). */

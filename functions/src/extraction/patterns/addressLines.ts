@@ -38,7 +38,7 @@ const OTHER_STREETS = [
   new RegExp(`\\S (${STREET_TYPES})\\.?( [NSEW]{1,2})?( \\d{1,4})?$`, 'i'),
   /(STRASSE|STRAßE|STR\.|WEG|PLATZ|ALLEE|STRAAT|LAAN|KADE|GRACHT|GATAN|V[AÄ]GEN|VEIEN|VEJ) ?\d/i,
   /^(\d+,? ?)?(RUE|VIA|CALLE|AVENIDA|RUA|CHEMIN|UL\.) /i,
-  /^P\.? ?[O0]\.? ?B[O0]X/i,
+  /^P\.? ?[O0]\.? ?B[O0]X|^(PSC|CMR|RR) ?\d/i,
 ];
 
 const COUNTRY_NAMES = (
@@ -50,6 +50,8 @@ const COUNTRY_NAMES = (
 const MIN_FUZZY_COUNTRY_LENGTH = 8;
 
 const PHONE_NUMBER = /^((TEL|PH|PHONE|MOBILE|CONTACT)[.: ]*)?\+?[\d ().-]{9,}(( ?X| ?EXT\.?) ?\d+)?$/i;
+const TRAILING_DATA =
+  /(?<=\p{L}.*)[ ,]*(\+1[ .-]?|(?<!\d)1?)\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$|(?<=^[\p{L}.,'-]+( [\p{L}.'-]+)+) (\S+@\S+|P[O0] ?#.*|\d+ ?LBS?)$/u;
 const REFERENCE = /^(REF|REFERENCE|INV|INVOICE|P[O0]|RMA|[O0]RDER|ACCT|ACCOUNT|CUSTOMER REF)\b ?(NO|ID)? ?[.:#\d]|@/i;
 const SHIPPING_DATA = new RegExp(
   [
@@ -57,6 +59,7 @@ const SHIPPING_DATA = new RegExp(
     '^[O0]R[I1]G[I1]N ?([I1]D|:|\\d)|FROM( ZIP)?[ :]*\\d{5}$|^SHIP ?DATE|^DEPT ?:$|^BILL(ING)? ?(SENDER|:)|TRACKING|POSTAGE|PERMIT ?N|PRESORT|PRSRT',
     'PRIORITY ?MAIL|FIRST.?CLASS|GROUND ?ADVANTAGE|PARCEL ?SELECT|LEAVE ?IF ?NO|SERVICE ?REQUESTED|SIGNATURE ?REQ',
     '\\d ?(LBS?|KG|OZ)\\b|\\bFORM ?\\d|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|WWW\\.',
+    '^(EVS$|RDC ?\\d|ZONE ?\\d|NO ?SURCHARGE|(PERSONAL|PRIVATE)\\W*(AND)? ?CONFIDENTIAL|RESIDENTIAL$|SAMPLE$)',
     '^(FRAGILE|THIS ?SIDE ?UP|HANDLE ?WITH ?CARE|DO ?NOT ?BEND|PLEASE ?RECYCLE|(PAR ?AVION|AIR ?MAIL))',
   ].join('|'),
   'i',
@@ -94,6 +97,8 @@ export function isLocalityLine(text: string): boolean {
   );
 }
 
+export const isPostalLine = (text: string) => isStreetLine(text) || isLocalityLine(text);
+
 /** Returns the name, street and locality of an address that is on one line, and any other line whole. */
 export function splitAddressLine(text: string): string[] {
   // The comma between a town and its state or postcode separates nothing.
@@ -119,8 +124,9 @@ export function isPhoneLine(text: string): boolean {
   return PHONE_NUMBER.test(text) && countDigits(text) >= 7;
 }
 
-export function removeTrailingPhoneNumber(text: string): string {
-  return text.replace(/[ ,]*\+?\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}$/, '');
+/** Removes the phone number, e-mail address, order number or weight that follows a name or a street on its line. */
+export function removeTrailingData(text: string): string {
+  return isPhoneLine(text) ? text : text.replace(TRAILING_DATA, '');
 }
 
 /** Tells whether `text` is an order number or an e-mail address, which shippers also put into a spare address line. */

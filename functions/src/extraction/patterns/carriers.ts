@@ -1,8 +1,8 @@
 /** A label for two carriers names the postal service too, so the postal services come last. */
 const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
   ['UPS', /^UPS ?(GROUND|NEXT|[23]|SURE|STANDARD|SAVER|WORLD|EXP|MAIL|$)/i],
-  ['FedEx', /^FED ?EX(?! ?OFFICE)/i],
-  ['DHL', /^DHL|^EXPRESS ?WORLDWIDE|MYDHL/i],
+  ['FedEx', /^FED ?EX(?! ?OFFICE)|^ACTWGT|^[O0]RIGIN ?ID:/i],
+  ['DHL', /^DHL|^EXPRESS ?WORLDWIDE|MYDHL|^\(2L\)?[A-Z]{2}/i],
   ['Amazon', /^(AMAZON ?(LOGISTICS|SHIPPING)|AMZL)/i],
   ['OnTrac', /^[O0]N ?TRAC(\b|\.?COM)/i],
   ['LaserShip', /^LASER ?SHIP/i],
@@ -12,7 +12,7 @@ const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
   ['Veho', /^VEHO$/i],
   ['Spee-Dee', /^SPEE-?DEE/i],
   ['GLS', /^GLS\b|GLS ?TRACK|GLS-(GROUP|US|PAKETE)/i],
-  ['DPD', /^DPD\b/i],
+  ['DPD', /(^|WWW\.)DPD\b/i],
   ['Evri', /^EVRI\b/i],
   ['Yodel', /^YODEL$/i],
   ['TNT', /^TNT( ?EXPRESS)?$/i],
@@ -31,12 +31,18 @@ const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
   ['USPS', /^USPS.{0,2}(TRACK|PRIORITY|GROUND|FIRST|PARCEL|MEDIA|RETAIL|SIGN|CERT)|^PRIORITY ?MAIL/i],
 ];
 
-/** Returns the carrier whose name or service one of `texts` states. */
-export function findNamedCarrier(texts: string[]): string | undefined {
-  return CARRIER_PATTERNS.find(([, pattern]) => texts.some(text => pattern.test(text)))?.[0];
+/** Matches a line from its start to the end of a caption that announces a tracking number. */
+export const TRACKING_CAPTION =
+  /^.*?(TRACKING|TRK|WAYBILL|AWB|PARCEL|SHIPMENT|CONSIGNMENT|ARTICLE ?ID|SENDUNGS|IDENTCODE|SUIVI|DE ?COLIS|KOLLI) ?-?(NUMBER|NUMMER|N[OR]\b|ID\b)?[ #:.]*/i;
+
+/** Matches a line that holds a reference, a product code, a routing code or a phone number. */
+export const OTHER_NUMBER_CAPTION =
+  /^(REF|INV|ORDER|P\.?O\b|TEL|PH[ O:.]|CAD|ACC|RMA|CUST|ITEM|SKU|UPC|EAN|GTIN|ISBN|ASIN|PART\b|MODEL|SERIAL|S\/N|P\/N|LOT\b|ROUT(E|ING)|SORT|LEITCODE)|^\(?\d{3}\)? ?\d{3}-\d{4}/i;
+
+/** Returns the carrier whose name, service or own wording one of `lines` has. */
+export function findNamedCarrier(lines: {text: string}[]): string | undefined {
+  return CARRIER_PATTERNS.find(([, pattern]) => lines.some(({text}) => pattern.test(text)))?.[0];
 }
 
 /** Amazon's own network carries only Amazon's orders, and its labels often have no return address. */
-export function hasReturnAddress(carrier: string | undefined): boolean {
-  return carrier !== 'Amazon';
-}
+export const hasReturnAddress = (carrier: string | undefined) => carrier !== 'Amazon';

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {getNameVariants} from '@postnook/domain/matching/nicknames';
 import {normalizeText, splitWords} from '@postnook/domain/text/normalize';
+import {groupBy, mapValues} from 'es-toolkit';
 import {requirePackage} from '../packageFiles';
 
 const ADDRESS_WORDS = new Set(
@@ -20,17 +21,27 @@ const GIVEN_NAMES = new Set(
   ).split(' '),
 );
 
-let knownNames: Set<string> | undefined;
+const PREFIX_LENGTH = 3;
 
-/** Reads the file without `require`, whose cache would keep a second copy of the names in memory. */
-function loadKnownNames(): Set<string> {
-  return new Set(Object.keys(JSON.parse(readFileSync(requirePackage.resolve('humannames'), 'utf8').toLowerCase())));
+let knownNamesByPrefix: Record<string, string> | undefined;
+
+/** Keeps the names of each prefix in one string, which takes a fraction of the memory of a set. */
+function loadKnownNames(): Record<string, string> {
+  const names =
+    readFileSync(requirePackage.resolve('humannames'), 'utf8')
+      .toLowerCase()
+      .match(/"[^"]+"/g) ?? [];
+  return mapValues(
+    groupBy(names, name => name.slice(0, PREFIX_LENGTH + 1)),
+    group => group.join(''),
+  );
 }
 
 /** Tells whether `word` is among the 197,000 given names and surnames of `humannames`, which loads on first use. */
 export function isKnownName(word: string): boolean {
-  knownNames ??= loadKnownNames();
-  return knownNames.has(normalizeText(word));
+  knownNamesByPrefix ??= loadKnownNames();
+  const quotedWord = `"${normalizeText(word)}"`;
+  return knownNamesByPrefix[quotedWord.slice(0, PREFIX_LENGTH + 1)]?.includes(quotedWord) ?? false;
 }
 
 /** Tells whether `text` is two or three known names and nothing else. */

@@ -3,9 +3,12 @@ import {splitWords} from '@postnook/domain/text/normalize';
 import {chunk, range, windowed} from 'es-toolkit';
 import {STREET_TYPES} from './addressLines';
 import {restoreLetters} from './confusions';
-import {isKnownName} from './lexicon';
+import {isKnownFullName, isKnownName} from './lexicon';
 
-const TITLE = new RegExp(`^((${[...TITLES].join('|')}|herrn?|frau|mlle|madame|monsieur|sra|dhr|mevr)([. &]+|$))+`, 'i');
+const TITLE = new RegExp(
+  `^((${[...TITLES].join('|')}|gent\\.m[ao]|sig(\\.ra)?|dott|cpl|spc|ssg|herrn?|frau|mlle|madame|monsieur|sra|dhr|mevr)([. &]+|$))+`,
+  'i',
+);
 /** "Jr." or "III" at the end of a name, and not the "Sr." of "Sr. Analyst". */
 const GENERATION = `((?:${[...GENERATIONS].join('|')})\\.?)\\)?(?= ?(?:$|[,/&(-])| and )`;
 const SEPARATED_GENERATION = new RegExp(` ?[,/(-] ?${GENERATION}`, 'i');
@@ -21,7 +24,7 @@ const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|e
 const DEPARTMENT_WORDS = new Set(
   (
     'accounting accounts admin administration administrator admissions billing care coordinator customer department ' +
-    'bay dept director dispatch loading division dock facilities finance fulfillment fulfilment hr mailroom manager marketing ' +
+    'dept director dispatch loading division dock facilities finance fulfillment fulfilment hr mailroom manager marketing ' +
     'operations payable payroll processing purchasing receivable receiving reception resources returns sales ' +
     'service shipping supervisor support team warehouse analyst assistant ceo cfo cto officer president secretary vp'
   ).split(' '),
@@ -49,7 +52,7 @@ const ORGANISATION_WORDS = new Set(
     'florist laundry market of pharmacy plc products properties publishing realty research residence residences restaurant ' +
     'robotics salon school sciences services shop society software solutions store studio studios supplies supply ' +
     'systems tech technologies technology therapeutics trading union university ventures village works ' +
-    'ab bv ltda oy pty sarl srl'
+    'national ab ag bv kg ltda oy pty sarl sas sl srl'
   ).split(' '),
 );
 const PLACE_WORD = new RegExp(`^(${STREET_TYPES}|hall|house|towers?|rue|via|calle|avenida|rua|co|bank|press)$`, 'i');
@@ -73,13 +76,21 @@ export function classifyName(name: string): NameKind {
   const words = splitWords(name);
   if (/\b(dept|department)/i.test(name) || words.every(isCommonWord)) return 'phrase';
   if (DEPARTMENT_WORDS.has(words.at(-1) ?? '')) return 'phrase';
-  if (containsWord(words, ORGANISATION_WORDS) || /&|\.com\b/i.test(name)) return 'organisation';
+  if (containsWord(words, ORGANISATION_WORDS) || /&|\.com\b| (co\.|[bn]\.v\.?|s\.[al]\.?)$|(llc|ltd|gmbh)$/i.test(name))
+    return 'organisation';
   return words.some(isCommonWord) || containsWord(words, DEPARTMENT_WORDS) ? 'phrase' : 'person';
+}
+
+/** Takes off a "TO" or "SHIP" that lost the space before the name. "Tobias" and "Shipley" stay. */
+export function removeJoinedCaption(name: string): string {
+  return isKnownName(name.split(' ')[0] ?? '') ? name : name.replace(/^(SHIP|[T1I7][O0o])(?=\p{Lu}\p{L})/u, '');
 }
 
 /** Repairs what OCR does to a person's name: digits for letters, and spaces lost or added. */
 export function repairPersonName(name: string): string {
-  const repaired = restoreLetters(name)
+  const bareName = removeJoinedCaption(name);
+  const repaired = restoreLetters(isKnownFullName(bareName) ? bareName : name)
+    .replace(/\/(?=\p{Lu})/u, ' ')
     .replace(/[^\p{L} .,'’-]/gu, '')
     .replace(/([.,])(?=\p{L})/gu, '$1 ')
     .replace(/ ?- ?/g, '-')
@@ -104,8 +115,8 @@ function separatesNames(before: string, separator: string, after: string): boole
     );
   }
   if (separator.includes('-')) return isFullName(after) || kind !== 'person';
-  // A slash inside a word is a misread letter.
-  return separator !== '/' || !/^\p{Ll}/u.test(after);
+  // A slash inside a word is a misread letter, and one between two single words is that of "RUIZ/ANA".
+  return separator !== '/' || (!/^\p{Ll}/u.test(after) && `${before}${after}`.includes(' '));
 }
 
 function splitAtSeparators(text: string): string[] {

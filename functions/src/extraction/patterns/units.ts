@@ -56,7 +56,9 @@ export function findDesignatedUnit(text: string): UnitMatch | null {
   if (POST_OFFICE_BOX.test(text)) return null;
   const isPlausible = ([whole, identifier = '']: RegExpExecArray) =>
     /\d/.test(identifier) || /^(#|(APT|UNIT|SUITE|STE|FLAT|ROOM)[ .#])/i.test(whole);
-  const match = [...text.matchAll(DESIGNATED_UNIT), ...text.matchAll(ATTACHED_UNIT)].find(isPlausible);
+  // In "Unit 12 14 Wattle St", the second number is the house's.
+  const unitText = text.replace(/(?<=^\D+\d+) \d+ \p{L}{3}.*/u, '');
+  const match = [...unitText.matchAll(DESIGNATED_UNIT), ...text.matchAll(ATTACHED_UNIT)].find(isPlausible);
   return createMatch(text, match ?? UNIT_BEFORE_BUILDING.exec(text) ?? UNIT_AFTER_BUILDING.exec(text));
 }
 

@@ -1,0 +1,128 @@
+import {buildParagraph} from '@postnook/dev/testing/labelScans';
+import {BODY, buildAddress, buildNote, buildText, findRecipientId, POSTAL} from '@postnook/dev/testing/sampleLabels';
+import {describe, expect, test} from 'vitest';
+
+describe('Leo Park is not matched', () => {
+  test.each([
+    'IMANI COLE|C/O LEO PARK',
+    'IMANI COLE|CO LEO PARK',
+    'IMANI COLE % LEO PARK',
+    'IMANI COLE|LEO PARK LAB',
+    'IMANI COLE|LUMEN LABS|LEO PARK',
+    'IMANI COLE|6505550147|LEO PARK',
+    'IMANI COLE||LEO PARK',
+    'IMANI COLE|REF: 8812|LEO PARK',
+    'IMANI COLE 2 LBS|C/O LEO PARK',
+    'IMANI COLE PO#44812|C/O LEO PARK',
+    'IMANI COLE imani@example.com|C/O LEO PARK',
+    'IMANI COLE 94305|C/O LEO PARK',
+    'IMANI COLE|GUEST OF LEO PARK',
+    'IMANI COLE|CONTACT: LEO PARK',
+    'IMANI COLE|Customer Service Name: LEO PARK',
+    'IMANI|C/O LEO PARK',
+    'ZHANERKE|C/O LEO PARK',
+    'ZHANERKE BOX|C/O LEO PARK',
+    'THI BAY|LEO PARK',
+    'JORDAN|LEO PARK',
+    'MARY LANE|LEO PARK',
+    'LEO PARK|ATTN: IMANI COLE',
+    'LEO PARK|FOR IMANI COLE',
+    'LEO PARK HALL',
+    'LEO PARK & ASSOCIATES',
+    'LEO PARK MEMORIAL FUND',
+    'CLEO PARK',
+    'TOLEO PARKER',
+    'LEO PARKINSON',
+    'LEO PARK-SMITH|IMANI COLE|ATTN: IMANI COLE',
+    'ST LEO PARK',
+    'PO: LEO PARK|IMANI COLE',
+    'REF LEO PARK|IMANI COLE',
+    'Gift from Leo Park|IMANI COLE',
+    'On behalf of Leo Park|IMANI COLE',
+  ])('in %s above a street and a town', async lines => {
+    expect(await findRecipientId([...buildAddress(`${lines}|${POSTAL}`), ...BODY])).toBeNull();
+  });
+
+  test.each([
+    'LUMEN LABS|LEO PARK DRIVE|PALO ALTO CA 94305',
+    'Lumen Labs|Leo Park Strasse 4|10115 Berlin',
+    'Lumen Labs|Rue Leo Park 4|1000 Bruxelles',
+    `LUMEN LABS|${POSTAL}|REF: LEO PARK`,
+    `LUMEN LABS|${POSTAL}|Sales rep Leo Park`,
+  ])('in %s', async lines => {
+    expect(await findRecipientId(buildAddress(lines))).toBeNull();
+  });
+
+  test.each([
+    `IMANI COLE|${POSTAL}`,
+    'Imani Cole|900 Larkspur',
+    'Zhanerke Nurlanova',
+    'Zhanerke',
+    'Grandma|Rose Cottage',
+    'LUMEN LABS',
+    'MAIL ROOM|BUILDING 4',
+    'PALO ALTO CA 94305',
+    '900 LARKSPUR CIR',
+  ])('as the sender of a parcel to %s', async lines => {
+    const sender = buildText(100, 150, 26, 'LEO PARK|12 MAPLE ST|RENO NV 89501');
+
+    expect(await findRecipientId([sender, buildText(350, 650, 34, lines)])).toBeNull();
+  });
+
+  test.each([
+    ['a name with no street', [buildText(100, 150, 26, 'LEO PARK'), buildText(350, 650, 34, 'Zhanerke Nurlanova')]],
+    [
+      'an "ATTN" line',
+      [
+        buildText(100, 150, 40, 'ACME INC|ATTN: LEO PARK|12 MAPLE ST|RENO NV 89501'),
+        buildText(350, 650, 26, `IMANI COLE|${POSTAL}`),
+      ],
+    ],
+    [
+      'a contact beside the return address',
+      [
+        buildText(100, 150, 26, 'From:|ACME INC|12 MAPLE ST|RENO NV 89501'),
+        buildText(600, 150, 26, 'Contact:|Leo Park'),
+        buildText(100, 500, 30, `To:|LUMEN LABS|${POSTAL}`),
+      ],
+    ],
+    [
+      'a form with a name field',
+      [
+        buildText(100, 150, 26, 'SENDER'),
+        buildText(100, 260, 26, 'Name: Leo Park'),
+        buildText(100, 500, 26, 'RECEIVER'),
+        buildText(100, 610, 26, 'Name: Imani Cole'),
+      ],
+    ],
+    [
+      'a return address turned sideways',
+      [
+        buildText(200, 300, 30, `IMANI COLE|${POSTAL}`),
+        buildParagraph({left: 200, top: 900, height: 30, groupIndex: 1}, ['LEO PARK', '12 MAPLE ST', 'RENO NV 89501']),
+      ],
+    ],
+  ])('as the sender, with %s', async (_description, paragraphs) => {
+    expect(await findRecipientId(paragraphs)).toBeNull();
+  });
+
+  test.each([
+    'Questions? Call Leo Park',
+    'If found please contact Leo Park',
+    'Ask Leo Park',
+    'Happy birthday Zhanerke!|Leo Park',
+    'Zhanerke,|here is your book|Leo Park',
+    'Hi Imani,|here is your book|Leo Park',
+    'Enjoy!|Leo Park',
+    'Your friend,|Leo Park',
+    'Love Leo Park',
+    'With compliments|Leo Park',
+    'Courtesy of Leo Park',
+    'Checked Leo Park',
+    'Return to Leo Park',
+    'Signed Leo Park',
+    'Vote Leo Park',
+  ])('in the note %s', async lines => {
+    expect(await findRecipientId(buildNote(lines))).toBeNull();
+  });
+});
