@@ -2,11 +2,12 @@ import {readFixture} from '@postnook/dev/testing/fixtures';
 import {buildScan} from '@postnook/dev/testing/labelScans';
 import {matchInRoster} from '@postnook/dev/testing/rosterMatching';
 import {expect, test} from 'vitest';
-import {parseRoster} from '../recipients/roster/parseRoster';
+import {previewRoster} from '../recipients/roster/previewRoster';
 import {readLabel} from './fields/parseLabel';
 import {createTextLine} from './layout/textLine';
 
-const {recipients} = parseRoster(await readFixture('recognised-text/recipients.csv'));
+const {recipients} = await previewRoster(await readFixture('recognised-text/recipients.csv'));
+const roster = recipients.map(recipient => ({...recipient, id: recipient.name}));
 const labels = String(await readFixture('recognised-text/labels.jsonl'))
   .trim()
   .split('\n')
@@ -18,7 +19,7 @@ function matchLines(rows) {
     text,
     confidence,
   }));
-  return matchInRoster(readLabel(buildScan([lines])).nameSpans, recipients);
+  return matchInRoster(readLabel(buildScan([lines])).nameSpans, roster);
 }
 
 test.each(labels.filter(label => label.isAutomatic))('label $id matches $addressee', async ({lines, addressee}) => {
