@@ -33,6 +33,10 @@ test('does not take the building of another unit', () => {
   expect(combine({unit: '4B'}, {unit: '214', building: 'North'})).toMatchObject({unit: '4B', building: null});
 });
 
+test('does not take the unit of another building', () => {
+  expect(combine({building: 'South'}, {unit: '214', building: 'North'})).toMatchObject({unit: null, building: 'South'});
+});
+
 test('keeps both desk notes', () => {
   expect(combine({deskNote: 'Ask for ID'}, {deskNote: 'Uses a cart'}).deskNote).toBe('Ask for ID · Uses a cart');
 });

@@ -4,6 +4,7 @@ import {isSameBusiness} from '../pickups/eligibility';
 import {getDisplayName} from '../recipients/displayName';
 import {addHouseholdName, hasName} from '../recipients/household';
 import {MAX_ALIAS_COUNT, MAX_HOUSEHOLD_NAME_COUNT, type Recipient} from '../recipients/recipient';
+import {areLocationsDifferent} from '../rosterImport/identity';
 import {AppError} from '../shared/errors';
 
 /** A name with an initial does not become an alias, because it could fit someone else. */
@@ -16,6 +17,12 @@ function addNames(kept: Recipient, merged: Recipient): Recipient {
   return combined;
 }
 
+/** A building and a unit of two different locations would name a third. */
+function getLocation(kept: Recipient, merged: Recipient): Pick<Recipient, 'building' | 'unit'> {
+  const {building, unit} = areLocationsDifferent(kept, merged) ? kept : merged;
+  return {building: kept.building ?? building, unit: kept.unit ?? unit};
+}
+
 /** Prefers the kept record's. A record that designated the other would now designate itself. */
 function getDesignation(kept: Recipient, merged: Recipient): Pick<Recipient, 'designatedPickupId' | 'designatedBy'> {
   const designator = [kept, merged].find(
@@ -26,17 +33,15 @@ function getDesignation(kept: Recipient, merged: Recipient): Pick<Recipient, 'de
 
 /** Returns `kept` with the names of `merged`, and with each of its details that `kept` lacks. */
 export function combineRecipients(kept: Recipient, merged: Recipient): Recipient {
-  const {building, unit} = kept.unit === null || kept.unit === merged.unit ? merged : kept;
   const archived = kept.archived && merged.archived;
   const combined = {
     ...addNames(kept, merged),
+    ...getLocation(kept, merged),
     ...getDesignation(kept, merged),
     preferredName: kept.preferredName ?? merged.preferredName,
     email: kept.email ?? merged.email,
     phone: kept.phone ?? merged.phone,
     externalId: kept.externalId ?? merged.externalId,
-    building: kept.building ?? building,
-    unit,
     businessName: kept.businessName ?? merged.businessName,
     deskNote: uniq([kept.deskNote, merged.deskNote].filter(Boolean)).join(' · ') || null,
     awayUntil: Math.max(kept.awayUntil ?? 0, merged.awayUntil ?? 0) || null,

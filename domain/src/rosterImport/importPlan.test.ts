@@ -123,6 +123,15 @@ describe('households', () => {
     expect(plan).toMatchObject({added: [{name: 'Marco Ruiz'}], updated: [{householdNames: ['Nina Ruiz']}]});
   });
 
+  test('keeps a housemate who has a namesake in the same unit of another building', () => {
+    const plan = planRows(
+      [{building: 'North'}, {name: 'Marco Ruiz', email: 'marco@example.com', building: 'South'}],
+      [buildStored({building: 'North', householdNames: ['Marco Ruiz']})],
+    );
+
+    expect(plan).toMatchObject({added: [{name: 'Marco Ruiz'}], updated: []});
+  });
+
   test('does not restore an archived person for another name on their address', () => {
     const plan = planRows([{name: 'Ivy Chen'}], [buildStored({archived: true})]);
 

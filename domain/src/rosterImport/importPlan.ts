@@ -2,7 +2,7 @@ import {areNamesEqual, hasName} from '../recipients/household';
 import type {Recipient} from '../recipients/recipient';
 import {isOnRoster} from '../recipients/recipientStatus';
 import {isChanged} from './applyRow';
-import {getNameAndUnitKey} from './identity';
+import {areLocationsDifferent, getNameAndUnitKey, indexBy} from './identity';
 import {matchRows} from './matchRows';
 import {indexSurvivorIds} from './mergedRecipients';
 import {planChanges, skipRow, type PlannedChange} from './planChanges';
@@ -60,15 +60,17 @@ function matchRoster(fileRows: RosterRow[], allRecipients: readonly Recipient[])
 /** A housemate whom the file now gives an address of their own would otherwise be two candidates for one label. */
 function removeIndependentHousemates(changes: PlannedChange[]): PlannedChange[] {
   if (!changes.some(({stored}) => stored?.householdNames.length)) return changes;
-  const recipientKeys = new Set(changes.flatMap(({updated}) => (updated.unit ? getNameAndUnitKey(updated) : [])));
+  const changesByKey = indexBy(changes, ({updated}) => (updated.unit ? getNameAndUnitKey(updated) : null));
+  const hasOwnRecord = (name: string, household: Recipient) =>
+    changesByKey
+      .get(getNameAndUnitKey({name, unit: household.unit}))
+      ?.some(({updated}) => !areLocationsDifferent(updated, household));
   return changes.map(change => {
     const {updated, ownRow, housemateRows} = change;
     if (updated.householdNames.length === 0) return change;
     const listedNames = [ownRow ?? [], housemateRows].flat().flatMap(row => [row.name, ...row.householdNames]);
     const householdNames = updated.householdNames.filter(
-      name =>
-        listedNames.some(listedName => areNamesEqual(listedName, name)) ||
-        !recipientKeys.has(getNameAndUnitKey({name, unit: updated.unit})),
+      name => listedNames.some(listedName => areNamesEqual(listedName, name)) || !hasOwnRecord(name, updated),
     );
     return {...change, updated: {...updated, householdNames}};
   });
