@@ -38,6 +38,18 @@ test('exports an item with its recipient and pickup, in local time', async () =>
   ]);
 });
 
+test('names the building, and the household member whom an item was for', async () => {
+  const {addItem, addRecipient, admin, call} = await createTestMailroom();
+  const {id: recipientId} = await addRecipient({name: 'Piet Costa', building: 'Baker Hall'});
+  await addItem({recipientId, householdName: 'Marta Costa', receivedAt: RECEIVED_AT});
+
+  const {csv} = await call(exportItems, REQUEST, admin);
+
+  expect(parseRows(csv)).toMatchObject([
+    {Recipient: 'Piet Costa', Building: 'Baker Hall', 'Household member': 'Marta Costa'},
+  ]);
+});
+
 test('leaves out voided items, other dates and other organisations', async () => {
   const {addItem, admin, call} = await createTestMailroom();
   await addItem({receivedAt: RECEIVED_AT, notes: 'inbound'});

@@ -76,6 +76,8 @@ const COLUMNS: Record<string, GetCell> = {
   Notes: ({item}) => item.notes,
   'Time zone': (_row, timeZone) => timeZone,
   'Package ID': ({item}) => item.id,
+  Building: ({recipient}) => recipient?.building,
+  'Household member': ({item}) => item.householdName,
 };
 
 function formatLine(cells: ReturnType<GetCell>[]): string {
