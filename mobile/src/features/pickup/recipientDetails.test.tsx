@@ -1,5 +1,6 @@
-import {launchApp, press} from '@postnook/dev/app/testing/launchApp';
-import {attestAndConfirm, createPickupMailroom, openPickup} from '@postnook/dev/app/testing/pickupSteps';
+import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {attestAndConfirm, createPickupMailroom, openPickup, scanQrCode} from '@postnook/dev/app/testing/pickupSteps';
+import {formatQrPayload} from '@postnook/domain/pickups/qrPayload';
 import {fireEvent, screen} from '@testing-library/react-native';
 
 async function scanCard(data) {
@@ -20,6 +21,19 @@ test('an unknown card is refused', async () => {
   await scanCard('S00999');
 
   expect(await screen.findByText('That is not a pickup code or a known ID card')).toBeOnTheScreen();
+});
+
+test("a merged record's QR code opens the record that replaced it", async () => {
+  const mailroom = await createMailroom();
+  const kept = await mailroom.addRecipient({name: 'Ana Ruiz'});
+  const merged = await mailroom.addRecipient({name: 'Ana Torres', archived: true, mergedIntoId: kept.id});
+  await mailroom.addItem({recipientId: kept.id, status: 'awaiting_pickup'});
+  await launchApp(mailroom);
+  await press('Pickup');
+
+  await scanQrCode(formatQrPayload({recipientId: merged.id, code: '123456'}));
+
+  expect(await screen.findByRole('heading', {name: 'Ana Ruiz'})).toBeOnTheScreen();
 });
 
 test('a recipient without an e-mail address collects with a proof other than a code', async () => {

@@ -10,8 +10,9 @@ import {useCollectableItemsQuery} from '../hooks/useCollectableItemsQuery';
 
 export function PickupScreen({navigation, route}: ScreenProps<'Pickup'>) {
   const {t} = useTranslation();
-  const {recipientId} = route.params;
   const roster = useRoster();
+  // A QR code mailed before a merge names the merged record, whose items have moved.
+  const recipientId = roster.recipientsById.get(route.params.recipientId)?.mergedIntoId ?? route.params.recipientId;
   const recipient = roster.recipientsById.get(recipientId);
   const itemsQuery = useCollectableItemsQuery(recipientId);
 
