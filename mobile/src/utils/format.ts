@@ -54,6 +54,11 @@ export function formatRecipientDetails({building, unit, businessName}: Recipient
   return joinParts(building, unit && i18n.t('common.unit', {unit}), businessName);
 }
 
+/** "Baker Hall 214", to follow a name. */
+export function formatBuildingAndUnit(building: string | null | undefined, unit: string | null | undefined): string {
+  return [building, unit].filter(Boolean).join(' ');
+}
+
 export function getInitials(name: string): string {
   const initials = name
     .trim()

@@ -12,7 +12,7 @@ import {Thumbnail} from '@app/components/mailroom/media-image';
 import {useStatusLabel} from '@app/components/mailroom/status-pill';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
-import {formatTimeAgo, joinParts} from '@app/utils/format';
+import {formatBuildingAndUnit, formatTimeAgo, joinParts} from '@app/utils/format';
 import {formatPackageBadge} from '@app/utils/formatPackageBadge';
 import {ItemPills, getItemFlags} from './ItemPills';
 import {useStyles} from './styles';
@@ -41,9 +41,10 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
   const {name, unit} = useItemTitle(item);
   const shelf = isClosedStatus(item.status) ? null : item.location;
   const packageNumber = getOpenPackageNumber(item);
-  const hasMovedOut = useRecipient(item.recipientId)?.archived;
+  const recipient = useRecipient(item.recipientId);
+  const buildingAndUnit = formatBuildingAndUnit(recipient?.building, unit);
   const source = joinParts(
-    hasMovedOut && t('common.movedOut'),
+    recipient?.archived && t('common.movedOut'),
     item.direction === 'outbound' && t('packages.directions.outbound'),
     item.carrier,
     item.retailer !== item.carrier && item.retailer,
@@ -51,7 +52,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
   const timeAgo = formatTimeAgo(item.receivedAt, now);
   const label = joinParts(
     name,
-    unit,
+    buildingAndUnit,
     source,
     timeAgo,
     useStatusLabel(item),
@@ -81,7 +82,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
       onPress={onPress ?? (() => navigation.navigate('ItemDetail', {itemId: item.id}))}
       onLongPress={onLongPress}
     >
-      <ItemHeading picture={picture} title={name} unit={unit} packageNumber={packageNumber} shelf={shelf}>
+      <ItemHeading picture={picture} title={name} unit={buildingAndUnit} packageNumber={packageNumber} shelf={shelf}>
         <AppText variant="label" color="textSecondary" numberOfLines={3} style={styles.source}>
           {joinParts(source, timeAgo)}
         </AppText>

@@ -17,7 +17,7 @@ import {Section} from '@app/components/primitives/section';
 import {useCollectableItemsQuery} from '@app/features/pickup/hooks/useCollectableItemsQuery';
 import {useNow} from '@app/hooks/useNow';
 import {useRecipient} from '@app/hooks/useRoster';
-import {formatTimeAgo, joinParts} from '@app/utils/format';
+import {formatBuildingAndUnit, formatTimeAgo, joinParts} from '@app/utils/format';
 import {formatPackageBadge} from '@app/utils/formatPackageBadge';
 import {useExpectedPickups} from '../hooks/useExpectedPickups';
 
@@ -42,7 +42,7 @@ function ExpectedPickupRow({pickup: {id: recipientId, createdAt}, now}: {pickup:
   return (
     <ListRow
       leading={<Avatar name={name} />}
-      title={joinParts(name, recipient?.unit)}
+      title={joinParts(name, formatBuildingAndUnit(recipient?.building, recipient?.unit))}
       subtitle={joinParts(items && t('home.expected.packages', {count: items.length}), formatTimeAgo(createdAt, now))}
       trailingLabel={badgeItems.map(item => formatPackageBadge(item.packageNumber, item.location)).join(', ')}
       trailing={

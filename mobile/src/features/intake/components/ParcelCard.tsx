@@ -7,7 +7,7 @@ import {NameText} from '@app/components/primitives/name-text';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
 import {useRecipient} from '@app/hooks/useRoster';
 import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
-import {joinParts} from '@app/utils/format';
+import {formatBuildingAndUnit, joinParts} from '@app/utils/format';
 import {formatShipment, getEntryHeading} from '../entryText';
 import {ParcelAdvice, type ParcelAdviceProps} from './ParcelAdvice';
 import {useStyles} from './ParcelCard.styles';
@@ -38,6 +38,7 @@ export function ParcelCard({entry, details, onMove}: ParcelAdviceProps) {
   const {id, item, packageNumber} = entry;
   const recipient = useRecipient(item?.recipientId);
   const {name, unit} = getEntryHeading(entry, recipient);
+  const buildingAndUnit = formatBuildingAndUnit(recipient?.building, unit);
   const caption = joinParts(
     item && formatShipment(item),
     details.location && t('common.shelfName', {shelf: details.location}),
@@ -51,7 +52,7 @@ export function ParcelCard({entry, details, onMove}: ParcelAdviceProps) {
           variant="title"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          suffix={unit ? <AppText {...DETAIL_PROPS}>{unit}</AppText> : null}
+          suffix={buildingAndUnit ? <AppText {...DETAIL_PROPS}>{buildingAndUnit}</AppText> : null}
         >
           {name}
         </NameText>

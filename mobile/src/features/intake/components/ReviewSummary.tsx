@@ -49,6 +49,7 @@ export function ReviewSummary({entry, item, omittedFieldNames, onPress}: ReviewS
   const labelName = item.recipientNameRaw ?? item.businessNameRaw;
   const isSpelledDifferently = recipient && labelName && normalizeText(labelName) !== normalizeText(name);
   const lines = [
+    recipient?.building ?? '',
     isSpelledDifferently ? t('intake.card.labelSaysName', {name: labelName}) : '',
     ...formatFieldLines({...item, ...Object.fromEntries(omittedFieldNames.map(fieldName => [fieldName, null]))}),
   ].filter(Boolean);

@@ -42,6 +42,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
   const isClosed = isClosedStatus(item.status);
   const subtitle = joinParts(
     item.direction === 'outbound' && t('packages.directions.outbound'),
+    recipient?.building,
     unit && t('common.unit', {unit}),
     recipient?.businessName,
     recipient?.archived && t('common.movedOut'),

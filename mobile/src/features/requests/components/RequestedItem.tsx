@@ -5,14 +5,14 @@ import {AppText} from '@app/components/primitives/app-text';
 import {ItemHeading} from '@app/components/mailroom/item-heading';
 import {Thumbnail} from '@app/components/mailroom/media-image';
 import {useRecipient} from '@app/hooks/useRoster';
-import {formatTrackingSuffix, joinParts} from '@app/utils/format';
+import {formatBuildingAndUnit, formatTrackingSuffix, joinParts} from '@app/utils/format';
 import {useRequesterName} from '../hooks/useRequesterName';
 
 const TRACKING_SUFFIX_LENGTH = 4;
 
 /** Shows who asked, and what staff need to find the item on its shelf. */
 export function RequestedItem({request, item}: {request: ActionRequest; item: Item | null | undefined}) {
-  const unit = useRecipient(request.recipientId)?.unit;
+  const recipient = useRecipient(request.recipientId);
   const name = useRequesterName(request);
   const details = joinParts(
     item?.carrier,
@@ -24,7 +24,7 @@ export function RequestedItem({request, item}: {request: ActionRequest; item: It
     <ItemHeading
       picture={<Thumbnail item={item} />}
       title={name}
-      unit={unit}
+      unit={formatBuildingAndUnit(recipient?.building, recipient?.unit)}
       packageNumber={item ? getOpenPackageNumber(item) : null}
       shelf={item?.location ?? null}
     >
