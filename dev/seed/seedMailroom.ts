@@ -4,6 +4,7 @@ import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import {createFixtures} from '../testing/fixtures';
+import {seedDetailedRecipients} from './detailedRecipients';
 import {seedHistory} from './history';
 import {SEED_LOGINS, SEED_ORG_ID} from './logins';
 import {buildRecipients} from './recipients';
@@ -64,5 +65,7 @@ export async function seedDevData(dependencies: Dependencies) {
   const {email, password} = SEED_LOGINS.noOrganisation;
   await dependencies.auth.createUser({email, password});
 
-  return seedMailroom(dependencies, organisation, staffUsers, {recipientCount: 300, dayCount: 90});
+  const plain = await seedMailroom(dependencies, organisation, staffUsers, {recipientCount: 300, dayCount: 90});
+  const detailed = await seedDetailedRecipients(harlow, dependencies.getTime());
+  return {recipients: [...plain.recipients, ...detailed.recipients], itemCount: plain.itemCount + detailed.itemCount};
 }
