@@ -7,6 +7,7 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
 import type {support} from '@app/i18n/en/support';
 import type {Tone} from '@app/theme/themes';
 
@@ -22,6 +23,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'scanning', icon: ScanLine, tone: 'info'},
   {id: 'matching', icon: UserSearch, tone: 'danger'},
   {id: 'pickup', icon: PackageCheck, tone: 'success'},
+  {id: 'people', icon: Users, tone: 'accent'},
   {id: 'requests', icon: Inbox, tone: 'indigo'},
   {id: 'email', icon: MailWarning, tone: 'warning'},
   {id: 'offline', icon: CloudOff, tone: 'neutral'},

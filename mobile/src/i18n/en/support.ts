@@ -103,11 +103,22 @@ export const support = {
       title: 'Importing recipients',
       summary: 'For admins: your list from a spreadsheet',
       steps: [
-        'Save your list as a CSV file with a name and an e-mail for each person. Units improve matching.',
+        'Save your list as an Excel or CSV file with a name and an e-mail for each person. Units, buildings and IDs help tell people apart.',
         'In Settings, open Recipients and import the file.',
-        'Check the columns and the preview, then confirm. Skipped rows are listed with the reason.',
+        'Check the columns and the preview, then confirm. Skipped rows are listed with the reason. Tick anyone without an e-mail to add them too.',
       ],
-      tip: 'Import again whenever the list changes. A known e-mail address updates that person instead of adding a second one.',
+      tip: 'Import again whenever the list changes. A known person is updated, and another name on their address joins their household.',
+    },
+    people: {
+      title: 'Households, guests and absences',
+      summary: 'No e-mail, away, moved out or listed twice',
+      steps: [
+        'People who share an e-mail are one household. An admin adds their names under More details on the recipient.',
+        'Someone with no e-mail appears on Home under To tell in person. Tap Told once they know.',
+        'When someone is away, open their pickup and mark them as away. Their packages are held, except perishable ones.',
+        'On a recipient, an admin can name a guest to collect, merge a second record, or archive them with a forwarding address.',
+      ],
+      tip: 'Recipients can name a guest or say that they are away themselves, from the links in their e-mails.',
     },
   },
 } as const;
