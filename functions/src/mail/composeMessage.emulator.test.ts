@@ -92,6 +92,7 @@ test('the arrival e-mail links to I’m on my way, a new code, the four requests
     {...request, type: 'snap_send'},
     {...request, type: 'discard'},
     {page: 'pickup_person'},
+    {page: 'away'},
   ]);
 });
 

@@ -27,9 +27,11 @@ test('fetching every link in an arrival e-mail changes nothing', async () => {
 
   expect(await readState()).toEqual(stateBefore);
   expect([...headings].sort()).toEqual([
+    'Coming to collect?',
     'Discard this package?',
     'Forward this package?',
     'Get a new pickup code',
+    'Going away?',
     'Hold this package?',
     'Name a pickup person',
     'Snap and send this package?',
