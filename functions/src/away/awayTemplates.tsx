@@ -44,7 +44,7 @@ export async function draftAwaySetEmail(
               {`You have ${formatPackageCount(perishableCount, 'perishable')} that we can’t hold. Please tell us what to do, or have someone collect for you.`}
             </Paragraph>
             <PrimaryButton href={await createPageUrl(dependencies, recipient, {page: 'items'})}>
-              See my packages
+              See what’s waiting
             </PrimaryButton>
           </>
         ) : (

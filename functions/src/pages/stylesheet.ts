@@ -67,6 +67,7 @@ footer p:only-child { padding-top: 12px; }
 .item { display: flex; align-items: center; gap: 12px; padding: 12px; border: 1px solid var(--border); border-radius: 16px; }
 .thumbnail { width: 64px; height: 64px; overflow: hidden; border-radius: 12px; background: var(--muted); color: var(--secondary-text); }
 .thumbnail img { width: 100%; height: 100%; }
+.item:has(.damage-photos) { align-items: flex-start; }
 .damage-photos { display: grid; grid-template-columns: repeat(3, minmax(0, 80px)); gap: 6px; margin-top: 6px; }
 .damage-photos img { width: 100%; border-radius: 8px; }
 .pill {

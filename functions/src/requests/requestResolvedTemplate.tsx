@@ -77,7 +77,7 @@ export async function draftRequestResolvedEmail(
         {photo && (
           <Img
             src={getImageSource(photo)}
-            alt="Photo of your package"
+            alt={`Photo of your ${getItemNoun([item])}`}
             width={PHOTO_WIDTH}
             style={{width: '100%', marginBottom: 16, borderRadius: 12}}
           />
@@ -85,7 +85,7 @@ export async function draftRequestResolvedEmail(
         <ItemSummary summary={summary} />
         {!isClosedStatus(item.status) && (
           <Section style={{marginTop: 16}}>
-            <PrimaryButton href={itemsUrl}>See your packages</PrimaryButton>
+            <PrimaryButton href={itemsUrl}>See what’s waiting</PrimaryButton>
           </Section>
         )}
       </>

@@ -56,7 +56,7 @@ export function CollectionNotice(props: CollectionNoticeProps) {
       {props.awayText && <Paragraph>{props.awayText}</Paragraph>}
       <PrimaryButton href={urls.onMyWay}>I’m on my way</PrimaryButton>
       <Text style={{...TEXT_STYLES.caption, margin: '8px 0 16px', textAlign: 'center'}}>
-        Tap it when you set off. You get a fresh code, and we get your packages ready.
+        Tap it when you set off. You get a fresh code, and we get everything ready.
       </Text>
       <Panel>
         <Row>

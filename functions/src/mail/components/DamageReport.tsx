@@ -4,7 +4,8 @@ import type {DraftContext} from '../draft';
 import {findReducedPhoto, getImageSource, type InlineImage} from '../images';
 import {Caption, MultilineText} from './elements';
 
-const PHOTO_WIDTH = 140;
+/** Three photos fit one row on a phone that is 320 points wide. Each attachment opens at its full size. */
+const PHOTO_WIDTH = 80;
 
 export interface DamageReportData {
   note: string | null;
@@ -33,7 +34,7 @@ export function DamageReport({damage: {note, photos}}: {damage: DamageReportData
           src={getImageSource(photo)}
           alt={`Damage photo ${index + 1}`}
           width={PHOTO_WIDTH}
-          style={{display: 'inline-block', margin: '8px 8px 0 0', borderRadius: 12}}
+          style={{display: 'inline-block', verticalAlign: 'top', margin: '8px 8px 0 0', borderRadius: 12}}
         />
       ))}
     </Section>
