@@ -2,6 +2,7 @@ import {uniqWith} from 'es-toolkit/array';
 import {z} from 'zod';
 import {isCompleteName} from '../matching/alias';
 import {
+  MAX_EMAIL_LENGTH,
   MAX_NAME_LENGTH,
   MAX_SHORT_TEXT_LENGTH,
   createOptionalTextSchema,
@@ -23,12 +24,7 @@ export const householdNameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'En
 export const RECIPIENT_FIELD_SCHEMAS = {
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter their name'),
   preferredName: createOptionalTextSchema(MAX_NAME_LENGTH),
-  email: z
-    .string()
-    .trim()
-    .nullable()
-    .transform(text => text || null)
-    .pipe(emailSchema.nullable()),
+  email: createOptionalTextSchema(MAX_EMAIL_LENGTH).pipe(emailSchema.nullable()),
   phone: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH).refine(
     phone => phone === null || PHONE_PATTERN.test(phone),
     'Enter a phone number, such as 555 010 0123',

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
+export const MAX_EMAIL_LENGTH = 254;
 export const MAX_ADDRESS_LENGTH = 300;
 export const MAX_NOTES_LENGTH = 1000;
 export const MAX_SHORT_TEXT_LENGTH = 40;
@@ -22,7 +23,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .normalize('NFC')
-  .max(254, 'Use 254 characters or fewer')
+  .max(MAX_EMAIL_LENGTH, `Use ${MAX_EMAIL_LENGTH} characters or fewer`)
   .pipe(z.email({pattern: EMAIL_PATTERN, error: 'Enter a valid e-mail address'}));
 
 /** A lone surrogate, which UTF-8 cannot encode, or a control character other than a tab or line break. */
