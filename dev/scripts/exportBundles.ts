@@ -21,6 +21,8 @@ const DEV_ONLY_STRINGS = [
 const IS_HERMES_MISSING = process.platform === 'linux' && process.arch === 'arm64';
 const PRODUCTION_OPTIONS = [
   ...PLATFORMS.flatMap(platform => ['--platform', platform]),
+  // A release build also writes source maps, which moves Hermes's debug information out of the bundle.
+  '--source-maps',
   ...(IS_HERMES_MISSING ? ['--no-bytecode'] : []),
 ];
 /** The dev entry adds only platform-neutral stand-ins to the app, so one plain bundle shows that it resolves. */
@@ -38,9 +40,8 @@ async function exportEntry(projectDirectory: string, options: string[]): Promise
 async function checkProductionBundles(outputDirectory: string): Promise<void> {
   for (const platform of PLATFORMS) {
     const directory = path.join(outputDirectory, '_expo/static/js', platform);
-    const bundle = Buffer.concat(
-      await Promise.all((await readdir(directory)).map(name => readFile(path.join(directory, name)))),
-    );
+    const fileNames = (await readdir(directory)).filter(name => !name.endsWith('.map'));
+    const bundle = Buffer.concat(await Promise.all(fileNames.map(name => readFile(path.join(directory, name)))));
     console.log(`Production bundle for ${platform}: ${(bundle.length / 1e6).toFixed(2)} MB`);
     if (bundle.length > MAX_BUNDLE_BYTES)
       throw new SetupError(`The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes.`);
