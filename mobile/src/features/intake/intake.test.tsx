@@ -216,7 +216,7 @@ test('staff are told that an admin adds an unknown addressee', async () => {
   expect(await screen.findByText(/^Someone new\?/)).toBeOnTheScreen();
 });
 
-test('the picker does not offer to add a recipient before a search', async () => {
+test('an admin’s picker offers to add a recipient before a search', async () => {
   const mailroom = await createMailroom();
   await mailroom.addRecipient({name: 'Leo Park'});
   await launchApp(mailroom, mailroom.admin);
@@ -225,8 +225,7 @@ test('the picker does not offer to add a recipient before a search', async () =>
 
   await press('Choose recipient');
 
-  await screen.findByLabelText('Name, unit or business');
-  expect(screen.queryByText('Add a new recipient')).not.toBeOnTheScreen();
+  expect(await screen.findByText('Add a new recipient')).toBeOnTheScreen();
 });
 
 test("a suggestion says when it has the label's unit", async () => {
