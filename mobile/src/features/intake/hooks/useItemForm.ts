@@ -2,8 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {itemDetailsSchema, type ItemDetails} from '@postnook/domain/intake/callables';
 import type {Item} from '@postnook/domain/items/item';
 import {isLowConfidence} from '@postnook/domain/labels/labelFields';
-import {useForm} from 'react-hook-form';
 import {z} from 'zod';
+import {useLiveForm} from '@app/hooks/useLiveForm';
 
 const itemFormSchema = itemDetailsSchema.extend({recipientId: z.string().nullable(), saveAlias: z.boolean()});
 
@@ -13,10 +13,9 @@ export type ItemFormItem = ItemDetails & Pick<Item, 'recipientId' | 'fieldConfid
 
 /** The form of an item. When the live item changes, the fields that the user has not touched follow it. */
 export function useItemForm(item: ItemFormItem) {
-  const form = useForm<ItemFormInput, unknown, ItemFormValues>({
+  const form = useLiveForm<ItemFormInput, ItemFormValues>({
     resolver: zodResolver(itemFormSchema),
     values: itemFormSchema.parse({...item, saveAlias: false}),
-    resetOptions: {keepDirtyValues: true},
   });
   const {dirtyFields, isDirty} = form.formState;
 

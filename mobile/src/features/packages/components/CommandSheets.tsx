@@ -2,7 +2,6 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {forwardFormSchema} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemCommand} from '@postnook/domain/items/itemCommands';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {FormTextField} from '@app/components/primitives/form-text-field';
@@ -10,7 +9,7 @@ import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {Sheet} from '@app/components/primitives/sheet';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import {useMovedOutAddressee} from '@app/features/recipients/hooks/useRecipientStatus';
-import {KEEP_USER_EDITS} from '@app/utils/forms';
+import {useLiveForm} from '@app/hooks/useLiveForm';
 import type {ItemCommands} from '../hooks/useItemCommands';
 import {ChangeRecipientSheets} from './ChangeRecipientSheets';
 import {HoldForm} from './HoldForm';
@@ -23,10 +22,9 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
   const {t} = useTranslation();
   const {openSheet, closeSheet, pendingCommand, applyChange} = commands;
   // The form lives outside its sheet, so that a dismissed sheet keeps the typed address.
-  const forwardForm = useForm({
+  const forwardForm = useLiveForm({
     resolver: zodResolver(forwardFormSchema),
     values: {forwardAddress: useMovedOutAddressee(item)?.forwardAddress ?? ''},
-    resetOptions: KEEP_USER_EDITS,
   });
   const submitForward = forwardForm.handleSubmit(values => applyChange({action: 'forward', ...values}));
 

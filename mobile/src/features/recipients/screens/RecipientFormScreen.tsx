@@ -4,7 +4,7 @@ import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import {hasName} from '@postnook/domain/recipients/household';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {hasErrorCode} from '@postnook/domain/shared/errors';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {FormTextField} from '@app/components/primitives/form-text-field';
@@ -13,10 +13,10 @@ import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-gu
 import {EMAIL_INPUT_PROPS} from '@app/features/auth/emailInputProps';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useRecipient, useRoster} from '@app/hooks/useRoster';
+import {useLiveForm} from '@app/hooks/useLiveForm';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useAddedRecipientStore} from '@app/store/addedRecipientStore';
-import {KEEP_USER_EDITS} from '@app/utils/forms';
 import {showErrorToast} from '@app/utils/toast';
 import {JoinHouseholdOffer} from '../components/JoinHouseholdOffer';
 import {MoreDetailsFields} from '../components/MoreDetailsFields';
@@ -32,9 +32,8 @@ export function RecipientFormScreen({route}: ScreenProps<'RecipientForm'>) {
   const saveMutation = useSaveRecipientMutation(recipient);
   const joinMutation = useCallableMutation(updateRecipientCallable);
   const initialValues = getFormValues(recipient ?? proposedFields);
-  const {control, formState, handleSubmit, setError} = useForm({
+  const {control, formState, handleSubmit, setError} = useLiveForm({
     resolver: zodResolver(recipientFormSchema),
-    resetOptions: KEEP_USER_EDITS,
     values: initialValues,
   });
   const [typedName, typedEmail] = useWatch({control, name: ['name', 'email']});

@@ -1,13 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {brandingSchema, type Branding} from '@postnook/domain/organisations/branding';
 import {sendBrandingTestCallable, updateBrandingCallable} from '@postnook/domain/organisations/callables';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {showDeliveryToast} from '@app/features/emails/showDeliveryToast';
 import {useMembership, useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
-import {KEEP_USER_EDITS, pickChangedFields} from '@app/utils/forms';
+import {useLiveForm} from '@app/hooks/useLiveForm';
+import {pickChangedFields} from '@app/utils/forms';
 import {showToast} from '@app/utils/toast';
 
 export function useBrandingForm() {
@@ -15,10 +15,9 @@ export function useBrandingForm() {
   const {backend} = useRuntime();
   const {organisation, staffUser} = useMembership();
   const {brandColor, senderName, replyToEmail, templateText} = organisation;
-  const {control, formState, handleSubmit, reset, getValues} = useForm({
+  const {control, formState, handleSubmit, reset, getValues} = useLiveForm({
     resolver: zodResolver(brandingSchema),
     values: {brandColor, senderName, replyToEmail, templateText},
-    resetOptions: KEEP_USER_EDITS,
     mode: 'onTouched',
   });
   const {isDirty} = formState;

@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {mailroomSettingsSchema, shelvesSchema, staleDaysSchema} from '@postnook/domain/organisations/mailroomSettings';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import {useMembership} from '@app/hooks/contexts';
-import {KEEP_USER_EDITS} from '@app/utils/forms';
+import {useLiveForm} from '@app/hooks/useLiveForm';
 
 function parseShelfList(text: string): string[] {
   return text.split(',').filter(shelf => shelf.trim());
@@ -45,7 +45,7 @@ export function useMailroomForm() {
     photoRetentionDays,
     hasPackageNumbers,
   } = useMembership().organisation;
-  const form = useForm({
+  const form = useLiveForm({
     resolver: zodResolver(createFormSchema(storedShelves)),
     values: {
       name,
@@ -56,7 +56,6 @@ export function useMailroomForm() {
       shelfEdits: {added: [], removed: []},
       newShelves: '',
     },
-    resetOptions: KEEP_USER_EDITS,
     mode: 'onTouched',
   });
   const shelves = applyShelfEdits(storedShelves, useWatch({control: form.control, name: 'shelfEdits'}));
