@@ -228,7 +228,7 @@ test('an admin’s picker offers to add a recipient before a search', async () =
   expect(await screen.findByText('Add a new recipient')).toBeOnTheScreen();
 });
 
-test("a suggestion says when it has the label's unit", async () => {
+test('a suggestion says what it shares with the label', async () => {
   const mailroom = await createMailroom();
   await mailroom.addRecipient({name: 'Tara Ebert', unit: '2109'});
   await mailroom.addRecipient({name: 'Tariq Evert', unit: '804'});
@@ -237,7 +237,7 @@ test("a suggestion says when it has the label's unit", async () => {
 
   await press('Done');
 
-  const subtitles = await screen.findAllByText(/% match$/);
-  expect(subtitles[0]).toHaveTextContent(/^Same unit \(2109\)/);
-  expect(subtitles[1]).toHaveTextContent(/^Unit 804/);
+  const subtitles = await screen.findAllByText(/^Same /);
+  expect(subtitles[0]).toHaveTextContent('Same surname · Same unit (2109)');
+  expect(subtitles[1]).toHaveTextContent('Same first name · Unit 804');
 });

@@ -116,6 +116,13 @@ export const common = {
     chooseName: 'Choose {{name}}',
     score: '{{percent}} match',
     sameUnit: 'Same unit ({{unit}})',
+    reasons: {
+      same_name: 'Same name',
+      same_surname: 'Same surname',
+      same_given_name: 'Same first name',
+      same_business: 'Same business',
+      similar_name: 'Similar name',
+    },
   },
   shelfPicker: {
     title: 'Choose a shelf',

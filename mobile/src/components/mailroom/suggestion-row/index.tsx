@@ -1,5 +1,6 @@
 import type {Item, Suggestion} from '@postnook/domain/items/item';
 import {findHouseholdName} from '@postnook/domain/matching/householdMember';
+import {getSuggestionReason} from '@postnook/domain/matching/suggestionReason';
 import {compareUnits} from '@postnook/domain/matching/unit';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
@@ -10,7 +11,7 @@ import {ListRow} from '@app/components/primitives/list-row';
 import {Pill} from '@app/components/primitives/pill';
 import {useRoster} from '@app/hooks/useRoster';
 import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
-import {formatPercent, formatRecipientDetails, joinParts} from '@app/utils/format';
+import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {formatDistinction, joinLines} from '@app/utils/formatRecipient';
 
 interface SuggestionRowProps {
@@ -36,6 +37,11 @@ export function SuggestionRow({item, suggestion, onChoose, isLoading}: Suggestio
   const details = isSameUnit
     ? joinParts(recipient.building, t('common.suggestion.sameUnit', {unit}), recipient.businessName)
     : formatRecipientDetails(recipient);
+  const labelNames =
+    item.direction === 'inbound'
+      ? {personName: item.recipientNameRaw, businessName: item.businessNameRaw}
+      : {personName: item.senderName, businessName: null};
+  const reason = getSuggestionReason(labelNames, recipient);
   const chooseButton = (
     <AppButton
       label={t('common.suggestion.choose')}
@@ -52,7 +58,7 @@ export function SuggestionRow({item, suggestion, onChoose, isLoading}: Suggestio
       leading={!isNarrow && <Avatar name={name} />}
       title={name}
       subtitle={joinLines(
-        joinParts(details, t('common.suggestion.score', {percent: formatPercent(suggestion.score)})),
+        joinParts(t(`common.suggestion.reasons.${reason}`), details),
         formatDistinction(recipient, suggestedRecipients),
       )}
       trailing={recipient.archived ? <Pill tone="neutral" label={t('common.movedOut')} /> : chooseButton}
