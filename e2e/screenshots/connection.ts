@@ -49,7 +49,7 @@ const SCREEN_CASES: ScreenCase[] = [
     name: 'item',
     async prepareScreen(page) {
       await press(page, /^Alerts/);
-      await waitForText(page, 'Ana Ruiz, unit 4B');
+      await waitForText(page, 'Ana Ruiz · UPS');
     },
     openScreen: page => press(page, /New request/),
     loadedText: 'Record pickup',
