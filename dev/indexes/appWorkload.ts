@@ -28,7 +28,7 @@ const DATE_RANGE = {startDate: '2026-03-01', endDate: '2026-03-09'};
 function listItemCriteria() {
   return (['open', 'closed', 'all', ...itemStatusSchema.options, ...ATTENTION_FILTERS] as const).flatMap(status =>
     [null, ...directionSchema.options].flatMap(direction =>
-      [null, DATE_RANGE].map(dateRange => getItemCriteria({status, direction, dateRange}, FILTER_CONTEXT)),
+      [null, DATE_RANGE].map(dateRange => getItemCriteria({status, direction, dateRange, shelf: null}, FILTER_CONTEXT)),
     ),
   );
 }

@@ -5,9 +5,10 @@ type Condition = [field: string, operator: '==' | 'in' | '>=' | '<', value: unkn
 
 /** Returns the query conditions for `criteria`. The query's order is by `receivedAt`, descending. */
 export function getItemConditions(criteria: ItemCriteria): Condition[] {
-  const {statuses, direction, perishable, hasEmailFailure, receivedFrom, receivedBefore} = criteria;
+  const {statuses, direction, location, perishable, hasEmailFailure, receivedFrom, receivedBefore} = criteria;
   const conditions: Condition[] = [['status', 'in', statuses]];
   if (direction) conditions.push(['direction', '==', direction]);
+  if (location !== undefined) conditions.push(['location', '==', location]);
   if (perishable) conditions.push(['perishable', '==', true]);
   // Unlike `!= null`, this is an equality filter, which leaves `receivedAt` as the only ordered field.
   if (hasEmailFailure) conditions.push(['emailFailure.willRetry', 'in', [true, false]]);

@@ -33,6 +33,17 @@ test('a direction leaves out the other one', () => {
   expect(isListed({direction: 'outbound'}, {direction: 'inbound'})).toBe(false);
 });
 
+test.each([
+  [{name: 'A3'}, 'A3', true],
+  [{name: 'A3'}, 'A30', false],
+  [{name: 'A3'}, null, false],
+  [{name: null}, null, true],
+  [{name: null}, 'A3', false],
+  [null, 'A3', true],
+])('shelf filter %j with location %j lists the item: %s', (shelf, location, expected) => {
+  expect(isListed({shelf}, {location})).toBe(expected);
+});
+
 test('a date range covers whole days in the time zone, across a daylight-saving change', () => {
   const dateRange = {startDate: '2027-03-13', endDate: '2027-03-14'};
 

@@ -1,26 +1,27 @@
+import {z} from 'zod';
+import {MAX_SHORT_TEXT_LENGTH} from '../shared/fields';
 import {DAY_MS, getDayRange} from '../shared/time';
-import type {Direction, Item} from './item';
-import {CLOSED_STATUSES, OPEN_INBOUND_STATUSES, OPEN_STATUSES, type ItemStatus} from './status';
+import {directionSchema, type Direction, type Item} from './item';
+import {CLOSED_STATUSES, OPEN_INBOUND_STATUSES, OPEN_STATUSES, itemStatusSchema, type ItemStatus} from './status';
 
 /** The groups of Home's "Needs attention" that are not a status of their own. */
 export const ATTENTION_FILTERS = ['stale', 'email_failed', 'perishable'] as const;
 
-export type StatusFilter = 'open' | 'closed' | 'all' | ItemStatus | (typeof ATTENTION_FILTERS)[number];
-
-/** Calendar dates (`yyyy-MM-dd`) in the organisation's time zone. Both are inclusive. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
-
 /** What staff choose on the Packages list. */
-export interface ItemFilter {
-  status: StatusFilter;
-  direction: Direction | null;
-  dateRange: DateRange | null;
-}
+export const itemFilterSchema = z.object({
+  status: z.enum(['open', 'closed', 'all', ...itemStatusSchema.options, ...ATTENTION_FILTERS]),
+  direction: directionSchema.nullable(),
+  /** Calendar dates (`yyyy-MM-dd`) in the organisation's time zone. Both are inclusive. */
+  dateRange: z.object({startDate: z.iso.date(), endDate: z.iso.date()}).nullable(),
+  /** `null` matches every shelf, and `{name: null}` the items that have none. */
+  shelf: z.object({name: z.string().max(MAX_SHORT_TEXT_LENGTH).nullable()}).nullable(),
+});
 
-export const DEFAULT_ITEM_FILTER: ItemFilter = {status: 'open', direction: null, dateRange: null};
+export type ItemFilter = z.infer<typeof itemFilterSchema>;
+export type StatusFilter = ItemFilter['status'];
+export type DateRange = NonNullable<ItemFilter['dateRange']>;
+
+export const DEFAULT_ITEM_FILTER: ItemFilter = {status: 'open', direction: null, dateRange: null, shelf: null};
 
 export interface FilterContext {
   now: number;
@@ -32,6 +33,8 @@ export interface FilterContext {
 export interface ItemCriteria {
   statuses: readonly ItemStatus[];
   direction?: Direction;
+  /** `null` matches the items that have no shelf. */
+  location?: string | null;
   perishable?: true;
   hasEmailFailure?: true;
   /** Inclusive. */
@@ -61,8 +64,13 @@ function getStatusCriteria(status: StatusFilter, {now, staleDays}: FilterContext
   }
 }
 
-export function getItemCriteria({status, direction, dateRange}: ItemFilter, context: FilterContext): ItemCriteria {
-  const criteria = {...getStatusCriteria(status, context), ...(direction && {direction})};
+export function getItemCriteria(filter: ItemFilter, context: FilterContext): ItemCriteria {
+  const {status, direction, dateRange, shelf} = filter;
+  const criteria = {
+    ...getStatusCriteria(status, context),
+    ...(direction && {direction}),
+    ...(shelf && {location: shelf.name}),
+  };
   if (!dateRange) return criteria;
   return {
     ...criteria,
@@ -76,6 +84,7 @@ export function matchesCriteria(item: Item, criteria: ItemCriteria): boolean {
   return (
     criteria.statuses.includes(item.status) &&
     (!criteria.direction || item.direction === criteria.direction) &&
+    (criteria.location === undefined || item.location === criteria.location) &&
     (!criteria.perishable || item.perishable) &&
     (!criteria.hasEmailFailure || item.emailFailure !== null) &&
     item.receivedAt >= (criteria.receivedFrom ?? 0) &&
