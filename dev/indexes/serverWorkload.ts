@@ -4,6 +4,7 @@ import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import {getHomeCountsCallable} from '@postnook/domain/home/callables';
 import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable, logItemAgainCallable} from '@postnook/domain/items/callables';
+import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import {mergeRecipientsCallable} from '@postnook/domain/merge/callables';
 import {notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
@@ -57,6 +58,7 @@ async function runIntake({server, fixtures, client: {call, staffUser}}: Workload
   });
   await call(notifyAllCallable, {scope: 'batch', batchId});
   await call(notifyAllCallable, {scope: 'ready'});
+  await call(notifyAllCallable, {scope: 'ready', mailroomId: FIRST_MAILROOM_ID});
   await server.waitForDeliveries();
   await call(changeItemsCallable, {changeId: randomUUID(), itemIds: [itemId], change: {action: 'discard'}});
   await call(logItemAgainCallable, {itemId: randomUUID(), closedItemId: itemId});

@@ -1,5 +1,6 @@
 import type {Faker} from '@faker-js/faker';
 import {buildItem, type Item} from '@postnook/domain/items/item';
+import {FIRST_MAILROOM_ID, getMailroom} from '@postnook/domain/mailrooms/mailroom';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 
@@ -38,7 +39,9 @@ export function buildParcel(
     unitRaw: recipient.unit,
     location: perishable
       ? 'Fridge'
-      : faker.helpers.arrayElement(organisation.shelves.filter(shelf => shelf !== 'Fridge')),
+      : faker.helpers.arrayElement(
+          getMailroom(organisation, FIRST_MAILROOM_ID).shelves.filter(shelf => shelf !== 'Fridge'),
+        ),
     perishable,
   });
 }

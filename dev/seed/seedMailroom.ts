@@ -4,12 +4,13 @@ import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import {createFixtures} from '../testing/fixtures';
+import type {OrganisationFields} from '../testing/mailrooms';
 import {seedDetailedRecipients} from './detailedRecipients';
 import {seedHistory} from './history';
 import {SEED_LOGINS, SEED_ORG_ID} from './logins';
 import {buildRecipients} from './recipients';
 
-export const SAMPLE_ORGANISATION_FIELDS: Partial<Organisation> = {
+export const SAMPLE_ORGANISATION_FIELDS: OrganisationFields = {
   brandColor: '#14634E',
   senderName: 'Harlow Commons Front Desk',
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,

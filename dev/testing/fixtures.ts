@@ -3,6 +3,7 @@ import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Batch} from '@postnook/domain/intake/batch';
 import {buildItem, type Item} from '@postnook/domain/items/item';
+import {FIRST_MAILROOM_ID, buildMailroom} from '@postnook/domain/mailrooms/mailroom';
 import {buildOrganisation, type Organisation} from '@postnook/domain/organisations/organisation';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {buildRecipient, type Recipient} from '@postnook/domain/recipients/recipient';
@@ -11,6 +12,7 @@ import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
 import {prepareUpload} from '@postnook/functions/media/image';
 import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
+import type {OrganisationFields} from './mailrooms';
 import {TEST_PASSWORD} from './password';
 
 /** Reads a file of dev/fixtures. npm runs every script from the repository's root. */
@@ -26,9 +28,10 @@ export function buildPickupProof(fields: Pick<PickupProof, 'id' | 'orgId' | 'at'
 /** Returns functions that store documents for the organisation `orgId`, with a default for every field. */
 export function createFixtures({database, auth, mediaStore, getTime}: Dependencies, orgId: string) {
   const fixtures = {
-    async addOrganisation(fields: Partial<Organisation> = {}): Promise<Organisation> {
+    async addOrganisation({shelves = [], ...fields}: OrganisationFields = {}): Promise<Organisation> {
       const defaults = {name: 'Harlow Commons', replyToEmail: 'desk@harlow.example', timeZone: 'America/New_York'};
-      const organisation = {...buildOrganisation({id: orgId, createdAt: 0, ...defaults}), ...fields};
+      const mailrooms = [buildMailroom({shelves})];
+      const organisation = {...buildOrganisation({id: orgId, createdAt: 0, ...defaults}), mailrooms, ...fields};
       await database.organisations.doc(orgId).set(organisation);
       return organisation;
     },
@@ -62,7 +65,7 @@ export function createFixtures({database, auth, mediaStore, getTime}: Dependenci
 
     async addBatch(fields: Partial<Batch> = {}): Promise<Batch> {
       const defaults = {staffId: 'fixture', staffName: 'Jo Marsh', itemCount: 0, open: true, createdAt: getTime()};
-      const batch = {id: randomUUID(), orgId, ...defaults, ...fields};
+      const batch = {id: randomUUID(), orgId, mailroomId: FIRST_MAILROOM_ID, ...defaults, ...fields};
       await database.batches.doc(batch.id).set(batch);
       return batch;
     },
@@ -102,7 +105,7 @@ export function createFixtures({database, auth, mediaStore, getTime}: Dependenci
   };
 
   /** Stores the organisation with an admin and a staff member. */
-  async function addMailroom(organisationFields: Partial<Organisation> = {}) {
+  async function addMailroom(organisationFields: OrganisationFields = {}) {
     const [organisation, admin, staff] = await Promise.all([
       fixtures.addOrganisation(organisationFields),
       fixtures.addStaffUser({role: 'admin', displayName: 'Alex Moreno'}),

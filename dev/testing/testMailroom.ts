@@ -1,14 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Callable, CallableRequest} from '@postnook/domain/shared/callable';
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import type {CallableHandler} from '@postnook/functions/shared/handler';
 import {onTestFinished} from 'vitest';
 import {createFixtures} from './fixtures';
+import type {OrganisationFields} from './mailrooms';
 import {startTestServer} from './testServer';
 
 /** Creates an organisation of its own for the current test, with an admin and a staff member. */
-export async function createTestMailroom(organisationFields: Partial<Organisation> = {}) {
+export async function createTestMailroom(organisationFields: OrganisationFields = {}) {
   const server = await startTestServer();
   onTestFinished(server.stop);
 

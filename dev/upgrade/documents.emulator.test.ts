@@ -6,6 +6,7 @@ import {UPGRADE_STAGES, openReleasedData, readReleasedDocuments} from './release
 
 /** The fields that a migration replaces or rebuilds. Each has a test of its new form. */
 const REPLACED_FIELD_NAMES = {
+  organisations: ['shelves'],
   items: ['duplicateOfItemId', 'searchTokens'],
   recipients: ['matchKeys'],
   itemEvents: ['detail'],

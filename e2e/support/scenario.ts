@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {createBackendControls} from '@postnook/dev/testing/backendControls';
+import type {OrganisationFields} from '@postnook/dev/testing/mailrooms';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import type {TestBackend} from '@postnook/dev/testing/testBackend';
-import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Browser, Page} from 'playwright-core';
 import {openPreview, type PreviewOptions} from './browser';
 import {captureDocument, captureScreen} from './capture';
@@ -14,7 +14,7 @@ export function createScenarioTools(browser: Browser, backend: TestBackend) {
     captureDocument,
 
     /** Creates an organisation with an admin and a staff member. */
-    async createMailroom(organisationFields: Partial<Organisation> = {}) {
+    async createMailroom(organisationFields: OrganisationFields = {}) {
       const orgId = randomUUID();
       const controls = createBackendControls(backend.getServer(), orgId);
       return {...controls, ...(await controls.addMailroom(organisationFields)), orgId};

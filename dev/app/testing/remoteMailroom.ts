@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {LOOPBACK_HOST} from '../../config';
 import type {BackendControls} from '../../testing/backendControls';
+import type {OrganisationFields} from '../../testing/mailrooms';
 
 /** Starts this worker's backend process at the first call. jest/environment.js defines it. */
 declare function getBackendPort(): Promise<number>;
@@ -17,7 +17,7 @@ async function callControl(port: number, orgId: string, name: string, parameters
 }
 
 /** Creates an organisation of its own for the current test, with an admin and a staff member. */
-export async function createMailroom(organisationFields: Partial<Organisation> = {}) {
+export async function createMailroom(organisationFields: OrganisationFields = {}) {
   const functionsPort = await getBackendPort();
   const orgId = randomUUID();
   const names = (await callControl(functionsPort, orgId, 'reset', [])) as string[];

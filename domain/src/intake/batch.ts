@@ -4,6 +4,7 @@ import {documentSchema, timeSchema} from '../shared/fields';
 export const MAX_BATCH_SIZE = 50;
 
 export const batchSchema = documentSchema.extend({
+  mailroomId: z.string(),
   staffId: z.string(),
   staffName: z.string(),
   /** Items that staff removed are not counted. */

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {emailFailureSchema} from '../emails/emailFailure';
 import {labelFieldNameSchema} from '../labels/labelFields';
 import {nameSpanSchema} from '../labels/nameSpan';
+import {FIRST_MAILROOM_ID} from '../mailrooms/mailroom';
 import {matchDoubtSchema} from '../matching/matchDoubt';
 import {photoFramingSchema} from '../media/photoFraming';
 import {confidenceSchema, documentSchema, timeSchema} from '../shared/fields';
@@ -51,6 +52,8 @@ export const itemSchema = documentSchema.extend({
 
   /** The number on the box, unique among open items. `null` for an outbound item, and while numbers are off. */
   packageNumber: z.number().nullable(),
+  mailroomId: z.string(),
+  /** The name of a shelf within the item's mailroom. */
   location: z.string().nullable(),
   notes: z.string().nullable(),
   perishable: z.boolean(),
@@ -116,6 +119,7 @@ export function buildItem(input: ItemInput): Item {
     matchDoubt: null,
     recipientVersion: 0,
     packageNumber: null,
+    mailroomId: FIRST_MAILROOM_ID,
     location: null,
     notes: null,
     perishable: false,

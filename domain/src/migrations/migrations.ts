@@ -6,6 +6,7 @@ import {householdName} from './householdName';
 import {itemMarks} from './itemMarks';
 import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
+import {batchMailroom, expectedPickupMailrooms, firstMailroom, itemMailroom, requestMailroom} from './mailrooms';
 import type {Migration} from './migration';
 import {recipientDetails} from './recipientDetails';
 import {itemPackageNumbers, packageNumberSetting} from './packageNumbers';
@@ -30,4 +31,9 @@ export const MIGRATIONS: Migration[] = [
   householdName,
   designatedBy,
   itemMarks,
+  firstMailroom,
+  itemMailroom,
+  batchMailroom,
+  requestMailroom,
+  expectedPickupMailrooms,
 ];

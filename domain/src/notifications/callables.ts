@@ -13,8 +13,8 @@ export const notifyAllCallable = defineCallable({
   request: z.discriminatedUnion('scope', [
     /** The batch's matched items. Also finishes the batch's review. */
     z.object({scope: z.literal('batch'), batchId: idSchema}),
-    /** Every item that awaits notification and is not in review. */
-    z.object({scope: z.literal('ready')}),
+    /** Every item that awaits notification and is not in review, in one mailroom or in all. */
+    z.object({scope: z.literal('ready'), mailroomId: idSchema.nullish()}),
     z.object({scope: z.literal('items'), itemIds: createIdListSchema(MAX_SELECTED_ITEM_COUNT)}),
   ]),
   response: z.object({

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {buildMailroom, mailroomSchema} from '../mailrooms/mailroom';
 import {documentSchema, timeSchema} from '../shared/fields';
 
 export const DEFAULT_BRAND_COLOR = '#1A2B4A';
@@ -15,7 +16,7 @@ export const organisationSchema = documentSchema.extend({
   templateText: z.string(),
   staleDays: z.number(),
   timeZone: z.string(),
-  shelves: z.array(z.string()),
+  mailrooms: z.array(mailroomSchema),
   /** Whether new packages get a number to write on the box. */
   hasPackageNumbers: z.boolean(),
   /** Days to keep the photos of closed items; `null` keeps them. */
@@ -37,7 +38,7 @@ export function buildOrganisation(input: OrganisationInput): Organisation {
     senderName: input.name,
     templateText: 'Hi {firstName}, you have {packages} ready to collect at {organisation}.',
     staleDays: 7,
-    shelves: [],
+    mailrooms: [buildMailroom()],
     hasPackageNumbers: true,
     photoRetentionDays: null,
     photosDeletedUntil: 0,

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {FIRST_MAILROOM_ID} from '../mailrooms/mailroom';
 import {documentSchema, timeSchema} from '../shared/fields';
 
 export const requestTypeSchema = z.enum(['hold', 'forward', 'snap_send', 'discard']);
@@ -17,6 +18,8 @@ export const UNRESOLVED_REQUEST_STATUSES = ['open', 'accepted'] as const;
 
 export const actionRequestSchema = documentSchema.extend({
   itemId: z.string(),
+  /** The item's mailroom. While the request is unresolved, it follows the item. */
+  mailroomId: z.string(),
   recipientId: z.string(),
   type: requestTypeSchema,
   forwardAddress: z.string().nullable(),
@@ -37,6 +40,7 @@ type ActionRequestInput = Pick<ActionRequest, 'id' | 'orgId' | 'itemId' | 'recip
 
 export function buildActionRequest(input: ActionRequestInput): ActionRequest {
   return {
+    mailroomId: FIRST_MAILROOM_ID,
     status: 'open',
     forwardAddress: null,
     holdUntil: null,

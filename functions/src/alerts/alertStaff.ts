@@ -1,5 +1,6 @@
 import type {Alert} from '@postnook/domain/alerts/staffAlert';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 const MAX_SEND_ATTEMPTS = 2;
 
@@ -15,6 +16,6 @@ async function sendWithRetry({pushGateway, logger}: Dependencies, staffId: strin
 
 /** Alerts every active staff member of the organisation. An unreachable gateway does not fail the caller's work. */
 export async function alertStaff(dependencies: Dependencies, orgId: string, alert: Alert): Promise<void> {
-  const {docs} = await dependencies.database.staffUsers.where('orgId', '==', orgId).where('active', '==', true).get();
+  const {docs} = await buildQuery(dependencies.database.staffUsers, orgId).where('active', '==', true).get();
   await Promise.all(docs.map(({id}) => sendWithRetry(dependencies, id, alert)));
 }

@@ -5,6 +5,7 @@ import {FieldPath, type CollectionReference, type QueryDocumentSnapshot} from 'f
 import {getReadableDocuments} from '../shared/collection';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {buildQuery} from '../shared/query';
 import {filterByRange, selectPickedUpItems, type ItemQuery} from './analyticsQueries';
 import {formatCsvHeader, formatCsvRows} from './itemsCsv';
 
@@ -67,7 +68,7 @@ export const exportItems = defineHandler(
   async ({database}, {orgId}, {firstDate, lastDate, cursor}) => {
     const {timeZone} = await getOrganisation(database, orgId);
     const range = getDateSpanRange(firstDate, lastDate, timeZone);
-    const {docs, nextCursor} = await fetchPage(database.items.where('orgId', '==', orgId), range, cursor);
+    const {docs, nextCursor} = await fetchPage(buildQuery(database.items, orgId), range, cursor);
 
     const items = getReadableDocuments(docs).filter(item => item.status !== 'voided');
     const recipientIds = items.map(item => item.recipientId);

@@ -5,6 +5,7 @@ import pMap from 'p-map';
 import {allKeyed} from 'es-toolkit';
 import {getOrganisation} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {buildQuery} from '../shared/query';
 import {countItemsByCarrier, countListedItems, countReceivedItems, getAveragePickupMs} from './analyticsQueries';
 
 const DAY_QUERY_CONCURRENCY = 30;
@@ -13,7 +14,7 @@ export const getAnalytics = defineHandler(getAnalyticsCallable, async ({database
   const {timeZone, staleDays} = await getOrganisation(database, orgId);
   const now = getTime();
   const {dates, range, previousRange} = getPeriod(dayCount, now, timeZone);
-  const items = database.items.where('orgId', '==', orgId);
+  const items = buildQuery(database.items, orgId);
   const countDay = async (date: string) => ({
     date,
     count: await countReceivedItems(items, getDayRange(date, timeZone)),

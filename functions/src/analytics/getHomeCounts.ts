@@ -7,6 +7,7 @@ import {buildReadyItemsQuery} from '../items/readyItems';
 import {getReadableDocuments} from '../shared/collection';
 import {getOrganisation, type Database} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {buildQuery} from '../shared/query';
 import {countItems, countListedItems, countPickedUpItems, countReceivedItems} from './analyticsQueries';
 
 /** Checking an item costs two reads or more, so Home checks only a few: the remainder that a Notify all leaves. */
@@ -26,7 +27,7 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
   const dates = Array.from({length: TREND_DAY_COUNT}, (_, index) =>
     addCalendarDays(today, index + 1 - TREND_DAY_COUNT),
   );
-  const items = database.items.where('orgId', '==', orgId);
+  const items = buildQuery(database.items, orgId);
   const countListed = (status: StatusFilter) => countListedItems(items, status, {now, staleDays, timeZone});
   const readyToNotify = countItems(buildReadyItemsQuery(database, orgId));
 

@@ -3,6 +3,7 @@ import {isGuestExpired} from '@postnook/domain/recipients/recipientStatus';
 import {readRecipient, readRecipientsByField, writeRecipient} from '../recipients/recipientWriter';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
+import {buildQuery} from '../shared/query';
 
 const PAGE_SIZE = 100;
 
@@ -21,8 +22,7 @@ function removeGuest(dependencies: Dependencies, orgId: string, guestId: string)
 
 /** Ends the designation of each guest whose last day has passed. A pickup checks that day itself. */
 export async function removeExpiredGuests(dependencies: Dependencies, {id: orgId}: Organisation): Promise<void> {
-  const query = dependencies.database.recipients
-    .where('orgId', '==', orgId)
+  const query = buildQuery(dependencies.database.recipients, orgId)
     .where('guestUntil', '<', dependencies.getTime())
     .orderBy('guestUntil');
   for await (const guests of readPages(query, PAGE_SIZE)) {

@@ -1,4 +1,5 @@
 import {createBatchCallable} from '@postnook/domain/intake/callables';
+import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {getPhotographer} from './photographer';
@@ -15,6 +16,7 @@ export const createBatch = defineHandler(
       transaction.create(reference, {
         id: batchId,
         orgId,
+        mailroomId: FIRST_MAILROOM_ID,
         staffId,
         staffName,
         itemCount: 0,

@@ -3,10 +3,11 @@ import type {Item} from '@postnook/domain/items/item';
 import {chunk} from 'es-toolkit';
 import {getReadableDocuments} from '../shared/collection';
 import type {Database} from '../shared/database';
+import {buildQuery} from '../shared/query';
 
 /** Returns the ids of those `items` that seem to be a copy of another open item. It takes no locks. */
 export async function findDuplicateIds(database: Database, orgId: string, items: Item[]): Promise<Set<string>> {
-  const openItems = database.items.where('orgId', '==', orgId).where('closedAt', '==', null);
+  const openItems = buildQuery(database.items, orgId).where('closedAt', '==', null);
   const snapshots = await Promise.all(
     chunk(getOpenTrackingNumbers(items), TRACKING_NUMBERS_PER_QUERY).map(trackingNumbers =>
       openItems.where('trackingNumber', 'in', trackingNumbers).get(),

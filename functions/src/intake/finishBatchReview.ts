@@ -3,6 +3,7 @@ import {readItems, writeItemChanges} from '../items/itemWriter';
 import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 /** Ends the batch's review, which makes its items ready for Home's "Notify all". Returns the ids of its items. */
 export function finishBatchReview(dependencies: Dependencies, orgId: string, batchId: string): Promise<string[]> {
@@ -11,7 +12,7 @@ export function finishBatchReview(dependencies: Dependencies, orgId: string, bat
     const batchReference = database.batches.doc(batchId);
     getOwnedDocument(await transaction.get(batchReference), orgId);
     // Adding an item writes the batch, so the lock on the batch keeps this list complete.
-    const {docs} = await database.items.where('orgId', '==', orgId).where('batchId', '==', batchId).get();
+    const {docs} = await buildQuery(database.items, orgId).where('batchId', '==', batchId).get();
     const itemIds = getReadableDocuments(docs).map(item => item.id);
     const items = await readItems(dependencies, transaction, orgId, itemIds);
 

@@ -14,6 +14,7 @@ import {findOwnedDocument, getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
+import {buildQuery} from '../shared/query';
 
 /** Retention deletes a closed item's photo, so the new item cannot share it. Returns `null` when there is none. */
 async function copyPhoto({mediaStore}: Dependencies, {orgId, photoKey}: Item, copyKey: string): Promise<string | null> {
@@ -29,8 +30,7 @@ async function copyPhoto({mediaStore}: Dependencies, {orgId, photoKey}: Item, co
 
 /** Returns the id of an open item that a colleague has already created from `closedItem`. */
 async function findOpenCopyId({database}: Dependencies, closedItem: Item): Promise<string | undefined> {
-  const {docs} = await database.items
-    .where('orgId', '==', closedItem.orgId)
+  const {docs} = await buildQuery(database.items, closedItem.orgId)
     .where('previousItemId', '==', closedItem.id)
     .where('status', 'in', OPEN_STATUSES)
     .limit(1)
@@ -63,6 +63,7 @@ function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'cre
     fieldConfidence: closedItem.fieldConfidence,
     nameSpans: closedItem.nameSpans,
     matchDoubt: closedItem.matchDoubt,
+    mailroomId: closedItem.mailroomId,
     location: closedItem.location,
     notes: closedItem.notes,
     perishable: closedItem.perishable,

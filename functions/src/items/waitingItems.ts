@@ -2,6 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
 import {getReadableDocuments} from '../shared/collection';
 import type {Database} from '../shared/database';
+import {buildQuery} from '../shared/query';
 
 export function buildItemsQuery(
   database: Database,
@@ -9,8 +10,7 @@ export function buildItemsQuery(
   recipientId: string,
   statuses: readonly string[],
 ) {
-  return database.items
-    .where('orgId', '==', orgId)
+  return buildQuery(database.items, orgId)
     .where('recipientId', '==', recipientId)
     .where('status', 'in', statuses)
     .orderBy('receivedAt', 'desc');

@@ -11,10 +11,11 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 export function createCandidateFinder({database}: Dependencies, orgId: string): CandidateFinder {
   return async (matchKeys, limit) => {
-    const query = database.recipients.where('orgId', '==', orgId).where('matchKeys', 'array-contains-any', matchKeys);
+    const query = buildQuery(database.recipients, orgId).where('matchKeys', 'array-contains-any', matchKeys);
     return getReadableDocuments((await query.limit(limit).get()).docs);
   };
 }

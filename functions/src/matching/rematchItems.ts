@@ -8,6 +8,7 @@ import pMap from 'p-map';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
+import {buildQuery} from '../shared/query';
 import {matchItem, readMatchChanges} from './matchItem';
 
 const PAGE_SIZE = 100;
@@ -46,8 +47,7 @@ export async function rematchItems(
   orgId: string,
   changedRecipient?: Recipient,
 ): Promise<number> {
-  const query = dependencies.database.items
-    .where('orgId', '==', orgId)
+  const query = buildQuery(dependencies.database.items, orgId)
     .where('status', '==', 'unmatched')
     .orderBy('receivedAt', 'desc');
   const rematchIfAffected = async (item: Item) =>

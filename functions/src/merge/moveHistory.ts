@@ -4,6 +4,7 @@ import {writeItemChanges} from '../items/itemWriter';
 import {readRecipient, writeRecipient} from '../recipients/recipientWriter';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 export const HISTORY_PAGE_SIZE = 100;
 /** Bounds one call or one run of the job, which the next run continues. */
@@ -17,7 +18,7 @@ function moveHistoryPage(dependencies: Dependencies, orgId: string, mergedId: st
     const {mergedIntoId, isMergePending} = merged;
     if (!mergedIntoId || !isMergePending) return true;
 
-    const query = database.items.where('orgId', '==', orgId).where('recipientId', '==', mergedId);
+    const query = buildQuery(database.items, orgId).where('recipientId', '==', mergedId);
     const {docs} = await transaction.get(query.limit(HISTORY_PAGE_SIZE));
     for (const item of getReadableDocuments(docs)) {
       writeItemChanges(dependencies, transaction, moveToRecipient(item, mergedIntoId));
@@ -38,6 +39,6 @@ export async function moveHistory(dependencies: Dependencies, orgId: string, mer
 
 /** Continues the merges that a long history or a failure left unfinished. */
 export async function resumeMerges(dependencies: Dependencies, {id: orgId}: Organisation): Promise<void> {
-  const query = dependencies.database.recipients.where('orgId', '==', orgId).where('isMergePending', '==', true);
+  const query = buildQuery(dependencies.database.recipients, orgId).where('isMergePending', '==', true);
   for (const {id} of (await query.get()).docs) await moveHistory(dependencies, orgId, id);
 }

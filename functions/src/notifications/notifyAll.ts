@@ -21,9 +21,9 @@ import {chunkByRecipient, groupByRecipient} from './groupByRecipient';
 const REQUEUE_CONCURRENCY = 10;
 
 /** Reads every ready item, since those whose e-mails keep failing stay ready and would fill any limited selection. */
-async function findReadyItems({database}: Dependencies, orgId: string) {
+async function findReadyItems({database}: Dependencies, orgId: string, mailroomId?: string | null) {
   const items: Pick<Item, 'id' | 'recipientId'>[] = [];
-  for await (const page of readPages(buildReadyItemsQuery(database, orgId), MAX_NOTIFY_ITEM_COUNT)) {
+  for await (const page of readPages(buildReadyItemsQuery(database, orgId, mailroomId), MAX_NOTIFY_ITEM_COUNT)) {
     items.push(...page.map(({id, recipientId}) => ({id, recipientId})));
   }
   return items;
@@ -49,7 +49,7 @@ async function selectItemIdChunks(
     case 'batch':
       return [await finishBatchReview(dependencies, orgId, request.batchId)];
     case 'ready':
-      return chunkByRecipient(await findReadyItems(dependencies, orgId), MAX_NOTIFY_ITEM_COUNT);
+      return chunkByRecipient(await findReadyItems(dependencies, orgId, request.mailroomId), MAX_NOTIFY_ITEM_COUNT);
     case 'items':
       return chunkSelectedItems(dependencies, orgId, request.itemIds);
   }

@@ -4,6 +4,7 @@ import {enqueueOutcomeEmails} from '../itemActions/outcomeEmails';
 import {readItems, writeItemChanges} from '../items/itemWriter';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
+import {buildQuery} from '../shared/query';
 
 const PAGE_SIZE = 100;
 
@@ -11,8 +12,7 @@ const PAGE_SIZE = 100;
 export async function releaseEndedHolds(dependencies: Dependencies, {id: orgId}: Organisation): Promise<void> {
   const {database, getTime} = dependencies;
   const now = getTime();
-  const query = database.items
-    .where('orgId', '==', orgId)
+  const query = buildQuery(database.items, orgId)
     .where('status', '==', 'held')
     .where('holdUntil', '<=', now)
     .orderBy('holdUntil');

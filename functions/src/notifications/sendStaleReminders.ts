@@ -10,6 +10,7 @@ import {readItems, writeItemChanges} from '../items/itemWriter';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
+import {buildQuery} from '../shared/query';
 import {groupByRecipient} from './groupByRecipient';
 import {reminderEmail} from './reminderEmail';
 
@@ -30,8 +31,7 @@ function needsReminder({status, remindedAt, notifiedAt, openRequestId}: Item, no
 }
 
 async function findStaleItems({database}: Dependencies, {id: orgId, staleDays}: Organisation, now: number) {
-  const query = database.items
-    .where('orgId', '==', orgId)
+  const query = buildQuery(database.items, orgId)
     .where('status', '==', 'awaiting_pickup')
     .where('remindedAt', '==', null)
     .where('receivedAt', '<', now - staleDays * DAY_MS)

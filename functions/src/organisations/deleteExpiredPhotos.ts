@@ -8,6 +8,7 @@ import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import type {ScheduledJob} from '../shared/handler';
 import {readPages} from '../shared/paging';
+import {buildQuery} from '../shared/query';
 import {forEachOrganisation} from './forEachOrganisation';
 
 const ITEM_CONCURRENCY = 10;
@@ -39,7 +40,7 @@ async function deletePickupPhoto({database, mediaStore}: Dependencies, {orgId, p
 }
 
 async function deleteRequestPhotos({database, mediaStore}: Dependencies, {id, orgId}: Item) {
-  const {docs} = await database.actionRequests.where('orgId', '==', orgId).where('itemId', '==', id).get();
+  const {docs} = await buildQuery(database.actionRequests, orgId).where('itemId', '==', id).get();
   for (const {id: requestId, resultPhotoKey} of getReadableDocuments(docs)) {
     if (!resultPhotoKey) continue;
     await mediaStore.deleteMedia(orgId, resultPhotoKey);
@@ -55,8 +56,7 @@ export async function deleteExpiredPhotos(
   if (photoRetentionDays === null) return;
   const {database, getTime} = dependencies;
   const cutoff = getTime() - photoRetentionDays * DAY_MS;
-  const expiredItems = database.items
-    .where('orgId', '==', orgId)
+  const expiredItems = buildQuery(database.items, orgId)
     .where('closedAt', '>=', photosDeletedUntil)
     .where('closedAt', '<', cutoff)
     .orderBy('closedAt');

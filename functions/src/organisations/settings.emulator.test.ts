@@ -12,7 +12,7 @@ const BRANDING = {
   templateText: 'Good news from {organisation}.',
 };
 
-const SETTINGS = {name: 'Harlow', staleDays: 3, timeZone: 'Europe/Kyiv', shelves: ['A1'], photoRetentionDays: 90};
+const SETTINGS = {name: 'Harlow', staleDays: 3, timeZone: 'Europe/Kyiv', photoRetentionDays: 90};
 
 test('saves the branding and no other field of the request', async () => {
   const {admin, call, listDocuments} = await createTestMailroom();
@@ -67,7 +67,7 @@ test('stores shelves that differ only in case once', async () => {
 
   await call(updateMailroomSettings, {...SETTINGS, shelves: ['A1', ' a1 ', 'Fridge']}, admin);
 
-  expect(await listDocuments('organisations')).toMatchObject([{shelves: ['A1', 'Fridge']}]);
+  expect(await listDocuments('organisations')).toMatchObject([{mailrooms: [{shelves: ['A1', 'Fridge']}]}]);
 });
 
 test.each([

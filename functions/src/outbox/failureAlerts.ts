@@ -2,6 +2,7 @@ import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {Mutex} from 'es-toolkit';
 import {alertStaff} from '../alerts/alertStaff';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 import {tryConsumeRateLimit, type RateLimit} from '../shared/rateLimit';
 import {getOutbox, type OutboxEntry} from './outboxEntry';
 import type {RecordedFailure} from './recordAttempt';
@@ -25,8 +26,7 @@ async function claimAlert(dependencies: Dependencies, limit: RateLimit, orgId: s
  */
 async function claimOutageAlert(dependencies: Dependencies, orgId: string): Promise<boolean> {
   const {database, getTime} = dependencies;
-  const earlierFailures = await getOutbox(database)
-    .where('orgId', '==', orgId)
+  const earlierFailures = await buildQuery(getOutbox(database), orgId)
     .where('failingSince', '<=', getTime() - OUTAGE_ALERT_LIMIT.windowMs)
     .limit(1)
     .get();

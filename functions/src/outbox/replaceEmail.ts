@@ -1,6 +1,7 @@
 import {computeHmac} from '../shared/codes';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 import {enqueueEmailOnce, type Email} from './enqueueEmail';
 import {getOutbox, type OutboxEntry} from './outboxEntry';
 import {cancelEmail} from './undeliveredEmails';
@@ -12,8 +13,7 @@ function getGroupId({config}: Dependencies, {content}: EmailKey): string {
 }
 
 async function findEqualEntries(dependencies: Dependencies, email: EmailKey): Promise<OutboxEntry[]> {
-  const {docs} = await getOutbox(dependencies.database)
-    .where('orgId', '==', email.orgId)
+  const {docs} = await buildQuery(getOutbox(dependencies.database), email.orgId)
     .where('groupIds', 'array-contains', getGroupId(dependencies, email))
     .get();
   return getReadableDocuments(docs);

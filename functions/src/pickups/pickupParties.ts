@@ -7,6 +7,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument, type Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 /** Bounds the read of the recipients who designated one person, which only a business pickup depends on. */
 const MAX_DESIGNATOR_COUNT = 200;
@@ -26,7 +27,7 @@ export function assertCanCollect(collector: Collector, addressee: Recipient): vo
 
 /** Runs outside the pickup's transaction, which would otherwise lock every recipient that the query covers. */
 async function fetchDesignators(database: Database, {id, orgId}: Recipient): Promise<Recipient[]> {
-  const query = database.recipients.where('orgId', '==', orgId).where('designatedPickupId', '==', id);
+  const query = buildQuery(database.recipients, orgId).where('designatedPickupId', '==', id);
   const {docs} = await query.limit(MAX_DESIGNATOR_COUNT).get();
   return getReadableDocuments(docs);
 }

@@ -13,11 +13,11 @@ import {enqueueDesignationEmails} from '../pickups/pickupPersonEmails';
 import {cancelRequests, readUnresolvedRequests} from '../requests/cancelRequests';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 /** Returns one failure for each e-mail that the recipient's items, open or closed, show as undelivered. */
 async function findEmailFailures({database}: Dependencies, {id, orgId}: Recipient): Promise<EmailFailure[]> {
-  const {docs} = await database.items
-    .where('orgId', '==', orgId)
+  const {docs} = await buildQuery(database.items, orgId)
     .where('recipientId', '==', id)
     .where('emailFailure.willRetry', 'in', [true, false])
     .limit(MAX_NOTIFY_ITEM_COUNT)

@@ -1,5 +1,6 @@
 import {chunk} from 'es-toolkit';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 /** The most values that Firestore's `in` filter takes. */
 const MAX_IN_VALUE_COUNT = 30;
@@ -12,8 +13,7 @@ export async function findIdsByEmail({database}: Dependencies, orgId: string, em
   const recipientIds: string[] = [];
   const requestedEmails = new Set(emails);
   let remainingEmails = [...requestedEmails].sort();
-  const query = database.recipients
-    .where('orgId', '==', orgId)
+  const query = buildQuery(database.recipients, orgId)
     .orderBy('email')
     .endAt(remainingEmails.at(-1) ?? '');
   let pageQuery = query.startAt(remainingEmails[0] ?? '');
@@ -38,7 +38,7 @@ export async function findIdsByExternalId(
   orgId: string,
   externalIds: string[],
 ): Promise<string[]> {
-  const query = database.recipients.where('orgId', '==', orgId).select();
+  const query = buildQuery(database.recipients, orgId).select();
   const pages = await Promise.all(
     chunk(externalIds, MAX_IN_VALUE_COUNT).map(values => query.where('externalId', 'in', values).get()),
   );

@@ -6,6 +6,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument, readOwnedDocuments} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 import {addRecipientIndexFields} from './recipientIndexFields';
 
 export async function readRecipient({database}: Dependencies, transaction: Transaction, orgId: string, id: string) {
@@ -24,7 +25,7 @@ export async function readRecipientsByField(
   field: 'designatedPickupId' | 'mergedIntoId',
   id: string,
 ) {
-  const query = database.recipients.where('orgId', '==', orgId).where(field, '==', id);
+  const query = buildQuery(database.recipients, orgId).where(field, '==', id);
   return getReadableDocuments((await transaction.get(query)).docs);
 }
 
@@ -46,7 +47,7 @@ const MAX_KEY_HOLDER_COUNT = 20;
 /** Throws when another recipient, archived or not, has the same `field`. The caller holds the `recipientEmails` lock. */
 export async function assertKeyUnused({database}: Dependencies, recipient: Recipient, field: 'email' | 'externalId') {
   if (recipient[field] === null) return;
-  const query = database.recipients.where('orgId', '==', recipient.orgId).where(field, '==', recipient[field]);
+  const query = buildQuery(database.recipients, recipient.orgId).where(field, '==', recipient[field]);
   const holders = getReadableDocuments((await query.limit(MAX_KEY_HOLDER_COUNT).get()).docs);
   const owner = holders.find(holder => holder.id !== recipient.id && isOnRoster(holder));
   if (owner) {

@@ -6,6 +6,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 import {writeRequest} from './requestWriter';
 
 export interface RequestedItem {
@@ -18,8 +19,7 @@ export async function readUnresolvedRequests(
   transaction: Transaction,
   {id: recipientId, orgId}: Recipient,
 ): Promise<RequestedItem[]> {
-  const query = dependencies.database.actionRequests
-    .where('orgId', '==', orgId)
+  const query = buildQuery(dependencies.database.actionRequests, orgId)
     .where('recipientId', '==', recipientId)
     .where('status', 'in', UNRESOLVED_REQUEST_STATUSES);
   return Promise.all(

@@ -6,12 +6,13 @@ import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
+import {buildQuery} from '../shared/query';
 
 export const updateStaff = defineHandler(updateStaffCallable, async (dependencies, {orgId}, request) => {
   const {database} = dependencies;
   const {staffUsers} = database;
   const reference = staffUsers.doc(request.staffId);
-  const activeAdmins = staffUsers.where('orgId', '==', orgId).where('role', '==', 'admin').where('active', '==', true);
+  const activeAdmins = buildQuery(staffUsers, orgId).where('role', '==', 'admin').where('active', '==', true);
 
   await runExclusiveTransaction(database, orgId, 'admins', async transaction => {
     const staffUser = getOwnedDocument(await transaction.get(reference), orgId);

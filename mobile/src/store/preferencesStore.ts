@@ -14,6 +14,8 @@ interface PreferencesState {
   hiddenChecklistOrgIds: string[];
   isAutoCaptureOn: boolean;
   lastShelfByOrgId: Record<string, string | null>;
+  /** The mailroom in which staff have said that this phone is. */
+  mailroomIdByOrgId: Record<string, string>;
 }
 
 export function createPreferencesStore(storage: KeyValueStorage) {
@@ -24,6 +26,7 @@ export function createPreferencesStore(storage: KeyValueStorage) {
         hiddenChecklistOrgIds: [],
         isAutoCaptureOn: true,
         lastShelfByOrgId: {},
+        mailroomIdByOrgId: {},
       }),
       {
         name: 'preferences',

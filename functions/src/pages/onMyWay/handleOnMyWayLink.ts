@@ -49,7 +49,7 @@ export async function handleOnMyWayLink(
     const sourceId = getSubmissionId(dependencies, token, form);
     const {code, expiresAt} = await issuePickupCode(dependencies, recipient, {sourceId, itemIds});
     const [isExpected, qrCode] = await Promise.all([
-      saveExpectedPickup(dependencies, recipient, expiresAt - PICKUP_CODE_LIFETIME_MS),
+      saveExpectedPickup(dependencies, recipient, items, expiresAt - PICKUP_CODE_LIFETIME_MS),
       createQrCodeImage({recipientId: recipient.id, code}),
     ]);
     return buildCodePage({code, qrCode, expiresAt, timeZone: organisation.timeZone, items, isExpected});

@@ -5,6 +5,7 @@ import {replaceEmail} from '../../outbox/replaceEmail';
 import {getOwnedDocument, type Database} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
 import {createPageUrl} from '../../shared/pageLinks';
+import {buildQuery} from '../../shared/query';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
 import {withRateLimit, type PageRateLimit} from '../withRateLimit';
@@ -29,7 +30,7 @@ async function readCurrentPerson(database: Database, {orgId, designatedPickupId}
 }
 
 async function findActiveRecipient(database: Database, orgId: string, email: string): Promise<Recipient | undefined> {
-  const query = database.recipients.where('orgId', '==', orgId).where('email', '==', email);
+  const query = buildQuery(database.recipients, orgId).where('email', '==', email);
   const {docs} = await query.where('archived', '==', false).limit(1).get();
   return docs[0]?.data();
 }

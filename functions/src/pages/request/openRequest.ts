@@ -75,6 +75,7 @@ export async function openRequest(
       id: requestId,
       orgId,
       itemId,
+      mailroomId: item.mailroomId,
       recipientId,
       type,
       createdAt: getTime(),

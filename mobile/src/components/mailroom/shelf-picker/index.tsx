@@ -6,7 +6,7 @@ import {Chip} from '@app/components/primitives/chip';
 import {Row} from '@app/components/primitives/layout';
 import {Sheet} from '@app/components/primitives/sheet';
 import {TextField} from '@app/components/primitives/text-field';
-import {useMembership} from '@app/hooks/contexts';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {space} from '@app/theme/tokens';
 
 interface ShelfChoiceProps {
@@ -17,7 +17,7 @@ interface ShelfChoiceProps {
 
 function ShelfChoices({value, onChange}: ShelfChoiceProps) {
   const {t} = useTranslation();
-  const {shelves} = useMembership().organisation;
+  const {shelves} = useCurrentMailroom();
   const [text, setText] = useState('');
   const choices = value && !shelves.includes(value) ? [...shelves, value] : shelves;
   const typedShelf = text.trim();

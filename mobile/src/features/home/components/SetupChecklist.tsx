@@ -25,14 +25,19 @@ const SETUP_PERIOD_MS = 30 * DAY_MS;
 function SetupSteps({hasHistory, onHide}: {hasHistory: boolean; onHide: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {shelves, logoUrl, brandColor} = useMembership().organisation;
+  const {mailrooms, logoUrl, brandColor} = useMembership().organisation;
   const {data: staffUsers} = useStaffListQuery(true);
   const roster = useRoster();
   if (!staffUsers || !roster.isLoaded) return null;
 
   const steps = [
     {name: 'recipients', route: 'Recipients', icon: Users, isDone: roster.recipientsById.size > 0},
-    {name: 'shelves', route: 'MailroomSettings', icon: MapPin, isDone: shelves.length > 0},
+    {
+      name: 'shelves',
+      route: 'MailroomSettings',
+      icon: MapPin,
+      isDone: mailrooms.some(({shelves}) => shelves.length > 0),
+    },
     {
       name: 'branding',
       route: 'Branding',

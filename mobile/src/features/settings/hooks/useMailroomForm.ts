@@ -3,6 +3,7 @@ import {mailroomSettingsSchema, shelvesSchema, staleDaysSchema} from '@postnook/
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import {useMembership} from '@app/hooks/contexts';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {useLiveForm} from '@app/hooks/useLiveForm';
 
 function parseShelfList(text: string): string[] {
@@ -37,14 +38,8 @@ function createFormSchema(storedShelves: string[]) {
 }
 
 export function useMailroomForm() {
-  const {
-    name,
-    staleDays,
-    timeZone,
-    shelves: storedShelves,
-    photoRetentionDays,
-    hasPackageNumbers,
-  } = useMembership().organisation;
+  const storedShelves = useCurrentMailroom().shelves;
+  const {name, staleDays, timeZone, photoRetentionDays, hasPackageNumbers} = useMembership().organisation;
   const form = useLiveForm({
     resolver: zodResolver(createFormSchema(storedShelves)),
     values: {

@@ -1,4 +1,5 @@
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {buildMailroom} from '@postnook/domain/mailrooms/mailroom';
 import {fireEvent, screen} from '@testing-library/react-native';
 
 async function openMailroomSettings(organisationFields = {}) {
@@ -34,7 +35,7 @@ test('saves added and removed shelves', async () => {
   await press('Add');
   await press('Save');
 
-  expect(await getSavedOrganisation()).toMatchObject({shelves: ['A2', 'B1', 'Fridge']});
+  expect(await getSavedOrganisation()).toMatchObject({mailrooms: [{shelves: ['A2', 'B1', 'Fridge']}]});
 });
 
 test('saves a shelf that was typed but not added', async () => {
@@ -43,7 +44,7 @@ test('saves a shelf that was typed but not added', async () => {
   await fillIn('Add shelves', 'Fridge');
   await press('Save');
 
-  expect(await getSavedOrganisation()).toMatchObject({shelves: ['Fridge']});
+  expect(await getSavedOrganisation()).toMatchObject({mailrooms: [{shelves: ['Fridge']}]});
 });
 
 test('explains a reminder period that is out of range', async () => {
@@ -82,12 +83,12 @@ test('saving shelves keeps a shelf that another admin added', async () => {
   await press('Remove shelf A1');
   await fillIn('Add shelves', 'B1');
   await press('Add');
-  await updateOrganisation({shelves: ['A1', 'A2', 'Fridge']});
+  await updateOrganisation({mailrooms: [buildMailroom({shelves: ['A1', 'A2', 'Fridge']})]});
   await screen.findByRole('button', {name: 'Remove shelf Fridge'});
 
   await press('Save');
 
-  expect(await getSavedOrganisation()).toMatchObject({shelves: ['A2', 'Fridge', 'B1']});
+  expect(await getSavedOrganisation()).toMatchObject({mailrooms: [{shelves: ['A2', 'Fridge', 'B1']}]});
 });
 
 test('switches package numbers off', async () => {

@@ -14,6 +14,7 @@ import {Screen} from '@app/components/mailroom/screen';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {useMembership} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {pickChangedFields} from '@app/utils/forms';
 import {showToast} from '@app/utils/toast';
 import {PhotoRetentionRow} from '../components/PhotoRetentionRow';
@@ -24,6 +25,7 @@ import {useMailroomForm} from '../hooks/useMailroomForm';
 export function MailroomSettingsScreen() {
   const {t} = useTranslation();
   const {organisation} = useMembership();
+  const storedShelves = useCurrentMailroom().shelves;
   const {control, formState, handleSubmit, shelves, setShelves, addNewShelves} = useMailroomForm();
   const photoRetentionDays = useWatch({control, name: 'photoRetentionDays'});
   const [unconfirmedSettings, setUnconfirmedSettings] = useState<Partial<MailroomSettings> | null>(null);
@@ -35,7 +37,7 @@ export function MailroomSettingsScreen() {
     settings => {
       const shortensRetention =
         (settings.photoRetentionDays ?? Infinity) < (organisation.photoRetentionDays ?? Infinity);
-      const changes = pickChangedFields(settings, organisation);
+      const changes = pickChangedFields(settings, {...organisation, shelves: storedShelves});
       if (shortensRetention) setUnconfirmedSettings(changes);
       else mutate(changes);
     },
