@@ -54,6 +54,7 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
 
   const itemId = addItem({status: 'awaiting_pickup'});
   const closedItemId = addItem({status: 'picked_up', closedAt: now});
+  const draftItemId = addItem({direction: 'outbound', status: 'draft'});
   const requestId = addDocument('actionRequests', id => {
     const requestedItemId = addItem({status: 'awaiting_pickup', openRequestId: id});
     return buildActionRequest({id, orgId, recipientId, itemId: requestedItemId, type: 'snap_send', createdAt: now});
@@ -89,6 +90,7 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
   const ids = {batchId, codeId, itemId, closedItemId, photoKey, proofId, recipientId, collectorId, requestId};
   return {
     ...ids,
+    draftItemId,
     recipientEmail,
     inviteeId: invitee.id,
     inviteeEmail: invitee.email,

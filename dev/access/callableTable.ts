@@ -90,6 +90,26 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ],
   ['finishBatch', STAFF, ({batchId}) => ({batchId})],
   ['changeItems', STAFF, (ids, newId) => ({changeId: newId, itemIds: [ids.itemId], change: {action: 'discard'}})],
+  [
+    'recordCourierHandover (new id)',
+    STAFF,
+    ({draftItemId, photoKey}, newId) => ({
+      proofId: newId,
+      itemIds: [draftItemId],
+      courierName: 'UPS',
+      proof: {method: 'photo', evidenceKey: photoKey},
+    }),
+  ],
+  [
+    'recordCourierHandover (used id)',
+    STAFF,
+    ({proofId, photoKey}, newId) => ({
+      proofId,
+      itemIds: [newId],
+      courierName: 'UPS',
+      proof: {method: 'photo', evidenceKey: photoKey},
+    }),
+  ],
   ['logItemAgain (new id)', STAFF, ({closedItemId}, newId) => ({itemId: newId, closedItemId})],
   ['logItemAgain (used id)', STAFF, ({itemId, closedItemId}) => ({itemId, closedItemId})],
 

@@ -23,6 +23,8 @@ export interface References {
   /** An item that awaits pickup by `recipientId`. */
   itemId: string;
   closedItemId: string;
+  /** An outbound item that `recipientId` has left for a courier. */
+  draftItemId: string;
   /** An uploaded photo that has no item yet. */
   photoKey: string;
   proofId: string;

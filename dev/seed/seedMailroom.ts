@@ -8,6 +8,7 @@ import type {OrganisationFields} from '../testing/mailrooms';
 import {seedDetailedRecipients} from './detailedRecipients';
 import {seedHistory} from './history';
 import {SEED_LOGINS, SEED_ORG_ID} from './logins';
+import {seedOutboundItems} from './outboundItems';
 import {buildRecipients} from './recipients';
 
 export const SAMPLE_ORGANISATION_FIELDS: OrganisationFields = {
@@ -68,5 +69,7 @@ export async function seedDevData(dependencies: Dependencies) {
 
   const plain = await seedMailroom(dependencies, organisation, staffUsers, {recipientCount: 300, dayCount: 90});
   const detailed = await seedDetailedRecipients(harlow, dependencies.getTime());
-  return {recipients: [...plain.recipients, ...detailed.recipients], itemCount: plain.itemCount + detailed.itemCount};
+  const outboundItems = await seedOutboundItems(harlow, plain.recipients, dependencies.getTime());
+  const itemCount = plain.itemCount + detailed.itemCount + outboundItems.length;
+  return {recipients: [...plain.recipients, ...detailed.recipients], itemCount};
 }

@@ -112,7 +112,16 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
     photoKey: await mailroom.addPhoto('014.jpg'),
     closedAt: Date.now(),
   });
-  await sendContent('outbound-sent', {kind: 'outbound_sent', itemId: sentItem.id});
+  await sendContent('outbound-sent', {kind: 'outbound_sent', itemIds: [sentItem.id]});
+  const secondSentItem = await mailroom.addItem({
+    ...sentItem,
+    id: randomUUID(),
+    trackingNumber: '1Z999AA10123450707',
+    recipientNameRaw: 'Marta Ruiz',
+    destinationAddress: '18 Linden Row, Portland, OR 97205',
+    photoKey: await mailroom.addPhoto('011.jpg'),
+  });
+  await sendContent('outbound-sent-several', {kind: 'outbound_sent', itemIds: [sentItem.id, secondSentItem.id]});
 
   const designation = {recipientId, pickupPersonId};
   await sendContent('pickup-person-confirmation', {kind: 'pickup_person_confirmation', ...designation});

@@ -19,3 +19,12 @@ test('an alert keeps its sentences', async () => {
     expect.objectContaining({code: 'text', parameters: {title: 'New request: Hold', body: 'Cai Lin · Package'}}),
   );
 });
+
+test('an outbound confirmation lists its item', async () => {
+  const {listDocuments} = await openReleasedData('migrated');
+  const sentItem = (await listDocuments('items')).find(item => item.status === 'sent');
+
+  const contents = (await listDocuments('outbox')).map(entry => entry.content);
+
+  expect(contents).toContainEqual({kind: 'outbound_sent', itemIds: [sentItem.id]});
+});

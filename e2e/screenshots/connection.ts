@@ -31,7 +31,7 @@ const SCREEN_CASES: ScreenCase[] = [
     name: 'outbound-drafts',
     async openScreen(page) {
       await press(page, 'Outbound');
-      await press(page, 'Drafts');
+      await press(page, /^Waiting/);
     },
     loadedText: 'Northfield Outfitters',
   },

@@ -19,8 +19,8 @@ const captureOutbound: Scenario = async ({createMailroom, openApp, capture}) => 
   const page = await openApp(mailroom.staff);
 
   await press(page, 'Outbound');
-  await press(page, 'Drafts');
-  await waitForText(page, 'No drafts');
+  await press(page, 'Waiting');
+  await waitForText(page, 'Nothing to send');
   await capture(page, 'outbound-drafts-empty');
   await press(page, 'Photograph a label');
   await waitForText(page, 'Photograph the outgoing label');
@@ -30,7 +30,7 @@ const captureOutbound: Scenario = async ({createMailroom, openApp, capture}) => 
   await waitForText(page, 'Who is sending it?');
   await capture(page, 'outbound-review');
   await press(page, 'Choose Ana Ruiz');
-  await press(page, 'Save draft');
+  await press(page, 'Save for courier');
 
   await pickFiles(page, 'Choose a photo', [PHOTO_PATH]);
   await waitForText(page, 'Reading the label');
@@ -39,7 +39,7 @@ const captureOutbound: Scenario = async ({createMailroom, openApp, capture}) => 
   await capture(page, 'outbound-unreadable');
   await press(page, 'Back');
 
-  await press(page, 'Drafts (2)');
+  await press(page, 'Waiting (2)');
   await waitForText(page, 'No destination yet');
   await capture(page, 'outbound-drafts');
   await press(page, /^Northfield/);

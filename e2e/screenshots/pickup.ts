@@ -2,7 +2,7 @@ import {requestPickupCode} from '@postnook/dev/testing/pickupCodes';
 import type {Item} from '@postnook/domain/items/item';
 import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
 import type {Page} from 'playwright-core';
-import {fillIn, press, takePhoto, waitForText} from '../support/actions';
+import {drawSignature, fillIn, press, takePhoto, waitForText} from '../support/actions';
 import type {Scenario, ScenarioTools} from '../support/scenario';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
@@ -66,19 +66,6 @@ async function findPerson(page: Page, name: string): Promise<void> {
   await press(page, 'Find the person');
   await fillIn(page, 'Name, unit or business', name);
   await press(page, new RegExp(`^${name}`));
-}
-
-async function drawSignature(page: Page): Promise<void> {
-  const box = await page.locator('canvas').boundingBox();
-  if (!box) throw new Error('The signature canvas is not visible');
-  const startX = box.x + 60;
-  const centerY = box.y + box.height / 2;
-  await page.mouse.move(startX, centerY);
-  await page.mouse.down();
-  for (let step = 1; step <= 40; step++) {
-    await page.mouse.move(startX + step * 5 - Math.sin(step) * 14, centerY + Math.sin(step * 0.9) * (50 - step));
-  }
-  await page.mouse.up();
 }
 
 /** A colleague closes one package and logs another, and the pickup person is removed, while the pickup is open. */

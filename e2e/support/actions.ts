@@ -34,3 +34,16 @@ export async function takePhoto(page: Page): Promise<void> {
   await page.waitForFunction("document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA");
   await press(page, 'Take photo');
 }
+
+export async function drawSignature(page: Page): Promise<void> {
+  const box = await page.locator('canvas').boundingBox();
+  if (!box) throw new Error('The signature canvas is not visible');
+  const startX = box.x + 60;
+  const centerY = box.y + box.height / 2;
+  await page.mouse.move(startX, centerY);
+  await page.mouse.down();
+  for (let step = 1; step <= 40; step++) {
+    await page.mouse.move(startX + step * 5 - Math.sin(step) * 14, centerY + Math.sin(step * 0.9) * (50 - step));
+  }
+  await page.mouse.up();
+}

@@ -30,6 +30,14 @@ export function assertItemOpen(item: Item): void {
   }
 }
 
+/** The sender of an outbound item is e-mailed when it is marked sent. */
+export function assertSenderChosen(item: Item): void {
+  assertItemOpen(item);
+  if (item.direction === 'outbound' && !item.recipientId) {
+    throw new AppError('recipient_required', `Outbound item ${item.id} has no recipientId to be marked sent for`);
+  }
+}
+
 function getActionFields(item: Item, action: ItemAction, now: number): Partial<Item> {
   switch (action) {
     case 'set_recipient':

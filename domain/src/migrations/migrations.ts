@@ -10,6 +10,7 @@ import {batchMailroom, expectedPickupMailrooms, firstMailroom, itemMailroom, req
 import type {Migration} from './migration';
 import {recipientDetails} from './recipientDetails';
 import {itemPackageNumbers, packageNumberSetting} from './packageNumbers';
+import {outboundSentItems} from './outboundSentItems';
 import {photoFraming} from './photoFraming';
 import {recipientStatus} from './recipientStatus';
 import {sessionRevocation} from './sessionRevocation';
@@ -36,4 +37,5 @@ export const MIGRATIONS: Migration[] = [
   batchMailroom,
   requestMailroom,
   expectedPickupMailrooms,
+  outboundSentItems,
 ];

@@ -6,7 +6,8 @@ export type ProofMethod = z.infer<typeof proofMethodSchema>;
 
 export const pickupProofSchema = documentSchema.extend({
   itemIds: z.array(z.string()),
-  collectedById: z.string(),
+  /** `null` for a courier who took outbound items. */
+  collectedById: z.string().nullable(),
   /** The names at the time of the pickup, which a later rename does not change. */
   collectedByName: z.string(),
   staffName: z.string(),

@@ -29,14 +29,14 @@ export type PickupEvent =
 
 export type RowChange = 'added' | 'removed' | 'status_changed' | 'request_opened';
 
-function createRows(items: Item[]): PickupRow[] {
+export function createRows(items: Item[]): PickupRow[] {
   return [...items]
     .sort((first, second) => second.receivedAt - first.receivedAt)
     .map(item => ({item, initialItem: item, isCollectable: true, selectionOverride: null}));
 }
 
 /** Appends new items unselected, and deselects those that `items` no longer holds. */
-function updateRows(rows: PickupRow[], items: Item[]): PickupRow[] {
+export function updateRows(rows: PickupRow[], items: Item[]): PickupRow[] {
   const itemsById = new Map(items.map(item => [item.id, item]));
   const listedIds = new Set(rows.map(row => row.item.id));
   const updatedRows = rows.map(row => {

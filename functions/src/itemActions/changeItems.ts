@@ -1,6 +1,6 @@
 import {MAX_HOLD_DAYS, changeItemsCallable, type StaffChange} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
-import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
+import {assertSenderChosen, type ItemChange} from '@postnook/domain/items/itemChange';
 import {buildCompletionChange, completeRequestByChange} from '@postnook/domain/requests/resolution';
 import {AppError} from '@postnook/domain/shared/errors';
 import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
@@ -8,14 +8,13 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {readAwayHolds} from '../items/awayHolds';
 import {readItems, writeItemChanges} from '../items/itemWriter';
-import {enqueueEmail} from '../outbox/enqueueEmail';
 import {writeRequest} from '../requests/requestWriter';
 import type {StaffCaller} from '../shared/caller';
 import {deleteAtSchema, getCollection} from '../shared/collection';
 import {getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
-import {outboundSentEmail} from './outboundSentEmail';
+import {enqueueSentEmails} from './outboundSentEmail';
 import {enqueueOutcomeEmails, type ItemVersions} from './outcomeEmails';
 
 /** Records that a `changeId` has been applied, so that a late repeat cannot undo a newer change. */
@@ -58,27 +57,12 @@ async function buildItemChange(
   }
 }
 
-function assertSenderChosen(item: Item): void {
-  assertItemOpen(item);
-  if (item.direction === 'outbound' && !item.recipientId) {
-    throw new AppError('recipient_required', `Outbound item ${item.id} has no recipientId to be marked sent for`);
-  }
-}
-
 async function readOpenRequests({database}: Dependencies, transaction: Transaction, items: Item[]) {
   const references = items.flatMap(({openRequestId}) =>
     openRequestId ? database.actionRequests.doc(openRequestId) : [],
   );
   if (references.length === 0) return [];
   return (await transaction.getAll(...references)).flatMap(snapshot => snapshot.data() ?? []);
-}
-
-function enqueueSentEmail(dependencies: Dependencies, transaction: Transaction, {id: itemId, orgId}: Item): void {
-  enqueueEmail(dependencies, transaction, {
-    id: `sent-${itemId}`,
-    orgId,
-    content: outboundSentEmail.buildContent({itemId}),
-  });
 }
 
 export const changeItems = defineHandler(changeItemsCallable, async (dependencies, caller, request) => {
@@ -108,8 +92,8 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
         const after = writeItemChanges(dependencies, transaction, item, itemChange, ...(awayHolds.get(item.id) ?? []));
         unrequestedChanges.push({before: item, after});
       }
-      if (change.action === 'mark_sent') enqueueSentEmail(dependencies, transaction, item);
     }
+    if (change.action === 'mark_sent') enqueueSentEmails(dependencies, transaction, orgId, items);
     enqueueOutcomeEmails(dependencies, transaction, unrequestedChanges);
   });
   return {};

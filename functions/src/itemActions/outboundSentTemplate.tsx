@@ -1,46 +1,70 @@
 import type {Item} from '@postnook/domain/items/item';
+import {formatItemCount, getItemNoun} from '@postnook/domain/notifications/template';
+import {Fragment} from 'react';
+import {Section} from 'react-email';
 import {DetailsPanel, Paragraph, Title} from '../mail/components/elements';
-import {ItemSummary} from '../mail/components/ItemSummary';
+import {ItemSummary, MAX_LISTED_ITEM_COUNT} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
 import {formatDateTime, formatGreeting} from '../mail/format';
 import {findThumbnail} from '../mail/images';
 
-const SUBJECT = 'Your package has been sent';
+function ShipmentDetails({item}: {item: Item}) {
+  const destination = [item.recipientNameRaw, item.businessNameRaw, item.destinationAddress].filter(Boolean).join('\n');
+  if (!destination && !item.trackingNumber) return null;
+  return (
+    <DetailsPanel
+      details={[
+        ['To', destination],
+        ['Tracking number', item.trackingNumber],
+      ]}
+    />
+  );
+}
+
+function formatShipmentLine({recipientNameRaw, trackingNumber}: Item): string {
+  return [recipientNameRaw, trackingNumber].filter(Boolean).join(' · ') || 'Package';
+}
 
 export async function draftOutboundSentEmail(
   context: DraftContext,
   _content: unknown,
-  [item]: Item[],
+  items: Item[],
 ): Promise<Draft | null> {
   const {organisation} = context;
-  if (!item?.recipientId || !item.closedAt) return null;
+  const [firstItem] = items;
+  if (!firstItem?.recipientId || !firstItem.closedAt) return null;
 
-  const [sender, thumbnail] = await Promise.all([
-    getRecipient(context, item.recipientId),
-    findThumbnail(context, item),
+  const listedItems = items.slice(0, MAX_LISTED_ITEM_COUNT);
+  const [sender, thumbnails] = await Promise.all([
+    getRecipient(context, firstItem.recipientId),
+    Promise.all(listedItems.map(item => findThumbnail(context, item))),
   ]);
-  const destination = [item.recipientNameRaw, item.businessNameRaw, item.destinationAddress].filter(Boolean).join('\n');
-  const greeting = formatGreeting(sender, `your package has left ${organisation.name}.`);
-  const detail = `Sent ${formatDateTime(item.closedAt, organisation.timeZone)}`;
+  const packages = items.length === 1 ? `${getItemNoun(items)} has` : `${formatItemCount(items)} have`;
+  const subject = `Your ${packages} been sent`;
+  const greeting = formatGreeting(sender, `your ${packages} left ${organisation.name}.`);
+  const detail = `Sent ${formatDateTime(firstItem.closedAt, organisation.timeZone)}`;
+  const otherItems = items.slice(MAX_LISTED_ITEM_COUNT);
 
   return {
     to: sender,
-    subject: SUBJECT,
+    subject,
     preview: greeting,
-    attachments: [thumbnail],
+    attachments: thumbnails,
     body: (
       <>
-        <Title>{SUBJECT}</Title>
+        <Title>{subject}</Title>
         <Paragraph>{greeting}</Paragraph>
-        {(destination || item.trackingNumber) && (
-          <DetailsPanel
-            details={[
-              ['To', destination],
-              ['Tracking number', item.trackingNumber],
-            ]}
-          />
+        {listedItems.map((item, index) => (
+          <Fragment key={item.id}>
+            <ItemSummary summary={{title: item.carrier ?? 'Package', detail, thumbnail: thumbnails[index] ?? null}} />
+            <Section style={{paddingTop: 12}}>
+              <ShipmentDetails item={item} />
+            </Section>
+          </Fragment>
+        ))}
+        {otherItems.length > 0 && (
+          <DetailsPanel details={[[`And ${otherItems.length} more`, otherItems.map(formatShipmentLine).join('\n')]]} />
         )}
-        <ItemSummary summary={{title: item.carrier ?? 'Package', detail, thumbnail}} />
       </>
     ),
   };

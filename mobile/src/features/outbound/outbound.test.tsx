@@ -60,27 +60,31 @@ test('Mark sent asks for a sender first', async () => {
   expect(await mailroom.listDocuments('items')).toMatchObject([{status: 'draft'}]);
 });
 
-test('a saved draft resumes with its edits', async () => {
+test('a saved draft resumes with its edits and its shelf', async () => {
   await openCamera();
   await press('Take photo');
   await fillIn('Destination', '1 Main St, Boston');
-  await press('Save draft');
+  await press('Choose shelf');
+  await fillIn('Another shelf', 'Outgoing');
+  await press('Use this shelf');
+  await press('Save for courier');
 
-  await press('Drafts (1)');
+  await press('Waiting (1)');
   await press(/^Zappos Returns/);
 
   expect(await screen.findByLabelText('Destination')).toHaveDisplayValue('1 Main St, Boston');
+  expect(screen.getByRole('button', {name: 'Shelf Outgoing'})).toBeOnTheScreen();
 });
 
 test('a label photographed offline becomes a draft on reconnection', async () => {
   const {device} = await openCamera();
   await act(() => device.setOnline(false));
   await press('Take photo');
-  await screen.findByText('Saved as a draft');
+  await screen.findByText('Saved on this phone');
 
   await act(() => device.setOnline(true));
 
-  expect(await screen.findByRole('button', {name: 'Drafts (1)'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Waiting (1)'})).toBeOnTheScreen();
 });
 
 test('the review ends when its refused photo is discarded', async () => {
@@ -101,9 +105,9 @@ test('a removed draft is voided', async () => {
   const {mailroom} = await openCamera();
   await press('Take photo');
 
-  await press('Remove draft');
+  await press('Remove package');
   await press('Remove');
 
-  await screen.findByText('Draft removed');
+  await screen.findByText('Package removed');
   expect(await mailroom.listDocuments('items')).toMatchObject([{status: 'voided'}]);
 });

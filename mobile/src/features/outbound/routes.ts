@@ -1,12 +1,19 @@
 import type {ScreenMap} from '@app/navigation/routes';
-import {OutboundDraftsScreen} from './screens/OutboundDraftsScreen';
+import {CourierHandoverScreen} from './screens/CourierHandoverScreen';
 import {OutboundReviewScreen} from './screens/OutboundReviewScreen';
 import {OutboundScreen} from './screens/OutboundScreen';
+import {WaitingParcelsScreen} from './screens/WaitingParcelsScreen';
 
-export type OutboundRoutes = {Outbound: undefined; OutboundDrafts: undefined; OutboundReview: {itemId: string}};
+export type OutboundRoutes = {
+  Outbound: undefined;
+  WaitingParcels: undefined;
+  CourierHandover: {carrier: string | null};
+  OutboundReview: {itemId: string};
+};
 
 export const outboundScreens: ScreenMap = {
   Outbound: OutboundScreen,
-  OutboundDrafts: OutboundDraftsScreen,
+  WaitingParcels: WaitingParcelsScreen,
+  CourierHandover: CourierHandoverScreen,
   OutboundReview: OutboundReviewScreen,
 };

@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Truck from 'lucide-react-native/icons/truck';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
 import type {support} from '@app/i18n/en/support';
@@ -23,6 +24,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'scanning', icon: ScanLine, tone: 'info'},
   {id: 'matching', icon: UserSearch, tone: 'danger'},
   {id: 'pickup', icon: PackageCheck, tone: 'success'},
+  {id: 'outbound', icon: Truck, tone: 'info'},
   {id: 'people', icon: Users, tone: 'accent'},
   {id: 'requests', icon: Inbox, tone: 'indigo'},
   {id: 'email', icon: MailWarning, tone: 'warning'},

@@ -48,7 +48,7 @@ export const common = {
     awaiting_pickup: 'Awaiting pickup',
     held: 'Held',
     heldUntil: 'Held until {{date}}',
-    draft: 'Draft',
+    draft: 'Waiting for a courier',
     picked_up: 'Picked up',
     forwarded: 'Forwarded',
     discarded: 'Discarded',

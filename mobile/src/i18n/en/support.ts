@@ -69,6 +69,16 @@ export const support = {
       ],
       tip: 'A code lasts 24 hours, and their e-mail has a link for a new one. After 5 wrong tries codes are locked for 10 minutes, but the other proofs still work.',
     },
+    outbound: {
+      title: 'Outgoing packages',
+      summary: 'From the counter to the courier',
+      steps: [
+        'Tap Outbound on Home and photograph the label. Choose the sender and a shelf, then tap Save for courier.',
+        'When the driver comes, tap Outbound, then Waiting, then Hand over under their carrier.',
+        'Untick anything that stays, and take the driver’s signature or a photo. Each sender gets one e-mail.',
+      ],
+      tip: 'The proof shows on each package afterwards. If a package has already left, Mark sent closes it without one.',
+    },
     requests: {
       title: 'Recipients’ requests',
       summary: 'Hold, forward, snap and send, discard',

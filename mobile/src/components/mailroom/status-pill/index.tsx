@@ -4,7 +4,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import FilePen from 'lucide-react-native/icons/file-pen';
+import Clock from 'lucide-react-native/icons/clock';
 import Forward from 'lucide-react-native/icons/forward';
 import Package from 'lucide-react-native/icons/package';
 import Pause from 'lucide-react-native/icons/pause';
@@ -23,7 +23,7 @@ export const STATUS_APPEARANCE: Record<ItemStatus, {tone: Tone; icon: LucideIcon
   awaiting_notification: {tone: 'warning', icon: Bell},
   awaiting_pickup: {tone: 'info', icon: Package},
   held: {tone: 'indigo', icon: Pause},
-  draft: {tone: 'neutral', icon: FilePen},
+  draft: {tone: 'accent', icon: Clock},
   picked_up: {tone: 'success', icon: CircleCheck},
   sent: {tone: 'success', icon: Truck},
   forwarded: {tone: 'neutral', icon: Forward},

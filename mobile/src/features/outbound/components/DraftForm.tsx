@@ -14,6 +14,7 @@ import {ItemFieldsForm} from '@app/features/intake/components/ItemFieldsForm';
 import {useDraftForm} from '../hooks/useDraftForm';
 import {RemoveDraftButton} from './RemoveDraftButton';
 import {SenderField} from './SenderField';
+import {ShelfField} from './ShelfField';
 import {useStyles} from './styles';
 
 export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
@@ -62,6 +63,7 @@ export function DraftForm({item, savedAt}: {item: Item; savedAt: number}) {
         />
       )}
       <SenderField item={item} control={control} />
+      <ShelfField control={control} />
       <Section title={t('outbound.review.detailsTitle')}>
         <ItemFieldsForm control={control} item={item} />
       </Section>

@@ -49,7 +49,7 @@ export function SentSummary({item}: {item: Item}) {
         <Row gap="sm">
           <Thumbnail item={item} />
           <Column fill gap="xxs">
-            <AppText weight="bold">{t('outbound.drafts.from', {name})}</AppText>
+            <AppText weight="bold">{t('outbound.waiting.from', {name})}</AppText>
             <Row wrap gap="xxs">
               <Pill tone="neutral" icon={ArrowUpRight} label={t('outbound.title')} />
               <StatusPill item={item} />

@@ -1,5 +1,5 @@
-import FilePen from 'lucide-react-native/icons/file-pen';
 import Images from 'lucide-react-native/icons/images';
+import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
 import {CameraScreen} from '@app/components/mailroom/camera-screen';
 import {ConnectionBanner} from '@app/components/mailroom/connection-banner';
@@ -53,10 +53,10 @@ export function OutboundScreen({navigation}: ScreenProps<'Outbound'>) {
         />
         <ShutterButton onPress={() => void takePhoto(startDraft)} disabled={pendingCount > 0} />
         <CameraAction
-          icon={FilePen}
-          label={draftCount > 0 ? t('outbound.drafts.withCount', {total}) : t('outbound.drafts.title')}
+          icon={Truck}
+          label={draftCount > 0 ? t('outbound.waiting.withCount', {total}) : t('outbound.waiting.title')}
           isHighlighted={draftCount > 0}
-          onPress={() => navigation.navigate('OutboundDrafts')}
+          onPress={() => navigation.navigate('WaitingParcels')}
         />
       </Row>
     </CameraScreen>

@@ -23,7 +23,7 @@ function RemovedItemNotice({itemId}: {itemId: string}) {
   return <Notice tone="warning" icon={CircleAlert} title={title} />;
 }
 
-function RowChangeNotice({row}: {row: PickupRow}) {
+export function RowChangeNotice({row}: {row: PickupRow}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const status = useStatusLabel(row.item);

@@ -13,7 +13,7 @@ import type {PickupSelection} from '../hooks/usePickupSelection';
 import {ItemCheckbox} from './ItemCheckbox';
 
 /** The changed row is often scrolled out of view, so each new change also shows a toast. */
-function useChangeToast(rows: PickupRow[]): void {
+export function useChangeToast(rows: PickupRow[]): void {
   const {t} = useTranslation();
   const reportedChangesRef = useRef<string[]>([]);
   useEffect(() => {

@@ -27,7 +27,7 @@ export function PickupOutcome({recipient, pickup, params}: PickupOutcomeProps) {
   const {preferencesStore} = useRuntime();
   const {recipientsById} = useRoster();
   const {collectedById, method} = pickup.proof;
-  const person = recipientsById.get(collectedById);
+  const person = recipientsById.get(collectedById ?? '');
   const collector = person && buildCollector(person, [...recipientsById.values()]);
   const collectsForOthers = collector !== undefined && listOtherDesignators(collector, recipient.id).length > 0;
   const [returnsToScanner] = useState(params.isFromScanner && !pickup.isEarlierAttempt && !collectsForOthers);

@@ -22,7 +22,7 @@ type EvidenceByMethod = Partial<Record<EvidenceMethod, Evidence>>;
 
 export type CompleteProof = {method: 'code'; code: string} | {method: 'attestation'} | Evidence;
 
-const EVIDENCE_MIME_TYPES = {photo: 'image/jpeg', signature: 'image/png'} as const;
+export const EVIDENCE_MIME_TYPES = {photo: 'image/jpeg', signature: 'image/png'} as const;
 
 /**
  * Holds the input of every proof method, so that switching between them loses nothing. A photo and a signature

@@ -1,0 +1,17 @@
+import type {Item} from '../items/item';
+import {updateRows, type PickupRow} from '../pickups/pickupSelection';
+
+export type HandoverEvent = {type: 'toggle_item'; itemId: string} | {type: 'receive_items'; items: Item[]};
+
+/** The items of the first list start selected, and those added later unselected. */
+export function isHandoverRowSelected({selectionOverride, initialItem}: PickupRow): boolean {
+  return selectionOverride ?? initialItem !== null;
+}
+
+/** Only a `toggle_item` event selects an item. An item that leaves the list is deselected, and keeps its row. */
+export function reduceHandoverRows(rows: PickupRow[], event: HandoverEvent): PickupRow[] {
+  if (event.type === 'receive_items') return updateRows(rows, event.items);
+  return rows.map(row =>
+    row.item.id === event.itemId && row.isCollectable ? {...row, selectionOverride: !isHandoverRowSelected(row)} : row,
+  );
+}
