@@ -93,6 +93,8 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(addRecipientCallable, {recipientId, fields: {...details, email: 'cai@example.com', externalId: 'S1'}});
   await call(updateRecipientCallable, {recipientId, fields: {...details, email: 'cai.lin@example.com'}});
   await call(importRecipientsCallable, {rows: [{...details, email: 'lin@example.com', externalId: '7'}]});
+  const rowsWithIds = Array.from({length: 31}, (_, index) => ({...details, email: null, externalId: `R${index}`}));
+  await call(importRecipientsCallable, {rows: rowsWithIds});
   await call(countOpenItemsCallable, {});
   await call(updateStaffCallable, {staffId: (await fixtures.addStaffUser({role: 'admin'})).id, active: false});
   await call(requestSignInCodeCallable, {emailId: randomUUID(), email: staffUser.email});

@@ -29,6 +29,7 @@ async function captureScreens({createMailroom, openApp, capture}: ScenarioTools)
   await press(page, /^Settings/);
   await press(page, /^Recipients/);
   await press(page, /^Ana Ruiz,/);
+  await press(page, 'More options');
   await press(page, /^Mark as away/);
   await press(page, today);
   await capture(page, 'away-sheet');
@@ -42,7 +43,8 @@ async function captureScreens({createMailroom, openApp, capture}: ScenarioTools)
   await scrollToText(page, /^Guest until/);
   await capture(page, 'recipient-away-with-guest');
 
-  await press(page, 'Merge with another record');
+  await press(page, 'More options');
+  await press(page, /^Merge with another record/);
   await fillIn(page, 'Name, unit or business', 'Torres');
   await press(page, /^Ana Ruiz-Torres/);
   await waitForText(page, 'Merge these records?');

@@ -12,17 +12,24 @@ export interface AwayUpdate {
   actor: Actor;
 }
 
+type HoldFields = Pick<Item, 'status' | 'holdUntil' | 'perishable'>;
+
+/** Returns whether the item's hold is that of the absence that ends at `awayUntil`. */
+export function isHeldForAbsence({status, holdUntil, perishable}: HoldFields, awayUntil: number | null): boolean {
+  return !perishable && status === 'held' && holdUntil !== null && holdUntil === awayUntil;
+}
+
 /** Returns the hold or the release that an absence causes for one of its recipient's items, or `null` for neither. */
 export function getAwayChange(
-  {status, holdUntil, perishable}: Pick<Item, 'status' | 'holdUntil' | 'perishable'>,
+  item: HoldFields,
   {awayUntil, previousAwayUntil, timeZone, actor}: AwayUpdate,
 ): ItemChange | null {
+  const {status, holdUntil, perishable} = item;
   if (perishable || holdUntil === awayUntil) return null;
-  const hasEndDate = status === 'held' && holdUntil !== null;
-  const followsAbsence = hasEndDate && holdUntil === previousAwayUntil;
+  const followsAbsence = isHeldForAbsence(item, previousAwayUntil);
   if (awayUntil === null) return followsAbsence ? {kind: 'release', actor} : null;
 
-  const endsTooEarly = hasEndDate && holdUntil < awayUntil;
+  const endsTooEarly = status === 'held' && holdUntil !== null && holdUntil < awayUntil;
   if (status !== 'awaiting_pickup' && !followsAbsence && !endsTooEarly) return null;
   const holdDate = getCalendarDate(awayUntil, timeZone);
   return {kind: 'hold', actor, fields: {holdUntil: awayUntil}, parameters: {holdDate}};

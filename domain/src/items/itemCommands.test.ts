@@ -28,3 +28,7 @@ test('makes Told in person the main command for a recipient without an e-mail ad
     'tell_in_person',
   );
 });
+
+test('offers Forward before the notification once the recipient is archived', () => {
+  expect(getItemCommands({status: 'awaiting_notification', emailFailure: null}, {archived: true})).toContain('forward');
+});

@@ -38,10 +38,16 @@ export function isCommandAllowed({status, emailFailure}: Item, command: ItemComm
   }
 }
 
-/** A recipient without an e-mail address can only be told in person. */
-export function getItemCommands(item: Item, recipient?: Pick<Recipient, 'email'>): ItemCommand[] {
-  const commands = COMMANDS.filter(command => isCommandAllowed(item, command));
-  return recipient?.email === null
-    ? commands.filter(command => command !== 'notify' && command !== 'resend')
-    : commands;
+type Addressee = Pick<Recipient, 'email' | 'archived'>;
+
+function isCommandOffered({status}: Item, command: ItemCommand, recipient: Addressee | undefined): boolean {
+  // A recipient without an e-mail address can only be told in person.
+  if (command === 'notify' || command === 'resend') return recipient?.email !== null;
+  // Someone who is still here is told first, and then asks for it.
+  if (command === 'forward' && status === 'awaiting_notification') return recipient?.archived === true;
+  return true;
+}
+
+export function getItemCommands(item: Item, recipient?: Addressee): ItemCommand[] {
+  return COMMANDS.filter(command => isCommandAllowed(item, command) && isCommandOffered(item, command, recipient));
 }

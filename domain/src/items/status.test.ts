@@ -24,6 +24,7 @@ test.each([
       clear_recipient: 'unmatched',
       notify: 'awaiting_pickup',
       tell_in_person: 'awaiting_pickup',
+      forward: 'forwarded',
       return_to_sender: 'returned',
       remove: 'voided',
     },

@@ -22,7 +22,7 @@ const TRANSITIONS = {
   hold: {from: ['awaiting_pickup', 'held'], to: 'held'},
   release: {from: ['held'], to: 'awaiting_pickup'},
   pick_up: {from: ['awaiting_pickup', 'held'], to: 'picked_up'},
-  forward: {from: ['unmatched', 'awaiting_pickup', 'held'], to: 'forwarded'},
+  forward: {from: OPEN_INBOUND_STATUSES, to: 'forwarded'},
   discard: {from: ['unmatched', 'awaiting_pickup', 'held'], to: 'discarded'},
   return_to_sender: {from: OPEN_INBOUND_STATUSES, to: 'returned'},
   remove: {from: ['unmatched', 'awaiting_notification', 'draft'], to: 'voided'},

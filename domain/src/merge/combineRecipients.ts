@@ -31,6 +31,11 @@ function getDesignation(kept: Recipient, merged: Recipient): Pick<Recipient, 'de
   return {designatedPickupId: designator?.designatedPickupId ?? null, designatedBy: (designator ?? kept).designatedBy};
 }
 
+function getLaterAbsence(kept: Recipient, merged: Recipient): Pick<Recipient, 'awayUntil' | 'awaySetBy'> {
+  const {awayUntil, awaySetBy} = (merged.awayUntil ?? 0) > (kept.awayUntil ?? 0) ? merged : kept;
+  return {awayUntil, awaySetBy};
+}
+
 /** Returns `kept` with the names of `merged`, and with each of its details that `kept` lacks. */
 export function combineRecipients(kept: Recipient, merged: Recipient): Recipient {
   const archived = kept.archived && merged.archived;
@@ -38,13 +43,13 @@ export function combineRecipients(kept: Recipient, merged: Recipient): Recipient
     ...addNames(kept, merged),
     ...getLocation(kept, merged),
     ...getDesignation(kept, merged),
+    ...getLaterAbsence(kept, merged),
     preferredName: kept.preferredName ?? merged.preferredName,
     email: kept.email ?? merged.email,
     phone: kept.phone ?? merged.phone,
     externalId: kept.externalId ?? merged.externalId,
     businessName: kept.businessName ?? merged.businessName,
     deskNote: uniq([kept.deskNote, merged.deskNote].filter(Boolean)).join(' · ') || null,
-    awayUntil: Math.max(kept.awayUntil ?? 0, merged.awayUntil ?? 0) || null,
     archived,
     forwardAddress: archived ? (kept.forwardAddress ?? merged.forwardAddress) : null,
   };

@@ -1,4 +1,5 @@
 import {alertCodes} from './alertCodes';
+import {awaySetBy} from './awaySetBy';
 import {designatedBy} from './designatedBy';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
@@ -38,4 +39,5 @@ export const MIGRATIONS: Migration[] = [
   requestMailroom,
   expectedPickupMailrooms,
   outboundSentItems,
+  awaySetBy,
 ];

@@ -23,8 +23,12 @@ export const updateRecipientCallable = defineCallable({
   name: 'updateRecipient',
   access: 'admin',
   request: z.object({recipientId: idSchema, fields: recipientFieldsSchema.partial()}),
-  /** A change of address ends the requests and the pickup person that came from the earlier one. */
-  response: rematchResponseSchema.extend({cancelledRequestCount: z.number(), isPickupPersonRemoved: z.boolean()}),
+  /** A change of address ends the requests, the pickup person and the absence that came from the earlier one. */
+  response: rematchResponseSchema.extend({
+    cancelledRequestCount: z.number(),
+    isPickupPersonRemoved: z.boolean(),
+    isAbsenceEnded: z.boolean(),
+  }),
   timeoutMs: 60_000,
 });
 

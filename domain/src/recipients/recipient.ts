@@ -33,6 +33,8 @@ export const recipientSchema = documentSchema.extend({
   forwardAddress: z.string().nullable(),
   /** The last moment of an absence. It stays after it has passed, so read it through `getAwayUntil`. */
   awayUntil: timeSchema.nullable(),
+  /** Who set the absence. A change of address ends one that was set through an e-mail's link. */
+  awaySetBy: z.enum(['staff', 'link']),
   /** A guest exists only to be a designated pickup person, and has only a name. */
   isGuest: z.boolean(),
   /** The last moment at which a guest may collect; `null` for no limit. */
@@ -71,6 +73,7 @@ export function buildRecipient(input: RecipientInput): Recipient {
     archived: false,
     forwardAddress: null,
     awayUntil: null,
+    awaySetBy: 'staff',
     isGuest: false,
     guestUntil: null,
     mergedIntoId: null,

@@ -20,7 +20,7 @@ export async function applyAway(
   dependencies: Dependencies,
   transaction: Transaction,
   recipient: Recipient,
-  update: Omit<AwayUpdate, 'previousAwayUntil'>,
+  {awaySetBy, ...update}: Omit<AwayUpdate, 'previousAwayUntil'> & Pick<Recipient, 'awaySetBy'>,
 ): Promise<Item[]> {
   const {id: recipientId, orgId, awayUntil: previousAwayUntil} = recipient;
   const {awayUntil} = update;
@@ -28,7 +28,7 @@ export async function applyAway(
   const items = getReadableDocuments((await transaction.get(query)).docs);
   if (awayUntil === previousAwayUntil) return items;
 
-  writeRecipient(dependencies, transaction, {...recipient, awayUntil});
+  writeRecipient(dependencies, transaction, {...recipient, awayUntil, awaySetBy});
   const itemVersions = items.map(before => {
     const change = getAwayChange(before, {...update, previousAwayUntil});
     return {before, after: change ? writeItemChanges(dependencies, transaction, before, change) : before};

@@ -16,7 +16,7 @@ export const setAway = defineHandler(setAwayCallable, async (dependencies, calle
     const recipient = await readRecipient(dependencies, transaction, caller.orgId, recipientId);
     assertOnRoster(recipient);
     if (recipient.archived) throw new AppError('recipient_archived', `Recipient ${recipientId} is archived`);
-    return applyAway(dependencies, transaction, recipient, {awayUntil, timeZone, actor: caller});
+    return applyAway(dependencies, transaction, recipient, {awayUntil, timeZone, actor: caller, awaySetBy: 'staff'});
   });
   return {
     heldCount: items.filter(item => item.status === 'held').length,

@@ -5,6 +5,7 @@ import {planImport} from '@postnook/domain/rosterImport/importPlan';
 import {buildRow} from '@postnook/domain/rosterImport/testRows';
 import {expect, test} from 'vitest';
 import {importRecipients} from '../recipients/importRecipients';
+import {parseRoster} from '../recipients/roster/parseRoster';
 import {mergeRecipients} from './mergeRecipients';
 
 const MERGED_FIELDS = {name: 'Ana Torres', email: 'torres@example.com', externalId: 'S1'};
@@ -34,5 +35,19 @@ test.each([
 test('the kept record is not absent from a file that lists the merged one', async () => {
   const {recipients, roster} = await createMergedMailroom({email: 'ana@example.com', externalId: 'S2'});
 
+  expect(findAbsentRecipients(roster, recipients)).toEqual({departed: [], unlisted: []});
+});
+
+test.each([
+  ['with ids', 'Name,Email,Student ID,Unit\nAna Ruiz,ana@example.com,S2,4B\nAna Torres,torres@example.com,S1,9D'],
+  ['without ids', 'Name,Email,Unit\nAna Ruiz,ana@example.com,4B\nAna Torres,torres@example.com,9D'],
+])('importing the same file %s again changes nothing after its two rows were merged', async (_name, csv) => {
+  const {admin, call, listDocuments, orgId} = await createTestMailroom();
+  const roster = await parseRoster(Buffer.from(csv), {mapping: null});
+  await call(importRecipients, {rows: listImportedRows(planImport(roster, []), orgId)}, admin);
+  await call(mergeRecipients, {keptId: `${orgId}-2`, mergedId: `${orgId}-3`}, admin);
+  const recipients = await listDocuments('recipients');
+
+  expect(listImportedRows(planImport(roster, recipients), 'second')).toEqual([]);
   expect(findAbsentRecipients(roster, recipients)).toEqual({departed: [], unlisted: []});
 });

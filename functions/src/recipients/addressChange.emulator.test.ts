@@ -3,8 +3,11 @@ import {openPage} from '@postnook/dev/testing/pageClient';
 import {createPagesMailroom} from '@postnook/dev/testing/pagesMailroom';
 import {parsePickupCode} from '@postnook/dev/testing/pickupCodes';
 import {expect, test} from 'vitest';
+import {setAway} from '../away/setAway';
 import {notifyAll} from '../notifications/notifyAll';
 import {verifyPickupCode} from '../pickups/verifyPickupCode';
+import {createPageUrl} from '../shared/pageLinks';
+import {importRecipients} from './importRecipients';
 import {updateRecipient} from './updateRecipient';
 
 const NEW_ADDRESS = 'corrected@example.com';
@@ -55,6 +58,49 @@ test('keeps a pickup person whom an admin chose', async () => {
   await updateFields({email: NEW_ADDRESS});
 
   expect(await listDocuments('recipients')).toContainEqual(expect.objectContaining({designatedPickupId: leo.id}));
+});
+
+async function confirmAbsenceByLink({dependencies, recipient}) {
+  const awayUntil = Date.parse('2027-01-19T04:59:59.999Z');
+  const url = await createPageUrl(dependencies, recipient, {page: 'confirm_away', awayUntil});
+  await (await openPage(url)).submitForm('Hold my packages');
+}
+
+test('ends an absence that was set through a link, and releases its holds', async () => {
+  const mailroom = await setUpMailroom();
+  await (await openPage(await mailroom.createRequestUrl('discard'))).submitForm('Ask to discard it');
+  await confirmAbsenceByLink(mailroom);
+
+  const response = await mailroom.updateFields({email: NEW_ADDRESS});
+
+  expect(response.isAbsenceEnded).toBe(true);
+  expect(await mailroom.getRecipient(mailroom.recipient.id)).toMatchObject({awayUntil: null});
+  const item = await mailroom.getItem(mailroom.item.id);
+  expect(item).toMatchObject({status: 'awaiting_pickup', holdUntil: null, openRequestId: null});
+});
+
+test('an import that corrects the address also ends such an absence', async () => {
+  const mailroom = await setUpMailroom();
+  const {recipient, item, admin} = mailroom;
+  await confirmAbsenceByLink(mailroom);
+
+  await mailroom.call(
+    importRecipients,
+    {rows: [{recipientId: recipient.id, name: 'Ana Ruiz', email: NEW_ADDRESS}]},
+    admin,
+  );
+
+  expect(await mailroom.getRecipient(recipient.id)).toMatchObject({email: NEW_ADDRESS, awayUntil: null});
+  expect(await mailroom.getItem(item.id)).toMatchObject({status: 'awaiting_pickup'});
+});
+
+test('keeps an absence that staff set', async () => {
+  const {call, recipient, item, updateFields, getItem} = await setUpMailroom();
+  await call(setAway, {recipientId: recipient.id, endDate: '2027-01-18'});
+
+  await updateFields({email: NEW_ADDRESS});
+
+  expect(await getItem(item.id)).toMatchObject({status: 'held'});
 });
 
 test.each([250, 550])('repeats to the new address an e-mail that was in flight and got reply %i', async replyCode => {

@@ -1,9 +1,13 @@
-import {chunk} from 'es-toolkit';
 import type {Dependencies} from '../shared/dependencies';
 import {buildQuery} from '../shared/query';
 
 /** The most values that Firestore's `in` filter takes. */
 const MAX_IN_VALUE_COUNT = 30;
+
+/** Firestore orders strings by their UTF-8 bytes, and JavaScript by UTF-16 code units. */
+function compareUtf8(left: string, right: string): number {
+  return Buffer.compare(Buffer.from(left), Buffer.from(right));
+}
 
 /**
  * Returns the ids of the recipients who have one of `emails`. A batch's addresses are close in order, so this scans
@@ -33,14 +37,25 @@ export async function findIdsByEmail({database}: Dependencies, orgId: string, em
   return recipientIds;
 }
 
+/**
+ * Returns the ids of the recipients who have one of `externalIds`, with one query. More values than an `in` filter takes
+ * are found by scanning their range: the emulator scans the collection once for each value of an `in` filter, so a
+ * batch's worth of them outlasts the caller's transaction.
+ */
 export async function findIdsByExternalId(
   {database}: Dependencies,
   orgId: string,
   externalIds: string[],
 ): Promise<string[]> {
-  const query = buildQuery(database.recipients, orgId).select();
-  const pages = await Promise.all(
-    chunk(externalIds, MAX_IN_VALUE_COUNT).map(values => query.where('externalId', 'in', values).get()),
-  );
-  return pages.flatMap(({docs}) => docs.map(snapshot => snapshot.id));
+  if (externalIds.length === 0) return [];
+  const sortedIds = [...externalIds].sort(compareUtf8);
+  const recipients = buildQuery(database.recipients, orgId).select('externalId');
+  const query =
+    sortedIds.length <= MAX_IN_VALUE_COUNT
+      ? recipients.where('externalId', 'in', sortedIds)
+      : recipients.orderBy('externalId').startAt(sortedIds[0]).endAt(sortedIds.at(-1));
+
+  const requestedIds = new Set(externalIds);
+  const {docs} = await query.get();
+  return docs.flatMap(snapshot => (requestedIds.has(snapshot.get('externalId')) ? snapshot.id : []));
 }

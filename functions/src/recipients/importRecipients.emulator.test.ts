@@ -1,4 +1,5 @@
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {countOpenItems} from './countOpenItems';
@@ -57,6 +58,14 @@ test('finds existing recipients who are far apart in e-mail order', async () => 
   const rows = ['j', 'a', 'ee', 'f'].map(prefix => buildRow({email: `${prefix}@example.com`, unit: '4B'}));
 
   expect(await call(importRecipients, {rows}, admin)).toEqual({addedCount: 1, updatedCount: 3, rejectedIndexes: []});
+});
+
+test('finds the owners of more external ids than an `in` filter takes', async () => {
+  const {addRecipient, admin, call} = await createTestMailroom();
+  await Promise.all(['S10', 'S25', 'S25X', 'S40'].map(externalId => addRecipient({externalId, email: null})));
+  const rows = range(10, 41).map(number => buildRow({externalId: `S${number}`, email: `${number}@example.com`}));
+
+  expect(await call(importRecipients, {rows}, admin)).toEqual({addedCount: 28, updatedCount: 3, rejectedIndexes: []});
 });
 
 test("leaves another organisation's recipient with the same address alone", async () => {

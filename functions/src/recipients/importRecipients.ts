@@ -10,7 +10,7 @@ import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
-import {readAddressChange, resendFailedEmails, writeAddressChange} from './addressChange';
+import {applyAddressChange, readAddressChange, resendFailedEmails, writeAddressChange} from './addressChange';
 import {findIdsByEmail, findIdsByExternalId} from './findKeyOwners';
 import {readRecipients, writeRecipient} from './recipientWriter';
 
@@ -72,8 +72,7 @@ async function saveRows(
 
   for (const {recipient, pendingChange} of pendingWrites) {
     const addressChange = pendingChange && writeAddressChange(dependencies, transaction, pendingChange, caller);
-    const designatedPickupId = addressChange?.isPickupPersonRemoved ? null : recipient.designatedPickupId;
-    writeRecipient(dependencies, transaction, {...recipient, designatedPickupId});
+    writeRecipient(dependencies, transaction, addressChange ? applyAddressChange(recipient, addressChange) : recipient);
   }
   const addedCount = writes.filter(({stored}) => stored === null).length;
   const failures = pendingWrites.flatMap(({pendingChange}) => pendingChange?.failures ?? []);

@@ -3,7 +3,13 @@ import {assertOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import {rematchItems} from '../matching/rematchItems';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
 import {defineHandler} from '../shared/handler';
-import {NO_ADDRESS_CHANGE, readAddressChange, resendFailedEmails, writeAddressChange} from './addressChange';
+import {
+  NO_ADDRESS_CHANGE,
+  applyAddressChange,
+  readAddressChange,
+  resendFailedEmails,
+  writeAddressChange,
+} from './addressChange';
 import {isMailContactAfter, readReplacedContacts} from './mailContact';
 import {assertKeyUnused, assertPickupPersonValid, readRecipient, writeRecipient} from './recipientWriter';
 
@@ -32,10 +38,10 @@ export const updateRecipient = defineHandler(updateRecipientCallable, async (dep
         await assertKeyUnused(dependencies, updated, 'email');
         const pendingChange = await readAddressChange(dependencies, transaction, updated);
         addressChange = writeAddressChange(dependencies, transaction, pendingChange, caller);
-        if (addressChange.isPickupPersonRemoved) updated.designatedPickupId = null;
       }
       for (const contact of replacedContacts) writeRecipient(dependencies, transaction, contact);
-      return {...addressChange, recipient: writeRecipient(dependencies, transaction, updated)};
+      const saved = writeRecipient(dependencies, transaction, applyAddressChange(updated, addressChange));
+      return {...addressChange, recipient: saved};
     },
   );
 

@@ -23,7 +23,7 @@ export async function handleConfirmAwayLink(
     if (getAwayUntil(recipient, now) === awayUntil) return resultPage;
     if (await isTokenSpent(dependencies, transaction, token)) return SPENT_LINK_PAGE;
     if (!form) return buildConfirmAwayPage(awayUntil, timeZone);
-    await applyAway(dependencies, transaction, recipient, {awayUntil, timeZone, actor: recipient});
+    await applyAway(dependencies, transaction, recipient, {awayUntil, timeZone, actor: recipient, awaySetBy: 'link'});
     spendToken(dependencies, transaction, token);
     return resultPage;
   });

@@ -5,6 +5,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
+  moreOptions: 'More options',
   close: 'Close',
   done: 'Done',
   edit: 'Edit',

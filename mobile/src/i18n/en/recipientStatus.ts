@@ -48,6 +48,7 @@ export const recipientStatus = {
   },
   merge: {
     action: 'Merge with another record',
+    hint: 'For someone who is listed twice',
     pickTitle: 'The other record of {{name}}',
     title: 'Merge these records?',
     message:

@@ -8,6 +8,7 @@ export const recipients = {
   requestsCancelled_one: '{{count}} request from the old address was cancelled',
   requestsCancelled_other: '{{count}} requests from the old address were cancelled',
   pickupPersonRemoved: 'The pickup person named from the old address was removed',
+  absenceEnded: 'The absence set from the old address has ended',
   matched_one: '{{count}} unmatched package now has its recipient and is ready to notify.',
   matched_other: '{{count, number}} unmatched packages now have their recipients and are ready to notify.',
   syncFailed: 'Check your connection. Postnook keeps trying, and the list will appear here.',

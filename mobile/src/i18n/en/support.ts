@@ -125,8 +125,8 @@ export const support = {
       steps: [
         'People who share an e-mail are one household. An admin adds their names under More details on the recipient.',
         'Someone with no e-mail appears on Home under To tell in person. Tap Told once they know.',
-        'When someone is away, open their pickup and mark them as away. Their packages are held, except perishable ones.',
-        'On a recipient, an admin can name a guest to collect, merge a second record, or archive them with a forwarding address.',
+        'When someone is away, open their pickup, tap More options and mark them as away. Their packages are held, except perishable ones.',
+        'On a recipient, an admin can name a guest to collect, or archive them with a forwarding address. More options merges a second record.',
       ],
       tip: 'Recipients can name a guest or say that they are away themselves, from the links in their e-mails.',
     },

@@ -13,6 +13,7 @@ import {NameText} from '@app/components/primitives/name-text';
 import {Pill} from '@app/components/primitives/pill';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {AwayRow} from '@app/features/recipients/components/away/AwayRow';
+import {PersonMenu} from '@app/features/recipients/components/PersonMenu';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {usePickupSelection} from '../hooks/usePickupSelection';
 import {useProofDraft} from '../hooks/useProofDraft';
@@ -60,7 +61,12 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
   );
 
   return (
-    <Screen title={t('pickup.title')} savedAt={savedAt} footer={footer}>
+    <Screen
+      title={t('pickup.title')}
+      savedAt={savedAt}
+      footer={footer}
+      headerRight={<PersonMenu recipient={recipient} />}
+    >
       <Row gap="sm">
         <Avatar name={getDisplayName(recipient)} size={52} isProminent />
         <Column fill>

@@ -3,6 +3,7 @@ import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import Archive from 'lucide-react-native/icons/archive';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DeskNote} from '@app/components/mailroom/desk-note';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -21,9 +22,9 @@ import {ArchiveButton, RestoreButton} from '../components/ArchiveButton';
 import {AwayRow} from '../components/away/AwayRow';
 import {DetailsSection} from '../components/DetailsSection';
 import {ClosedItemsSection, OpenItemsSection} from '../components/ItemSections';
-import {MergeButton} from '../components/merge/MergeButton';
 import {ForwardAddressRow} from '../components/moved-out/ForwardAddressRow';
 import {DesignatorsSection, PickupPersonSection} from '../components/PickupPersonSection';
+import {RecipientMenu} from '../components/RecipientMenu';
 import {RosterLoadingState} from '../components/RosterLoadingState';
 import {useOpenItemsQuery} from '../hooks/useRecipientItemsQuery';
 
@@ -33,6 +34,12 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
   const recipient = useRecipient(recipientId);
   const openItemsQuery = useOpenItemsQuery(recipientId);
   const openItems = openItemsQuery.data;
+  const mergedIntoId = recipient?.mergedIntoId;
+
+  // Follows a record that has been merged, here or on another phone, to its successor.
+  useEffect(() => {
+    if (mergedIntoId) navigation.setParams({recipientId: mergedIntoId});
+  }, [navigation, mergedIntoId]);
 
   if (!recipient) {
     return (
@@ -50,12 +57,15 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
       savedAt={openItemsQuery.updatedAt}
       onRefresh={openItemsQuery.refresh}
       headerRight={
-        <IconButton
-          icon={Pencil}
-          color="onDark"
-          label={t('recipients.detail.edit')}
-          onPress={() => navigation.navigate('RecipientForm', {recipientId})}
-        />
+        <>
+          <IconButton
+            icon={Pencil}
+            color="onDark"
+            label={t('recipients.detail.edit')}
+            onPress={() => navigation.navigate('RecipientForm', {recipientId})}
+          />
+          <RecipientMenu recipient={recipient} />
+        </>
       }
       footer={
         canRecordPickup && (
@@ -100,7 +110,6 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
       <DesignatorsSection recipient={recipient} />
       <AliasesSection recipient={recipient} />
       {openItems && <ClosedItemsSection recipientId={recipientId} openItems={openItems} />}
-      <MergeButton recipient={recipient} />
       <ArchiveButton recipient={recipient} openItems={openItems} />
     </Screen>
   );

@@ -9,28 +9,27 @@ import {useIsOnline} from '@app/hooks/useConnection';
 import {useAwayDate, useEndDateFormatter} from '../../hooks/useRecipientStatus';
 import {AwaySheet} from './AwaySheet';
 
-/** Shows the recipient's absence, and lets any staff member set, change or end it. */
+/** Shows the recipient's absence, if any, and lets any staff member change or end it. */
 export function AwayRow({recipient}: {recipient: Recipient}) {
   const {t} = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const isOnline = useIsOnline();
   const awayDate = useAwayDate(recipient);
   const formatEndDate = useEndDateFormatter();
-  if (recipient.archived) return null;
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon={Plane} tone={awayDate ? 'warning' : 'neutral'} />}
-          title={
-            awayDate ? t('recipientStatus.away.until', {date: formatEndDate(awayDate)}) : t('recipientStatus.away.set')
-          }
-          subtitle={t(awayDate ? 'recipientStatus.away.untilHint' : 'recipientStatus.away.hint')}
-          disabled={!isOnline}
-          onPress={() => setIsEditing(true)}
-        />
-      </ListCard>
+      {awayDate && (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon={Plane} tone="warning" />}
+            title={t('recipientStatus.away.until', {date: formatEndDate(awayDate)})}
+            subtitle={t('recipientStatus.away.untilHint')}
+            disabled={!isOnline}
+            onPress={() => setIsEditing(true)}
+          />
+        </ListCard>
+      )}
       <AwaySheet recipient={recipient} isVisible={isEditing} onClose={() => setIsEditing(false)} />
     </>
   );
