@@ -73,6 +73,8 @@ export const itemSchema = documentSchema.extend({
 
   /** The outbox entry that is announcing the item; it keeps a second "Notify all" from sending again. */
   pendingEmailId: z.string().nullable(),
+  /** True when the mail server's reply to an arrival e-mail was lost, so the current recipient may have got it. */
+  isNotificationUnconfirmed: z.boolean(),
   /** Why an e-mail about the item was not delivered. A closed item can have one too. */
   emailFailure: emailFailureSchema.nullable(),
   openRequestId: z.string().nullable(),
@@ -132,6 +134,7 @@ export function buildItem(input: ItemInput): Item {
     keptTrackingNumber: null,
     previousItemId: null,
     pendingEmailId: null,
+    isNotificationUnconfirmed: false,
     emailFailure: null,
     openRequestId: null,
     holdUntil: null,

@@ -5,7 +5,7 @@ import {clearCollectionEmailFailure} from './itemTransitions';
 import {ITEM_ACTIONS, getTargetStatus, isActionAllowed, isClosedStatus, type ItemAction} from './status';
 
 /** They change only with an action, or through a function of itemTransitions.ts. */
-type NotificationField = 'pendingEmailId' | 'emailFailure' | 'notifiedAt' | 'remindedAt';
+type NotificationField = 'pendingEmailId' | 'isNotificationUnconfirmed' | 'emailFailure' | 'notifiedAt' | 'remindedAt';
 
 /** One entry of an item's history, and the fields that change with it. */
 export interface ItemChange {
@@ -52,6 +52,7 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
         remindedAt: null,
         holdUntil: null,
         pendingEmailId: null,
+        isNotificationUnconfirmed: false,
         emailFailure: null,
         openRequestId: null,
       };

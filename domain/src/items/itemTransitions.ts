@@ -40,6 +40,10 @@ export function moveToRecipient(item: Item, recipientId: string): Item {
   return {...clearCollectionEmailFailure(item), recipientId, pendingEmailId: null};
 }
 
+export function markNotificationUnconfirmed(item: Item): Item {
+  return {...item, isNotificationUnconfirmed: true};
+}
+
 export function markReminded(item: Item, now: number): Item {
   return {...item, remindedAt: now};
 }

@@ -15,6 +15,7 @@ import {outboundSentItems} from './outboundSentItems';
 import {photoFraming} from './photoFraming';
 import {recipientStatus} from './recipientStatus';
 import {sessionRevocation} from './sessionRevocation';
+import {unconfirmedNotification} from './unconfirmedNotification';
 
 export const MIGRATIONS: Migration[] = [
   // Append only: a migration's index determines the data version that includes it.
@@ -40,4 +41,5 @@ export const MIGRATIONS: Migration[] = [
   expectedPickupMailrooms,
   outboundSentItems,
   awaySetBy,
+  unconfirmedNotification,
 ];

@@ -1,4 +1,4 @@
-import {formatPackageCount} from '@postnook/domain/notifications/template';
+import {formatItemCount} from '@postnook/domain/notifications/template';
 import {findAnnouncedItems} from '../items/waitingItems';
 import {Footnote, Paragraph, PrimaryButton, TextLink, Title} from '../mail/components/elements';
 import {draftConfirmationEmail} from '../mail/confirmationTemplate';
@@ -27,7 +27,7 @@ export async function draftAwaySetEmail(
   if (recipient.awayUntil !== awayUntil || recipient.archived) return null;
 
   const items = await findAnnouncedItems(dependencies.database, organisation.id, recipientId);
-  const perishableCount = items.filter(item => item.perishable).length;
+  const perishableItems = items.filter(item => item.perishable);
   const endDate = formatDate(awayUntil, organisation.timeZone);
   const greeting = formatGreeting(recipient, `we’ll hold your packages, and any new ones, until ${endDate}.`);
   return {
@@ -38,10 +38,10 @@ export async function draftAwaySetEmail(
       <>
         <Title>Your packages are on hold</Title>
         <Paragraph>{greeting}</Paragraph>
-        {perishableCount > 0 ? (
+        {perishableItems.length > 0 ? (
           <>
             <Paragraph>
-              {`You have ${formatPackageCount(perishableCount, 'perishable')} that we can’t hold. Please tell us what to do, or have someone collect for you.`}
+              {`You have ${formatItemCount(perishableItems, 'perishable')} that we can’t hold. Please tell us what to do, or have someone collect for you.`}
             </Paragraph>
             <PrimaryButton href={await createPageUrl(dependencies, recipient, {page: 'items'})}>
               See what’s waiting

@@ -6,6 +6,7 @@ import {SYSTEM_ACTOR} from '@postnook/domain/items/itemEvent';
 import {
   clearCollectionEmailFailure,
   clearEmailFailure,
+  markNotificationUnconfirmed,
   releaseFromEmail,
   reserveForEmail,
   showEmailFailure,
@@ -25,7 +26,7 @@ interface ItemTopicDefinition<Content> {
   isItemCovered?(item: Item, content: Content, emailId: string): boolean;
   /** Returns the event that the delivered e-mail adds to the item's history. */
   getSentEventKind?(item: Item): ItemChange['kind'];
-  /** Receives the items of a delivered e-mail that it ceased to cover while it was being sent. It may only write. */
+  /** Receives the items that a possibly delivered e-mail ceased to cover while it was being sent. It may only write. */
   handleStaleItems?(dependencies: Dependencies, transaction: Transaction, content: Content, items: Item[]): void;
   /** Whether the e-mail holds its items' `pendingEmailId` until it is finished. */
   reservesItems?: boolean;
@@ -71,6 +72,10 @@ export function defineItemTopic<Content>(definition: ItemTopicDefinition<Content
     const isCovered = isItemCovered(item, content, emailId);
     const clearedItem = clearEmailFailure(item, emailId);
 
+    if (outcome.status === 'unconfirmed') {
+      const mayBeNotified = reservesItems && isCovered && outcome.documentIds.includes(item.id);
+      return {item: mayBeNotified ? markNotificationUnconfirmed(item) : item};
+    }
     if (outcome.status === 'requeued') {
       const needsReservation = reservesItems && item.emailFailure?.emailId === emailId && !item.pendingEmailId;
       return {item: needsReservation ? reserveForEmail(clearedItem, emailId) : clearedItem};
@@ -108,7 +113,7 @@ export function defineItemTopic<Content>(definition: ItemTopicDefinition<Content
         }
         if (item.emailFailure?.emailId === entry.id) failedItemId ??= item.id;
       }
-      if (outcome.status === 'sent') {
+      if (outcome.status === 'sent' || outcome.status === 'unconfirmed') {
         const staleItems = storedItems.filter(
           item => outcome.documentIds.includes(item.id) && !isItemCovered(item, content, entry.id),
         );

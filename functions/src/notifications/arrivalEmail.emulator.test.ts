@@ -84,11 +84,58 @@ describe('while the arrival e-mail is being sent', () => {
     expect(subjects).toEqual([]);
   });
 
+  test('a change of recipient is followed by a correction when the reply is lost', async () => {
+    const {notifyDuring, reassignItem, otherRecipient} = await setUpMailroom();
+
+    const subjects = await notifyDuring(() => reassignItem(otherRecipient), 'lost');
+
+    expect(subjects).toEqual(['Correction: that package isn’t yours']);
+  });
+
   test('a return needs no correction when the mail server refuses the arrival e-mail', async () => {
     const {notifyDuring, applyAction, listDocuments} = await setUpMailroom();
 
     await notifyDuring(() => applyAction('return_to_sender'), 550);
 
     expect(await listDocuments('outbox')).toMatchObject([{content: {kind: 'arrival'}}]);
+  });
+});
+
+describe('before the retry of an arrival e-mail', () => {
+  async function failFirstAttempt(reply) {
+    const mailroom = await setUpMailroom();
+    mailroom.inbox.setReplyPolicy(() => reply);
+    await mailroom.call(notifyAll, {scope: 'ready'});
+    mailroom.inbox.setReplyPolicy(() => 250);
+    mailroom.inbox.emails.length = 0;
+    return mailroom;
+  }
+
+  test.each([
+    ['lost', ['Correction: that package isn’t yours']],
+    [421, []],
+  ])('whose reply was %s, a change of recipient sends %j', async (reply, expectedSubjects) => {
+    const {call, inbox, item, otherRecipient} = await failFirstAttempt(reply);
+
+    await call(updateItem, {itemId: item.id, recipientId: otherRecipient.id});
+
+    expect(inbox.emails.map(email => email.subject)).toEqual(expectedSubjects);
+  });
+
+  test('whose reply was lost, a removal is reported to the recipient', async () => {
+    const {call, inbox, item} = await failFirstAttempt('lost');
+
+    await call(changeItems, {changeId: randomUUID(), itemIds: [item.id], change: {action: 'remove'}});
+
+    expect(inbox.emails).toMatchObject([{subject: 'Your package has been taken off our list'}]);
+  });
+
+  test('whose reply was lost, the next recipient gets no correction', async () => {
+    const {call, inbox, item, recipient, otherRecipient} = await failFirstAttempt('lost');
+    await call(updateItem, {itemId: item.id, recipientId: otherRecipient.id});
+
+    await call(updateItem, {itemId: item.id, recipientId: recipient.id});
+
+    expect(inbox.getEmailsTo(otherRecipient.email)).toEqual([]);
   });
 });

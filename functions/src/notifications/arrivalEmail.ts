@@ -14,7 +14,7 @@ const contentSchema = z.object({recipientId: z.string(), itemIds: z.array(z.stri
 
 type ArrivalContent = z.infer<typeof contentSchema>;
 
-/** The delivered e-mail says that `items` wait for `recipientId`, but they changed while it was being sent. */
+/** The e-mail says that `items` wait for `recipientId`, but they changed while it was being sent. */
 function enqueueCorrections(
   dependencies: Dependencies,
   transaction: Transaction,

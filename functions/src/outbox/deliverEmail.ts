@@ -4,7 +4,7 @@ import type {Dependencies} from '../shared/dependencies';
 import {getEmailKind} from './emailKind';
 import {alertAboutFailure} from './failureAlerts';
 import {getOutbox, type OutboxEntry} from './outboxEntry';
-import {recordCompletion, recordFailure, type AttemptFailure} from './recordAttempt';
+import {recordCompletion, recordFailure, recordLostReply, type AttemptFailure} from './recordAttempt';
 import {classifySendError, getLoggableFields, isReplyLost} from './sendError';
 
 /** Longer than an attempt can take within the mailer's timeouts. */
@@ -42,21 +42,23 @@ async function revokeUnsentCode({logger}: Dependencies, draft: Draft): Promise<v
 async function attemptDelivery(dependencies: Dependencies, entry: OutboxEntry): Promise<AttemptResult> {
   const {config, mailer, logger} = dependencies;
   let draft: AddressedDraft | undefined;
+  let documentIds: string[] = [];
   let isComposed = false;
   try {
     const email = await getEmailKind(dependencies, entry).draftEmail(dependencies, entry);
     if (!email) return {status: 'cancelled'};
-    draft = email.draft;
+    ({draft, documentIds} = email);
     // Imported on first use, as the templates are.
     const {composeMessage} = await import('../mail/composeMessage');
     const message = await composeMessage(config, entry.id, email.sender, draft);
     isComposed = true;
     await mailer.sendMail(message);
-    return {status: 'sent', documentIds: email.documentIds, to: draft.to};
+    return {status: 'sent', documentIds, to: draft.to};
   } catch (error) {
     const {content, attemptCount} = entry;
     logger.error('E-mail delivery failed', {kind: content.kind, attemptCount, ...getLoggableFields(error)});
-    if (draft && !isReplyLost(error)) await revokeUnsentCode(dependencies, draft);
+    if (isReplyLost(error)) await recordLostReply(dependencies, entry, documentIds);
+    else if (draft) await revokeUnsentCode(dependencies, draft);
     const cause = isComposed ? classifySendError(error) : ({reason: 'internal', serverReply: null} as const);
     const addressee = draft ? {name: draft.to.name, email: draft.to.email} : null;
     return {status: 'failed', failure: {...cause, addressee}, to: draft?.to};

@@ -18,6 +18,8 @@ import type {EmailContent, OutboxEntry} from './outboxEntry';
 export type EmailOutcome =
   /** `documentIds` are those that the delivered e-mail was drafted from. */
   | {status: 'sent'; documentIds: string[]}
+  /** The e-mail was transmitted and no reply followed. The attempt's failure is recorded separately. */
+  | {status: 'unconfirmed'; documentIds: string[]}
   | {status: 'failed'; failure: EmailFailure}
   | {status: 'cancelled'}
   | {status: 'requeued'};

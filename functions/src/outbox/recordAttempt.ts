@@ -46,6 +46,16 @@ export function recordCompletion(
   });
 }
 
+/** Tells the topic that the e-mail may have arrived, which holds whatever has happened to the entry since. */
+export async function recordLostReply(dependencies: Dependencies, entry: OutboxEntry, documentIds: string[]) {
+  await dependencies.database.firestore.runTransaction(transaction =>
+    getEmailKind(dependencies, entry).recordOutcome(dependencies, transaction, entry, {
+      status: 'unconfirmed',
+      documentIds,
+    }),
+  );
+}
+
 /**
  * Schedules the next attempt or ends the entry, and shows the failure on its topic. Returns `null` when the failure is
  * out of date: during the attempt the entry was cancelled or requeued, the address changed, or

@@ -31,7 +31,7 @@ const FORM_PAGE: Page = {
   icon: QrCode,
   content: (
     <>
-      <p>We’ll e-mail you a code that covers all your waiting packages. It works once, within 24 hours.</p>
+      <p>We’ll e-mail you a code that covers everything that’s waiting for you. It works once, within 24 hours.</p>
       <Form submitLabel="E-mail me a new code" />
     </>
   ),

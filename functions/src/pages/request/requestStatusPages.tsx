@@ -1,3 +1,4 @@
+import {getItemNoun} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {Check, Inbox, PackageCheck, UserRoundX} from 'lucide-react';
 import {formatDate} from '../../mail/format';
@@ -16,7 +17,7 @@ export const REASSIGNED_ITEM_PAGE: Page = {
   title: 'This link no longer applies',
   icon: UserRoundX,
   tone: 'warning',
-  content: <p>We corrected who this package is for after we wrote to you. If it’s yours, you’ll get a new e-mail.</p>,
+  content: <p>We corrected who this is for after we wrote to you. If it’s yours, you’ll get a new e-mail.</p>,
 };
 
 function RequestDetails({request, timeZone}: {request: ActionRequest; timeZone: string}) {
@@ -63,7 +64,7 @@ export function buildAlreadyRequestedPage(request: ActionRequest, summary: ItemS
     icon: Inbox,
     content: (
       <>
-        <p>A package can have one request at a time. To change this one, contact the mailroom.</p>
+        <p>A {getItemNoun([summary.item])} can have one request at a time. To change this one, contact the mailroom.</p>
         <ItemSummary {...summary} />
         <RequestDetails request={request} timeZone={summary.timeZone} />
       </>

@@ -84,6 +84,10 @@ export const packages = {
     return_to_sender_other: '{{count}} packages returned',
   },
   loggedAgain: 'Package logged again',
+  newNumber: {
+    title: 'Write {{number}} on the box',
+    message: 'Its old number, {{number}}, is now in use. Cross it out.',
+  },
   recipientSet: 'Now for {{name}}',
   warning: {
     requestEnds: 'This ends the request without doing what it asks.',

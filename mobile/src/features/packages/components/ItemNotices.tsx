@@ -1,7 +1,9 @@
+import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Inbox from 'lucide-react-native/icons/inbox';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import {useTranslation} from 'react-i18next';
 import {AppButton, type AppButtonProps} from '@app/components/primitives/app-button';
 import {Row} from '@app/components/primitives/layout';
@@ -9,6 +11,7 @@ import {Notice} from '@app/components/primitives/notice';
 import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNotice';
 import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
 import {useMembership} from '@app/hooks/contexts';
+import {useItemQuery} from '@app/hooks/useItemQuery';
 import {space} from '@app/theme/tokens';
 import {formatDate, formatDayAndTime, joinParts} from '@app/utils/format';
 import {useActionRequestQuery, useNewestCopy} from '../hooks/useItemDetailQueries';
@@ -65,11 +68,31 @@ function LinkedItemNotice({link, itemId}: {link: 'previous' | 'copy'; itemId: st
   );
 }
 
+/** A package that is logged again keeps its number unless another package has taken it. */
+function NewNumberNotice({packageNumber, previousItemId}: {packageNumber: number; previousItemId: string}) {
+  const {t} = useTranslation();
+  const {data: previousItem} = useItemQuery(previousItemId);
+  if (!previousItem || previousItem.packageNumber === packageNumber) return null;
+  const oldNumber = previousItem.packageNumber;
+  return (
+    <Notice
+      tone="warning"
+      icon={PenLine}
+      title={t('packages.newNumber.title', {number: packageNumber})}
+      message={oldNumber === null ? null : t('packages.newNumber.message', {number: oldNumber})}
+    />
+  );
+}
+
 /** What needs staff before anything else on Item detail. */
 export function ItemNotices({item}: {item: Item}) {
   const copy = useNewestCopy(item);
+  const packageNumber = getOpenPackageNumber(item);
   return (
     <>
+      {item.previousItemId && packageNumber !== null && (
+        <NewNumberNotice packageNumber={packageNumber} previousItemId={item.previousItemId} />
+      )}
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
       {item.openRequestId && <OpenRequestNotice requestId={item.openRequestId} />}
       <LiveDuplicateNotice item={item} />

@@ -1,6 +1,6 @@
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemCommand} from '@postnook/domain/items/itemCommands';
-import {isItemWaiting} from '@postnook/domain/items/itemOutcome';
+import {mayRecipientExpect} from '@postnook/domain/items/itemOutcome';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Mail from 'lucide-react-native/icons/mail';
@@ -32,7 +32,7 @@ function RequestWarning({requestId, command}: {requestId: string; command: ItemC
 export function RecipientWarning({item, command}: {item: Item; command: ItemCommand}) {
   const {t} = useTranslation();
   const recipient = useRecipient(item.recipientId);
-  if (!isItemWaiting(item)) return null;
+  if (!mayRecipientExpect(item)) return null;
   return (
     <>
       {item.openRequestId && <RequestWarning requestId={item.openRequestId} command={command} />}

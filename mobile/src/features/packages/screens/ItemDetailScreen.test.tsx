@@ -152,6 +152,17 @@ test('Log again opens a new package that links to the closed one', async () => {
   expect(await screen.findByText('Logged again from a closed package')).toBeOnTheScreen();
 });
 
+test('Log again says which number to write when another package has taken the old one', async () => {
+  const {mailroom} = await openItem({status: 'discarded', packageNumber: 1});
+  await mailroom.callAs(mailroom.admin.id, 'leasePackageNumbers', {leaseId: 'lease', count: 1, returnedNumbers: []});
+
+  await press('Log again');
+  await press('Log as a new package');
+
+  expect(await screen.findByText(/^Write [0-9]+ on the box/)).toBeOnTheScreen();
+  expect(screen.getByText('Its old number, 1, is now in use. Cross it out.')).toBeOnTheScreen();
+});
+
 test('a closed package links to its copy', async () => {
   const {mailroom, item} = await openItem({status: 'discarded'});
   await mailroom.callAs(mailroom.admin.id, 'logItemAgain', {itemId: `${item.id}-copy`, closedItemId: item.id});

@@ -1,0 +1,3 @@
+import {defineDefaults} from './migration';
+
+export const unconfirmedNotification = defineDefaults('items', {isNotificationUnconfirmed: false});
