@@ -5,14 +5,14 @@ import {watchAlerts} from '@app/repositories/alerts';
 import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
 import {watchItemsByTrackingNumber} from '@app/repositories/duplicates';
 import {watchEmailGroup, watchFailedEmails} from '@app/repositories/emails';
-import {watchExpectedPickups} from '@app/repositories/expectedPickups';
+import {watchExpectedItems, watchExpectedPickups} from '@app/repositories/expectedPickups';
 import {watchItemCopies, watchNewestEvent} from '@app/repositories/item';
 import {watchItemEvents} from '@app/repositories/itemHistory';
 import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
 import {watchConnectionProbe} from '@app/repositories/membership';
 import {watchNewestDrafts} from '@app/repositories/outbound';
 import {watchCollectableItems} from '@app/repositories/pickup';
-import {watchReadyItems} from '@app/repositories/readyItems';
+import {watchInPersonItems} from '@app/repositories/readyItems';
 import {fetchClosedRecipientItems, watchOpenRecipientItems} from '@app/repositories/recipientItems';
 import {countUnresolvedRequests, watchUnresolvedRequests} from '@app/repositories/requests';
 import {fetchChangedRecipients, watchChangedRecipients} from '@app/repositories/roster';
@@ -42,13 +42,16 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchItemsByTrackingNumber(scope, ['TBA1', 'TBA2']),
     watchConnectionProbe(scope),
     watchEmailGroup(scope, 'group', 1),
-    watchExpectedPickups(scope, 0),
+    ...[null, 'main'].flatMap(mailroomId => [
+      watchExpectedPickups(scope, 0, {mailroomId, maxCount: 1}),
+      watchExpectedItems(scope, 'recipient', {mailroomId, maxCount: 1}),
+    ]),
     watchFailedEmails(scope, 1),
     watchNewestEvent(scope),
     watchItemCopies(scope, 'item'),
     watchItemEvents(scope, 'item'),
     watchNewestDrafts(scope, 1),
-    watchReadyItems(scope),
+    watchInPersonItems(scope, 1),
     watchCollectableItems(scope, 'recipient'),
     watchOpenRecipientItems(scope, 'recipient'),
     watchUnresolvedRequests(scope),

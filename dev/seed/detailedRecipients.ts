@@ -25,7 +25,7 @@ export async function seedDetailedRecipients({addItem, addRecipient}: ReturnType
       recipientNameRaw: 'Nils Halvorsen',
       householdName: 'Nils Halvorsen',
     }),
-    addItem({...itemFields, recipientId: recipientWithoutEmail.id, recipientNameRaw: 'Edith Vane'}),
+    addItem({...itemFields, recipientId: recipientWithoutEmail.id, isInPerson: true, recipientNameRaw: 'Edith Vane'}),
   ]);
   return {recipients, itemCount: items.length};
 }

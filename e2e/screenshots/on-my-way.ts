@@ -41,7 +41,7 @@ const captureOnMyWay: Scenario = async ({backend, createMailroom, openApp, openD
   await expectPerson(await addPerson('Dee Moss', '9', ['A2'], 12), 40);
   await expectPerson(await addPerson('Bartholomew Featherstonehaugh', '12A', Array(8).fill('A3'), 410), 12);
   await expectPerson(await addPerson('Cai Lin', '7', ['Back room', 'Back room'], null), 8);
-  await waitForText(page, 'Show all 5');
+  await waitForText(page, 'Show everyone');
   await capture(page, 'home-on-their-way-many', 'On their way');
 
   for (const {id} of items) await mailroom.setDocument(`items/${id}`, {status: 'picked_up'});

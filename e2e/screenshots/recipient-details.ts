@@ -21,8 +21,8 @@ const captureRecipientDetails: Scenario = async ({createMailroom, openApp, captu
     addRecipient({name: "Conor O'Keefe", email: 'c.okeefe@example.com', unit: '1F', businessName: 'Lumen Labs'}),
   ]);
   await Promise.all([
-    addItem({status: 'awaiting_notification', recipientId: peggy.id, carrier: 'FedEx'}),
-    addItem({status: 'awaiting_notification', recipientId: ida.id, perishable: true}),
+    addItem({status: 'awaiting_notification', recipientId: peggy.id, isInPerson: true, carrier: 'FedEx'}),
+    addItem({status: 'awaiting_notification', recipientId: ida.id, isInPerson: true, perishable: true}),
     addItem({status: 'awaiting_pickup', recipientId: peggy.id, householdName: 'Lena Vega', carrier: 'UPS'}),
   ]);
 

@@ -7,7 +7,9 @@ const homeCountsSchema = z.object({
   awaitingNotification: z.number(),
   /** Those of `awaitingNotification` whose batch is no longer in review. */
   readyToNotify: z.number(),
-  /** The flagged copies among `readyToNotify`, which Notify all leaves out. Empty while many items are ready. */
+  /** Those of `readyToNotify` whose recipient has no e-mail address, which Notify all leaves out. */
+  inPerson: z.number().default(0),
+  /** The flagged copies among the rest of `readyToNotify`, which it leaves out too. */
   duplicateItemIds: z.array(z.string()).default([]),
   awaitingPickup: z.number(),
   held: z.number(),

@@ -42,6 +42,8 @@ export const itemSchema = documentSchema.extend({
   recipientId: z.string().nullable(),
   /** The member of the recipient's household whom the item is for. `null` when it is for the recipient. */
   householdName: z.string().nullable(),
+  /** Whether the recipient has no e-mail address. It is kept up to date while the item awaits notification. */
+  isInPerson: z.boolean(),
   /** The match score, or 1 when staff chose the recipient. */
   matchConfidence: confidenceSchema,
   suggestions: z.array(suggestionSchema),
@@ -66,6 +68,8 @@ export const itemSchema = documentSchema.extend({
   batchId: z.string().nullable(),
   /** True while the item's batch is still being scanned or reviewed. */
   inReview: z.boolean(),
+  /** True once another open item has had the same tracking number. Home checks only these items for copies. */
+  mayHaveDuplicate: z.boolean(),
   /** The tracking number for which staff confirmed that this item is not a copy of another. */
   keptTrackingNumber: z.string().nullable(),
   /** The closed item that "Log again" created this one from. */
@@ -116,6 +120,7 @@ export function buildItem(input: ItemInput): Item {
     extractionStatus: 'manual',
     recipientId: null,
     householdName: null,
+    isInPerson: false,
     matchConfidence: 0,
     suggestions: [],
     matchDoubt: null,
@@ -131,6 +136,7 @@ export function buildItem(input: ItemInput): Item {
     damagePhotoKeys: [],
     batchId: null,
     inReview: false,
+    mayHaveDuplicate: false,
     keptTrackingNumber: null,
     previousItemId: null,
     pendingEmailId: null,

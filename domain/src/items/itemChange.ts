@@ -46,6 +46,7 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
       return {
         recipientVersion: item.recipientVersion + 1,
         householdName: null,
+        isInPerson: false,
         suggestions: [],
         matchDoubt: null,
         notifiedAt: null,

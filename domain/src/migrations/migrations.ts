@@ -9,6 +9,7 @@ import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import {batchMailroom, expectedPickupMailrooms, firstMailroom, itemMailroom, requestMailroom} from './mailrooms';
 import type {Migration} from './migration';
+import {readyItemFlags} from './readyItemFlags';
 import {recipientDetails} from './recipientDetails';
 import {itemPackageNumbers, packageNumberSetting} from './packageNumbers';
 import {outboundSentItems} from './outboundSentItems';
@@ -42,4 +43,5 @@ export const MIGRATIONS: Migration[] = [
   outboundSentItems,
   awaySetBy,
   unconfirmedNotification,
+  readyItemFlags,
 ];

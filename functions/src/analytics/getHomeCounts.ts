@@ -2,21 +2,18 @@ import {TREND_DAY_COUNT, getHomeCountsCallable} from '@postnook/domain/home/call
 import type {StatusFilter} from '@postnook/domain/items/itemFilter';
 import {addCalendarDays, getCalendarDate, getDayRange} from '@postnook/domain/shared/time';
 import {allKeyed} from 'es-toolkit';
-import {findDuplicateIds} from '../intake/findDuplicateIds';
+import {findDuplicateIds} from '../items/duplicateItems';
 import {buildReadyItemsQuery} from '../items/readyItems';
 import {getReadableDocuments} from '../shared/collection';
 import {getOrganisation, type Database} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {buildQuery} from '../shared/query';
-import {countItems, countListedItems, countPickedUpItems, countReceivedItems} from './analyticsQueries';
+import {countItems, countListedItems, countPickedUpItems, countReceivedItems, type ItemQuery} from './analyticsQueries';
 
-/** Checking an item costs two reads or more, so Home checks only a few: the remainder that a Notify all leaves. */
-const MAX_CHECKED_ITEM_COUNT = 5;
-
-async function findReadyDuplicateIds(database: Database, orgId: string, readyCount: number): Promise<string[]> {
-  if (readyCount === 0 || readyCount > MAX_CHECKED_ITEM_COUNT) return [];
-  const {docs} = await buildReadyItemsQuery(database, orgId).limit(readyCount).get();
-  const newItems = getReadableDocuments(docs).filter(item => !item.pendingEmailId);
+/** Returns the ready items that Notify all leaves out as copies. It reads only those that share a tracking number. */
+async function findReadyDuplicateIds(database: Database, orgId: string, readyItems: ItemQuery): Promise<string[]> {
+  const {docs} = await readyItems.where('mayHaveDuplicate', '==', true).get();
+  const newItems = getReadableDocuments(docs).filter(item => !item.pendingEmailId && !item.isInPerson);
   return [...(await findDuplicateIds(database, orgId, newItems))];
 }
 
@@ -29,12 +26,13 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
   );
   const items = buildQuery(database.items, orgId);
   const countListed = (status: StatusFilter) => countListedItems(items, status, {now, staleDays, timeZone});
-  const readyToNotify = countItems(buildReadyItemsQuery(database, orgId));
+  const readyItems = buildReadyItemsQuery(database, orgId);
 
   return allKeyed({
     awaitingNotification: countListed('awaiting_notification'),
-    readyToNotify,
-    duplicateItemIds: readyToNotify.then(count => findReadyDuplicateIds(database, orgId, count)),
+    readyToNotify: countItems(readyItems),
+    inPerson: countItems(readyItems.where('isInPerson', '==', true)),
+    duplicateItemIds: findReadyDuplicateIds(database, orgId, readyItems),
     awaitingPickup: countListed('awaiting_pickup'),
     held: countListed('held'),
     unmatched: countListed('unmatched'),

@@ -6,6 +6,7 @@ import {readRecipient} from '../recipients/recipientWriter';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {createItem} from './createItem';
+import {markPossibleDuplicates} from '../items/duplicateItems';
 import {buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
 
@@ -32,6 +33,7 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
     const addedChange: ItemChange = {kind: 'added_by_hand', actor: caller, fields};
     return createItem(dependencies, transaction, item, null, addedChange, ...changes);
   });
+  await markPossibleDuplicates(dependencies, orgId, item.trackingNumber);
   if (!addedItem) return {isCreated: false, isAliasSaved: false};
   return {isCreated: true, isAliasSaved: saveAlias && (await rememberSpelling(dependencies, addedItem))};
 });

@@ -14,7 +14,7 @@ export function buildRecipientChange(item: Item, recipient: Recipient, actor: Ac
   const householdName = item.direction === 'inbound' ? findHouseholdName(recipient, item.recipientNameRaw) : null;
   const change = {
     actor,
-    fields: {recipientId: recipient.id, householdName, matchConfidence: 1},
+    fields: {recipientId: recipient.id, householdName, isInPerson: recipient.email === null, matchConfidence: 1},
     parameters: {personName: getAddresseeName({householdName}, recipient)},
   };
   if (item.direction === 'outbound') return {kind: 'edited', ...change};

@@ -8,6 +8,7 @@ import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
 import type {Dependencies} from '../shared/dependencies';
+import {markPossibleDuplicates} from '../items/duplicateItems';
 
 export function isAwaitingExtraction(item: Item): boolean {
   return item.extractionStatus === 'pending' && !isClosedStatus(item.status);
@@ -39,4 +40,5 @@ export async function saveExtractionResult(
     const readChange = {kind, actor: SYSTEM_ACTOR, fields: {...fields, ...matched?.fields}} as const;
     writeItemChanges(dependencies, transaction, currentItem, readChange, ...(matched?.changes ?? []));
   });
+  await markPossibleDuplicates(dependencies, item.orgId, matchedItem.trackingNumber);
 }

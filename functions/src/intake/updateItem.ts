@@ -8,6 +8,7 @@ import {matchItem, readMatchChanges} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
 import {defineHandler} from '../shared/handler';
 import {getDamagePhotoFields, writeDamagePhotos} from './damagePhotos';
+import {markPossibleDuplicates} from '../items/duplicateItems';
 import {buildClearRecipientChange, buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
 
@@ -49,5 +50,6 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
     enqueueOutcomeEmails(dependencies, transaction, [{before: item, after: changedItem}]);
     return changedItem;
   });
+  await markPossibleDuplicates(dependencies, orgId, details?.trackingNumber);
   return {isAliasSaved: saveAlias && (await rememberSpelling(dependencies, updatedItem))};
 });

@@ -7,6 +7,7 @@ import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
+import {markPossibleDuplicates} from '../items/duplicateItems';
 import {writeItemChanges} from '../items/itemWriter';
 import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
 import type {StaffCaller} from '../shared/caller';
@@ -80,7 +81,7 @@ function buildChanges(
 ): ItemChange[] {
   const loggedAgain: ItemChange = {kind: 'logged_again', actor};
   if (!recipient) return [loggedAgain];
-  const fields = {recipientId: recipient.id, householdName, matchConfidence: 1};
+  const fields = {recipientId: recipient.id, householdName, isInPerson: recipient.email === null, matchConfidence: 1};
   return direction === 'outbound'
     ? [{...loggedAgain, fields}]
     : [
@@ -98,7 +99,7 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
   }
 
   const {itemId} = request;
-  return runExclusiveTransaction(database, caller.orgId, 'itemCopies', async transaction => {
+  const response = await runExclusiveTransaction(database, caller.orgId, 'itemCopies', async transaction => {
     if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId)) return {itemId};
     const openCopyId = await findOpenCopyId(dependencies, closedItem);
     if (openCopyId) return {itemId: openCopyId};
@@ -114,4 +115,6 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     writeItemChanges(dependencies, transaction, {...item, packageNumber}, ...changes);
     return {itemId};
   });
+  await markPossibleDuplicates(dependencies, caller.orgId, closedItem.trackingNumber);
+  return response;
 });

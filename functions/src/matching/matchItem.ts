@@ -51,7 +51,7 @@ export async function readMatchChanges(
   const change: ItemChange = {
     kind: 'set_recipient',
     actor: SYSTEM_ACTOR,
-    fields: {recipientId: recipient.id, householdName},
+    fields: {recipientId: recipient.id, householdName, isInPerson: recipient.email === null},
     parameters: {personName: getAddresseeName({householdName}, recipient)},
   };
   return {fields: getMatchFields(item, match), changes: [change]};

@@ -9,6 +9,7 @@ import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {writeItemChanges} from '../items/itemWriter';
+import {getInPersonChanges} from '../items/readyItems';
 import {buildItemsQuery} from '../items/waitingItems';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import {newCodeEmail} from '../pickups/newCodeEmail';
@@ -35,15 +36,15 @@ export function moveOpenItems(
 
   for (const item of items) {
     const hold = getAwayChange(item, awayUpdate);
-    const holds = hold ? [hold] : [];
+    const changes = [...(hold ? [hold] : []), ...getInPersonChanges(item, kept)];
     if (item.recipientId === merged.id) {
       const fields = {householdName: item.householdName ?? findHouseholdName(kept, merged.name)};
       const movedItem = moveToRecipient(item, recipientId);
-      writeItemChanges(dependencies, transaction, movedItem, {...mergeChange, fields}, ...holds);
+      writeItemChanges(dependencies, transaction, movedItem, {...mergeChange, fields}, ...changes);
       const {openRequestId} = item;
       if (openRequestId) transaction.update(dependencies.database.actionRequests.doc(openRequestId), {recipientId});
-    } else if (hold) {
-      writeItemChanges(dependencies, transaction, item, hold);
+    } else if (changes.length > 0) {
+      writeItemChanges(dependencies, transaction, item, ...changes);
     }
   }
 

@@ -4,10 +4,10 @@ import type {CallableRequest} from '@postnook/domain/shared/callable';
 import {FieldValue} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import pMap from 'p-map';
-import {findDuplicateIds} from '../intake/findDuplicateIds';
+import {findDuplicateIds} from '../items/duplicateItems';
 import {finishBatchReview} from '../intake/finishBatchReview';
 import {readItems} from '../items/itemWriter';
-import {buildReadyItemsQuery} from '../items/readyItems';
+import {buildReadyItemsQuery, writeInPersonChanges} from '../items/readyItems';
 import {getOutbox} from '../outbox/outboxEntry';
 import {requeueEmail} from '../outbox/undeliveredEmails';
 import {readRecipients} from '../recipients/recipientWriter';
@@ -71,7 +71,11 @@ function enqueueEmails(
     const itemsByRecipientId = groupByRecipient(newItems.filter(item => !duplicateIds.has(item.id)));
     const recipients = await readRecipients(dependencies, transaction, caller.orgId, [...itemsByRecipientId.keys()]);
     const inPersonRecipients = recipients.filter(recipient => recipient.email === null);
-    for (const {id} of inPersonRecipients) itemsByRecipientId.delete(id);
+    for (const recipient of inPersonRecipients) {
+      // The migration of an older item cannot read its recipient.
+      writeInPersonChanges(dependencies, transaction, itemsByRecipientId.get(recipient.id) ?? [], recipient);
+      itemsByRecipientId.delete(recipient.id);
+    }
     for (const [recipientId, recipientItems] of itemsByRecipientId) {
       const email = {id: `arrival-${randomUUID()}`, recipientId, items: recipientItems, groupIds: [groupId]};
       enqueueArrivalEmail(dependencies, transaction, caller, email);

@@ -8,7 +8,8 @@ import {uniqBy} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {writeItemChanges} from '../items/itemWriter';
-import {buildWaitingItemsQuery} from '../items/waitingItems';
+import {writeInPersonChanges} from '../items/readyItems';
+import {buildItemsQuery, buildWaitingItemsQuery} from '../items/waitingItems';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import {requeueEmail} from '../outbox/undeliveredEmails';
 import {deleteExpectedPickup} from '../pickups/expectedPickups';
@@ -62,12 +63,13 @@ async function readAbsenceHolds({database}: Dependencies, transaction: Transacti
 /** Reads what `writeAddressChange` needs, apart from it so that one transaction can change many addresses. */
 export async function readAddressChange(dependencies: Dependencies, transaction: Transaction, recipient: Recipient) {
   const isAbsenceEnded = recipient.awaySetBy === 'link' && getAwayUntil(recipient, dependencies.getTime()) !== null;
-  const [failures, requestedItems, heldItems] = await Promise.all([
+  const [failures, requestedItems, heldItems, {docs}] = await Promise.all([
     findEmailFailures(dependencies, recipient),
     readUnresolvedRequests(dependencies, transaction, recipient),
     isAbsenceEnded ? readAbsenceHolds(dependencies, transaction, recipient) : [],
+    transaction.get(buildItemsQuery(dependencies.database, recipient.orgId, recipient.id, ['awaiting_notification'])),
   ]);
-  return {recipient, failures, requestedItems, isAbsenceEnded, heldItems};
+  return {recipient, failures, requestedItems, isAbsenceEnded, heldItems, unannouncedItems: getReadableDocuments(docs)};
 }
 
 /**
@@ -77,7 +79,14 @@ export async function readAddressChange(dependencies: Dependencies, transaction:
 export function writeAddressChange(
   dependencies: Dependencies,
   transaction: Transaction,
-  {recipient, failures, requestedItems, isAbsenceEnded, heldItems}: Awaited<ReturnType<typeof readAddressChange>>,
+  {
+    recipient,
+    failures,
+    requestedItems,
+    isAbsenceEnded,
+    heldItems,
+    unannouncedItems,
+  }: Awaited<ReturnType<typeof readAddressChange>>,
   actor: Actor,
 ): AddressChange {
   const {id: recipientId, orgId, designatedPickupId, designatedBy} = recipient;
@@ -89,6 +98,7 @@ export function writeAddressChange(
     item: releasedItems.find(({id}) => id === item.id) ?? item,
   }));
   cancelRequests(dependencies, transaction, currentRequestedItems, actor);
+  writeInPersonChanges(dependencies, transaction, unannouncedItems, recipient);
 
   const isPickupPersonRemoved = designatedPickupId !== null && designatedBy === 'link';
   if (isPickupPersonRemoved) enqueueDesignationEmails(dependencies, transaction, recipient, null);

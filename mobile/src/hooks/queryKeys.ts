@@ -38,7 +38,7 @@ export const queryKeys = {
     list: (criteria: ItemCriteria) => ['itemList', criteria] as const,
     copies: (closedItemId: string) => ['itemCopies', closedItemId] as const,
     byTrackingNumber: (trackingNumbers: string[]) => ['itemsByTrackingNumber', trackingNumbers] as const,
-    ready: ['readyItems'] as const,
+    inPerson: (maxCount: number) => ['inPersonItems', maxCount] as const,
     outboundDrafts: ['outboundDrafts'] as const,
     openByRecipient: (recipientId: string) => ['recipientItems', recipientId, 'open'] as const,
     closedByRecipient: (recipientId: string, openItemIds: string[]) =>
@@ -50,7 +50,9 @@ export const queryKeys = {
   },
   organisation: ['organisation'] as const,
   pickups: {
-    expected: ['expectedPickups'] as const,
+    expected: (mailroomId: string | null, maxCount: number) => ['expectedPickups', mailroomId, maxCount] as const,
+    expectedItems: (recipientId: string, mailroomId: string | null) =>
+      ['expectedItems', recipientId, mailroomId] as const,
     items: (recipientId: string) => ['pickupItems', recipientId] as const,
     itemsByRecipients: (recipientIds: string[]) => ['pickupItems', recipientIds] as const,
     codeLock: ({recipientId, collectorId}: PickupPartyIds) => ['pickupLock', recipientId, collectorId] as const,

@@ -1,18 +1,17 @@
 import {itemSchema} from '@postnook/domain/items/item';
-import {limit, where} from 'firebase/firestore';
+import {limit, orderBy, where} from 'firebase/firestore';
 import {buildQuery, watchDocuments, type Scope} from '@app/firebase/documents';
 
-/** Notify all leaves only the items of people without an address and those whose e-mail fails, so few remain. */
-const MAX_READY_ITEM_COUNT = 100;
-
-/** Watches the items that await notification and are not in review. */
-export function watchReadyItems(scope: Scope) {
+/** Watches the items that are ready to notify and whose recipient has no e-mail address, grouped by recipient. */
+export function watchInPersonItems(scope: Scope, maxCount: number) {
   const query = buildQuery(
     scope,
     'items',
     where('status', '==', 'awaiting_notification'),
     where('inReview', '==', false),
-    limit(MAX_READY_ITEM_COUNT),
+    where('isInPerson', '==', true),
+    orderBy('recipientId'),
+    limit(maxCount),
   );
   return watchDocuments(query, itemSchema);
 }

@@ -42,7 +42,7 @@ test('a row opens the pickup, which ends the entry', async () => {
   await waitFor(() => expect(screen.queryByText('On their way', {includeHiddenElements: true})).toBeNull());
 });
 
-test('Show all reveals the people who set off before the newest four', async () => {
+test('Show everyone reveals the people who set off before the newest three', async () => {
   const mailroom = await createMailroom();
   const names = ['Eli Stone', 'Dee Moss', 'Cai Lin', 'Ben Okafor', 'Ana Ruiz'];
   await Promise.all(names.map((name, index) => addExpectedPerson(mailroom, name, index * MINUTE_MS)));
@@ -50,7 +50,7 @@ test('Show all reveals the people who set off before the newest four', async () 
   await screen.findByText('Eli Stone');
   expect(screen.queryByText('Ana Ruiz')).toBeNull();
 
-  await press('Show all 5');
+  await press('Show everyone');
 
   expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ jest.mock('expo-linking', () => ({openURL: jest.fn(async () => true)}));
 async function launchWithPackage() {
   const mailroom = await createMailroom();
   const {id: recipientId} = await mailroom.addRecipient({name: 'Ida Olsen', email: null, phone: '(555) 010-0123 x12'});
-  await mailroom.addItem({status: 'awaiting_notification', recipientId});
+  await mailroom.addItem({status: 'awaiting_notification', recipientId, isInPerson: true});
   await launchApp(mailroom);
   return mailroom;
 }
@@ -36,4 +36,20 @@ test('Notify all is not offered when nobody who waits has an e-mail address', as
   await screen.findByRole('button', {name: /^Held.*0/});
 
   expect(screen.queryByRole('button', {name: 'Notify all'})).not.toBeOnTheScreen();
+});
+
+test('a long list shows whole people first, and the rest on a tap', async () => {
+  const mailroom = await createMailroom();
+  for (const [index, name] of ['Ada Vane', 'Bo Vane'].entries()) {
+    const {id: recipientId} = await mailroom.addRecipient({id: `${mailroom.admin.id}-${index}`, name, email: null});
+    const fields = {status: 'awaiting_notification', recipientId, isInPerson: true};
+    await Promise.all([mailroom.addItem(fields), mailroom.addItem(fields), mailroom.addItem(fields)]);
+  }
+  await launchApp(mailroom);
+  await screen.findByText('Ada Vane');
+  expect(screen.queryByText('Bo Vane')).toBeNull();
+
+  await press('Show all 6 packages');
+
+  expect(await screen.findByText('Bo Vane')).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ test('the warning ends when a colleague removes the first copy', async () => {
 async function launchWithReadyCopy() {
   const mailroom = await createMailroom();
   const ana = await mailroom.addRecipient({name: 'Ana Ruiz'});
-  const fields = {trackingNumber, status: 'awaiting_notification', recipientId: ana.id};
+  const fields = {trackingNumber, mayHaveDuplicate: true, status: 'awaiting_notification', recipientId: ana.id};
   await mailroom.addItem({...fields, receivedAt: Date.now() - 1000});
   await mailroom.addItem(fields);
   await launchApp(mailroom);

@@ -6,7 +6,7 @@ import {watchAlerts} from '@app/repositories/alerts';
 export const MAX_LISTED_ALERT_COUNT = 50;
 
 /** Limits the reads at launch, and the notifications that a launch after a long absence raises. */
-const MAX_UNREAD_ALERT_COUNT = 10;
+export const MAX_UNREAD_ALERT_COUNT = 3;
 
 function useAlertRangeQuery(createdAfter: number, maxCount: number) {
   const {staffUser} = useMembership();

@@ -1,28 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
-import {isItemWaiting} from '@postnook/domain/items/itemOutcome';
 import type {ExpectedPickup} from '@postnook/domain/pickups/expectedPickup';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import {sortBy, uniqBy} from 'es-toolkit/array';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PackageBadge} from '@app/components/mailroom/package-badge';
-import {AppButton} from '@app/components/primitives/app-button';
 import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
 import {ListCard} from '@app/components/primitives/card';
 import {Row} from '@app/components/primitives/layout';
 import {ListRow} from '@app/components/primitives/list-row';
 import {Section} from '@app/components/primitives/section';
-import {useCollectableItemsQuery} from '@app/features/pickup/hooks/useCollectableItemsQuery';
 import {useNow} from '@app/hooks/useNow';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatBuildingAndUnit, formatTimeAgo, joinParts} from '@app/utils/format';
 import {formatPackageBadge} from '@app/utils/formatPackageBadge';
-import {useExpectedPickups} from '../hooks/useExpectedPickups';
-
-const COLLAPSED_ROW_COUNT = 4;
-const MAX_BADGE_COUNT = 4;
+import {useExpectedItems, useExpectedPickups} from '../hooks/useExpectedPickups';
+import {ExpandButton} from './ExpandButton';
 
 /** Orders the items by shelf. Those without a number that share a shelf need one badge. */
 function listBadgeItems(items: Item[]): Item[] {
@@ -35,24 +30,29 @@ function ExpectedPickupRow({pickup: {id: recipientId, createdAt}, now}: {pickup:
   const {t} = useTranslation();
   const navigation = useNavigation();
   const recipient = useRecipient(recipientId);
-  const items = useCollectableItemsQuery(recipientId).data?.filter(isItemWaiting);
+  const {items, hasMore} = useExpectedItems(recipientId);
   const name = recipient ? getDisplayName(recipient) : t('home.expected.unknownName');
   const badgeItems = listBadgeItems(items ?? []);
+  const itemCount =
+    items &&
+    (hasMore
+      ? t('home.expected.manyPackages', {count: items.length + 1})
+      : t('home.expected.packages', {count: items.length}));
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={joinParts(name, formatBuildingAndUnit(recipient?.building, recipient?.unit))}
-      subtitle={joinParts(items && t('home.expected.packages', {count: items.length}), formatTimeAgo(createdAt, now))}
+      subtitle={joinParts(itemCount, formatTimeAgo(createdAt, now))}
       trailingLabel={badgeItems.map(item => formatPackageBadge(item.packageNumber, item.location)).join(', ')}
       trailing={
         <Row gap="xs" wrap justify="flex-end" style={{flexShrink: 1}}>
-          {badgeItems.slice(0, MAX_BADGE_COUNT).map(({id, packageNumber, location}) => (
+          {badgeItems.map(({id, packageNumber, location}) => (
             <PackageBadge key={id} packageNumber={packageNumber} location={location} />
           ))}
-          {badgeItems.length > MAX_BADGE_COUNT && (
+          {hasMore && (
             <AppText weight="bold" color="textSecondary">
-              {t('home.expected.moreBadges', {count: badgeItems.length - MAX_BADGE_COUNT})}
+              {t('home.expected.moreBadges')}
             </AppText>
           )}
         </Row>
@@ -66,27 +66,18 @@ function ExpectedPickupRow({pickup: {id: recipientId, createdAt}, now}: {pickup:
 export function ExpectedPickups() {
   const {t} = useTranslation();
   const now = useNow();
-  const pickups = useExpectedPickups(now);
   const [isExpanded, setIsExpanded] = useState(false);
+  const {pickups, hasMore} = useExpectedPickups(now, isExpanded);
   if (pickups.length === 0) return null;
-  // The newest are shown, because the older ones include those who did not come.
-  const visiblePickups = isExpanded ? pickups : pickups.slice(-COLLAPSED_ROW_COUNT);
 
   return (
     <Section title={t('home.expected.title')}>
       <ListCard>
-        {visiblePickups.map(pickup => (
+        {pickups.map(pickup => (
           <ExpectedPickupRow key={pickup.id} pickup={pickup} now={now} />
         ))}
       </ListCard>
-      {pickups.length > COLLAPSED_ROW_COUNT && (
-        <AppButton
-          variant="link"
-          size="compact"
-          label={isExpanded ? t('home.expected.showFewer') : t('home.expected.showAll', {count: pickups.length})}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
+      {hasMore && <ExpandButton label={t('home.expected.showAll')} isExpanded={isExpanded} onChange={setIsExpanded} />}
     </Section>
   );
 }

@@ -17,7 +17,7 @@ export function HeaderActions({counts}: {counts: HomeCounts | undefined}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const notifyAll = useNotifyAllMutation();
-  const readyCount = counts ? counts.readyToNotify - counts.duplicateItemIds.length : 0;
+  const readyCount = counts ? counts.readyToNotify - counts.inPerson - counts.duplicateItemIds.length : 0;
   const inReviewCount = counts ? counts.awaitingNotification - counts.readyToNotify : 0;
 
   return (

@@ -9,6 +9,7 @@ import {IconButton} from '@app/components/primitives/icon-button';
 import {Column, Row} from '@app/components/primitives/layout';
 import {HeaderBackground} from '@app/components/primitives/screen-header';
 import {Touchable} from '@app/components/primitives/touchable';
+import {MAX_UNREAD_ALERT_COUNT} from '@app/features/alerts/hooks/useAlertsQuery';
 import {useUnreadAlertCount} from '@app/features/alerts/hooks/useUnreadAlertCount';
 import {useMembership} from '@app/hooks/contexts';
 import {useNow} from '@app/hooks/useNow';
@@ -28,6 +29,7 @@ export function HomeHeader({counts}: {counts: HomeCounts | undefined}) {
   const navigation = useNavigation();
   const {organisation, staffUser} = useMembership();
   const unreadCount = useUnreadAlertCount();
+  const unreadKey = unreadCount < MAX_UNREAD_ALERT_COUNT ? 'home.unreadAlerts' : 'home.manyUnreadAlerts';
   const greeting = t(`home.greeting.${getPartOfDay(useNow())}`, {name: getFirstName(staffUser.displayName)});
 
   return (
@@ -56,7 +58,7 @@ export function HomeHeader({counts}: {counts: HomeCounts | undefined}) {
           <IconButton
             icon={Bell}
             color="onDark"
-            label={unreadCount > 0 ? t('home.unreadAlerts', {count: unreadCount}) : t('home.alerts')}
+            label={unreadCount > 0 ? t(unreadKey, {count: unreadCount}) : t('home.alerts')}
             hasDot={unreadCount > 0}
             onPress={() => navigation.navigate('Alerts')}
           />

@@ -1,6 +1,7 @@
 import type {Item} from '@postnook/domain/items/item';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
-import {groupBy} from 'es-toolkit/array';
+import {groupBy, sortBy} from 'es-toolkit/array';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CallButton} from '@app/components/mailroom/call-button';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -12,6 +13,9 @@ import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 import {useRecipient} from '@app/hooks/useRoster';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
 import {joinLines} from '@app/utils/formatRecipient';
+import {useInPersonItems} from '../hooks/useInPersonItems';
+import {HOME_READ_LIMITS} from '../readLimits';
+import {ExpandButton} from './ExpandButton';
 
 function RecipientItemsRow({recipientId, items}: {recipientId: string; items: Item[]}) {
   const {t} = useTranslation();
@@ -48,18 +52,27 @@ function RecipientItemsRow({recipientId, items}: {recipientId: string; items: It
   );
 }
 
-/** A row for each recipient of `items`, the longest waiting first. It renders nothing without items. */
-export function TellInPersonList({items}: {items: Item[]}) {
+/** A row for each recipient of the `itemCount` items, the longest waiting first. */
+export function TellInPersonList({itemCount}: {itemCount: number}) {
   const {t} = useTranslation();
-  if (items.length === 0) return null;
-  const sortedItems = [...items].sort((left, right) => left.receivedAt - right.receivedAt);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = sortBy(useInPersonItems(itemCount, isExpanded), ['receivedAt']);
   return (
     <Section title={t('people.inPerson.title')}>
-      <ListCard>
-        {Object.entries(groupBy(sortedItems, item => item.recipientId ?? '')).map(([recipientId, recipientItems]) => (
-          <RecipientItemsRow key={recipientId} recipientId={recipientId} items={recipientItems} />
-        ))}
-      </ListCard>
+      {items.length > 0 && (
+        <ListCard>
+          {Object.entries(groupBy(items, item => item.recipientId ?? '')).map(([recipientId, recipientItems]) => (
+            <RecipientItemsRow key={recipientId} recipientId={recipientId} items={recipientItems} />
+          ))}
+        </ListCard>
+      )}
+      {itemCount > HOME_READ_LIMITS.inPersonItems && (
+        <ExpandButton
+          label={t('home.showAllPackages', {count: itemCount})}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
+      )}
     </Section>
   );
 }

@@ -20,7 +20,6 @@ import {TellInPersonList} from '../components/TellInPersonList';
 import {TodayCard} from '../components/TodayCard';
 import {UnfinishedBatches} from '../components/UnfinishedBatches';
 import {useHomeQueries} from '../hooks/useHomeQueries';
-import {subtractInPersonItems, useInPersonItems} from '../hooks/useInPersonItems';
 import {useStyles} from './HomeScreen.styles';
 
 /** The index of the connection banner's wrapper among the scroll view's children. */
@@ -35,7 +34,6 @@ export function HomeScreen() {
   const {isAdmin} = useMembership();
   const {countsQuery, refresh, batches, hasHistory} = useHomeQueries();
   const counts = countsQuery.data;
-  const inPersonItems = useInPersonItems();
 
   return (
     <View style={styles.screen}>
@@ -46,7 +44,7 @@ export function HomeScreen() {
         refreshControl={<PullToRefresh onRefresh={refresh} isOnDark />}
         contentContainerStyle={styles.scrollContent}
       >
-        <HomeHeader counts={counts && subtractInPersonItems(counts, inPersonItems)} />
+        <HomeHeader counts={counts} />
         <View>
           <ConnectionBanner savedAt={countsQuery.updatedAt} />
         </View>
@@ -58,7 +56,7 @@ export function HomeScreen() {
             {!countsQuery.error && <CountTiles counts={counts} />}
             <QuickActions />
           </Column>
-          <TellInPersonList items={inPersonItems} />
+          {counts && counts.inPerson > 0 && <TellInPersonList itemCount={counts.inPerson} />}
           {batches.length > 0 && <UnfinishedBatches batches={batches} />}
           {countsQuery.error ? (
             <ErrorState error={countsQuery.error} onRetry={countsQuery.retry} isCompact={isShortWindow} />

@@ -2,6 +2,7 @@ import {SYSTEM_ACTOR, type ItemEvent, type ItemEventKind} from '@postnook/domain
 import type {LucideIcon} from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Copy from 'lucide-react-native/icons/copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -34,6 +35,9 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   set_recipient: BadgeCheck,
   clear_recipient: UserX,
   edited: Pencil,
+  address_missing: COMMAND_ICONS.tell_in_person,
+  address_added: MailCheck,
+  duplicate_found: Copy,
   duplicate_kept: BadgeCheck,
   recipient_merged: BadgeCheck,
   moved: COMMAND_ICONS.move,
