@@ -9,6 +9,7 @@ import type {CallerName, References} from './callers';
 import {issueSignInCode} from '@postnook/functions/auth/signInCodes';
 import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
 import {prepareUpload} from '@postnook/functions/media/image';
+import {compressScanPage} from '@postnook/functions/requests/scanPage';
 import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import {deleteApp, initializeApp} from 'firebase/app';
@@ -78,7 +79,7 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
   }));
 
   const photoKey = randomUUID();
-  const {media, thumbnail} = await prepareUpload(await readFixture('logo.png'));
+  const {media, thumbnail} = await prepareUpload(await compressScanPage(await readFixture('logo.png')));
   const [invitee] = await Promise.all([
     createFixtures(dependencies, orgId).addStaffUser({joinedAt: null}),
     mediaStore.putMedia(orgId, photoKey, media, thumbnail),

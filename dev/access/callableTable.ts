@@ -118,10 +118,11 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ['notifyAll (ready)', STAFF_OF_ANY_ORGANISATION, () => ({scope: 'ready'})],
   ['resendNotification', STAFF, ({itemId}, newId) => ({emailId: newId, itemId})],
   ['resolveEmailFailure', STAFF, ({itemId}, newId) => ({emailId: newId, itemId, action: 'dismiss'})],
+  ['putScanPage', STAFF, ids => ({key: ids.photoKey, base64: PNG_BASE64})],
   [
     'resolveRequest',
     STAFF,
-    ids => ({requestId: ids.requestId, resolution: {action: 'complete', resultPhotoKey: ids.photoKey}}),
+    ids => ({requestId: ids.requestId, resolution: {action: 'complete', resultPhotoKeys: [ids.photoKey]}}),
   ],
 
   ['getHomeCounts', STAFF_OF_ANY_ORGANISATION, () => ({})],

@@ -80,8 +80,9 @@ test('every image has a width attribute, since Outlook for Windows ignores its C
 
 test('every image is opaque, since dark mode darkens the background behind it', async () => {
   const problems = await listProblems(async ({attachments}) => {
-    const statistics = await Promise.all(attachments.map(({content}) => sharp(content).stats()));
-    return attachments.filter((_, index) => !statistics[index].isOpaque).map(({filename}) => filename);
+    const images = attachments.filter(({contentType}) => contentType.startsWith('image/'));
+    const statistics = await Promise.all(images.map(({content}) => sharp(content).stats()));
+    return images.filter((_, index) => !statistics[index].isOpaque).map(({filename}) => filename);
   });
 
   expect(problems).toEqual([]);

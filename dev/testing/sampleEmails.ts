@@ -5,6 +5,7 @@ import type {EmailContent} from '@postnook/functions/outbox/outboxEntry';
 import sharp from 'sharp';
 import {createBackendControls} from './backendControls';
 import {sendEmail} from './emails';
+import {drawLetterPage} from './letterPage';
 import type {ReceivedEmail} from './smtpInbox';
 import type {TestServer} from './testServer';
 
@@ -77,8 +78,11 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
     action: 'decline',
     reason: 'We have no room to hold it.',
   });
-  const resultPhotoKey = await mailroom.addPhoto('010.jpg');
-  await sendResolution('request-resolved-photo', {type: 'snap_send'}, {action: 'complete', resultPhotoKey});
+  const resultPhotoKeys = [randomUUID(), randomUUID()];
+  for (const [index, key] of resultPhotoKeys.entries()) {
+    await callAs(staff.id, 'putScanPage', {key, base64: (await drawLetterPage(index + 1)).toString('base64')});
+  }
+  await sendResolution('request-resolved-scan', {type: 'snap_send'}, {action: 'complete', resultPhotoKeys});
   await sendResolution('request-resolved-held', holdRequest, {action: 'accept'});
 
   await sendContent('hold-changed', {kind: 'hold_changed', recipientId, itemIds: [itemId], requestIds: []});
@@ -87,6 +91,17 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   const {id: returnedItemId} = await mailroom.addItem({status: 'returned', recipientId, carrier: 'DHL'});
   const outcome = {itemIds: [returnedItemId], requestIds: []};
   await sendContent('item-closed', {kind: 'item_closed', recipientId, ...outcome});
+  const forwardedItem = await mailroom.addItem({status: 'awaiting_pickup', recipientId, carrier: 'FedEx'});
+  await callAs(staff.id, 'changeItems', {
+    changeId: randomUUID(),
+    itemIds: [forwardedItem.id],
+    change: {
+      action: 'forward',
+      forwardAddress: '18 Linden Row\nPortland OR 97205',
+      forwardTrackingNumber: '1ZV184550398513969',
+    },
+  });
+  keepNewestEmail('item-closed-forwarded');
   await sendContent('item-reassigned', {kind: 'item_reassigned', recipientId: pickupPersonId, ...outcome});
 
   await mailroom.setDocument(`recipients/${recipientId}`, {designatedPickupId: pickupPersonId});

@@ -9,6 +9,7 @@ const REPLACED_FIELD_NAMES = {
   organisations: ['shelves'],
   items: ['duplicateOfItemId', 'searchTokens'],
   recipients: ['matchKeys'],
+  actionRequests: ['resultPhotoKey'],
   itemEvents: ['detail'],
   staffAlerts: ['title', 'body'],
 };

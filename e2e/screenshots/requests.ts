@@ -3,7 +3,7 @@ import {buildActionRequest, type ActionRequest} from '@postnook/domain/requests/
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS, HOUR_MS} from '@postnook/domain/shared/time';
-import {press, takePhoto, waitForText} from '../support/actions';
+import {press, waitForText} from '../support/actions';
 import type {Scenario} from '../support/scenario';
 
 const captureRequests: Scenario = async ({createMailroom, openApp, capture}) => {
@@ -85,13 +85,6 @@ const captureRequests: Scenario = async ({createMailroom, openApp, capture}) => 
   await capture(page, 'requests-discard');
   await press(page, 'Cancel');
 
-  await press(page, 'Complete Snap and send for Leo Park');
-  await capture(page, 'requests-camera');
-  await takePhoto(page);
-  await press(page, 'Retake');
-  await takePhoto(page);
-  await waitForText(page, 'Send this photo to Leo Park?');
-  await capture(page, 'requests-photo');
   await page.close();
 
   await addRequest(

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {itemDetailsSchema} from '../intake/callables';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
 import {
   MAX_ADDRESS_LENGTH,
@@ -19,11 +20,14 @@ export const forwardFormSchema = z.object({
   forwardAddress: createRequiredTextSchema(MAX_ADDRESS_LENGTH, 'Enter the address to forward to'),
 });
 
+/** The number on the label that a forwarded item leaves with. */
+export const forwardTrackingFormSchema = z.object({forwardTrackingNumber: itemDetailsSchema.shape.trackingNumber});
+
 const staffChangeSchema = z.discriminatedUnion('action', [
   z.object({action: z.enum(['tell_in_person', 'release', 'discard', 'return_to_sender', 'remove', 'mark_sent'])}),
   /** `holdUntil` is the last moment of the hold; `null` holds the item until staff release it. */
   z.object({action: z.literal('hold'), holdUntil: timeSchema.nullable()}),
-  forwardFormSchema.extend({action: z.literal('forward')}),
+  forwardFormSchema.extend({action: z.literal('forward'), ...forwardTrackingFormSchema.partial().shape}),
   z.object({action: z.literal('move'), location: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH)}),
 ]);
 

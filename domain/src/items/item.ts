@@ -84,6 +84,8 @@ export const itemSchema = documentSchema.extend({
   openRequestId: z.string().nullable(),
   holdUntil: timeSchema.nullable(),
   forwardAddress: z.string().nullable(),
+  /** The number on the label that a forwarded item left with. */
+  forwardTrackingNumber: z.string().nullable(),
   pickupProofId: z.string().nullable(),
   /** From `receivedAt` to the pickup; stored so that an aggregation query can average it. */
   pickupDurationMs: z.number().nullable(),
@@ -145,6 +147,7 @@ export function buildItem(input: ItemInput): Item {
     openRequestId: null,
     holdUntil: null,
     forwardAddress: null,
+    forwardTrackingNumber: null,
     pickupProofId: null,
     pickupDurationMs: null,
     notifiedAt: null,

@@ -30,7 +30,7 @@ const ANNOTATION_KINDS = [
 export const itemEventKindSchema = z.enum([...ITEM_ACTIONS, ...ANNOTATION_KINDS]);
 export type ItemEventKind = z.infer<typeof itemEventKindSchema>;
 
-/** The values that the app words an event with. Each kind uses one at most. */
+/** The values that the app words an event with. */
 const eventParametersSchema = z.object({
   /** The recipient or the collector, as named at the time. */
   personName: z.string().nullish(),
@@ -39,6 +39,8 @@ const eventParametersSchema = z.object({
   /** The last day of a hold, as `yyyy-MM-dd` in the organisation's time zone. */
   holdDate: z.iso.date().nullish(),
   requestType: requestTypeSchema.nullish(),
+  /** The number of pages that a Snap and send mailed. */
+  pageCount: z.number().nullish(),
   /** Text that a staff member typed. */
   reason: z.string().nullish(),
   serverReply: z.string().nullish(),

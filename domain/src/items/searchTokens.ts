@@ -20,6 +20,7 @@ export const TOKEN_FIELDS = Object.keys(FIELD_CODES) as TokenField[];
 /** A longer search term is looked up by this many characters, and compared in full on the phone. */
 const MAX_INDEXED_LENGTH = 8;
 export const MIN_TRACKING_SUFFIX_LENGTH = 4;
+export const TRACKING_FIELDS = ['trackingNumber', 'forwardTrackingNumber'] as const;
 
 /** Returns `text` normalized and without separators: "1Z 999-AA1" is "1z999aa1". */
 export function joinWords(text: string): string {
@@ -72,8 +73,9 @@ export function getSearchTokens(item: Item): string[] {
       PREFIX_LENGTHS.map(length => getPrefixToken(field, getPrefix(word, length))),
     ),
   );
-  const trackingNumber = joinWords(item.trackingNumber ?? '');
-  if (trackingNumber) tokens.push(...SUFFIX_LENGTHS.map(length => getTrackingToken(getSuffix(trackingNumber, length))));
+  for (const trackingNumber of TRACKING_FIELDS.map(field => joinWords(item[field] ?? '')).filter(Boolean)) {
+    tokens.push(...SUFFIX_LENGTHS.map(length => getTrackingToken(getSuffix(trackingNumber, length))));
+  }
   if (item.recipientId) tokens.push(getRecipientToken(item.recipientId));
   if (item.recipientId && item.direction === 'outbound') tokens.push(getOutboundSenderToken(item.recipientId));
   const packageNumber = getOpenPackageNumber(item);

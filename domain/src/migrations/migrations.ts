@@ -8,6 +8,7 @@ import {itemMarks} from './itemMarks';
 import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import {batchMailroom, expectedPickupMailrooms, firstMailroom, itemMailroom, requestMailroom} from './mailrooms';
+import {itemForwardTrackingNumber, requestForwardTrackingNumber, scannedPages} from './mailServices';
 import type {Migration} from './migration';
 import {readyItemFlags} from './readyItemFlags';
 import {recipientDetails} from './recipientDetails';
@@ -44,4 +45,7 @@ export const MIGRATIONS: Migration[] = [
   awaySetBy,
   unconfirmedNotification,
   readyItemFlags,
+  scannedPages,
+  itemForwardTrackingNumber,
+  requestForwardTrackingNumber,
 ];

@@ -27,7 +27,11 @@ export const actionRequestSchema = documentSchema.extend({
   /** `cancelled` means that the item closed, or its recipient or their address changed, before staff resolved it. */
   status: z.enum([...UNRESOLVED_REQUEST_STATUSES, 'completed', 'declined', 'cancelled']),
   reason: z.string().nullable(),
-  resultPhotoKey: z.string().nullable(),
+  /** The pages of a completed `snap_send`, in order. Empty after their retention period. */
+  resultPhotoKeys: z.array(z.string()),
+  /** The number of pages that were sent. Retention leaves it. */
+  pageCount: z.number(),
+  forwardTrackingNumber: z.string().nullable(),
   createdAt: timeSchema,
   resolvedAt: timeSchema.nullable(),
   resolvedByName: z.string().nullable(),
@@ -45,7 +49,9 @@ export function buildActionRequest(input: ActionRequestInput): ActionRequest {
     forwardAddress: null,
     holdUntil: null,
     reason: null,
-    resultPhotoKey: null,
+    resultPhotoKeys: [],
+    pageCount: 0,
+    forwardTrackingNumber: null,
     resolvedAt: null,
     resolvedByName: null,
     ...input,

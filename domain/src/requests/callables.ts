@@ -1,6 +1,9 @@
 import {z} from 'zod';
-import {defineCallable} from '../shared/callable';
-import {createRequiredTextSchema, idSchema} from '../shared/fields';
+import {forwardTrackingFormSchema} from '../items/callables';
+import {MAX_MEDIA_BYTES} from '../media/mediaStore';
+import {defineCallable, emptyResponseSchema} from '../shared/callable';
+import {createBase64Schema, createIdListSchema, createRequiredTextSchema, idSchema} from '../shared/fields';
+import {MAX_SCAN_PAGE_COUNT} from './scanLimits';
 
 export const MAX_REASON_LENGTH = 300;
 
@@ -10,8 +13,12 @@ export const declineFormSchema = z.object({
 
 const resolutionSchema = z.discriminatedUnion('action', [
   z.object({action: z.literal('accept')}),
-  /** `resultPhotoKey` is required for a `snap_send` request, and ignored for the other types. */
-  z.object({action: z.literal('complete'), resultPhotoKey: idSchema.optional()}),
+  // Each field is ignored for the other types of request.
+  forwardTrackingFormSchema.partial().extend({
+    action: z.literal('complete'),
+    /** The keys of `putScanPage`, in page order. A `snap_send` request requires them. */
+    resultPhotoKeys: createIdListSchema(MAX_SCAN_PAGE_COUNT).optional(),
+  }),
   declineFormSchema.extend({action: z.literal('decline')}),
 ]);
 
@@ -21,5 +28,14 @@ export const resolveRequestCallable = defineCallable({
   name: 'resolveRequest',
   access: 'staff',
   request: z.object({requestId: idSchema, resolution: resolutionSchema}),
-  response: z.object({}),
+  response: emptyResponseSchema,
+});
+
+/** Like `putMedia`, but stores the photo as an upright JPEG of at most MAX_SCAN_PAGE_BYTES. */
+export const putScanPageCallable = defineCallable({
+  name: 'putScanPage',
+  access: 'staff',
+  request: z.object({key: idSchema, base64: createBase64Schema(MAX_MEDIA_BYTES)}),
+  response: emptyResponseSchema,
+  timeoutMs: 60_000,
 });

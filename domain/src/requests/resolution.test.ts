@@ -9,7 +9,7 @@ import {applyResolution, getAvailableActions, getResolutionChanges, isResolution
 const NOW = 1000;
 const ACTOR = {id: 'jo', name: 'Jo Marsh'};
 const ACCEPT = {action: 'accept'};
-const COMPLETE = {action: 'complete', resultPhotoKey: 'photo'};
+const COMPLETE = {action: 'complete', resultPhotoKeys: ['first', 'second'], forwardTrackingNumber: 'NEW123'};
 const DECLINE = {action: 'decline', reason: 'No room'};
 
 function buildState(type, status, requestFields = {}, itemFields = {}) {
@@ -83,10 +83,25 @@ test.each([
   expect(getAvailableActions(buildState(type, 'held', requestFields).request, NOW)).toEqual(expectedActions);
 });
 
-test('a completion with another photo is not a repeat', () => {
-  const {request} = resolveState(buildState('snap_send', 'held'), COMPLETE);
+test.each([
+  ['snap_send', {}, true],
+  ['snap_send', {resultPhotoKeys: ['first']}, false],
+  ['snap_send', {resultPhotoKeys: ['second', 'first']}, false],
+  ['forward', {}, true],
+  ['forward', {forwardTrackingNumber: 'OTHER456'}, false],
+  ['forward', {forwardTrackingNumber: null}, false],
+])('a second completion of %s with %j is a repeat: %s', (type, fields, expected) => {
+  const {request} = resolveState(buildState(type, 'held'), COMPLETE);
 
-  expect(isResolutionApplied(request, {action: 'complete', resultPhotoKey: 'other-photo'})).toBe(false);
+  expect(isResolutionApplied(request, {...COMPLETE, ...fields})).toBe(expected);
+});
+
+test.each([
+  ['snap_send', {pageCount: 2, resultPhotoKeys: ['first', 'second'], forwardTrackingNumber: null}],
+  ['forward', {pageCount: 0, resultPhotoKeys: [], forwardTrackingNumber: 'NEW123'}],
+  ['discard', {pageCount: 0, resultPhotoKeys: [], forwardTrackingNumber: null}],
+])('a completed %s request stores %j', (type, expectedFields) => {
+  expect(resolveState(buildState(type, 'held'), COMPLETE).request).toMatchObject(expectedFields);
 });
 
 test('an item names its request exactly while the request is unresolved, after any resolutions', () => {

@@ -1,11 +1,14 @@
+import {isEqual} from 'es-toolkit/predicate';
 import type {StaffChange} from '../items/callables';
+import type {Item} from '../items/item';
 import type {ItemChange} from '../items/itemChange';
 import type {Actor} from '../items/itemEvent';
 import {AppError} from '../shared/errors';
 import {isRequestUnresolved, type ActionRequest} from './actionRequest';
 import type {Resolution} from './callables';
 
-type Outcome = Pick<ActionRequest, 'status' | 'reason' | 'resultPhotoKey'>;
+type Outcome = Pick<ActionRequest, 'status'> & Partial<ActionRequest>;
+type Completion = Extract<Resolution, {action: 'complete'}>;
 
 export function hasHoldDatePassed({holdUntil}: ActionRequest, now: number): boolean {
   return holdUntil !== null && holdUntil <= now;
@@ -17,22 +20,31 @@ export function getAvailableActions(request: ActionRequest, now: number): Resolu
   return request.status === 'accepted' ? ['decline', 'complete'] : ['decline', 'accept', 'complete'];
 }
 
-function getOutcome({id, type}: ActionRequest, resolution: Resolution): Outcome {
-  if (resolution.action === 'decline') return {status: 'declined', reason: resolution.reason, resultPhotoKey: null};
-  // A hold needs no further work, so accepting one completes it, and the recipient can then make another request.
-  if (type === 'hold') return {status: 'completed', reason: null, resultPhotoKey: null};
-  if (resolution.action === 'accept') return {status: 'accepted', reason: null, resultPhotoKey: null};
-  if (type !== 'snap_send') return {status: 'completed', reason: null, resultPhotoKey: null};
-  if (!resolution.resultPhotoKey) {
-    throw new AppError('photo_required', `Completing snap_send request ${id} requires resultPhotoKey`);
+function getCompletionDetails({id, type}: ActionRequest, completion: Completion): Partial<Outcome> {
+  const {resultPhotoKeys, forwardTrackingNumber = null} = completion;
+  if (type === 'forward') return {forwardTrackingNumber};
+  if (type !== 'snap_send') return {};
+  if (!resultPhotoKeys) {
+    throw new AppError('photo_required', `Completing snap_send request ${id} requires resultPhotoKeys`);
   }
-  return {status: 'completed', reason: null, resultPhotoKey: resolution.resultPhotoKey};
+  return {resultPhotoKeys, pageCount: resultPhotoKeys.length};
+}
+
+function getOutcome(request: ActionRequest, resolution: Resolution): Outcome {
+  switch (resolution.action) {
+    case 'decline':
+      return {status: 'declined', reason: resolution.reason};
+    case 'accept':
+      // A hold needs no further work, so accepting one completes it, and the recipient can then make another request.
+      return {status: request.type === 'hold' ? 'completed' : 'accepted'};
+    case 'complete':
+      return {status: 'completed', ...getCompletionDetails(request, resolution)};
+  }
 }
 
 /** Returns true when `request` already has the outcome of `resolution`, as it does when a call is repeated. */
 export function isResolutionApplied(request: ActionRequest, resolution: Resolution): boolean {
-  const {status, reason, resultPhotoKey} = getOutcome(request, resolution);
-  return request.status === status && request.reason === reason && request.resultPhotoKey === resultPhotoKey;
+  return isEqual(request, {...request, ...getOutcome(request, resolution)});
 }
 
 /** Returns `request` after `resolution`. Throws when the request has ended, or cannot be resolved that way. */
@@ -53,28 +65,40 @@ export function applyResolution(
   return {...request, ...outcome, resolvedAt: now, resolvedByName: actor.name};
 }
 
-/** Returns `request` as completed when staff do what it asks from the item itself, with their address or date. */
+/** Returns `request` as completed when staff do what it asks from the item itself, with their own details. */
 export function completeRequestByChange(
   request: ActionRequest,
   {action, ...details}: StaffChange,
   actor: Actor,
   now: number,
 ): ActionRequest | null {
-  return action === request.type ? applyResolution({...request, ...details}, {action: 'complete'}, actor, now) : null;
+  if (action !== request.type) return null;
+  return applyResolution({...request, ...details}, {action: 'complete', ...details}, actor, now);
 }
 
-export function buildCompletionChange({type}: ActionRequest, actor: Actor): ItemChange {
-  return {kind: 'request_completed', actor, fields: {openRequestId: null}, parameters: {requestType: type}};
+export function buildCompletionChange({type, pageCount}: ActionRequest, actor: Actor): ItemChange {
+  const parameters = {requestType: type, ...(pageCount > 0 && {pageCount})};
+  return {kind: 'request_completed', actor, fields: {openRequestId: null}, parameters};
+}
+
+export function buildForwardChange(
+  {
+    forwardAddress,
+    forwardTrackingNumber = null,
+  }: Pick<Item, 'forwardAddress'> & Partial<Pick<Item, 'forwardTrackingNumber'>>,
+  actor: Actor,
+): ItemChange {
+  return {kind: 'forward', actor, fields: {forwardAddress, forwardTrackingNumber}, parameters: {forwardAddress}};
 }
 
 function getCompletionChanges(request: ActionRequest, actor: Actor): ItemChange[] {
-  const {type, holdUntil, forwardAddress} = request;
+  const {type, holdUntil} = request;
   const completion = buildCompletionChange(request, actor);
   switch (type) {
     case 'hold':
       return [completion, {kind: 'hold', actor, fields: {holdUntil}}];
     case 'forward':
-      return [completion, {kind: 'forward', actor, fields: {forwardAddress}, parameters: {forwardAddress}}];
+      return [completion, buildForwardChange(request, actor)];
     case 'discard':
       return [completion, {kind: 'discard', actor}];
     case 'snap_send':

@@ -45,6 +45,7 @@ const getIds = page => page.items.map(item => item.id);
 const LABEL = {
   carrier: 'Canada Post',
   trackingNumber: '1Z999AA10123456784',
+  forwardTrackingNumber: '277137250437',
   retailer: 'Staples',
   senderName: 'Müller International',
   senderAddress: '550 Pendant Drive',
@@ -70,6 +71,8 @@ test.each([
   ['trackingNumber', '1z 999 aa1 01 2345 6784'],
   ['all', '1Z 999 AA1 01 2345 6784'],
   ['all', 'staples 6784'],
+  ['trackingNumber', '2771 3725 0437'],
+  ['all', 'staples 0437'],
   ['all', 'conor canada'],
   ['all', '12c'],
   ['all', 'Unit 12C'],

@@ -2,6 +2,7 @@ import type {Item} from '../items/item';
 import {
   MIN_TRACKING_SUFFIX_LENGTH,
   TOKEN_FIELDS,
+  TRACKING_FIELDS,
   getFieldWords,
   joinWords,
   type TokenField,
@@ -66,7 +67,7 @@ export const SEARCH_SCOPES: Record<SearchMode, SearchScope> = {
 
 /** A stored value, with the words that it is found by. */
 export interface SearchableValue {
-  field: RosterField | TokenField | 'trackingNumber' | 'packageNumber';
+  field: RosterField | TokenField | (typeof TRACKING_FIELDS)[number] | 'packageNumber';
   text: string;
   words: string[];
 }
@@ -149,13 +150,14 @@ export function findMatchedValues(item: Item, recipient: Recipient | undefined, 
     ...(person ? getRosterValues(person, scope) : []),
     ...scope.itemFields.map(field => ({field, text: item[field] ?? '', words: getFieldWords(item, field)})),
   ];
-  const trackingValue: SearchableValue = {field: 'trackingNumber', text: item.trackingNumber ?? '', words: []};
-  const endsTrackingNumber = (suffix: string) =>
-    canMatchTrackingNumber(suffix, scope) && joinWords(trackingValue.text).endsWith(suffix);
-  if (endsTrackingNumber(joinWords(query.text))) return [trackingValue];
+  const trackingValues = TRACKING_FIELDS.map((field): SearchableValue => ({field, text: item[field] ?? '', words: []}));
+  const findTrackingValue = (suffix: string) =>
+    trackingValues.find(({text}) => canMatchTrackingNumber(suffix, scope) && joinWords(text).endsWith(suffix));
+  const wholeTextMatch = findTrackingValue(joinWords(query.text));
+  if (wholeTextMatch) return [wholeTextMatch];
 
-  const matches = getSearchTerms(query).map(term =>
-    endsTrackingNumber(term.word) ? trackingValue : values.find(value => matchesTerm(value, term)),
+  const matches = getSearchTerms(query).map(
+    term => findTrackingValue(term.word) ?? values.find(value => matchesTerm(value, term)),
   );
   return matches.every(match => match !== undefined) ? [...new Set(matches)] : [];
 }

@@ -1,7 +1,7 @@
 import {MAX_HOLD_DAYS, changeItemsCallable, type StaffChange} from '@postnook/domain/items/callables';
 import type {Item} from '@postnook/domain/items/item';
 import {assertSenderChosen, type ItemChange} from '@postnook/domain/items/itemChange';
-import {buildCompletionChange, completeRequestByChange} from '@postnook/domain/requests/resolution';
+import {buildCompletionChange, buildForwardChange, completeRequestByChange} from '@postnook/domain/requests/resolution';
 import {AppError} from '@postnook/domain/shared/errors';
 import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
@@ -46,10 +46,8 @@ async function buildItemChange(
       const holdDate = holdUntil === null ? null : await getHoldDate(dependencies, actor.orgId, holdUntil);
       return {kind: 'hold', actor, fields: {holdUntil}, parameters: {holdDate}};
     }
-    case 'forward': {
-      const {forwardAddress} = change;
-      return {kind: 'forward', actor, fields: {forwardAddress}, parameters: {forwardAddress}};
-    }
+    case 'forward':
+      return buildForwardChange(change, actor);
     case 'move':
       return {kind: 'moved', actor, fields: {location: change.location}, parameters: {location: change.location}};
     default:

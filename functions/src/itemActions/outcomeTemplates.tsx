@@ -6,6 +6,7 @@ import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {uniq} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {Caption, DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
+import {ForwardingDetails} from '../mail/components/ForwardingDetails';
 import {ItemList, loadItemSummaries} from '../mail/components/ItemList';
 import {MAX_LISTED_ITEM_COUNT, type ItemSummaryData} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
@@ -86,7 +87,7 @@ export async function draftItemClosedEmail(
     recipient,
     subject: `${isSingle ? `Your ${noun} has` : `${items.length} of your ${noun}s have`} been ${participle}`,
     sentence: `${isSingle ? `this ${noun} is` : `these ${noun}s are`} no longer waiting for you at ${context.organisation.name}.`,
-    details: firstItem.forwardAddress && <DetailsPanel details={[['Forwarded to', firstItem.forwardAddress]]} />,
+    details: <ForwardingDetails item={firstItem} />,
     summaries,
     itemCount: items.length,
     closing: <Caption>Not what you expected? Reply to this e-mail to reach the desk.</Caption>,

@@ -42,7 +42,9 @@ export function formatArrivalDate({receivedAt}: Item, timeZone: string): string 
 }
 
 export function formatItemDetail(item: Item, timeZone: string): string {
-  const {trackingNumber, householdName} = item;
+  const {householdName} = item;
+  // The inbound number of a forwarded item would read as that of its onward journey.
+  const trackingNumber = item.status === 'forwarded' ? null : item.trackingNumber;
   const tracking = trackingNumber && `Tracking …${[...trackingNumber].slice(-TRACKING_SUFFIX_LENGTH).join('')}`;
   return [householdName && `For ${householdName}`, tracking, formatArrivalDate(item, timeZone)]
     .filter(Boolean)

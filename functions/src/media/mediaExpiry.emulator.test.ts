@@ -25,8 +25,8 @@ async function setUpUpload() {
   clock.setTime(NOW);
   dependencies.mediaStore = createFirestoreMediaStore(firestore, clock.getTime);
   const key = randomUUID();
-  const base64 = (await readFixture('logo.png')).toString('base64');
-  const uploadImage = () => call(putMedia, {key, base64, mime: 'image/png'});
+  const base64 = (await readFixture('labels/001.jpg')).toString('base64');
+  const uploadImage = () => call(putMedia, {key, base64, mime: 'image/jpeg'});
   await uploadImage();
 
   function scanImage(batchId = null) {
@@ -63,7 +63,10 @@ async function completeRequestWithPhoto(mailroom, type) {
   const {recipient, item} = await addDelivery(mailroom, {status: 'awaiting_pickup', openRequestId: id});
   const ids = {id, orgId: mailroom.orgId, itemId: item.id, recipientId: recipient.id};
   await mailroom.setDocument(`actionRequests/${id}`, buildActionRequest({...ids, type, createdAt: NOW}));
-  await mailroom.call(resolveRequest, {requestId: id, resolution: {action: 'complete', resultPhotoKey: mailroom.key}});
+  await mailroom.call(resolveRequest, {
+    requestId: id,
+    resolution: {action: 'complete', resultPhotoKeys: [mailroom.key]},
+  });
 }
 
 test('an upload that nothing refers to expires after 7 days', async () => {

@@ -85,19 +85,20 @@ test.each([
   expect(await hasPhoto(evidenceKey)).toBe(expected);
 });
 
-test('deletes the photo of a snap and send request', async () => {
-  const {addClosedItem, addPhoto, hasPhoto, orgId, runJob, setDocument} = await createMailroom();
-  const resultPhotoKey = await addPhoto();
+test('deletes the pages of a snap and send request, and keeps their count', async () => {
+  const {addClosedItem, addPhoto, hasPhoto, listDocuments, orgId, runJob, setDocument} = await createMailroom();
+  const resultPhotoKeys = [await addPhoto(), await addPhoto()];
   const item = await addClosedItem(31);
   const ids = {id: randomUUID(), orgId, itemId: item.id, recipientId: 'ana'};
   await setDocument(
     `actionRequests/${ids.id}`,
-    buildActionRequest({...ids, type: 'snap_send', createdAt: 1, resultPhotoKey}),
+    buildActionRequest({...ids, type: 'snap_send', createdAt: 1, resultPhotoKeys, pageCount: 2}),
   );
 
   await runJob();
 
-  expect(await hasPhoto(resultPhotoKey)).toBe(false);
+  expect(await Promise.all(resultPhotoKeys.map(hasPhoto))).toEqual([false, false]);
+  expect(await listDocuments('actionRequests')).toMatchObject([{resultPhotoKeys: [], pageCount: 2}]);
 });
 
 test('continues on the next run after it stops among items closed at the same time', async () => {

@@ -41,10 +41,10 @@ async function deletePickupPhoto({database, mediaStore}: Dependencies, {orgId, p
 
 async function deleteRequestPhotos({database, mediaStore}: Dependencies, {id, orgId}: Item) {
   const {docs} = await buildQuery(database.actionRequests, orgId).where('itemId', '==', id).get();
-  for (const {id: requestId, resultPhotoKey} of getReadableDocuments(docs)) {
-    if (!resultPhotoKey) continue;
-    await mediaStore.deleteMedia(orgId, resultPhotoKey);
-    await database.actionRequests.doc(requestId).update({resultPhotoKey: null});
+  for (const {id: requestId, resultPhotoKeys} of getReadableDocuments(docs)) {
+    if (resultPhotoKeys.length === 0) continue;
+    for (const key of resultPhotoKeys) await mediaStore.deleteMedia(orgId, key);
+    await database.actionRequests.doc(requestId).update({resultPhotoKeys: []});
   }
 }
 

@@ -2,19 +2,32 @@ import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {getItemNoun} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
-import {Img, Section} from 'react-email';
+import {Section} from 'react-email';
 import {DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
+import {ForwardingDetails} from '../mail/components/ForwardingDetails';
 import {ItemSummary, loadItemSummary} from '../mail/components/ItemSummary';
+import {Photo} from '../mail/components/Photo';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
 import {formatDate, formatGreeting} from '../mail/format';
-import {findPhoto, getImageSource} from '../mail/images';
 import {getOwnedDocument} from '../shared/database';
 import {createPageUrl} from '../shared/pageLinks';
+import {loadScan} from './loadScan';
 
-/** The width of the layout's content, for mail clients that ignore a percentage. */
-const PHOTO_WIDTH = 488;
+function getScanWording(pageCount: number, noun: string, isAttached: boolean) {
+  if (!isAttached) {
+    return {
+      subject: 'Your scan is no longer available',
+      sentence: `we scanned your ${noun}, but the pages were deleted at the end of our retention period, before this e-mail could reach you.`,
+    };
+  }
+  return {
+    subject: 'Here is the scan you asked for',
+    sentence: `we scanned your ${noun}. The attached PDF has ${pageCount === 1 ? '1 page' : `${pageCount} pages`}.`,
+  };
+}
 
-function getWording({status, type, holdUntil}: ActionRequest, noun: string, timeZone: string) {
+function getWording(request: ActionRequest, noun: string, timeZone: string, hasScan: boolean) {
+  const {status, type, holdUntil, pageCount} = request;
   if (status === 'declined') {
     return {
       subject: `Your ${REQUEST_TYPE_LABELS[type]} request was declined`,
@@ -39,7 +52,7 @@ function getWording({status, type, holdUntil}: ActionRequest, noun: string, time
     case 'discard':
       return {subject: `Your ${noun} has been discarded`, sentence: `we have discarded this ${noun}, as you asked.`};
     case 'snap_send':
-      return {subject: 'Here is the photo you asked for', sentence: `we took this photo of your ${noun}.`};
+      return getScanWording(pageCount, noun, hasScan);
   }
 }
 
@@ -53,13 +66,13 @@ export async function draftRequestResolvedEmail(
   // Staff have since found that the item is someone else's, so its photos must not go to the earlier recipient.
   if (item?.recipientId !== request.recipientId) return null;
 
-  const [recipient, summary, photo] = await Promise.all([
+  const [recipient, summary, scan] = await Promise.all([
     getRecipient(context, request.recipientId),
     loadItemSummary(context, item),
-    findPhoto(context, 'photo', request.resultPhotoKey),
+    loadScan(context, request),
   ]);
   const itemsUrl = await createPageUrl(dependencies, recipient, {page: 'items'});
-  const {subject, sentence} = getWording(request, getItemNoun([item]), organisation.timeZone);
+  const {subject, sentence} = getWording(request, getItemNoun([item]), organisation.timeZone, scan !== null);
   const greeting = formatGreeting(recipient, sentence);
   const isForwarded = request.status === 'completed' && request.type === 'forward';
 
@@ -67,21 +80,14 @@ export async function draftRequestResolvedEmail(
     to: recipient,
     subject,
     preview: greeting,
-    attachments: [photo, summary.thumbnail],
+    attachments: [summary.thumbnail, ...(scan ? [scan.firstPage, scan.pdf] : [])],
     body: (
       <>
         <Title>{subject}</Title>
         <Paragraph>{greeting}</Paragraph>
         {request.reason && <DetailsPanel details={[['Reason', request.reason]]} />}
-        {isForwarded && <DetailsPanel details={[['Forwarded to', request.forwardAddress]]} />}
-        {photo && (
-          <Img
-            src={getImageSource(photo)}
-            alt={`Photo of your ${getItemNoun([item])}`}
-            width={PHOTO_WIDTH}
-            style={{width: '100%', marginBottom: 16, borderRadius: 12}}
-          />
-        )}
+        {isForwarded && <ForwardingDetails item={item} />}
+        {scan && <Photo image={scan.firstPage} alt="The first page" />}
         <ItemSummary summary={summary} />
         {!isClosedStatus(item.status) && (
           <Section style={{marginTop: 16}}>

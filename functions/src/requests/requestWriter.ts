@@ -8,7 +8,7 @@ import {requestResolvedEmail} from './requestResolvedEmail';
 export function writeRequest(dependencies: Dependencies, transaction: Transaction, request: ActionRequest): void {
   const {id: requestId, orgId} = request;
   transaction.set(dependencies.database.actionRequests.doc(requestId), request);
-  if (request.resultPhotoKey) dependencies.mediaStore.claimMedia(transaction, request.resultPhotoKey);
+  for (const key of request.resultPhotoKeys) dependencies.mediaStore.claimMedia(transaction, key);
   if (isRequestUnresolved(request)) return;
 
   const content = requestResolvedEmail.buildContent({requestId});

@@ -1,18 +1,18 @@
 import {resolveRequestCallable} from '@postnook/domain/requests/callables';
 import {applyResolution, getResolutionChanges, isResolutionApplied} from '@postnook/domain/requests/resolution';
 import {readItem, writeItemChanges} from '../items/itemWriter';
-import {requireMedia} from '../media/requireMedia';
 import {getOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {writeRequest} from './requestWriter';
+import {requireScanPage} from './scanPage';
 
 export const resolveRequest = defineHandler(
   resolveRequestCallable,
   async (dependencies, caller, {requestId, resolution}) => {
     const {database, mediaStore, getTime} = dependencies;
     const {orgId} = caller;
-    if (resolution.action === 'complete' && resolution.resultPhotoKey) {
-      await requireMedia(mediaStore, orgId, resolution.resultPhotoKey);
+    if (resolution.action === 'complete' && resolution.resultPhotoKeys) {
+      await Promise.all(resolution.resultPhotoKeys.map(key => requireScanPage(mediaStore, orgId, key)));
     }
 
     await database.firestore.runTransaction(async transaction => {

@@ -10,6 +10,7 @@ import {outboundScreens} from '@app/features/outbound/routes';
 import {packagesScreens} from '@app/features/packages/routes';
 import {pickupScreens} from '@app/features/pickup/routes';
 import {recipientsScreens} from '@app/features/recipients/routes';
+import {requestsScreens} from '@app/features/requests/routes';
 import {searchScreens} from '@app/features/search/routes';
 import {settingsAdminScreens, settingsScreens} from '@app/features/settings/routes';
 import {staffScreens} from '@app/features/staff/routes';
@@ -31,6 +32,7 @@ const MEMBER_SCREENS: ScreenMap = {
   ...packagesScreens,
   ...passwordScreens,
   ...pickupScreens,
+  ...requestsScreens,
   ...searchScreens,
   ...settingsScreens,
   ...supportScreens,

@@ -10,6 +10,7 @@ import type {OutboundRoutes} from '@app/features/outbound/routes';
 import type {PackagesRoutes} from '@app/features/packages/routes';
 import type {PickupRoutes} from '@app/features/pickup/routes';
 import type {RecipientsRoutes} from '@app/features/recipients/routes';
+import type {RequestsRoutes} from '@app/features/requests/routes';
 import type {SearchRoutes} from '@app/features/search/routes';
 import type {SettingsRoutes} from '@app/features/settings/routes';
 import type {StaffRoutes} from '@app/features/staff/routes';
@@ -31,6 +32,7 @@ export type RootRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} & 
   PackagesRoutes &
   PickupRoutes &
   RecipientsRoutes &
+  RequestsRoutes &
   SearchRoutes &
   SettingsRoutes &
   StaffRoutes &

@@ -17,7 +17,7 @@ test.each([
   ['hold', 'Ask to hold it', {}, {holdUntil: null}],
   ['hold', 'Ask to hold it', {holdDate: '2027-01-20'}, {holdUntil: Date.parse('2027-01-21T04:59:59.999Z')}],
   ['forward', 'Ask to forward it', {forwardAddress: '1 Elm Road\r\nLeeds'}, {forwardAddress: '1 Elm Road\nLeeds'}],
-  ['snap_send', 'Ask for a photo', {}, {}],
+  ['snap_send', 'Ask for a scan', {}, {}],
   ['discard', 'Ask to discard it', {}, {}],
 ])('the %s page opens a request through "%s" with %j', async (type, buttonLabel, values, expectedFields) => {
   const {createRequestUrl, listDocuments, item, recipient} = await createPagesMailroom();

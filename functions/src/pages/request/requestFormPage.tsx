@@ -1,5 +1,6 @@
 import {getItemNoun} from '@postnook/domain/notifications/template';
 import type {RequestType} from '@postnook/domain/requests/actionRequest';
+import {MAX_SCAN_PAGE_COUNT} from '@postnook/domain/requests/scanLimits';
 import {getEndDateRange} from '@postnook/domain/shared/endDate';
 import {MAX_ADDRESS_LENGTH} from '@postnook/domain/shared/fields';
 import {Camera, Forward, Pause, Trash2, TriangleAlert} from 'lucide-react';
@@ -72,9 +73,12 @@ function buildSnapAndSendPage({summary}: RequestFormOptions): Page {
     icon: Camera,
     content: (
       <>
-        <p>We’ll photograph it and e-mail you the picture. It stays here until you collect it.</p>
+        <p>
+          We’ll open it, photograph up to {MAX_SCAN_PAGE_COUNT} pages and e-mail them to you as one PDF. It stays here
+          until you collect it.
+        </p>
         <ItemSummary {...summary} />
-        <Form submitLabel="Ask for a photo" />
+        <Form submitLabel="Ask for a scan" />
       </>
     ),
   };

@@ -7,13 +7,14 @@ import {joinParts} from '@app/utils/format';
 
 /** Returns the line under an event's title, which is empty for an event without parameters. */
 export function formatEventParameters(parameters: EventParameters): string {
-  const {personName, location, forwardAddress, holdDate, requestType, reason, serverReply} = parameters;
+  const {personName, location, forwardAddress, holdDate, requestType, pageCount, reason, serverReply} = parameters;
   return joinParts(
     personName,
     location,
     forwardAddress,
     holdDate && i18n.t('packages.history.holdUntil', {date: format(parseISO(holdDate), 'd MMM yyyy')}),
     requestType && REQUEST_TYPE_LABELS[requestType],
+    pageCount ? i18n.t('requests.scan.pageCount', {count: pageCount}) : null,
     reason,
     serverReply,
   );

@@ -16,7 +16,7 @@ export function formatMatch(item: Item, recipient: Recipient | undefined, query:
       ? []
       : i18n.t('search.match', {
           field: i18n.t(`search.fields.${field}`),
-          text: field === 'trackingNumber' ? formatTrackingSuffix(text) : text,
+          text: field === 'trackingNumber' || field === 'forwardTrackingNumber' ? formatTrackingSuffix(text) : text,
         }),
   );
   return joinParts(...parts);

@@ -146,6 +146,7 @@ export const packages = {
     title: 'Package',
     lastShelf: 'Last shelf',
     forwardedTo: 'Forwarded to',
+    forwardTrackingNumber: 'New tracking number',
     notes: 'Notes',
     suggestions: 'Possible recipients',
     notFound: 'This package could not be found',

@@ -38,6 +38,7 @@ export const search = {
     unitRaw: 'Unit on label',
     businessNameRaw: 'Business on label',
     trackingNumber: 'Tracking',
+    forwardTrackingNumber: 'New tracking',
     carrier: 'Carrier',
     retailer: 'Retailer',
     senderName: 'Sender',

@@ -5,7 +5,7 @@ import {AppText} from '@app/components/primitives/app-text';
 import {Column} from '@app/components/primitives/layout';
 import {Sheet, type SheetProps} from '@app/components/primitives/sheet';
 
-interface ConfirmSheetProps extends Omit<SheetProps, 'isTall'> {
+export interface ConfirmSheetProps extends Omit<SheetProps, 'isTall'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;

@@ -7,13 +7,16 @@ interface UnsavedChangesGuardProps {
   isDirty: boolean;
   /** Set it once the form is saved: the guard then goes back without asking. */
   isSaved?: boolean;
+  /** For changes that are not typed text. */
+  wording?: Record<'title' | 'message' | 'discard' | 'keep', string>;
 }
 
 /** Asks before a back button or gesture drops what the user typed. */
-export function UnsavedChangesGuard({isDirty, isSaved = false}: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({isDirty, isSaved = false, wording}: UnsavedChangesGuardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const {title, message, discard, keep} = wording ?? t('common.unsavedChanges', {returnObjects: true});
 
   usePreventRemove(isDirty && !isSaved, ({data}) => setBlockedAction(data.action));
   useEffect(() => {
@@ -24,10 +27,10 @@ export function UnsavedChangesGuard({isDirty, isSaved = false}: UnsavedChangesGu
     <ConfirmSheet
       isVisible={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title={t('common.unsavedChanges.title')}
-      message={t('common.unsavedChanges.message')}
-      confirmLabel={t('common.unsavedChanges.discard')}
-      cancelLabel={t('common.unsavedChanges.keep')}
+      title={title}
+      message={message}
+      confirmLabel={discard}
+      cancelLabel={keep}
       isDestructive
       onConfirm={() => {
         setBlockedAction(null);

@@ -5,6 +5,7 @@ import type {ItemCommand} from '@postnook/domain/items/itemCommands';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {FormTextField} from '@app/components/primitives/form-text-field';
+import {ForwardSheet} from '@app/components/mailroom/forward-sheet';
 import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {Sheet} from '@app/components/primitives/sheet';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
@@ -26,7 +27,6 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
     resolver: zodResolver(forwardFormSchema),
     values: {forwardAddress: useMovedOutAddressee(item)?.forwardAddress ?? ''},
   });
-  const submitForward = forwardForm.handleSubmit(values => applyChange({action: 'forward', ...values}));
 
   const getSheetProps = (command: ItemCommand) => ({isVisible: openSheet === command, onClose: closeSheet});
   const getConfirmProps = (command: (typeof CONFIRMED_ACTIONS)[number] | 'forward' | 'log_again') => ({
@@ -51,7 +51,13 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
         </ConfirmSheet>
       ))}
       <ConfirmSheet {...getConfirmProps('log_again')} onConfirm={commands.logAgain} />
-      <ConfirmSheet {...getConfirmProps('forward')} onConfirm={() => void submitForward()}>
+      <ForwardSheet
+        {...getConfirmProps('forward')}
+        inboundTrackingNumber={item.trackingNumber}
+        onConfirm={tracking =>
+          void forwardForm.handleSubmit(address => applyChange({action: 'forward', ...address, ...tracking}))()
+        }
+      >
         <RecipientWarning item={item} command="forward" />
         <FormTextField
           control={forwardForm.control}
@@ -61,7 +67,7 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
           autoCapitalize="words"
           autoCorrect={false}
         />
-      </ConfirmSheet>
+      </ForwardSheet>
       <Sheet
         {...getSheetProps('hold')}
         title={t(item.status === 'held' ? 'packages.hold.change' : 'packages.hold.title')}

@@ -52,6 +52,10 @@ export function ItemSummaryCard({item}: {item: Item}) {
     {label: t('common.fields.recipientNameRaw'), value: item.recipientNameRaw === name ? null : item.recipientNameRaw},
     {label: t('packages.detail.lastShelf'), value: isClosed ? item.location : null},
     {label: t('packages.detail.forwardedTo'), value: item.forwardAddress},
+    {
+      label: t('packages.detail.forwardTrackingNumber'),
+      value: item.forwardTrackingNumber && groupTrackingNumber(item.forwardTrackingNumber),
+    },
     {label: t('packages.detail.notes'), value: item.notes},
   ]
     .flatMap(({label, value}) => (value ? [{label, value, isLong: value.length > MAX_HALF_WIDTH_LENGTH}] : []))

@@ -54,15 +54,17 @@ test('forwarding needs an address', async () => {
   expect(await screen.findByText('Enter the address to forward to')).toBeOnTheScreen();
 });
 
-test('a forwarded package shows where it went', async () => {
+test('a forwarded package shows where it went, and its new tracking number', async () => {
   await openItem({status: 'held'});
   await press('More');
   await press('Forward');
 
   await fillIn('Forwarding address', '9 Elm St');
+  await fillIn('New tracking number (optional)', '277137250437');
   await press('Forward package');
 
   expect(await screen.findByText('Forwarded to')).toBeOnTheScreen();
+  expect(screen.getByText('2771 3725 0437')).toBeOnTheScreen();
 });
 
 test('says who closed the package while its confirmation was open', async () => {

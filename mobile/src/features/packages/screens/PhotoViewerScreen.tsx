@@ -48,7 +48,7 @@ export function PhotoViewerScreen({route}: ScreenProps<'PhotoViewer'>) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const bottomInset = useBottomInset();
-  const {data: uri, failureReason, refetch} = useMediaUriQuery(route.params.photoKey);
+  const {data: uri = route.params.uri, failureReason, refetch} = useMediaUriQuery(route.params.photoKey ?? null);
 
   if (!uri && failureReason) {
     return (

@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
+import {ForwardSheet} from '@app/components/mailroom/forward-sheet';
 import {Card} from '@app/components/primitives/card';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {Notice} from '@app/components/primitives/notice';
@@ -16,23 +17,31 @@ export function CloseItemSheet({request, type, isVisible, onClose}: RequestSheet
   const item = useItemQuery(request.itemId).data;
   const {resolveRequest, isPending} = useResolveRequestMutation(request);
 
-  return (
-    <ConfirmSheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title={t(`requests.${type}.title`)}
-      message={t(`requests.${type}.message`, {name})}
-      confirmLabel={t(`requests.${type}.confirm`)}
-      onConfirm={() => resolveRequest({action: 'complete'})}
-      isDestructive={type === 'discard'}
-      isLoading={isPending}
-      requiresConnection
+  const sheetProps = {
+    isVisible,
+    onClose,
+    title: t(`requests.${type}.title`),
+    message: t(`requests.${type}.message`, {name}),
+    confirmLabel: t(`requests.${type}.confirm`),
+    isLoading: isPending,
+    requiresConnection: true,
+  };
+
+  return type === 'forward' ? (
+    <ForwardSheet
+      {...sheetProps}
+      inboundTrackingNumber={item?.trackingNumber}
+      onConfirm={tracking => resolveRequest({action: 'complete', ...tracking})}
     >
       <Card>
         <RequestedItem request={request} item={item} />
-        {type === 'forward' && (
-          <Notice tone="neutral" icon={MapPin} title={t('requests.detail.forward')} message={request.forwardAddress} />
-        )}
+        <Notice tone="neutral" icon={MapPin} title={t('requests.detail.forward')} message={request.forwardAddress} />
+      </Card>
+    </ForwardSheet>
+  ) : (
+    <ConfirmSheet {...sheetProps} isDestructive onConfirm={() => resolveRequest({action: 'complete'})}>
+      <Card>
+        <RequestedItem request={request} item={item} />
       </Card>
     </ConfirmSheet>
   );

@@ -1,7 +1,6 @@
 import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {CloseItemSheet} from './CloseItemSheet';
 import {DeclineSheet} from './DeclineSheet';
-import {SendPhotoSheet} from './SendPhotoSheet';
 
 export type SheetAction = 'complete' | 'decline';
 
@@ -18,7 +17,6 @@ export function ResolutionSheets({request, action, onClose}: ResolutionSheetsPro
   return (
     <>
       <DeclineSheet request={request} isVisible={action === 'decline'} onClose={onClose} />
-      {type === 'snap_send' && <SendPhotoSheet {...completionProps} />}
       {(type === 'forward' || type === 'discard') && <CloseItemSheet type={type} {...completionProps} />}
     </>
   );

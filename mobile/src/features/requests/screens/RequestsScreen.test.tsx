@@ -1,12 +1,18 @@
-import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
-import {screen} from '@testing-library/react-native';
+import {createMailroom, fillIn, launchApp, press, testCamera} from '@postnook/dev/app/testing/launchApp';
+import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 
 /** Opens the Requests tab, with one item whose arrival e-mail Ana Ruiz has received. */
 async function openRequestsTab() {
   const mailroom = await createMailroom();
   const recipient = await mailroom.addRecipient();
-  const item = await mailroom.addItem({status: 'awaiting_notification', recipientId: recipient.id, carrier: 'UPS'});
+  const item = await mailroom.addItem({
+    status: 'awaiting_notification',
+    recipientId: recipient.id,
+    carrier: 'UPS',
+    trackingNumber: '1Z420F080146234315',
+  });
   await mailroom.callAs(mailroom.staff.id, 'notifyAll', {scope: 'items', itemIds: [item.id]});
   const device = await launchApp(mailroom);
   await press(/^Requests/, 'tab');
@@ -83,6 +89,21 @@ test('an accepted forward stays listed until it is completed', async () => {
   expect(await getStoredItem()).toMatchObject({status: 'forwarded', forwardAddress: '1 Elm Road'});
 });
 
+test('Forward reads the new label, skips the old one, and mails the new number', async () => {
+  const {confirmEmailButton, getEmails} = await openRequestsTab();
+  await confirmEmailButton('Forward', {forwardAddress: '1 Elm Road'});
+  await press('Complete Forward for Ana Ruiz');
+  await press('Scan the new label');
+
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', {data: '1Z420F080146234315'});
+  await screen.findByText(/^That is the label it arrived with/);
+  fireEvent(screen.getByTestId('camera'), 'barcodeScanned', {data: '1ZV184550398513969'});
+  await press('Mark as forwarded');
+
+  await screen.findByText('Package forwarded');
+  expect((await getEmails())[1].text).toContain('1ZV184550398513969');
+});
+
 test('declining needs a reason, which the recipient receives', async () => {
   const {confirmEmailButton, getEmails} = await openRequestsTab();
   await confirmEmailButton('Discard');
@@ -97,18 +118,62 @@ test('declining needs a reason, which the recipient receives', async () => {
   expect((await getEmails())[1].text).toContain('It is from your bank');
 });
 
-test('snap and send keeps the photo after a failed upload, and sends it on the next press', async () => {
-  const {confirmEmailButton, getEmails, device} = await openRequestsTab();
-  await confirmEmailButton('Snap and send');
-  await press('Complete Snap and send for Ana Ruiz');
+/** Photographs a fixture label as a page. */
+async function takePage(fileName) {
+  testCamera.photoUri = `dev/fixtures/labels/${fileName}`;
   await press('Take photo');
-  device.services.mediaStore.shouldFail = jest.fn().mockReturnValueOnce(true);
-  await press('Send photo');
+}
 
-  await press('Send photo');
+/** Answers a Snap and send request up to the list of its pages. */
+async function openScanPages(fileNames) {
+  const mailroom = await openRequestsTab();
+  await mailroom.confirmEmailButton('Snap and send');
+  await press('Complete Snap and send for Ana Ruiz');
+  for (const fileName of fileNames) await takePage(fileName);
+  await press('Done');
+  return mailroom;
+}
 
-  await screen.findByText('Photo saved');
-  expect((await getEmails())[1].subject).toBe('Here is the photo you asked for');
+test('Snap and send sends the pages as staff reordered, retook and removed them', async () => {
+  const {listDocuments, device} = await openScanPages(['001.jpg', '002.jpg', '006.jpg']);
+  // The pages so far have random keys.
+  device.services.createId = () => `retaken-${randomUUID()}`;
+  await press('Retake page 3');
+  await takePage('010.jpg');
+  await press('Move page 3 up');
+  await press('Remove page 1');
+
+  await press('Send 2 pages');
+
+  await screen.findByText('Scan saved');
+  expect(await listDocuments('actionRequests')).toMatchObject([
+    {pageCount: 2, resultPhotoKeys: [expect.stringMatching(/^retaken-/), expect.not.stringMatching(/^retaken-/)]},
+  ]);
+});
+
+test('Snap and send keeps its pages through a failed upload and a lost response, and mails them once', async () => {
+  const {getEmails} = await openScanPages(['001.jpg', '002.jpg']);
+  loseNextResponse('putScanPage');
+  await press('Send 2 pages');
+  await screen.findByText('Not sent yet. Your pages are still here.');
+  loseNextResponse('resolveRequest');
+
+  await press('Send 2 pages');
+
+  await screen.findByText('Scan saved');
+  expect((await getEmails()).slice(1)).toMatchObject([{text: expect.stringContaining('PDF has 2 pages')}]);
+});
+
+test('Snap and send asks before dropping pages, and says when a colleague has answered the request', async () => {
+  const {listDocuments, callAs, admin} = await openScanPages(['001.jpg']);
+  await press('Back');
+  await press('Keep them');
+  const [{id: requestId}] = await listDocuments('actionRequests');
+
+  await callAs(admin.id, 'resolveRequest', {requestId, resolution: {action: 'decline', reason: 'It is sealed'}});
+
+  expect(await screen.findByText('Alex Moreno has already answered this request')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Send 1 page'})).not.toBeOnTheScreen();
 });
 
 test('an open sheet closes when another phone closes the item', async () => {

@@ -18,6 +18,11 @@ export function RequestsScreen() {
   // A sheet closes when its request leaves the list, whether this phone or another resolved it.
   const isSelectionListed = requests?.some(request => request.id === selection?.request.id);
 
+  function continueAction(request: ActionRequest, action: SheetAction): void {
+    if (request.type === 'snap_send' && action === 'complete') navigation.navigate('SnapAndSend', {request});
+    else setSelection({request, action});
+  }
+
   function renderContent() {
     if (error) return <ErrorState error={error} onRetry={retry} />;
     if (!requests) return <RequestListSkeleton />;
@@ -36,12 +41,7 @@ export function RequestsScreen() {
       );
     }
     return (
-      <RequestList
-        requests={requests}
-        isTruncated={isTruncated}
-        onRefresh={refresh}
-        onOpenSheet={(request, action) => setSelection({request, action})}
-      />
+      <RequestList requests={requests} isTruncated={isTruncated} onRefresh={refresh} onOpenSheet={continueAction} />
     );
   }
 

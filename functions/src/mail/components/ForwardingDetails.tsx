@@ -1,0 +1,18 @@
+import type {Item} from '@postnook/domain/items/item';
+import {findCertainTrackingNumbers} from '@postnook/domain/tracking/findTrackingNumbers';
+import {DetailsPanel} from './elements';
+
+/** Where a forwarded item went, and how to track it. Any other item renders nothing. */
+export function ForwardingDetails({item: {forwardAddress, forwardTrackingNumber}}: {item: Item}) {
+  if (!forwardAddress) return null;
+  // The item's own carrier is the one that delivered it.
+  const carrier = forwardTrackingNumber && findCertainTrackingNumbers(forwardTrackingNumber)[0]?.carrier;
+  return (
+    <DetailsPanel
+      details={[
+        ['Forwarded to', forwardAddress],
+        [carrier ? `New tracking number (${carrier})` : 'New tracking number', forwardTrackingNumber],
+      ]}
+    />
+  );
+}
