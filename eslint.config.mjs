@@ -36,6 +36,7 @@ const SERVER_DIRECTORIES = [
   // Features.
   'media',
   'extraction',
+  'mailrooms',
   'packageNumbers',
   'items',
   'matching',
@@ -110,7 +111,7 @@ export default defineConfig(
   },
   {
     files: ['functions/src/**/*.{ts,tsx}'],
-    ignores: [...TEST_FILES, 'functions/src/items/itemWriter.ts'],
+    ignores: [...TEST_FILES, 'functions/src/items/itemWriter.ts', 'functions/src/shared/query.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -120,6 +121,10 @@ export default defineConfig(
             '[callee.object.callee.object.property.name="items"]',
           ]})`,
           message: 'Only writeItemChanges writes an item.',
+        },
+        {
+          selector: 'CallExpression[callee.property.name="where"][arguments.0.value=/^(orgId|mailroomId)$/]',
+          message: 'Start the query with buildQuery.',
         },
       ],
     },

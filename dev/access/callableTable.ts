@@ -189,8 +189,12 @@ export const CALLABLE_ROWS: CallableRow[] = [
   [
     'updateMailroomSettings',
     ADMIN_OF_ANY_ORGANISATION,
-    () => ({name: 'Elm Court', staleDays: 3, timeZone: 'America/New_York', shelves: [], photoRetentionDays: 30}),
+    () => ({name: 'Elm Court', staleDays: 3, timeZone: 'America/New_York', photoRetentionDays: 30}),
   ],
+  // Every organisation's first mailroom has this id.
+  ['saveMailroom', ADMIN_OF_ANY_ORGANISATION, () => ({mailroomId: 'main', changes: {addedShelves: ['A1']}})],
+  ['closeMailroom', ADMIN, ids => ({mailroomId: ids.annexId})],
+  ['reopenMailroom', ADMIN, ids => ({mailroomId: ids.annexId})],
   ['getAnalytics', ADMIN_OF_ANY_ORGANISATION, () => ({dayCount: 7})],
   ['exportItems', ADMIN_OF_ANY_ORGANISATION, () => ({firstDate: '2027-01-01', lastDate: '2027-01-31', cursor: null})],
 ];

@@ -25,6 +25,8 @@ export interface References {
   closedItemId: string;
   /** An outbound item that `recipientId` has left for a courier. */
   draftItemId: string;
+  /** An empty mailroom beside the first. */
+  annexId: string;
   /** An uploaded photo that has no item yet. */
   photoKey: string;
   proofId: string;

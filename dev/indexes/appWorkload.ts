@@ -1,6 +1,7 @@
 import {directionSchema} from '@postnook/domain/items/item';
 import {ATTENTION_FILTERS, getItemCriteria} from '@postnook/domain/items/itemFilter';
 import {itemStatusSchema} from '@postnook/domain/items/status';
+import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import {watchAlerts} from '@app/repositories/alerts';
 import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
 import {watchItemsByTrackingNumber} from '@app/repositories/duplicates';
@@ -17,7 +18,7 @@ import {fetchClosedRecipientItems, watchOpenRecipientItems} from '@app/repositor
 import {countUnresolvedRequests, watchUnresolvedRequests} from '@app/repositories/requests';
 import {fetchChangedRecipients, watchChangedRecipients} from '@app/repositories/roster';
 import {watchStaffUsers} from '@app/repositories/staff';
-import type {LiveSource} from '@app/firebase/documents';
+import type {LiveSource, Scope} from '@app/firebase/documents';
 import type {RecordedClient} from '../testing/recordedBackend';
 import {waitForValue} from '../testing/waitForValue';
 
@@ -25,12 +26,26 @@ const FILTER_CONTEXT = {now: Date.UTC(2026, 2, 10), staleDays: 7, timeZone: 'UTC
 const DATE_RANGE = {startDate: '2026-03-01', endDate: '2026-03-09'};
 
 /** Returns the criteria of every filter that the Packages list offers. */
-function listItemCriteria() {
+function listItemCriteria(mailroomId: string | null) {
   return (['open', 'closed', 'all', ...itemStatusSchema.options, ...ATTENTION_FILTERS] as const).flatMap(status =>
     [null, ...directionSchema.options].flatMap(direction =>
-      [null, DATE_RANGE].map(dateRange => getItemCriteria({status, direction, dateRange, shelf: null}, FILTER_CONTEXT)),
+      [null, DATE_RANGE].map(dateRange =>
+        getItemCriteria({status, direction, dateRange, shelf: null}, {...FILTER_CONTEXT, mailroomId}),
+      ),
     ),
   );
+}
+
+/** Returns the lists that a phone limits to its mailroom when there are several. */
+function listMailroomSources(organisationScope: Scope, mailroomId: string | null): LiveSource<unknown>[] {
+  const scope = {...organisationScope, mailroomId};
+  return [
+    watchOpenBatches(scope),
+    watchNewestDrafts(scope, 1),
+    watchInPersonItems(scope, 1),
+    watchUnresolvedRequests(scope),
+    ...listItemCriteria(mailroomId).map(criteria => watchItemList(organisationScope, criteria).source),
+  ];
 }
 
 /** Sends every query of the app's repositories. `client` is an admin's. */
@@ -38,7 +53,6 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
   const sources: LiveSource<unknown>[] = [
     watchAlerts(scope, staffUser.id, {createdAfter: 0, maxCount: 1}),
     watchBatchItems(scope, 'batch'),
-    watchOpenBatches(scope),
     watchItemsByTrackingNumber(scope, ['TBA1', 'TBA2']),
     watchConnectionProbe(scope),
     watchEmailGroup(scope, 'group', 1),
@@ -50,14 +64,11 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     watchNewestEvent(scope),
     watchItemCopies(scope, 'item'),
     watchItemEvents(scope, 'item'),
-    watchNewestDrafts(scope, 1),
-    watchInPersonItems(scope, 1),
     watchCollectableItems(scope, 'recipient'),
     watchOpenRecipientItems(scope, 'recipient'),
-    watchUnresolvedRequests(scope),
     watchChangedRecipients(scope, 0),
     watchStaffUsers(scope, true, 1),
-    ...listItemCriteria().map(criteria => watchItemList(scope, criteria).source),
+    ...[null, FIRST_MAILROOM_ID].flatMap(mailroomId => listMailroomSources(scope, mailroomId)),
   ];
   await Promise.all(sources.map(source => waitForValue(source)));
 

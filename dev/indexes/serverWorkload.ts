@@ -4,6 +4,7 @@ import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import {getHomeCountsCallable} from '@postnook/domain/home/callables';
 import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable, logItemAgainCallable} from '@postnook/domain/items/callables';
+import {closeMailroomCallable, saveMailroomCallable} from '@postnook/domain/mailrooms/callables';
 import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import {mergeRecipientsCallable} from '@postnook/domain/merge/callables';
 import {notifyAllCallable} from '@postnook/domain/notifications/callables';
@@ -99,6 +100,9 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(updateStaffCallable, {staffId: (await fixtures.addStaffUser({role: 'admin'})).id, active: false});
   await call(requestSignInCodeCallable, {emailId: randomUUID(), email: staffUser.email});
   await call(getHomeCountsCallable, {});
+  await call(getHomeCountsCallable, {mailroomId: FIRST_MAILROOM_ID});
+  await call(saveMailroomCallable, {mailroomId: 'annex', changes: {name: 'Annex'}});
+  await call(closeMailroomCallable, {mailroomId: 'annex'});
   await call(getAnalyticsCallable, {dayCount: 7});
   await call(exportItemsCallable, {firstDate: '2026-03-01', lastDate: '2026-03-09', cursor: null});
 }

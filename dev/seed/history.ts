@@ -2,6 +2,7 @@ import type {Faker} from '@faker-js/faker';
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
 import {SYSTEM_ACTOR, type Actor} from '@postnook/domain/items/itemEvent';
+import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {buildActionRequest, requestTypeSchema} from '@postnook/domain/requests/actionRequest';
@@ -51,11 +52,19 @@ const OPEN_DELIVERIES: [Outcome, number][] = [
   ['waiting', 260],
 ];
 
+/** One parcel in this many arrives at the second mailroom, if there is one. */
+const SECOND_MAILROOM_INTERVAL = 4;
+
 function planDeliveries({faker, organisation, recipients, actors, dayCount}: HistoryOptions, now: number): Delivery[] {
+  const secondMailroomId = organisation.mailrooms[1]?.id ?? FIRST_MAILROOM_ID;
+  let deliveryCount = 0;
+
   function planDelivery(outcome: Outcome, receivedAt: number): Delivery {
     const recipient = faker.helpers.arrayElement(recipients);
     const actor = faker.helpers.arrayElement(actors);
-    const item = buildParcel(faker, organisation, recipient, {createdBy: actor.id, receivedAt});
+    deliveryCount += 1;
+    const mailroomId = deliveryCount % SECOND_MAILROOM_INTERVAL === 0 ? secondMailroomId : FIRST_MAILROOM_ID;
+    const item = buildParcel(faker, organisation, recipient, {mailroomId, createdBy: actor.id, receivedAt});
     const addressee = outcome === 'unmatched' ? {recipientNameRaw: faker.person.fullName()} : {};
     const pickupAt = receivedAt + faker.number.int({min: 1, max: 8}) ** 2 * HOUR_MS;
     return {item: {...item, ...addressee, photoKey: item.id}, recipient, actor, outcome, pickupAt};
@@ -113,6 +122,7 @@ function writeDelivery(dependencies: Dependencies, transaction: Transaction, del
       id: itemId,
       orgId,
       itemId,
+      mailroomId: item.mailroomId,
       recipientId: recipient.id,
       type,
       forwardAddress,

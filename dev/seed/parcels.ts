@@ -1,6 +1,6 @@
 import type {Faker} from '@faker-js/faker';
 import {buildItem, type Item} from '@postnook/domain/items/item';
-import {FIRST_MAILROOM_ID, getMailroom} from '@postnook/domain/mailrooms/mailroom';
+import {getMailroom} from '@postnook/domain/mailrooms/mailroom';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 
@@ -19,7 +19,7 @@ export function buildParcel(
   faker: Faker,
   organisation: Organisation,
   recipient: Recipient,
-  fields: Pick<Item, 'createdBy' | 'receivedAt'>,
+  fields: Pick<Item, 'mailroomId' | 'createdBy' | 'receivedAt'>,
 ): Item {
   const {carrier, pattern} = faker.helpers.weightedArrayElement(CARRIERS);
   const retailer = carrier === 'Amazon' ? 'Amazon' : faker.helpers.arrayElement(RETAILERS);
@@ -40,7 +40,7 @@ export function buildParcel(
     location: perishable
       ? 'Fridge'
       : faker.helpers.arrayElement(
-          getMailroom(organisation, FIRST_MAILROOM_ID).shelves.filter(shelf => shelf !== 'Fridge'),
+          getMailroom(organisation, fields.mailroomId).shelves.filter(shelf => shelf !== 'Fridge'),
         ),
     perishable,
   });

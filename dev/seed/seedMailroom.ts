@@ -4,18 +4,25 @@ import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import {createFixtures} from '../testing/fixtures';
-import type {OrganisationFields} from '../testing/mailrooms';
+import {FRONT_DESK, NORTH_HALL, type OrganisationFields} from '../testing/mailrooms';
 import {seedDetailedRecipients} from './detailedRecipients';
 import {seedHistory} from './history';
 import {SEED_LOGINS, SEED_ORG_ID} from './logins';
 import {seedOutboundItems} from './outboundItems';
 import {buildRecipients} from './recipients';
 
+const SAMPLE_SHELVES = ['A1', 'A2', 'A3', 'A4', 'B1', 'B2', 'B3', 'C1', 'C2', 'Fridge'];
+
+export const SAMPLE_MAILROOMS = [
+  {...FRONT_DESK, shelves: SAMPLE_SHELVES},
+  {...NORTH_HALL, shelves: ['N1', 'N2', 'N3', 'Fridge']},
+];
+
 export const SAMPLE_ORGANISATION_FIELDS: OrganisationFields = {
   brandColor: '#14634E',
   senderName: 'Harlow Commons Front Desk',
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-  shelves: ['A1', 'A2', 'A3', 'A4', 'B1', 'B2', 'B3', 'C1', 'C2', 'Fridge'],
+  shelves: SAMPLE_SHELVES,
 };
 
 interface SeedSize {
@@ -50,7 +57,7 @@ export async function seedMailroom(
 /** Creates everything that `npm run dev` starts with. */
 export async function seedDevData(dependencies: Dependencies) {
   const harlow = createFixtures(dependencies, SEED_ORG_ID);
-  const organisation = await harlow.addOrganisation(SAMPLE_ORGANISATION_FIELDS);
+  const organisation = await harlow.addOrganisation({...SAMPLE_ORGANISATION_FIELDS, mailrooms: SAMPLE_MAILROOMS});
   const staffUsers = await Promise.all([
     harlow.addStaffUser({email: SEED_LOGINS.admin.email, displayName: 'Alex Moreno', role: 'admin'}),
     harlow.addStaffUser({email: SEED_LOGINS.staff.email, displayName: 'Jo Marsh'}),

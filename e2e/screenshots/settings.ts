@@ -33,6 +33,7 @@ async function captureMailroomSettings(page: Page, capture: ScenarioTools['captu
   await fillIn(page, 'Add shelves', 'A1, A2, B1, B2, Fridge, Oversize cage by the loading dock');
   await press(page, 'Add');
   await capture(page, 'mailroom-shelves', 'Oversize cage');
+  await capture(page, 'mailroom-collection', 'Add a mailroom');
 
   await press(page, /^Time zone/);
   await waitForText(page, 'Chicago');

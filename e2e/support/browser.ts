@@ -15,8 +15,6 @@ const ACTION_TIMEOUT_MS = 120_000;
 /** The first load waits for Metro to bundle the app. */
 const LOAD_TIMEOUT_MS = 420_000;
 
-const AUTO_CAPTURE_OFF_JSON = JSON.stringify({version: 1, state: {isAutoCaptureOn: false}});
-
 /** Starts Chromium with a fake camera. It can reach no host but this machine. */
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
@@ -43,12 +41,13 @@ export interface PreviewOptions extends PreviewSettings {
   isCameraPermitted?: boolean;
   /** The app's default is on, which would photograph the camera's default label as soon as Scan opens. */
   isAutoCaptureOn?: boolean;
+  mailroomIdByOrgId?: Record<string, string>;
 }
 
 /** Opens the preview in a new browser profile at phone size. */
 export async function openPreview(
   browser: Browser,
-  {isCameraPermitted = true, isAutoCaptureOn = false, ...settings}: PreviewOptions,
+  {isCameraPermitted = true, isAutoCaptureOn = false, mailroomIdByOrgId = {}, ...settings}: PreviewOptions,
 ): Promise<Page> {
   const context = await browser.newContext({
     deviceScaleFactor: 2,
@@ -64,7 +63,8 @@ export async function openPreview(
     () => undefined,
   );
   await installCamera(context);
-  if (!isAutoCaptureOn) await context.addInitScript(`localStorage.preferences ??= '${AUTO_CAPTURE_OFF_JSON}'`);
+  const preferencesJson = JSON.stringify({version: 2, state: {isAutoCaptureOn, mailroomIdByOrgId}});
+  await context.addInitScript(`localStorage.preferences ??= '${preferencesJson}'`);
   await context.addInitScript(`window.previewSettings = ${JSON.stringify(settings)}`);
 
   const page = await context.newPage();

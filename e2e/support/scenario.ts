@@ -3,6 +3,7 @@ import {createBackendControls} from '@postnook/dev/testing/backendControls';
 import type {OrganisationFields} from '@postnook/dev/testing/mailrooms';
 import {TEST_PASSWORD} from '@postnook/dev/testing/password';
 import type {TestBackend} from '@postnook/dev/testing/testBackend';
+import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import type {Browser, Page} from 'playwright-core';
 import {openPreview, type PreviewOptions} from './browser';
 import {captureDocument, captureScreen} from './capture';
@@ -20,10 +21,11 @@ export function createScenarioTools(browser: Browser, backend: TestBackend) {
       return {...controls, ...(await controls.addMailroom(organisationFields)), orgId};
     },
 
-    /** Opens the app, signed in as `user`; `null` shows the sign-in screen. */
-    openApp(user: {email: string} | null, options: PreviewOptions = {}): Promise<Page> {
+    /** Opens the app, signed in as `user` and in their first mailroom; `null` shows the sign-in screen. */
+    openApp(user: {email: string; orgId?: string} | null, options: PreviewOptions = {}): Promise<Page> {
       const login = user ? {email: user.email, password: TEST_PASSWORD} : undefined;
-      return openPreview(browser, {functionsPort: backend.port, login, ...options});
+      const mailroomIdByOrgId = user?.orgId ? {[user.orgId]: FIRST_MAILROOM_ID} : {};
+      return openPreview(browser, {functionsPort: backend.port, login, mailroomIdByOrgId, ...options});
     },
 
     /** Opens a blank page for recipient pages and e-mails, which must work without JavaScript. */

@@ -5,6 +5,7 @@ import {deploymentFeature} from './deployment';
 import {guestsFeature} from './guests';
 import {intakeFeature} from './intake';
 import {itemActionsFeature} from './itemActions';
+import {mailroomsFeature} from './mailrooms';
 import {mediaFeature} from './media';
 import {mergeFeature} from './merge';
 import {notificationsFeature} from './notifications';
@@ -26,6 +27,7 @@ const FEATURES: Feature[] = [
   guestsFeature,
   intakeFeature,
   itemActionsFeature,
+  mailroomsFeature,
   mediaFeature,
   mergeFeature,
   notificationsFeature,

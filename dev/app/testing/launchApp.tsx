@@ -1,7 +1,9 @@
+import {FIRST_MAILROOM_ID, hasSeveralMailrooms} from '@postnook/domain/mailrooms/mailroom';
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
 import {cleanupAsync, render, screen, userEvent} from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import {App} from '@app/App';
+import {createPreferencesStore} from '@app/store/preferencesStore';
 import {TEST_PASSWORD} from '../../testing/password';
 import {signInDevice} from '../signInDevice';
 import {resetTestCamera} from './jest/cameraMock';
@@ -23,13 +25,20 @@ afterEach(async () => {
   await Promise.all(devices.splice(0).map(device => device.dispose()));
 });
 
-/** Returns a phone on which `staffUser` signed in earlier; `null` leaves it signed out. */
+/**
+ * Returns a phone on which `staffUser` signed in earlier; `null` leaves it signed out. With several mailrooms it is in
+ * `mailroomId`, or has not been asked yet if that is `null`.
+ */
 export async function prepareDevice(
   mailroom: RemoteMailroom,
   staffUser: Pick<StaffUser, 'email'> | null = mailroom.staff,
+  mailroomId: string | null = FIRST_MAILROOM_ID,
 ) {
   const device = createTestDevice(mailroom.functionsPort);
   devices.push(device);
+  if (mailroomId && hasSeveralMailrooms(mailroom.organisation)) {
+    await createPreferencesStore(device.services.storage).setState({mailroomIdByOrgId: {[mailroom.orgId]: mailroomId}});
+  }
   if (staffUser) await signInDevice(device.services, staffUser.email, TEST_PASSWORD);
   return device;
 }

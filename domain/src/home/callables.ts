@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
+import {idSchema} from '../shared/fields';
 
 export const TREND_DAY_COUNT = 7;
 
@@ -28,7 +29,8 @@ export type HomeCounts = z.infer<typeof homeCountsSchema>;
 export const getHomeCountsCallable = defineCallable({
   name: 'getHomeCounts',
   access: 'staff',
-  request: z.object({}),
+  /** Without `mailroomId`, the counts cover every mailroom. */
+  request: z.object({mailroomId: idSchema.nullish()}),
   response: homeCountsSchema,
   timeoutMs: 20_000,
 });

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {directionSchema} from '../items/item';
+import {mailroomIdSchema} from '../mailrooms/mailroom';
 import {leasedNumberSchema} from '../packageNumbers/packageNumber';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
 import {
@@ -61,7 +62,7 @@ export const createBatchCallable = defineCallable({
   name: 'createBatch',
   access: 'staff',
   /** `takenBy` is the staff member who scanned the batch; someone else may be uploading it. */
-  request: z.object({batchId: idSchema, takenBy: idSchema}),
+  request: z.object({batchId: idSchema, mailroomId: mailroomIdSchema, takenBy: idSchema}),
   response: emptyResponseSchema,
 });
 
@@ -75,6 +76,7 @@ export const extractItemCallable = defineCallable({
       itemId: idSchema,
       direction: directionSchema,
       batchId: idSchema.nullable(),
+      mailroomId: mailroomIdSchema,
       location: locationSchema,
       takenBy: idSchema,
       takenAt: timeSchema,
@@ -97,6 +99,7 @@ export const addItemCallable = defineCallable({
   request: z.object({
     itemId: idSchema,
     batchId: idSchema.nullable(),
+    mailroomId: mailroomIdSchema,
     details: itemDetailsSchema.partial(),
     recipientId: idSchema.nullable(),
     saveAlias: saveAliasSchema,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {itemDetailsSchema} from '../intake/callables';
+import {mailroomIdSchema} from '../mailrooms/mailroom';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
 import {
   MAX_ADDRESS_LENGTH,
@@ -50,7 +51,8 @@ export const changeItemsCallable = defineCallable({
 export const logItemAgainCallable = defineCallable({
   name: 'logItemAgain',
   access: 'staff',
-  request: z.object({itemId: idSchema, closedItemId: idSchema}),
+  /** `mailroomId` is where the package is now. */
+  request: z.object({itemId: idSchema, closedItemId: idSchema, mailroomId: mailroomIdSchema}),
   /** The id of an earlier copy when another call has already logged the closed item again. */
   response: z.object({itemId: z.string()}),
 });

@@ -1,13 +1,30 @@
 import type {ItemCriteria} from './itemFilter';
+import type {ItemStatus} from './status';
 
 /** The arguments of a Firestore `where`, which the client and Admin SDKs share. */
 type Condition = [field: string, operator: '==' | 'in' | '>=' | '<', value: unknown];
 
+const OUTBOUND_STATUSES: ItemStatus[] = ['draft', 'sent'];
+/** Stands for an empty list of statuses, which Firestore refuses. */
+const NO_STATUS = 'none';
+
+/** Every status but `voided` implies a direction, so filtering by status saves each other filter a second index. */
+function getStatusConditions({statuses, direction}: ItemCriteria): Condition[] {
+  if (!direction) return [['status', 'in', statuses]];
+  if (statuses.includes('voided'))
+    return [
+      ['status', 'in', statuses],
+      ['direction', '==', direction],
+    ];
+  const matching = statuses.filter(status => OUTBOUND_STATUSES.includes(status) === (direction === 'outbound'));
+  return [['status', 'in', matching.length > 0 ? matching : [NO_STATUS]]];
+}
+
 /** Returns the query conditions for `criteria`. The query's order is by `receivedAt`, descending. */
 export function getItemConditions(criteria: ItemCriteria): Condition[] {
-  const {statuses, direction, location, perishable, hasEmailFailure, receivedFrom, receivedBefore} = criteria;
-  const conditions: Condition[] = [['status', 'in', statuses]];
-  if (direction) conditions.push(['direction', '==', direction]);
+  const {mailroomId, location, perishable, hasEmailFailure, receivedFrom, receivedBefore} = criteria;
+  const conditions = getStatusConditions(criteria);
+  if (mailroomId) conditions.push(['mailroomId', '==', mailroomId]);
   if (location !== undefined) conditions.push(['location', '==', location]);
   if (perishable) conditions.push(['perishable', '==', true]);
   // Unlike `!= null`, this is an equality filter, which leaves `receivedAt` as the only ordered field.

@@ -27,11 +27,14 @@ export interface FilterContext {
   now: number;
   staleDays: number;
   timeZone: string;
+  /** Without one, the filter covers every mailroom. */
+  mailroomId?: string | null;
 }
 
 /** A filter as conditions on an item's fields. An absent condition matches every item. */
 export interface ItemCriteria {
   statuses: readonly ItemStatus[];
+  mailroomId?: string;
   direction?: Direction;
   /** `null` matches the items that have no shelf. */
   location?: string | null;
@@ -68,6 +71,7 @@ export function getItemCriteria(filter: ItemFilter, context: FilterContext): Ite
   const {status, direction, dateRange, shelf} = filter;
   const criteria = {
     ...getStatusCriteria(status, context),
+    ...(context.mailroomId && {mailroomId: context.mailroomId}),
     ...(direction && {direction}),
     ...(shelf && {location: shelf.name}),
   };
@@ -83,6 +87,7 @@ export function getItemCriteria(filter: ItemFilter, context: FilterContext): Ite
 export function matchesCriteria(item: Item, criteria: ItemCriteria): boolean {
   return (
     criteria.statuses.includes(item.status) &&
+    (!criteria.mailroomId || item.mailroomId === criteria.mailroomId) &&
     (!criteria.direction || item.direction === criteria.direction) &&
     (criteria.location === undefined || item.location === criteria.location) &&
     (!criteria.perishable || item.perishable) &&

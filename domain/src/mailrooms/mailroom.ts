@@ -1,8 +1,12 @@
 import {z} from 'zod';
 import {AppError} from '../shared/errors';
+import {idSchema} from '../shared/fields';
 
 /** The id of every organisation's first mailroom, so a mailroom's id is unique only within its organisation. */
 export const FIRST_MAILROOM_ID = 'main';
+
+/** The mailroom of a request or a queued photo. One from before there were several names none. */
+export const mailroomIdSchema = idSchema.default(FIRST_MAILROOM_ID);
 
 export const mailroomSchema = z.object({
   id: z.string(),
@@ -55,12 +59,19 @@ export function hasSeveralMailrooms(organisation: MailroomOwner): boolean {
   return listOpenMailrooms(organisation).length > 1;
 }
 
-/** Returns the open mailroom with `chosenId`, or else the first open one. */
+/**
+ * Returns the mailroom of a phone whose staff chose `chosenId`: the first open one while there is no choice to make or
+ * none was made. A closed one stays current until they choose again, so that a scan in progress stays where it is.
+ */
 export function resolveMailroom(organisation: MailroomOwner, chosenId: string | undefined): Mailroom {
-  const openMailrooms = listOpenMailrooms(organisation);
-  const mailroom = openMailrooms.find(({id}) => id === chosenId) ?? openMailrooms[0];
+  const chosen = chosenId && hasSeveralMailrooms(organisation) ? findMailroom(organisation, chosenId) : undefined;
+  const mailroom = chosen ?? listOpenMailrooms(organisation)[0];
   if (!mailroom) throw new Error('The organisation has no open mailroom');
   return mailroom;
+}
+
+export function isMailroomChoiceNeeded(organisation: MailroomOwner, chosenId: string | undefined): boolean {
+  return hasSeveralMailrooms(organisation) && !listOpenMailrooms(organisation).some(({id}) => id === chosenId);
 }
 
 /** Returns the organisation's list with `fields` applied to the mailroom `mailroomId`. Throws as `getMailroom` does. */

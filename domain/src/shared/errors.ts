@@ -18,6 +18,13 @@ export const errorCodeSchema = z.enum([
   'account_in_use',
   'invitation_accepted',
   'last_admin',
+  // Mailrooms
+  'mailroom_name_in_use',
+  'too_many_mailrooms',
+  'too_many_shelves',
+  'last_mailroom',
+  'mailroom_not_empty',
+  'migration_pending',
   // Media
   'not_an_image',
   'image_too_large',

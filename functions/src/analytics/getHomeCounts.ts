@@ -17,16 +17,16 @@ async function findReadyDuplicateIds(database: Database, orgId: string, readyIte
   return [...(await findDuplicateIds(database, orgId, newItems))];
 }
 
-export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({database, getTime}, {orgId}) => {
+export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({database, getTime}, {orgId}, request) => {
   const {timeZone, staleDays} = await getOrganisation(database, orgId);
   const now = getTime();
   const today = getCalendarDate(now, timeZone);
   const dates = Array.from({length: TREND_DAY_COUNT}, (_, index) =>
     addCalendarDays(today, index + 1 - TREND_DAY_COUNT),
   );
-  const items = buildQuery(database.items, orgId);
+  const items = buildQuery(database.items, orgId, request.mailroomId);
   const countListed = (status: StatusFilter) => countListedItems(items, status, {now, staleDays, timeZone});
-  const readyItems = buildReadyItemsQuery(database, orgId);
+  const readyItems = buildReadyItemsQuery(database, orgId, request.mailroomId);
 
   return allKeyed({
     awaitingNotification: countListed('awaiting_notification'),

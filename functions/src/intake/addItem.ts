@@ -13,11 +13,12 @@ import {rememberSpelling} from './rememberSpelling';
 export const addItem = defineHandler(addItemCallable, async (dependencies, caller, request) => {
   const {database, getTime} = dependencies;
   const {orgId} = caller;
-  const {itemId: id, batchId, details, recipientId, saveAlias} = request;
+  const {itemId: id, batchId, mailroomId, details, recipientId, saveAlias} = request;
   const item = buildItem({
     id,
     orgId,
     batchId,
+    mailroomId,
     direction: 'inbound',
     createdBy: caller.id,
     receivedAt: getTime(),

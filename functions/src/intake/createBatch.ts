@@ -1,12 +1,11 @@
 import {createBatchCallable} from '@postnook/domain/intake/callables';
-import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {getPhotographer} from './photographer';
 
 export const createBatch = defineHandler(
   createBatchCallable,
-  async ({database, getTime}, caller, {batchId, takenBy}) => {
+  async ({database, getTime}, caller, {batchId, mailroomId, takenBy}) => {
     const {orgId} = caller;
     const {id: staffId, name: staffName} = await getPhotographer(database, caller, takenBy);
     const reference = database.batches.doc(batchId);
@@ -16,7 +15,7 @@ export const createBatch = defineHandler(
       transaction.create(reference, {
         id: batchId,
         orgId,
-        mailroomId: FIRST_MAILROOM_ID,
+        mailroomId,
         staffId,
         staffName,
         itemCount: 0,

@@ -5,6 +5,7 @@ import type {LeasedNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
 import {writeItemChanges} from '../items/itemWriter';
+import {ensureMailroomOpen, readOrganisation} from '../mailrooms/mailroomWriter';
 import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -25,7 +26,9 @@ export async function createItem(
   if (batch && batch.itemCount >= MAX_BATCH_SIZE) {
     throw new AppError('batch_full', `Batch ${batch.id} already has ${MAX_BATCH_SIZE} items`);
   }
+  const organisation = await readOrganisation(dependencies.database, transaction, item.orgId);
   const packageNumber = await assignPackageNumber(dependencies, transaction, item, leasedNumber);
+  ensureMailroomOpen(dependencies.database, transaction, organisation, item.mailroomId);
   if (batch) transaction.update(batches.doc(batch.id), {itemCount: batch.itemCount + 1, open: true});
   return writeItemChanges(dependencies, transaction, {...item, packageNumber, inReview: batch !== null}, ...changes);
 }

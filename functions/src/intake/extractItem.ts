@@ -33,7 +33,7 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
     await dependencies.labelExtractor.warmUp();
     return {};
   }
-  const {itemId, takenBy, takenAt, direction, batchId, location, leasedNumber = null} = request;
+  const {itemId, takenBy, takenAt, direction, batchId, mailroomId, location, leasedNumber = null} = request;
   const {database, mediaStore, getTime} = dependencies;
   const {orgId} = caller;
   const [photo, photographer] = await Promise.all([
@@ -43,6 +43,7 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
   const newItem = buildItem({
     direction,
     batchId,
+    mailroomId,
     location,
     id: itemId,
     orgId,

@@ -9,6 +9,7 @@ import {AppError} from '@postnook/domain/shared/errors';
 import type {Transaction} from 'firebase-admin/firestore';
 import {markPossibleDuplicates} from '../items/duplicateItems';
 import {writeItemChanges} from '../items/itemWriter';
+import {ensureMailroomOpen, readOrganisation} from '../mailrooms/mailroomWriter';
 import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
 import type {StaffCaller} from '../shared/caller';
 import {findOwnedDocument, getOwnedDocument} from '../shared/database';
@@ -45,7 +46,10 @@ async function findActiveRecipient({database}: Dependencies, transaction: Transa
   return recipient?.archived ? undefined : recipient;
 }
 
-function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'createdBy' | 'receivedAt'>): Item {
+function buildCopy(
+  closedItem: Item,
+  fields: Pick<Item, 'id' | 'mailroomId' | 'photoKey' | 'createdBy' | 'receivedAt'>,
+): Item {
   return buildItem({
     ...fields,
     orgId: closedItem.orgId,
@@ -64,8 +68,7 @@ function buildCopy(closedItem: Item, fields: Pick<Item, 'id' | 'photoKey' | 'cre
     fieldConfidence: closedItem.fieldConfidence,
     nameSpans: closedItem.nameSpans,
     matchDoubt: closedItem.matchDoubt,
-    mailroomId: closedItem.mailroomId,
-    location: closedItem.location,
+    location: fields.mailroomId === closedItem.mailroomId ? closedItem.location : null,
     notes: closedItem.notes,
     perishable: closedItem.perishable,
     isLetter: closedItem.isLetter,
@@ -98,7 +101,7 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     throw new AppError('status_conflict', `Item ${closedItem.id} is still open with status ${closedItem.status}`);
   }
 
-  const {itemId} = request;
+  const {itemId, mailroomId} = request;
   const response = await runExclusiveTransaction(database, caller.orgId, 'itemCopies', async transaction => {
     if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId)) return {itemId};
     const openCopyId = await findOpenCopyId(dependencies, closedItem);
@@ -107,9 +110,11 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
     // A media key is written once, so a retry of the transaction makes no second copy.
     const photoKey = await copyPhoto(dependencies, closedItem, `${itemId}-photo`);
-    const item = buildCopy(closedItem, {id: itemId, photoKey, createdBy: caller.id, receivedAt: getTime()});
+    const item = buildCopy(closedItem, {id: itemId, mailroomId, photoKey, createdBy: caller.id, receivedAt: getTime()});
     const writtenNumber = closedItem.packageNumber === null ? null : {number: closedItem.packageNumber, leaseId: null};
+    const organisation = await readOrganisation(database, transaction, caller.orgId);
     const packageNumber = await assignPackageNumber(dependencies, transaction, item, writtenNumber);
+    ensureMailroomOpen(database, transaction, organisation, mailroomId);
     if (photoKey) mediaStore.claimMedia(transaction, photoKey);
     const changes = buildChanges(closedItem, recipient, caller);
     writeItemChanges(dependencies, transaction, {...item, packageNumber}, ...changes);

@@ -3,6 +3,7 @@ import {LEASE_EXPIRY_MS, type LeasedNumber} from '@postnook/domain/packageNumber
 import {getReadableDocuments} from '../shared/collection';
 import {getOrganisation, type Database} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {buildQuery} from '../shared/query';
 import {
   FREE,
   allocateNumbers,
@@ -34,7 +35,7 @@ export const leasePackageNumbers = defineHandler(
     return database.firestore.runTransaction(async transaction => {
       // The counter's lock keeps a concurrent repeat from allocating between the query and the commit.
       await transaction.get(getCounterReference(database, orgId));
-      const {docs} = await getNumberStates(database).where('orgId', '==', orgId).where('leaseId', '==', leaseId).get();
+      const {docs} = await buildQuery(getNumberStates(database), orgId).where('leaseId', '==', leaseId).get();
       const candidates = getReadableDocuments(docs).map(state => state.number);
       const states = await readNumberStates(database, transaction, orgId, candidates);
       const numbers = states.filter(state => state.leaseId === leaseId).map(state => state.number);

@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {getCollection, getReadableDocuments} from '../shared/collection';
 import type {Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 const numberStateSchema = z.object({
   orgId: z.string(),
@@ -71,8 +72,7 @@ export async function allocateNumbers(
   // Every allocation writes the counter, so its lock serializes them and the query needs none.
   const counterReference = getCounterReference(database, orgId);
   const maxNumber = (await transaction.get(counterReference)).data()?.maxNumber ?? 0;
-  const {docs} = await getNumberStates(database)
-    .where('orgId', '==', orgId)
+  const {docs} = await buildQuery(getNumberStates(database), orgId)
     .where('availableAt', '<=', now)
     .orderBy('availableAt')
     .orderBy('number')

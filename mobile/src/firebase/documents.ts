@@ -27,6 +27,8 @@ import {parseSnapshot, parseSnapshots} from './snapshots';
 export interface Scope {
   firestore: Firestore;
   orgId: string;
+  /** Limits queries to one mailroom, so it suits only the collections whose documents have that field. */
+  mailroomId?: string | null;
 }
 
 /** A value that the server keeps up to date. Subscribing returns the function that unsubscribes. */
@@ -36,8 +38,10 @@ export type LiveSource<Value> = (onValue: (value: Value) => void, onError: (erro
 const LISTEN_OPTIONS = {includeMetadataChanges: true};
 
 /** Builds a query that is limited to the organisation, as the rules require. */
-export function buildQuery({firestore, orgId}: Scope, name: CollectionName, ...constraints: QueryConstraint[]): Query {
-  return query(collection(firestore, name), where('orgId', '==', orgId), ...constraints);
+export function buildQuery(scope: Scope, name: CollectionName, ...constraints: QueryConstraint[]): Query {
+  const {firestore, orgId, mailroomId} = scope;
+  const mailroomFilters = mailroomId ? [where('mailroomId', '==', mailroomId)] : [];
+  return query(collection(firestore, name), where('orgId', '==', orgId), ...mailroomFilters, ...constraints);
 }
 
 export function getReference({firestore}: Scope, name: CollectionName, id: string): DocumentReference {

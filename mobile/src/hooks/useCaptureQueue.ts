@@ -3,6 +3,7 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import type {Capture, CaptureDetails} from '@app/store/captureQueueStore';
 import {ScopeContext, useMembership, useRuntime} from './contexts';
+import {useCurrentMailroom} from './useCurrentMailroom';
 
 export type CaptureTarget = Pick<Capture, 'direction' | 'batchId' | 'location'>;
 
@@ -18,9 +19,10 @@ export function useCaptures(): Capture[] {
 export function useCaptureActions() {
   const {captureQueue, packageNumbers, services} = useRuntime();
   const {staffUser} = useMembership();
+  const mailroomId = useCurrentMailroom().id;
 
   function buildCaptureDetails(target: CaptureTarget, takenAt = Date.now()): CaptureDetails {
-    return {...target, id: services.createId(), orgId: staffUser.orgId, takenBy: staffUser.id, takenAt};
+    return {...target, id: services.createId(), orgId: staffUser.orgId, mailroomId, takenBy: staffUser.id, takenAt};
   }
 
   return {

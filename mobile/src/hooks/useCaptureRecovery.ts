@@ -3,7 +3,8 @@ import {useStore} from 'zustand';
 import {i18n} from '@app/i18n';
 import {getErrorMessage} from '@app/i18n/getErrorMessage';
 import {showToast} from '@app/utils/toast';
-import {useRuntime} from './contexts';
+import {useMembership, useRuntime} from './contexts';
+import {useCurrentMailroom} from './useCurrentMailroom';
 
 export function showSkippedPhotosToast(errors: unknown[]): void {
   if (errors.length === 0) return;
@@ -11,7 +12,9 @@ export function showSkippedPhotosToast(errors: unknown[]): void {
 }
 
 /** Queues the photos that an unreadable queue or an interrupted library import left, and reports what failed. */
-export function useCaptureRecovery(orgId: string, staffId: string): void {
+export function useCaptureRecovery(): void {
+  const {id: staffId, orgId} = useMembership().staffUser;
+  const mailroomId = useCurrentMailroom().id;
   const {captureQueue, recoverPhotos, importPhotos, services} = useRuntime();
   const hasUnreadableCaptures = useStore(captureQueue.store, state => state.hasUnreadableCaptures);
 
@@ -24,12 +27,13 @@ export function useCaptureRecovery(orgId: string, staffId: string): void {
       takenAt: Date.now(),
       direction: 'inbound',
       batchId: createId(),
+      mailroomId,
       location: null,
     })
       .catch(reportError)
       .then(() => importPhotos([]))
       .then(showSkippedPhotosToast, reportError);
-  }, [recoverPhotos, importPhotos, services, orgId, staffId]);
+  }, [recoverPhotos, importPhotos, services, orgId, staffId, mailroomId]);
 
   useEffect(() => {
     if (hasUnreadableCaptures)

@@ -16,6 +16,7 @@ import {settingsAdminScreens, settingsScreens} from '@app/features/settings/rout
 import {staffScreens} from '@app/features/staff/routes';
 import {supportScreens} from '@app/features/support/routes';
 import {useMembership} from '@app/hooks/contexts';
+import {useCaptureRecovery} from '@app/hooks/useCaptureRecovery';
 import {useSession} from '@app/hooks/useSession';
 import {AccountProvider} from '@app/providers/AccountProvider';
 import {MembershipProvider} from '@app/providers/MembershipProvider';
@@ -42,6 +43,7 @@ const ADMIN_SCREENS: ScreenMap = {...MEMBER_SCREENS, ...recipientsScreens, ...se
 
 function MemberNavigator() {
   const {isAdmin} = useMembership();
+  useCaptureRecovery();
   return (
     <ScreenStack screens={isAdmin ? ADMIN_SCREENS : MEMBER_SCREENS}>
       <LocalAlertListener />

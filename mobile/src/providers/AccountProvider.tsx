@@ -2,7 +2,6 @@ import {focusManager} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {RosterContext, ScopeContext, useRuntime} from '@app/hooks/contexts';
-import {useCaptureRecovery} from '@app/hooks/useCaptureRecovery';
 import {createPersistOptions, removeExcessQueries} from '@app/services/queryCache';
 import {createRosterSync} from '@app/services/rosterSync';
 import {createQueryClient} from './queryClient';
@@ -23,7 +22,6 @@ export function AccountProvider({uid, orgId, children}: PropsWithChildren<{uid: 
 
   useEffect(() => rosterSync.start(), [rosterSync]);
   useEffect(() => captureQueue.start(orgId), [captureQueue, orgId]);
-  useCaptureRecovery(orgId, uid);
   // In the background no screen is mounting, so a query without observers is really unused.
   useEffect(
     () =>

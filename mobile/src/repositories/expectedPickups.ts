@@ -25,9 +25,8 @@ export function watchExpectedPickups(scope: Scope, now: number, {mailroomId, max
 /** Watches the items that staff would fetch for the recipient. */
 export function watchExpectedItems(scope: Scope, recipientId: string, {mailroomId, maxCount}: Range) {
   const query = buildQuery(
-    scope,
+    {...scope, mailroomId},
     'items',
-    ...(mailroomId ? [where('mailroomId', '==', mailroomId)] : []),
     where('recipientId', '==', recipientId),
     where('status', 'in', ['awaiting_pickup', 'held']),
     limit(maxCount),

@@ -158,7 +158,7 @@ test('a queue stored in format version 1 opens whole', async () => {
   const {queue, queueStore} = createQueue({storage});
   await queueStore.loading;
 
-  expect(queue.store.getState().captures).toEqual([capture]);
+  expect(queue.store.getState().captures).toEqual([{...capture, mailroomId: 'main'}]);
 });
 
 test.each(['{"version":2}', '{"version":1,"captures":[{"id":"old"'])(

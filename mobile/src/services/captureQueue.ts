@@ -85,14 +85,14 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   }
 
   async function uploadCapture(capture: Capture): Promise<void> {
-    const {id, direction, batchId, location, takenBy, takenAt, leasedNumber, barcodes} = capture;
+    const {id, direction, batchId, mailroomId, location, takenBy, takenAt, leasedNumber, barcodes} = capture;
     if (!capture.hasStarted) await queueStore.changeCapture(id, {hasStarted: true});
     const bytes = await captureFiles.readFile(id);
     if (!bytes) throw new AppError('not_found', `The photo file of capture ${id} is missing`);
 
     if (batchId && !createdBatchIds.has(batchId)) {
       assertSessionActive(capture);
-      await backend.call(createBatchCallable, {batchId, takenBy});
+      await backend.call(createBatchCallable, {batchId, mailroomId, takenBy});
       createdBatchIds.add(batchId);
     }
     assertSessionActive(capture);
@@ -102,6 +102,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
       itemId: id,
       direction,
       batchId,
+      mailroomId,
       location,
       takenBy,
       takenAt,

@@ -1,4 +1,5 @@
 import {directionSchema, itemSchema} from '@postnook/domain/items/item';
+import {mailroomIdSchema} from '@postnook/domain/mailrooms/mailroom';
 import {leasedNumberSchema} from '@postnook/domain/packageNumbers/packageNumber';
 import {errorCodeSchema} from '@postnook/domain/shared/errors';
 import {z} from 'zod';
@@ -16,6 +17,7 @@ export const captureDetailsSchema = z.object({
   orgId: z.string(),
   direction: directionSchema,
   batchId: z.string().nullable(),
+  mailroomId: mailroomIdSchema,
   location: z.string().nullable(),
   takenBy: z.string(),
   takenAt: z.number(),

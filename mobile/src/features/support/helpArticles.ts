@@ -9,6 +9,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import type {support} from '@app/i18n/en/support';
 import type {Tone} from '@app/theme/themes';
 
@@ -29,5 +30,6 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'requests', icon: Inbox, tone: 'indigo'},
   {id: 'email', icon: MailWarning, tone: 'warning'},
   {id: 'offline', icon: CloudOff, tone: 'neutral'},
+  {id: 'mailrooms', icon: Warehouse, tone: 'indigo'},
   {id: 'roster', icon: FileSpreadsheet, tone: 'success'},
 ];

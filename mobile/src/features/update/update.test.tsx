@@ -32,7 +32,7 @@ test('the photos that release 1.0.0 queued are uploaded', async () => {
   await device.setOnline(true);
 
   await waitFor(() => expect(device.services.captureFiles.files.size).toBe(0));
-  expect(await mailroom.listDocuments('items')).toHaveLength(2);
+  expect(await mailroom.listDocuments('items')).toMatchObject([{mailroomId: 'main'}, {mailroomId: 'main'}]);
   expect(device.state.reportedErrors).toEqual([]);
 });
 

@@ -7,6 +7,7 @@ import {emails} from './emails';
 import {errors} from './errors';
 import {home} from './home';
 import {intake} from './intake';
+import {mailrooms} from './mailrooms';
 import {outbound} from './outbound';
 import {packages} from './packages';
 import {people} from './people';
@@ -31,6 +32,7 @@ export const en = {
   errors,
   home,
   intake,
+  mailrooms,
   outbound,
   packages,
   people,

@@ -62,6 +62,10 @@ export const settings = {
       code: '123 456',
     },
   },
+  mailrooms: {
+    title: 'Mailrooms',
+    subtitle: 'Desks, shelves, reminders, time zone, photos',
+  },
   mailroom: {
     title: 'Mailroom',
     subtitle: 'Shelves, reminders, time zone, photos',

@@ -109,6 +109,17 @@ export const support = {
       ],
       tip: 'Waiting photos survive closing the app and signing out, but not uninstalling it.',
     },
+    mailrooms: {
+      title: 'Several mailrooms',
+      summary: 'More than one desk, each with its own shelves',
+      steps: [
+        'An admin opens Settings, then Mailroom, and taps Add a mailroom. Each has a name, directions, opening hours and shelves.',
+        'Each phone is asked once where it is. To change that, tap the mailroom’s name at the top of Home.',
+        'Scan, Home, Packages and Requests cover that mailroom. Search covers them all, and says where each package is.',
+        'To close a mailroom, first move or close its packages. Its history is kept, and you can reopen it.',
+      ],
+      tip: 'A photo taken offline belongs to the mailroom where you took it, even if the phone is elsewhere when it uploads.',
+    },
     roster: {
       title: 'Importing recipients',
       summary: 'For admins: your list from a spreadsheet',

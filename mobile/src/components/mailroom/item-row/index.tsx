@@ -4,12 +4,14 @@ import {isClosedStatus} from '@postnook/domain/items/status';
 import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {MailroomName} from '@app/components/mailroom/mailroom-name';
 import {AppText} from '@app/components/primitives/app-text';
 import {TouchableCard} from '@app/components/primitives/card';
 import {CheckboxMark} from '@app/components/primitives/checkbox';
 import {ItemHeading} from '@app/components/mailroom/item-heading';
 import {Thumbnail} from '@app/components/mailroom/media-image';
 import {useStatusLabel} from '@app/components/mailroom/status-pill';
+import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import {formatBuildingAndUnit, formatTimeAgo, joinParts} from '@app/utils/format';
@@ -23,6 +25,8 @@ interface ItemRowProps {
   now?: number;
   /** One more line under the carrier, such as what a search matched. */
   caption?: string;
+  /** Names the item's mailroom when there are several, for a list that covers them all. */
+  showsMailroom?: boolean;
   /** Defaults to opening Item detail. */
   onPress?: () => void;
   onLongPress?: () => void;
@@ -31,7 +35,7 @@ interface ItemRowProps {
   disabled?: boolean;
 }
 
-export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, disabled}: ItemRowProps) {
+export function ItemRow({item, now, caption, showsMailroom, onPress, onLongPress, isSelected, disabled}: ItemRowProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -43,6 +47,8 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
   const packageNumber = getOpenPackageNumber(item);
   const recipient = useRecipient(item.recipientId);
   const buildingAndUnit = formatBuildingAndUnit(recipient?.building, unit);
+  const mailroomLabel = useMailroomLabel(item.mailroomId);
+  const mailroomName = showsMailroom ? mailroomLabel : undefined;
   const source = joinParts(
     recipient?.archived && t('common.movedOut'),
     item.direction === 'outbound' && t('packages.directions.outbound'),
@@ -57,6 +63,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
     timeAgo,
     useStatusLabel(item),
     ...getItemFlags(item).map(flag => t(flag.labelKey)),
+    mailroomName,
     formatPackageBadge(packageNumber, shelf),
     caption,
   );
@@ -86,6 +93,7 @@ export function ItemRow({item, now, caption, onPress, onLongPress, isSelected, d
         <AppText variant="label" color="textSecondary" numberOfLines={3} style={styles.source}>
           {joinParts(source, timeAgo)}
         </AppText>
+        {mailroomName ? <MailroomName name={mailroomName} /> : null}
         {caption ? (
           <AppText variant="label" weight="medium" color="accentText" numberOfLines={3} style={styles.source}>
             {caption}

@@ -1,3 +1,4 @@
+import {findMailroom} from '@postnook/domain/mailrooms/mailroom';
 import {MAX_SHORT_TEXT_LENGTH} from '@postnook/domain/shared/fields';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,18 +7,22 @@ import {Chip} from '@app/components/primitives/chip';
 import {Row} from '@app/components/primitives/layout';
 import {Sheet} from '@app/components/primitives/sheet';
 import {TextField} from '@app/components/primitives/text-field';
+import {useMembership} from '@app/hooks/contexts';
 import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {space} from '@app/theme/tokens';
 
 interface ShelfChoiceProps {
+  /** The mailroom whose shelves are offered. Defaults to the current one. */
+  mailroomId?: string;
   /** `undefined` when no one shelf is current, as for several packages. */
   value: string | null | undefined;
   onChange: (location: string | null) => void;
 }
 
-function ShelfChoices({value, onChange}: ShelfChoiceProps) {
+function ShelfChoices({mailroomId, value, onChange}: ShelfChoiceProps) {
   const {t} = useTranslation();
-  const {shelves} = useCurrentMailroom();
+  const currentId = useCurrentMailroom().id;
+  const shelves = findMailroom(useMembership().organisation, mailroomId ?? currentId)?.shelves ?? [];
   const [text, setText] = useState('');
   const choices = value && !shelves.includes(value) ? [...shelves, value] : shelves;
   const typedShelf = text.trim();
@@ -53,6 +58,7 @@ function ShelfChoices({value, onChange}: ShelfChoiceProps) {
 export function ShelfPickerSheet({
   isVisible,
   onClose,
+  mailroomId,
   value,
   onChange,
 }: ShelfChoiceProps & {isVisible: boolean; onClose: () => void}) {
@@ -60,6 +66,7 @@ export function ShelfPickerSheet({
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('common.shelfPicker.title')}>
       <ShelfChoices
+        mailroomId={mailroomId}
         value={value}
         onChange={location => {
           onClose();

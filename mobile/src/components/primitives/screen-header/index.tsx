@@ -29,13 +29,14 @@ export function HeaderBackground({isBelowStatusBar, children}: PropsWithChildren
 
 export interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   /** Replaces the back button. */
   headerLeft?: ReactNode;
   /** One or two `IconButton`s with `color="onDark"`. */
   headerRight?: ReactNode;
 }
 
-export function ScreenHeader({title, headerLeft, headerRight}: ScreenHeaderProps) {
+export function ScreenHeader({title, subtitle, headerLeft, headerRight}: ScreenHeaderProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -54,15 +55,27 @@ export function ScreenHeader({title, headerLeft, headerRight}: ScreenHeaderProps
               />
             ))}
         </View>
-        <AppText
-          variant="title"
-          color="onDark"
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText
+            variant="title"
+            color="onDark"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="onDarkSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
         <View style={[styles.side, styles.right]}>{headerRight}</View>
       </View>
     </HeaderBackground>

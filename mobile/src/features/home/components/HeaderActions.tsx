@@ -8,6 +8,7 @@ import {AppButton} from '@app/components/primitives/app-button';
 import {AppText} from '@app/components/primitives/app-text';
 import {Card} from '@app/components/primitives/card';
 import {Column, Row} from '@app/components/primitives/layout';
+import {useMailroomFilter} from '@app/hooks/useCurrentMailroom';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {useStyles} from './styles';
 
@@ -16,6 +17,7 @@ export function HeaderActions({counts}: {counts: HomeCounts | undefined}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const mailroomId = useMailroomFilter();
   const notifyAll = useNotifyAllMutation();
   const readyCount = counts ? counts.readyToNotify - counts.inPerson - counts.duplicateItemIds.length : 0;
   const inReviewCount = counts ? counts.awaitingNotification - counts.readyToNotify : 0;
@@ -53,7 +55,7 @@ export function HeaderActions({counts}: {counts: HomeCounts | undefined}) {
             size="compact"
             requiresConnection
             isLoading={notifyAll.isPending}
-            onPress={() => notifyAll.mutate({scope: 'ready'})}
+            onPress={() => notifyAll.mutate({scope: 'ready', mailroomId})}
             style={styles.notificationButton}
           />
         </Card>

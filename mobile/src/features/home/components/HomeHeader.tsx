@@ -1,3 +1,4 @@
+import {hasSeveralMailrooms} from '@postnook/domain/mailrooms/mailroom';
 import {getFirstName} from '@postnook/domain/text/firstName';
 import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useNavigation} from '@react-navigation/native';
@@ -11,6 +12,7 @@ import {HeaderBackground} from '@app/components/primitives/screen-header';
 import {Touchable} from '@app/components/primitives/touchable';
 import {MAX_UNREAD_ALERT_COUNT} from '@app/features/alerts/hooks/useAlertsQuery';
 import {useUnreadAlertCount} from '@app/features/alerts/hooks/useUnreadAlertCount';
+import {MailroomSwitch} from '@app/features/mailrooms/components/MailroomSwitch';
 import {useMembership} from '@app/hooks/contexts';
 import {useNow} from '@app/hooks/useNow';
 import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
@@ -37,14 +39,18 @@ export function HomeHeader({counts}: {counts: HomeCounts | undefined}) {
       <Column gap="sm" style={styles.header}>
         <Row gap="xxs">
           <Column fill>
-            <AppText
-              variant="label"
-              color="onDarkSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {organisation.name}
-            </AppText>
+            {hasSeveralMailrooms(organisation) ? (
+              <MailroomSwitch />
+            ) : (
+              <AppText
+                variant="label"
+                color="onDarkSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {organisation.name}
+              </AppText>
+            )}
             <AppText
               variant="heading"
               color="onDark"

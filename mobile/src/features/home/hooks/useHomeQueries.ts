@@ -6,7 +6,9 @@ import {useEffect, useRef, useState} from 'react';
 import {useMembership} from '@app/hooks/contexts';
 import {queryKeys} from '@app/hooks/queryKeys';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
+import {useMailroomFilter} from '@app/hooks/useCurrentMailroom';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {getMailroomQueryKey, useLiveMailroomQuery} from '@app/hooks/useMailroomQuery';
 import {useNow} from '@app/hooks/useNow';
 import {useCallableQuery} from '@app/hooks/useServerQuery';
 import {watchOpenBatches} from '@app/repositories/batches';
@@ -16,6 +18,7 @@ import {useUnfinishedBatches} from './useUnfinishedBatches';
 /** Home's data. The counts are fetched again when an item or a batch changes, but only while Home is in view. */
 export function useHomeQueries() {
   const {staleDays, timeZone} = useMembership().organisation;
+  const mailroomId = useMailroomFilter();
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -23,9 +26,9 @@ export function useHomeQueries() {
   const [mountedAt] = useState(Date.now);
   const today = getCalendarDate(useNow(), timeZone);
   const eventsQuery = useLiveQuery(queryKeys.events.newest, watchNewestEvent);
-  const batchesQuery = useLiveQuery(queryKeys.batches.open, watchOpenBatches);
+  const batchesQuery = useLiveMailroomQuery(queryKeys.batches.open, watchOpenBatches);
 
-  const version = [eventsQuery.data?.[0]?.id, batchesQuery.data?.length, today, staleDays].join();
+  const version = [eventsQuery.data?.[0]?.id, batchesQuery.data?.length, today, staleDays, mailroomId].join();
   const invalidatedVersionRef = useRef<string>(null);
   const isFetching = useIsFetching({queryKey: queryKeys.analytics.homeCounts}) > 0;
   // A running fetch finishes first. Restarting it at each change would show no counts while staff keep scanning.
@@ -39,9 +42,9 @@ export function useHomeQueries() {
   const isVersionCurrent = Math.min(eventsQuery.updatedAt, batchesQuery.updatedAt) >= mountedAt;
   const enabled = isFocused && (isVersionCurrent || !isOnline || !isServerResponding);
   const countsQuery = useCallableQuery(
-    queryKeys.analytics.homeCounts,
+    getMailroomQueryKey(queryKeys.analytics.homeCounts, mailroomId),
     getHomeCountsCallable,
-    {},
+    {mailroomId},
     {enabled, meta: {isEssential: true}},
   );
 

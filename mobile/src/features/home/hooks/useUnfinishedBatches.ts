@@ -1,6 +1,7 @@
 import type {Batch} from '@postnook/domain/intake/batch';
 import {queryKeys} from '@app/hooks/queryKeys';
 import {useCaptures} from '@app/hooks/useCaptureQueue';
+import {useMailroomFilter} from '@app/hooks/useCurrentMailroom';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {MAX_OPEN_BATCH_COUNT, watchBatchItems} from '@app/repositories/batches';
 
@@ -16,7 +17,9 @@ export interface UnfinishedBatch {
 /** The server's open batches, and those that exist only in this phone's queue, newest first. */
 export function useUnfinishedBatches(serverBatches: Batch[]): UnfinishedBatch[] {
   const batchesById = new Map<string, UnfinishedBatch>(serverBatches.map(batch => [batch.id, batch]));
-  for (const {batchId: id, takenAt} of useCaptures()) {
+  const mailroomId = useMailroomFilter();
+  const captures = useCaptures().filter(capture => !mailroomId || capture.mailroomId === mailroomId);
+  for (const {batchId: id, takenAt} of captures) {
     if (id && !batchesById.has(id)) batchesById.set(id, {id, itemCount: 0, staffName: null, createdAt: takenAt});
   }
   return [...batchesById.values()].sort((left, right) => right.createdAt - left.createdAt);

@@ -113,7 +113,7 @@ function RecipientSection({form: {control, setValue}, item}: ItemFormProps) {
   );
 }
 
-function StorageCard({form: {control, setValue}}: Pick<ItemFormProps, 'form'>) {
+function StorageCard({form: {control, setValue}, item}: ItemFormProps) {
   const {t} = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [location, perishable, isLetter, isDamaged] = useWatch({
@@ -154,6 +154,7 @@ function StorageCard({form: {control, setValue}}: Pick<ItemFormProps, 'form'>) {
       <ShelfPickerSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
+        mailroomId={item.mailroomId}
         value={location}
         onChange={value => setValue('location', value, MARK_DIRTY)}
       />
@@ -166,7 +167,7 @@ export function ItemForm({form, item}: ItemFormProps) {
   return (
     <>
       <RecipientSection form={form} item={item} />
-      <StorageCard form={form} />
+      <StorageCard form={form} item={item} />
       <Section title={t('intake.edit.label')}>
         <ItemFieldsForm control={form.control} item={item} />
       </Section>

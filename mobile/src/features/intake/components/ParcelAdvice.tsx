@@ -17,6 +17,7 @@ import {Touchable} from '@app/components/primitives/touchable';
 import {useOpenItemsQuery} from '@app/features/recipients/hooks/useRecipientItemsQuery';
 import {useMembership} from '@app/hooks/contexts';
 import {useAnnouncement} from '@app/hooks/useAnnouncement';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {useNow} from '@app/hooks/useNow';
 import {useRoster} from '@app/hooks/useRoster';
 import {useTheme} from '@app/theme/ThemeContext';
@@ -50,9 +51,10 @@ function ShelfAdvice({entry, details, onMove, recipientId}: ParcelAdviceProps & 
   const styles = useStyles();
   const {t} = useTranslation();
   const {data: openItems = []} = useOpenItemsQuery(recipientId);
+  const mailroom = useCurrentMailroom();
   const shelf = findOtherShelf(
     details,
-    openItems.filter(({id}) => id !== entry.id),
+    openItems.filter(({id, mailroomId}) => id !== entry.id && mailroomId === mailroom.id),
   );
   if (!shelf) return null;
   return (

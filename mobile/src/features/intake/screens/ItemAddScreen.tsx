@@ -5,6 +5,7 @@ import {AppButton} from '@app/components/primitives/app-button';
 import {Screen} from '@app/components/mailroom/screen';
 import {FieldError} from '@app/components/primitives/text-field';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import type {ScreenProps} from '@app/navigation/routes';
 import {ItemForm} from '../components/ItemForm';
 import {useAddItemMutation} from '../hooks/useAddItemMutation';
@@ -13,8 +14,9 @@ import {useItemForm} from '../hooks/useItemForm';
 export function ItemAddScreen({route}: ScreenProps<'ItemAdd'>) {
   const {t} = useTranslation();
   const {batchId, location} = route.params;
+  const mailroomId = useCurrentMailroom().id;
   const [blankItem] = useState(() =>
-    buildItem({id: '', orgId: '', createdBy: '', receivedAt: 0, direction: 'inbound', location}),
+    buildItem({id: '', orgId: '', createdBy: '', receivedAt: 0, direction: 'inbound', mailroomId, location}),
   );
   const {form, isDirty} = useItemForm(blankItem);
   const addItem = useAddItemMutation(batchId);

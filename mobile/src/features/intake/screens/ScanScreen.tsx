@@ -11,10 +11,12 @@ import {IconButton} from '@app/components/primitives/icon-button';
 import {useServices} from '@app/hooks/contexts';
 import {useCaptureActions} from '@app/hooks/useCaptureQueue';
 import {useIsOnline, useIsServerResponding} from '@app/hooks/useConnection';
+import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {useReaderWarmUp} from '@app/hooks/useReaderWarmUp';
 import {useShutter} from '@app/hooks/useShutter';
 import type {ScreenProps} from '@app/navigation/routes';
 import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
+import {joinParts} from '@app/utils/format';
 import type {BatchEntry} from '../batchEntries';
 import {CaptureList} from '../components/CaptureList';
 import {CaptureSheet} from '../components/CaptureSheet';
@@ -38,6 +40,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
   const isNarrow = useIsNarrowWindow();
   const isServerResponding = useIsServerResponding();
   const {location, setLocation, isAutoCaptureOn} = useScanPreferences();
+  const mailroomLabel = useMailroomLabel();
   const [batchId] = useState(() => route.params?.batchId ?? createId());
   const [isShelfPickerVisible, setIsShelfPickerVisible] = useState(false);
   const [isNoteSheetVisible, setIsNoteSheetVisible] = useState(false);
@@ -70,7 +73,8 @@ export function ScanScreen({navigation, route}: ScreenProps<'Scan'>) {
   function getHint(): string | undefined {
     if (damagedEntry) return t('intake.damage.hint');
     if (freeCount <= 0) return t('intake.scan.full');
-    if (entries.length === 0) return t(isAutoCaptureOn ? 'intake.scan.autoHint' : 'intake.scan.hint');
+    if (entries.length === 0)
+      return joinParts(mailroomLabel, t(isAutoCaptureOn ? 'intake.scan.autoHint' : 'intake.scan.hint'));
   }
 
   function markDamaged(entry: BatchEntry): void {

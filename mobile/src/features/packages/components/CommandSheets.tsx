@@ -80,6 +80,7 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
       </Sheet>
       <ShelfPickerSheet
         {...getSheetProps('move')}
+        mailroomId={item.mailroomId}
         value={item.location}
         onChange={location => location !== item.location && applyChange({action: 'move', location})}
       />

@@ -29,6 +29,7 @@ interface ItemListProps extends Pick<
   /** Items that are listed first, under headings of their own. An empty section is left out. */
   topSections?: {heading: string; items: Item[]}[];
   getCaption?: (item: Item) => string;
+  showsMailroom?: boolean;
   selection?: ItemSelection;
   onRefresh: () => Promise<unknown>;
 }
@@ -56,7 +57,15 @@ function getSelectionProps(item: Item, {isActive, isSelected, toggle}: ItemSelec
   return {isSelected: !isClosed && isSelected(item), disabled: isClosed, onPress: () => toggle(item), onLongPress};
 }
 
-export function ItemList({items, topSections, getCaption, selection, onRefresh, ...listProps}: ItemListProps) {
+export function ItemList({
+  items,
+  topSections,
+  getCaption,
+  showsMailroom,
+  selection,
+  onRefresh,
+  ...listProps
+}: ItemListProps) {
   const styles = useStyles();
   const now = useNow();
   const {timeZone} = useMembership().organisation;
@@ -84,6 +93,7 @@ export function ItemList({items, topSections, getCaption, selection, onRefresh, 
             <ItemRow
               item={entry}
               now={now}
+              showsMailroom={showsMailroom}
               caption={getCaption?.(entry)}
               {...(selection && getSelectionProps(entry, selection))}
             />

@@ -5,12 +5,14 @@ import {groupTrackingNumber} from '@postnook/domain/tracking/groupTrackingNumber
 import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {MailroomName} from '@app/components/mailroom/mailroom-name';
 import {AppText} from '@app/components/primitives/app-text';
 import {Card, Divider} from '@app/components/primitives/card';
 import {LabelPhoto} from '@app/components/mailroom/label-photo';
 import {Column, Row, TextColumn} from '@app/components/primitives/layout';
 import {PackageBadge} from '@app/components/mailroom/package-badge';
 import {NameText} from '@app/components/primitives/name-text';
+import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {useRecipient} from '@app/hooks/useRoster';
 import {joinParts} from '@app/utils/format';
 import {useItemTitle} from '@app/components/mailroom/item-row/useItemTitle';
@@ -39,6 +41,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
   const {t} = useTranslation();
   const {name, unit} = useItemTitle(item);
   const recipient = useRecipient(item.recipientId);
+  const mailroomLabel = useMailroomLabel(item.mailroomId);
   const isClosed = isClosedStatus(item.status);
   const subtitle = joinParts(
     item.direction === 'outbound' && t('packages.directions.outbound'),
@@ -75,6 +78,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
                 {subtitle}
               </AppText>
             ) : null}
+            {mailroomLabel ? <MailroomName name={mailroomLabel} /> : null}
             <View style={styles.pills}>
               <ItemPills item={item} />
             </View>

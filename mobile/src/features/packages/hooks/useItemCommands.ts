@@ -9,6 +9,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {showToast} from '@app/utils/toast';
@@ -29,8 +30,10 @@ export function useItemCommands(item: Item) {
     mutationFn: (itemId: string, emailId) => backend.call(resendNotificationCallable, {emailId, itemId}),
     onSuccess: () => showToast('info', t('emails.resending')),
   });
+  const mailroomId = useCurrentMailroom().id;
   const logAgainMutation = useIdempotentMutation({
-    mutationFn: (closedItemId: string, itemId) => backend.call(logItemAgainCallable, {itemId, closedItemId}),
+    mutationFn: (closedItemId: string, itemId) =>
+      backend.call(logItemAgainCallable, {itemId, closedItemId, mailroomId}),
     onSuccess({itemId}) {
       closeSheet();
       showToast('success', t('packages.loggedAgain'));

@@ -3,6 +3,7 @@ import {HOUR_MS} from '@postnook/domain/shared/time';
 import {useRef} from 'react';
 import {useMembership} from '@app/hooks/contexts';
 import {queryKeys} from '@app/hooks/queryKeys';
+import {useMailroomFilter} from '@app/hooks/useCurrentMailroom';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
 import {useNow} from '@app/hooks/useNow';
 import {watchItemList} from '@app/repositories/itemLists';
@@ -12,7 +13,7 @@ import {useCachedItems} from './useCachedItems';
 export function useItemListQuery(filter: ItemFilter) {
   const {staleDays, timeZone} = useMembership().organisation;
   const now = useNow();
-  const criteria = getItemCriteria(filter, {now, staleDays, timeZone});
+  const criteria = getItemCriteria(filter, {now, staleDays, timeZone, mailroomId: useMailroomFilter()});
   const loadMoreRef = useRef(() => {});
 
   // The cut-off of an age filter moves with the clock. Following it by the hour avoids a new query every minute.

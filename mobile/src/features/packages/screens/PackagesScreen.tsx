@@ -18,6 +18,7 @@ import {IconButton} from '@app/components/primitives/icon-button';
 import {Screen, useListContentStyle} from '@app/components/mailroom/screen';
 import {SkeletonList} from '@app/components/primitives/skeleton';
 import {useIsOnline} from '@app/hooks/useConnection';
+import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import type {TabRoutes} from '@app/navigation/routes';
 import {FilterBar} from '../components/FilterBar';
 import {ItemList} from '../components/ItemList';
@@ -56,7 +57,8 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
   const isOnline = useIsOnline();
   const contentStyle = useListContentStyle();
   const filter = {...DEFAULT_ITEM_FILTER, ...route.params?.filter};
-  const filterKey = JSON.stringify(filter);
+  const mailroomLabel = useMailroomLabel();
+  const filterKey = JSON.stringify([mailroomLabel, filter]);
   const setFilter = (nextFilter: ItemFilter) => tabNavigation.setParams({filter: nextFilter});
   const {data: list, criteria, error, retry, refresh, updatedAt, loadMore} = useItemListQuery(filter);
   const selection = useItemSelection(list, criteria);
@@ -113,6 +115,7 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
   return (
     <Screen
       {...header}
+      subtitle={mailroomLabel}
       isScrollable={false}
       savedAt={updatedAt}
       footer={selection.isActive && <SelectionBar selection={selection} />}

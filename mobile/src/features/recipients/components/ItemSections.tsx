@@ -14,7 +14,7 @@ import type {QueryResult} from '@app/hooks/queryResult';
 import {useClosedItemsQuery} from '../hooks/useRecipientItemsQuery';
 
 function ItemRows({items}: {items: Item[]}) {
-  return items.map(item => <ItemRow key={item.id} item={item} />);
+  return items.map(item => <ItemRow key={item.id} item={item} showsMailroom />);
 }
 
 function LoadError({error, onRetry}: {error: Error; onRetry: () => void}) {

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
 import {Screen} from '@app/components/mailroom/screen';
+import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {RequestList} from '../components/RequestList';
 import {RequestListSkeleton} from '../components/RequestListSkeleton';
 import {ResolutionSheets, type SheetAction} from '../components/ResolutionSheets';
@@ -12,6 +13,7 @@ import {useRequestsQuery} from '../hooks/useRequestsQuery';
 
 export function RequestsScreen() {
   const {t} = useTranslation();
+  const mailroomLabel = useMailroomLabel();
   const navigation = useNavigation();
   const {data: requests, isTruncated, error, retry, refresh, updatedAt} = useRequestsQuery();
   const [selection, setSelection] = useState<{request: ActionRequest; action: SheetAction | null} | null>(null);
@@ -47,7 +49,13 @@ export function RequestsScreen() {
 
   return (
     <>
-      <Screen title={t('requests.title')} isScrollable={!requests?.length} savedAt={updatedAt} onRefresh={refresh}>
+      <Screen
+        title={t('requests.title')}
+        subtitle={mailroomLabel}
+        isScrollable={!requests?.length}
+        savedAt={updatedAt}
+        onRefresh={refresh}
+      >
         {renderContent()}
       </Screen>
       {selection && (

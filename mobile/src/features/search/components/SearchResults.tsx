@@ -135,6 +135,7 @@ export function SearchResults({query, onChange}: SearchResultsProps) {
       key={JSON.stringify(query)}
       items={otherItems}
       topSections={topSections}
+      showsMailroom
       getCaption={item => formatMatch(item, recipientsById.get(item.recipientId ?? ''), query)}
       onRefresh={result.refresh}
       ListHeaderComponent={header}

@@ -8,17 +8,11 @@ import {IconButton} from '@app/components/primitives/icon-button';
 import {Row} from '@app/components/primitives/layout';
 import {Section} from '@app/components/primitives/section';
 import {space} from '@app/theme/tokens';
-import type {MailroomFormControl} from '../hooks/useMailroomForm';
+import type {MailroomForm} from '../hooks/useMailroomForm';
 
-interface ShelvesSectionProps {
-  control: MailroomFormControl;
-  shelves: string[];
-  onChange: (shelves: string[]) => void;
-  onAdd: () => void;
-}
-
-export function ShelvesSection({control, shelves, onChange, onAdd}: ShelvesSectionProps) {
+export function ShelvesSection({form}: {form: MailroomForm}) {
   const {t} = useTranslation();
+  const {control, shelves, setShelves, addNewShelves} = form;
 
   return (
     <Section title={t('settings.mailroom.shelves')}>
@@ -33,7 +27,7 @@ export function ShelvesSection({control, shelves, onChange, onAdd}: ShelvesSecti
               label={shelf}
               icon={X}
               accessibilityLabel={t('settings.mailroom.removeShelf', {shelf})}
-              onPress={() => onChange(shelves.filter(other => other !== shelf))}
+              onPress={() => setShelves(shelves.filter(other => other !== shelf))}
             />
           ))}
         </Row>
@@ -47,8 +41,10 @@ export function ShelvesSection({control, shelves, onChange, onAdd}: ShelvesSecti
         autoCorrect={false}
         enterKeyHint="done"
         submitBehavior="submit"
-        onSubmitEditing={onAdd}
-        trailing={<IconButton icon={Plus} color="accentText" label={t('settings.mailroom.add')} onPress={onAdd} />}
+        onSubmitEditing={addNewShelves}
+        trailing={
+          <IconButton icon={Plus} color="accentText" label={t('settings.mailroom.add')} onPress={addNewShelves} />
+        }
       />
     </Section>
   );

@@ -1,64 +1,63 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {mailroomSettingsSchema, shelvesSchema, staleDaysSchema} from '@postnook/domain/organisations/mailroomSettings';
+import type {Mailroom} from '@postnook/domain/mailrooms/mailroom';
+import {
+  applyShelfChanges,
+  mailroomDetailsSchema,
+  shelvesSchema,
+  type MailroomChanges,
+} from '@postnook/domain/mailrooms/mailroomChanges';
+import {difference} from 'es-toolkit/array';
 import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
-import {useMembership} from '@app/hooks/contexts';
-import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {useLiveForm} from '@app/hooks/useLiveForm';
+import {pickChangedFields} from '@app/utils/forms';
 
 function parseShelfList(text: string): string[] {
   return text.split(',').filter(shelf => shelf.trim());
 }
 
-/** The form holds the edits to the shelves and not the list, so that a colleague's shelves stay. */
-const shelfEditsSchema = z.object({added: z.array(z.string()), removed: z.array(z.string())});
-
-function applyShelfEdits(storedShelves: string[], {added, removed}: z.infer<typeof shelfEditsSchema>): string[] {
-  return [...new Set([...storedShelves.filter(shelf => !removed.includes(shelf)), ...added])];
+function getShelfChanges(storedShelves: string[], shelves: string[]) {
+  return {addedShelves: difference(shelves, storedShelves), removedShelves: difference(storedShelves, shelves)};
 }
 
-/** `newShelves` is the text of the "Add shelves" field. Saving adds it too, so that nothing typed is lost. */
-function createFormSchema(storedShelves: string[]) {
-  return mailroomSettingsSchema
-    .omit({shelves: true})
+/**
+ * The form holds the changes to the shelves and not the list, so that a colleague's shelves stay. `newShelves` is the
+ * text of the "Add shelves" field. Saving adds it too, so that nothing typed is lost.
+ */
+function createFormSchema(mailroom: Mailroom) {
+  return mailroomDetailsSchema
     .extend({
-      staleDays: z.string().transform(Number).pipe(staleDaysSchema),
-      shelfEdits: shelfEditsSchema,
+      shelfChanges: z.object({addedShelves: z.array(z.string()), removedShelves: z.array(z.string())}),
       newShelves: z.string(),
     })
-    .transform(({shelfEdits, newShelves, ...settings}, context) => {
+    .transform(({shelfChanges, newShelves, ...details}, context): MailroomChanges => {
       const {data: shelves, error} = shelvesSchema.safeParse([
-        ...applyShelfEdits(storedShelves, shelfEdits),
+        ...applyShelfChanges(mailroom.shelves, shelfChanges),
         ...parseShelfList(newShelves),
       ]);
-      if (shelves) return {...settings, shelves};
+      if (shelves) return {...pickChangedFields(details, mailroom), ...getShelfChanges(mailroom.shelves, shelves)};
       context.addIssue({code: 'custom', path: ['newShelves'], message: error.issues[0]?.message});
       return z.NEVER;
     });
 }
 
-export function useMailroomForm() {
-  const storedShelves = useCurrentMailroom().shelves;
-  const {name, staleDays, timeZone, photoRetentionDays, hasPackageNumbers} = useMembership().organisation;
+/** Submits only what differs from `mailroom`. */
+export function useMailroomForm(mailroom: Mailroom) {
   const form = useLiveForm({
-    resolver: zodResolver(createFormSchema(storedShelves)),
+    resolver: zodResolver(createFormSchema(mailroom)),
     values: {
-      name,
-      staleDays: String(staleDays),
-      timeZone,
-      photoRetentionDays,
-      hasPackageNumbers,
-      shelfEdits: {added: [], removed: []},
+      name: mailroom.name,
+      directions: mailroom.directions ?? '',
+      openingHours: mailroom.openingHours ?? '',
+      shelfChanges: {addedShelves: [], removedShelves: []},
       newShelves: '',
     },
     mode: 'onTouched',
   });
-  const shelves = applyShelfEdits(storedShelves, useWatch({control: form.control, name: 'shelfEdits'}));
+  const shelves = applyShelfChanges(mailroom.shelves, useWatch({control: form.control, name: 'shelfChanges'}));
 
   function setShelves(editedShelves: string[]) {
-    const added = editedShelves.filter(shelf => !storedShelves.includes(shelf));
-    const removed = storedShelves.filter(shelf => !editedShelves.includes(shelf));
-    form.setValue('shelfEdits', {added, removed}, {shouldDirty: true});
+    form.setValue('shelfChanges', getShelfChanges(mailroom.shelves, editedShelves), {shouldDirty: true});
   }
 
   function addNewShelves() {
@@ -71,4 +70,4 @@ export function useMailroomForm() {
   return {...form, shelves, setShelves, addNewShelves};
 }
 
-export type MailroomFormControl = ReturnType<typeof useMailroomForm>['control'];
+export type MailroomForm = ReturnType<typeof useMailroomForm>;

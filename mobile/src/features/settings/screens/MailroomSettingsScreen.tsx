@@ -1,4 +1,5 @@
-import {updateMailroomSettingsCallable} from '@postnook/domain/organisations/callables';
+import {FIRST_MAILROOM_ID, getMailroom} from '@postnook/domain/mailrooms/mailroom';
+import type {MailroomChanges} from '@postnook/domain/mailrooms/mailroomChanges';
 import type {MailroomSettings} from '@postnook/domain/organisations/mailroomSettings';
 import Hash from 'lucide-react-native/icons/hash';
 import {useState} from 'react';
@@ -13,50 +14,59 @@ import {ToggleRow} from '@app/components/primitives/list-row';
 import {Screen} from '@app/components/mailroom/screen';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {useMembership} from '@app/hooks/contexts';
-import {useCallableMutation} from '@app/hooks/useCallableMutation';
-import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {pickChangedFields} from '@app/utils/forms';
 import {showToast} from '@app/utils/toast';
+import {CollectionSection} from '../components/CollectionSection';
+import {MailroomList} from '../components/MailroomList';
 import {PhotoRetentionRow} from '../components/PhotoRetentionRow';
 import {ShelvesSection} from '../components/ShelvesSection';
 import {TimeZoneRow} from '../components/TimeZoneRow';
 import {useMailroomForm} from '../hooks/useMailroomForm';
+import {useSaveSettingsMutation, type SettingsChanges} from '../hooks/useSaveSettingsMutation';
+import {useSettingsForm} from '../hooks/useSettingsForm';
 
 export function MailroomSettingsScreen() {
   const {t} = useTranslation();
   const {organisation} = useMembership();
-  const storedShelves = useCurrentMailroom().shelves;
-  const {control, formState, handleSubmit, shelves, setShelves, addNewShelves} = useMailroomForm();
+  const {control, formState, handleSubmit} = useSettingsForm();
+  const mailroomForm = useMailroomForm(getMailroom(organisation, FIRST_MAILROOM_ID));
   const photoRetentionDays = useWatch({control, name: 'photoRetentionDays'});
-  const [unconfirmedSettings, setUnconfirmedSettings] = useState<Partial<MailroomSettings> | null>(null);
-  const {mutate, isPending, isSuccess} = useCallableMutation(updateMailroomSettingsCallable, {
-    onSuccess: () => showToast('success', t('settings.mailroom.saved')),
-  });
+  const [unconfirmedChanges, setUnconfirmedChanges] = useState<SettingsChanges | null>(null);
+  const {mutate, isPending, isSuccess, isError} = useSaveSettingsMutation();
+  const hasOneMailroom = organisation.mailrooms.length === 1;
+  const isMailroomDirty = mailroomForm.formState.isDirty;
+  const isDirty = formState.isDirty || isMailroomDirty;
 
+  function saveChanges(settings: MailroomSettings, mailroomChanges: MailroomChanges): void {
+    const shortensRetention = (settings.photoRetentionDays ?? Infinity) < (organisation.photoRetentionDays ?? Infinity);
+    const changes = {
+      settings: pickChangedFields(settings, organisation),
+      firstMailroom: isMailroomDirty ? mailroomChanges : null,
+    };
+    if (shortensRetention) setUnconfirmedChanges(changes);
+    else mutate(changes);
+  }
+
+  const showInvalidToast = () => showToast('error', t('settings.invalidFields'));
   const saveSettings = handleSubmit(
-    settings => {
-      const shortensRetention =
-        (settings.photoRetentionDays ?? Infinity) < (organisation.photoRetentionDays ?? Infinity);
-      const changes = pickChangedFields(settings, {...organisation, shelves: storedShelves});
-      if (shortensRetention) setUnconfirmedSettings(changes);
-      else mutate(changes);
-    },
-    () => showToast('error', t('settings.invalidFields')),
+    settings => mailroomForm.handleSubmit(changes => saveChanges(settings, changes), showInvalidToast)(),
+    showInvalidToast,
   );
 
   return (
     <Screen
-      title={t('settings.mailroom.title')}
+      title={t(hasOneMailroom ? 'settings.mailroom.title' : 'settings.mailrooms.title')}
       footer={
         <AppButton
           label={t('common.save')}
           onPress={saveSettings}
-          disabled={!formState.isDirty}
+          disabled={!isDirty && !isError}
           isLoading={isPending}
           requiresConnection
         />
       }
     >
+      {!hasOneMailroom && <MailroomList mailrooms={organisation.mailrooms} />}
       <FormTextField control={control} name="name" label={t('settings.mailroom.name')} autoCapitalize="words" />
       <FormTextField
         control={control}
@@ -92,21 +102,28 @@ export function MailroomSettingsScreen() {
           )}
         />
       </ListCard>
-      <ShelvesSection control={control} shelves={shelves} onChange={setShelves} onAdd={addNewShelves} />
+      {/* Unsaved edits stay in view when a second mailroom is added. */}
+      {(hasOneMailroom || isMailroomDirty) && (
+        <>
+          <ShelvesSection form={mailroomForm} />
+          <CollectionSection form={mailroomForm} />
+        </>
+      )}
+      {hasOneMailroom && <MailroomList mailrooms={[]} />}
       <ConfirmSheet
-        isVisible={unconfirmedSettings !== null}
-        onClose={() => setUnconfirmedSettings(null)}
+        isVisible={unconfirmedChanges !== null}
+        onClose={() => setUnconfirmedChanges(null)}
         title={t('settings.mailroom.retentionTitle')}
         message={t('settings.mailroom.retentionMessage', {count: photoRetentionDays ?? 0})}
         confirmLabel={t('settings.mailroom.retentionConfirm')}
         isDestructive
         requiresConnection
         onConfirm={() => {
-          if (unconfirmedSettings) mutate(unconfirmedSettings);
-          setUnconfirmedSettings(null);
+          if (unconfirmedChanges) mutate(unconfirmedChanges);
+          setUnconfirmedChanges(null);
         }}
       />
-      <UnsavedChangesGuard isDirty={formState.isDirty} isSaved={isSuccess} />
+      <UnsavedChangesGuard isDirty={isDirty} isSaved={isSuccess} />
     </Screen>
   );
 }

@@ -24,13 +24,13 @@ const ADMIN_LINKS = [
   {route: 'Recipients', textKey: 'recipients', icon: Users, tone: 'info'},
   {route: 'Staff', textKey: 'staff', icon: UserCog, tone: 'indigo'},
   {route: 'Branding', textKey: 'branding', icon: Palette, tone: 'accent'},
-  {route: 'MailroomSettings', textKey: 'mailroom', icon: Warehouse, tone: 'success'},
 ] as const;
 
 export function SettingsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isAdmin} = useMembership();
+  const {isAdmin, organisation} = useMembership();
+  const mailroomKey = organisation.mailrooms.length === 1 ? 'mailroom' : 'mailrooms';
   const biometricKind = useBiometricLock().kind;
   const {version} = useServices();
   const openPrivacyPolicy = useOpenPrivacyPolicy();
@@ -49,6 +49,12 @@ export function SettingsScreen() {
               onPress={() => navigation.navigate(route)}
             />
           ))}
+          <ListRow
+            title={t(`settings.${mailroomKey}.title`)}
+            subtitle={t(`settings.${mailroomKey}.subtitle`)}
+            leading={<IconTile icon={Warehouse} tone="success" />}
+            onPress={() => navigation.navigate('MailroomSettings')}
+          />
         </ListCard>
       )}
       <ListCard>

@@ -1,0 +1,36 @@
+import {applyMailroomFields, getMailroom, type Mailroom} from '@postnook/domain/mailrooms/mailroom';
+import type {Organisation} from '@postnook/domain/organisations/organisation';
+import type {Transaction} from 'firebase-admin/firestore';
+import {getOwnedDocument, type Database} from '../shared/database';
+
+/** Reads the organisation in `transaction`, so that no mailroom closes before the transaction ends. */
+export async function readOrganisation(database: Database, transaction: Transaction, orgId: string) {
+  return getOwnedDocument(await transaction.get(database.organisations.doc(orgId)), orgId);
+}
+
+/** Replaces the organisation's list with the result of `getMailrooms`, which receives the latest stored one. */
+export function updateMailrooms(
+  database: Database,
+  orgId: string,
+  getMailrooms: (organisation: Organisation) => Mailroom[],
+): Promise<void> {
+  return database.firestore.runTransaction(async transaction => {
+    const mailrooms = getMailrooms(await readOrganisation(database, transaction, orgId));
+    transaction.update(database.organisations.doc(orgId), {mailrooms});
+  });
+}
+
+/**
+ * Reopens the mailroom if it is closed, for a transaction that creates an item there, such as a photo that waited
+ * offline. `organisation` comes from `readOrganisation`.
+ */
+export function ensureMailroomOpen(
+  database: Database,
+  transaction: Transaction,
+  organisation: Organisation,
+  mailroomId: string,
+): void {
+  if (!getMailroom(organisation, mailroomId).isClosed) return;
+  const mailrooms = applyMailroomFields(organisation, mailroomId, {isClosed: false});
+  transaction.update(database.organisations.doc(organisation.id), {mailrooms});
+}
