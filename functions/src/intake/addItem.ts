@@ -5,6 +5,7 @@ import {matchItem, readMatchChanges} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {runQueuedTransaction} from '../shared/queuedTransaction';
 import {createItem} from './createItem';
 import {markPossibleDuplicates} from '../items/duplicateItems';
 import {buildRecipientChange} from './recipientChange';
@@ -25,7 +26,7 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
     ...details,
   });
 
-  const addedItem = await database.firestore.runTransaction(async transaction => {
+  const addedItem = await runQueuedTransaction(database, orgId, async transaction => {
     if (findOwnedDocument(await transaction.get(database.items.doc(id)), orgId)) return null;
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const {fields, changes} = recipient

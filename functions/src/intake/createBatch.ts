@@ -1,6 +1,7 @@
 import {createBatchCallable} from '@postnook/domain/intake/callables';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
+import {runQueuedTransaction} from '../shared/queuedTransaction';
 import {getPhotographer} from './photographer';
 
 export const createBatch = defineHandler(
@@ -10,7 +11,7 @@ export const createBatch = defineHandler(
     const {id: staffId, name: staffName} = await getPhotographer(database, caller, takenBy);
     const reference = database.batches.doc(batchId);
 
-    await database.firestore.runTransaction(async transaction => {
+    await runQueuedTransaction(database, orgId, async transaction => {
       if (findOwnedDocument(await transaction.get(reference), orgId)) return;
       transaction.create(reference, {
         id: batchId,

@@ -8,6 +8,7 @@ import {saveFramedThumbnail} from '../media/saveFramedThumbnail';
 import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
+import {runQueuedTransaction} from '../shared/queuedTransaction';
 import {createItem} from './createItem';
 import {getPhotographer} from './photographer';
 import {isAwaitingExtraction, saveExtractionResult} from './saveExtractionResult';
@@ -53,7 +54,7 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
     receivedAt: Math.min(takenAt, getTime()),
   });
 
-  const item = await database.firestore.runTransaction(async transaction => {
+  const item = await runQueuedTransaction(database, orgId, async transaction => {
     const storedItem = findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
     if (storedItem) return storedItem;
     const createdItem = await createItem(dependencies, transaction, newItem, leasedNumber, {

@@ -4,6 +4,7 @@ import {getReadableDocuments} from '../shared/collection';
 import {getOrganisation, type Database} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {buildQuery} from '../shared/query';
+import {runQueuedTransaction} from '../shared/queuedTransaction';
 import {
   FREE,
   allocateNumbers,
@@ -32,7 +33,7 @@ export const leasePackageNumbers = defineHandler(
     if (!(await getOrganisation(database, orgId)).hasPackageNumbers) return {numbers: []};
 
     const holder = {leaseId, availableAt: getTime() + LEASE_EXPIRY_MS};
-    return database.firestore.runTransaction(async transaction => {
+    return runQueuedTransaction(database, orgId, async transaction => {
       // The counter's lock keeps a concurrent repeat from allocating between the query and the commit.
       await transaction.get(getCounterReference(database, orgId));
       const {docs} = await buildQuery(getNumberStates(database), orgId).where('leaseId', '==', leaseId).get();

@@ -8,6 +8,7 @@ import {changeItems} from '../itemActions/changeItems';
 import {logItemAgain} from '../itemActions/logItemAgain';
 import {updateMailroomSettings} from '../organisations/updateMailroomSettings';
 import {leasePackageNumbers} from './leasePackageNumbers';
+import {IN_USE, allocateNumbers} from './numberPool';
 
 async function setUp(organisationFields = {}) {
   const mailroom = await createTestMailroom(organisationFields);
@@ -42,6 +43,15 @@ describe('leases', () => {
     const leases = await Promise.all([leaseNumbers('first', 2), leaseNumbers('second', 2)]);
 
     expect(leases.flat().sort()).toEqual([1, 2, 3, 4]);
+  });
+
+  test('two instances that allocate at once get different numbers', async () => {
+    const {dependencies, orgId} = await setUp();
+    const allocate = transaction => allocateNumbers(dependencies, transaction, orgId, 2, IN_USE);
+
+    const numbers = await Promise.all([1, 2].map(() => dependencies.database.firestore.runTransaction(allocate)));
+
+    expect(numbers.flat().sort()).toEqual([1, 2, 3, 4]);
   });
 
   test('a repeated request returns the same numbers', async () => {
