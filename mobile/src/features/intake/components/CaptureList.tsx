@@ -6,6 +6,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
@@ -29,17 +30,27 @@ const BADGES = {
   refused: {icon: X, color: 'errorOnDark'},
 } as const;
 
-function Shot({entry, number, onPress}: {entry: BatchEntry; number: number; onPress: () => void}) {
+interface ShotProps extends Pick<BatchEntry, 'id' | 'state' | 'packageNumber' | 'item'> {
+  number: number;
+  onSelect: (id: string) => void;
+}
+
+/** Memoized, because every step of one photo's upload rebuilds all of the batch's entries. */
+const Shot = memo(function Shot({id, state, packageNumber, item, number, onSelect}: ShotProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const recipient = useRecipient(entry.state === 'matched' ? entry.item?.recipientId : null);
-  const stateText = recipient ? getDisplayName(recipient) : t(`intake.state.${entry.state}`);
-  const {icon: Icon, color} = BADGES[entry.state];
+  const recipient = useRecipient(state === 'matched' ? item?.recipientId : null);
+  const stateText = recipient ? getDisplayName(recipient) : t(`intake.state.${state}`);
+  const {icon: Icon, color} = BADGES[state];
 
   return (
-    <Touchable label={t('intake.scan.shot', {number, state: stateText})} onPress={onPress} style={styles.shot}>
-      <Thumbnail item={entry.item} captureId={entry.id} size={THUMBNAIL_SIZE} />
+    <Touchable
+      label={t('intake.scan.shot', {number, state: stateText})}
+      onPress={() => onSelect(id)}
+      style={styles.shot}
+    >
+      <Thumbnail item={item} captureId={id} size={THUMBNAIL_SIZE} />
       <View style={[styles.badge, {backgroundColor: colors[color]}]}>
         {Icon ? (
           <Icon size={12} strokeWidth={2.75} color={colors.navy} />
@@ -48,11 +59,11 @@ function Shot({entry, number, onPress}: {entry: BatchEntry; number: number; onPr
         )}
       </View>
       <AppText variant="caption" weight="bold" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {entry.packageNumber ?? stateText}
+        {packageNumber ?? stateText}
       </AppText>
     </Touchable>
   );
-}
+});
 
 interface CaptureListProps {
   entries: BatchEntry[];
@@ -76,8 +87,15 @@ export function CaptureList({entries, onSelect}: CaptureListProps) {
           horizontal
           data={[...entries].reverse()}
           keyExtractor={entry => entry.id}
-          renderItem={({item: entry, index}) => (
-            <Shot entry={entry} number={entries.length - index} onPress={() => onSelect(entry.id)} />
+          renderItem={({item: {id, state, packageNumber, item}, index}) => (
+            <Shot
+              id={id}
+              state={state}
+              packageNumber={packageNumber}
+              item={item}
+              number={entries.length - index}
+              onSelect={onSelect}
+            />
           )}
           showsHorizontalScrollIndicator={false}
           style={styles.list}
