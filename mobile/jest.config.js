@@ -8,7 +8,12 @@ module.exports = {
   testEnvironment: '<rootDir>/dev/app/testing/jest/environment.js',
   resolver: '<rootDir>/dev/app/testing/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/dev/app/testing/jest/nativeMocks.tsx', '<rootDir>/dev/app/testing/jest/setUp.ts'],
-  moduleNameMapper: {'^@app/(.*)$': '<rootDir>/mobile/src/$1'},
+  moduleNameMapper: {
+    '^@app/(.*)$': '<rootDir>/mobile/src/$1',
+    '^lucide-react-native/icons/': '<rootDir>/dev/app/testing/jest/iconMock.ts',
+  },
+  // Looking a global up is slow inside Jest's sandbox, and React does it for each element.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Symbol', 'Math', 'Error'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

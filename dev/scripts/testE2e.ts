@@ -1,3 +1,5 @@
+import {getFirestore} from 'firebase-admin/firestore';
+import {getEmulatorApp} from '../functions/emulatorApp';
 import {startListenerRefresh} from '../testing/listenerRefresh';
 import {findChromium} from './lib/prerequisites';
 import {runCommand, runScript} from './lib/processes';
@@ -10,6 +12,6 @@ runScript(async () => {
     startInbox(),
     startExpo('preview'),
   ]);
-  startListenerRefresh();
+  startListenerRefresh(() => getFirestore(getEmulatorApp()));
   await runCommand(['vitest', 'run', '--project', 'e2e', '--no-file-parallelism', ...process.argv.slice(2)]);
 });

@@ -1,18 +1,16 @@
 import {COLLECTION_NAMES} from '@postnook/domain/shared/collections';
 import {SECOND_MS} from '@postnook/domain/shared/time';
-import {getFirestore} from 'firebase-admin/firestore';
-import {getEmulatorApp} from '../functions/emulatorApp';
+import type {Firestore} from 'firebase-admin/firestore';
 
-const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 2 * SECOND_MS;
 
 /**
  * The Firestore emulator drops a write that commits while a listener starts, until the next commit to that collection.
  * Deleting a document that does not exist is such a commit, and changes no data.
  */
-export function startListenerRefresh(): void {
-  const firestore = getFirestore(getEmulatorApp());
-
+export function startListenerRefresh(getFirestore: () => Firestore): void {
   function refreshListeners(): void {
+    const firestore = getFirestore();
     const batch = firestore.batch();
     for (const name of COLLECTION_NAMES) batch.delete(firestore.doc(`${name}/nonexistent`));
     batch.commit().catch(console.error);

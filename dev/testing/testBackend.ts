@@ -3,9 +3,9 @@ import type {AddressInfo} from 'node:net';
 import {createFunctions} from '@postnook/functions/createFunctions';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import express from 'express';
-import {LOOPBACK_HOST} from '../config';
+import {FUNCTIONS_REGION, LOOPBACK_HOST, PROJECT_ID} from '../config';
 import {getFunctionUrl} from '../functions/environment';
-import {startTestServer, type TestServer} from './testServer';
+import {startProjectServer, type TestServer} from './testServer';
 
 /** The request size limit of Cloud Functions. */
 const MAX_BODY_SIZE = '32mb';
@@ -22,18 +22,18 @@ export async function startTestBackend() {
   await once(listener, 'listening');
   const {port} = listener.address() as AddressInfo;
 
-  async function startServer(): Promise<TestServer> {
-    const started = await startTestServer({PAGES_URL: getFunctionUrl('pages', LOOPBACK_HOST, port)});
+  async function startServer(projectId: string): Promise<TestServer> {
+    const started = await startProjectServer(projectId, {PAGES_URL: getFunctionUrl('pages', LOOPBACK_HOST, port)});
     started.dependencies.pushGateway = started.production.pushGateway;
     return started;
   }
 
-  let server = await startServer();
+  let server = await startServer(PROJECT_ID);
   const dependencies: Dependencies = server.dependencies;
   // The test server runs the trigger's handler itself.
   const {sendEmail, ...httpFunctions} = createFunctions(() => dependencies);
   for (const [name, cloudFunction] of Object.entries(httpFunctions)) {
-    app.use(new URL(getFunctionUrl(name)).pathname, (request, response) =>
+    app.use(`/:projectId/${FUNCTIONS_REGION}/${name}`, (request, response) =>
       cloudFunction(Object.assign(request, {rawBody: Buffer.alloc(0)}), response),
     );
   }
@@ -42,10 +42,10 @@ export async function startTestBackend() {
     app,
     port,
     getServer: () => server,
-    /** Replaces the inbox, the clock and the stand-ins with new ones. */
-    async reset(): Promise<void> {
+    /** Replaces the inbox, the clock and the stand-ins with new ones, and serves the documents of `projectId`. */
+    async reset(projectId: string = PROJECT_ID): Promise<void> {
       await server.stop();
-      const next = await startServer();
+      const next = await startServer(projectId);
       server = {...next, dependencies: Object.assign(dependencies, next.dependencies)};
     },
     async stop(): Promise<void> {

@@ -5,11 +5,20 @@ import type {CallableHandler} from '@postnook/functions/shared/handler';
 import {onTestFinished} from 'vitest';
 import {createFixtures} from './fixtures';
 import type {OrganisationFields} from './mailrooms';
-import {startTestServer} from './testServer';
+import {createProjectId} from './projectId';
+import {startProjectServer} from './testServer';
+
+let testProjectId: string | undefined;
+
+/** The organisations of one test share a project, so that the test can show what keeps them apart. */
+function getTestProjectId(): string {
+  onTestFinished(() => void (testProjectId = undefined));
+  return (testProjectId ??= createProjectId());
+}
 
 /** Creates an organisation of its own for the current test, with an admin and a staff member. */
 export async function createTestMailroom(organisationFields: OrganisationFields = {}) {
-  const server = await startTestServer();
+  const server = await startProjectServer(getTestProjectId());
   onTestFinished(server.stop);
 
   const orgId: string = randomUUID();

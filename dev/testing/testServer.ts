@@ -2,6 +2,7 @@ import {createDependencies} from '@postnook/functions/createDependencies';
 import {createOcrLabelExtractor} from '@postnook/functions/extraction/ocrLabelExtractor';
 import {parseConfig} from '@postnook/functions/shared/config';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
+import {getAuth} from 'firebase-admin/auth';
 import {buildOcrAssets} from '../../functions/scripts/ocr/buildOcrAssets';
 import {FakeLabelExtractor} from '../FakeLabelExtractor';
 import {FakePush} from '../FakePush';
@@ -9,6 +10,8 @@ import {getEmulatorApp} from '../functions/emulatorApp';
 import {getLocalSettings} from '../functions/environment';
 import {attachOutboxTrigger} from './outboxTrigger';
 import {startSmtpInbox} from './smtpInbox';
+
+type Settings = Partial<ReturnType<typeof getLocalSettings>>;
 
 /** One for all servers of a process, because its worker threads last as long as the process. */
 const ocrExtractor = createOcrLabelExtractor(buildOcrAssets);
@@ -30,10 +33,7 @@ function createTestClock() {
 }
 
 /** Builds the production dependencies on the emulators, with a private inbox, clock, push recorder and log. */
-export async function startTestServer(
-  settings: Partial<ReturnType<typeof getLocalSettings>> = {},
-  app = getEmulatorApp(),
-) {
+export async function startTestServer(settings: Settings = {}, app = getEmulatorApp()) {
   const inbox = await startSmtpInbox();
   const config = parseConfig({...getLocalSettings(), SMTP_URL: inbox.url, ...settings});
   const production = createDependencies(app, config);
@@ -62,6 +62,13 @@ export async function startTestServer(
   }
 
   return {...trigger, dependencies, production, inbox, clock, push, extractor, logs, stop};
+}
+
+/** Keeps its documents in `projectId`, and its accounts in the default project, to which clients sign in. */
+export async function startProjectServer(projectId: string, settings: Settings = {}) {
+  const server = await startTestServer(settings, getEmulatorApp(projectId));
+  server.dependencies.auth = getAuth(getEmulatorApp());
+  return server;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -34,7 +34,7 @@ export async function prepareDevice(
   staffUser: Pick<StaffUser, 'email'> | null = mailroom.staff,
   mailroomId: string | null = FIRST_MAILROOM_ID,
 ) {
-  const device = createTestDevice(mailroom.functionsPort);
+  const device = createTestDevice(mailroom);
   devices.push(device);
   if (mailroomId && hasSeveralMailrooms(mailroom.organisation)) {
     await createPreferencesStore(device.services.storage).setState({mailroomIdByOrgId: {[mailroom.orgId]: mailroomId}});

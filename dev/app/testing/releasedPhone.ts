@@ -7,7 +7,7 @@ import type {TestDevice} from './testDevice';
 const ID_PATTERN = new RegExp(`[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}|${manifest.staffIds.member}`, 'g');
 
 /**
- * Puts on `device` what a phone with release 1.0.0 stored. Tests share one emulator, so the ids become those of
+ * Puts on `device` what a phone with release 1.0.0 stored. The ids become those of
  * `mailroom` or new ones. The cache gets the current time, since it expires after 30 days.
  */
 export async function restoreReleasedPhone({services}: TestDevice, mailroom: RemoteMailroom): Promise<void> {

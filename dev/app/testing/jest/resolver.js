@@ -2,7 +2,7 @@ const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveWorklets = require('react-native-worklets/jest/resolver');
 
 /** Jest runs CommonJS, which these packages ship only in their Node builds. */
-const NODE_BUILD_PATTERN = /^(@firebase\/|firebase\/|lucide-react-native|react-error-boundary)/;
+const NODE_BUILD_PATTERN = /^(@firebase\/|firebase\/|react-error-boundary)/;
 
 function resolveModule(request, options) {
   const {defaultResolver} = options;
