@@ -42,3 +42,9 @@ test("a report keeps the error's type and stack", () => {
     {type: 'TypeError', stacktrace: {frames: [{function: 'render'}]}},
   ]);
 });
+
+test('a report of an unreadable document names the document', () => {
+  const exception = {values: [{type: 'UnreadableDocumentError', value: 'Document items/a1 is unreadable'}]};
+
+  expect(removePersonalData({exception}).exception).toEqual(exception);
+});

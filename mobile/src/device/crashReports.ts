@@ -1,9 +1,15 @@
+import type {UnreadableDocumentError} from '@postnook/domain/migrations/parseDocument';
 import * as Sentry from '@sentry/react-native';
 
-/** Keeps error types and stack traces. Messages are dropped too, because one can quote a name or an address. */
+/** Any other error's message can quote a name or an address. This one's holds only an id and field names. */
+const SAFE_ERROR_TYPE: UnreadableDocumentError['name'] = 'UnreadableDocumentError';
+
+/** Keeps error types and stack traces. */
 export function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const {user, request, breadcrumbs, extra, message, ...rest} = event;
-  const exceptions = event.exception?.values?.map(exception => ({...exception, value: undefined}));
+  const exceptions = event.exception?.values?.map(exception =>
+    exception.type === SAFE_ERROR_TYPE ? exception : {...exception, value: undefined},
+  );
   const device = {...event.contexts?.device, name: undefined};
   return {...rest, contexts: {...event.contexts, device}, exception: {values: exceptions}};
 }
