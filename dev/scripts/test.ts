@@ -5,4 +5,5 @@ runScript(async () => {
   await Promise.all([runCommand(['vitest', 'run', '--project', 'unit']), startEmulators()]);
   await runCommand(['vitest', 'run', '--project', 'isolated']);
   await runCommand(['vitest', 'run', '--project', 'emulator']);
+  await runCommand(['jest', '--config', 'mobile/jest.config.js']);
 });
