@@ -22,3 +22,9 @@ export const NORTH_HALL = buildMailroom({
 
 /** The organisation fields for a test with several mailrooms. */
 export const TWO_MAILROOMS = {mailrooms: [FRONT_DESK, NORTH_HALL]};
+
+/** The fields of an item that the front desk has sent to North Hall. */
+export const IN_TRANSIT_TO_NORTH = {
+  mailroomId: NORTH_HALL.id,
+  transfer: {fromMailroomId: FRONT_DESK.id, fromLocation: 'A1', toMailroomId: NORTH_HALL.id, sentAt: Date.now()},
+};

@@ -14,6 +14,16 @@ export type Direction = z.infer<typeof directionSchema>;
 const suggestionSchema = z.object({recipientId: z.string(), score: confidenceSchema});
 export type Suggestion = z.infer<typeof suggestionSchema>;
 
+const transferSchema = z.object({
+  fromMailroomId: z.string(),
+  /** The shelf to which an undo returns the item. */
+  fromLocation: z.string().nullable(),
+  toMailroomId: z.string(),
+  sentAt: timeSchema,
+});
+
+export type Transfer = z.infer<typeof transferSchema>;
+
 export const itemSchema = documentSchema.extend({
   direction: directionSchema,
   status: itemStatusSchema,
@@ -55,6 +65,8 @@ export const itemSchema = documentSchema.extend({
   /** The number on the box, unique among open items. `null` for an outbound item, and while numbers are off. */
   packageNumber: z.number().nullable(),
   mailroomId: z.string(),
+  /** Set while the item is in transit. `mailroomId` is then already its destination. */
+  transfer: transferSchema.nullable(),
   /** The name of a shelf within the item's mailroom. */
   location: z.string().nullable(),
   notes: z.string().nullable(),
@@ -129,6 +141,7 @@ export function buildItem(input: ItemInput): Item {
     recipientVersion: 0,
     packageNumber: null,
     mailroomId: FIRST_MAILROOM_ID,
+    transfer: null,
     location: null,
     notes: null,
     perishable: false,

@@ -79,6 +79,7 @@ function getClosingFields(item: Item, actor: Actor, now: number): Partial<Item> 
   return {
     closedAt: now,
     closedByName: actor.name,
+    transfer: null,
     holdUntil: null,
     pendingEmailId: null,
     emailFailure: clearCollectionEmailFailure(item).emailFailure,
@@ -95,6 +96,9 @@ export function applyItemChange(item: Item, {kind, actor, fields}: ItemChange, n
 
   if (!isActionAllowed(item.status, kind)) {
     throw new AppError('status_conflict', `Action ${kind} is not allowed for item ${item.id} in status ${item.status}`);
+  }
+  if (kind === 'pick_up' && item.transfer) {
+    throw new AppError('item_in_transit', `Item ${item.id} is in transit to mailroom ${item.mailroomId}`);
   }
   const status = getTargetStatus(kind);
   const closingFields = isClosedStatus(status) ? getClosingFields(item, actor, now) : {};

@@ -5,6 +5,7 @@ import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
 import {householdName} from './householdName';
 import {itemMarks} from './itemMarks';
+import {itemTransfer} from './itemTransfer';
 import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import {batchMailroom, expectedPickupMailrooms, firstMailroom, itemMailroom, requestMailroom} from './mailrooms';
@@ -48,4 +49,5 @@ export const MIGRATIONS: Migration[] = [
   scannedPages,
   itemForwardTrackingNumber,
   requestForwardTrackingNumber,
+  itemTransfer,
 ];

@@ -30,7 +30,11 @@ export type CodeCheck = z.infer<typeof codeCheckSchema>;
 export const verifyPickupCodeCallable = defineCallable({
   name: 'verifyPickupCode',
   access: 'staff',
-  request: pickupPartiesSchema.extend({code: pickupCodeSchema}),
+  request: pickupPartiesSchema.extend({
+    code: pickupCodeSchema,
+    /** Where the code is shown, since it works once in each mailroom. */
+    mailroomId: idSchema.optional(),
+  }),
   response: codeCheckSchema,
 });
 

@@ -34,6 +34,7 @@ export const errorCodeSchema = z.enum([
   'batch_full',
   'item_closed',
   'status_conflict',
+  'item_in_transit',
   'recipient_archived',
   'recipient_required',
   // E-mails

@@ -105,7 +105,7 @@ describe('a new item', () => {
     await notifyReady();
 
     expect((await readItem()).status).toBe('awaiting_pickup');
-    expect(inbox.emails.at(-1).html).toContain('we can’t hold perishable packages');
+    expect(inbox.emails.at(-1).html).toContain('we can’t hold anything perishable');
   });
 
   test('is not held after the last day', async () => {

@@ -1,5 +1,7 @@
 import {formatItemCount} from '@postnook/domain/notifications/template';
 import {findAnnouncedItems} from '../items/waitingItems';
+import {listCollectionPoints} from '../mail/collectionPoints';
+import {CollectionPoints} from '../mail/components/CollectionPoints';
 import {Footnote, Paragraph, PrimaryButton, TextLink, Title} from '../mail/components/elements';
 import {draftConfirmationEmail} from '../mail/confirmationTemplate';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
@@ -43,6 +45,7 @@ export async function draftAwaySetEmail(
             <Paragraph>
               {`You have ${formatItemCount(perishableItems, 'perishable')} that we can’t hold. Please tell us what to do, or have someone collect for you.`}
             </Paragraph>
+            <CollectionPoints points={listCollectionPoints(organisation, perishableItems)} />
             <PrimaryButton href={await createPageUrl(dependencies, recipient, {page: 'items'})}>
               See what’s waiting
             </PrimaryButton>

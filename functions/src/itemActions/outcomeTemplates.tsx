@@ -5,6 +5,8 @@ import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {uniq} from 'es-toolkit';
 import type {ReactNode} from 'react';
+import {listCollectionPoints} from '../mail/collectionPoints';
+import {CollectionPoints} from '../mail/components/CollectionPoints';
 import {Caption, DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
 import {ForwardingDetails} from '../mail/components/ForwardingDetails';
 import {ItemList, loadItemSummaries} from '../mail/components/ItemList';
@@ -144,7 +146,12 @@ export async function draftHoldChangedEmail(
     recipient,
     subject: `The hold on ${isSingle ? `your ${noun}` : `${items.length} of your ${noun}s`} has changed`,
     sentence: `we’ve changed how long we’ll hold ${isSingle ? 'it' : 'them'} for you.`,
-    details: <DetailsPanel details={[['Held until', formatList(uniq(endDates))]]} />,
+    details: (
+      <>
+        <DetailsPanel details={[['Held until', formatList(uniq(endDates))]]} />
+        <CollectionPoints points={listCollectionPoints(organisation, items)} />
+      </>
+    ),
     summaries,
     itemCount: items.length,
     closing: <PrimaryButton href={itemsUrl}>See what’s waiting</PrimaryButton>,

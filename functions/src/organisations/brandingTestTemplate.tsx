@@ -1,6 +1,9 @@
+import {listOpenMailrooms} from '@postnook/domain/mailrooms/mailroom';
+import {hasCollectionDetails} from '@postnook/domain/mailrooms/mailroomGroups';
 import {fillTemplate, formatPackageCount, getTemplateValues} from '@postnook/domain/notifications/template';
 import {PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
+import {getCollectionPoint} from '../mail/collectionPoints';
 import {CollectionNotice} from '../mail/components/CollectionNotice';
 import {Footnote} from '../mail/components/elements';
 import type {Draft, DraftContext} from '../mail/draft';
@@ -23,6 +26,10 @@ export async function draftBrandingTestEmail(
   const {displayName, email} = getOwnedDocument(await database.staffUsers.doc(staffId).get(), organisation.id);
   const qrCode = await createQrCodeImage({recipientId: 'example', code: EXAMPLE_CODE});
   const values = getTemplateValues(displayName, formatPackageCount(EXAMPLE_ITEMS.length), organisation.name);
+  const collectionPoints = listOpenMailrooms(organisation)
+    .slice(0, 1)
+    .filter(mailroom => hasCollectionDetails(organisation, mailroom))
+    .map(mailroom => getCollectionPoint({mailroom, isInTransit: false, items: []}));
 
   return {
     to: {name: displayName, email},
@@ -33,11 +40,11 @@ export async function draftBrandingTestEmail(
       <>
         <CollectionNotice
           openingText={fillTemplate(organisation.templateText, values)}
+          collectionPoints={collectionPoints}
           code={EXAMPLE_CODE}
           qrCode={qrCode}
           validUntil={formatDateTime(getTime() + PICKUP_CODE_LIFETIME_MS, organisation.timeZone)}
           listedItems={EXAMPLE_ITEMS}
-          itemCount={EXAMPLE_ITEMS.length}
           urls={{}}
         />
         <Footnote>This is a test. The packages and the code are examples, and the buttons do nothing.</Footnote>

@@ -77,6 +77,10 @@ footer p:only-child { padding-top: 12px; }
 .pill svg { width: 14px; height: 14px; }
 .note { display: flex; gap: 10px; padding: 12px 14px; border-radius: 12px; background: var(--muted); font-size: .9375rem; }
 .note svg { width: 20px; }
+.collection-point small { white-space: pre-line; }
+.collection-point + ul li:first-child { padding-top: 0; border-top: 0; }
+.opening-hours { display: flex; gap: 6px; margin-top: 2px; }
+.opening-hours svg { width: 14px; height: 1.5em; }
 
 ul { padding: 0; }
 li { gap: 12px; padding: 16px 0; border-top: 1px solid var(--border); }

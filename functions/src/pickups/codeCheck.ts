@@ -1,8 +1,10 @@
 import type {CodeCheck} from '@postnook/domain/pickups/callables';
 import {addWrongEntry, getCodeLockState, type CodeLock} from '@postnook/domain/pickups/codeLock';
 import {getCodeHolderIds, getCodeHolders} from '@postnook/domain/pickups/eligibility';
-import type {Transaction} from 'firebase-admin/firestore';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
+import {findAnnouncedItems} from '../items/waitingItems';
 import {deleteAtSchema, getCollection} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
 import {getPickupCodeReference, readCodeStatus} from './pickupCodes';
@@ -14,6 +16,12 @@ const storedCodeLockSchema = z.object({
   resetsAt: z.number(),
   deleteAt: deleteAtSchema,
 });
+
+interface CodeUse {
+  code: string;
+  /** The mailrooms of the items that the code is to release. */
+  mailroomIds: string[];
+}
 
 function getLockReference({database}: Dependencies, recipientId: string) {
   return getCollection(database.firestore, 'pickupLocks', storedCodeLockSchema).doc(recipientId);
@@ -38,7 +46,7 @@ export async function checkPickupCode(
   dependencies: Dependencies,
   transaction: Transaction,
   parties: PickupParties,
-  code: string,
+  {code, mailroomIds}: CodeUse,
 ): Promise<CodeCheck> {
   const holders = await readCodeLocks(dependencies, transaction, parties);
   const now = dependencies.getTime();
@@ -51,7 +59,9 @@ export async function checkPickupCode(
   for (const holder of getCodeHolders(parties.collector, parties.recipient)) {
     const storedCode = (await transaction.get(getPickupCodeReference(dependencies, holder.id, code))).data();
     if (!storedCode) continue;
-    return {result: await readCodeStatus(dependencies, transaction, holder, storedCode), holderId: holder.id, lock};
+    const isSpentHere = storedCode.spentMailroomIds.some(id => mailroomIds.includes(id));
+    const result = isSpentHere ? 'spent' : await readCodeStatus(dependencies, transaction, holder, storedCode);
+    return {result, holderId: holder.id, lock};
   }
 
   const {orgId} = parties.recipient;
@@ -65,8 +75,26 @@ export async function checkPickupCode(
   return {result: 'wrong', lock: getCodeLockState(updatedLocks, now)};
 }
 
-/** Marks an accepted code as used, and clears its holder's wrong entries. */
-export function spendPickupCode(dependencies: Dependencies, transaction: Transaction, holderId: string, code: string) {
-  transaction.update(getPickupCodeReference(dependencies, holderId, code), {spentAt: dependencies.getTime()});
-  transaction.delete(getLockReference(dependencies, holderId));
+/**
+ * Marks an accepted code as used, and clears its holder's wrong entries. While the holder has items in other mailrooms,
+ * it stays valid there, so that they need no e-mail on the way.
+ */
+export async function spendPickupCode(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  holder: Pick<Recipient, 'id' | 'orgId'>,
+  {code, mailroomIds}: CodeUse,
+): Promise<void> {
+  const items = await findAnnouncedItems(dependencies.database, holder.orgId, holder.id);
+  const remoteItemIds = items.filter(item => !mailroomIds.includes(item.mailroomId)).map(item => item.id);
+  transaction.update(
+    getPickupCodeReference(dependencies, holder.id, code),
+    remoteItemIds.length === 0
+      ? {spentAt: dependencies.getTime()}
+      : {
+          spentMailroomIds: FieldValue.arrayUnion(...mailroomIds),
+          otherItemIds: FieldValue.arrayUnion(...remoteItemIds),
+        },
+  );
+  transaction.delete(getLockReference(dependencies, holder.id));
 }

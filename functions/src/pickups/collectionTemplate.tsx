@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {groupByMailroom} from '@postnook/domain/mailrooms/mailroomGroups';
 import {fillTemplate, formatItemCount, getItemNoun, getTemplateValues} from '@postnook/domain/notifications/template';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
@@ -7,6 +8,7 @@ import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {differenceBy} from 'es-toolkit';
 import {findAnnouncedItems} from '../items/waitingItems';
 import {formatArrivalSubject} from '../mail/arrivalSubject';
+import {formatGroupTitle, listCollectionPoints} from '../mail/collectionPoints';
 import {CollectionNotice, type ListedItem} from '../mail/components/CollectionNotice';
 import {loadDamageReport} from '../mail/components/DamageReport';
 import {MAX_LISTED_ITEM_COUNT, loadItemSummary} from '../mail/components/ItemSummary';
@@ -43,6 +45,19 @@ async function loadListedItem(context: DraftContext, recipient: Recipient, item:
   return {summary: {...summary, isPerishable: perishable, damage}, actions};
 }
 
+/** Lists the first of `items` by mailroom, under headings when `hasHeadings` is true. */
+async function loadListedItems(context: DraftContext, recipient: Recipient, items: Item[], hasHeadings: boolean) {
+  const groups = groupByMailroom(context.organisation, items.slice(0, MAX_LISTED_ITEM_COUNT));
+  return Promise.all(
+    groups.flatMap(group =>
+      group.items.map(async (item, index) => ({
+        ...(await loadListedItem(context, recipient, item)),
+        groupTitle: hasHeadings && index === 0 ? formatGroupTitle(group) : undefined,
+      })),
+    ),
+  );
+}
+
 async function createRecipientUrls({dependencies}: DraftContext, recipient: Recipient) {
   return {
     newCode: await createPageUrl(dependencies, recipient, {page: 'new_code'}),
@@ -58,8 +73,8 @@ function getAwayText({dependencies, organisation}: DraftContext, recipient: Reci
   if (awayUntil === null) return undefined;
   const absence = `You’re away until ${formatDate(awayUntil, organisation.timeZone)}`;
   return items.some(item => item.perishable)
-    ? `${absence}, but we can’t hold perishable packages. Please have someone collect them, or tap Forward or Discard.`
-    : `${absence}, so we’re holding new packages until then.`;
+    ? `${absence}, but we can’t hold anything perishable. Please have someone collect it, or tap Forward or Discard.`
+    : `${absence}, so we’re holding new ${getItemNoun(items)}s until then.`;
 }
 
 /** Returns `null` when the recipient has no address, or nothing left to collect. */
@@ -75,15 +90,16 @@ async function draftCollectionEmail(
   const recipient = await getRecipient(context, recipientId);
   if (!recipient.email) return null;
   const itemIds = items.map(item => item.id);
-  const [announcedItems, listedItems, urls, pickupPerson] = await Promise.all([
+  const [announcedItems, urls, pickupPerson] = await Promise.all([
     findAnnouncedItems(dependencies.database, organisation.id, recipientId),
-    Promise.all(items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => loadListedItem(context, recipient, item))),
     createRecipientUrls(context, recipient),
     recipient.designatedPickupId ? getRecipient(context, recipient.designatedPickupId) : null,
   ]);
   const otherItems = differenceBy(announcedItems, items, item => item.id);
   const otherItemIds = otherItems.map(item => item.id);
   const waitingItems = [...items, ...otherItems];
+  const collectionPoints = listCollectionPoints(organisation, waitingItems);
+  const listedItems = await loadListedItems(context, recipient, items, collectionPoints.length > 1);
   const {subject, template, listTitle} = getWording(waitingItems);
   // Issued after the reads, so that a failed read leaves no code behind.
   const {
@@ -114,12 +130,13 @@ async function draftCollectionEmail(
           template,
           getTemplateValues(getDisplayName(recipient), formatItemCount(waitingItems), organisation.name),
         )}
+        collectionPoints={collectionPoints}
         code={code}
         qrCode={qrCode}
         validUntil={formatDateTime(expiresAt, organisation.timeZone)}
         listedItems={listedItems}
         listTitle={otherItemIds.length > 0 ? listTitle : undefined}
-        itemCount={waitingItems.length}
+        totalCount={waitingItems.length > listedItems.length ? formatItemCount(waitingItems) : undefined}
         pickupPersonName={pickupPerson && !pickupPerson.archived ? getDisplayName(pickupPerson) : undefined}
         awayText={getAwayText(context, recipient, items)}
         urls={{...urls, onMyWay}}

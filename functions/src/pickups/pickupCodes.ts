@@ -20,10 +20,13 @@ const storedCodeSchema = z.object({
   addressHash: z.string(),
   /** The items that the code's e-mail is about. */
   itemIds: z.array(z.string()),
-  /** The holder's other items that were waiting when the code was issued. */
+  /** The holder's other items that were waiting when the code was issued, or used in another mailroom. */
   otherItemIds: z.array(z.string()).default([]),
   expiresAt: z.number(),
+  /** When it was used with nothing left in another mailroom. */
   spentAt: z.number().nullable(),
+  /** The mailrooms in which it was used before that. */
+  spentMailroomIds: z.array(z.string()).default([]),
   deleteAt: deleteAtSchema,
 });
 
@@ -95,10 +98,19 @@ export function issuePickupCode(
         const expiresAt = getTime() + PICKUP_CODE_LIFETIME_MS;
         const deleteAt = new Date(expiresAt + EXPIRED_CODE_RETENTION_MS);
         const holderFields = {orgId: recipient.orgId, recipientId: recipient.id, addressHash};
-        transaction.create(reference, {...holderFields, itemIds, otherItemIds, expiresAt, spentAt: null, deleteAt});
+        transaction.create(reference, {
+          ...holderFields,
+          itemIds,
+          otherItemIds,
+          expiresAt,
+          spentAt: null,
+          spentMailroomIds: [],
+          deleteAt,
+        });
         return {id: reference.id, code, expiresAt, revokeCode: async () => void (await reference.delete())};
       }
-      if ((await readCodeStatus(dependencies, transaction, recipient, storedCode)) === 'accepted') {
+      const isUnused = storedCode.spentMailroomIds.length === 0;
+      if (isUnused && (await readCodeStatus(dependencies, transaction, recipient, storedCode)) === 'accepted') {
         // An earlier attempt may have delivered this code, so a later attempt's failure must not revoke it.
         return {id: reference.id, code, expiresAt: storedCode.expiresAt, revokeCode: async () => {}};
       }

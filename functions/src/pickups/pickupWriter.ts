@@ -6,7 +6,6 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {writeItemChanges} from '../items/itemWriter';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {Dependencies} from '../shared/dependencies';
-import {deleteExpectedPickup} from './expectedPickups';
 import {pickupReceiptEmail} from './pickupReceiptEmail';
 
 interface Pickup {
@@ -15,7 +14,7 @@ interface Pickup {
   addressees: Recipient[];
 }
 
-/** Writes the proof, closes its items, ends "On their way", and enqueues the receipts. */
+/** Writes the proof, closes its items and enqueues the receipts. */
 export function writePickup(
   dependencies: Dependencies,
   transaction: Transaction,
@@ -38,7 +37,6 @@ export function writePickup(
   }
 
   for (const addressee of addressees) {
-    deleteExpectedPickup(dependencies, transaction, addressee.id);
     // Without a code, only staff say who collected, so the receipt lets the addressee object.
     if (proof.method === 'code' && addressee.id === proof.collectedById) continue;
     enqueueEmail(dependencies, transaction, {

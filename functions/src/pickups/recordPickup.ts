@@ -5,6 +5,7 @@ import {doesCodeCover} from '@postnook/domain/pickups/eligibility';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {AppError} from '@postnook/domain/shared/errors';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {uniq} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {z} from 'zod';
 import {readItems} from '../items/itemWriter';
@@ -15,6 +16,7 @@ import {findOwnedDocument, readOwnedDocuments} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {checkPickupCode, spendPickupCode} from './codeCheck';
+import {endExpectedPickup, readExpectedPickups} from './expectedPickups';
 import {newCodeEmail} from './newCodeEmail';
 import {assertCanCollect, readPickupParties} from './pickupParties';
 import {writePickup} from './pickupWriter';
@@ -46,15 +48,17 @@ async function applyPickup(
   const addresseeIds = [...new Set(items.map(getAddresseeId))];
   const addressees = await readOwnedDocuments(transaction, dependencies.database.recipients, orgId, addresseeIds);
   addressees.forEach(addressee => assertCanCollect(parties.collector, addressee));
+  const mailroomIds = uniq(items.map(item => item.mailroomId));
+  const expectedPickups = await readExpectedPickups(dependencies, transaction, addresseeIds);
 
   if (proofInput.method === 'code') {
-    const check = await checkPickupCode(dependencies, transaction, parties, proofInput.code);
+    const check = await checkPickupCode(dependencies, transaction, parties, {code: proofInput.code, mailroomIds});
     if (check.result !== 'accepted') return {refusedCode: check};
     const {holderId} = check;
     if (!doesCodeCover(holderId, parties.collector, addressees)) {
       throw new AppError('collector_not_allowed', `The code of recipient ${holderId} does not cover every item`);
     }
-    spendPickupCode(dependencies, transaction, holderId, proofInput.code);
+    await spendPickupCode(dependencies, transaction, {id: holderId, orgId}, {code: proofInput.code, mailroomIds});
     // The outbox cancels this e-mail unless the holder still has an item to collect.
     const content = newCodeEmail.buildContent({recipientId: holderId});
     enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content});
@@ -73,6 +77,7 @@ async function applyPickup(
     at: dependencies.getTime(),
   };
   writePickup(dependencies, transaction, {proof, items, addressees});
+  for (const pickup of expectedPickups) endExpectedPickup(dependencies, transaction, pickup, mailroomIds);
   return proof;
 }
 

@@ -6,6 +6,7 @@ import {readPickupParties} from './pickupParties';
 export const verifyPickupCode = defineHandler(verifyPickupCodeCallable, (dependencies, caller, request) =>
   dependencies.database.firestore.runTransaction(async transaction => {
     const parties = await readPickupParties(dependencies, transaction, caller.orgId, request);
-    return checkPickupCode(dependencies, transaction, parties, request.code);
+    const {code, mailroomId} = request;
+    return checkPickupCode(dependencies, transaction, parties, {code, mailroomIds: mailroomId ? [mailroomId] : []});
   }),
 );

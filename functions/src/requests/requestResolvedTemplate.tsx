@@ -3,6 +3,8 @@ import {isClosedStatus} from '@postnook/domain/items/status';
 import {getItemNoun} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {Section} from 'react-email';
+import {listCollectionPoints} from '../mail/collectionPoints';
+import {CollectionPoints} from '../mail/components/CollectionPoints';
 import {DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
 import {ForwardingDetails} from '../mail/components/ForwardingDetails';
 import {ItemSummary, loadItemSummary} from '../mail/components/ItemSummary';
@@ -91,6 +93,7 @@ export async function draftRequestResolvedEmail(
         <ItemSummary summary={summary} />
         {!isClosedStatus(item.status) && (
           <Section style={{marginTop: 16}}>
+            <CollectionPoints points={listCollectionPoints(organisation, [item])} />
             <PrimaryButton href={itemsUrl}>See what’s waiting</PrimaryButton>
           </Section>
         )}

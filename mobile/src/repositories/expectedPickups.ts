@@ -27,6 +27,7 @@ export function watchExpectedItems(scope: Scope, recipientId: string, {mailroomI
   const query = buildQuery(
     {...scope, mailroomId},
     'items',
+    ...(mailroomId ? [where('transfer', '==', null)] : []),
     where('recipientId', '==', recipientId),
     where('status', 'in', ['awaiting_pickup', 'held']),
     limit(maxCount),

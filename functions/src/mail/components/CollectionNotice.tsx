@@ -1,8 +1,10 @@
 import {REQUEST_TYPE_LABELS, type RequestType} from '@postnook/domain/requests/actionRequest';
 import {Fragment} from 'react';
 import {Column, Img, Row, Section, Text} from 'react-email';
+import type {CollectionPoint} from '../collectionPoints';
 import {formatCode} from '../format';
 import {getImageSource, type InlineImage} from '../images';
+import {CollectionPoints} from './CollectionPoints';
 import {Caption, Divider, MultilineText, OutlineButton, Panel, Paragraph, PrimaryButton, TextLink} from './elements';
 import {ItemSummary, type ItemSummaryData} from './ItemSummary';
 import {TEXT_STYLES} from './theme';
@@ -12,19 +14,22 @@ const QR_CODE_SIZE = 220;
 const BUTTON_WIDTHS: Record<RequestType, string> = {hold: '17%', forward: '24%', snap_send: '36%', discard: '23%'};
 
 export interface ListedItem {
+  /** Set on the first item of each mailroom, when the recipient's items are in several. */
+  groupTitle?: string;
   summary: ItemSummaryData;
   actions: {type: RequestType; url?: string}[];
 }
 
 interface CollectionNoticeProps {
   openingText: string;
+  collectionPoints: CollectionPoint[];
   code: string;
   qrCode: InlineImage;
   validUntil: string;
   listedItems: ListedItem[];
   listTitle?: string;
-  /** Everything that waits, listed or not. */
-  itemCount: number;
+  /** Counts everything that waits, as in "3 packages and 1 letter". Absent when all of it is listed. */
+  totalCount?: string;
   /** The name of the recipient's designated pickup person. */
   pickupPersonName?: string;
   /** Present while the recipient is away. */
@@ -47,13 +52,14 @@ function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
 
 /** The body of every e-mail that carries a pickup code. */
 export function CollectionNotice(props: CollectionNoticeProps) {
-  const {openingText, code, qrCode, validUntil, listedItems, listTitle, itemCount, pickupPersonName, urls} = props;
+  const {openingText, code, qrCode, validUntil, listedItems, listTitle, totalCount, pickupPersonName, urls} = props;
   return (
     <>
       <Paragraph>
         <MultilineText text={openingText} />
       </Paragraph>
       {props.awayText && <Paragraph>{props.awayText}</Paragraph>}
+      <CollectionPoints points={props.collectionPoints} />
       <PrimaryButton href={urls.onMyWay}>I’m on my way</PrimaryButton>
       <Text style={{...TEXT_STYLES.caption, margin: '8px 0 16px', textAlign: 'center'}}>
         Tap it when you set off. You get a fresh code, and we get everything ready.
@@ -78,16 +84,17 @@ export function CollectionNotice(props: CollectionNoticeProps) {
         </Row>
       </Panel>
       {listTitle && <Text style={{...TEXT_STYLES.title, marginBottom: 12}}>{listTitle}</Text>}
-      {listedItems.map(({summary, actions}, index) => (
+      {listedItems.map(({groupTitle, summary, actions}, index) => (
         <Fragment key={index}>
+          {groupTitle && <Text style={{...TEXT_STYLES.caption, marginBottom: 8, fontWeight: 700}}>{groupTitle}</Text>}
           <ItemSummary summary={summary} />
           <ItemActions actions={actions} />
           <Divider />
         </Fragment>
       ))}
-      {itemCount > listedItems.length && (
+      {totalCount && (
         <Section style={{paddingBottom: 14}}>
-          <OutlineButton href={urls.allItems}>{`See all ${itemCount} packages`}</OutlineButton>
+          <OutlineButton href={urls.allItems}>{`See all ${totalCount}`}</OutlineButton>
         </Section>
       )}
       {urls.pickupPerson !== null && (

@@ -1,11 +1,15 @@
 import type {Item} from '@postnook/domain/items/item';
-import {formatItemCount, formatPackageCount} from '@postnook/domain/notifications/template';
+import {groupByMailroom, type MailroomGroup} from '@postnook/domain/mailrooms/mailroomGroups';
+import {formatItemCount, getItemNoun} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, requestTypeSchema} from '@postnook/domain/requests/actionRequest';
 import {Boxes, Inbox} from 'lucide-react';
+import {Fragment} from 'react';
 import {buildWaitingItemsQuery} from '../../items/waitingItems';
+import {listCollectionPoints} from '../../mail/collectionPoints';
 import {getReadableDocuments} from '../../shared/collection';
 import type {Dependencies} from '../../shared/dependencies';
 import {createPageUrl} from '../../shared/pageLinks';
+import {CollectionPoints} from '../components/CollectionPoints';
 import {ItemSummary} from '../components/ItemSummary';
 import {NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
@@ -51,6 +55,19 @@ async function renderItem(dependencies: Dependencies, pageRequest: PageRequest, 
   );
 }
 
+async function renderGroup(
+  dependencies: Dependencies,
+  pageRequest: PageRequest,
+  {mailroom, isInTransit, items}: MailroomGroup,
+) {
+  return (
+    <Fragment key={`${mailroom.id}:${isInTransit}`}>
+      <CollectionPoints points={listCollectionPoints(pageRequest.organisation, items)} />
+      <ul>{await Promise.all(items.map(item => renderItem(dependencies, pageRequest, item)))}</ul>
+    </Fragment>
+  );
+}
+
 async function createNextPageUrl(
   dependencies: Dependencies,
   {token, recipient}: PageRequest,
@@ -73,20 +90,21 @@ export async function handleItemsLink(dependencies: Dependencies, pageRequest: P
   if (itemCount === 0) return NO_ITEMS_PAGE;
 
   const items = getReadableDocuments(docs.slice(0, PAGE_SIZE));
+  const groups = groupByMailroom(pageRequest.organisation, items);
   const lastItem = docs.length > PAGE_SIZE ? items.at(-1) : undefined;
   const newCodeUrl = await createPageUrl(dependencies, recipient, {page: 'new_code'}, token.expiresAt);
   return {
-    title: `You have ${itemCount === items.length ? formatItemCount(items) : formatPackageCount(itemCount)} waiting`,
+    title: `You have ${itemCount === items.length ? formatItemCount(items) : `${itemCount} ${getItemNoun(items)}s`} waiting`,
     icon: Boxes,
     content: (
       <>
         <p>
           Show the pickup code from your e-mail at the desk, or <a href={newCodeUrl}>get a new code</a>.
         </p>
-        <ul>{await Promise.all(items.map(item => renderItem(dependencies, pageRequest, item)))}</ul>
+        {await Promise.all(groups.map(group => renderGroup(dependencies, pageRequest, group)))}
         {lastItem && (
           <a className="button primary" href={await createNextPageUrl(dependencies, pageRequest, lastItem)}>
-            Show older packages
+            Show older {getItemNoun(items)}s
           </a>
         )}
       </>

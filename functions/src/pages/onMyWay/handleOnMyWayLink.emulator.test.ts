@@ -81,7 +81,7 @@ test("a form submitted after the e-mail's item has left shows no code and mails 
 
   const page = await formPage.submitForm(BUTTON_LABEL);
 
-  expect(page.heading).toBe('That e-mail’s packages have left');
+  expect(page.heading).toBe('Everything in that e-mail has left');
   expect(inbox.emails.at(-1).subject).toBe('You collected 1 package');
 });
 

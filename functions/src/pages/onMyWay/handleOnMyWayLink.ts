@@ -11,7 +11,7 @@ import {offerNewCode} from '../newCode/handleNewCodeLink';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
 import {withRateLimit, type PageRateLimit} from '../withRateLimit';
-import {ITEMS_GONE_PAGE, buildCodePage, buildOnMyWayFormPage} from './onMyWayPages';
+import {ITEMS_GONE_PAGE, buildCodePage, buildInTransitPage, buildOnMyWayFormPage} from './onMyWayPages';
 
 /** Each press leaves one more live code that a guess can match. */
 const ON_MY_WAY_LIMIT: PageRateLimit = {
@@ -42,7 +42,8 @@ export async function handleOnMyWayLink(
   const itemIds = await findOpenEmailItemIds(dependencies, link);
   if (itemIds.length === 0) return offerNewCode(dependencies, pageRequest, ITEMS_GONE_PAGE);
   const items = await findAnnouncedItems(dependencies.database, recipient.orgId, recipient.id);
-  if (!form) return buildOnMyWayFormPage(items);
+  if (items.length > 0 && items.every(item => item.transfer)) return buildInTransitPage(organisation, items);
+  if (!form) return buildOnMyWayFormPage(organisation, items);
 
   return withRateLimit(dependencies, ON_MY_WAY_LIMIT, pageRequest, async () => {
     // A reload gets the same code, and therefore does not extend the hour.
@@ -52,6 +53,6 @@ export async function handleOnMyWayLink(
       saveExpectedPickup(dependencies, recipient, items, expiresAt - PICKUP_CODE_LIFETIME_MS),
       createQrCodeImage({recipientId: recipient.id, code}),
     ]);
-    return buildCodePage({code, qrCode, expiresAt, timeZone: organisation.timeZone, items, isExpected});
+    return buildCodePage({code, qrCode, expiresAt, organisation, items, isExpected});
   });
 }

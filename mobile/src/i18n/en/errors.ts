@@ -29,6 +29,7 @@ export const errors = {
   item_closed: '{{name}} has already closed this package.',
   email_expired: 'This e-mail is too old to send again. Tell the person yourself, then dismiss it.',
   status_conflict: 'Someone else has just changed this package. Check it and try again.',
+  item_in_transit: 'That package is on its way between mailrooms. Mark it as arrived first.',
   recipient_archived: 'That person has moved out. Choose someone else.',
   recipient_required: 'Choose a person first.',
   collector_not_allowed: 'Only the recipient or their designated pickup person may collect.',

@@ -18,6 +18,16 @@ export const pickup = {
     message: '{{name}} has no packages waiting. If they expect one, its label may not have been matched.',
     action: 'See unmatched packages',
   },
+  elsewhere: {
+    title: 'Waiting elsewhere',
+    waiting: '{{count, number}} at {{mailroom}}',
+    inTransit: '{{count, number}} on the way to {{mailroom}}',
+    more: '{{count, number}} more elsewhere',
+    nothingHere: 'Nothing to collect here',
+    nothingHereHint: 'Tell them where to go. If they showed a code, it is not used up.',
+    stillWaiting: 'Still waiting: {{groups}}',
+    codeStillWorks: 'Their code still works there.',
+  },
   item: {
     unnamed: 'Package',
     notNotified: 'Not yet notified',

@@ -10,7 +10,8 @@ import type {PickupSelection} from '../hooks/usePickupSelection';
 
 export function BusinessToggle({recipient, selection}: {recipient: Recipient; selection: PickupSelection}) {
   const {t} = useTranslation();
-  const {data: colleagueItems, error, retry} = selection.colleagueItemsQuery;
+  const {colleagueItems} = selection;
+  const {error, retry} = selection.colleagueItemsQuery;
 
   function getSubtitle(): string {
     if (colleagueItems) return t('pickup.business.otherCount', {count: colleagueItems.length});

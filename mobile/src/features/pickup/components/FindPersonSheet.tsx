@@ -1,3 +1,4 @@
+import {groupByMailroom} from '@postnook/domain/mailrooms/mailroomGroups';
 import {MAX_LOOKED_UP_PERSON_COUNT, type PersonWithItems} from '@postnook/domain/pickups/waitingPeople';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useTranslation} from 'react-i18next';
@@ -7,20 +8,27 @@ import {
   type RecipientResultsProps,
 } from '@app/components/mailroom/recipient-picker';
 import {PersonRow} from '@app/components/mailroom/recipient-picker/PersonRow';
+import {useMembership} from '@app/hooks/contexts';
 import {joinParts} from '@app/utils/format';
+import {formatMailroomGroup} from '../formatMailroomGroup';
 import {useWaitingPeople} from '../hooks/useWaitingPeople';
 
 function WaitingFirstResults({recipients, ...rowProps}: RecipientResultsProps) {
   const {t} = useTranslation();
-  const formatItems = ({itemCount, shelves}: PersonWithItems) =>
-    joinParts(t('common.packageCount', {count: itemCount}), shelves.join(', '));
+  const {organisation} = useMembership();
+  const formatItems = ({itemCount, shelves, remoteItems}: PersonWithItems) =>
+    joinParts(
+      itemCount > 0 && t('common.packageCount', {count: itemCount}),
+      shelves.join(', '),
+      ...groupByMailroom(organisation, remoteItems).map(formatMailroomGroup),
+    );
   return useWaitingPeople(recipients)
     .slice(0, MAX_RESULT_COUNT)
     .map(person => (
       <PersonRow
         key={person.recipient.id}
         recipient={person.recipient}
-        highlight={person.itemCount > 0 ? formatItems(person) : undefined}
+        highlight={formatItems(person) || undefined}
         results={recipients}
         {...rowProps}
       />

@@ -26,6 +26,7 @@ import {ItemChecklist} from './ItemChecklist';
 import {PickupFooter} from './PickupFooter';
 import {PickupOutcome} from './PickupOutcome';
 import {ProofSection} from './ProofSection';
+import {RemoteItems} from './RemoteItems';
 
 interface PickupFormProps {
   recipient: Recipient;
@@ -42,7 +43,7 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
 
   if (recordedPickup) return <PickupOutcome recipient={recipient} pickup={recordedPickup} params={params} />;
 
-  const {collector, collectableCount, selectedItems} = selection;
+  const {collector, collectableCount, selectedItems, remoteItems} = selection;
   const {needsInput, isCodeSufficient} = proofDraft;
   const hasItems = collectableCount > 0;
 
@@ -56,7 +57,9 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
       selection={selection}
       draft={proofDraft}
       isPending={isPending}
-      onConfirm={proof => recordPickup({collector, items: selectedItems, proof}, {onError: refreshAfterError})}
+      onConfirm={proof =>
+        recordPickup({collector, items: selectedItems, remoteItems, proof}, {onError: refreshAfterError})
+      }
     />
   );
 
@@ -80,6 +83,11 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
               hasItems && t('common.packageCount', {count: collectableCount}),
             )}
           </AppText>
+          {hasItems && remoteItems.length > 0 && (
+            <AppText variant="label" weight="bold" color="accentText">
+              {t('pickup.elsewhere.more', {count: remoteItems.length})}
+            </AppText>
+          )}
           {!needsInput && isCodeSufficient && (
             <Row>
               <Pill tone="success" icon={CircleCheck} label={t('pickup.code.accepted')} />
@@ -92,6 +100,7 @@ export function PickupForm({recipient, ownItems, savedAt, params}: PickupFormPro
       {hasItems && <CollectorPicker recipient={recipient} selection={selection} />}
       {selection.isBusinessOffered && <BusinessToggle recipient={recipient} selection={selection} />}
       {hasItems && needsInput && <ProofSection recipient={recipient} selection={selection} draft={proofDraft} />}
+      <RemoteItems items={remoteItems} recipientId={recipient.id} />
       <DesignatorList collector={collector} excludedId={recipient.id} />
       <AwayRow recipient={recipient} />
       <UnsavedChangesGuard isDirty={proofDraft.hasEvidence} />

@@ -15,6 +15,7 @@ import {formatProof} from '../formatProof';
 import type {RecordedPickup} from '../hooks/useRecordPickupMutation';
 import {DesignatorList} from './DesignatorList';
 import {ItemSummary} from './ItemSummary';
+import {RemoteItemsNotice} from './RemoteItems';
 import {useStyles} from './styles';
 
 interface PickupSuccessProps {
@@ -55,6 +56,7 @@ export function PickupSuccess({recipient, collector, pickup, onNext}: PickupSucc
           message={t('pickup.success.earlierAttemptHint')}
         />
       )}
+      <RemoteItemsNotice pickup={pickup} />
       <ListCard>
         {items.map(item => (
           <View key={item.id} style={styles.row}>

@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {queryKeys} from '@app/hooks/queryKeys';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {useCallableQuery} from '@app/hooks/useServerQuery';
 import {playHaptic} from '@app/utils/haptics';
 import {showToast} from '@app/utils/toast';
@@ -19,6 +20,7 @@ import {showToast} from '@app/utils/toast';
 export function useCodeEntry(partyIds: PickupPartyIds, initialCode: string | undefined) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
+  const mailroomId = useCurrentMailroom().id;
   const [code, setCode] = useState(initialCode ?? '');
 
   const lockQuery = useCallableQuery(queryKeys.pickups.codeLock(partyIds), getPickupCodeLockCallable, partyIds, {
@@ -34,7 +36,7 @@ export function useCodeEntry(partyIds: PickupPartyIds, initialCode: string | und
 
   function verifyCode(completeCode: string): void {
     verification.mutate(
-      {...partyIds, code: completeCode},
+      {...partyIds, code: completeCode, mailroomId},
       {
         onSuccess({result, lock}) {
           playHaptic(result === 'accepted' ? 'success' : 'failure');

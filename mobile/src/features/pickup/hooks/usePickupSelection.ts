@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {isItemInMailroom} from '@postnook/domain/mailrooms/mailroomGroups';
 import {
   buildCollector,
   canCollectForBusiness,
@@ -12,8 +13,10 @@ import {
   reducePickupSelection,
 } from '@postnook/domain/pickups/pickupSelection';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {partition} from 'es-toolkit/array';
 import {useEffect, useMemo, useReducer} from 'react';
 import {queryKeys} from '@app/hooks/queryKeys';
+import {useMailroomFilter} from '@app/hooks/useCurrentMailroom';
 import {useRoster} from '@app/hooks/useRoster';
 import {useServerQuery} from '@app/hooks/useServerQuery';
 import {fetchCollectableItems} from '@app/repositories/pickup';
@@ -42,14 +45,21 @@ function usePickupPeople(recipient: Recipient) {
   }, [recipient, recipientsById]);
 }
 
+/** Splits `items` into those that this mailroom can hand over, and the rest. */
+function useLocalItems(items: Item[]): [localItems: Item[], remoteItems: Item[]] {
+  const mailroomId = useMailroomFilter();
+  return useMemo(() => partition(items, item => isItemInMailroom(item, mailroomId)), [items, mailroomId]);
+}
+
 /** Feeds the live data into a `PickupSelection`. While `isSubmitting`, updates wait: they may be this pickup's own. */
 export function usePickupSelection(
   recipient: Recipient,
-  ownItems: Item[],
+  recipientItems: Item[],
   params: PickupParams,
   isSubmitting: boolean,
 ) {
   const {collectors, colleagues, getCollector} = usePickupPeople(recipient);
+  const [ownItems, remoteOwnItems] = useLocalItems(recipientItems);
   const offersBusiness = (personId: string) =>
     colleagues.length > 0 && canCollectForBusiness(getCollector(personId), recipient);
 
@@ -70,7 +80,9 @@ export function usePickupSelection(
     scope => fetchCollectableItems(scope, colleagueIds),
     {enabled: isBusinessOffered, gcTime: 0, meta: {isPersisted: false}},
   );
-  const colleagueItems = isBusinessOffered ? colleagueItemsQuery.data : NO_ITEMS;
+  const allColleagueItems = isBusinessOffered ? colleagueItemsQuery.data : NO_ITEMS;
+  const [localColleagueItems, remoteColleagueItems] = useLocalItems(allColleagueItems ?? NO_ITEMS);
+  const colleagueItems = allColleagueItems && localColleagueItems;
 
   useEffect(() => {
     if (isSubmitting) return;
@@ -88,6 +100,8 @@ export function usePickupSelection(
     isBusinessPickup,
     isWaitingForColleagues: isBusinessPickup && selection.colleagueRows === null,
     colleagueItemsQuery,
+    colleagueItems,
+    remoteItems: isBusinessPickup ? [...remoteOwnItems, ...remoteColleagueItems] : remoteOwnItems,
     rows,
     collectableCount: rows.filter(row => row.isCollectable).length,
     selectedItems,

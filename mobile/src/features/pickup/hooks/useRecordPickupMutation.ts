@@ -16,12 +16,15 @@ import type {CompleteProof} from './useProofDraft';
 interface SubmittedPickup {
   collector: Collector;
   items: Item[];
+  remoteItems: Item[];
   proof: CompleteProof;
 }
 
 export interface RecordedPickup {
   proof: PickupProof;
   items: Item[];
+  /** What waits for the same people in other mailrooms, or is in transit. */
+  remoteItems: Item[];
   /** True when an earlier attempt was stored, and the last one asked for something else. */
   isEarlierAttempt: boolean;
 }
@@ -32,6 +35,7 @@ function describeRecordedPickup(proof: PickupProof, attempts: SubmittedPickup[])
   return {
     proof,
     items: proof.itemIds.flatMap(itemId => itemsById.get(itemId) ?? []),
+    remoteItems: lastAttempt?.remoteItems ?? [],
     isEarlierAttempt:
       lastAttempt?.collector.person.id !== proof.collectedById ||
       lastAttempt.proof.method !== proof.method ||

@@ -2,6 +2,7 @@ import {listWaitingFirst, type PersonWithItems} from '@postnook/domain/pickups/w
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {keepPreviousData} from '@tanstack/react-query';
 import {queryKeys} from '@app/hooks/queryKeys';
+import {useMailroomFilter} from '@app/hooks/useCurrentMailroom';
 import {useDebouncedValue} from '@app/hooks/useDebouncedValue';
 import {useServerQuery} from '@app/hooks/useServerQuery';
 import {fetchCollectableItems} from '@app/repositories/pickup';
@@ -20,5 +21,5 @@ export function useWaitingPeople(recipients: Recipient[]): PersonWithItems[] {
     scope => fetchCollectableItems(scope, recipientIds),
     {placeholderData: keepPreviousData, gcTime: 0, meta: {isPersisted: false}},
   );
-  return listWaitingFirst(recipients, items);
+  return listWaitingFirst(recipients, items, useMailroomFilter());
 }

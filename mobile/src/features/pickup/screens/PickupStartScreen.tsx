@@ -10,6 +10,7 @@ import type {ScreenProps} from '@app/navigation/routes';
 import {FindPersonSheet} from '../components/FindPersonSheet';
 import {LastPickupCard} from '../components/LastPickupCard';
 import {QrScanner} from '../components/QrScanner';
+import {RemoteItemsNotice} from '../components/RemoteItems';
 
 export function PickupStartScreen({navigation, route}: ScreenProps<'PickupStart'>) {
   const {t} = useTranslation();
@@ -39,7 +40,10 @@ export function PickupStartScreen({navigation, route}: ScreenProps<'PickupStart'
         onClose={() => navigation.goBack()}
       >
         {lastPickup ? (
-          <LastPickupCard pickup={lastPickup} />
+          <>
+            <LastPickupCard pickup={lastPickup} />
+            <RemoteItemsNotice pickup={lastPickup} />
+          </>
         ) : (
           <AppText color="textSecondary" align="center">
             {t('pickup.start.noCode')}

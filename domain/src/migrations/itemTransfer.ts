@@ -1,0 +1,3 @@
+import {defineDefaults} from './migration';
+
+export const itemTransfer = defineDefaults('items', {transfer: null});
