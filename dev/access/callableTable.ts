@@ -195,8 +195,11 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ['saveMailroom', ADMIN_OF_ANY_ORGANISATION, () => ({mailroomId: 'main', changes: {addedShelves: ['A1']}})],
   ['closeMailroom', ADMIN, ids => ({mailroomId: ids.annexId})],
   ['reopenMailroom', ADMIN, ids => ({mailroomId: ids.annexId})],
-  ['getAnalytics', ADMIN_OF_ANY_ORGANISATION, () => ({dayCount: 7})],
-  ['exportItems', ADMIN_OF_ANY_ORGANISATION, () => ({firstDate: '2027-01-01', lastDate: '2027-01-31', cursor: null})],
+  ['getAnalytics', ADMIN_OF_ANY_ORGANISATION, () => ({period: 7, mailroomId: null})],
+  ['exportItems', ADMIN_OF_ANY_ORGANISATION, () => ({period: '2027-01', mailroomId: null, format: 'csv'})],
+  ['getMonthlyCounts', ADMIN_OF_ANY_ORGANISATION, () => ({month: '2020-01', mailroomId: null})],
+  ['exportMonthlyReport', ADMIN_OF_ANY_ORGANISATION, () => ({month: '2020-01', mailroomId: null, format: 'csv'})],
+  ['setReportSubscription', ADMIN_OF_ANY_ORGANISATION, () => ({isSubscribed: false})],
 ];
 
 /** Cloud Scheduler's service account alone can invoke these, and they take no input. */
@@ -206,5 +209,6 @@ export const SCHEDULED_JOB_NAMES = [
   'removeExpiredGuests',
   'resumeMerges',
   'retryDueEmails',
+  'sendMonthlyReports',
   'sendStaleReminders',
 ];

@@ -26,6 +26,7 @@ const EXPECTED_ACCESS = {
   expectedPickups: MEMBERS_READ,
   media: {...NO_ACCESS, get: MEMBERS},
   staffUsers: {...NO_ACCESS, get: ['admin'], list: ['admin']},
+  ledgerPages: NO_ACCESS,
   staffAlerts: NO_ACCESS,
   packageNumbers: NO_ACCESS,
   packageNumberCounters: NO_ACCESS,

@@ -12,6 +12,7 @@ import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {leasePackageNumbersCallable} from '@postnook/domain/packageNumbers/callables';
 import {sendPickupCodeCallable, verifyPickupCodeCallable} from '@postnook/domain/pickups/callables';
 import {addRecipientCallable, updateRecipientCallable} from '@postnook/domain/recipients/callables';
+import {getMonthlyCountsCallable} from '@postnook/domain/reports/callables';
 import {countOpenItemsCallable, importRecipientsCallable} from '@postnook/domain/rosterImport/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import {removeExpiredGuests} from '@postnook/functions/guests/removeExpiredGuests';
@@ -22,6 +23,7 @@ import {releaseEndedHolds} from '@postnook/functions/notifications/releaseEndedH
 import {sendStaleReminders} from '@postnook/functions/notifications/sendStaleReminders';
 import {deleteExpiredPhotos} from '@postnook/functions/organisations/deleteExpiredPhotos';
 import {issuePickupCode} from '@postnook/functions/pickups/pickupCodes';
+import {sendMonthlyReports} from '@postnook/functions/reports/sendMonthlyReports';
 import {createPageUrl} from '@postnook/functions/shared/pageLinks';
 import type {Fixtures} from '../testing/fixtures';
 import {openPage} from '../testing/pageClient';
@@ -103,8 +105,9 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(getHomeCountsCallable, {mailroomId: FIRST_MAILROOM_ID});
   await call(saveMailroomCallable, {mailroomId: 'annex', changes: {name: 'Annex'}});
   await call(closeMailroomCallable, {mailroomId: 'annex'});
-  await call(getAnalyticsCallable, {dayCount: 7});
-  await call(exportItemsCallable, {firstDate: '2026-03-01', lastDate: '2026-03-09', cursor: null});
+  for (const mailroomId of [null, FIRST_MAILROOM_ID]) await call(getAnalyticsCallable, {period: 7, mailroomId});
+  await call(exportItemsCallable, {period: 7, mailroomId: null, format: 'csv'});
+  await call(getMonthlyCountsCallable, {month: '2026-03', mailroomId: null});
 }
 
 async function runMerge({server: {dependencies}, fixtures, organisation, client: {call}}: Workload): Promise<void> {
@@ -117,6 +120,7 @@ async function runScheduledJobs({server: {dependencies, clock}, fixtures, organi
   clock.setTime(MIDDAY_IN_NEW_YORK);
   await fixtures.addItem({status: 'discarded', closedAt: 1, photoKey: 'expired-photo'});
   await sendStaleReminders(dependencies, organisation);
+  await sendMonthlyReports(dependencies, organisation);
   await releaseEndedHolds(dependencies, organisation);
   await removeExpiredGuests(dependencies, organisation);
   await deleteExpiredPhotos(dependencies, {...organisation, photoRetentionDays: 30});

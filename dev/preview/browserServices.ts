@@ -46,8 +46,8 @@ export const browserDocuments: Documents = {
     if (!file) return null;
     return {name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer())};
   },
-  async shareCsvFile(fileName, text) {
-    const href = URL.createObjectURL(new Blob([text], {type: 'text/csv'}));
+  async shareFile(fileName, bytes) {
+    const href = URL.createObjectURL(new Blob([Uint8Array.from(bytes)]));
     Object.assign(document.createElement('a'), {href, download: fileName}).click();
   },
 };

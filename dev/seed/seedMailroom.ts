@@ -5,6 +5,7 @@ import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientI
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 import {createFixtures} from '../testing/fixtures';
 import {FRONT_DESK, NORTH_HALL, type OrganisationFields} from '../testing/mailrooms';
+import {seedBusinessMail} from './businessMail';
 import {seedDetailedRecipients} from './detailedRecipients';
 import {seedHistory} from './history';
 import {SEED_LOGINS, SEED_ORG_ID} from './logins';
@@ -77,6 +78,7 @@ export async function seedDevData(dependencies: Dependencies) {
   const plain = await seedMailroom(dependencies, organisation, staffUsers, {recipientCount: 300, dayCount: 90});
   const detailed = await seedDetailedRecipients(harlow, dependencies.getTime());
   const outboundItems = await seedOutboundItems(harlow, plain.recipients, dependencies.getTime());
-  const itemCount = plain.itemCount + detailed.itemCount + outboundItems.length;
+  const letterCount = await seedBusinessMail(dependencies, plain.recipients);
+  const itemCount = plain.itemCount + letterCount + detailed.itemCount + outboundItems.length;
   return {recipients: [...plain.recipients, ...detailed.recipients], itemCount};
 }

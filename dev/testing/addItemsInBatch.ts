@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {buildItem, type Item} from '@postnook/domain/items/item';
-import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
+import {storeItem} from '@postnook/functions/items/itemWriter';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
 
 /** Stores inbound items in one commit, because hundreds of separate writes can time out on a busy emulator. */
@@ -8,8 +8,7 @@ export async function addItemsInBatch({database, getTime}: Dependencies, orgId: 
   const batch = database.firestore.batch();
   const defaults = {orgId, direction: 'inbound', createdBy: 'fixture', receivedAt: getTime()} as const;
   for (const fields of items) {
-    const item = buildItem({id: randomUUID(), ...defaults, ...fields});
-    batch.set(database.items.doc(item.id), addItemIndexFields(item));
+    storeItem(database, batch, buildItem({id: randomUUID(), ...defaults, ...fields}));
   }
   await batch.commit();
 }

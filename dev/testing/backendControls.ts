@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import type {Item} from '@postnook/domain/items/item';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {CALLABLE_HANDLERS} from '@postnook/functions/features';
+import {sendMonthlyReports} from '@postnook/functions/reports/sendMonthlyReports';
+import {getOrganisation} from '@postnook/functions/shared/database';
 import type {FakeExtraction} from '../FakeLabelExtractor';
 import {addItemsInBatch} from './addItemsInBatch';
 import {runRetryJob} from './emails';
@@ -48,6 +50,10 @@ export function createBackendControls(
     },
     /** Retries the organisation's delayed e-mails, as the scheduled function would. */
     runRetryJob: () => waitForDeliveries().then(() => runRetryJob({dependencies, clock, orgId})),
+    async runMonthlyReportJob(): Promise<void> {
+      await sendMonthlyReports(dependencies, await getOrganisation(dependencies.database, orgId));
+      await waitForDeliveries();
+    },
     setSmtpReplyCode: async (replyCode: number) => inbox.setReplyPolicy(() => replyCode),
     /** Makes the mail server give no reply to any message. */
     suspendSmtpReplies: async () => inbox.setReplyPolicy(() => new Promise(() => {})),

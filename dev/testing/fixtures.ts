@@ -8,7 +8,7 @@ import {buildOrganisation, type Organisation} from '@postnook/domain/organisatio
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {buildRecipient, type Recipient} from '@postnook/domain/recipients/recipient';
 import {buildStaffUser, type StaffUser} from '@postnook/domain/staff/staffUser';
-import {addItemIndexFields} from '@postnook/functions/items/itemWriter';
+import {storeItem} from '@postnook/functions/items/itemWriter';
 import {prepareUpload} from '@postnook/functions/media/image';
 import {addRecipientIndexFields} from '@postnook/functions/recipients/recipientIndexFields';
 import type {Dependencies} from '@postnook/functions/shared/dependencies';
@@ -59,7 +59,9 @@ export function createFixtures({database, auth, mediaStore, getTime}: Dependenci
     async addItem(fields: Partial<Item> = {}): Promise<Item> {
       const defaults = {direction: 'inbound', createdBy: 'fixture', receivedAt: getTime()} as const;
       const item = buildItem({id: randomUUID(), orgId, ...defaults, ...fields});
-      await database.items.doc(item.id).set(addItemIndexFields(item));
+      const batch = database.firestore.batch();
+      storeItem(database, batch, item);
+      await batch.commit();
       return item;
     },
 

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {getCalendarMonth} from '@postnook/domain/analytics/period';
 import {buildActionRequest, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import type {EmailContent} from '@postnook/functions/outbox/outboxEntry';
@@ -19,7 +20,7 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   const mailroom = createBackendControls(server, orgId);
   const {callAs} = mailroom;
   const logo = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
-  const {staff, admin} = await mailroom.addMailroom({
+  const {staff, admin, organisation} = await mailroom.addMailroom({
     brandColor: '#14634F',
     logoUrl: `data:image/png;base64,${logo.toString('base64')}`,
   });
@@ -164,6 +165,8 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   keepNewestEmail('invitation');
   await callAs(staff.id, 'requestSignInCode', {emailId: randomUUID(), email: staff.email});
   keepNewestEmail('sign-in-code');
+  const month = getCalendarMonth(server.dependencies.getTime(), organisation.timeZone);
+  await sendContent('monthly-report', {kind: 'monthly_report', staffId: admin.id, month});
   await sendContent('branding-test', {kind: 'branding_test', staffId: admin.id});
   await callAs(staff.id, 'createSupportRequest', {
     supportRequestId: randomUUID(),

@@ -64,7 +64,7 @@ const captureAnalytics: Scenario = async ({backend, createMailroom, openApp, cap
   for (const dayCount of [30, 90, 7]) {
     await press(filledPage, `${dayCount} days`, 'tab');
     await waitForText(filledPage, 'Average time to pickup');
-    await filledPage.getByRole('slider').click();
+    await filledPage.getByRole('slider').first().click();
     await capture(filledPage, `analytics-${dayCount}-days`);
   }
 
@@ -72,7 +72,7 @@ const captureAnalytics: Scenario = async ({backend, createMailroom, openApp, cap
   await capture(filledPage, 'analytics-carriers', 'DHL');
 
   await press(filledPage, 'Export');
-  await waitForText(filledPage, 'Export CSV');
+  await waitForText(filledPage, 'Export for Excel');
   await capture(filledPage, 'analytics-export');
 };
 

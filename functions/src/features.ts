@@ -14,6 +14,7 @@ import {packageNumbersFeature} from './packageNumbers';
 import {pagesFeature} from './pages';
 import {pickupsFeature} from './pickups';
 import {recipientsFeature} from './recipients';
+import {reportsFeature} from './reports';
 import {requestsFeature} from './requests';
 import type {Feature} from './shared/handler';
 import {staffFeature} from './staff';
@@ -36,6 +37,7 @@ const FEATURES: Feature[] = [
   pagesFeature,
   pickupsFeature,
   recipientsFeature,
+  reportsFeature,
   requestsFeature,
   staffFeature,
   supportFeature,

@@ -35,7 +35,7 @@ export function createTestDevice({projectId, functionsPort}: RemoteMailroom) {
   const state = {
     libraryPhotoUris: [] as string[],
     pickedDocument: null as PickedDocument | null,
-    sharedFiles: [] as {fileName: string; text: string}[],
+    sharedFiles: [] as {fileName: string; bytes: Uint8Array}[],
     systemSettingsOpenCount: 0,
     reportedErrors: [] as unknown[],
   };
@@ -58,7 +58,7 @@ export function createTestDevice({projectId, functionsPort}: RemoteMailroom) {
     },
     documents: {
       pickDocument: async () => state.pickedDocument,
-      shareCsvFile: async (fileName, text) => void state.sharedFiles.push({fileName, text}),
+      shareFile: async (fileName, bytes) => void state.sharedFiles.push({fileName, bytes}),
     },
     SignaturePad: TestSignaturePad,
     openSystemSettings: async () => void state.systemSettingsOpenCount++,

@@ -17,6 +17,7 @@ export const emailKindNameSchema = z.enum([
   'guest_confirmation',
   'away_confirmation',
   'away_set',
+  'monthly_report',
   'invitation',
   'sign_in_code',
   'support_request',

@@ -17,6 +17,7 @@ import {itemPackageNumbers, packageNumberSetting} from './packageNumbers';
 import {outboundSentItems} from './outboundSentItems';
 import {photoFraming} from './photoFraming';
 import {recipientStatus} from './recipientStatus';
+import {reportSubscription} from './reportSubscription';
 import {sessionRevocation} from './sessionRevocation';
 import {unconfirmedNotification} from './unconfirmedNotification';
 
@@ -50,4 +51,5 @@ export const MIGRATIONS: Migration[] = [
   itemForwardTrackingNumber,
   requestForwardTrackingNumber,
   itemTransfer,
+  reportSubscription,
 ];

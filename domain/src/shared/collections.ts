@@ -7,6 +7,7 @@ export const COLLECTION_NAMES = [
   'batches',
   'pickupProofs',
   'actionRequests',
+  'ledgerPages',
   'media',
   'staffAlerts',
   'packageNumbers',

@@ -39,6 +39,9 @@ export const errorCodeSchema = z.enum([
   'recipient_required',
   // E-mails
   'email_expired',
+  // Reports
+  'export_too_large',
+  'report_incomplete',
   // Pickup
   'collector_not_allowed',
   'wrong_pickup_code',

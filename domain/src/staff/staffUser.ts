@@ -12,6 +12,8 @@ export const staffUserSchema = documentSchema.extend({
   active: z.boolean(),
   biometricEnabled: z.boolean(),
   alertsReadAt: timeSchema,
+  /** The `yyyy-MM` month of the next report to e-mail to this admin; `null` while they want none. */
+  nextReportMonth: z.string().nullable(),
   createdAt: timeSchema,
   /** When the invitation was accepted; `null` until the first sign-in. */
   joinedAt: timeSchema.nullable(),
@@ -31,6 +33,7 @@ export function buildStaffUser(input: StaffUserInput): StaffUser {
     active: true,
     biometricEnabled: false,
     alertsReadAt: input.createdAt,
+    nextReportMonth: null,
     joinedAt: null,
     sessionsValidFrom: 0,
     ...input,

@@ -22,8 +22,12 @@ export async function countItems(items: ItemQuery): Promise<number> {
   return (await items.count().get()).data().count;
 }
 
+export function selectReceivedItems(items: ItemQuery, range: TimeRange): ItemQuery {
+  return filterByRange(items.where('isReceived', '==', true), 'receivedAt', range);
+}
+
 export function countReceivedItems(items: ItemQuery, range: TimeRange): Promise<number> {
-  return countItems(filterByRange(items.where('isReceived', '==', true), 'receivedAt', range));
+  return countItems(selectReceivedItems(items, range));
 }
 
 /** Counts what the Packages list shows for `status`, with the list's own conditions and index. */
@@ -34,7 +38,7 @@ export function countListedItems(items: ItemQuery, status: StatusFilter, context
   );
 }
 
-export function selectPickedUpItems(items: ItemQuery, range: TimeRange): ItemQuery {
+function selectPickedUpItems(items: ItemQuery, range: TimeRange): ItemQuery {
   return filterByRange(items.where('status', '==', 'picked_up'), 'closedAt', range);
 }
 
@@ -52,7 +56,7 @@ export async function getAveragePickupMs(items: ItemQuery, range: TimeRange): Pr
  * Returns each distinct `carrier` value in the months that `range` touches. Firestore has no GROUP BY, so this reads
  * one document for each value, by seeking past the previous value in the index.
  */
-async function listCarrierSpellings(items: ItemQuery, range: TimeRange): Promise<string[]> {
+export async function listCarrierSpellings(items: ItemQuery, range: TimeRange): Promise<string[]> {
   const firstMonth = getMonthIndex(range.start);
   const months = Array.from({length: getMonthIndex(range.end - 1) - firstMonth + 1}, (_, index) => firstMonth + index);
   const query = items.where('receivedMonth', 'in', months).orderBy('carrier').limit(1);
@@ -66,8 +70,11 @@ async function listCarrierSpellings(items: ItemQuery, range: TimeRange): Promise
   }
 }
 
-export async function countItemsByCarrier(items: ItemQuery, range: TimeRange): Promise<CarrierCount[]> {
-  const spellings = await listCarrierSpellings(items, range);
+export async function countItemsByCarrier(
+  items: ItemQuery,
+  range: TimeRange,
+  spellings: string[],
+): Promise<CarrierCount[]> {
   const counts = await Promise.all(
     spellings.map(async name => ({name, count: await countReceivedItems(items.where('carrier', '==', name), range)})),
   );

@@ -1,3 +1,4 @@
+import {NORTH_HALL, TWO_MAILROOMS} from '@postnook/dev/testing/mailrooms';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {expect, test} from 'vitest';
 import {getAnalytics} from './getAnalytics';
@@ -5,11 +6,11 @@ import {getAnalytics} from './getAnalytics';
 /** Noon in New York, two days after the clocks went forward on 8 March. */
 const NOW = '2026-03-10T16:00:00Z';
 
-async function getAnalyticsFor(items, {now = NOW, dayCount = 7} = {}) {
-  const {addItem, admin, call, clock} = await createTestMailroom({timeZone: 'America/New_York', staleDays: 7});
+async function getAnalyticsFor(items, {now = NOW, period = 7, mailroomId = null, timeZone = 'America/New_York'} = {}) {
+  const {addItem, admin, call, clock} = await createTestMailroom({...TWO_MAILROOMS, timeZone, staleDays: 7});
   clock.setTime(Date.parse(now));
   await Promise.all(items.map(addItem));
-  return call(getAnalytics, {dayCount}, admin);
+  return call(getAnalytics, {period, mailroomId}, admin);
 }
 
 function buildReceivedItem(receivedAt, fields = {}) {
@@ -110,13 +111,72 @@ test('breaks down any carrier that staff type, in every month of the period', as
     buildReceivedItem('2025-12-10T12:00:00Z', {carrier: 'UPS'}),
   ];
 
-  const {carriers} = await getAnalyticsFor(items, {dayCount: 90});
+  const {carriers} = await getAnalyticsFor(items, {period: 90});
 
   expect(carriers).toEqual([
     {name: 'ParcelCo', count: 3},
     {name: '顺丰', count: 2},
     {name: 'Zoë’s Bikes', count: 1},
   ]);
+});
+
+test('counts a calendar month between local midnights, and compares it with the month before', async () => {
+  const times = ['2026-02-01T04:59:59Z', '2026-02-01T05:00:00Z', '2026-03-01T04:59:59Z', '2026-03-01T05:00:00Z'];
+
+  const analytics = await getAnalyticsFor(
+    times.map(time => buildReceivedItem(time)),
+    {period: '2026-02'},
+  );
+
+  expect(analytics).toMatchObject({receivedCount: 2, previousReceivedCount: 1, days: {length: 28}});
+});
+
+const listBusyHours = counts => counts.flatMap((count, index) => (count > 0 ? [[index, count]] : []));
+
+test('counts deliveries and pickups by local hour of the week, across a daylight saving change', async () => {
+  const {hours} = await getAnalyticsFor(
+    [
+      // Mondays at 9:00, then Sunday at 23:00.
+      buildPickedUpItem('2026-03-02T14:00:00Z', '2026-03-09T03:30:00Z'),
+      buildReceivedItem('2026-03-09T13:59:00Z'),
+    ],
+    {period: 30},
+  );
+
+  expect([listBusyHours(hours.received), listBusyHours(hours.pickedUp)]).toEqual([[[9, 2]], [[167, 1]]]);
+});
+
+test('starts each hour at the half hour of UTC in India', async () => {
+  const items = ['2026-03-09T03:29:00Z', '2026-03-09T03:30:00Z'].map(time => buildReceivedItem(time));
+
+  const {hours} = await getAnalyticsFor(items, {timeZone: 'Asia/Kolkata'});
+
+  expect(listBusyHours(hours.received)).toEqual([
+    [8, 1],
+    [9, 1],
+  ]);
+});
+
+test('limits every figure to the chosen mailroom', async () => {
+  const mailroomId = NORTH_HALL.id;
+
+  const analytics = await getAnalyticsFor(
+    [
+      {...buildPickedUpItem('2026-03-09T13:00:00Z', '2026-03-09T14:00:00Z'), carrier: 'UPS', mailroomId},
+      {...buildPickedUpItem('2026-03-09T15:00:00Z', '2026-03-09T20:00:00Z'), carrier: 'DHL'},
+      buildReceivedItem('2026-03-01T12:00:00Z', {status: 'awaiting_pickup'}),
+    ],
+    {mailroomId},
+  );
+
+  expect({...analytics, hours: listBusyHours(analytics.hours.received)}).toMatchObject({
+    receivedCount: 1,
+    previousReceivedCount: 0,
+    averagePickupMs: 3_600_000,
+    staleCount: 0,
+    carriers: [{name: 'UPS', count: 1}],
+    hours: [[9, 1]],
+  });
 });
 
 test('reports nothing from another organisation', async () => {
@@ -126,12 +186,6 @@ test('reports nothing from another organisation', async () => {
   expect(await getAnalyticsFor([])).toMatchObject({receivedCount: 0, averagePickupMs: null, carriers: []});
 });
 
-test('refuses a period other than 7, 30 or 90 days', async () => {
-  await expect(getAnalyticsFor([], {dayCount: 3650})).rejects.toMatchObject({code: 'invalid_request'});
-});
-
-test('refuses a staff member who is not an admin', async () => {
-  const {call, staff} = await createTestMailroom();
-
-  await expect(call(getAnalytics, {dayCount: 7}, staff)).rejects.toMatchObject({code: 'permission_denied'});
+test('rejects a number of days other than 7, 30 or 90', async () => {
+  await expect(getAnalyticsFor([], {period: 3650})).rejects.toMatchObject({code: 'invalid_request'});
 });

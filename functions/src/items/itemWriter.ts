@@ -3,15 +3,30 @@ import type {Item} from '@postnook/domain/items/item';
 import {applyItemChange, type ItemChange} from '@postnook/domain/items/itemChange';
 import {getSearchTokens} from '@postnook/domain/items/searchTokens';
 import {isClosedStatus} from '@postnook/domain/items/status';
+import {encodeEntries, listItemEntries} from '@postnook/domain/ledger/ledgerEntry';
 import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {postToLedger, type DocumentWriter} from '../ledger/ledgerPages';
 import {FREE, writeNumberState} from '../packageNumbers/numberPool';
-import {getOwnedDocument, readOwnedDocuments} from '../shared/database';
+import {getOwnedDocument, readOwnedDocuments, type Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 
 /** Returns the stored form of `item`, with the index fields that derive from it. */
 export function addItemIndexFields(item: Item) {
-  return {...item, ...getAnalyticsIndexFields(item), searchTokens: getSearchTokens(item)};
+  return {
+    ...item,
+    ...getAnalyticsIndexFields(item),
+    searchTokens: getSearchTokens(item),
+    ledgerEntries: encodeEntries(listItemEntries(item)),
+  };
+}
+
+/** Stores `item` with its index fields, and posts what has changed since it was read. Returns the stored form. */
+export function storeItem(database: Database, writer: DocumentWriter, item: Item): Item {
+  const storedItem = addItemIndexFields(item);
+  writer.set(database.items.doc(item.id), storedItem, {});
+  postToLedger(database.firestore, writer, item, storedItem);
+  return storedItem;
 }
 
 export async function readItem({database}: Dependencies, transaction: Transaction, orgId: string, itemId: string) {
@@ -37,8 +52,11 @@ export function writeItemChanges(
   ...changes: ItemChange[]
 ): Item {
   const now = getTime();
-  const changedItem = changes.reduce((current, change) => applyItemChange(current, change, now), item);
-  transaction.set(database.items.doc(item.id), addItemIndexFields(changedItem));
+  const changedItem = storeItem(
+    database,
+    transaction,
+    changes.reduce((current, change) => applyItemChange(current, change, now), item),
+  );
 
   changes.forEach(({kind, actor, parameters = {}}, sequence) => {
     const reference = database.itemEvents.doc();

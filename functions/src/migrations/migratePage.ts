@@ -3,13 +3,15 @@ import {itemSchema} from '@postnook/domain/items/item';
 import type {StoredDocument} from '@postnook/domain/migrations/migration';
 import {UnreadableDocumentError, migrateDocument, parseDocument} from '@postnook/domain/migrations/parseDocument';
 import {recipientSchema} from '@postnook/domain/recipients/recipient';
+import {actionRequestSchema} from '@postnook/domain/requests/actionRequest';
 import type {CollectionName} from '@postnook/domain/shared/collections';
-import {FieldPath, type Firestore, type QueryDocumentSnapshot} from 'firebase-admin/firestore';
+import {FieldPath, type Firestore, type QueryDocumentSnapshot, type Transaction} from 'firebase-admin/firestore';
 import {addItemIndexFields} from '../items/itemWriter';
+import {postScannedPages, postToLedger} from '../ledger/ledgerPages';
 import {addRecipientIndexFields} from '../recipients/recipientIndexFields';
 
-/** The collections whose documents hold fields that derive from the others. Every run rebuilds those fields. */
-export const INDEXED_COLLECTIONS: CollectionName[] = ['recipients', 'items'];
+/** The collections that index fields or ledger entries derive from. Every run rebuilds those. */
+export const INDEXED_COLLECTIONS: CollectionName[] = ['recipients', 'items', 'actionRequests'];
 
 /** A transaction holds 10 MiB at most, which includes images, logos and index entries. */
 const PAGE_SIZES: Partial<Record<CollectionName, number>> = {media: 5, organisations: 10, items: 100};
@@ -39,6 +41,19 @@ function getMigratedDocument(collection: CollectionName, snapshot: QueryDocument
   }
 }
 
+function postDocument(transaction: Transaction, collection: CollectionName, snapshot: QueryDocumentSnapshot): void {
+  const {
+    id,
+    ref: {firestore},
+  } = snapshot;
+  const stored = snapshot.data();
+  if (collection === 'items') {
+    postToLedger(firestore, transaction, stored, addItemIndexFields(parseDocument(collection, id, stored, itemSchema)));
+  } else if (collection === 'actionRequests') {
+    postScannedPages(firestore, transaction, parseDocument(collection, id, stored, actionRequestSchema));
+  }
+}
+
 /** Migrates the page after the document `cursor` in one transaction, so that no concurrent change is overwritten. */
 export function migratePage(
   firestore: Firestore,
@@ -57,6 +72,7 @@ export function migratePage(
       for (const snapshot of docs) {
         try {
           const document = getMigratedDocument(collection, snapshot);
+          if (!isDryRun) postDocument(transaction, collection, snapshot);
           if (isDeepStrictEqual(document, snapshot.data())) continue;
           if (!isDryRun) transaction.set(snapshot.ref, document);
           changedCount += 1;

@@ -1,5 +1,6 @@
 import {isRequestUnresolved, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import type {Transaction} from 'firebase-admin/firestore';
+import {postScannedPages} from '../ledger/ledgerPages';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {Dependencies} from '../shared/dependencies';
 import {requestResolvedEmail} from './requestResolvedEmail';
@@ -11,6 +12,7 @@ export function writeRequest(dependencies: Dependencies, transaction: Transactio
   for (const key of request.resultPhotoKeys) dependencies.mediaStore.claimMedia(transaction, key);
   if (isRequestUnresolved(request)) return;
 
+  postScannedPages(dependencies.database.firestore, transaction, request);
   const content = requestResolvedEmail.buildContent({requestId});
   enqueueEmail(dependencies, transaction, {id: `request-${requestId}`, orgId, content});
 }

@@ -1,7 +1,13 @@
+import {EXPORT_MIME_TYPES} from '@postnook/domain/analytics/exportFile';
 import {getDocumentAsync} from 'expo-document-picker';
 import {File, Paths} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 import type {Documents, FileStore} from '@app/services/services';
+
+const IOS_TYPE_IDENTIFIERS = {
+  xlsx: 'org.openxmlformats.spreadsheetml.sheet',
+  csv: 'public.comma-separated-values-text',
+};
 
 /** Deletes the file at `uri` when it is one of the app's own temporary copies. */
 export function deleteTemporaryFile(uri: string): void {
@@ -25,9 +31,9 @@ export function createDocuments(cacheFiles: FileStore): Documents {
       };
     },
 
-    async shareCsvFile(fileName, text) {
-      const uri = await cacheFiles.writeFile(fileName, new TextEncoder().encode(text));
-      await shareAsync(uri, {mimeType: 'text/csv', UTI: 'public.comma-separated-values-text'});
+    async shareFile(fileName, bytes, format) {
+      const uri = await cacheFiles.writeFile(fileName, bytes);
+      await shareAsync(uri, {mimeType: EXPORT_MIME_TYPES[format], UTI: IOS_TYPE_IDENTIFIERS[format]});
     },
   };
 }

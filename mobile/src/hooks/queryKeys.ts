@@ -1,8 +1,9 @@
-import type {PeriodDayCount} from '@postnook/domain/analytics/period';
+import type {AnalyticsRequest} from '@postnook/domain/analytics/callables';
 import type {ItemCriteria} from '@postnook/domain/items/itemFilter';
 import type {NameSpan} from '@postnook/domain/labels/nameSpan';
 import type {PickupPartyIds} from '@postnook/domain/pickups/callables';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import type {ReportRequest} from '@postnook/domain/reports/callables';
 import type {SearchQuery} from '@postnook/domain/search/searchQuery';
 
 /**
@@ -15,8 +16,9 @@ export const queryKeys = {
   },
   analytics: {
     homeCounts: ['homeCounts'] as const,
-    period: (dayCount: PeriodDayCount, timeZone: string, staleDays: number) =>
-      ['analytics', dayCount, timeZone, staleDays] as const,
+    period: (request: AnalyticsRequest, timeZone: string, staleDays: number) =>
+      ['analytics', request, timeZone, staleDays] as const,
+    monthlyCounts: (request: ReportRequest, timeZone: string) => ['monthlyCounts', request, timeZone] as const,
   },
   batches: {
     open: ['openBatches'] as const,

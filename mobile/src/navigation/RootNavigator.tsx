@@ -1,5 +1,6 @@
 import {LocalAlertListener} from '@app/features/alerts/components/LocalAlertListener';
 import {alertsScreens} from '@app/features/alerts/routes';
+import {analyticsScreens} from '@app/features/analytics/routes';
 import {PasswordGate} from '@app/features/auth/components/PasswordGate';
 import {noOrganisationScreens, passwordScreens, signedOutScreens} from '@app/features/auth/routes';
 import {BiometricGate} from '@app/features/biometrics/components/BiometricGate';
@@ -39,7 +40,13 @@ const MEMBER_SCREENS: ScreenMap = {
   ...supportScreens,
 };
 
-const ADMIN_SCREENS: ScreenMap = {...MEMBER_SCREENS, ...recipientsScreens, ...settingsAdminScreens, ...staffScreens};
+const ADMIN_SCREENS: ScreenMap = {
+  ...MEMBER_SCREENS,
+  ...analyticsScreens,
+  ...recipientsScreens,
+  ...settingsAdminScreens,
+  ...staffScreens,
+};
 
 function MemberNavigator() {
   const {isAdmin} = useMembership();

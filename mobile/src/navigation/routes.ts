@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ItemFilter} from '@postnook/domain/items/itemFilter';
 import type {ComponentType} from 'react';
 import type {AlertsRoutes} from '@app/features/alerts/routes';
+import type {AnalyticsRoutes} from '@app/features/analytics/routes';
 import type {AuthRoutes} from '@app/features/auth/routes';
 import type {EmailsRoutes} from '@app/features/emails/routes';
 import type {IntakeRoutes} from '@app/features/intake/routes';
@@ -25,6 +26,7 @@ export type TabRoutes = {
 };
 
 export type RootRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} & AlertsRoutes &
+  AnalyticsRoutes &
   EmailsRoutes &
   AuthRoutes &
   IntakeRoutes &

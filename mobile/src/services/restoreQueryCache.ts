@@ -26,6 +26,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   itemList: 'items',
   itemsByTrackingNumber: null,
   mediaUri: null,
+  monthlyCounts: null,
   newestEvent: 'itemEvents',
   openBatches: 'batches',
   organisation: 'organisations',

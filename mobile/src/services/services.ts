@@ -1,4 +1,5 @@
 import type {PushGateway} from '@postnook/domain/alerts/pushGateway';
+import type {ExportFormat} from '@postnook/domain/analytics/exportFile';
 import type {MediaStore} from '@postnook/domain/media/mediaStore';
 import type {ComponentType} from 'react';
 import type {FirebaseClient} from '@app/firebase/client';
@@ -67,7 +68,7 @@ export interface PickedDocument {
 export interface Documents {
   /** Returns `null` when the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
-  shareCsvFile(fileName: string, text: string): Promise<void>;
+  shareFile(fileName: string, bytes: Uint8Array, format: ExportFormat): Promise<void>;
 }
 
 export interface SignaturePadProps {

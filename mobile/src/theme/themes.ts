@@ -42,6 +42,7 @@ export const lightTheme = {
     headerTop: '#0B1220',
     headerBottom: '#1A2B4A',
     chartBar: '#1E3A5F',
+    chartHeat: '#1E3A5F',
     skeleton: '#E2E7EF',
   },
   tones: {
@@ -82,6 +83,7 @@ export const darkTheme: Theme = {
     headerTop: '#060B14',
     headerBottom: '#1A2A45',
     chartBar: '#5B7299',
+    chartHeat: '#9DB8E6',
     skeleton: '#243447',
   },
   tones: {

@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -31,5 +32,6 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'email', icon: MailWarning, tone: 'warning'},
   {id: 'offline', icon: CloudOff, tone: 'neutral'},
   {id: 'mailrooms', icon: Warehouse, tone: 'indigo'},
+  {id: 'reports', icon: FileChartColumn, tone: 'accent'},
   {id: 'roster', icon: FileSpreadsheet, tone: 'success'},
 ];

@@ -15,6 +15,7 @@ export const emails = {
     guest_confirmation: 'Guest confirmation',
     away_confirmation: 'Away confirmation',
     away_set: 'Away notice',
+    monthly_report: 'Monthly report',
     invitation: 'Invitation',
     sign_in_code: 'Sign-in code',
     support_request: 'Message to support',

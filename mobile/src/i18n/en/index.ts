@@ -14,6 +14,7 @@ import {people} from './people';
 import {pickup} from './pickup';
 import {recipients} from './recipients';
 import {recipientStatus} from './recipientStatus';
+import {reports} from './reports';
 import {requests} from './requests';
 import {rosterImport} from './rosterImport';
 import {search} from './search';
@@ -39,6 +40,7 @@ export const en = {
   pickup,
   recipients,
   recipientStatus,
+  reports,
   requests,
   rosterImport,
   search,

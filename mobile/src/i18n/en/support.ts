@@ -120,6 +120,16 @@ export const support = {
       ],
       tip: 'A photo taken offline belongs to the mailroom where you took it, even if the phone is elsewhere when it uploads.',
     },
+    reports: {
+      title: 'Reports and exports',
+      summary: 'For admins: monthly counts and Excel files',
+      steps: [
+        'Open Analytics, then Monthly report. It counts parcels, letters, scanned pages and forwards for each person and business.',
+        'Tap the export button at the top for an Excel or CSV file. On Analytics, the same button lists every package of the period.',
+        'Switch on E-mail it to me to get each report on the first of the month.',
+      ],
+      tip: 'A past month follows later corrections, such as a package given to another person. Keep the file that you billed from.',
+    },
     roster: {
       title: 'Importing recipients',
       summary: 'For admins: your list from a spreadsheet',

@@ -1,45 +1,46 @@
 import type {Analytics} from '@postnook/domain/analytics/callables';
+import {getCalendarDate} from '@postnook/domain/shared/time';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type GestureResponderEvent} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
-import {AppText} from '@app/components/primitives/app-text';
 import {Column, Row} from '@app/components/primitives/layout';
+import {useMembership} from '@app/hooks/contexts';
 import {useTheme} from '@app/theme/ThemeContext';
-import {MAX_BAR_FONT_SCALE} from '@app/theme/tokens';
 import {getAxisMaximum} from '../format';
+import {AxisLabel, ChartLegend, clampIndex, getAdjustableProps} from './chartParts';
 import {CHART_HEIGHT, useStyles} from './DailyChart.styles';
 
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_RADIUS = 6;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-function AxisLabel({text}: {text: string | number}) {
-  return (
-    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-      {text}
-    </AppText>
-  );
-}
-
-/** The whole plot selects a day by touch position, because a bar of the 90-day period is too narrow to tap. */
+/**
+ * Starts at today, or at the busiest day of a past month. The whole plot selects a day by touch position, because a
+ * bar of the 90-day period is too narrow to tap.
+ */
 export function DailyChart({days}: Pick<Analytics, 'days'>) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {timeZone} = useMembership().organisation;
+  const maxCount = Math.max(...days.map(day => day.count));
   const lastIndex = days.length - 1;
   const [plotWidth, setPlotWidth] = useState(0);
-  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  const [selectedIndex, setSelectedIndex] = useState(() => {
+    const today = getCalendarDate(Date.now(), timeZone);
+    const todayIndex = days.findIndex(({date}) => date === today);
+    return todayIndex < 0 ? days.findIndex(({count}) => count === maxCount) : todayIndex;
+  });
 
-  const axisMaximum = getAxisMaximum(Math.max(...days.map(day => day.count)));
+  const axisMaximum = getAxisMaximum(maxCount);
   const slotWidth = plotWidth / days.length;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;
   const barRadius = Math.min(barWidth / 2, MAX_BAR_RADIUS);
 
   const formatDay = (index: number, pattern = 'd MMM') => format(parseISO(days[index]?.date ?? ''), pattern);
-  const selectDay = (index: number) => setSelectedIndex(Math.min(Math.max(index, 0), lastIndex));
+  const selectDay = (index: number) => setSelectedIndex(clampIndex(index, days));
   const selectTouchedDay = (event: GestureResponderEvent) =>
     selectDay(Math.floor(event.nativeEvent.locationX / slotWidth));
   const selectedText = t('analytics.dayCount', {
@@ -49,12 +50,7 @@ export function DailyChart({days}: Pick<Analytics, 'days'>) {
 
   return (
     <Column gap="xxs">
-      <Row justify="flex-end" gap="xs" aria-hidden>
-        <View style={styles.legendMark} />
-        <AppText variant="caption" weight="bold">
-          {selectedText}
-        </AppText>
-      </Row>
+      <ChartLegend text={selectedText} />
       <Row gap="xs" align="flex-start">
         <Column justify="space-between" align="flex-end" style={styles.valueAxis} aria-hidden>
           {[axisMaximum, axisMaximum / 2, 0].map(value => (
@@ -63,19 +59,13 @@ export function DailyChart({days}: Pick<Analytics, 'days'>) {
         </Column>
         <Column fill gap="xxs">
           <View
-            accessible
-            // On iOS, role="slider" does not set the Adjustable trait that VoiceOver's swipes need.
-            accessibilityRole="adjustable"
-            aria-label={t('analytics.chart')}
-            aria-valuetext={selectedText}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={({nativeEvent}) =>
-              selectDay(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-            }
+            {...getAdjustableProps(
+              t('analytics.chart'),
+              selectedText,
+              step => selectDay(selectedIndex + step),
+              selectTouchedDay,
+            )}
             onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={selectTouchedDay}
-            onResponderMove={selectTouchedDay}
             style={styles.plot}
           >
             {plotWidth > 0 && (

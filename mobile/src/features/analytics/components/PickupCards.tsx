@@ -7,6 +7,7 @@ import {AppText} from '@app/components/primitives/app-text';
 import {Card, TouchableCard} from '@app/components/primitives/card';
 import {Row} from '@app/components/primitives/layout';
 import {Pill} from '@app/components/primitives/pill';
+import {useMailroomFilter} from '@app/hooks/useCurrentMailroom';
 import {useTheme} from '@app/theme/ThemeContext';
 import {space} from '@app/theme/tokens';
 import {formatDuration} from '../format';
@@ -36,33 +37,46 @@ function AveragePickupCard({analytics: {averagePickupMs, previousAveragePickupMs
   );
 }
 
-function StaleCard({analytics: {staleCount, staleDays}}: {analytics: Analytics}) {
+interface PickupCardsProps {
+  analytics: Analytics;
+  mailroomId: string | null;
+}
+
+/** It opens Packages only when that list, which shows this phone's mailroom, holds the packages that it counts. */
+function StaleCard({analytics: {staleCount, staleDays}, mailroomId}: PickupCardsProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const navigation = useNavigation();
+  const opensList = useMailroomFilter() === mailroomId;
   const label = t('analytics.stale', {count: staleDays});
+  const content = (
+    <>
+      <Row justify="space-between">
+        <AppText variant="heading">{t('analytics.number', {value: staleCount})}</AppText>
+        {opensList && <ChevronRight size={18} color={colors.textSecondary} />}
+      </Row>
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
+    </>
+  );
+  if (!opensList) return <Card style={CARD_STYLE}>{content}</Card>;
   return (
     <TouchableCard
       label={`${label}, ${staleCount}`}
       style={CARD_STYLE}
       onPress={() => navigation.navigate('Tabs', {screen: 'Packages', params: {filter: {status: 'stale'}}})}
     >
-      <Row justify="space-between">
-        <AppText variant="heading">{t('analytics.number', {value: staleCount})}</AppText>
-        <ChevronRight size={18} color={colors.textSecondary} />
-      </Row>
-      <AppText variant="label" color="textSecondary">
-        {label}
-      </AppText>
+      {content}
     </TouchableCard>
   );
 }
 
-export function PickupCards({analytics}: {analytics: Analytics}) {
+export function PickupCards(props: PickupCardsProps) {
   return (
     <Row gap="xs" align="stretch">
-      <AveragePickupCard analytics={analytics} />
-      <StaleCard analytics={analytics} />
+      <AveragePickupCard analytics={props.analytics} />
+      <StaleCard {...props} />
     </Row>
   );
 }

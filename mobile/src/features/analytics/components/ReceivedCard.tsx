@@ -1,5 +1,5 @@
 import type {Analytics} from '@postnook/domain/analytics/callables';
-import {getPercentageChange} from '@postnook/domain/analytics/period';
+import {addCalendarMonths, formatMonth, getPercentageChange, type Period} from '@postnook/domain/analytics/period';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {useTranslation} from 'react-i18next';
@@ -11,12 +11,12 @@ import {Pill} from '@app/components/primitives/pill';
 import {space} from '@app/theme/tokens';
 import {DailyChart} from './DailyChart';
 
-function ChangePill({change, dayCount}: {change: number; dayCount: number}) {
+function ChangePill({change, baseline}: {change: number; baseline: string}) {
   const {t} = useTranslation();
-  if (change === 0) return <Pill tone="neutral" label={t('analytics.unchanged', {count: dayCount})} />;
+  if (change === 0) return <Pill tone="neutral" label={t('analytics.unchanged', {baseline})} />;
 
   const isIncrease = change > 0;
-  const values = {percent: Math.abs(change), count: dayCount};
+  const values = {percent: Math.abs(change), baseline};
   return (
     <View
       accessible
@@ -32,9 +32,25 @@ function ChangePill({change, dayCount}: {change: number; dayCount: number}) {
   );
 }
 
-export function ReceivedCard({analytics: {days, receivedCount, previousReceivedCount}}: {analytics: Analytics}) {
+interface ReceivedCardProps {
+  analytics: Analytics;
+  period: Period;
+  isCurrentMonth: boolean;
+}
+
+export function ReceivedCard({
+  analytics: {days, receivedCount, previousReceivedCount},
+  period,
+  isCurrentMonth,
+}: ReceivedCardProps) {
   const {t} = useTranslation();
   const change = getPercentageChange(receivedCount, previousReceivedCount);
+
+  function getBaseline(): string {
+    if (typeof period === 'number') return t('analytics.daysBefore', {count: period});
+    return isCurrentMonth ? t('analytics.lastMonthSoFar') : formatMonth(addCalendarMonths(period, -1));
+  }
+
   return (
     <Card style={{gap: space.xxs}}>
       <Column>
@@ -43,10 +59,10 @@ export function ReceivedCard({analytics: {days, receivedCount, previousReceivedC
         </AppText>
         <Row wrap style={{columnGap: space.sm}}>
           <AppText variant="display">{t('analytics.number', {value: receivedCount})}</AppText>
-          {change !== null && <ChangePill change={change} dayCount={days.length} />}
+          {change !== null && <ChangePill change={change} baseline={getBaseline()} />}
         </Row>
       </Column>
-      <DailyChart key={days.length} days={days} />
+      <DailyChart days={days} />
     </Card>
   );
 }

@@ -1,0 +1,3 @@
+import {defineDefaults} from './migration';
+
+export const reportSubscription = defineDefaults('staffUsers', {nextReportMonth: null});

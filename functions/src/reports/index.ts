@@ -1,0 +1,10 @@
+import type {Feature} from '../shared/handler';
+import {exportMonthlyReport} from './exportMonthlyReport';
+import {getMonthlyCounts} from './getMonthlyCounts';
+import {sendMonthlyReportsJob} from './sendMonthlyReports';
+import {setReportSubscription} from './setReportSubscription';
+
+export const reportsFeature: Feature = {
+  callables: [getMonthlyCounts, exportMonthlyReport, setReportSubscription],
+  scheduledJobs: [sendMonthlyReportsJob],
+};
