@@ -56,6 +56,7 @@ const SERVER_DIRECTORIES = [
   'pages',
   'analytics',
   'reports',
+  'shelves',
   'support',
   'migrations',
   'deployment',

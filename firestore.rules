@@ -41,7 +41,7 @@ service cloud.firestore {
     // The organisation's shared records, which only the server writes.
     match /{collection}/{id} {
       function isSharedCollection() {
-        return collection in ['organisations', 'recipients', 'items', 'itemEvents', 'batches', 'pickupProofs', 'actionRequests', 'outbox', 'expectedPickups'];
+        return collection in ['organisations', 'recipients', 'items', 'itemEvents', 'batches', 'pickupProofs', 'actionRequests', 'outbox', 'expectedPickups', 'shelfChecks'];
       }
 
       allow get: if isSharedCollection() && canGet();

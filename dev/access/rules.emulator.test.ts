@@ -24,6 +24,7 @@ const EXPECTED_ACCESS = {
   actionRequests: MEMBERS_READ,
   outbox: MEMBERS_READ,
   expectedPickups: MEMBERS_READ,
+  shelfChecks: MEMBERS_READ,
   media: {...NO_ACCESS, get: MEMBERS},
   staffUsers: {...NO_ACCESS, get: ['admin'], list: ['admin']},
   ledgerPages: NO_ACCESS,

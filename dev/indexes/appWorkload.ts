@@ -2,6 +2,7 @@ import {directionSchema} from '@postnook/domain/items/item';
 import {ATTENTION_FILTERS, getItemCriteria} from '@postnook/domain/items/itemFilter';
 import {itemStatusSchema} from '@postnook/domain/items/status';
 import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
+import {canFilterByShelf} from '@postnook/domain/shelves/shelfFilter';
 import {watchAlerts} from '@app/repositories/alerts';
 import {watchBatchItems, watchOpenBatches} from '@app/repositories/batches';
 import {watchItemsByTrackingNumber} from '@app/repositories/duplicates';
@@ -9,7 +10,7 @@ import {watchEmailGroup, watchFailedEmails} from '@app/repositories/emails';
 import {watchExpectedItems, watchExpectedPickups} from '@app/repositories/expectedPickups';
 import {watchItemCopies, watchNewestEvent} from '@app/repositories/item';
 import {watchItemEvents} from '@app/repositories/itemHistory';
-import {createSearchIndex, watchItemList} from '@app/repositories/itemLists';
+import {createSearchIndex, watchItemList, watchItemsByToken} from '@app/repositories/itemLists';
 import {watchConnectionProbe} from '@app/repositories/membership';
 import {watchNewestDrafts} from '@app/repositories/outbound';
 import {watchCollectableItems} from '@app/repositories/pickup';
@@ -19,6 +20,7 @@ import {countUnresolvedRequests, watchUnresolvedRequests} from '@app/repositorie
 import {fetchChangedRecipients, watchChangedRecipients} from '@app/repositories/roster';
 import {watchStaffUsers} from '@app/repositories/staff';
 import type {LiveSource, Scope} from '@app/firebase/documents';
+import {watchShelfChecks, watchShelfItems} from '@app/repositories/shelves';
 import type {RecordedClient} from '../testing/recordedBackend';
 import {waitForValue} from '../testing/waitForValue';
 
@@ -29,8 +31,10 @@ const DATE_RANGE = {startDate: '2026-03-01', endDate: '2026-03-09'};
 function listItemCriteria(mailroomId: string | null) {
   return (['open', 'closed', 'all', ...itemStatusSchema.options, ...ATTENTION_FILTERS] as const).flatMap(status =>
     [null, ...directionSchema.options].flatMap(direction =>
-      [null, DATE_RANGE].map(dateRange =>
-        getItemCriteria({status, direction, dateRange, shelf: null}, {...FILTER_CONTEXT, mailroomId}),
+      [null, DATE_RANGE].flatMap(dateRange =>
+        (canFilterByShelf(status) ? [null, {name: 'A1'}] : [null]).map(shelf =>
+          getItemCriteria({status, direction, dateRange, shelf}, {...FILTER_CONTEXT, mailroomId}),
+        ),
       ),
     ),
   );
@@ -44,6 +48,7 @@ function listMailroomSources(organisationScope: Scope, mailroomId: string | null
     watchNewestDrafts(scope, 1),
     watchInPersonItems(scope, 1),
     watchUnresolvedRequests(scope),
+    watchShelfItems(scope, 'A1'),
     ...listItemCriteria(mailroomId).map(criteria => watchItemList(organisationScope, criteria).source),
   ];
 }
@@ -62,6 +67,8 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
     ]),
     watchFailedEmails(scope, 1),
     watchNewestEvent(scope),
+    watchItemsByToken(scope, ['token']),
+    watchShelfChecks(scope, FIRST_MAILROOM_ID),
     watchItemCopies(scope, 'item'),
     watchItemEvents(scope, 'item'),
     watchCollectableItems(scope, 'recipient'),

@@ -4,6 +4,7 @@ import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
 import {getHomeCountsCallable} from '@postnook/domain/home/callables';
 import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable, logItemAgainCallable} from '@postnook/domain/items/callables';
+import {DEFAULT_ITEM_FILTER} from '@postnook/domain/items/itemFilter';
 import {closeMailroomCallable, saveMailroomCallable} from '@postnook/domain/mailrooms/callables';
 import {FIRST_MAILROOM_ID} from '@postnook/domain/mailrooms/mailroom';
 import {mergeRecipientsCallable} from '@postnook/domain/merge/callables';
@@ -14,6 +15,11 @@ import {sendPickupCodeCallable, verifyPickupCodeCallable} from '@postnook/domain
 import {addRecipientCallable, updateRecipientCallable} from '@postnook/domain/recipients/callables';
 import {getMonthlyCountsCallable} from '@postnook/domain/reports/callables';
 import {countOpenItemsCallable, importRecipientsCallable} from '@postnook/domain/rosterImport/callables';
+import {
+  countShelfItemsCallable,
+  finishShelfCheckCallable,
+  renameShelfCallable,
+} from '@postnook/domain/shelves/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import {removeExpiredGuests} from '@postnook/functions/guests/removeExpiredGuests';
 import {resumeMerges} from '@postnook/functions/merge/moveHistory';
@@ -110,6 +116,18 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(getMonthlyCountsCallable, {month: '2026-03', mailroomId: null});
 }
 
+/** An item on a shelf that is not listed makes the count look for such names. */
+async function runShelves({fixtures, client: {call}}: Workload): Promise<void> {
+  const mailroomId = FIRST_MAILROOM_ID;
+  await fixtures.addItem({location: 'Attic'});
+  await call(countShelfItemsCallable, {mailroomId, filter: DEFAULT_ITEM_FILTER});
+  await call(saveMailroomCallable, {mailroomId: 'lodge', changes: {name: 'Lodge'}});
+  await call(countShelfItemsCallable, {mailroomId, filter: DEFAULT_ITEM_FILTER});
+  await call(finishShelfCheckCallable, {mailroomId, shelf: 'Attic', observations: []});
+  await call(renameShelfCallable, {mailroomId, oldName: 'Attic', newName: 'Loft'});
+  await call(closeMailroomCallable, {mailroomId: 'lodge'});
+}
+
 async function runMerge({server: {dependencies}, fixtures, organisation, client: {call}}: Workload): Promise<void> {
   const [kept, merged] = await Promise.all([fixtures.addRecipient(), fixtures.addRecipient()]);
   await call(mergeRecipientsCallable, {keptId: kept.id, mergedId: merged.id});
@@ -133,6 +151,7 @@ async function runScheduledJobs({server: {dependencies, clock}, fixtures, organi
 export async function runServerWorkload(workload: Workload): Promise<void> {
   await runIntake(workload);
   await runAdministration(workload);
+  await runShelves(workload);
   await runMerge(workload);
   await runPickupsAndPages(workload);
   await workload.server.waitForDeliveries();

@@ -11,6 +11,7 @@ import {seedHistory} from './history';
 import {SEED_LOGINS, SEED_ORG_ID} from './logins';
 import {seedOutboundItems} from './outboundItems';
 import {buildRecipients} from './recipients';
+import {seedShelfChecks} from './shelfChecks';
 
 const SAMPLE_SHELVES = ['A1', 'A2', 'A3', 'A4', 'B1', 'B2', 'B3', 'C1', 'C2', 'Fridge'];
 
@@ -76,6 +77,7 @@ export async function seedDevData(dependencies: Dependencies) {
   await dependencies.auth.createUser({email, password});
 
   const plain = await seedMailroom(dependencies, organisation, staffUsers, {recipientCount: 300, dayCount: 90});
+  await seedShelfChecks(dependencies, organisation, staffUsers[1]);
   const detailed = await seedDetailedRecipients(harlow, dependencies.getTime());
   const outboundItems = await seedOutboundItems(harlow, plain.recipients, dependencies.getTime());
   const letterCount = await seedBusinessMail(dependencies, plain.recipients);

@@ -17,6 +17,7 @@ import {recipientsFeature} from './recipients';
 import {reportsFeature} from './reports';
 import {requestsFeature} from './requests';
 import type {Feature} from './shared/handler';
+import {shelvesFeature} from './shelves';
 import {staffFeature} from './staff';
 import {supportFeature} from './support';
 
@@ -39,6 +40,7 @@ const FEATURES: Feature[] = [
   recipientsFeature,
   reportsFeature,
   requestsFeature,
+  shelvesFeature,
   staffFeature,
   supportFeature,
 ];

@@ -18,6 +18,7 @@ const homeCountsSchema = z.object({
   stale: z.number(),
   emailFailed: z.number(),
   perishable: z.number(),
+  missing: z.number().default(0),
   pickedUpToday: z.number(),
   /** For each of the last TREND_DAY_COUNT days, today last. */
   receivedByDay: z.array(z.number()),

@@ -29,7 +29,8 @@ const staffChangeSchema = z.discriminatedUnion('action', [
   /** `holdUntil` is the last moment of the hold; `null` holds the item until staff release it. */
   z.object({action: z.literal('hold'), holdUntil: timeSchema.nullable()}),
   forwardFormSchema.extend({action: z.literal('forward'), ...forwardTrackingFormSchema.partial().shape}),
-  z.object({action: z.literal('move'), location: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH)}),
+  /** `found` also ends `isMissing`. */
+  z.object({action: z.enum(['move', 'found']), location: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH)}),
 ]);
 
 export type StaffChange = z.output<typeof staffChangeSchema>;

@@ -69,6 +69,10 @@ export const itemSchema = documentSchema.extend({
   transfer: transferSchema.nullable(),
   /** The name of a shelf within the item's mailroom. */
   location: z.string().nullable(),
+  /** Increases each time that staff shelve the item or see it on its shelf, so that an older check cannot flag it. */
+  shelfVersion: z.number(),
+  /** True from a shelf check that did not find the item until it is found or closed. */
+  isMissing: z.boolean(),
   notes: z.string().nullable(),
   perishable: z.boolean(),
   isLetter: z.boolean(),
@@ -143,6 +147,8 @@ export function buildItem(input: ItemInput): Item {
     mailroomId: FIRST_MAILROOM_ID,
     transfer: null,
     location: null,
+    shelfVersion: 0,
+    isMissing: false,
     notes: null,
     perishable: false,
     isLetter: false,

@@ -1,7 +1,7 @@
 import {AppError} from '../shared/errors';
 import type {Item} from './item';
 import type {Actor, EventParameters, ItemEventKind} from './itemEvent';
-import {clearCollectionEmailFailure} from './itemTransitions';
+import {clearCollectionEmailFailure, markSeen} from './itemTransitions';
 import {ITEM_ACTIONS, getTargetStatus, isActionAllowed, isClosedStatus, type ItemAction} from './status';
 
 /** They change only with an action, or through a function of itemTransitions.ts. */
@@ -85,14 +85,25 @@ function getClosingFields(item: Item, actor: Actor, now: number): Partial<Item> 
     emailFailure: clearCollectionEmailFailure(item).emailFailure,
     openRequestId: null,
     inReview: false,
+    isMissing: false,
   };
 }
 
+/** A move does not end `isMissing`, because a whole list can be moved without each item being in hand. */
+function applyFields(item: Item, {kind, fields}: ItemChange): Item {
+  const changedItem = {...item, ...fields};
+  if (kind === 'missing') return {...changedItem, isMissing: true};
+  if (kind === 'found') return markSeen({...changedItem, isMissing: false});
+  const isMoved = changedItem.location !== item.location || changedItem.mailroomId !== item.mailroomId;
+  return isMoved && kind !== 'shelf_renamed' ? markSeen(changedItem) : changedItem;
+}
+
 /** Returns `item` after `change`. Throws when the item is closed, or when its status does not allow the action. */
-export function applyItemChange(item: Item, {kind, actor, fields}: ItemChange, now: number): Item {
+export function applyItemChange(item: Item, change: ItemChange, now: number): Item {
+  const {kind, actor, fields} = change;
   // A receipt or an answer is sent after its item has closed.
   if (kind !== 'email_failed') assertItemOpen(item);
-  if (!isItemAction(kind)) return {...item, ...fields};
+  if (!isItemAction(kind)) return applyFields(item, change);
 
   if (!isActionAllowed(item.status, kind)) {
     throw new AppError('status_conflict', `Action ${kind} is not allowed for item ${item.id} in status ${item.status}`);

@@ -27,6 +27,7 @@ export function getItemConditions(criteria: ItemCriteria): Condition[] {
   if (mailroomId) conditions.push(['mailroomId', '==', mailroomId]);
   if (location !== undefined) conditions.push(['location', '==', location]);
   if (perishable) conditions.push(['perishable', '==', true]);
+  if (criteria.isMissing) conditions.push(['isMissing', '==', true]);
   // Unlike `!= null`, this is an equality filter, which leaves `receivedAt` as the only ordered field.
   if (hasEmailFailure) conditions.push(['emailFailure.willRetry', 'in', [true, false]]);
   if (receivedFrom !== undefined) conditions.push(['receivedAt', '>=', receivedFrom]);

@@ -25,6 +25,8 @@ test.each([
   ['perishable', {status: 'held', perishable: true, receivedAt: '2027-03-19T11:59:00Z'}, true],
   ['perishable', {status: 'held', perishable: true, receivedAt: '2027-03-19T12:01:00Z'}, false],
   ['perishable', {status: 'held', receivedAt: '2027-03-19T11:59:00Z'}, false],
+  ['missing', {status: 'draft', isMissing: true}, true],
+  ['missing', {status: 'held'}, false],
 ])('filter %s with item %j lists it: %s', (status, fields, expected) => {
   expect(isListed({status}, fields)).toBe(expected);
 });

@@ -5,7 +5,7 @@ import {directionSchema, type Direction, type Item} from './item';
 import {CLOSED_STATUSES, OPEN_INBOUND_STATUSES, OPEN_STATUSES, itemStatusSchema, type ItemStatus} from './status';
 
 /** The groups of Home's "Needs attention" that are not a status of their own. */
-export const ATTENTION_FILTERS = ['stale', 'email_failed', 'perishable'] as const;
+export const ATTENTION_FILTERS = ['stale', 'email_failed', 'perishable', 'missing'] as const;
 
 /** What staff choose on the Packages list. */
 export const itemFilterSchema = z.object({
@@ -40,6 +40,7 @@ export interface ItemCriteria {
   location?: string | null;
   perishable?: true;
   hasEmailFailure?: true;
+  isMissing?: true;
   /** Inclusive. */
   receivedFrom?: number;
   /** Exclusive. */
@@ -62,6 +63,8 @@ function getStatusCriteria(status: StatusFilter, {now, staleDays}: FilterContext
       return {statuses: [...OPEN_INBOUND_STATUSES, ...LISTED_CLOSED_STATUSES], hasEmailFailure: true};
     case 'perishable':
       return {statuses: OPEN_INBOUND_STATUSES, perishable: true, receivedBefore: now - DAY_MS};
+    case 'missing':
+      return {statuses: OPEN_STATUSES, isMissing: true};
     default:
       return {statuses: [status]};
   }
@@ -91,6 +94,7 @@ export function matchesCriteria(item: Item, criteria: ItemCriteria): boolean {
     (!criteria.direction || item.direction === criteria.direction) &&
     (criteria.location === undefined || item.location === criteria.location) &&
     (!criteria.perishable || item.perishable) &&
+    (!criteria.isMissing || item.isMissing) &&
     (!criteria.hasEmailFailure || item.emailFailure !== null) &&
     item.receivedAt >= (criteria.receivedFrom ?? 0) &&
     item.receivedAt < (criteria.receivedBefore ?? Infinity)

@@ -48,6 +48,11 @@ export function markReminded(item: Item, now: number): Item {
   return {...item, remindedAt: now};
 }
 
+/** Records that staff had the item before them on its shelf. */
+export function markSeen(item: Item): Item {
+  return {...item, shelfVersion: item.shelfVersion + 1};
+}
+
 export function finishReview(item: Item): Item {
   return {...item, inReview: false};
 }

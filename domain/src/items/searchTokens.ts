@@ -2,6 +2,7 @@ import {getOpenPackageNumber} from '../packageNumbers/packageNumber';
 import {splitWords} from '../text/normalize';
 import {getUnitWords} from '../text/searchWords';
 import type {Item} from './item';
+import {isClosedStatus} from './status';
 
 /** The fields that are indexed by word prefix, with the code that stands for each in a token. */
 const FIELD_CODES = {
@@ -12,6 +13,7 @@ const FIELD_CODES = {
   recipientNameRaw: 'n',
   businessNameRaw: 'b',
   unitRaw: 'u',
+  location: 'l',
 } as const;
 
 export type TokenField = keyof typeof FIELD_CODES;
@@ -28,6 +30,7 @@ export function joinWords(text: string): string {
 }
 
 export function getFieldWords(item: Item, field: TokenField): string[] {
+  if (field === 'location') return isClosedStatus(item.status) ? [] : getUnitWords(item.location);
   return field === 'unitRaw' ? getUnitWords(item.unitRaw) : splitWords(item[field] ?? '');
 }
 

@@ -9,9 +9,11 @@ export const MAX_MAILROOM_COUNT = 20;
 const MAX_SHELF_COUNT = 200;
 const MAX_DESCRIPTION_LENGTH = 200;
 
+export const shelfNameSchema = createRequiredTextSchema(MAX_SHORT_TEXT_LENGTH, 'Enter a name for the shelf');
+
 /** Keeps the first of the names that differ only in case. */
 export const shelvesSchema = z
-  .array(createRequiredTextSchema(MAX_SHORT_TEXT_LENGTH, 'Enter a name for the shelf'))
+  .array(shelfNameSchema)
   .transform(shelves => uniqBy(shelves, shelf => shelf.toLowerCase()))
   .refine(shelves => shelves.length <= MAX_SHELF_COUNT, `Use ${MAX_SHELF_COUNT} shelves or fewer`);
 

@@ -19,6 +19,7 @@ import {photoFraming} from './photoFraming';
 import {recipientStatus} from './recipientStatus';
 import {reportSubscription} from './reportSubscription';
 import {sessionRevocation} from './sessionRevocation';
+import {itemShelfChecks, shelfRenames} from './shelfChecks';
 import {unconfirmedNotification} from './unconfirmedNotification';
 
 export const MIGRATIONS: Migration[] = [
@@ -52,4 +53,6 @@ export const MIGRATIONS: Migration[] = [
   requestForwardTrackingNumber,
   itemTransfer,
   reportSubscription,
+  itemShelfChecks,
+  shelfRenames,
 ];

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {buildMailroom, mailroomSchema} from '../mailrooms/mailroom';
 import {documentSchema, timeSchema} from '../shared/fields';
+import {shelfRenameSchema} from '../shelves/shelfNames';
 
 export const DEFAULT_BRAND_COLOR = '#1A2B4A';
 
@@ -17,6 +18,8 @@ export const organisationSchema = documentSchema.extend({
   staleDays: z.number(),
   timeZone: z.string(),
   mailrooms: z.array(mailroomSchema),
+  /** Gives a shelf's current name for one that a phone stored earlier. */
+  shelfRenames: z.array(shelfRenameSchema),
   /** Whether new packages get a number to write on the box. */
   hasPackageNumbers: z.boolean(),
   /** Days to keep the photos of closed items; `null` keeps them. */
@@ -39,6 +42,7 @@ export function buildOrganisation(input: OrganisationInput): Organisation {
     templateText: 'Hi {firstName}, you have {packages} ready to collect at {organisation}.',
     staleDays: 7,
     mailrooms: [buildMailroom()],
+    shelfRenames: [],
     hasPackageNumbers: true,
     photoRetentionDays: null,
     photosDeletedUntil: 0,

@@ -285,3 +285,18 @@ test('an old package is found by its number although many newer labels contain i
 
   expect(getIds(await search({text: '12'}))).toContain('item-0');
 });
+
+test.each([
+  ['all', 'a3', ['item-0']],
+  ['all', 'Shelf A-3', ['item-0']],
+  ['shelf', 'cage', ['item-1']],
+  ['unit', 'a3', []],
+])('in mode %s, "%s" finds the open items of that shelf: %j', async (mode, text, expectedIds) => {
+  const {search} = createMailroom([
+    {location: 'A3'},
+    {location: 'Oversize cage'},
+    {location: 'A3', status: 'picked_up'},
+  ]);
+
+  expect(getIds(await search({mode, text}))).toEqual(expectedIds);
+});

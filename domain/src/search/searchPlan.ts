@@ -20,7 +20,7 @@ import {
 } from './searchQuery';
 
 /** Firestore's limit for `array-contains-any`. */
-const MAX_TOKENS_PER_QUERY = 30;
+export const MAX_TOKENS_PER_QUERY = 30;
 /** Each query is billed even when it finds nothing, so this bounds the cost of a common name. */
 const MAX_ROSTER_QUERY_COUNT = 7;
 

@@ -28,6 +28,7 @@ export const SEARCH_MODES = [
   'retailer',
   'sender',
   'senderAddress',
+  'shelf',
 ] as const;
 
 export type SearchMode = (typeof SEARCH_MODES)[number];
@@ -63,6 +64,7 @@ export const SEARCH_SCOPES: Record<SearchMode, SearchScope> = {
   retailer: {itemFields: ['retailer'], rosterFields: []},
   sender: {itemFields: ['senderName'], rosterFields: PERSON_FIELDS, isRosterOutboundOnly: true},
   senderAddress: {itemFields: ['senderAddress'], rosterFields: []},
+  shelf: {itemFields: ['location'], rosterFields: []},
 };
 
 /** A stored value, with the words that it is found by. */
@@ -72,11 +74,15 @@ export interface SearchableValue {
   words: string[];
 }
 
+/** "Shelf A3" names the shelf "A3". */
+const SHELF_DESIGNATOR_PATTERN = /^\s*shelf\s+(?=\S)/i;
+
 /** Returns the terms that an item must all match. It is empty when the text is too short to search for. */
 export function getSearchTerms({text, mode}: SearchQuery): SearchTerm[] {
-  const {normalizeCode} = SEARCH_SCOPES[mode];
+  const {normalizeCode, itemFields} = SEARCH_SCOPES[mode];
+  const words = itemFields.includes('location') ? text.replace(SHELF_DESIGNATOR_PATTERN, '') : text;
   const minLength = mode === 'trackingNumber' ? MIN_TRACKING_SUFFIX_LENGTH : 1;
-  return parseSearchTerms(normalizeCode ? normalizeCode(text) : text).filter(({word}) => word.length >= minLength);
+  return parseSearchTerms(normalizeCode ? normalizeCode(words) : words).filter(({word}) => word.length >= minLength);
 }
 
 /** Returns true when the text looks like the end of a tracking number, but is too short to be matched as one. */

@@ -13,6 +13,7 @@ export const COLLECTION_NAMES = [
   'packageNumbers',
   'packageNumberCounters',
   'expectedPickups',
+  'shelfChecks',
   'pickupCodes',
   'pickupLocks',
   'outbox',

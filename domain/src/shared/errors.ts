@@ -37,6 +37,7 @@ export const errorCodeSchema = z.enum([
   'item_in_transit',
   'recipient_archived',
   'recipient_required',
+  'shelf_exists',
   // E-mails
   'email_expired',
   // Reports

@@ -6,6 +6,7 @@ import {
   DEFAULT_ITEM_FILTER,
   getItemCriteria,
   type FilterContext,
+  type ItemCriteria,
   type StatusFilter,
 } from '@postnook/domain/items/itemFilter';
 import type {TimeRange} from '@postnook/domain/shared/time';
@@ -30,12 +31,17 @@ export function countReceivedItems(items: ItemQuery, range: TimeRange): Promise<
   return countItems(selectReceivedItems(items, range));
 }
 
-/** Counts what the Packages list shows for `status`, with the list's own conditions and index. */
-export function countListedItems(items: ItemQuery, status: StatusFilter, context: FilterContext): Promise<number> {
-  const conditions = getItemConditions(getItemCriteria({...DEFAULT_ITEM_FILTER, status}, context));
+/** Counts with the Packages list's own conditions and index. */
+export function countMatchingItems(items: ItemQuery, criteria: ItemCriteria): Promise<number> {
+  const conditions = getItemConditions(criteria);
   return countItems(
     conditions.reduce((query, condition) => query.where(...condition), items).orderBy('receivedAt', 'desc'),
   );
+}
+
+/** Counts what the Packages list shows for `status`. */
+export function countListedItems(items: ItemQuery, status: StatusFilter, context: FilterContext): Promise<number> {
+  return countMatchingItems(items, getItemCriteria({...DEFAULT_ITEM_FILTER, status}, context));
 }
 
 function selectPickedUpItems(items: ItemQuery, range: TimeRange): ItemQuery {

@@ -39,6 +39,7 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
     stale: countListed('stale'),
     emailFailed: countListed('email_failed'),
     perishable: countListed('perishable'),
+    missing: countListed('missing'),
     pickedUpToday: countPickedUpItems(items, getDayRange(today, timeZone)),
     receivedByDay: Promise.all(dates.map(date => countReceivedItems(items, getDayRange(date, timeZone)))),
   });

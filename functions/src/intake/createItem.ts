@@ -3,6 +3,7 @@ import type {Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
 import type {LeasedNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {AppError} from '@postnook/domain/shared/errors';
+import {resolveShelf} from '@postnook/domain/shelves/shelfNames';
 import type {Transaction} from 'firebase-admin/firestore';
 import {writeItemChanges} from '../items/itemWriter';
 import {ensureMailroomOpen, readOrganisation} from '../mailrooms/mailroomWriter';
@@ -30,5 +31,11 @@ export async function createItem(
   const packageNumber = await assignPackageNumber(dependencies, transaction, item, leasedNumber);
   ensureMailroomOpen(dependencies.database, transaction, organisation, item.mailroomId);
   if (batch) transaction.update(batches.doc(batch.id), {itemCount: batch.itemCount + 1, open: true});
-  return writeItemChanges(dependencies, transaction, {...item, packageNumber, inReview: batch !== null}, ...changes);
+  const location = resolveShelf(organisation, item.mailroomId, item.location);
+  return writeItemChanges(
+    dependencies,
+    transaction,
+    {...item, location, packageNumber, inReview: batch !== null},
+    ...changes,
+  );
 }

@@ -2,6 +2,7 @@ import {updateItemCallable} from '@postnook/domain/intake/callables';
 import {getEditedFields} from '@postnook/domain/intake/itemFields';
 import {assertItemOpen, type ItemChange} from '@postnook/domain/items/itemChange';
 import {findHouseholdName} from '@postnook/domain/matching/householdMember';
+import {resolveShelf} from '@postnook/domain/shelves/shelfNames';
 import {enqueueOutcomeEmails} from '../itemActions/outcomeEmails';
 import {readItem, writeItemChanges} from '../items/itemWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
@@ -9,6 +10,7 @@ import {readRecipient} from '../recipients/recipientWriter';
 import {defineHandler} from '../shared/handler';
 import {getDamagePhotoFields, writeDamagePhotos} from './damagePhotos';
 import {markPossibleDuplicates} from '../items/duplicateItems';
+import {readOrganisation} from '../mailrooms/mailroomWriter';
 import {buildClearRecipientChange, buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
 
@@ -21,6 +23,10 @@ export const updateItem = defineHandler(updateItemCallable, async (dependencies,
     assertItemOpen(item);
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const fields = getEditedFields(item, details);
+    if (fields.location) {
+      const organisation = await readOrganisation(dependencies.database, transaction, orgId);
+      fields.location = resolveShelf(organisation, item.mailroomId, fields.location);
+    }
     if (fields.recipientNameRaw !== undefined && item.direction === 'inbound' && item.recipientId) {
       const currentRecipient = await readRecipient(dependencies, transaction, orgId, item.recipientId);
       fields.householdName = findHouseholdName(currentRecipient, fields.recipientNameRaw);

@@ -49,7 +49,10 @@ async function buildItemChange(
     case 'forward':
       return buildForwardChange(change, actor);
     case 'move':
-      return {kind: 'moved', actor, fields: {location: change.location}, parameters: {location: change.location}};
+    case 'found': {
+      const {location} = change;
+      return {kind: change.action === 'move' ? 'moved' : 'found', actor, fields: {location}, parameters: {location}};
+    }
     default:
       return {kind: change.action, actor};
   }

@@ -6,6 +6,7 @@ import {getThumbnailKey} from '@postnook/domain/media/mediaStore';
 import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {AppError} from '@postnook/domain/shared/errors';
+import {resolveShelf} from '@postnook/domain/shelves/shelfNames';
 import type {Transaction} from 'firebase-admin/firestore';
 import {markPossibleDuplicates} from '../items/duplicateItems';
 import {writeItemChanges} from '../items/itemWriter';
@@ -116,8 +117,9 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     const packageNumber = await assignPackageNumber(dependencies, transaction, item, writtenNumber);
     ensureMailroomOpen(database, transaction, organisation, mailroomId);
     if (photoKey) mediaStore.claimMedia(transaction, photoKey);
+    const location = resolveShelf(organisation, mailroomId, item.location);
     const changes = buildChanges(closedItem, recipient, caller);
-    writeItemChanges(dependencies, transaction, {...item, packageNumber}, ...changes);
+    writeItemChanges(dependencies, transaction, {...item, location, packageNumber}, ...changes);
     return {itemId};
   });
   await markPossibleDuplicates(dependencies, caller.orgId, closedItem.trackingNumber);

@@ -146,3 +146,17 @@ export function watchDocument<Value>(reference: DocumentReference, schema: z.Zod
     return onSnapshot(reference, LISTEN_OPTIONS, createObserver(handleSnapshot, onError));
   };
 }
+
+/** Joins the values of `sources`, from the moment that each has delivered one. */
+export function combineSources<Value>(sources: LiveSource<Value[]>[]): LiveSource<Value[]> {
+  return (onValues, onError) => {
+    const valuesBySource = new Map<number, Value[]>();
+    const unsubscribers = sources.map((source, index) =>
+      source(values => {
+        valuesBySource.set(index, values);
+        if (valuesBySource.size === sources.length) onValues([...valuesBySource.values()].flat());
+      }, onError),
+    );
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
+}

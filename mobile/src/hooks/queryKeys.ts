@@ -5,6 +5,8 @@ import type {PickupPartyIds} from '@postnook/domain/pickups/callables';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import type {ReportRequest} from '@postnook/domain/reports/callables';
 import type {SearchQuery} from '@postnook/domain/search/searchQuery';
+import type {CallableRequest} from '@postnook/domain/shared/callable';
+import type {countShelfItemsCallable} from '@postnook/domain/shelves/callables';
 
 /**
  * Every query key. A key holds each argument that its result depends on, and a plural constant is the prefix of a group.
@@ -41,6 +43,8 @@ export const queryKeys = {
     copies: (closedItemId: string) => ['itemCopies', closedItemId] as const,
     byTrackingNumber: (trackingNumbers: string[]) => ['itemsByTrackingNumber', trackingNumbers] as const,
     inPerson: (maxCount: number) => ['inPersonItems', maxCount] as const,
+    byToken: (tokens: string[]) => ['itemsByToken', tokens] as const,
+    byShelf: (mailroomId: string | null, shelf: string) => ['shelfItems', mailroomId, shelf] as const,
     outboundDrafts: ['outboundDrafts'] as const,
     openByRecipient: (recipientId: string) => ['recipientItems', recipientId, 'open'] as const,
     closedByRecipient: (recipientId: string, openItemIds: string[]) =>
@@ -73,6 +77,11 @@ export const queryKeys = {
     result: (query: SearchQuery, isRosterLoaded: boolean) => ['search', query, isRosterLoaded] as const,
   },
   sessionStatus: (uid: string | undefined) => ['sessionStatus', uid] as const,
+  shelves: {
+    counts: ['shelfCounts'] as const,
+    count: (request: CallableRequest<typeof countShelfItemsCallable>) => ['shelfCounts', request] as const,
+    checks: (mailroomId: string) => ['shelfChecks', mailroomId] as const,
+  },
   staff: {
     currentUser: ['staffUser'] as const,
     detail: (staffId: string) => ['staffUser', staffId] as const,

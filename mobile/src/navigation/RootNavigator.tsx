@@ -14,6 +14,7 @@ import {recipientsScreens} from '@app/features/recipients/routes';
 import {requestsScreens} from '@app/features/requests/routes';
 import {searchScreens} from '@app/features/search/routes';
 import {settingsAdminScreens, settingsScreens} from '@app/features/settings/routes';
+import {shelvesScreens} from '@app/features/shelves/routes';
 import {staffScreens} from '@app/features/staff/routes';
 import {supportScreens} from '@app/features/support/routes';
 import {useMembership} from '@app/hooks/contexts';
@@ -37,6 +38,7 @@ const MEMBER_SCREENS: ScreenMap = {
   ...requestsScreens,
   ...searchScreens,
   ...settingsScreens,
+  ...shelvesScreens,
   ...supportScreens,
 };
 

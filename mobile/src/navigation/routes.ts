@@ -14,6 +14,7 @@ import type {RecipientsRoutes} from '@app/features/recipients/routes';
 import type {RequestsRoutes} from '@app/features/requests/routes';
 import type {SearchRoutes} from '@app/features/search/routes';
 import type {SettingsRoutes} from '@app/features/settings/routes';
+import type {ShelvesRoutes} from '@app/features/shelves/routes';
 import type {StaffRoutes} from '@app/features/staff/routes';
 import type {SupportRoutes} from '@app/features/support/routes';
 
@@ -37,6 +38,7 @@ export type RootRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} & 
   RequestsRoutes &
   SearchRoutes &
   SettingsRoutes &
+  ShelvesRoutes &
   StaffRoutes &
   SupportRoutes;
 

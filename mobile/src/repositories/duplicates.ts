@@ -2,7 +2,7 @@ import {TRACKING_NUMBERS_PER_QUERY} from '@postnook/domain/intake/duplicates';
 import {itemSchema, type Item} from '@postnook/domain/items/item';
 import {chunk} from 'es-toolkit/array';
 import {where} from 'firebase/firestore';
-import {buildQuery, watchDocuments, type LiveSource, type Scope} from '@app/firebase/documents';
+import {buildQuery, combineSources, watchDocuments, type LiveSource, type Scope} from '@app/firebase/documents';
 
 /** Watches the open items that have one of `trackingNumbers`, with a listener for each chunk of them. */
 export function watchItemsByTrackingNumber(scope: Scope, trackingNumbers: string[]): LiveSource<Item[]> {
@@ -12,14 +12,5 @@ export function watchItemsByTrackingNumber(scope: Scope, trackingNumbers: string
       itemSchema,
     ),
   );
-  return (onItems, onError) => {
-    const itemsBySource = new Map<number, Item[]>();
-    const unsubscribers = sources.map((source, index) =>
-      source(items => {
-        itemsBySource.set(index, items);
-        if (itemsBySource.size === sources.length) onItems([...itemsBySource.values()].flat());
-      }, onError),
-    );
-    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-  };
+  return combineSources(sources);
 }

@@ -4,9 +4,12 @@ import type {ItemCriteria} from '@postnook/domain/items/itemFilter';
 import type {ItemCursor} from '@postnook/domain/items/itemOrder';
 import {ITEM_PAGE_SIZE, startItemPager, type ItemList, type PageRange} from '@postnook/domain/items/itemPager';
 import type {SearchIndex} from '@postnook/domain/search/searchItems';
+import {MAX_TOKENS_PER_QUERY} from '@postnook/domain/search/searchPlan';
+import {chunk} from 'es-toolkit/array';
 import {documentId, endAt, limit, orderBy, query, startAfter, where, type Query} from 'firebase/firestore';
 import {
   buildQuery,
+  combineSources,
   countDocuments,
   fetchPage,
   watchDocuments,
@@ -52,12 +55,21 @@ export function watchMatchingItems(scope: Scope, criteria: ItemCriteria, maxCoun
   return watchDocuments(query(buildItemQuery(scope, criteria), limit(maxCount)), itemSchema);
 }
 
+function buildTokenQuery(scope: Scope, tokens: string[]): Query {
+  return buildQuery(scope, 'items', where('searchTokens', 'array-contains-any', tokens), ...NEWEST_FIRST);
+}
+
+/** Watches every item that has one of `tokens`, so each token must be one that few items share. */
+export function watchItemsByToken(scope: Scope, tokens: string[]) {
+  return combineSources(
+    chunk(tokens, MAX_TOKENS_PER_QUERY).map(group => watchDocuments(buildTokenQuery(scope, group), itemSchema)),
+  );
+}
+
 export function createSearchIndex(scope: Scope): SearchIndex {
-  const buildTokenQuery = (tokens: string[]) =>
-    buildQuery(scope, 'items', where('searchTokens', 'array-contains-any', tokens), ...NEWEST_FIRST);
   return {
     findItems: (tokens, cursor, maxCount) =>
-      fetchPage(startAfterItem(buildTokenQuery(tokens), cursor), itemSchema, maxCount),
-    countItems: (tokens, maxCount) => countDocuments(query(buildTokenQuery(tokens), limit(maxCount))),
+      fetchPage(startAfterItem(buildTokenQuery(scope, tokens), cursor), itemSchema, maxCount),
+    countItems: (tokens, maxCount) => countDocuments(query(buildTokenQuery(scope, tokens), limit(maxCount))),
   };
 }

@@ -2,6 +2,7 @@ import {getAnalyticsCallable} from '@postnook/domain/analytics/callables';
 import {getHomeCountsCallable} from '@postnook/domain/home/callables';
 import {migrateDocument} from '@postnook/domain/migrations/parseDocument';
 import type {CollectionName} from '@postnook/domain/shared/collections';
+import {countShelfItemsCallable} from '@postnook/domain/shelves/callables';
 import type {PersistedClient} from '@tanstack/react-query-persist-client';
 import type {z} from 'zod';
 import type {AppQueryKey} from '@app/hooks/queryKeys';
@@ -24,6 +25,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   itemCopies: 'items',
   itemEvents: 'itemEvents',
   itemList: 'items',
+  itemsByToken: 'items',
   itemsByTrackingNumber: null,
   mediaUri: null,
   monthlyCounts: null,
@@ -38,6 +40,9 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   requests: 'actionRequests',
   search: null,
   sessionStatus: null,
+  shelfChecks: 'shelfChecks',
+  shelfCounts: countShelfItemsCallable.response,
+  shelfItems: 'items',
   staffList: 'staffUsers',
   staffUser: 'staffUsers',
 };

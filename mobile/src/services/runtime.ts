@@ -1,6 +1,7 @@
 import {reconnectFirestore} from '@app/firebase/reconnect';
 import {reportUnreadableDocuments} from '@app/firebase/snapshots';
 import {createCaptureQueueStore} from '@app/store/captureQueueStore';
+import {createCheckDraftStore} from '@app/store/checkDraftStore';
 import {createConnectionStore} from '@app/store/connectionStore';
 import {createPreferencesStore} from '@app/store/preferencesStore';
 import {createSessionStore} from '@app/store/sessionStore';
@@ -17,6 +18,7 @@ export function createRuntime(services: Services) {
   const sessionStore = createSessionStore();
   const connectionStore = createConnectionStore();
   const preferencesStore = createPreferencesStore(services.storage);
+  const checkDraftStore = createCheckDraftStore(services.storage);
   const queueStore = createCaptureQueueStore(services.storage, services.reportError);
   const sessionService = createSessionService(services, sessionStore);
   const {firebase, readTimeoutMs, captureFiles, mediaStore, storage, createId} = services;
@@ -52,6 +54,7 @@ export function createRuntime(services: Services) {
     sessionStore,
     connectionStore,
     preferencesStore,
+    checkDraftStore,
     sessionService,
     backend,
     captureQueue,

@@ -10,7 +10,7 @@ export function formatMatch(item: Item, recipient: Recipient | undefined, query:
   const titleTexts = recipient
     ? [getAddresseeName(item, recipient), recipient.unit]
     : [item.recipientNameRaw, item.unitRaw];
-  const visibleTexts = [...titleTexts, item.carrier, item.retailer];
+  const visibleTexts = [...titleTexts, item.carrier, item.retailer, item.location];
   const parts = findMatchedValues(item, recipient, query).flatMap(({field, text}) =>
     field === 'packageNumber' || visibleTexts.includes(text)
       ? []

@@ -6,6 +6,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import Rows3 from 'lucide-react-native/icons/rows-3';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -27,6 +28,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'matching', icon: UserSearch, tone: 'danger'},
   {id: 'pickup', icon: PackageCheck, tone: 'success'},
   {id: 'outbound', icon: Truck, tone: 'info'},
+  {id: 'shelves', icon: Rows3, tone: 'info'},
   {id: 'people', icon: Users, tone: 'accent'},
   {id: 'requests', icon: Inbox, tone: 'indigo'},
   {id: 'email', icon: MailWarning, tone: 'warning'},

@@ -33,6 +33,7 @@ export const errors = {
   status_conflict: 'Someone else has just changed this package. Check it and try again.',
   item_in_transit: 'That package is on its way between mailrooms. Mark it as arrived first.',
   recipient_archived: 'That person has moved out. Choose someone else.',
+  shelf_exists: 'There is already a shelf called {{name}}.',
   recipient_required: 'Choose a person first.',
   collector_not_allowed: 'Only the recipient or their designated pickup person may collect.',
   wrong_pickup_code: 'That code is wrong.',

@@ -48,6 +48,8 @@ export const home = {
   attention: {
     title: 'Needs attention',
     unmatched: '{{count, number}} unmatched',
+    missing: '{{count}} missing',
+    missingHint: 'Not found at a shelf check',
     unmatchedHint: 'Choose who they are for',
     emailFailed_one: '{{count}} package with a failed e-mail',
     emailFailed_other: '{{count, number}} packages with failed e-mails',

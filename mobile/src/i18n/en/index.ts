@@ -19,6 +19,7 @@ import {requests} from './requests';
 import {rosterImport} from './rosterImport';
 import {search} from './search';
 import {settings} from './settings';
+import {shelves} from './shelves';
 import {staff} from './staff';
 import {support} from './support';
 import {update} from './update';
@@ -45,6 +46,7 @@ export const en = {
   rosterImport,
   search,
   settings,
+  shelves,
   staff,
   support,
   update,

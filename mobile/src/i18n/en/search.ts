@@ -9,6 +9,7 @@ export const search = {
     retailer: 'Retailer',
     sender: 'Sender',
     senderAddress: 'Sender address',
+    shelf: 'Shelf',
   },
   placeholders: {
     all: 'Name, unit or tracking number',
@@ -19,6 +20,7 @@ export const search = {
     retailer: 'Shop, such as Amazon',
     sender: 'Sender’s name',
     senderAddress: 'Street, town or postcode',
+    shelf: 'Shelf, such as A3',
   },
   start: {
     title: 'Find any package',
@@ -41,6 +43,7 @@ export const search = {
     forwardTrackingNumber: 'New tracking',
     carrier: 'Carrier',
     retailer: 'Retailer',
+    location: 'Shelf',
     senderName: 'Sender',
     senderAddress: 'Sender address',
   },

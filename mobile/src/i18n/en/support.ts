@@ -49,6 +49,18 @@ export const support = {
       ],
       tip: 'Smooth out creases and tilt the label away from glare. In a dark corner, use the torch.',
     },
+    shelves: {
+      title: 'Checking a shelf',
+      summary: 'Make sure that a shelf agrees with the record',
+      steps: [
+        'On Home, tap Shelves, choose one and tap Check this shelf.',
+        'Scan each barcode, or tick each number that you see. You can stop and continue later on the same phone.',
+        'For a package that is here by mistake, tap the button beside it, or take it off the shelf and dismiss it.',
+        'Tap Finish. What you did not see is flagged as missing, in Needs attention and at Pickup.',
+        'When a missing package turns up, open it and tap Found it.',
+      ],
+      tip: 'The desk can stay open. A package that is collected, moved or shelved during your check is not called missing.',
+    },
     matching: {
       title: 'Unmatched packages',
       summary: 'When Postnook cannot tell who it is for',

@@ -5,6 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
 import PackageX from 'lucide-react-native/icons/package-x';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +17,7 @@ import {StatusPill} from '@app/components/mailroom/status-pill';
 export function getItemFlags(item: Item) {
   const {perishable, isLetter, isDamaged, emailFailure, pendingEmailId, openRequestId, status} = item;
   const flags = [
+    {isSet: item.isMissing, labelKey: 'shelves.missing.pill', tone: 'danger', icon: SearchX},
     {isSet: perishable && !isClosedStatus(status), labelKey: 'common.perishable', tone: 'danger', icon: Snowflake},
     {isSet: isDamaged, labelKey: 'common.damaged', tone: 'warning', icon: PackageX},
     {isSet: isLetter, labelKey: 'common.letter', tone: 'neutral', icon: Mail},
@@ -33,7 +35,7 @@ export function ItemPills({item, isCompact = false}: {item: Item; isCompact?: bo
     <Row gap="xxs" wrap>
       <StatusPill item={item} />
       {getItemFlags(item).map(({labelKey, tone, icon}) => (
-        <Pill key={labelKey} tone={tone} icon={icon} label={t(labelKey)} isIconOnly={isCompact} />
+        <Pill key={labelKey} tone={tone} icon={icon} label={t(labelKey)} isIconOnly={isCompact && icon !== SearchX} />
       ))}
     </Row>
   );

@@ -1,5 +1,6 @@
 import {findMailroom} from '@postnook/domain/mailrooms/mailroom';
 import {MAX_SHORT_TEXT_LENGTH} from '@postnook/domain/shared/fields';
+import {findListedShelf} from '@postnook/domain/shelves/shelfNames';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -25,7 +26,7 @@ function ShelfChoices({mailroomId, value, onChange}: ShelfChoiceProps) {
   const shelves = findMailroom(useMembership().organisation, mailroomId ?? currentId)?.shelves ?? [];
   const [text, setText] = useState('');
   const choices = value && !shelves.includes(value) ? [...shelves, value] : shelves;
-  const typedShelf = text.trim();
+  const typedShelf = findListedShelf(shelves, text.trim()) ?? text.trim();
 
   return (
     <>

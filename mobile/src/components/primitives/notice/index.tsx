@@ -1,11 +1,13 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
+import {AppButton, type AppButtonProps} from '@app/components/primitives/app-button';
 import {AppText} from '@app/components/primitives/app-text';
 import {LabelIcon} from '@app/components/primitives/label-icon';
-import {Column} from '@app/components/primitives/layout';
+import {Column, Row} from '@app/components/primitives/layout';
 import {useTheme} from '@app/theme/ThemeContext';
 import type {Tone} from '@app/theme/themes';
+import {space} from '@app/theme/tokens';
 import {useStyles} from './styles';
 
 interface NoticeProps {
@@ -34,5 +36,13 @@ export function Notice({tone, icon, title, message, children}: PropsWithChildren
         {children}
       </Column>
     </View>
+  );
+}
+
+export function NoticeButton(props: AppButtonProps) {
+  return (
+    <Row style={{marginTop: space.xs}}>
+      <AppButton variant="secondary" size="compact" {...props} />
+    </Row>
   );
 }

@@ -5,12 +5,12 @@ export const useStyles = createStylesHook(({colors}) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: space.xs,
     minHeight: MIN_TOUCH_SIZE + 2,
     marginHorizontal: -space.xs,
     padding: space.xs,
     borderRadius: radius.thumbnail,
   },
+  label: {flex: 1},
   checked: {backgroundColor: colors.muted},
 }));

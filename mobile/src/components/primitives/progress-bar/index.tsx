@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@app/components/primitives/app-text';
 import {useStyles} from './styles';
@@ -6,9 +7,11 @@ interface ProgressBarProps {
   completedCount: number;
   totalCount: number;
   label: string;
+  /** Shows above the bar, in place of `label` under it. */
+  heading?: ReactNode;
 }
 
-export function ProgressBar({completedCount, totalCount, label}: ProgressBarProps) {
+export function ProgressBar({completedCount, totalCount, label, heading}: ProgressBarProps) {
   const styles = useStyles();
   const percent = totalCount > 0 ? Math.floor((completedCount / totalCount) * 100) : 100;
   return (
@@ -19,14 +22,17 @@ export function ProgressBar({completedCount, totalCount, label}: ProgressBarProp
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.content}
+      style={[styles.content, heading !== undefined && styles.withHeading]}
     >
+      {heading}
       <View style={styles.track}>
         <View style={[styles.fill, {width: `${percent}%`}]} />
       </View>
-      <AppText weight="bold" align="center">
-        {label}
-      </AppText>
+      {heading === undefined && (
+        <AppText weight="bold" align="center">
+          {label}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import MailX from 'lucide-react-native/icons/mail-x';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +18,7 @@ import {useOpenPackages} from '../hooks/useOpenPackages';
 
 const GROUPS = [
   {name: 'unmatched', filter: 'unmatched', icon: UserSearch, tone: 'danger'},
+  {name: 'missing', filter: 'missing', icon: SearchX, tone: 'danger'},
   {name: 'emailFailed', filter: 'email_failed', icon: MailX, tone: 'danger'},
   {name: 'perishable', filter: 'perishable', icon: Snowflake, tone: 'info'},
   {name: 'stale', filter: 'stale', icon: Clock, tone: 'warning'},

@@ -1,6 +1,7 @@
 import {directionSchema} from '@postnook/domain/items/item';
 import {ATTENTION_FILTERS, type ItemFilter, type StatusFilter} from '@postnook/domain/items/itemFilter';
 import {CLOSED_STATUSES, OPEN_STATUSES, itemStatusSchema, type ItemStatus} from '@postnook/domain/items/status';
+import {setFilterStatus} from '@postnook/domain/shelves/shelfFilter';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
@@ -8,7 +9,10 @@ import {Chip, ChipBar} from '@app/components/primitives/chip';
 import {Column, Row} from '@app/components/primitives/layout';
 import {OptionSheet} from '@app/components/primitives/option-sheet';
 import {Sheet} from '@app/components/primitives/sheet';
+import {LastCheckBanner} from '@app/features/shelves/components/LastCheckBanner';
+import {ShelfFilter} from '@app/features/shelves/components/ShelfFilter';
 import {useMembership} from '@app/hooks/contexts';
+import {useCurrentMailroom} from '@app/hooks/useCurrentMailroom';
 import {space} from '@app/theme/tokens';
 import {DateRangeFilter} from './DateRangeFilter';
 
@@ -21,14 +25,23 @@ const STATUS_GROUPS = [
 
 const isItemStatus = (status: StatusFilter): status is ItemStatus => itemStatusSchema.safeParse(status).success;
 
-export function FilterBar({filter, onChange}: {filter: ItemFilter; onChange: (filter: ItemFilter) => void}) {
+interface FilterBarProps {
+  filter: ItemFilter;
+  onChange: (filter: ItemFilter) => void;
+  /** Whether a listed item has a shelf, which shows that staff type shelf names although the mailroom lists none. */
+  hasShelvedItem: boolean;
+}
+
+export function FilterBar({filter, onChange, hasShelvedItem}: FilterBarProps) {
   const {t} = useTranslation();
   const {staleDays} = useMembership().organisation;
+  const hasShelves = useCurrentMailroom().shelves.length > 0 || hasShelvedItem || filter.shelf !== null;
   const [openSheet, setOpenSheet] = useState<'status' | 'direction' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   const getStatusLabel = (status: StatusFilter) =>
     isItemStatus(status) ? t(`common.status.${status}`) : t(`packages.statusFilters.${status}`, {count: staleDays});
+  const isOffered = (status: StatusFilter) => status !== 'missing' || hasShelves;
   const statusLabel = getStatusLabel(filter.status);
   const directionLabel = t(`packages.directions.${filter.direction ?? 'both'}`);
 
@@ -42,6 +55,7 @@ export function FilterBar({filter, onChange}: {filter: ItemFilter; onChange: (fi
           opensSheet
           onPress={() => setOpenSheet('status')}
         />
+        {hasShelves && <ShelfFilter filter={filter} onChange={onChange} />}
         <Chip
           label={directionLabel}
           accessibilityLabel={`${t('packages.direction')}: ${directionLabel}`}
@@ -51,6 +65,7 @@ export function FilterBar({filter, onChange}: {filter: ItemFilter; onChange: (fi
         />
         <DateRangeFilter value={filter.dateRange} onChange={dateRange => onChange({...filter, dateRange})} />
       </ChipBar>
+      {filter.shelf?.name && <LastCheckBanner shelf={filter.shelf.name} />}
 
       <Sheet isVisible={openSheet === 'status'} onClose={closeSheet} title={t('packages.status')}>
         {STATUS_GROUPS.map(({name, statuses}) => (
@@ -61,14 +76,14 @@ export function FilterBar({filter, onChange}: {filter: ItemFilter; onChange: (fi
               </AppText>
             )}
             <Row wrap style={{columnGap: space.xs}}>
-              {statuses.map(status => (
+              {statuses.filter(isOffered).map(status => (
                 <Chip
                   key={status}
                   label={getStatusLabel(status)}
                   isSelected={status === filter.status}
                   onPress={() => {
                     closeSheet();
-                    onChange({...filter, status});
+                    onChange(setFilterStatus(filter, status));
                   }}
                 />
               ))}

@@ -5,26 +5,16 @@ import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Inbox from 'lucide-react-native/icons/inbox';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import {useTranslation} from 'react-i18next';
-import {AppButton, type AppButtonProps} from '@app/components/primitives/app-button';
-import {Row} from '@app/components/primitives/layout';
-import {Notice} from '@app/components/primitives/notice';
+import {Notice, NoticeButton} from '@app/components/primitives/notice';
 import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNotice';
 import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
+import {MissingNotice} from '@app/features/shelves/components/MissingNotice';
 import {useMembership} from '@app/hooks/contexts';
 import {useItemQuery} from '@app/hooks/useItemQuery';
-import {space} from '@app/theme/tokens';
 import {formatDate, formatDayAndTime, joinParts} from '@app/utils/format';
 import {useActionRequestQuery, useNewestCopy} from '../hooks/useItemDetailQueries';
 import {COMMAND_ICONS} from './commandIcons';
 import {DamageNotice} from './DamageNotice';
-
-function NoticeButton(props: AppButtonProps) {
-  return (
-    <Row style={{marginTop: space.xs}}>
-      <AppButton variant="secondary" size="compact" {...props} />
-    </Row>
-  );
-}
 
 function OpenRequestNotice({requestId}: {requestId: string}) {
   const {t} = useTranslation();
@@ -93,6 +83,7 @@ export function ItemNotices({item}: {item: Item}) {
       {item.previousItemId && packageNumber !== null && (
         <NewNumberNotice packageNumber={packageNumber} previousItemId={item.previousItemId} />
       )}
+      {item.isMissing && <MissingNotice item={item} />}
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
       {item.openRequestId && <OpenRequestNotice requestId={item.openRequestId} />}
       <LiveDuplicateNotice item={item} />

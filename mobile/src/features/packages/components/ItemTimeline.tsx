@@ -10,6 +10,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import SearchX from 'lucide-react-native/icons/search-x';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -41,6 +42,9 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   duplicate_kept: BadgeCheck,
   recipient_merged: BadgeCheck,
   moved: COMMAND_ICONS.move,
+  shelf_renamed: Pencil,
+  missing: SearchX,
+  found: BadgeCheck,
   notify: MailCheck,
   email_resent: MailCheck,
   email_failed: MailX,

@@ -57,7 +57,7 @@ export function useItemCommands(item: Item) {
     if (resendMutation.isPending) return 'resend';
     if (logAgainMutation.isPending) return 'log_again';
     if (updateMutation.isPending) return item.recipientId ? 'change_recipient' : 'set_recipient';
-    return pendingAction;
+    return pendingAction === 'found' ? 'move' : pendingAction;
   }
 
   return {

@@ -17,6 +17,7 @@ import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
 import {IconButton} from '@app/components/primitives/icon-button';
 import {Screen, useListContentStyle} from '@app/components/mailroom/screen';
 import {SkeletonList} from '@app/components/primitives/skeleton';
+import {useResolvedFilter} from '@app/features/shelves/hooks/useResolvedFilter';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import type {TabRoutes} from '@app/navigation/routes';
@@ -29,9 +30,9 @@ import {useItemSelection} from '../hooks/useItemSelection';
 function EmptyList({filter, onShowAll}: {filter: ItemFilter; onShowAll: () => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {status, direction, dateRange} = filter;
+  const {status, direction, dateRange, shelf} = filter;
 
-  if (direction || dateRange || (status !== 'open' && status !== 'all')) {
+  if (direction || dateRange || shelf || (status !== 'open' && status !== 'all')) {
     return (
       <EmptyState
         icon={PackageSearch}
@@ -56,7 +57,7 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const contentStyle = useListContentStyle();
-  const filter = {...DEFAULT_ITEM_FILTER, ...route.params?.filter};
+  const filter = useResolvedFilter({...DEFAULT_ITEM_FILTER, ...route.params?.filter});
   const mailroomLabel = useMailroomLabel();
   const filterKey = JSON.stringify([mailroomLabel, filter]);
   const setFilter = (nextFilter: ItemFilter) => tabNavigation.setParams({filter: nextFilter});
@@ -120,7 +121,11 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
       savedAt={updatedAt}
       footer={selection.isActive && <SelectionBar selection={selection} />}
     >
-      <FilterBar filter={filter} onChange={setFilter} />
+      <FilterBar
+        filter={filter}
+        onChange={setFilter}
+        hasShelvedItem={list?.items.some(item => item.location) ?? false}
+      />
       {list && list.items.length > 0 ? (
         <ItemList
           key={filterKey}

@@ -58,6 +58,7 @@ export function ItemCheckbox({row, recipientId, isChecked, onToggle}: ItemCheckb
     details,
     useStatusLabel(item),
     formatPackageBadge(item.packageNumber, item.location),
+    item.isMissing && t('shelves.missing.pill'),
     item.openRequestId && t('packages.openRequest'),
     item.notes,
   );

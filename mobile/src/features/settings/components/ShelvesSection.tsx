@@ -7,12 +7,13 @@ import {FormTextField} from '@app/components/primitives/form-text-field';
 import {IconButton} from '@app/components/primitives/icon-button';
 import {Row} from '@app/components/primitives/layout';
 import {Section} from '@app/components/primitives/section';
+import {RemovedShelfNotices} from '@app/features/shelves/components/RemovedShelfNotices';
 import {space} from '@app/theme/tokens';
 import type {MailroomForm} from '../hooks/useMailroomForm';
 
 export function ShelvesSection({form}: {form: MailroomForm}) {
   const {t} = useTranslation();
-  const {control, shelves, setShelves, addNewShelves} = form;
+  const {control, mailroom, shelves, setShelves, addNewShelves} = form;
 
   return (
     <Section title={t('settings.mailroom.shelves')}>
@@ -32,6 +33,11 @@ export function ShelvesSection({form}: {form: MailroomForm}) {
           ))}
         </Row>
       )}
+      <RemovedShelfNotices
+        mailroom={mailroom}
+        editedShelves={shelves}
+        onKeep={shelf => setShelves([...shelves, shelf])}
+      />
       <FormTextField
         control={control}
         name="newShelves"

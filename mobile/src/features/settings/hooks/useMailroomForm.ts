@@ -67,7 +67,7 @@ export function useMailroomForm(mailroom: Mailroom) {
     form.resetField('newShelves');
   }
 
-  return {...form, shelves, setShelves, addNewShelves};
+  return {...form, mailroom, shelves, setShelves, addNewShelves};
 }
 
 export type MailroomForm = ReturnType<typeof useMailroomForm>;

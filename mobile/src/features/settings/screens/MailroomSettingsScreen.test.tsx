@@ -2,8 +2,9 @@ import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testin
 import {buildMailroom} from '@postnook/domain/mailrooms/mailroom';
 import {fireEvent, screen} from '@testing-library/react-native';
 
-async function openMailroomSettings(organisationFields = {}) {
+async function openMailroomSettings(organisationFields = {}, items = []) {
   const mailroom = await createMailroom(organisationFields);
+  await mailroom.addItemsInBatch(items);
   await launchApp(mailroom, mailroom.admin);
   await press('Settings');
   await press(/^Mailroom,/);
@@ -36,6 +37,16 @@ test('saves added and removed shelves', async () => {
   await press('Save');
 
   expect(await getSavedOrganisation()).toMatchObject({mailrooms: [{shelves: ['A2', 'B1', 'Fridge']}]});
+});
+
+test('removing a shelf that holds packages says so', async () => {
+  await openMailroomSettings({shelves: ['A1']}, [{location: 'A1'}]);
+
+  await press('Remove shelf A1');
+
+  await screen.findByText('Shelf A1 still holds 1 package');
+  await press('Keep shelf A1');
+  expect(await screen.findByRole('button', {name: 'Remove shelf A1'})).toBeOnTheScreen();
 });
 
 test('saves a shelf that was typed but not added', async () => {
