@@ -44,6 +44,7 @@ const SERVER_DIRECTORIES = [
   'auth',
   'staff',
   'organisations',
+  'records',
   'requests',
   'pickups',
   'itemActions',

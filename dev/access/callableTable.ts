@@ -117,7 +117,9 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ['notifyAll (items)', STAFF, ({itemId}) => ({scope: 'items', itemIds: [itemId]})],
   ['notifyAll (ready)', STAFF_OF_ANY_ORGANISATION, () => ({scope: 'ready'})],
   ['resendNotification', STAFF, ({itemId}, newId) => ({emailId: newId, itemId})],
+  ['sendItemRecord', STAFF, ({itemId, recipientId}, newId) => ({emailId: newId, itemId, recipientId})],
   ['resolveEmailFailure', STAFF, ({itemId}, newId) => ({emailId: newId, itemId, action: 'dismiss'})],
+  ['setServiceOffered', ADMIN_OF_ANY_ORGANISATION, () => ({type: 'discard', isOffered: true})],
   ['putScanPage', STAFF, ids => ({key: ids.photoKey, base64: PNG_BASE64})],
   [
     'resolveRequest',

@@ -13,6 +13,7 @@ import type {Organisation} from '@postnook/domain/organisations/organisation';
 import {leasePackageNumbersCallable} from '@postnook/domain/packageNumbers/callables';
 import {sendPickupCodeCallable, verifyPickupCodeCallable} from '@postnook/domain/pickups/callables';
 import {addRecipientCallable, updateRecipientCallable} from '@postnook/domain/recipients/callables';
+import {sendItemRecordCallable} from '@postnook/domain/records/callables';
 import {getMonthlyCountsCallable} from '@postnook/domain/reports/callables';
 import {countOpenItemsCallable, importRecipientsCallable} from '@postnook/domain/rosterImport/callables';
 import {
@@ -48,7 +49,7 @@ interface Workload {
 }
 
 async function runIntake({server, fixtures, client: {call, staffUser}}: Workload): Promise<void> {
-  await fixtures.addRecipient({name: 'Ana Ruiz'});
+  const {id: recipientId} = await fixtures.addRecipient({name: 'Ana Ruiz'});
   const [batchId, takenBy, itemId] = [randomUUID(), staffUser.id, await fixtures.addPhoto()];
   server.extractor.enqueue({
     recipientNameRaw: {value: 'Ana Ruiz', confidence: 1},
@@ -70,6 +71,7 @@ async function runIntake({server, fixtures, client: {call, staffUser}}: Workload
   await call(notifyAllCallable, {scope: 'ready', mailroomId: FIRST_MAILROOM_ID});
   await server.waitForDeliveries();
   await call(changeItemsCallable, {changeId: randomUUID(), itemIds: [itemId], change: {action: 'discard'}});
+  await call(sendItemRecordCallable, {emailId: randomUUID(), itemId, recipientId});
   await call(logItemAgainCallable, {itemId: randomUUID(), closedItemId: itemId});
 }
 

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {getCalendarMonth} from '@postnook/domain/analytics/period';
-import {buildActionRequest, type ActionRequest} from '@postnook/domain/requests/actionRequest';
+import {buildActionRequest, requestTypeSchema, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS} from '@postnook/domain/shared/time';
 import type {EmailContent} from '@postnook/functions/outbox/outboxEntry';
 import sharp from 'sharp';
@@ -73,6 +73,9 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   keepNewestEmail('arrival');
   await sendContent('reminder', {kind: 'reminder', recipientId, itemIds: [itemId]});
   await sendContent('new-code', {kind: 'new_code', recipientId});
+  await mailroom.updateOrganisation({offeredServices: ['forward', 'snap_send']});
+  await sendContent('new-code-two-services', {kind: 'new_code', recipientId});
+  await mailroom.updateOrganisation({offeredServices: requestTypeSchema.options});
 
   const holdRequest = {type: 'hold', holdUntil: Date.now() + 9 * DAY_MS} as const;
   await sendResolution('request-resolved-declined', holdRequest, {
@@ -107,7 +110,7 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
 
   await mailroom.setDocument(`recipients/${recipientId}`, {designatedPickupId: pickupPersonId});
   const proofId = randomUUID();
-  const proof = {method: 'attestation'};
+  const proof = {method: 'photo', evidenceKey: await mailroom.addPhoto('010.jpg')};
   await callAs(staff.id, 'recordPickup', {
     proofId,
     recipientId,
@@ -116,6 +119,8 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
     proof,
   });
   await sendContent('pickup-receipt', {kind: 'pickup_receipt', recipientId, proofId});
+  await callAs(staff.id, 'sendItemRecord', {emailId: randomUUID(), itemId, recipientId});
+  keepNewestEmail('item-record');
 
   const sentItem = await mailroom.addItem({
     direction: 'outbound',

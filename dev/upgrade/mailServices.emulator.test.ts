@@ -1,5 +1,7 @@
 import {migrateDocument} from '@postnook/domain/migrations/parseDocument';
 import {retryDueEmails} from '@postnook/functions/outbox/retryDueEmails';
+import {sendItemRecord} from '@postnook/functions/records/sendItemRecord';
+import {setServiceOffered} from '@postnook/functions/requests/setServiceOffered';
 import {expect, test} from 'vitest';
 import {UPGRADE_STAGES, openReleasedData} from './releasedData';
 
@@ -23,4 +25,21 @@ test.each([
   const request = migrateDocument('actionRequests', {type: 'snap_send', ...fields});
 
   expect(request).toMatchObject({resultPhotoKeys, pageCount});
+});
+
+test.each(UPGRADE_STAGES)('%s: switching one service off leaves the other three on', async stage => {
+  const {call, listDocuments} = await openReleasedData(stage);
+
+  await call(setServiceOffered, {type: 'forward', isOffered: false});
+
+  expect(await listDocuments('organisations')).toMatchObject([{offeredServices: ['hold', 'snap_send', 'discard']}]);
+});
+
+test.each(UPGRADE_STAGES)('%s: a collected package’s record can be mailed', async stage => {
+  const {call, inbox, listDocuments} = await openReleasedData(stage);
+  const {id: itemId, recipientId} = (await listDocuments('items')).find(({status}) => status === 'picked_up');
+
+  await call(sendItemRecord, {emailId: 'record', itemId, recipientId});
+
+  expect(inbox.emails).toMatchObject([{text: expect.stringMatching(/Collected by.*Arrived.*Handed over/s)}]);
 });

@@ -1,3 +1,4 @@
+import {writeFile} from 'node:fs/promises';
 import {sendSampleEmails} from '@postnook/dev/testing/sampleEmails';
 import type {ReceivedEmail} from '@postnook/dev/testing/smtpInbox';
 import type {Scenario} from '../support/scenario';
@@ -16,6 +17,8 @@ const captureEmails: Scenario = async ({backend, openDocument, captureDocument})
   for (const [name, email] of await sendSampleEmails(backend.getServer())) {
     await page.setContent(getHtmlWithImages(email));
     await captureDocument(page, `email-${name}`);
+    const pdf = email.attachments.find(({contentType}) => contentType === 'application/pdf');
+    if (pdf) await writeFile(`screenshots/email-${name}.pdf`, pdf.content);
   }
 };
 

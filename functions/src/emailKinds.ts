@@ -10,6 +10,7 @@ import type {EmailKind} from './outbox/emailKind';
 import {newCodeEmail} from './pickups/newCodeEmail';
 import {pickupPersonChangedEmail, pickupPersonConfirmationEmail} from './pickups/pickupPersonEmails';
 import {pickupReceiptEmail} from './pickups/pickupReceiptEmail';
+import {itemRecordEmail} from './records/itemRecordEmail';
 import {monthlyReportEmail} from './reports/monthlyReportEmail';
 import {requestResolvedEmail} from './requests/requestResolvedEmail';
 import {invitationEmail} from './staff/invitationEmail';
@@ -26,6 +27,7 @@ export const EMAIL_KINDS: EmailKind[] = [
   invitationEmail,
   itemClosedEmail,
   itemReassignedEmail,
+  itemRecordEmail,
   monthlyReportEmail,
   newCodeEmail,
   outboundSentEmail,

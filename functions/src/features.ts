@@ -14,6 +14,7 @@ import {packageNumbersFeature} from './packageNumbers';
 import {pagesFeature} from './pages';
 import {pickupsFeature} from './pickups';
 import {recipientsFeature} from './recipients';
+import {recordsFeature} from './records';
 import {reportsFeature} from './reports';
 import {requestsFeature} from './requests';
 import type {Feature} from './shared/handler';
@@ -38,6 +39,7 @@ const FEATURES: Feature[] = [
   pagesFeature,
   pickupsFeature,
   recipientsFeature,
+  recordsFeature,
   reportsFeature,
   requestsFeature,
   shelvesFeature,

@@ -11,6 +11,7 @@ export const emailKindNameSchema = z.enum([
   'item_reassigned',
   'request_resolved',
   'pickup_receipt',
+  'item_record',
   'outbound_sent',
   'pickup_person_confirmation',
   'pickup_person_changed',

@@ -75,9 +75,9 @@ test('a refusal on a closed item names who closed it', () => {
   );
 });
 
-test('every change but a failed e-mail is refused in every closed status', () => {
+test('every change but a failed e-mail or a sent record is refused in every closed status', () => {
   for (const status of CLOSED_STATUSES) {
-    for (const kind of itemEventKindSchema.exclude(['email_failed']).options) {
+    for (const kind of itemEventKindSchema.exclude(['email_failed', 'record_sent']).options) {
       expect(() => applyItemChange(createItem({status}), {kind, actor}, 5000)).toThrow(
         expect.objectContaining({code: 'item_closed'}),
       );

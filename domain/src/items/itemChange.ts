@@ -101,8 +101,8 @@ function applyFields(item: Item, {kind, fields}: ItemChange): Item {
 /** Returns `item` after `change`. Throws when the item is closed, or when its status does not allow the action. */
 export function applyItemChange(item: Item, change: ItemChange, now: number): Item {
   const {kind, actor, fields} = change;
-  // A receipt or an answer is sent after its item has closed.
-  if (kind !== 'email_failed') assertItemOpen(item);
+  // A receipt, an answer or a record is sent after its item has closed.
+  if (kind !== 'email_failed' && kind !== 'record_sent') assertItemOpen(item);
   if (!isItemAction(kind)) return applyFields(item, change);
 
   if (!isActionAllowed(item.status, kind)) {

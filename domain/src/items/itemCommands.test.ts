@@ -32,3 +32,16 @@ test('makes Told in person the main command for a recipient without an e-mail ad
 test('offers Forward before the notification once the recipient is archived', () => {
   expect(getItemCommands({status: 'awaiting_notification', emailFailure: null}, {archived: true})).toContain('forward');
 });
+
+test.each([
+  [{status: 'picked_up'}, 'ana@example.com', true],
+  [{status: 'awaiting_pickup'}, 'ana@example.com', true],
+  [{status: 'picked_up'}, null, false],
+  [{status: 'voided'}, 'ana@example.com', false],
+  [{status: 'returned', recipientId: null}, 'ana@example.com', false],
+  [{status: 'sent', direction: 'outbound'}, 'ana@example.com', false],
+])('an item with %j and the address %s offers its record: %s', (fields, email, expected) => {
+  const item = {direction: 'inbound', recipientId: 'ana', ...fields};
+
+  expect(getItemCommands(item, {email}).includes('send_record')).toBe(expected);
+});

@@ -23,6 +23,7 @@ const ANNOTATION_KINDS = [
   'email_resent',
   'email_failed',
   'reminder_sent',
+  'record_sent',
   'request_opened',
   'request_accepted',
   'request_completed',

@@ -13,3 +13,7 @@ export const scannedPages: Migration = {
 
 export const itemForwardTrackingNumber = defineDefaults('items', {forwardTrackingNumber: null});
 export const requestForwardTrackingNumber = defineDefaults('actionRequests', {forwardTrackingNumber: null});
+
+export const offeredServices = defineDefaults('organisations', {
+  offeredServices: ['hold', 'forward', 'snap_send', 'discard'],
+});

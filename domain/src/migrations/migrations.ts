@@ -9,7 +9,7 @@ import {itemTransfer} from './itemTransfer';
 import {labelEvidence} from './labelEvidence';
 import {liveDuplicates} from './liveDuplicates';
 import {batchMailroom, expectedPickupMailrooms, firstMailroom, itemMailroom, requestMailroom} from './mailrooms';
-import {itemForwardTrackingNumber, requestForwardTrackingNumber, scannedPages} from './mailServices';
+import {itemForwardTrackingNumber, offeredServices, requestForwardTrackingNumber, scannedPages} from './mailServices';
 import type {Migration} from './migration';
 import {readyItemFlags} from './readyItemFlags';
 import {recipientDetails} from './recipientDetails';
@@ -55,4 +55,5 @@ export const MIGRATIONS: Migration[] = [
   reportSubscription,
   itemShelfChecks,
   shelfRenames,
+  offeredServices,
 ];

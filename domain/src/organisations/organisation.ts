@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {buildMailroom, mailroomSchema} from '../mailrooms/mailroom';
+import {requestTypeSchema, type RequestType} from '../requests/actionRequest';
 import {documentSchema, timeSchema} from '../shared/fields';
 import {shelfRenameSchema} from '../shelves/shelfNames';
 
@@ -22,6 +23,8 @@ export const organisationSchema = documentSchema.extend({
   shelfRenames: z.array(shelfRenameSchema),
   /** Whether new packages get a number to write on the box. */
   hasPackageNumbers: z.boolean(),
+  /** What recipients can ask for, in no order. It does not limit what staff do. */
+  offeredServices: z.array(requestTypeSchema),
   /** Days to keep the photos of closed items; `null` keeps them. */
   photoRetentionDays: z.number().nullable(),
   /** The retention job has finished every item that closed before this time. */
@@ -44,8 +47,14 @@ export function buildOrganisation(input: OrganisationInput): Organisation {
     mailrooms: [buildMailroom()],
     shelfRenames: [],
     hasPackageNumbers: true,
+    offeredServices: [...requestTypeSchema.options],
     photoRetentionDays: null,
     photosDeletedUntil: 0,
     ...input,
   };
+}
+
+/** Returns the offered services in the order of their buttons. */
+export function listOfferedServices({offeredServices}: Organisation): RequestType[] {
+  return requestTypeSchema.options.filter(type => offeredServices.includes(type));
 }

@@ -3,6 +3,7 @@ import {forwardTrackingFormSchema} from '../items/callables';
 import {MAX_MEDIA_BYTES} from '../media/mediaStore';
 import {defineCallable, emptyResponseSchema} from '../shared/callable';
 import {createBase64Schema, createIdListSchema, createRequiredTextSchema, idSchema} from '../shared/fields';
+import {requestTypeSchema} from './actionRequest';
 import {MAX_SCAN_PAGE_COUNT} from './scanLimits';
 
 export const MAX_REASON_LENGTH = 300;
@@ -38,4 +39,12 @@ export const putScanPageCallable = defineCallable({
   request: z.object({key: idSchema, base64: createBase64Schema(MAX_MEDIA_BYTES)}),
   response: emptyResponseSchema,
   timeoutMs: 60_000,
+});
+
+/** Changes one service, so that two admins' changes of different services both hold. */
+export const setServiceOfferedCallable = defineCallable({
+  name: 'setServiceOffered',
+  access: 'admin',
+  request: z.object({type: requestTypeSchema, isOffered: z.boolean()}),
+  response: emptyResponseSchema,
 });

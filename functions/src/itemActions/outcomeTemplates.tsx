@@ -89,7 +89,7 @@ export async function draftItemClosedEmail(
     recipient,
     subject: `${isSingle ? `Your ${noun} has` : `${items.length} of your ${noun}s have`} been ${participle}`,
     sentence: `${isSingle ? `this ${noun} is` : `these ${noun}s are`} no longer waiting for you at ${context.organisation.name}.`,
-    details: <ForwardingDetails item={firstItem} />,
+    details: <ForwardingDetails forwarding={firstItem} />,
     summaries,
     itemCount: items.length,
     closing: <Caption>Not what you expected? Reply to this e-mail to reach the desk.</Caption>,

@@ -66,18 +66,26 @@ export async function createLogo(logoUrl: string): Promise<Logo> {
 }
 
 /** Returns `null` without a key, and for a photo that is past its retention period. */
-export async function findPhoto({dependencies, organisation}: DraftContext, name: string, key: string | null) {
+async function findPhoto({dependencies, organisation}: DraftContext, name: string, key: string | null) {
   const media = key && (await dependencies.mediaStore.getMedia(organisation.id, key));
   return media ? createInlineImage(name, media.bytes, media.mime) : null;
 }
 
 /** Like `findPhoto`, at a size that lets one e-mail hold many. */
-export async function findReducedPhoto(context: DraftContext, name: string, key: string): Promise<InlineImage | null> {
+export async function findReducedPhoto(
+  context: DraftContext,
+  name: string,
+  key: string | null,
+  rotationDegrees = 0,
+): Promise<InlineImage | null> {
   const photo = await findPhoto(context, name, key);
   if (!photo) return null;
   const edge = REDUCED_PHOTO_EDGE_PIXELS;
-  const jpeg = await sharp(photo.content)
+  const jpeg = await sharp(photo.content, {autoOrient: true})
+    .rotate(rotationDegrees)
     .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
+    // A signature is dark ink on a transparent background.
+    .flatten({background: 'white'})
     .jpeg()
     .toBuffer();
   return createInlineImage(name, jpeg, 'image/jpeg');

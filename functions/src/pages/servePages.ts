@@ -13,6 +13,7 @@ import {handleGuestLink} from './guest/handleGuestLink';
 import {handleItemsLink} from './items/handleItemsLink';
 import {handleExpiredLink, handleNewCodeLink} from './newCode/handleNewCodeLink';
 import {ADDRESS_CHANGED_PAGE, ARCHIVED_RECIPIENT_PAGE, INVALID_LINK_PAGE, SERVER_ERROR_PAGE} from './noticePages';
+import {buildNotOfferedPage} from './notOfferedPage';
 import {handleOnMyWayLink} from './onMyWay/handleOnMyWayLink';
 import type {Page, PageRequest} from './page';
 import {handleConfirmationLink} from './pickupPerson/handleConfirmationLink';
@@ -45,7 +46,7 @@ async function readPageRequest({config, database}: Dependencies, request: Reques
 }
 
 async function routePageRequest(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
-  const {token, recipient} = pageRequest;
+  const {token, organisation, recipient} = pageRequest;
   const {link} = token;
   if (recipient.mergedIntoId) return ADDRESS_CHANGED_PAGE;
   // The earlier address may be a stranger's, who must learn nothing more about the recipient's items.
@@ -71,7 +72,9 @@ async function routePageRequest(dependencies: Dependencies, pageRequest: PageReq
     case 'away':
       return handleAwayLink(dependencies, pageRequest);
     case 'confirm_away':
-      return handleConfirmAwayLink(dependencies, pageRequest, link);
+      return link.awayUntil === null || organisation.offeredServices.includes('hold')
+        ? handleConfirmAwayLink(dependencies, pageRequest, link)
+        : buildNotOfferedPage(dependencies, pageRequest, 'hold');
   }
 }
 

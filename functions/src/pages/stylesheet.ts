@@ -111,6 +111,7 @@ input, textarea {
 .button.secondary { background: none; color: var(--accent); }
 .button.danger { border-color: var(--danger); background: var(--danger); color: var(--card); }
 .actions { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
+.actions .button:last-child:nth-child(odd) { grid-column: span 2; }
 .actions .button { min-height: 44px; padding: 4px; border-radius: 12px; font-size: .875rem; }
 `;
 

@@ -1,10 +1,11 @@
 import type {Item} from '@postnook/domain/items/item';
 import {groupByMailroom} from '@postnook/domain/mailrooms/mailroomGroups';
 import {fillTemplate, formatItemCount, getItemNoun, getTemplateValues} from '@postnook/domain/notifications/template';
+import {listOfferedServices} from '@postnook/domain/organisations/organisation';
 import {getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {getAwayUntil} from '@postnook/domain/recipients/recipientStatus';
-import {requestTypeSchema} from '@postnook/domain/requests/actionRequest';
+import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {differenceBy} from 'es-toolkit';
 import {findAnnouncedItems} from '../items/waitingItems';
 import {formatArrivalSubject} from '../mail/arrivalSubject';
@@ -36,7 +37,7 @@ async function loadListedItem(context: DraftContext, recipient: Recipient, item:
     loadItemSummary(context, item),
     loadDamageReport(context, item),
     Promise.all(
-      requestTypeSchema.options.map(async type => ({
+      listOfferedServices(context.organisation).map(async type => ({
         type,
         url: await createPageUrl(context.dependencies, recipient, {page: 'request', itemId, recipientVersion, type}),
       })),
@@ -58,13 +59,16 @@ async function loadListedItems(context: DraftContext, recipient: Recipient, item
   );
 }
 
-async function createRecipientUrls({dependencies}: DraftContext, recipient: Recipient) {
+async function createRecipientUrls({dependencies, organisation}: DraftContext, recipient: Recipient) {
+  // Being away holds packages. Without Hold, the link stays only for someone who has an absence to end.
+  const hasAwayLink =
+    organisation.offeredServices.includes('hold') || getAwayUntil(recipient, dependencies.getTime()) !== null;
   return {
     newCode: await createPageUrl(dependencies, recipient, {page: 'new_code'}),
     allItems: await createPageUrl(dependencies, recipient, {page: 'items'}),
     // Someone who has moved out can collect, but cannot name a pickup person.
     pickupPerson: recipient.archived ? null : await createPageUrl(dependencies, recipient, {page: 'pickup_person'}),
-    away: recipient.archived ? null : await createPageUrl(dependencies, recipient, {page: 'away'}),
+    away: recipient.archived || !hasAwayLink ? null : await createPageUrl(dependencies, recipient, {page: 'away'}),
   };
 }
 
@@ -72,8 +76,12 @@ function getAwayText({dependencies, organisation}: DraftContext, recipient: Reci
   const awayUntil = getAwayUntil(recipient, dependencies.getTime());
   if (awayUntil === null) return undefined;
   const absence = `You’re away until ${formatDate(awayUntil, organisation.timeZone)}`;
+  const labels = listOfferedServices(organisation)
+    .filter(type => type === 'forward' || type === 'discard')
+    .map(type => REQUEST_TYPE_LABELS[type]);
+  const alternative = labels.length > 0 ? `, or tap ${labels.join(' or ')}` : '';
   return items.some(item => item.perishable)
-    ? `${absence}, but we can’t hold anything perishable. Please have someone collect it, or tap Forward or Discard.`
+    ? `${absence}, but we can’t hold anything perishable. Please have someone collect it${alternative}.`
     : `${absence}, so we’re holding new ${getItemNoun(items)}s until then.`;
 }
 

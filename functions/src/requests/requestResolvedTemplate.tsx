@@ -88,7 +88,7 @@ export async function draftRequestResolvedEmail(
         <Title>{subject}</Title>
         <Paragraph>{greeting}</Paragraph>
         {request.reason && <DetailsPanel details={[['Reason', request.reason]]} />}
-        {isForwarded && <ForwardingDetails item={item} />}
+        {isForwarded && <ForwardingDetails forwarding={request} />}
         {scan && <Photo image={scan.firstPage} alt="The first page" />}
         <ItemSummary summary={summary} />
         {!isClosedStatus(item.status) && (

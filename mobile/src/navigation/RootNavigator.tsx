@@ -11,7 +11,7 @@ import {outboundScreens} from '@app/features/outbound/routes';
 import {packagesScreens} from '@app/features/packages/routes';
 import {pickupScreens} from '@app/features/pickup/routes';
 import {recipientsScreens} from '@app/features/recipients/routes';
-import {requestsScreens} from '@app/features/requests/routes';
+import {requestsAdminScreens, requestsScreens} from '@app/features/requests/routes';
 import {searchScreens} from '@app/features/search/routes';
 import {settingsAdminScreens, settingsScreens} from '@app/features/settings/routes';
 import {shelvesScreens} from '@app/features/shelves/routes';
@@ -46,6 +46,7 @@ const ADMIN_SCREENS: ScreenMap = {
   ...MEMBER_SCREENS,
   ...analyticsScreens,
   ...recipientsScreens,
+  ...requestsAdminScreens,
   ...settingsAdminScreens,
   ...staffScreens,
 };

@@ -1,4 +1,5 @@
 import {REQUEST_TYPE_LABELS, type RequestType} from '@postnook/domain/requests/actionRequest';
+import {sumBy} from 'es-toolkit';
 import {Fragment} from 'react';
 import {Column, Img, Row, Section, Text} from 'react-email';
 import type {CollectionPoint} from '../collectionPoints';
@@ -11,7 +12,8 @@ import {TEXT_STYLES} from './theme';
 
 /** Large enough to scan from 20 cm, and small enough for a 320 px screen. */
 const QR_CODE_SIZE = 220;
-const BUTTON_WIDTHS: Record<RequestType, string> = {hold: '17%', forward: '24%', snap_send: '36%', discard: '23%'};
+/** Each button's share of the row, by the length of its label. */
+const BUTTON_WEIGHTS: Record<RequestType, number> = {hold: 17, forward: 24, snap_send: 36, discard: 23};
 
 export interface ListedItem {
   /** Set on the first item of each mailroom, when the recipient's items are in several. */
@@ -39,10 +41,13 @@ interface CollectionNoticeProps {
 }
 
 function ItemActions({actions}: Pick<ListedItem, 'actions'>) {
+  if (actions.length === 0) return null;
+  const totalWeight = sumBy(actions, ({type}) => BUTTON_WEIGHTS[type]);
+  const getWidth = (type: RequestType) => `${Math.round((100 * BUTTON_WEIGHTS[type]) / totalWeight)}%`;
   return (
     <Row>
       {actions.map(({type, url}, index) => (
-        <Column key={type} style={{width: BUTTON_WIDTHS[type], paddingTop: 12, paddingLeft: index === 0 ? 0 : 6}}>
+        <Column key={type} style={{width: getWidth(type), paddingTop: 12, paddingLeft: index === 0 ? 0 : 6}}>
           <OutlineButton href={url}>{REQUEST_TYPE_LABELS[type]}</OutlineButton>
         </Column>
       ))}

@@ -29,6 +29,28 @@ function PerishableNote() {
   );
 }
 
+function ReturnForm() {
+  return (
+    <Form submitLabel="I’m back" variant="secondary">
+      <input type="hidden" name="intent" value="return" />
+    </Form>
+  );
+}
+
+/** For someone who is away while the organisation does not offer Hold. */
+export function buildReturnOnlyPage(awayUntil: number, timeZone: string): Page {
+  return {
+    title: `You’re away until ${formatDate(awayUntil, timeZone)}`,
+    icon: Plane,
+    content: (
+      <>
+        <p>We hold your packages until then. We no longer offer Hold, so contact the mailroom to change the date.</p>
+        <ReturnForm />
+      </>
+    ),
+  };
+}
+
 interface AwayFormOptions {
   awayUntil: number | null;
   now: number;
@@ -46,11 +68,7 @@ export function buildAwayFormPage({awayUntil, now, timeZone, endDate, error}: Aw
       <>
         <p>We hold the packages that are waiting, and any new ones, until you’re back.</p>
         <PerishableNote />
-        {awayUntil && (
-          <Form submitLabel="I’m back" variant="secondary">
-            <input type="hidden" name="intent" value="return" />
-          </Form>
-        )}
+        {awayUntil && <ReturnForm />}
         {awayUntil && <h2>Change the date</h2>}
         <Form submitLabel="Continue">
           <Field

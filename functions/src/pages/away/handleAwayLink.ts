@@ -2,9 +2,10 @@ import {getAwayUntil} from '@postnook/domain/recipients/recipientStatus';
 import {createEndDateSchema} from '@postnook/domain/shared/endDate';
 import {awayConfirmationEmail} from '../../away/awayEmails';
 import type {Dependencies} from '../../shared/dependencies';
+import {buildNotOfferedPage} from '../notOfferedPage';
 import type {Page, PageRequest} from '../page';
 import {requestConfirmation} from '../requestConfirmation';
-import {NOT_AWAY_PAGE, buildAwayFormPage} from './awayPages';
+import {NOT_AWAY_PAGE, buildAwayFormPage, buildReturnOnlyPage} from './awayPages';
 
 /** Only mails a confirmation link to the recipient, because anyone with a forwarded e-mail can open this page. */
 export async function handleAwayLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
@@ -12,6 +13,13 @@ export async function handleAwayLink(dependencies: Dependencies, pageRequest: Pa
   const {timeZone} = organisation;
   const now = dependencies.getTime();
   const formOptions = {awayUntil: getAwayUntil(recipient, now), now, timeZone};
+  const isReturning = form?.intent === 'return';
+  if (!organisation.offeredServices.includes('hold') && !isReturning) {
+    const {awayUntil} = formOptions;
+    return awayUntil
+      ? buildReturnOnlyPage(awayUntil, timeZone)
+      : buildNotOfferedPage(dependencies, pageRequest, 'hold');
+  }
   if (!form) return buildAwayFormPage(formOptions);
 
   const sendConfirmation = (awayUntil: number | null) =>
@@ -20,7 +28,7 @@ export async function handleAwayLink(dependencies: Dependencies, pageRequest: Pa
       pageRequest,
       awayConfirmationEmail.buildContent({recipientId: recipient.id, awayUntil}),
     );
-  if (form.intent === 'return') return formOptions.awayUntil ? sendConfirmation(null) : NOT_AWAY_PAGE;
+  if (isReturning) return formOptions.awayUntil ? sendConfirmation(null) : NOT_AWAY_PAGE;
 
   const {data: awayUntil, error} = createEndDateSchema(now, timeZone).safeParse(form.endDate);
   if (awayUntil) return sendConfirmation(awayUntil);

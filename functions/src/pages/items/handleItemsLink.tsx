@@ -1,7 +1,8 @@
 import type {Item} from '@postnook/domain/items/item';
 import {groupByMailroom, type MailroomGroup} from '@postnook/domain/mailrooms/mailroomGroups';
 import {formatItemCount, getItemNoun} from '@postnook/domain/notifications/template';
-import {REQUEST_TYPE_LABELS, requestTypeSchema} from '@postnook/domain/requests/actionRequest';
+import {listOfferedServices} from '@postnook/domain/organisations/organisation';
+import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {Boxes, Inbox} from 'lucide-react';
 import {Fragment} from 'react';
 import {buildWaitingItemsQuery} from '../../items/waitingItems';
@@ -18,7 +19,11 @@ import {readItemSummary} from './readItemSummary';
 const PAGE_SIZE = 50;
 
 /** The links on this page expire with the page's own, so that opening it does not extend a link's lifetime. */
-async function renderItemActions(dependencies: Dependencies, {token, recipient}: PageRequest, item: Item) {
+async function renderItemActions(
+  dependencies: Dependencies,
+  {token, organisation, recipient}: PageRequest,
+  item: Item,
+) {
   const {id: itemId, recipientVersion, openRequestId} = item;
   const openRequest = openRequestId && (await dependencies.database.actionRequests.doc(openRequestId).get()).data();
   if (openRequest) {
@@ -30,7 +35,7 @@ async function renderItemActions(dependencies: Dependencies, {token, recipient}:
     );
   }
 
-  const buttons = requestTypeSchema.options.map(async type => {
+  const buttons = listOfferedServices(organisation).map(async type => {
     const target = {page: 'request', itemId, recipientVersion, type} as const;
     const url = await createPageUrl(dependencies, recipient, target, token.expiresAt);
     return (
@@ -39,7 +44,7 @@ async function renderItemActions(dependencies: Dependencies, {token, recipient}:
       </a>
     );
   });
-  return <div className="actions">{await Promise.all(buttons)}</div>;
+  return buttons.length > 0 && <div className="actions">{await Promise.all(buttons)}</div>;
 }
 
 async function renderItem(dependencies: Dependencies, pageRequest: PageRequest, item: Item) {

@@ -4,6 +4,7 @@ import type {LinkTo} from '../../shared/pageLinks';
 import {readItemSummary} from '../items/readItemSummary';
 import {handleExpiredLink} from '../newCode/handleNewCodeLink';
 import {SPENT_LINK_PAGE} from '../noticePages';
+import {buildNotOfferedPage} from '../notOfferedPage';
 import type {Page, PageRequest} from '../page';
 import {openRequest, readRequestLinkState} from './openRequest';
 import {createRequestFormSchema} from './requestForm';
@@ -38,6 +39,8 @@ export async function handleRequestLink(
       return CLOSED_ITEM_PAGE;
     case 'reassigned':
       return REASSIGNED_ITEM_PAGE;
+    case 'not_offered':
+      return buildNotOfferedPage(dependencies, pageRequest, link.type);
     case 'expired':
       return handleExpiredLink(dependencies, pageRequest);
     case 'spent':

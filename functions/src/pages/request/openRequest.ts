@@ -16,14 +16,14 @@ import {getSubmissionId} from '../submission';
 import type {RequestDetails} from './requestForm';
 
 type RequestLinkState =
-  | {kind: 'closed' | 'reassigned' | 'expired' | 'spent'}
+  | {kind: 'closed' | 'reassigned' | 'not_offered' | 'expired' | 'spent'}
   | {kind: 'usable'; item: Item; requestId: string}
   | {kind: 'requested' | 'opened'; item: Item; request: ActionRequest};
 
 export async function readRequestLinkState(
   dependencies: Dependencies,
   transaction: Transaction,
-  {token, form}: PageRequest,
+  {token, organisation, form}: PageRequest,
   link: LinkTo<'request'>,
 ): Promise<RequestLinkState> {
   const item = await readItem(dependencies, transaction, link.orgId, link.itemId);
@@ -36,6 +36,7 @@ export async function readRequestLinkState(
     const snapshot = await transaction.get(dependencies.database.actionRequests.doc(item.openRequestId));
     return {kind: 'requested', item, request: getOwnedDocument(snapshot, link.orgId)};
   }
+  if (!organisation.offeredServices.includes(link.type)) return {kind: 'not_offered'};
   if (isTokenExpired(dependencies, token)) return {kind: 'expired'};
   // Reloading a submitted form does not ask again, even after its request was declined.
   const requestId = getSubmissionId(dependencies, token, form ?? {});

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
@@ -31,6 +32,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'shelves', icon: Rows3, tone: 'info'},
   {id: 'people', icon: Users, tone: 'accent'},
   {id: 'requests', icon: Inbox, tone: 'indigo'},
+  {id: 'record', icon: FileText, tone: 'info'},
   {id: 'email', icon: MailWarning, tone: 'warning'},
   {id: 'offline', icon: CloudOff, tone: 'neutral'},
   {id: 'mailrooms', icon: Warehouse, tone: 'indigo'},

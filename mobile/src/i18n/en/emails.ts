@@ -9,6 +9,7 @@ export const emails = {
     item_reassigned: 'Wrong recipient notice',
     request_resolved: 'Answer to a request',
     pickup_receipt: 'Pickup receipt',
+    item_record: 'Package record',
     outbound_sent: 'Outbound confirmation',
     pickup_person_confirmation: 'Pickup person confirmation',
     pickup_person_changed: 'Pickup person notice',

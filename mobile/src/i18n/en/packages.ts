@@ -67,6 +67,7 @@ export const packages = {
     remove: 'Remove',
     mark_sent: 'Mark sent',
     log_again: 'Log again',
+    send_record: 'E-mail record',
     more: 'More',
   },
   moreActions: 'More actions',
@@ -154,6 +155,16 @@ export const packages = {
     notFound: 'This package could not be found',
     goBack: 'Go back',
   },
+  record: {
+    title: 'E-mail this package’s record?',
+    message: 'It has the history, the photos and any proof of pickup. Your notes and earlier recipients are left out.',
+    button: 'Send the record',
+    delivery: {
+      sent: 'Record sent',
+      failed: 'The record was not sent',
+      failedHint: 'Check the recipient and their address, then try again.',
+    },
+  },
   photo: {title: 'Photo', hint: 'Pinch or double-tap to zoom'},
   request: {title: 'Open request: {{type}}', until: 'Until {{date}}', open: 'Go to Requests'},
   links: {
@@ -202,6 +213,7 @@ export const packages = {
     email_resent: 'E-mail sent again',
     email_failed: 'E-mail not delivered',
     reminder_sent: 'Reminder sent',
+    record_sent: 'Record e-mailed',
     tell_in_person: 'Recipient told in person',
     hold: 'Put on hold',
     release: 'Hold ended',

@@ -8,7 +8,9 @@ export const requests = {
   truncated: 'These are the {{count}} oldest requests. Newer ones appear as you finish them.',
   empty: {
     title: 'No open requests',
-    message: 'When someone taps Hold, Forward, Snap and send or Discard in their e-mail, it appears here.',
+    message: 'When someone asks for a service in their e-mail ({{services}}), it appears here.',
+    noServices:
+      'Recipients can’t make requests at the moment. An admin can switch them on in Settings, under Mail services.',
     action: 'See packages',
   },
   actions: {
@@ -46,6 +48,15 @@ export const requests = {
     title: 'Has it been discarded?',
     message: 'This closes the package and tells {{name}} that it is gone.',
     confirm: 'Mark as discarded',
+  },
+  services: {
+    title: 'Mail services',
+    intro: 'Choose what recipients can ask for in their e-mails.',
+    hold: 'Keep a package for later, or while they are away',
+    forward: 'Send it on to another address',
+    snap_send: 'Open it and e-mail its pages as a PDF',
+    discard: 'Throw it away for them',
+    note: 'A button in an older e-mail explains that its service is off. You can still answer open requests, and hold, forward or discard any package yourself.',
   },
   tracking: {
     label: 'New tracking number (optional)',

@@ -27,6 +27,7 @@ export const settings = {
     confirmAnyway: 'Sign out anyway',
     stay: 'Stay signed in',
   },
+  services: {title: 'Mail services', subtitle: 'What recipients can ask for'},
   branding: {
     title: 'Branding',
     subtitle: 'Logo, colour and e-mail text',

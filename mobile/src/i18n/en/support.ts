@@ -96,10 +96,21 @@ export const support = {
       summary: 'Hold, forward, snap and send, discard',
       steps: [
         'Open the Requests tab. Requests come from the buttons in arrival e-mails.',
-        'Accept a request, and complete it when the work is done. A hold starts as you accept it, and Snap and send needs a photo.',
+        'Accept a request, and complete it when the work is done. A hold starts as you accept it.',
+        'For Snap and send, photograph up to 20 pages, put them in order and tap Send. They go as one PDF. For Forward, type the new tracking number or scan the new label.',
         'If you cannot do it, decline it with a reason. The recipient gets an e-mail with the outcome.',
       ],
-      tip: 'A package has one open request at a time.',
+      tip: 'A package has one open request at a time. Admins choose which services are offered in Settings, under Mail services.',
+    },
+    record: {
+      title: '“I never got it”',
+      summary: 'Show someone what happened to a package',
+      steps: [
+        'Search for their name or the end of the tracking number, and open the package.',
+        'Check its history and its proof of pickup.',
+        'Tap E-mail record, which is under More while the package is open. They get the history, the proof and the photos.',
+      ],
+      tip: 'Your notes and any earlier recipient are left out. If a photo is past its retention period, the e-mail says so.',
     },
     email: {
       title: 'An e-mail did not arrive',

@@ -15,6 +15,7 @@ import type {ItemCommands} from '../hooks/useItemCommands';
 import {ChangeRecipientSheets} from './ChangeRecipientSheets';
 import {HoldForm} from './HoldForm';
 import {RecipientWarning} from './RecipientWarning';
+import {SendRecordSheet} from './SendRecordSheet';
 
 const CONFIRMED_ACTIONS = ['discard', 'return_to_sender', 'remove', 'mark_sent'] as const;
 
@@ -90,6 +91,7 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
         unmatchedItem={item}
         onSelect={commands.setRecipient}
       />
+      <SendRecordSheet {...getSheetProps('send_record')} item={item} />
       <ChangeRecipientSheets item={item} commands={commands} />
     </>
   );

@@ -49,6 +49,7 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   email_resent: MailCheck,
   email_failed: MailX,
   reminder_sent: BellRing,
+  record_sent: COMMAND_ICONS.send_record,
   request_opened: Inbox,
   request_accepted: Inbox,
   request_completed: Inbox,

@@ -1,6 +1,7 @@
 import type {ItemCommand} from '@postnook/domain/items/itemCommands';
 import type {LucideIcon} from 'lucide-react-native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Play from 'lucide-react-native/icons/play';
@@ -25,4 +26,5 @@ export const COMMAND_ICONS: Record<ItemCommand, LucideIcon> = {
   remove: STATUS_APPEARANCE.voided.icon,
   mark_sent: STATUS_APPEARANCE.sent.icon,
   log_again: RotateCcw,
+  send_record: FileText,
 };

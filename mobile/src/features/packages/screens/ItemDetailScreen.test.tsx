@@ -1,4 +1,5 @@
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
 import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
 import {getCalendarDate} from '@postnook/domain/shared/time';
 import {screen} from '@testing-library/react-native';
@@ -65,6 +66,34 @@ test('a forwarded package shows where it went, and its new tracking number', asy
 
   expect(await screen.findByText('Forwarded to')).toBeOnTheScreen();
   expect(screen.getByText('2771 3725 0437')).toBeOnTheScreen();
+});
+
+test('mails a closed package’s record once, although the first response is lost', async () => {
+  const {mailroom} = await openItem({status: 'returned'});
+  await press('E-mail record');
+  loseNextResponse('sendItemRecord');
+  await press('Send the record');
+  await screen.findByText(/^That did not work/);
+
+  await press('Send the record');
+
+  await screen.findByText('Record sent');
+  expect(await screen.findByText('Record e-mailed')).toBeOnTheScreen();
+  expect(await mailroom.getEmails()).toMatchObject([{subject: 'The record of your package'}]);
+});
+
+test('a record that the mail server refuses shows on the package, with Resend', async () => {
+  const {mailroom} = await openItem({status: 'awaiting_pickup'});
+  await mailroom.setSmtpReplyCode(550);
+  await press('More');
+  await press('E-mail record');
+  await press('Send the record');
+  await screen.findByText('Package record not delivered');
+  await mailroom.setSmtpReplyCode(250);
+
+  await press('Resend');
+
+  expect(await screen.findByText('Record e-mailed')).toBeOnTheScreen();
 });
 
 test('says who closed the package while its confirmation was open', async () => {

@@ -206,3 +206,21 @@ test('a hold request says that its package is perishable', async () => {
 
   expect(await screen.findByText('Perishable')).toBeOnTheScreen();
 });
+
+test('an admin switches a service off, and keeps the change that another admin makes meanwhile', async () => {
+  const mailroom = await createMailroom();
+  const otherAdmin = await mailroom.addStaffUser({role: 'admin'});
+  await launchApp(mailroom, mailroom.admin);
+  await press('Settings');
+  await press(/^Mail services/);
+  await mailroom.callAs(otherAdmin.id, 'setServiceOffered', {type: 'hold', isOffered: false});
+
+  fireEvent(await screen.findByRole('switch', {name: 'Discard'}), 'valueChange', false);
+
+  await screen.findByRole('switch', {name: 'Hold', checked: false});
+  await screen.findByRole('switch', {name: 'Discard', checked: false, disabled: false});
+  await press('Back');
+  await press('Back');
+  await press(/^Requests/, 'tab');
+  expect(await screen.findByText(/\(Forward, Snap and send\)/)).toBeOnTheScreen();
+});

@@ -1,10 +1,12 @@
-import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
+import {listOfferedServices} from '@postnook/domain/organisations/organisation';
+import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {useNavigation} from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
 import {Screen} from '@app/components/mailroom/screen';
+import {useMembership} from '@app/hooks/contexts';
 import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {RequestList} from '../components/RequestList';
 import {RequestListSkeleton} from '../components/RequestListSkeleton';
@@ -15,6 +17,9 @@ export function RequestsScreen() {
   const {t} = useTranslation();
   const mailroomLabel = useMailroomLabel();
   const navigation = useNavigation();
+  const services = listOfferedServices(useMembership().organisation)
+    .map(type => REQUEST_TYPE_LABELS[type])
+    .join(', ');
   const {data: requests, isTruncated, error, retry, refresh, updatedAt} = useRequestsQuery();
   const [selection, setSelection] = useState<{request: ActionRequest; action: SheetAction | null} | null>(null);
   // A sheet closes when its request leaves the list, whether this phone or another resolved it.
@@ -33,7 +38,7 @@ export function RequestsScreen() {
         <EmptyState
           icon={Inbox}
           title={t('requests.empty.title')}
-          message={t('requests.empty.message')}
+          message={services ? t('requests.empty.message', {services}) : t('requests.empty.noServices')}
           action={{
             label: t('requests.empty.action'),
             variant: 'secondary',

@@ -1,6 +1,7 @@
 import {getReadableBrandColor, getTextColorOnBrand} from '@postnook/domain/notifications/brandColors';
 import {fillTemplate, formatPackageCount, getTemplateValues} from '@postnook/domain/notifications/template';
 import {brandColorSchema, type Branding} from '@postnook/domain/organisations/branding';
+import {listOfferedServices} from '@postnook/domain/organisations/organisation';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import {Image} from 'expo-image';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -69,10 +70,10 @@ function PreviewMessage({brandColor, templateText}: Pick<Branding, 'brandColor' 
           </Column>
         </Row>
         <Row gap="xxs" wrap aria-hidden>
-          {Object.values(REQUEST_TYPE_LABELS).map(label => (
-            <View key={label} style={[styles.button, {borderColor: linkColor}]}>
+          {listOfferedServices(organisation).map(type => (
+            <View key={type} style={[styles.button, {borderColor: linkColor}]}>
               <AppText variant="caption" weight="bold" align="center" style={{color: linkColor}}>
-                {label}
+                {REQUEST_TYPE_LABELS[type]}
               </AppText>
             </View>
           ))}

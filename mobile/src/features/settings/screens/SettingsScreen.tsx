@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Palette from 'lucide-react-native/icons/palette';
@@ -23,6 +24,7 @@ import {SignOutRow} from '../components/SignOutRow';
 const ADMIN_LINKS = [
   {route: 'Recipients', textKey: 'recipients', icon: Users, tone: 'info'},
   {route: 'Staff', textKey: 'staff', icon: UserCog, tone: 'indigo'},
+  {route: 'MailServices', textKey: 'services', icon: Inbox, tone: 'warning'},
   {route: 'Branding', textKey: 'branding', icon: Palette, tone: 'accent'},
 ] as const;
 

@@ -1,0 +1,42 @@
+import {itemEventKindSchema} from '@postnook/domain/items/itemEvent';
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {buildRecordHistory} from './recordHistory';
+
+function buildEvent(kind, at, fields = {}) {
+  return {kind, at, sequence: 0, parameters: {}, ...fields};
+}
+
+test('starts after the last change of recipient, oldest first', () => {
+  const events = [
+    buildEvent('pick_up', 6),
+    buildEvent('notify', 5),
+    buildEvent('change_recipient', 4, {sequence: 1}),
+    buildEvent('request_cancelled', 4),
+    buildEvent('notify', 2),
+    buildEvent('set_recipient', 1),
+  ];
+
+  expect(buildRecordHistory(events)).toEqual([
+    {at: 5, text: 'We e-mailed you'},
+    {at: 6, text: 'Handed over'},
+  ]);
+});
+
+test('gives a hold’s last day', () => {
+  const [entry] = buildRecordHistory([buildEvent('hold', 1, {parameters: {holdDate: '2027-01-17'}})]);
+
+  expect(entry.text).toBe('Put on hold until Sun 17 Jan 2027');
+});
+
+test('quotes no name or typed text of any sequence of events', () => {
+  const textNames = ['personName', 'location', 'forwardAddress', 'reason', 'serverReply'];
+  const fields = {actorName: 'PRIVATE', parameters: Object.fromEntries(textNames.map(name => [name, 'PRIVATE']))};
+
+  const property = fc.property(fc.array(fc.constantFrom(...itemEventKindSchema.options)), kinds => {
+    const history = buildRecordHistory(kinds.map((kind, index) => buildEvent(kind, index, fields)));
+    expect(JSON.stringify(history)).not.toContain('PRIVATE');
+  });
+
+  fc.assert(property, {seed: 1});
+});
