@@ -54,6 +54,7 @@ const SERVER_DIRECTORIES = [
   'merge',
   'intake',
   'notifications',
+  'clearOut',
   'pages',
   'analytics',
   'reports',

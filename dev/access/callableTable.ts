@@ -110,6 +110,16 @@ export const CALLABLE_ROWS: CallableRow[] = [
       proof: {method: 'photo', evidenceKey: photoKey},
     }),
   ],
+  [
+    'clearOutItems',
+    STAFF,
+    ({itemId}, clearOutId) => ({
+      clearOutId,
+      chunkIndex: 0,
+      items: [{id: itemId, mailroomId: 'main', location: null}],
+      step: {action: 'discard', includesUnreachable: false},
+    }),
+  ],
   ['logItemAgain (new id)', STAFF, ({closedItemId}, newId) => ({itemId: newId, closedItemId})],
   ['logItemAgain (used id)', STAFF, ({itemId, closedItemId}) => ({itemId, closedItemId})],
 
@@ -219,6 +229,7 @@ export const CALLABLE_ROWS: CallableRow[] = [
 /** Cloud Scheduler's service account alone can invoke these, and they take no input. */
 export const SCHEDULED_JOB_NAMES = [
   'deleteExpiredPhotos',
+  'expireFinalNotices',
   'releaseEndedHolds',
   'removeExpiredGuests',
   'resumeMerges',

@@ -22,6 +22,7 @@ import {
   renameShelfCallable,
 } from '@postnook/domain/shelves/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
+import {expireFinalNotices} from '@postnook/functions/clearOut/expireFinalNotices';
 import {removeExpiredGuests} from '@postnook/functions/guests/removeExpiredGuests';
 import {resumeMerges} from '@postnook/functions/merge/moveHistory';
 import {migratePage} from '@postnook/functions/migrations/migratePage';
@@ -141,6 +142,7 @@ async function runScheduledJobs({server: {dependencies, clock}, fixtures, organi
   await fixtures.addItem({status: 'discarded', closedAt: 1, photoKey: 'expired-photo'});
   await sendStaleReminders(dependencies, organisation);
   await sendMonthlyReports(dependencies, organisation);
+  await expireFinalNotices(dependencies, organisation);
   await releaseEndedHolds(dependencies, organisation);
   await removeExpiredGuests(dependencies, organisation);
   await deleteExpiredPhotos(dependencies, {...organisation, photoRetentionDays: 30});

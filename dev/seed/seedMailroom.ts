@@ -12,6 +12,7 @@ import {SEED_LOGINS, SEED_ORG_ID} from './logins';
 import {seedOutboundItems} from './outboundItems';
 import {buildRecipients} from './recipients';
 import {seedShelfChecks} from './shelfChecks';
+import {seedUncollectedItems} from './uncollectedItems';
 
 const SAMPLE_SHELVES = ['A1', 'A2', 'A3', 'A4', 'B1', 'B2', 'B3', 'C1', 'C2', 'Fridge'];
 
@@ -81,6 +82,7 @@ export async function seedDevData(dependencies: Dependencies) {
   const detailed = await seedDetailedRecipients(harlow, dependencies.getTime());
   const outboundItems = await seedOutboundItems(harlow, plain.recipients, dependencies.getTime());
   const letterCount = await seedBusinessMail(dependencies, plain.recipients);
-  const itemCount = plain.itemCount + letterCount + detailed.itemCount + outboundItems.length;
+  const uncollectedItems = await seedUncollectedItems(harlow, plain.recipients, dependencies.getTime());
+  const itemCount = plain.itemCount + letterCount + detailed.itemCount + outboundItems.length + uncollectedItems.length;
   return {recipients: [...plain.recipients, ...detailed.recipients], itemCount};
 }

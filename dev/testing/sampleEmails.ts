@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {getCalendarMonth} from '@postnook/domain/analytics/period';
 import {buildActionRequest, requestTypeSchema, type ActionRequest} from '@postnook/domain/requests/actionRequest';
-import {DAY_MS} from '@postnook/domain/shared/time';
+import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
 import type {EmailContent} from '@postnook/functions/outbox/outboxEntry';
 import sharp from 'sharp';
 import {createBackendControls} from './backendControls';
@@ -72,6 +72,15 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   await callAs(staff.id, 'notifyAll', {scope: 'ready'});
   keepNewestEmail('arrival');
   await sendContent('reminder', {kind: 'reminder', recipientId, itemIds: [itemId]});
+  const finalDate = getCalendarDate(Date.now() + 7 * DAY_MS, 'UTC');
+  await callAs(staff.id, 'clearOutItems', {
+    clearOutId: randomUUID(),
+    chunkIndex: 0,
+    items: await Promise.all(itemIds.map(mailroom.getItem)),
+    step: {action: 'send_notice', finalDate},
+  });
+  keepNewestEmail('final-notice');
+  for (const id of itemIds) await mailroom.setDocument(`items/${id}`, {finalNotice: null});
   await sendContent('new-code', {kind: 'new_code', recipientId});
   await mailroom.updateOrganisation({offeredServices: ['forward', 'snap_send']});
   await sendContent('new-code-two-services', {kind: 'new_code', recipientId});

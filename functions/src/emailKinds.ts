@@ -1,5 +1,6 @@
 import {signInCodeEmail} from './auth/signInCodeEmail';
 import {awayConfirmationEmail, awaySetEmail} from './away/awayEmails';
+import {finalNoticeEmail} from './clearOut/finalNoticeEmail';
 import {guestConfirmationEmail} from './guests/guestEmail';
 import {outboundSentEmail} from './itemActions/outboundSentEmail';
 import {holdChangedEmail, holdEndedEmail, itemClosedEmail, itemReassignedEmail} from './itemActions/outcomeEmails';
@@ -21,6 +22,7 @@ export const EMAIL_KINDS: EmailKind[] = [
   awayConfirmationEmail,
   awaySetEmail,
   brandingTestEmail,
+  finalNoticeEmail,
   guestConfirmationEmail,
   holdChangedEmail,
   holdEndedEmail,

@@ -1,6 +1,7 @@
 import {analyticsFeature} from './analytics';
 import {authFeature} from './auth';
 import {awayFeature} from './away';
+import {clearOutFeature} from './clearOut';
 import {deploymentFeature} from './deployment';
 import {guestsFeature} from './guests';
 import {intakeFeature} from './intake';
@@ -26,6 +27,7 @@ const FEATURES: Feature[] = [
   analyticsFeature,
   authFeature,
   awayFeature,
+  clearOutFeature,
   deploymentFeature,
   guestsFeature,
   intakeFeature,

@@ -4,6 +4,7 @@ import {z} from 'zod';
 export const emailKindNameSchema = z.enum([
   'arrival',
   'reminder',
+  'final_notice',
   'new_code',
   'hold_ended',
   'hold_changed',
@@ -29,5 +30,7 @@ export type EmailKindName = z.infer<typeof emailKindNameSchema>;
 
 /** Each of these carries a pickup code that covers all the recipient's items, so any one replaces the others. */
 export function isCollectionEmail(kind: EmailKindName): boolean {
-  return kind === 'arrival' || kind === 'reminder' || kind === 'new_code' || kind === 'hold_ended';
+  return (
+    kind === 'arrival' || kind === 'reminder' || kind === 'final_notice' || kind === 'new_code' || kind === 'hold_ended'
+  );
 }

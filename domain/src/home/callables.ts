@@ -19,6 +19,8 @@ const homeCountsSchema = z.object({
   emailFailed: z.number(),
   perishable: z.number(),
   missing: z.number().default(0),
+  pastFinalDate: z.number().default(0),
+  waitingForCourier: z.number().default(0),
   pickedUpToday: z.number(),
   /** For each of the last TREND_DAY_COUNT days, today last. */
   receivedByDay: z.array(z.number()),

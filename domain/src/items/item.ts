@@ -24,6 +24,14 @@ const transferSchema = z.object({
 
 export type Transfer = z.infer<typeof transferSchema>;
 
+const finalNoticeSchema = z.object({
+  /** The last moment of the final date. */
+  collectBy: timeSchema,
+  /** Set by a scheduled job once `collectBy` has passed, so that a list finds the item by an equality filter. */
+  isExpired: z.boolean(),
+});
+export type FinalNotice = z.infer<typeof finalNoticeSchema>;
+
 export const itemSchema = documentSchema.extend({
   direction: directionSchema,
   status: itemStatusSchema,
@@ -99,6 +107,8 @@ export const itemSchema = documentSchema.extend({
   emailFailure: emailFailureSchema.nullable(),
   openRequestId: z.string().nullable(),
   holdUntil: timeSchema.nullable(),
+  /** `null` until the mail server has accepted a final notice. A hold or a change of recipient ends it. */
+  finalNotice: finalNoticeSchema.nullable(),
   forwardAddress: z.string().nullable(),
   /** The number on the label that a forwarded item left with. */
   forwardTrackingNumber: z.string().nullable(),
@@ -165,6 +175,7 @@ export function buildItem(input: ItemInput): Item {
     emailFailure: null,
     openRequestId: null,
     holdUntil: null,
+    finalNotice: null,
     forwardAddress: null,
     forwardTrackingNumber: null,
     pickupProofId: null,

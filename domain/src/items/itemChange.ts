@@ -51,6 +51,7 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
         matchDoubt: null,
         notifiedAt: null,
         remindedAt: null,
+        finalNotice: null,
         holdUntil: null,
         pendingEmailId: null,
         isNotificationUnconfirmed: false,
@@ -66,6 +67,8 @@ function getActionFields(item: Item, action: ItemAction, now: number): Partial<I
         inReview: false,
         nameSpans: [],
       };
+    case 'hold':
+      return {finalNotice: null};
     case 'release':
       return {holdUntil: null};
     case 'pick_up':

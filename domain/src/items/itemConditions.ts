@@ -30,6 +30,7 @@ export function getItemConditions(criteria: ItemCriteria): Condition[] {
   if (criteria.isMissing) conditions.push(['isMissing', '==', true]);
   // Unlike `!= null`, this is an equality filter, which leaves `receivedAt` as the only ordered field.
   if (hasEmailFailure) conditions.push(['emailFailure.willRetry', 'in', [true, false]]);
+  if (criteria.finalNoticeExpiries) conditions.push(['finalNotice.isExpired', 'in', criteria.finalNoticeExpiries]);
   if (receivedFrom !== undefined) conditions.push(['receivedAt', '>=', receivedFrom]);
   if (receivedBefore !== undefined) conditions.push(['receivedAt', '<', receivedBefore]);
   return conditions;

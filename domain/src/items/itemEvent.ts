@@ -24,6 +24,8 @@ const ANNOTATION_KINDS = [
   'email_failed',
   'reminder_sent',
   'record_sent',
+  'final_notice_sent',
+  'final_date_passed',
   'request_opened',
   'request_accepted',
   'request_completed',
@@ -42,6 +44,8 @@ const eventParametersSchema = z.object({
   forwardAddress: z.string().nullish(),
   /** The last day of a hold, as `yyyy-MM-dd` in the organisation's time zone. */
   holdDate: z.iso.date().nullish(),
+  /** The last day to collect, in the same form. */
+  finalDate: z.iso.date().nullish(),
   requestType: requestTypeSchema.nullish(),
   /** The number of pages that a Snap and send mailed. */
   pageCount: z.number().nullish(),

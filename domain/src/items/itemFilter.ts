@@ -5,7 +5,14 @@ import {directionSchema, type Direction, type Item} from './item';
 import {CLOSED_STATUSES, OPEN_INBOUND_STATUSES, OPEN_STATUSES, itemStatusSchema, type ItemStatus} from './status';
 
 /** The groups of Home's "Needs attention" that are not a status of their own. */
-export const ATTENTION_FILTERS = ['stale', 'email_failed', 'perishable', 'missing'] as const;
+export const ATTENTION_FILTERS = [
+  'stale',
+  'email_failed',
+  'perishable',
+  'missing',
+  'final_notice',
+  'past_final_date',
+] as const;
 
 /** What staff choose on the Packages list. */
 export const itemFilterSchema = z.object({
@@ -41,6 +48,8 @@ export interface ItemCriteria {
   perishable?: true;
   hasEmailFailure?: true;
   isMissing?: true;
+  /** The values of `finalNotice.isExpired` that match. */
+  finalNoticeExpiries?: readonly boolean[];
   /** Inclusive. */
   receivedFrom?: number;
   /** Exclusive. */
@@ -65,6 +74,10 @@ function getStatusCriteria(status: StatusFilter, {now, staleDays}: FilterContext
       return {statuses: OPEN_INBOUND_STATUSES, perishable: true, receivedBefore: now - DAY_MS};
     case 'missing':
       return {statuses: OPEN_STATUSES, isMissing: true};
+    case 'final_notice':
+      return {statuses: ['awaiting_pickup'], finalNoticeExpiries: [true, false]};
+    case 'past_final_date':
+      return {statuses: ['awaiting_pickup'], finalNoticeExpiries: [true]};
     default:
       return {statuses: [status]};
   }
@@ -96,6 +109,7 @@ export function matchesCriteria(item: Item, criteria: ItemCriteria): boolean {
     (!criteria.perishable || item.perishable) &&
     (!criteria.isMissing || item.isMissing) &&
     (!criteria.hasEmailFailure || item.emailFailure !== null) &&
+    (criteria.finalNoticeExpiries?.some(isExpired => isExpired === item.finalNotice?.isExpired) ?? true) &&
     item.receivedAt >= (criteria.receivedFrom ?? 0) &&
     item.receivedAt < (criteria.receivedBefore ?? Infinity)
   );

@@ -3,6 +3,7 @@ import {awaySetBy} from './awaySetBy';
 import {designatedBy} from './designatedBy';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
 import {eventParameters} from './eventParameters';
+import {finalNotices} from './finalNotices';
 import {householdName} from './householdName';
 import {itemMarks} from './itemMarks';
 import {itemTransfer} from './itemTransfer';
@@ -56,4 +57,5 @@ export const MIGRATIONS: Migration[] = [
   itemShelfChecks,
   shelfRenames,
   offeredServices,
+  finalNotices,
 ];

@@ -22,6 +22,8 @@ export function createEndDateSchema(now: number, timeZone: string) {
 }
 
 /** Applies `createEndDateSchema` to a callable's field, and throws `invalid_request` for a date that it rejects. */
+export function parseEndDate(date: string, now: number, timeZone: string): number;
+export function parseEndDate(date: string | null, now: number, timeZone: string): number | null;
 export function parseEndDate(date: string | null, now: number, timeZone: string): number | null {
   const {data, error} = createEndDateSchema(now, timeZone).safeParse(date);
   if (!error) return data;

@@ -40,6 +40,8 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
     emailFailed: countListed('email_failed'),
     perishable: countListed('perishable'),
     missing: countListed('missing'),
+    pastFinalDate: countListed('past_final_date'),
+    waitingForCourier: countListed('draft'),
     pickedUpToday: countPickedUpItems(items, getDayRange(today, timeZone)),
     receivedByDay: Promise.all(dates.map(date => countReceivedItems(items, getDayRange(date, timeZone)))),
   });

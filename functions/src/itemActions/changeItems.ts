@@ -2,28 +2,20 @@ import {MAX_HOLD_DAYS, changeItemsCallable, type StaffChange} from '@postnook/do
 import type {Item} from '@postnook/domain/items/item';
 import {assertSenderChosen, type ItemChange} from '@postnook/domain/items/itemChange';
 import {buildCompletionChange, buildForwardChange, completeRequestByChange} from '@postnook/domain/requests/resolution';
+import {emptyResponseSchema} from '@postnook/domain/shared/callable';
 import {AppError} from '@postnook/domain/shared/errors';
 import {DAY_MS, getCalendarDate} from '@postnook/domain/shared/time';
 import type {Transaction} from 'firebase-admin/firestore';
-import {z} from 'zod';
 import {readAwayHolds} from '../items/awayHolds';
 import {readItems, writeItemChanges} from '../items/itemWriter';
 import {writeRequest} from '../requests/requestWriter';
 import type {StaffCaller} from '../shared/caller';
-import {deleteAtSchema, getCollection} from '../shared/collection';
 import {getOrganisation} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
+import {runChangeOnce} from './appliedChanges';
 import {enqueueSentEmails} from './outboundSentEmail';
 import {enqueueOutcomeEmails, type ItemVersions} from './outcomeEmails';
-
-/** Records that a `changeId` has been applied, so that a late repeat cannot undo a newer change. */
-const appliedChangeSchema = z.object({
-  orgId: z.string(),
-  deleteAt: deleteAtSchema,
-});
-
-const APPLIED_CHANGE_LIFETIME_MS = 7 * DAY_MS;
 
 async function getHoldDate({database, getTime}: Dependencies, orgId: string, holdUntil: number): Promise<string> {
   if (holdUntil <= getTime() || holdUntil > getTime() + (MAX_HOLD_DAYS + 1) * DAY_MS) {
@@ -67,21 +59,17 @@ async function readOpenRequests({database}: Dependencies, transaction: Transacti
 }
 
 export const changeItems = defineHandler(changeItemsCallable, async (dependencies, caller, request) => {
-  const {database, getTime} = dependencies;
+  const {getTime} = dependencies;
   const {orgId} = caller;
   const {changeId, itemIds, change} = request;
-  const appliedChanges = getCollection(database.firestore, 'appliedChanges', appliedChangeSchema);
-  const appliedChangeReference = appliedChanges.doc(`${orgId}_${changeId}`);
   const itemChange = await buildItemChange(dependencies, caller, change);
 
-  await database.firestore.runTransaction(async transaction => {
-    if ((await transaction.get(appliedChangeReference)).exists) return;
+  return runChangeOnce(dependencies, {orgId, changeId}, emptyResponseSchema, async transaction => {
     const items = await readItems(dependencies, transaction, orgId, itemIds);
     if (change.action === 'mark_sent') items.forEach(assertSenderChosen);
     const openRequests = await readOpenRequests(dependencies, transaction, items);
     const awayHolds = await readAwayHolds(dependencies, transaction, change.action === 'tell_in_person' ? items : []);
 
-    transaction.create(appliedChangeReference, {orgId, deleteAt: new Date(getTime() + APPLIED_CHANGE_LIFETIME_MS)});
     const unrequestedChanges: ItemVersions[] = [];
     for (const item of items) {
       const openRequest = openRequests.find(({id}) => id === item.openRequestId);
@@ -96,6 +84,6 @@ export const changeItems = defineHandler(changeItemsCallable, async (dependencie
     }
     if (change.action === 'mark_sent') enqueueSentEmails(dependencies, transaction, orgId, items);
     enqueueOutcomeEmails(dependencies, transaction, unrequestedChanges);
+    return {};
   });
-  return {};
 });

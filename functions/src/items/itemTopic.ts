@@ -26,6 +26,8 @@ interface ItemTopicDefinition<Content> {
   isItemCovered?(item: Item, content: Content, emailId: string): boolean;
   /** Returns the event that the delivered e-mail adds to the item's history. */
   getSentEventKind?(item: Item): ItemChange['kind'];
+  /** Returns the fields and the parameters of that event. */
+  getSentDetails?(content: Content): Pick<ItemChange, 'fields' | 'parameters'>;
   /** Receives the items that a possibly delivered e-mail ceased to cover while it was being sent. It may only write. */
   handleStaleItems?(dependencies: Dependencies, transaction: Transaction, content: Content, items: Item[]): void;
   /** Whether the e-mail holds its items' `pendingEmailId` until it is finished. */
@@ -86,7 +88,7 @@ export function defineItemTopic<Content>(definition: ItemTopicDefinition<Content
     if (outcome.status !== 'sent' || !isCovered || !outcome.documentIds.includes(item.id)) return {item: releasedItem};
     return {
       item: isCollectionEmail(entry.content.kind) ? clearCollectionEmailFailure(releasedItem) : releasedItem,
-      changes: getSentEventKind ? [{kind: getSentEventKind(item), actor}] : [],
+      changes: getSentEventKind ? [{kind: getSentEventKind(item), actor, ...definition.getSentDetails?.(content)}] : [],
     };
   }
 

@@ -46,7 +46,11 @@ export function formatItemDetail(item: Item, timeZone: string): string {
   // The inbound number of a forwarded item would read as that of its onward journey.
   const trackingNumber = item.status === 'forwarded' ? null : item.trackingNumber;
   const tracking = trackingNumber && `Tracking …${[...trackingNumber].slice(-TRACKING_SUFFIX_LENGTH).join('')}`;
-  return [householdName && `For ${householdName}`, tracking, formatArrivalDate(item, timeZone)]
+  const deadline =
+    item.finalNotice &&
+    !item.closedAt &&
+    `Collect by ${formatInTimeZone(item.finalNotice.collectBy, timeZone, 'd MMM')}`;
+  return [householdName && `For ${householdName}`, tracking, formatArrivalDate(item, timeZone), deadline]
     .filter(Boolean)
     .join(' · ');
 }

@@ -1,3 +1,4 @@
+import {chunkByRecipient, groupByRecipient} from '@postnook/domain/items/groupByRecipient';
 import type {Item} from '@postnook/domain/items/item';
 import {MAX_NOTIFY_ITEM_COUNT, notifyAllCallable} from '@postnook/domain/notifications/callables';
 import type {CallableRequest} from '@postnook/domain/shared/callable';
@@ -16,7 +17,6 @@ import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {readPages} from '../shared/paging';
 import {enqueueArrivalEmail} from './arrivalEmail';
-import {chunkByRecipient, groupByRecipient} from './groupByRecipient';
 
 const REQUEUE_CONCURRENCY = 10;
 

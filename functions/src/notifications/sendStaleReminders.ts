@@ -1,3 +1,4 @@
+import {groupByRecipient} from '@postnook/domain/items/groupByRecipient';
 import type {Item} from '@postnook/domain/items/item';
 import {markReminded} from '@postnook/domain/items/itemTransitions';
 import {MAX_NOTIFY_ITEM_COUNT} from '@postnook/domain/notifications/callables';
@@ -11,7 +12,6 @@ import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
 import {buildQuery} from '../shared/query';
-import {groupByRecipient} from './groupByRecipient';
 import {reminderEmail} from './reminderEmail';
 
 const DAYTIME_START_HOUR = 9;

@@ -170,6 +170,23 @@ export function draftReminderEmail(context: DraftContext, content: Content, item
   }));
 }
 
+/** Returns `null` once `collectBy` has passed, because a notice that late would warn nobody. */
+export async function draftFinalNoticeEmail(
+  context: DraftContext,
+  content: Content & {collectBy: number},
+  items: Item[],
+) {
+  if (content.collectBy < context.dependencies.getTime()) return null;
+  const date = formatDate(content.collectBy, context.organisation.timeZone);
+  const request = `collect ${formatItemCount(items)} by ${date}`;
+  const pronoun = items.length === 1 ? 'it' : 'them';
+  return draftCollectionEmail(context, content, items, () => ({
+    subject: `Final notice: ${request}`,
+    template: `Hi {firstName}, this is a final notice from {organisation}. Please ${request}. After that day we may return, forward or discard ${pronoun}.`,
+    listTitle: `Collect by ${date}`,
+  }));
+}
+
 export function draftHoldEndedEmail(context: DraftContext, content: Content, items: Item[]) {
   return draftCollectionEmail(context, content, items, () => ({
     subject: `The hold on ${items.length === 1 ? `your ${getItemNoun(items)}` : `${items.length} of your ${getItemNoun(items)}s`} has ended`,

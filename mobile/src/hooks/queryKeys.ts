@@ -40,6 +40,7 @@ export const queryKeys = {
     detail: (itemId: string) => ['item', itemId] as const,
     lists: ['itemList'] as const,
     list: (criteria: ItemCriteria) => ['itemList', criteria] as const,
+    clearOut: (criteria: ItemCriteria) => ['clearOutItems', criteria] as const,
     copies: (closedItemId: string) => ['itemCopies', closedItemId] as const,
     byTrackingNumber: (trackingNumbers: string[]) => ['itemsByTrackingNumber', trackingNumbers] as const,
     inPerson: (maxCount: number) => ['inPersonItems', maxCount] as const,

@@ -5,6 +5,7 @@ import {PasswordGate} from '@app/features/auth/components/PasswordGate';
 import {noOrganisationScreens, passwordScreens, signedOutScreens} from '@app/features/auth/routes';
 import {BiometricGate} from '@app/features/biometrics/components/BiometricGate';
 import {BiometricOfferGate} from '@app/features/biometrics/components/BiometricOfferGate';
+import {clearOutScreens} from '@app/features/clear-out/routes';
 import {emailsScreens} from '@app/features/emails/routes';
 import {intakeScreens} from '@app/features/intake/routes';
 import {outboundScreens} from '@app/features/outbound/routes';
@@ -29,6 +30,7 @@ import {TabNavigator} from './TabNavigator';
 const MEMBER_SCREENS: ScreenMap = {
   Tabs: TabNavigator,
   ...alertsScreens,
+  ...clearOutScreens,
   ...emailsScreens,
   ...intakeScreens,
   ...outboundScreens,

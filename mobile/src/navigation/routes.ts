@@ -5,6 +5,7 @@ import type {ComponentType} from 'react';
 import type {AlertsRoutes} from '@app/features/alerts/routes';
 import type {AnalyticsRoutes} from '@app/features/analytics/routes';
 import type {AuthRoutes} from '@app/features/auth/routes';
+import type {ClearOutRoutes} from '@app/features/clear-out/routes';
 import type {EmailsRoutes} from '@app/features/emails/routes';
 import type {IntakeRoutes} from '@app/features/intake/routes';
 import type {OutboundRoutes} from '@app/features/outbound/routes';
@@ -28,6 +29,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} & AlertsRoutes &
   AnalyticsRoutes &
+  ClearOutRoutes &
   EmailsRoutes &
   AuthRoutes &
   IntakeRoutes &

@@ -14,6 +14,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   analytics: getAnalyticsCallable.response,
   batchItems: 'items',
   captureUri: null,
+  clearOutItems: null,
   connectionProbe: null,
   emailGroup: null,
   expectedItems: 'items',

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -30,6 +31,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'pickup', icon: PackageCheck, tone: 'success'},
   {id: 'outbound', icon: Truck, tone: 'info'},
   {id: 'shelves', icon: Rows3, tone: 'info'},
+  {id: 'clearOut', icon: BrushCleaning, tone: 'warning'},
   {id: 'people', icon: Users, tone: 'accent'},
   {id: 'requests', icon: Inbox, tone: 'indigo'},
   {id: 'record', icon: FileText, tone: 'info'},

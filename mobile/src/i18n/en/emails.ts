@@ -2,6 +2,7 @@ export const emails = {
   kinds: {
     arrival: 'Arrival e-mail',
     reminder: 'Reminder',
+    final_notice: 'Final notice',
     new_code: 'New pickup code',
     hold_ended: 'End of a hold',
     hold_changed: 'New date of a hold',

@@ -2,6 +2,7 @@ import {alerts} from './alerts';
 import {analytics} from './analytics';
 import {auth} from './auth';
 import {biometrics} from './biometrics';
+import {clearOut} from './clearOut';
 import {common} from './common';
 import {emails} from './emails';
 import {errors} from './errors';
@@ -29,6 +30,7 @@ export const en = {
   analytics,
   auth,
   biometrics,
+  clearOut,
   common,
   emails,
   errors,

@@ -9,6 +9,8 @@ export const outbound = {
   waiting: {
     title: 'Waiting',
     withCount: 'Waiting ({{total}})',
+    count: '{{count, number}} waiting for a courier',
+    countHint: 'Hand them over when the driver comes',
     noDestination: 'No destination yet',
     noCarrier: 'No carrier',
     noSender: 'Needs a sender',

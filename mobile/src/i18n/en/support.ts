@@ -86,10 +86,21 @@ export const support = {
       summary: 'From the counter to the courier',
       steps: [
         'Tap Outbound on Home and photograph the label. Choose the sender and a shelf, then tap Save for courier.',
-        'When the driver comes, tap Outbound, then Waiting, then Hand over under their carrier.',
+        'When the driver comes, open the waiting packages from Home, and tap Hand over under their carrier.',
         'Untick anything that stays, and take the driver’s signature or a photo. Each sender gets one e-mail.',
       ],
       tip: 'The proof shows on each package afterwards. If a package has already left, Mark sent closes it without one.',
+    },
+    clearOut: {
+      title: 'Clearing out',
+      summary: 'Final notices, then return, discard or forward',
+      steps: [
+        'In Packages, filter to what you want gone, such as a shelf or everything before a date. Tap the brush at the top.',
+        'Choose the last day to collect, check who is left out and why, and send. Each person gets one e-mail.',
+        'After that day, Home lists what is past its final date. Open it, tap Clear out, and choose Return, Discard or Forward.',
+        'Open the list on the last screen. It is in shelf order, so that you can take the packages off as you walk.',
+      ],
+      tip: 'A package counts as warned only once its notice has been sent. Putting it on hold ends the notice.',
     },
     requests: {
       title: 'Recipients’ requests',

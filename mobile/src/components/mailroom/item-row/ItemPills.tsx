@@ -1,5 +1,6 @@
 import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Mail from 'lucide-react-native/icons/mail';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
@@ -16,6 +17,7 @@ import {StatusPill} from '@app/components/mailroom/status-pill';
 /** What staff should notice about an item, besides its status. */
 export function getItemFlags(item: Item) {
   const {perishable, isLetter, isDamaged, emailFailure, pendingEmailId, openRequestId, status} = item;
+  const isExpired = isClosedStatus(status) ? undefined : item.finalNotice?.isExpired;
   const flags = [
     {isSet: item.isMissing, labelKey: 'shelves.missing.pill', tone: 'danger', icon: SearchX},
     {isSet: perishable && !isClosedStatus(status), labelKey: 'common.perishable', tone: 'danger', icon: Snowflake},
@@ -25,6 +27,8 @@ export function getItemFlags(item: Item) {
     {isSet: emailFailure?.willRetry === true, labelKey: 'emails.delayedPill', tone: 'warning', icon: MailWarning},
     {isSet: emailFailure?.willRetry === false, labelKey: 'packages.emailFailed', tone: 'danger', icon: MailX},
     {isSet: openRequestId !== null, labelKey: 'packages.openRequest', tone: 'accent', icon: Inbox},
+    {isSet: isExpired === false, labelKey: 'clearOut.finalNotice', tone: 'warning', icon: CalendarClock},
+    {isSet: isExpired === true, labelKey: 'clearOut.pastFinalDate', tone: 'danger', icon: CalendarClock},
   ] as const;
   return flags.filter(flag => flag.isSet);
 }

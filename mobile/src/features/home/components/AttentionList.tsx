@@ -1,5 +1,6 @@
 import type {HomeCounts} from '@postnook/domain/home/callables';
 import {useNavigation} from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
@@ -21,6 +22,7 @@ const GROUPS = [
   {name: 'missing', filter: 'missing', icon: SearchX, tone: 'danger'},
   {name: 'emailFailed', filter: 'email_failed', icon: MailX, tone: 'danger'},
   {name: 'perishable', filter: 'perishable', icon: Snowflake, tone: 'info'},
+  {name: 'pastFinalDate', filter: 'past_final_date', icon: CalendarClock, tone: 'warning'},
   {name: 'stale', filter: 'stale', icon: Clock, tone: 'warning'},
 ] as const;
 

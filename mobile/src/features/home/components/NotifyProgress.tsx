@@ -28,7 +28,7 @@ const BAR_ORDER = [SENT, FAILED, DELAYED, QUEUED];
 /** The first of these states that has an e-mail is the card's headline. */
 const HEADLINE_ORDER = [QUEUED, FAILED, DELAYED, SENT];
 
-function ProgressCard({group, onClose}: {group: EmailGroup; onClose: () => void}) {
+export function ProgressCard({group, onClose}: {group: EmailGroup; onClose?: () => void}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {tones} = useTheme();
@@ -56,7 +56,7 @@ function ProgressCard({group, onClose}: {group: EmailGroup; onClose: () => void}
               </AppText>
             )}
           </Column>
-          <IconButton icon={X} label={t('emails.progress.close')} onPress={onClose} />
+          {onClose && <IconButton icon={X} label={t('emails.progress.close')} onPress={onClose} />}
         </Row>
         {!isAllSent && (
           <View aria-hidden style={styles.bar}>

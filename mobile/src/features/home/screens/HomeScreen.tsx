@@ -7,6 +7,7 @@ import {ErrorState} from '@app/components/primitives/empty-state';
 import {Column} from '@app/components/primitives/layout';
 import {useListContentStyle} from '@app/components/mailroom/screen';
 import {Section} from '@app/components/primitives/section';
+import {WaitingParcelsCard} from '@app/features/outbound/components/WaitingParcelsCard';
 import {useMembership} from '@app/hooks/contexts';
 import {useIsShortWindow} from '@app/hooks/useIsShortWindow';
 import {AttentionList} from '../components/AttentionList';
@@ -64,6 +65,7 @@ export function HomeScreen() {
             <>
               <Section title={t('home.attention.title')}>
                 <AttentionList counts={counts} />
+                <WaitingParcelsCard count={counts?.waitingForCourier ?? 0} />
               </Section>
               <Section title={t('home.today')}>
                 <TodayCard counts={counts} />

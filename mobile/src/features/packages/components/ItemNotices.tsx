@@ -6,6 +6,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import {useTranslation} from 'react-i18next';
 import {Notice, NoticeButton} from '@app/components/primitives/notice';
+import {FinalNoticeBanner} from '@app/features/clear-out/components/FinalNoticeBanner';
 import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNotice';
 import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
 import {MissingNotice} from '@app/features/shelves/components/MissingNotice';
@@ -85,6 +86,7 @@ export function ItemNotices({item}: {item: Item}) {
       )}
       {item.isMissing && <MissingNotice item={item} />}
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
+      {item.finalNotice && !item.closedAt && <FinalNoticeBanner finalNotice={item.finalNotice} />}
       {item.openRequestId && <OpenRequestNotice requestId={item.openRequestId} />}
       <LiveDuplicateNotice item={item} />
       {item.isDamaged && <DamageNotice item={item} />}

@@ -2,6 +2,7 @@ import {SYSTEM_ACTOR, type ItemEvent, type ItemEventKind} from '@postnook/domain
 import type {LucideIcon} from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -48,6 +49,8 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   notify: MailCheck,
   email_resent: MailCheck,
   email_failed: MailX,
+  final_notice_sent: CalendarClock,
+  final_date_passed: CalendarClock,
   reminder_sent: BellRing,
   record_sent: COMMAND_ICONS.send_record,
   request_opened: Inbox,

@@ -18,6 +18,7 @@ import {IconButton} from '@app/components/primitives/icon-button';
 import {Screen, useListContentStyle} from '@app/components/mailroom/screen';
 import {SkeletonList} from '@app/components/primitives/skeleton';
 import {useResolvedFilter} from '@app/features/shelves/hooks/useResolvedFilter';
+import {ClearOutButton} from '@app/features/clear-out/components/ClearOutButton';
 import {useIsOnline} from '@app/hooks/useConnection';
 import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import type {TabRoutes} from '@app/navigation/routes';
@@ -95,15 +96,19 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
           />
         ),
         headerRight: (
-          <IconButton
-            icon={Search}
-            color="onDark"
-            label={t('search.title')}
-            onPress={() => navigation.navigate('Search')}
-          />
+          <>
+            {selection.canStart && <ClearOutButton criteria={criteria} />}
+            <IconButton
+              icon={Search}
+              color="onDark"
+              label={t('search.title')}
+              onPress={() => navigation.navigate('Search')}
+            />
+          </>
         ),
       };
 
+  const isClearOutDue = filter.status === 'past_final_date' && selection.canStart;
   const nextPage =
     isOnline && !error ? (
       <SkeletonList rowCount={1} />
@@ -119,7 +124,13 @@ export function PackagesScreen({route, navigation: tabNavigation}: BottomTabScre
       subtitle={mailroomLabel}
       isScrollable={false}
       savedAt={updatedAt}
-      footer={selection.isActive && <SelectionBar selection={selection} />}
+      footer={
+        selection.isActive ? (
+          <SelectionBar selection={selection} />
+        ) : (
+          isClearOutDue && <ClearOutButton criteria={criteria} isProminent />
+        )
+      }
     >
       <FilterBar
         filter={filter}

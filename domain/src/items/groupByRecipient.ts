@@ -1,5 +1,5 @@
-import type {Item} from '@postnook/domain/items/item';
-import {chunk} from 'es-toolkit';
+import {chunk} from 'es-toolkit/array';
+import type {Item} from './item';
 
 type AddressedItem = Pick<Item, 'id' | 'recipientId'>;
 

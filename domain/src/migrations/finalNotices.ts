@@ -1,0 +1,3 @@
+import {defineDefaults} from './migration';
+
+export const finalNotices = defineDefaults('items', {finalNotice: null});
