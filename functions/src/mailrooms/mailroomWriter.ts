@@ -2,6 +2,7 @@ import {applyMailroomFields, getMailroom, type Mailroom} from '@postnook/domain/
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Transaction} from 'firebase-admin/firestore';
 import {getOwnedDocument, type Database} from '../shared/database';
+import {runQueuedTransaction} from '../shared/queuedTransaction';
 
 /** Reads the organisation in `transaction`, so that no mailroom closes before the transaction ends. */
 export async function readOrganisation(database: Database, transaction: Transaction, orgId: string) {
@@ -14,7 +15,7 @@ export function updateMailrooms(
   orgId: string,
   getMailrooms: (organisation: Organisation) => Mailroom[],
 ): Promise<void> {
-  return database.firestore.runTransaction(async transaction => {
+  return runQueuedTransaction(database, orgId, async transaction => {
     const mailrooms = getMailrooms(await readOrganisation(database, transaction, orgId));
     transaction.update(database.organisations.doc(orgId), {mailrooms});
   });

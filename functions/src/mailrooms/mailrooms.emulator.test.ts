@@ -15,9 +15,7 @@ async function createOrganisation(fields) {
   const mailroom = await createTestMailroom(fields);
   const listMailrooms = async () => (await mailroom.listDocuments('organisations'))[0].mailrooms;
   const listClosedIds = async () => (await listMailrooms()).filter(({isClosed}) => isClosed).map(({id}) => id);
-  const addByHand = mailroomId =>
-    mailroom.call(addItem, {itemId: randomUUID(), batchId: null, mailroomId, details: {}, recipientId: null});
-  return {...mailroom, listMailrooms, listClosedIds, addByHand};
+  return {...mailroom, listMailrooms, listClosedIds};
 }
 
 test('a repeated request adds one mailroom', async () => {
@@ -84,10 +82,11 @@ test('reopens a closed mailroom', async () => {
 });
 
 test('an item that is created between the first check and the closing keeps the mailroom open', async () => {
-  const {admin, dependencies, orgId, addByHand, listClosedIds} = await createOrganisation(TWO_MAILROOMS);
+  const {admin, dependencies, orgId, addItem, listClosedIds} = await createOrganisation(TWO_MAILROOMS);
   const {database} = dependencies;
   const firestore = {
-    runTransaction: async update => addByHand('north').then(() => database.firestore.runTransaction(update)),
+    runTransaction: async update =>
+      addItem({mailroomId: 'north'}).then(() => database.firestore.runTransaction(update)),
   };
   const racingDependencies = {...dependencies, database: {...database, firestore}};
 
@@ -109,9 +108,10 @@ test('a photo from a mailroom that has since closed is logged there, and reopens
 });
 
 test('refuses an item for a mailroom that does not exist', async () => {
-  const {addByHand} = await createOrganisation(TWO_MAILROOMS);
+  const {call} = await createOrganisation(TWO_MAILROOMS);
+  const request = {itemId: randomUUID(), batchId: null, mailroomId: 'east', details: {}, recipientId: null};
 
-  await expect(addByHand('east')).rejects.toMatchObject({code: 'not_found'});
+  await expect(call(addItem, request)).rejects.toMatchObject({code: 'not_found'});
 });
 
 test('a package that is logged again in another mailroom loses its shelf', async () => {

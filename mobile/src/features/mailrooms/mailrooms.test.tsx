@@ -17,6 +17,12 @@ async function createMailroomsWithItems(status) {
   return {...mailroom, items};
 }
 
+async function addRequest(mailroom, {id, orgId, recipientId, mailroomId}) {
+  const request = buildActionRequest({id, orgId, itemId: id, recipientId, mailroomId, type: 'discard', createdAt: 1});
+  await mailroom.setDocument(`actionRequests/${id}`, request);
+  await mailroom.setDocument(`items/${id}`, {openRequestId: id});
+}
+
 const listMailrooms = async mailroom => (await mailroom.listDocuments('organisations'))[0].mailrooms;
 
 async function openMailroomSettings(mailroom, rowName) {
@@ -49,10 +55,7 @@ test('a phone is asked again when its mailroom closes', async () => {
 
 test('Packages and Requests follow the chosen mailroom', async () => {
   const mailroom = await createMailroomsWithItems('awaiting_pickup');
-  for (const {id, orgId, recipientId, mailroomId} of mailroom.items) {
-    const request = buildActionRequest({id, orgId, itemId: id, recipientId, mailroomId, type: 'discard', createdAt: 1});
-    await mailroom.setDocument(`actionRequests/${id}`, request);
-  }
+  await Promise.all(mailroom.items.map(item => addRequest(mailroom, item)));
   await launchApp(mailroom);
   await press(/^Change mailroom/);
 
@@ -88,6 +91,18 @@ test('Search covers every mailroom, and names each', async () => {
 
   expect(await screen.findByRole('button', {name: /^Ben Ruiz.*North Hall/})).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: /^Ana Ruiz.*Front desk/})).toBeOnTheScreen();
+});
+
+test('a package in another mailroom says where its request is listed', async () => {
+  const mailroom = await createMailroomsWithItems('awaiting_pickup');
+  await addRequest(mailroom, mailroom.items[1]);
+  await launchApp(mailroom);
+  await press('Search');
+  await fillIn('Name, unit or tracking number', 'ups');
+
+  await press(/^Ben Ruiz.*North Hall/);
+
+  expect(await screen.findByText('It is listed under Requests at North Hall.')).toBeOnTheScreen();
 });
 
 test('a photo taken offline keeps its mailroom when the phone changes to another', async () => {

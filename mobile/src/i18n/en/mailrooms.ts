@@ -16,6 +16,8 @@ export const mailrooms = {
   directionsPlaceholder: 'Ground floor, beside the lifts',
   openingHours: 'Opening hours',
   openingHoursPlaceholder: 'Mon to Fri, 9 am to 5 pm',
+  sharedSettings: 'For every mailroom',
+  requestElsewhere: 'It is listed under Requests at {{name}}.',
   closing: {
     row: 'Close this mailroom',
     title: 'Close {{name}}?',

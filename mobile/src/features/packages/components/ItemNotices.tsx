@@ -5,12 +5,14 @@ import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Inbox from 'lucide-react-native/icons/inbox';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import {useTranslation} from 'react-i18next';
+import {AppText} from '@app/components/primitives/app-text';
 import {Notice, NoticeButton} from '@app/components/primitives/notice';
 import {FinalNoticeBanner} from '@app/features/clear-out/components/FinalNoticeBanner';
 import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNotice';
 import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
 import {MissingNotice} from '@app/features/shelves/components/MissingNotice';
 import {useMembership} from '@app/hooks/contexts';
+import {useMailroomFilter, useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import {formatDate, formatDayAndTime, joinParts} from '@app/utils/format';
 import {useActionRequestQuery, useNewestCopy} from '../hooks/useItemDetailQueries';
@@ -22,6 +24,9 @@ function OpenRequestNotice({requestId}: {requestId: string}) {
   const navigation = useNavigation();
   const {timeZone} = useMembership().organisation;
   const {data: request} = useActionRequestQuery(requestId);
+  const listedMailroomId = useMailroomFilter();
+  const mailroomLabel = useMailroomLabel(request?.mailroomId);
+  const isElsewhere = request && listedMailroomId !== null && request.mailroomId !== listedMailroomId;
   const details =
     request &&
     joinParts(
@@ -38,10 +43,16 @@ function OpenRequestNotice({requestId}: {requestId: string}) {
       }
       message={details}
     >
-      <NoticeButton
-        label={t('packages.request.open')}
-        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Requests'}))}
-      />
+      {isElsewhere && mailroomLabel ? (
+        <AppText variant="label" tone="accent">
+          {t('mailrooms.requestElsewhere', {name: mailroomLabel})}
+        </AppText>
+      ) : (
+        <NoticeButton
+          label={t('packages.request.open')}
+          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Requests'}))}
+        />
+      )}
     </Notice>
   );
 }

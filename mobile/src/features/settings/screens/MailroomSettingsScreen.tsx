@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {Controller, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
+import {AppText} from '@app/components/primitives/app-text';
 import {ListCard} from '@app/components/primitives/card';
 import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
 import {FormTextField} from '@app/components/primitives/form-text-field';
@@ -66,7 +67,14 @@ export function MailroomSettingsScreen() {
         />
       }
     >
-      {!hasOneMailroom && <MailroomList mailrooms={organisation.mailrooms} />}
+      {!hasOneMailroom && (
+        <>
+          <MailroomList mailrooms={organisation.mailrooms} />
+          <AppText variant="title" role="heading">
+            {t('mailrooms.sharedSettings')}
+          </AppText>
+        </>
+      )}
       <FormTextField control={control} name="name" label={t('settings.mailroom.name')} autoCapitalize="words" />
       <FormTextField
         control={control}
