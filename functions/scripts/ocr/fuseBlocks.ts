@@ -1,14 +1,5 @@
 import {onnx} from 'onnx-proto';
-import {
-  createConstant,
-  createIntegerAttribute,
-  getConstantInput,
-  getItem,
-  readShape,
-  readValues,
-  type Constants,
-  type Rewrite,
-} from './onnxGraph';
+import {createConstant, createIntegerAttribute, getItem, readConstant, type Constants, type Rewrite} from './onnxGraph';
 
 /**
  * Both PP-OCRv4 networks repeat this block: a convolution, a scale and a shift, a hard swish written as four
@@ -19,11 +10,11 @@ const BLOCK_OPERATIONS = ['Conv', 'Mul', 'Add', 'Add', 'Clip', 'Mul', 'Div', 'Mu
 
 /** Returns nodes that compute the same as `block` with operations that stay in the convolution layout. */
 function fuseBlock(block: onnx.INodeProto[], constants: Constants): onnx.INodeProto[] {
-  const getScalar = (index: number) => readValues(getConstantInput(getItem(block, index), constants, 0))[0] ?? 0;
+  const getScalar = (index: number) => readConstant(getItem(block, index), constants, 0).values[0] ?? 0;
   const [innerScale, innerShift, outerScale, outerShift] = [getScalar(1), getScalar(2), getScalar(7), getScalar(8)];
   const convolution = getItem(block, 0);
-  const weights = getConstantInput(convolution, constants, 0);
-  const biases = readValues(getConstantInput(convolution, constants, 1));
+  const weights = readConstant(convolution, constants, 0);
+  const biases = readConstant(convolution, constants, 1).values;
   const channelCount = biases.length;
   const fillChannels = (value: number) => new Float32Array(channelCount).fill(value);
   const output = getItem(getItem(block, -1).output, 0);
@@ -33,8 +24,8 @@ function fuseBlock(block: onnx.INodeProto[], constants: Constants): onnx.INodePr
     // The first scale and shift fold into the convolution.
     createConstant(
       getName('weights'),
-      readShape(weights),
-      readValues(weights).map(weight => weight * innerScale),
+      weights.shape,
+      weights.values.map(weight => weight * innerScale),
     ),
     createConstant(
       getName('biases'),

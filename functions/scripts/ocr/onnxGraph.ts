@@ -15,18 +15,11 @@ export function getItem<Item>(items: Item[] | null | undefined, index: number): 
   return item;
 }
 
-/** Returns the constant input of `node` at `index`, counting only its constant inputs. */
-export function getConstantInput(node: onnx.INodeProto, constants: Constants, index: number): onnx.ITensorProto {
+/** Decodes the constant input of `node` at `index`, counting only its constant inputs. */
+export function readConstant(node: onnx.INodeProto, constants: Constants, index: number) {
   const tensors = (node.input ?? []).flatMap(name => constants.get(name) ?? []);
-  return getItem(tensors, index);
-}
-
-export function readValues({rawData}: onnx.ITensorProto): Float32Array {
-  return new Float32Array(new Uint8Array(rawData ?? []).buffer);
-}
-
-export function readShape({dims}: onnx.ITensorProto): number[] {
-  return (dims ?? []).map(Number);
+  const {dims, rawData} = getItem(tensors, index);
+  return {shape: (dims ?? []).map(Number), values: new Float32Array(new Uint8Array(rawData ?? []).buffer)};
 }
 
 export function createConstant(name: string, dims: number[], values: Float32Array): onnx.INodeProto {

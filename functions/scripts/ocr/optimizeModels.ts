@@ -1,16 +1,7 @@
 import {chunk, range, sumBy} from 'es-toolkit';
 import {onnx} from 'onnx-proto';
 import {fuseBlocks} from './fuseBlocks';
-import {
-  createConstant,
-  createIntegerAttribute,
-  getConstantInput,
-  getItem,
-  readShape,
-  readValues,
-  rewriteModel,
-  type Rewrite,
-} from './onnxGraph';
+import {createConstant, createIntegerAttribute, getItem, readConstant, rewriteModel, type Rewrite} from './onnxGraph';
 
 const COLOR_CHANNEL_COUNT = 3;
 const {FLOAT} = onnx.TensorProto.DataType;
@@ -18,9 +9,9 @@ const {FLOAT} = onnx.TensorProto.DataType;
 /** Takes one channel of bytes: scales them to -1 to 1, and sums the first convolution's weights over the colours. */
 const acceptGrayBytes: Rewrite = (operations, constants) => {
   const convolution = getItem(operations, 0);
-  const weights = getConstantInput(convolution, constants, 0);
-  const [filterCount = 0, , height = 0, width = 0] = readShape(weights);
-  const filters = chunk(chunk([...readValues(weights)], height * width), COLOR_CHANNEL_COUNT);
+  const weights = readConstant(convolution, constants, 0);
+  const [filterCount = 0, , height = 0, width = 0] = weights.shape;
+  const filters = chunk(chunk([...weights.values], height * width), COLOR_CHANNEL_COUNT);
   const grayWeights = filters.flatMap(kernels =>
     range(height * width).map(index => sumBy(kernels, kernel => getItem(kernel, index))),
   );
@@ -53,13 +44,12 @@ const acceptAnyHeight: Rewrite = operations =>
 function selectClasses(classIndexes: number[]): Rewrite {
   return (operations, constants) => {
     const layerNodes = [getItem(operations, -3), getItem(operations, -2)].flatMap((node, nodeIndex) => {
-      const tensor = getConstantInput(node, constants, 0);
-      const shape = readShape(tensor);
-      const rows = chunk([...readValues(tensor)], getItem(shape, -1));
-      const values = Float32Array.from(rows.flatMap(row => classIndexes.map(index => getItem(row, index))));
+      const {shape, values} = readConstant(node, constants, 0);
+      const rows = chunk([...values], getItem(shape, -1));
+      const selectedValues = Float32Array.from(rows.flatMap(row => classIndexes.map(index => getItem(row, index))));
       const name = `selectedClasses${nodeIndex}`;
       return [
-        createConstant(name, shape.with(-1, classIndexes.length), values),
+        createConstant(name, shape.with(-1, classIndexes.length), selectedValues),
         {...node, input: node.input?.with(1, name)},
       ];
     });
