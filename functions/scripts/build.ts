@@ -1,6 +1,7 @@
-import {copyFile, readdir, readFile, rm} from 'node:fs/promises';
+import {appendFile, copyFile, readdir, readFile, rm} from 'node:fs/promises';
 import path from 'node:path';
 import {z} from 'zod';
+import {ALLOCATOR_ENVIRONMENT} from '../src/extraction/runtimeOptions';
 import {EXTERNAL_PACKAGES, bundleFunctions} from './bundle';
 
 // npm runs every script from the repository's root.
@@ -22,13 +23,15 @@ async function readLockedVersions(): Promise<Record<string, string>> {
 }
 
 /** The Firebase CLI reads `.env` and `.env.<project id>` from the directory that it deploys. */
-async function copyEnvironmentFiles(): Promise<void> {
+async function writeEnvironmentFiles(): Promise<void> {
   const fileNames = (await readdir(FUNCTIONS_DIRECTORY)).filter(
     fileName => fileName.startsWith('.env') && fileName !== '.env.example',
   );
   for (const fileName of fileNames) {
     await copyFile(path.join(FUNCTIONS_DIRECTORY, fileName), path.join(OUTPUT_DIRECTORY, fileName));
   }
+  const allocatorLines = Object.entries(ALLOCATOR_ENVIRONMENT).map(([name, value]) => `\n${name}=${value}\n`);
+  await appendFile(path.join(OUTPUT_DIRECTORY, '.env'), allocatorLines.join(''));
 }
 
 async function buildFunctions(): Promise<void> {
@@ -40,7 +43,7 @@ async function buildFunctions(): Promise<void> {
     allowScripts: {'onnxruntime-node': false},
   });
   await copyFile('.npmrc', path.join(OUTPUT_DIRECTORY, '.npmrc'));
-  await copyEnvironmentFiles();
+  await writeEnvironmentFiles();
   console.log(`Built ${OUTPUT_DIRECTORY}`);
 }
 
