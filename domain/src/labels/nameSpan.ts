@@ -16,9 +16,12 @@ export const labelEvidenceSchema = z.enum([
   'unclearAddress',
   'returnAddress',
   'outsideAddress',
+  'positionOnly',
   'offCenter',
   'laterName',
   'partOfLongerName',
+  'ordinaryWords',
+  'placeName',
   'streetName',
   'logo',
 ]);

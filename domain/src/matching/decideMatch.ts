@@ -56,10 +56,9 @@ function findIdentityDoubt(mention: Mention, lookups: SpanLookup[]): MatchDoubt 
   const {span, recipient, labelUnit} = mention;
   const lookup = lookups.find(other => other.span === span);
   const others = lookup?.candidates.filter(other => other.recipient.id !== recipient.id) ?? [];
-  // Staff have said whom a saved spelling means, and a sender who keeps a spelling also keeps an old unit.
-  const isSavedSpelling = mention.matchedName.kind === 'alias' && mention.nameScore === 1;
+  // Senders keep old units, so another unit alone casts no doubt on an exact name.
   const isUnitContradicted =
-    (!isLowConfidence(labelUnit?.confidence) && !isSavedSpelling) || others.some(isNamedInUnit);
+    (!isLowConfidence(labelUnit?.confidence) && mention.nameScore < 1) || others.some(isNamedInUnit);
 
   if (mention.evidence.includes('partOfLongerName')) return 'partial_name';
   if (others.some(reachesThreshold)) return mention.isBusiness ? 'shared_business' : 'namesakes';

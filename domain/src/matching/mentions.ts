@@ -41,7 +41,9 @@ function createMention(candidate: ScoredRecipient, blockSpans: NameSpan[]): Ment
     other => other !== span && businessNames.some(({text}) => scoreBusinessName(other.text, text) > 0),
   );
   // In "Ana Ruiz Lumen Labs", the recipient's business accounts for the rest of the longer name.
-  const evidence: RoleEvidence[] = span.evidence.filter(name => !(businessSpan && name === 'partOfLongerName'));
+  const evidence: RoleEvidence[] = span.evidence.filter(
+    name => name !== 'ordinaryWords' && !(businessSpan && name === 'partOfLongerName'),
+  );
   if (unitComparison === 'equal') evidence.push('unitAgrees');
   if (businessSpan) evidence.push('businessAgrees');
   if (isBusiness) evidence.push('businessOnly');

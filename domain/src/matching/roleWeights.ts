@@ -30,13 +30,19 @@ const ROLE_WEIGHTS: Record<RoleEvidence, number> = {
   returnAddress: -8,
   /** Text apart from the destination, on a label that has one. */
   outsideAddress: -3,
+  /** A destination only by lying below another address, as some return addresses do too. */
+  positionOnly: -5,
   /** The destination of a second label, further from the middle of the photo. */
   offCenter: -5,
   /** Follows another name in its block that could be a person's. */
   laterName: -2,
   /** "Rosa Parks" in "Rosa Parks School", or "Paul Smith" in "John Paul Smith". */
   partOfLongerName: -3,
-  /** On the street's or the town's line. */
+  /** English words with no given name, as in "Blue Heron". It weighs only on a name that the roster does not have. */
+  ordinaryWords: -6,
+  /** Where the address has its town, district or estate. */
+  placeName: -13,
+  /** On the street's or the postcode's line. */
   streetName: -20,
   /** Print far larger than the label's other text. */
   logo: -3,

@@ -100,7 +100,7 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
   defineFormat('LaserShip', /^1LS(?:7[12]\d{10,13}|CX[A-Z\d]{10})$/, high),
   defineFormat('LaserShip', /^L[AEHINX][1-3]\d{7}$/, medium),
   // OnTrac took over LaserShip's numbers, and has extended them.
-  defineFormat('OnTrac', /^1LS[A-Z\d]{12,15}$/, high),
+  defineFormat('OnTrac', /^1LS[A-Z\d]{12,18}$/, high),
   defineFormat('OnTrac', /^(?:L[AEHINX][1-3]\d{7}|(?:LS|BN)\d{8,14})$/, medium),
 
   ...Object.entries(POSTAL_OPERATORS).map(([countryCode, carrier]) =>
@@ -109,8 +109,8 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
   // No country code starts with X.
   defineFormat(null, /^[A-Z]{2}\d{9}[A-WYZ][A-Z]$/, high, verifyS10),
 
-  // The barcode holds a service character and the postal code before the number, and option digits after it.
-  defineFormat('Canada Post', /^[A-Z\d](?:[A-Z]\d){3}(\d{16})\d{5}$/, high, verifyGs1),
+  // The barcode holds a service character and the postal code, which may have its letters first, before the number.
+  defineFormat('Canada Post', /^[A-Z\d](?:(?:[A-Z]\d){3}|[A-Z]{3}\d{3})(\d{16})\d{5}$/, high, verifyGs1),
   defineFormat('Canada Post', /^\d{16}$/, low, verifyGs1),
   defineFormat('Purolator', /^[0-5]\d{11}$/, low, verifyLuhn),
   defineFormat('Purolator', /^(?!TB[ACM])[A-Z]{3}\d{9}$/, needsCarrierHint),
@@ -124,6 +124,7 @@ export const TRACKING_FORMATS: TrackingFormat[] = [
 
   defineFormat('Evri', /^[HT]\d(?!\d{4})[A-Z\d]{4}\d{10}$/, medium),
   defineFormat('Evri', /^[A-Z\d]{6}\d{10}$/, needsCarrierHint),
+  defineFormat('Hermes', /^\d{14}$/, needsCarrierHint, verifyGs1),
   defineFormat('PostNL', /^(?=.{13,15}$)[23]S[A-Z]{1,4}\d{6,}$/, medium),
   // A product code, such as 6A for Colissimo, which the check digit does not cover.
   defineFormat('La Poste', /^\d[A-Z]\d{11}$/, medium, number => verifyGs1(number.slice(2))),

@@ -85,6 +85,10 @@ describe('an address', () => {
     },
   );
 
+  test('matches a recipient whose name is ordinary words, above an unfamiliar line', async () => {
+    expect((await matchAddress(['Blue Heron', 'Quillex Nimbara'], ['Blue Heron'])).recipientId).toBe('Blue Heron');
+  });
+
   test("does not match a business's only recipient when it names someone else", async () => {
     const roster = [{name: 'Ana Ruiz', businessName: 'Sable Labs'}];
 
@@ -214,6 +218,26 @@ describe('a recipient in another role', () => {
     const addressee = buildParagraph({left: 400, top: 800}, ['Imani Cole', 'Room 214']);
 
     expect((await matchParagraphs([sender, addressee])).recipientId).toBeNull();
+  });
+});
+
+describe("an address below a shop's, in the same print", () => {
+  const paragraphs = [
+    buildParagraph({left: 300, top: 300}, ['Quillex', '12 Maple St', 'Reno NV 89501']),
+    buildText(['Ana Ruiz', ...POSTAL_LINES]),
+  ];
+
+  test('is matched on a label with a barcode', async () => {
+    const {nameSpans} = readLabel(buildScan(paragraphs, ['D10011354453707']));
+
+    expect((await matchInRoster(nameSpans, ROSTER)).recipientId).toBe('Ana Ruiz');
+  });
+
+  test('is only suggested without one', async () => {
+    expect(await matchParagraphs(paragraphs)).toMatchObject({
+      doubt: 'other_role',
+      suggestions: [{recipientId: 'Ana Ruiz'}],
+    });
   });
 });
 

@@ -4,9 +4,10 @@ import {minBy, uniq, without} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {TextBlock} from '../layout/addressBlocks';
 import type {CaptionedLine} from '../layout/captionedLines';
-import {isCountryLine, isPostalLine, isStreetLine} from '../patterns/addressLines';
+import {isCountryLine, isPostalLine, isStreetLine, parseUsLocality} from '../patterns/addressLines';
 import {CAPTION_EVIDENCE, splitAtCaptions, type CaptionRole} from '../patterns/captions';
-import {isKnownName, startsWithGivenName} from '../patterns/lexicon';
+import {findNamedCarrier} from '../patterns/carriers';
+import {hasOrdinaryWords, isKnownName, startsWithGivenName} from '../patterns/lexicon';
 import {
   classifyName,
   listNameParts,
@@ -64,7 +65,7 @@ function getSpanKind(name: LineName, names: LineName[], isAddressed: boolean): N
   const laterNames = names.slice(names.indexOf(name) + 1);
   const precedesCareOf = laterNames.some(other => other.role === 'careOf');
   if (kind === 'organisation') return precedesCareOf && startsWithGivenName(text) ? 'person' : 'organisation';
-  if (kind === 'phrase') return 'other';
+  if (kind === 'phrase' || findNamedCarrier([name])) return 'other';
 
   const laterPeople = laterNames.filter(other => classifyName(other.text) === 'person' && other.text.includes(' '));
   const isBuilding = endsInBuildingWord(text) && !startsWithGivenName(text) && !precedesCareOf;
@@ -99,6 +100,14 @@ export function listBlockSpans(block: TextBlock): BlockSpan[] {
     if (isPostal(name)) return isPostalLine(text) || /\d/.test(removeUnits(text));
     return !name.role && /^\d/.test(text) && isStreetLine(text);
   };
+  // Only a US address is sure to have its town on the postcode's line, and no district above it.
+  const lastPostalIndex = postalLines.findLastIndex(({text}) => isStreetLine(text) || parseUsLocality(text));
+  const isPlace = (name: LineName) => {
+    if (isPostal(name)) return postalLines.indexOf(name.line) > lastPostalIndex;
+    // An estate, as in "Unit 4 Alder Park".
+    const numberedText = name.line.text.replace(/^\D*/, '');
+    return numberedText.includes(name.text) && isStreetLine(numberedText);
+  };
   const names = [...nameLines, ...postalLines]
     .filter(({text}) => !isCountryLine(text))
     .flatMap(line => listLineNames(line));
@@ -110,13 +119,18 @@ export function listBlockSpans(block: TextBlock): BlockSpan[] {
     const evidence: LabelEvidence[] = [];
     if (role && role !== 'contact') evidence.push(CAPTION_EVIDENCE[role]);
     if (isStreet(name)) evidence.push('streetName');
+    else if (isPlace(name)) evidence.push('placeName');
     if (followsPerson) evidence.push('laterName');
     followsPerson ||= kind === 'person' && !['careOf', 'signOff', 'sender', 'other'].includes(role ?? '');
 
     const {confidence} = line;
-    const parts = classifyName(text) === 'phrase' ? [] : listNameParts(text);
+    const parts = classifyName(text) === 'phrase' ? [] : listNameParts(text, isAddressed);
+    const wording: LabelEvidence[] =
+      kind === 'person' && !(role ?? (block.addressPartCount === 0 ? block.role : null)) && hasOrdinaryWords(text)
+        ? ['ordinaryWords']
+        : [];
     return [
-      {text, confidence, alternatives: listAlternatives(name), kind, evidence},
+      {text, confidence, alternatives: listAlternatives(name), kind, evidence: [...evidence, ...wording]},
       ...parts.map(({text: partText, isContinued}): BlockSpan => {
         const partEvidence: LabelEvidence[] = isContinued ? [...evidence, 'partOfLongerName'] : evidence;
         return {text: partText, confidence, alternatives: [], kind: 'other', evidence: partEvidence};

@@ -2,7 +2,7 @@ import {labelFieldNameSchema, type LabelField, type LabelFields} from '@postnook
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {createFieldSpans, type NameSpan} from '@postnook/domain/labels/nameSpan';
 import {MIN_ADDRESSEE_MARGIN, weighEvidence} from '@postnook/domain/matching/roleWeights';
-import {maxBy, round} from 'es-toolkit';
+import {maxBy, round, without} from 'es-toolkit';
 import type {LabelScan} from '../labelScan';
 import {joinFragments} from '../layout/joinFragments';
 import {getCenter, type TextLine} from '../layout/textLine';
@@ -31,7 +31,8 @@ function removeEmptyFields(fields: LabelFields): LabelFields {
 }
 
 const joinReadLines = (lines: TextLine[]) => joinFragments(lines.filter(line => line.text));
-const weighSpan = ({evidence}: NameSpan) => weighEvidence(evidence);
+/** Returns the weight that `span` has if the roster has its name. */
+const weighSpan = ({evidence}: NameSpan) => weighEvidence(without(evidence, 'ordinaryWords'));
 
 function weighBlocks(scan: LabelScan): WeighedBlock[] {
   const readLines = joinReadLines(scan.lines);
@@ -62,7 +63,7 @@ function readAddresseeFields({spans, units, lines, addressPartCount, role}: Weig
   const findField = (kind: NameSpan['kind']) => {
     const span = maxBy(
       spans.filter(other => other.kind === kind),
-      weighSpan,
+      ({evidence}) => weighEvidence(evidence),
     );
     return span && {value: span.text, confidence: span.confidence};
   };

@@ -103,7 +103,9 @@ function isPrintedIn(number: string, line: TextLine): boolean {
 function listUnlistedCandidates(barcodes: Barcode[], lines: NumberLine[]): Candidate[] {
   const candidates = barcodes.flatMap(({payload, center, isLinear}): Candidate[] => {
     const trackingNumber = getBarcodeNumber(payload);
-    if (isRoutingOrProductCode(payload) || !isNumberShaped(trackingNumber)) return [];
+    // A scan line that leaves a tilted ITF barcode early decodes a part of it.
+    const isShared = barcodes.some(other => other.payload.includes(payload) && isRoutingOrProductCode(other.payload));
+    if (isShared || !isNumberShaped(trackingNumber)) return [];
     // Plain digits fit a carrier's format too often by chance to name it.
     const carrier = (/[A-Z]/.test(trackingNumber) && identifyTrackingNumber(trackingNumber)?.carrier) || null;
     const found = {trackingNumber, carrier, center};

@@ -25,6 +25,12 @@ describe('Leo Park is not matched', () => {
     'THI BAY|LEO PARK',
     'JORDAN|LEO PARK',
     'MARY LANE|LEO PARK',
+    'AUTUMN BROWN|LEO PARK',
+    'BROWN, HUNTER|LEO PARK',
+    'BIN TAN|LEO PARK',
+    'J BAKER|LEO PARK',
+    'ZHANERKE BAKER|LEO PARK',
+    'ZHANERKE NURLANOVA TREASURER|LEO PARK',
     'LEO PARK|ATTN: IMANI COLE',
     'LEO PARK|FOR IMANI COLE',
     'LEO PARK HALL',
@@ -47,6 +53,12 @@ describe('Leo Park is not matched', () => {
     'LUMEN LABS|LEO PARK DRIVE|PALO ALTO CA 94305',
     'Lumen Labs|Leo Park Strasse 4|10115 Berlin',
     'Lumen Labs|Rue Leo Park 4|1000 Bruxelles',
+    'LUMEN LABS|4 HIGH STREET|LEO PARK|LS1 5PQ',
+    'LUMEN LABS|4 HIGH STREET|LEO PARK',
+    'SHIP TO: LUMEN LABS|4 HIGH STREET|LEO PARK|LEEDS LS1 5PQ',
+    'LUMEN LABS|900 LARKSPUR CIR|LEO PARK|CA 94305',
+    'LUMEN LABS|LEO PARK|LS1 5PQ',
+    'LUMEN LABS|UNIT 4 LEO PARK|MILL ROAD|LEEDS LS1 5PQ',
     `LUMEN LABS|${POSTAL}|REF: LEO PARK`,
     `LUMEN LABS|${POSTAL}|Sales rep Leo Park`,
   ])('in %s', async lines => {
@@ -67,6 +79,17 @@ describe('Leo Park is not matched', () => {
     const sender = buildText(100, 150, 26, 'LEO PARK|12 MAPLE ST|RENO NV 89501');
 
     expect(await findRecipientId([sender, buildText(350, 650, 34, lines)])).toBeNull();
+  });
+
+  describe.each(['IMANI COLE', 'LUMEN LABS'])('as an uncaptioned sender below the address of %s', addressee => {
+    test.each([
+      ['in the same print', buildText(200, 900, 30, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+      ['in smaller print', buildText(200, 900, 24, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+      ['further left', buildText(100, 900, 30, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+      ['on one line', buildText(300, 1400, 28, 'Leo Park, 12 Maple St, Reno NV 89501')],
+    ])('%s', async (_description, sender) => {
+      expect(await findRecipientId([buildText(200, 300, 30, `${addressee}|${POSTAL}`), sender])).toBeNull();
+    });
   });
 
   test.each([
@@ -96,6 +119,13 @@ describe('Leo Park is not matched', () => {
       ],
     ],
     [
+      'captions in an unlisted language',
+      [
+        buildText(100, 150, 30, 'Penerima: Imani Cole|Jl. Melati No. 4|Jakarta 12110'),
+        buildText(100, 500, 30, 'Pengirim: Leo Park|Jl. Mawar No. 9|Bandung 40111'),
+      ],
+    ],
+    [
       'a return address turned sideways',
       [
         buildText(200, 300, 30, `IMANI COLE|${POSTAL}`),
@@ -122,6 +152,7 @@ describe('Leo Park is not matched', () => {
     'Return to Leo Park',
     'Signed Leo Park',
     'Vote Leo Park',
+    'Your shopper today|Leo Park',
   ])('in the note %s', async lines => {
     expect(await findRecipientId(buildNote(lines))).toBeNull();
   });

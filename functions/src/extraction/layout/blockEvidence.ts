@@ -2,7 +2,7 @@ import type {LabelEvidence, NameSpan} from '@postnook/domain/labels/nameSpan';
 import {percentile} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {LabelScan} from '../labelScan';
-import {isPostalLine, parseUsLocality} from '../patterns/addressLines';
+import {compactText, isPostalLine, isStreetLine, parseUsLocality} from '../patterns/addressLines';
 import {CAPTION_EVIDENCE} from '../patterns/captions';
 import {restoreDigits} from '../patterns/confusions';
 import {isKnownFullName} from '../patterns/lexicon';
@@ -21,10 +21,12 @@ const MIN_LABEL_LINE_COUNT = 10;
 const MAX_SMALL_PRINT_RATIO = 0.7;
 /** In line heights. */
 const MIN_INDENT = 3;
+/** Measured heights of one print differ by less. */
+const MIN_LARGER_PRINT_RATIO = 1.1;
 
 /** `expectsSender` is false for a carrier whose labels often have no return address. */
 export type LabelContext = LabelScan & {expectsSender: boolean};
-type NamedBlock = TextBlock & {spans: Pick<NameSpan, 'kind'>[]};
+type NamedBlock = TextBlock & {spans: Pick<NameSpan, 'kind' | 'text'>[]};
 type AddressEvidence = 'destinationAddress' | 'unclearAddress' | 'returnAddress';
 
 const getMedian = (lines: TextLine[], key: 'height' | 'left') =>
@@ -35,6 +37,7 @@ const getMedian = (lines: TextLine[], key: 'height' | 'left') =>
 const getTextHeight = ({lines}: {lines: TextLine[]}) => getMedian(lines, 'height');
 const isAddressed = ({role}: TextBlock) => role === 'recipient' || role === 'finalRecipient';
 const hasKind = ({spans}: NamedBlock, kind: NameSpan['kind']) => spans.some(span => span.kind === kind);
+const hasName = (block: NamedBlock) => hasKind(block, 'person') || hasKind(block, 'organisation');
 const isLoneWord = (text: string) => /^\p{Lu}\p{Ll}{3,}$/u.test(text);
 const isPostOffice = ({lines}: TextBlock) =>
   lines.some(({text}) => /^(USPS ?\d{5}|POSTMASTER|POST ?OFFICE$|USPS$)/i.test(text));
@@ -61,6 +64,20 @@ function compareLayout(block: TextBlock, other: TextBlock): number {
   return 1.5 * Math.sign(top.y - otherTop.y + (top.left - otherTop.left) / 2) + sizeScore;
 }
 
+/** Tells whether `block` lies below `other` with neither an indent nor larger print. A footer's indent means nothing. */
+function isOnlyLower(block: TextBlock, other: NamedBlock, {barcodes}: LabelContext): boolean {
+  const [[top], [otherTop]] = [block.lines, other.lines];
+  if (!top || !otherTop || top.groupIndex !== otherTop.groupIndex || top.y < otherTop.y) return false;
+  if (other.addressPartCount < block.addressPartCount) return false;
+  const isFooter = block.lines.every(line => line.strips === top.strips);
+  const isIndented = !isFooter && top.left - otherTop.left > top.height;
+  // A shop's carrier label often has both addresses in one print.
+  const isFromShop =
+    barcodes.length > 0 && !isFooter && !other.spans.some(({kind, text}) => kind === 'person' && text.includes(' '));
+  const minRatio = isFromShop ? 1 / MIN_LARGER_PRINT_RATIO : MIN_LARGER_PRINT_RATIO;
+  return !isIndented && getTextHeight(block) < minRatio * getTextHeight(other);
+}
+
 /** The only whole address may be the sender's, with the addressee's short or torn off. */
 function mayBeReturnAddress(block: TextBlock, others: NamedBlock[], context: LabelContext): boolean {
   const [top] = block.lines;
@@ -79,6 +96,12 @@ function mayBeReturnAddress(block: TextBlock, others: NamedBlock[], context: Lab
   return linesBelow.length >= 2 && isTopLeft && getTextHeight(block) <= 1.1 * getTextHeight({lines});
 }
 
+/** A carrier's own sticker repeats the street of `address`, with no name. */
+function isSortingSticker(block: NamedBlock, address: TextBlock): boolean {
+  const getStreet = ({lines}: TextBlock) => compactText(lines.find(({text}) => isStreetLine(text))?.text ?? '');
+  return !hasName(block) && getStreet(block) === getStreet(address);
+}
+
 /** Tells the role of an address with no caption from the `others` on the label. */
 function classifyAddress(block: NamedBlock, others: NamedBlock[], context: LabelContext): AddressEvidence {
   const zipCodeDistance = getZipCodeDistance(block, context);
@@ -87,6 +110,7 @@ function classifyAddress(block: NamedBlock, others: NamedBlock[], context: Label
   const competitors = addresses.filter(
     other =>
       other.addressPartCount >= block.addressPartCount &&
+      !isSortingSticker(other, block) &&
       !(getZipCodeDistance(other, context) >= MIN_ZIP_CODE_DISTANCE),
   );
   if (competitors.length > 0) {
@@ -114,7 +138,6 @@ export function listBlockEvidence(blocks: NamedBlock[], context: LabelContext): 
   const maxAddressHeight = Math.max(0, ...wholeAddresses.map(getTextHeight));
   const isSmallPrint = (block: TextBlock) =>
     block.addressPartCount === 0 && getTextHeight(block) < MAX_SMALL_PRINT_RATIO * maxAddressHeight;
-  const hasName = (block: NamedBlock) => hasKind(block, 'person') || hasKind(block, 'organisation');
   // Beside two whole addresses, a part of one is the carrier's data.
   const isAddress = (block: NamedBlock) =>
     block.addressPartCount === 2 ||
@@ -140,15 +163,20 @@ export function listBlockEvidence(blocks: NamedBlock[], context: LabelContext): 
         );
   });
   const destinations = blocks.filter((_block, index) => addressRoles[index] === 'destinationAddress');
+  const returnAddresses = blocks.filter((other, index) => addressRoles[index] && !destinations.includes(other));
   const minCenterDistance = Math.min(...destinations.filter(hasName).map(block => getCenterDistance(block, context)));
 
   return blocks.map((block, index) => {
     const evidence: LabelEvidence[] = block.role && !isPostOffice(block) ? [CAPTION_EVIDENCE[block.role]] : [];
     const addressRole = addressRoles[index];
     if (addressRole) {
-      const isOffCenter =
-        destinations.includes(block) && getCenterDistance(block, context) > minCenterDistance + MIN_CENTER_MARGIN;
-      return isOffCenter ? [...evidence, addressRole, 'offCenter'] : [...evidence, addressRole];
+      evidence.push(addressRole);
+      if (!destinations.includes(block)) return evidence;
+      if (getCenterDistance(block, context) > minCenterDistance + MIN_CENTER_MARGIN) evidence.push('offCenter');
+      const isConfirmed = block.role !== null || getZipCodeDistance(block, context) === 0 || blocks.some(isSender);
+      if (!isConfirmed && returnAddresses.some(other => isOnlyLower(block, other, context)))
+        evidence.push('positionOnly');
+      return evidence;
     }
     if (block.role && !isSmallPrint(block)) return evidence;
     const isAboveAddress = blocks.some(

@@ -26,8 +26,8 @@ const COMPACT_LOCALITIES = [
 ];
 /** A postcode before the town, as in most of Europe, or after it with no state. */
 const OTHER_LOCALITIES = [
-  /^([A-Z]{1,2}[ -]?)?(\d{4,5}|\d{3} \d\d|\d\d-\d{3})( ?[A-Z]{2} | ?)\p{L}[\p{L} .'-]{2,}$/iu,
-  /^\p{L}[\p{L}0 .,'-]{2,}\d{5,6}(-\d{4})?$/u,
+  /^([A-Z]{1,2}[ -]?)?(\d{4,5}(-\d{4})?|\d{3} \d\d|\d\d-\d{3})( ?[A-Z]{2} | ?)\p{L}[\p{L} .,'-]{2,}( \d\d?)?$/iu,
+  /^\p{L}[\p{L}0 .,'-]{2,}(?<! \p{L}\p{L}?)\d{5,6}(-\d{4})?$/u,
 ];
 
 const NUMBERED_STREET = new RegExp(
@@ -58,7 +58,7 @@ const SHIPPING_DATA = new RegExp(
     '^(CAD|DIMS|DWT|ACTWGT|TRK|DATE|DEPOT|SHP( ?D?WT)?)\\b ?(NO|ID)? ?[.:#\\d]',
     '^[O0]R[I1]G[I1]N ?([I1]D|:|\\d)|FROM( ZIP)?[ :]*\\d{5}$|^SHIP ?DATE|^DEPT ?:$|^BILL(ING)? ?(SENDER|:)|TRACKING|POSTAGE|PERMIT ?N|PRESORT|PRSRT',
     'PRIORITY ?MAIL|FIRST.?CLASS|GROUND ?ADVANTAGE|PARCEL ?SELECT|LEAVE ?IF ?NO|SERVICE ?REQUESTED|SIGNATURE ?REQ',
-    '\\d ?(LBS?|KG|OZ)\\b|\\bFORM ?\\d|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|WWW\\.',
+    '\\d ?(LBS?|KG|OZ)\\b|\\bFORM ?\\d|^\\d+ ?[O0]F ?\\d+$|\\d/\\d\\d/\\d\\d|(?<![\\d*])\\*{3}|AUTO\\W*\\d-DIGIT|\\d\\.\\d{3}|WWW\\.',
     '^(EVS$|RDC ?\\d|ZONE ?\\d|NO ?SURCHARGE|(PERSONAL|PRIVATE)\\W*(AND)? ?CONFIDENTIAL|RESIDENTIAL$|SAMPLE$)',
     '^(FRAGILE|THIS ?SIDE ?UP|HANDLE ?WITH ?CARE|DO ?NOT ?BEND|PLEASE ?RECYCLE|(PAR ?AVION|AIR ?MAIL))',
   ].join('|'),
@@ -90,7 +90,7 @@ export function isStreetLine(text: string): boolean {
 /** Tells whether `text` is the line with the postcode, which ends an address but for its country. */
 export function isLocalityLine(text: string): boolean {
   if (parseUsLocality(text)) return true;
-  if (isStreetLine(text) || isShippingData(text)) return false;
+  if (isStreetLine(text) || isShippingData(text) || /\d:\d/.test(text)) return false;
   return (
     COMPACT_LOCALITIES.some(pattern => pattern.test(compactText(text)) && countDigits(text) >= 2) ||
     OTHER_LOCALITIES.some(pattern => pattern.test(text))

@@ -29,12 +29,13 @@ export interface CaptionedText {
 
 /** Words that could also start a name or a sentence need punctuation, or the end of the line, after them. */
 const STOP = '(?= ?[:;.]|$)';
-/** The first half of a bilingual caption: "Absender / Shipper". */
-const START = '^(?:\\p{L}+ ?/ ?)?';
+/** A form's field number, and the first half of a double caption: "Absender / Shipper", "2 To (Receiver)". */
+const START = '^(?:\\d\\.? )?(?:\\p{L}+ ?[/(] ?)?';
 const SENDER_WORDS =
   'sender|shipper|absender|avs[aä]ndare|a[fv]sender|afzender|exp[eé]diteur|rem[ei]tente|mittente|nadawca';
 const RECIPIENT_WORDS =
   'recipient|receiver|consignee|addressee|empf[aä]nger|mottagare|mottaker|modtager|geadresseerde|destinat(?:aire|ion|[aá]rio)|odbiorca';
+const OTHER_ROLE_WORDS = 'driver|courier|prescriber|doctor|cashier|shopper|packer|author|agent|buyer|seller|signature';
 /** What follows "TO" and "SHIP" in the carrier's data and in the notices on a bag or a box. */
 const SENTENCE_WORDS =
   'date|ref|id|via|wt|weight|open|avoid|prevent|(?:re)?seal|reuse|recycle|return|order|schedule|track|learn|be';
@@ -46,7 +47,7 @@ const CAPTION_SOURCES: [CaptionRole, string][] = [
   ['finalRecipient', '^u\\.?s\\.?p\\.?s\\.? ?del[i1l]very? ?t[o0]'],
   ['contact', `^contact(?: ?(?:name|person))?\\b|\\brequest(?:ed by|[eo]r)\\b`],
   ['other', '^(?:bill(?:ed)?|sold|invoice|remit|charge) ?t[o0]\\b|^(?:billing|invoice) ?address'],
-  ['other', `^(?:driver|courier|prescriber|doctor|cashier|shopper|packer|author|agent|buyer|seller|signature)${STOP}`],
+  ['other', `^(?:${OTHER_ROLE_WORDS})${STOP}|^your (?:${OTHER_ROLE_WORDS})(?: (?:today|is|was))*\\b`],
   ['signOff', '\\b(?:call|ask|text|signed)(?= \\p{L}+ \\p{L}+$)'],
   ['sender', '^(?:(?:sh[i1l]p(?:ped)?|sent) ?fr[o0]m|sent ?by|retur[nm]s? ?(?:address|t[o0]|:)|pick ?up ?address)'],
   [
@@ -90,7 +91,7 @@ export function splitAtCaptions(text: string, role: CaptionRole | null = null): 
   const caption = minBy(captions, ({start}) => start);
   if (!caption) return [{role, text}];
   const before = text.slice(0, caption.start).replace(/[\s,;(-]+$/, '');
-  const rest = text.slice(caption.end).replace(/^[\s:;.,!-]+/, '');
+  const rest = text.slice(caption.end).replace(/^[\s:;.,!)-]+/, '');
   // In "From: Name: Leo Park" the outer caption stays, with no text.
   return [...(before || role ? [{role, text: before}] : []), ...splitAtCaptions(rest, caption.role)];
 }

@@ -1,9 +1,9 @@
 /** A label for two carriers names the postal service too, so the postal services come last. */
 const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
   ['UPS', /^UPS ?(GROUND|NEXT|[23]|SURE|STANDARD|SAVER|WORLD|EXP|MAIL|$)/i],
-  ['FedEx', /^FED ?EX(?! ?OFFICE)|^ACTWGT|^[O0]RIGIN ?ID:/i],
+  ['FedEx', /^FED ?\w{0,2}X(?! ?OFFICE)|^ACTWGT|^[O0]RIGIN ?ID:/i],
   ['DHL', /^DHL|^EXPRESS ?WORLDWIDE|MYDHL|^\(2L\)?[A-Z]{2}/i],
-  ['Amazon', /^(AMAZON ?(LOGISTICS|SHIPPING)|AMZL)/i],
+  ['Amazon', /^(AMAZON ?(LOGISTICS|SHIPPING)|AMZL|TBA\d{9})/i],
   ['OnTrac', /^[O0]N ?TRAC(\b|\.?COM)/i],
   ['LaserShip', /^LASER ?SHIP/i],
   ['SpeedX', /^SPEED ?X\b/i],
@@ -14,6 +14,7 @@ const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
   ['GLS', /^GLS\b|GLS ?TRACK|GLS-(GROUP|US|PAKETE)/i],
   ['DPD', /(^|WWW\.)DPD\b/i],
   ['Evri', /^EVRI\b/i],
+  ['Hermes', /^HERMES\b/i],
   ['Yodel', /^YODEL$/i],
   ['TNT', /^TNT( ?EXPRESS)?$/i],
   ['Aramex', /^ARAMEX/i],
@@ -33,7 +34,7 @@ const CARRIER_PATTERNS: [carrier: string, pattern: RegExp][] = [
 
 /** Matches a line from its start to the end of a caption that announces a tracking number. */
 export const TRACKING_CAPTION =
-  /^.*?(TRACKING|TRK|WAYBILL|AWB|PARCEL|SHIPMENT|CONSIGNMENT|ARTICLE ?ID|SENDUNGS|IDENTCODE|SUIVI|DE ?COLIS|KOLLI) ?-?(NUMBER|NUMMER|N[OR]\b|ID\b)?[ #:.]*/i;
+  /^.*?(TRACKING|TRK|WAYBILL|AWB|PARCEL|SHIPMENT|CONSIGNMENT|ARTICLE ?ID|SENDUNGS|IDENTCODE|SUIVI|DE ?COLIS|KOLLI|PAKET ?(?=N)|DE ?ENV[IÍ]O|SPEDIZIONE|PRZESY[LŁ]KI|PACZKI|TRACK ?& ?TRACE|PUROLATOR ?PIN) ?-?(NUMBER|NUMMER|N[OR]\b|ID\b)?[ #:.]*/i;
 
 /** Matches a line that holds a reference, a product code, a routing code or a phone number. */
 export const OTHER_NUMBER_CAPTION =

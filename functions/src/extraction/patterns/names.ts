@@ -3,7 +3,7 @@ import {splitWords} from '@postnook/domain/text/normalize';
 import {chunk, range, windowed} from 'es-toolkit';
 import {STREET_TYPES} from './addressLines';
 import {restoreLetters} from './confusions';
-import {isKnownFullName, isKnownName} from './lexicon';
+import {hasOrdinaryWords, isKnownFullName, isKnownName} from './lexicon';
 
 const TITLE = new RegExp(
   `^((${[...TITLES].join('|')}|gent\\.m[ao]|sig(\\.ra)?|dott|cpl|spc|ssg|herrn?|frau|mlle|madame|monsieur|sra|dhr|mevr)([. &]+|$))+`,
@@ -15,7 +15,7 @@ const SEPARATED_GENERATION = new RegExp(` ?[,/(-] ?${GENERATION}`, 'i');
 const SEPARATOR = new RegExp(`( ?[,/&|;(] ?| -|- | and )(?! ?${GENERATION})`, 'i');
 /** A customer code, a phone number or an e-mail address. A single digit in a word is a misread letter. */
 const CODE =
-  /\S*@\S*|(?<=\p{L}{4})\d{3}\S*|(?<!\S)(?!\p{L}{4,}\d{3})(?!1\. )(?:\S*\d\d\S*|\p{L}?[^\p{L}\s]*\d[^\p{L}\s]*|\d\p{L})(?!\S)/u;
+  /\S*@\S*|(?<=\p{L}{4})\d{3}\S*|(?<![^\s,])(?!\p{L}{4,}\d{3}|\p{L}+,)(?!1\. )(?:\S*\d\d\S*|\p{L}?[^\p{L}\s]*\d[^\p{L}\s]*|\d\p{L})(?!\S)/u;
 const OCCUPANT =
   /(\bOR ?)?(CURRENT ?(OCCUPANT|RESIDENT)|POSTAL ?CUSTOMER)|\bOR ?(OCCUPANT|RESIDENT)|^(OCCUPANT|RESIDENT)$/i;
 const NAME_PARTICLES = 'de|del|della|der|den|di|da|dos|du|la|le|van|von|bin|al|el|and|of|y';
@@ -153,7 +153,7 @@ export interface NamePart {
 }
 
 /** Returns each run of two or three words in a longer `name`. */
-export function listNameParts(name: string): NamePart[] {
+export function listNameParts(name: string, isInAddress: boolean): NamePart[] {
   const words = name.split(/ +/).slice(0, MAX_WORD_COUNT);
   const isOrganisationWord = (word: string) => containsWord(splitWords(word), ORGANISATION_WORDS);
   const continuesName = (word: string) => PLACE_WORD.test(word) || word.length === 1 || isKnownName(word);
@@ -162,7 +162,9 @@ export function listNameParts(name: string): NamePart[] {
       const [before, after] = [words.slice(0, index), words.slice(index + length)];
       if (words.length === length || part.some(isCommonWord)) return [];
       const followsName = before.some(word => word.length > 2 || continuesName(word) || /^of$/i.test(word));
-      const followsOrganisation = isOrganisationWord(before.at(-1) ?? '') && !/^of$/i.test(before.at(-1) ?? '');
+      const isBusiness = isInAddress && before.length >= 2 && hasOrdinaryWords(before.join(' '));
+      const followsOrganisation =
+        (isBusiness || isOrganisationWord(before.at(-1) ?? '')) && !/^of$/i.test(before.at(-1) ?? '');
       const precedesName =
         !part.at(-1)?.endsWith(',') && after.some(word => continuesName(word) || isOrganisationWord(word));
       return {
