@@ -56,6 +56,7 @@ const SERVER_DIRECTORIES = [
   'notifications',
   'clearOut',
   'pages',
+  'erasure',
   'analytics',
   'reports',
   'shelves',

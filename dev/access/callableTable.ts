@@ -179,6 +179,20 @@ export const CALLABLE_ROWS: CallableRow[] = [
 
   ['setAway', STAFF, ({recipientId}) => ({recipientId, endDate: null})],
   ['designateGuest', ADMIN, ({recipientId}, guestId) => ({recipientId, guestId, name: 'Rosa Vega', endDate: null})],
+  ['eraseRecipient', ADMIN, ids => ({recipientId: ids.collectorId, confirmedName: 'Cleo Park'})],
+  ['startRecipientExport', ADMIN, ({recipientId}) => ({recipientId})],
+  [
+    'renderExportEntries',
+    ADMIN,
+    ids => ({
+      recipientId: ids.recipientId,
+      entries: [
+        {kind: 'item', id: ids.itemId},
+        {kind: 'pickup', id: ids.proofId},
+        {kind: 'request', id: ids.requestId},
+      ],
+    }),
+  ],
   ['mergeRecipients', ADMIN, ids => ({keptId: ids.recipientId, mergedId: ids.collectorId})],
 
   ['addRecipient', ADMIN, ids => ({recipientId: ids.recipientId, fields: {...PERSON, email: 'ben@example.com'}})],
@@ -232,6 +246,7 @@ export const SCHEDULED_JOB_NAMES = [
   'expireFinalNotices',
   'releaseEndedHolds',
   'removeExpiredGuests',
+  'resumeErasures',
   'resumeMerges',
   'retryDueEmails',
   'sendMonthlyReports',

@@ -38,6 +38,7 @@ const EXPECTED_ACCESS = {
   rateLimits: NO_ACCESS,
   supportRequests: NO_ACCESS,
   appliedChanges: NO_ACCESS,
+  erasures: NO_ACCESS,
   organisationLocks: NO_ACCESS,
   deployment: NO_ACCESS,
 };

@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {exportItemsCallable, getAnalyticsCallable} from '@postnook/domain/analytics/callables';
 import {requestSignInCodeCallable} from '@postnook/domain/auth/callables';
+import {
+  eraseRecipientCallable,
+  renderExportEntriesCallable,
+  startRecipientExportCallable,
+} from '@postnook/domain/erasure/callables';
 import {getHomeCountsCallable} from '@postnook/domain/home/callables';
 import {createBatchCallable, extractItemCallable} from '@postnook/domain/intake/callables';
 import {changeItemsCallable, logItemAgainCallable} from '@postnook/domain/items/callables';
@@ -23,6 +28,7 @@ import {
 } from '@postnook/domain/shelves/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
 import {expireFinalNotices} from '@postnook/functions/clearOut/expireFinalNotices';
+import {continueErasure, resumeErasures} from '@postnook/functions/erasure/continueErasure';
 import {removeExpiredGuests} from '@postnook/functions/guests/removeExpiredGuests';
 import {resumeMerges} from '@postnook/functions/merge/moveHistory';
 import {migratePage} from '@postnook/functions/migrations/migratePage';
@@ -137,6 +143,15 @@ async function runMerge({server: {dependencies}, fixtures, organisation, client:
   await resumeMerges(dependencies, organisation);
 }
 
+async function runErasure({server: {dependencies}, fixtures, client: {call}}: Workload): Promise<void> {
+  const {id: recipientId, name} = await fixtures.addRecipient({name: 'Noor Haddad'});
+  await fixtures.addItem({recipientId, status: 'returned'});
+  const {entries} = await call(startRecipientExportCallable, {recipientId});
+  await call(renderExportEntriesCallable, {recipientId, entries});
+  await call(eraseRecipientCallable, {recipientId, confirmedName: name});
+  await continueErasure(dependencies, recipientId, Infinity);
+}
+
 async function runScheduledJobs({server: {dependencies, clock}, fixtures, organisation}: Workload): Promise<void> {
   clock.setTime(MIDDAY_IN_NEW_YORK);
   await fixtures.addItem({status: 'discarded', closedAt: 1, photoKey: 'expired-photo'});
@@ -146,9 +161,10 @@ async function runScheduledJobs({server: {dependencies, clock}, fixtures, organi
   await releaseEndedHolds(dependencies, organisation);
   await removeExpiredGuests(dependencies, organisation);
   await deleteExpiredPhotos(dependencies, {...organisation, photoRetentionDays: 30});
-  // This job covers every organisation. At time 0, no e-mail of another test is due.
+  // These jobs cover every organisation. At time 0, nothing of another test is due.
   clock.setTime(0);
   await retryDueEmails(dependencies);
+  await resumeErasures(dependencies);
 }
 
 /** Makes the server send each of its queries, and write each kind of document that expires. */
@@ -157,6 +173,7 @@ export async function runServerWorkload(workload: Workload): Promise<void> {
   await runAdministration(workload);
   await runShelves(workload);
   await runMerge(workload);
+  await runErasure(workload);
   await runPickupsAndPages(workload);
   await workload.server.waitForDeliveries();
   await runScheduledJobs(workload);

@@ -40,15 +40,25 @@ export const browserConnectivity: Connectivity = {
   },
 };
 
+function downloadFile(fileName: string, blob: Blob): void {
+  Object.assign(document.createElement('a'), {href: URL.createObjectURL(blob), download: fileName}).click();
+}
+
 export const browserDocuments: Documents = {
   async pickDocument() {
     const file = (await getDocumentAsync({base64: false})).assets?.[0]?.file;
     if (!file) return null;
     return {name: file.name, byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer())};
   },
+  async createHtmlFile(fileName) {
+    const parts: string[] = [];
+    return {
+      append: html => void parts.push(html),
+      share: async () => downloadFile(fileName, new Blob(parts, {type: 'text/html'})),
+    };
+  },
   async shareFile(fileName, bytes) {
-    const href = URL.createObjectURL(new Blob([Uint8Array.from(bytes)]));
-    Object.assign(document.createElement('a'), {href, download: fileName}).click();
+    downloadFile(fileName, new Blob([Uint8Array.from(bytes)]));
   },
 };
 

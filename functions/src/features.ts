@@ -3,6 +3,7 @@ import {authFeature} from './auth';
 import {awayFeature} from './away';
 import {clearOutFeature} from './clearOut';
 import {deploymentFeature} from './deployment';
+import {erasureFeature} from './erasure';
 import {guestsFeature} from './guests';
 import {intakeFeature} from './intake';
 import {itemActionsFeature} from './itemActions';
@@ -29,6 +30,7 @@ const FEATURES: Feature[] = [
   awayFeature,
   clearOutFeature,
   deploymentFeature,
+  erasureFeature,
   guestsFeature,
   intakeFeature,
   itemActionsFeature,

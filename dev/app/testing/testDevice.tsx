@@ -36,6 +36,7 @@ export function createTestDevice({projectId, functionsPort}: RemoteMailroom) {
     libraryPhotoUris: [] as string[],
     pickedDocument: null as PickedDocument | null,
     sharedFiles: [] as {fileName: string; bytes: Uint8Array}[],
+    sharedHtmlFiles: [] as {fileName: string; html: string}[],
     systemSettingsOpenCount: 0,
     reportedErrors: [] as unknown[],
   };
@@ -59,6 +60,13 @@ export function createTestDevice({projectId, functionsPort}: RemoteMailroom) {
     documents: {
       pickDocument: async () => state.pickedDocument,
       shareFile: async (fileName, bytes) => void state.sharedFiles.push({fileName, bytes}),
+      async createHtmlFile(fileName) {
+        const parts: string[] = [];
+        return {
+          append: html => void parts.push(html),
+          share: async () => void state.sharedHtmlFiles.push({fileName, html: parts.join('')}),
+        };
+      },
     },
     SignaturePad: TestSignaturePad,
     openSystemSettings: async () => void state.systemSettingsOpenCount++,

@@ -122,6 +122,8 @@ export const itemSchema = documentSchema.extend({
   remindedAt: timeSchema.nullable(),
   closedAt: timeSchema.nullable(),
   closedByName: z.string().nullable(),
+  /** True once its addressee has been erased. Only what is counted remains. */
+  isErased: z.boolean(),
 });
 
 export type Item = z.infer<typeof itemSchema>;
@@ -184,6 +186,7 @@ export function buildItem(input: ItemInput): Item {
     remindedAt: null,
     closedAt: null,
     closedByName: null,
+    isErased: false,
     ...input,
   };
 }

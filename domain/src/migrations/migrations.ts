@@ -2,6 +2,7 @@ import {alertCodes} from './alertCodes';
 import {awaySetBy} from './awaySetBy';
 import {designatedBy} from './designatedBy';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
+import {itemErasure, recipientErasure} from './erasure';
 import {eventParameters} from './eventParameters';
 import {finalNotices} from './finalNotices';
 import {householdName} from './householdName';
@@ -58,4 +59,6 @@ export const MIGRATIONS: Migration[] = [
   shelfRenames,
   offeredServices,
   finalNotices,
+  recipientErasure,
+  itemErasure,
 ];

@@ -39,10 +39,16 @@ export const recipientSchema = documentSchema.extend({
   isGuest: z.boolean(),
   /** The last moment at which a guest may collect; `null` for no limit. */
   guestUntil: timeSchema.nullable(),
+  /** The recipient who named a guest, with whom the guest is exported and erased. */
+  hostId: z.string().nullable(),
   /** The record that replaced this one, which is archived and keeps its `email` and `externalId` for imports. */
   mergedIntoId: z.string().nullable(),
   /** True until every item of a merged record has moved to `mergedIntoId`. */
   isMergePending: z.boolean(),
+  /** When the person was erased. Their record stays, without their details, so that counts can refer to it. */
+  erasedAt: timeSchema.nullable(),
+  /** True until the person has also been erased from every other document. */
+  isErasurePending: z.boolean(),
   /** Phones fetch the recipients that changed since their last synchronisation by this field. */
   updatedAt: timeSchema,
 });
@@ -76,8 +82,11 @@ export function buildRecipient(input: RecipientInput): Recipient {
     awaySetBy: 'staff',
     isGuest: false,
     guestUntil: null,
+    hostId: null,
     mergedIntoId: null,
     isMergePending: false,
+    erasedAt: null,
+    isErasurePending: false,
     ...input,
   };
 }

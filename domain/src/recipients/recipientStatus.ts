@@ -4,13 +4,14 @@ import {AUTO_MATCH_THRESHOLD} from '../matching/scoreRecipient';
 import {AppError} from '../shared/errors';
 import type {Recipient} from './recipient';
 
-/** Returns false for a guest and for a merged record, which no label, list, count or import includes. */
-export function isOnRoster({isGuest, mergedIntoId}: Recipient): boolean {
-  return !isGuest && mergedIntoId === null;
+/** Returns false for a guest and for a merged or erased record, which no label, list, count or import includes. */
+export function isOnRoster({isGuest, mergedIntoId, erasedAt}: Recipient): boolean {
+  return !isGuest && mergedIntoId === null && erasedAt === null;
 }
 
 export function assertOnRoster(recipient: Recipient): void {
-  if (!isOnRoster(recipient)) throw new AppError('not_found', `Recipient ${recipient.id} is a guest or was merged`);
+  if (!isOnRoster(recipient))
+    throw new AppError('not_found', `Recipient ${recipient.id} is a guest, or was merged or erased`);
 }
 
 export function isGuestExpired({guestUntil}: Recipient, now: number): boolean {

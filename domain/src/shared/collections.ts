@@ -22,6 +22,7 @@ export const COLLECTION_NAMES = [
   'rateLimits',
   'supportRequests',
   'appliedChanges',
+  'erasures',
   'organisationLocks',
   'deployment',
 ] as const;

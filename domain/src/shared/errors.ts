@@ -57,6 +57,8 @@ export const errorCodeSchema = z.enum([
   'external_id_in_use',
   'no_email',
   'invalid_roster',
+  'items_open',
+  'name_mismatch',
 ]);
 
 export type ErrorCode = z.infer<typeof errorCodeSchema>;

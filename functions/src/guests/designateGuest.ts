@@ -17,8 +17,8 @@ export const designateGuest = defineHandler(designateGuestCallable, async (depen
     const recipient = await readRecipient(dependencies, transaction, orgId, recipientId);
     assertOnRoster(recipient);
     const storedGuest = findOwnedDocument(await transaction.get(database.recipients.doc(guestId)), orgId);
-    if (storedGuest && !storedGuest.isGuest) {
-      throw new AppError('not_found', `guestId ${guestId} belongs to a recipient who is not a guest`);
+    if (storedGuest && (!storedGuest.isGuest || storedGuest.erasedAt !== null)) {
+      throw new AppError('not_found', `guestId ${guestId} belongs to a recipient who is not a guest, or was erased`);
     }
     writeGuest(dependencies, transaction, recipient, {id: guestId, name, guestUntil, designatedBy: 'staff'});
   });

@@ -12,7 +12,14 @@ export function writeGuest(
   recipient: Recipient,
   {designatedBy, ...fields}: GuestDetails & Pick<Recipient, 'id' | 'designatedBy'>,
 ): Recipient {
-  const guest = buildRecipient({...fields, orgId: recipient.orgId, email: null, isGuest: true, updatedAt: 0});
+  const guest = buildRecipient({
+    ...fields,
+    orgId: recipient.orgId,
+    email: null,
+    isGuest: true,
+    hostId: recipient.id,
+    updatedAt: 0,
+  });
   writeRecipient(dependencies, transaction, {...recipient, designatedPickupId: guest.id, designatedBy});
   return writeRecipient(dependencies, transaction, guest);
 }

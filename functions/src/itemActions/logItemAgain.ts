@@ -98,6 +98,7 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
   const {database, mediaStore, getTime} = dependencies;
   // A closed item never changes status, so it needs no lock.
   const closedItem = getOwnedDocument(await database.items.doc(request.closedItemId).get(), caller.orgId);
+  if (closedItem.isErased) throw new AppError('not_found', `Item ${closedItem.id} was erased`);
   if (!isClosedStatus(closedItem.status)) {
     throw new AppError('status_conflict', `Item ${closedItem.id} is still open with status ${closedItem.status}`);
   }

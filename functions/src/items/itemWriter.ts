@@ -77,7 +77,7 @@ export function writeItemChanges(
   if (item.openRequestId && !changedItem.openRequestId && !isResolvedByCaller) {
     transaction.update(database.actionRequests.doc(item.openRequestId), {status: 'cancelled', resolvedAt: now});
   }
-  if (item.batchId && changedItem.status === 'voided') {
+  if (item.batchId && item.status !== 'voided' && changedItem.status === 'voided') {
     transaction.update(database.batches.doc(item.batchId), {itemCount: FieldValue.increment(-1)});
   }
   const packageNumber = getOpenPackageNumber(item);

@@ -37,6 +37,13 @@ export const ARCHIVED_RECIPIENT_PAGE: Page = {
   content: <p>Our records say that you have moved out. If that’s wrong, contact the mailroom.</p>,
 };
 
+export const ERASED_RECIPIENT_PAGE: Page = {
+  status: 410,
+  title: 'This link no longer works',
+  icon: Link2Off,
+  content: <p>We have erased the details that it led to. If you expect mail here again, contact the mailroom.</p>,
+};
+
 export const NO_ITEMS_PAGE: Page = {
   title: 'Nothing is waiting for you',
   icon: PackageOpen,

@@ -12,7 +12,13 @@ import {handleConfirmGuestLink} from './guest/handleConfirmGuestLink';
 import {handleGuestLink} from './guest/handleGuestLink';
 import {handleItemsLink} from './items/handleItemsLink';
 import {handleExpiredLink, handleNewCodeLink} from './newCode/handleNewCodeLink';
-import {ADDRESS_CHANGED_PAGE, ARCHIVED_RECIPIENT_PAGE, INVALID_LINK_PAGE, SERVER_ERROR_PAGE} from './noticePages';
+import {
+  ADDRESS_CHANGED_PAGE,
+  ARCHIVED_RECIPIENT_PAGE,
+  ERASED_RECIPIENT_PAGE,
+  INVALID_LINK_PAGE,
+  SERVER_ERROR_PAGE,
+} from './noticePages';
 import {buildNotOfferedPage} from './notOfferedPage';
 import {handleOnMyWayLink} from './onMyWay/handleOnMyWayLink';
 import type {Page, PageRequest} from './page';
@@ -48,6 +54,7 @@ async function readPageRequest({config, database}: Dependencies, request: Reques
 async function routePageRequest(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
   const {token, organisation, recipient} = pageRequest;
   const {link} = token;
+  if (recipient.erasedAt !== null) return ERASED_RECIPIENT_PAGE;
   if (recipient.mergedIntoId) return ADDRESS_CHANGED_PAGE;
   // The earlier address may be a stranger's, who must learn nothing more about the recipient's items.
   if (link.addressHash !== getAddressHash(dependencies.config, recipient)) return ADDRESS_CHANGED_PAGE;

@@ -1,5 +1,6 @@
 import {addRecipientCallable} from '@postnook/domain/recipients/callables';
 import {buildRecipient} from '@postnook/domain/recipients/recipient';
+import {assertOnRoster} from '@postnook/domain/recipients/recipientStatus';
 import {rematchItems} from '../matching/rematchItems';
 import {findOwnedDocument} from '../shared/database';
 import {runExclusiveTransaction} from '../shared/exclusiveTransaction';
@@ -13,6 +14,7 @@ export const addRecipient = defineHandler(addRecipientCallable, async (dependenc
   const recipient = await runExclusiveTransaction(database, orgId, 'recipientEmails', async transaction => {
     // A retry after a timeout may carry corrected fields, so it replaces what the first call stored.
     const stored = findOwnedDocument(await transaction.get(database.recipients.doc(id)), orgId);
+    if (stored) assertOnRoster(stored);
     const isMailContact = isMailContactAfter(stored, fields);
     const added = buildRecipient({email: null, ...stored, ...fields, isMailContact, id, orgId, updatedAt: getTime()});
     await assertKeyUnused(dependencies, added, 'email');

@@ -1,8 +1,5 @@
 import type {Dependencies} from '../shared/dependencies';
-import {buildQuery} from '../shared/query';
-
-/** The most values that Firestore's `in` filter takes. */
-const MAX_IN_VALUE_COUNT = 30;
+import {MAX_IN_VALUE_COUNT, buildQuery} from '../shared/query';
 
 /** Firestore orders strings by their UTF-8 bytes, and JavaScript by UTF-16 code units. */
 function compareUtf8(left: string, right: string): number {

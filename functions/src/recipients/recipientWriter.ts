@@ -22,7 +22,7 @@ export async function readRecipientsByField(
   {database}: Dependencies,
   transaction: Transaction,
   orgId: string,
-  field: 'designatedPickupId' | 'mergedIntoId',
+  field: 'designatedPickupId' | 'mergedIntoId' | 'hostId',
   id: string,
 ) {
   const query = buildQuery(database.recipients, orgId).where(field, '==', id);

@@ -31,6 +31,14 @@ export function createDocuments(cacheFiles: FileStore): Documents {
       };
     },
 
+    async createHtmlFile(fileName) {
+      const file = new File(await cacheFiles.writeFile(fileName, new Uint8Array()));
+      return {
+        append: html => file.write(html, {append: true}),
+        share: () => shareAsync(file.uri, {mimeType: 'text/html', UTI: 'public.html'}),
+      };
+    },
+
     async shareFile(fileName, bytes, format) {
       const uri = await cacheFiles.writeFile(fileName, bytes);
       await shareAsync(uri, {mimeType: EXPORT_MIME_TYPES[format], UTI: IOS_TYPE_IDENTIFIERS[format]});

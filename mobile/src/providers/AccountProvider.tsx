@@ -2,9 +2,16 @@ import {focusManager} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {RosterContext, ScopeContext, useRuntime} from '@app/hooks/contexts';
+import {useErasurePurge} from '@app/hooks/useErasurePurge';
 import {createPersistOptions, removeExcessQueries} from '@app/services/queryCache';
 import {createRosterSync} from '@app/services/rosterSync';
 import {createQueryClient} from './queryClient';
+
+/** A component of its own, so that a change to the roster renders nothing else again. */
+function ErasurePurge() {
+  useErasurePurge();
+  return null;
+}
 
 /** Holds one account's cache, roster and uploads. Give it a `key`, so that another account starts from nothing. */
 export function AccountProvider({uid, orgId, children}: PropsWithChildren<{uid: string; orgId: string}>) {
@@ -34,7 +41,10 @@ export function AccountProvider({uid, orgId, children}: PropsWithChildren<{uid: 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <ScopeContext value={scope}>
-        <RosterContext value={rosterSync}>{children}</RosterContext>
+        <RosterContext value={rosterSync}>
+          <ErasurePurge />
+          {children}
+        </RosterContext>
       </ScopeContext>
     </PersistQueryClientProvider>
   );

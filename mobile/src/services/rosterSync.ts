@@ -46,6 +46,10 @@ interface RosterSyncDependencies {
   getTime?: () => number;
 }
 
+export function getRosterFileName(orgId: string): string {
+  return `roster-${orgId}.json`;
+}
+
 /** Keeps a copy of the organisation's recipients on the device, and fetches only those that changed. */
 export function createRosterSync({
   scope,
@@ -55,7 +59,7 @@ export function createRosterSync({
   getTime = Date.now,
 }: RosterSyncDependencies) {
   const store = createStore<RosterState>(() => ({recipientsById: new Map(), isLoaded: false, error: null}));
-  const fileName = `roster-${scope.orgId}.json`;
+  const fileName = getRosterFileName(scope.orgId);
   let cursor = 0;
   let unfinishedFetch: RosterChanges | undefined;
 

@@ -65,10 +65,18 @@ export interface PickedDocument {
   readBytes(): Promise<Uint8Array>;
 }
 
+/** Written in parts, because it can be larger than the app's memory. */
+export interface HtmlFile {
+  append(html: string): void;
+  share(): Promise<void>;
+}
+
 export interface Documents {
   /** Returns `null` when the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
   shareFile(fileName: string, bytes: Uint8Array, format: ExportFormat): Promise<void>;
+  /** Replaces a file of the same name with an empty one. */
+  createHtmlFile(fileName: string): Promise<HtmlFile>;
 }
 
 export interface SignaturePadProps {

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Eraser from 'lucide-react-native/icons/eraser';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -40,4 +41,5 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'mailrooms', icon: Warehouse, tone: 'indigo'},
   {id: 'reports', icon: FileChartColumn, tone: 'accent'},
   {id: 'roster', icon: FileSpreadsheet, tone: 'success'},
+  {id: 'erasure', icon: Eraser, tone: 'danger'},
 ];

@@ -43,6 +43,8 @@ export const errors = {
   email_in_use: 'Another recipient already has that e-mail address.',
   external_id_in_use: '{{name}} already has this ID.',
   no_email: 'This person has no e-mail address. Tell them in person.',
+  items_open: 'A package for them is still open, perhaps an unmatched one with their name. Close it first.',
+  name_mismatch: 'That is not their name.',
   invalid_roster: '{{problem}}',
   hold_date_passed: 'The date they asked for has passed. Decline the request instead.',
   photo_required: 'Take a photo to send first.',

@@ -5,6 +5,7 @@ import {biometrics} from './biometrics';
 import {clearOut} from './clearOut';
 import {common} from './common';
 import {emails} from './emails';
+import {erasure} from './erasure';
 import {errors} from './errors';
 import {home} from './home';
 import {intake} from './intake';
@@ -33,6 +34,7 @@ export const en = {
   clearOut,
   common,
   emails,
+  erasure,
   errors,
   home,
   intake,

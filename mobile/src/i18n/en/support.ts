@@ -174,6 +174,17 @@ export const support = {
       ],
       tip: 'Import again whenever the list changes. A known person is updated, and another name on their address joins their household.',
     },
+    erasure: {
+      title: 'Exporting or erasing a person',
+      summary: 'For admins: when someone asks for their data',
+      steps: [
+        'In Settings, open Recipients, open the person and tap More options.',
+        'Export their data gives one file with everything held about them. Read it, then send it to them.',
+        'To erase them, first hand over, forward or return their open packages. Then tap Erase this person and type their name.',
+        'Take them off the list that you import, or the next import adds them again.',
+      ],
+      tip: 'Erasing can’t be undone. Analytics and monthly reports keep their counts, and other phones delete their copies when they are next online.',
+    },
     people: {
       title: 'Households, guests and absences',
       summary: 'No e-mail, away, moved out or listed twice',

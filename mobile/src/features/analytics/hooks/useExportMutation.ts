@@ -1,9 +1,9 @@
 import type {ExportFormat, ExportResponse} from '@postnook/domain/analytics/exportFile';
 import {useMutation} from '@tanstack/react-query';
 import {toByteArray} from 'base64-js';
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRuntime} from '@app/hooks/contexts';
+import {useUnmountSignal} from '@app/hooks/useUnmountSignal';
 import type {Backend} from '@app/services/backend';
 import {showErrorToast, showToast} from '@app/utils/toast';
 
@@ -13,15 +13,12 @@ export type FetchExport = (backend: Backend, format: ExportFormat) => Promise<Ex
 export function useExportMutation(fetchExport: FetchExport) {
   const {t} = useTranslation();
   const {backend, services} = useRuntime();
-  const abortControllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const createUnmountSignal = useUnmountSignal();
 
   async function shareExport(format: ExportFormat) {
-    const abortController = new AbortController();
-    abortControllerRef.current = abortController;
+    const signal = createUnmountSignal();
     const {file} = await fetchExport(backend, format);
-    if (abortController.signal.aborted) return;
+    if (signal.aborted) return;
     if (file) await services.documents.shareFile(file.name, toByteArray(file.base64), format);
     else showToast('info', t('analytics.export.empty'));
   }

@@ -44,7 +44,7 @@ function ItemDetail({item, savedAt}: {item: Item; savedAt: number}) {
       title={t('packages.detail.title')}
       savedAt={savedAt}
       headerRight={!isClosedStatus(item.status) && editButton}
-      footer={<CommandBar item={item} commands={commands} />}
+      footer={!item.isErased && <CommandBar item={item} commands={commands} />}
     >
       <ItemNotices item={item} />
       <AddresseeNotice item={item} />

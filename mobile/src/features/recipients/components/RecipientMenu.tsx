@@ -1,28 +1,61 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Merge from 'lucide-react-native/icons/merge';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MenuAction} from '@app/components/primitives/header-menu';
+import type {Erasure} from '../hooks/useErasure';
+import {EraseSheet} from './erasure/EraseSheet';
+import {RecipientExportSheet} from './erasure/RecipientExportSheet';
 import {MergePicker} from './merge/MergePicker';
 import {PersonMenu} from './PersonMenu';
 
+type SheetName = 'merge' | 'export' | 'erase';
+
+interface RecipientMenuProps {
+  recipient: Recipient;
+  erasure: Erasure;
+  openItemCount: number;
+}
+
 /** What an admin rarely does to a recipient. */
-export function RecipientMenu({recipient}: {recipient: Recipient}) {
+export function RecipientMenu({recipient, erasure, openItemCount}: RecipientMenuProps) {
   const {t} = useTranslation();
-  const [isMerging, setIsMerging] = useState(false);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const getSheetProps = (name: SheetName) => ({
+    recipient,
+    isVisible: openSheet === name,
+    onClose: () => setOpenSheet(null),
+  });
   const actions: MenuAction[] = [
     {
       icon: Merge,
       title: t('recipientStatus.merge.action'),
       subtitle: t('recipientStatus.merge.hint'),
-      onPress: () => setIsMerging(true),
+      onPress: () => setOpenSheet('merge'),
+    },
+    {
+      icon: FileDown,
+      title: t('erasure.export.action'),
+      subtitle: t('erasure.export.hint'),
+      onPress: () => setOpenSheet('export'),
+    },
+    {
+      icon: Eraser,
+      title: t('erasure.erase.action'),
+      subtitle: t('erasure.erase.hint'),
+      isDestructive: true,
+      onPress: () => setOpenSheet('erase'),
     },
   ];
 
   return (
     <>
       <PersonMenu recipient={recipient} otherActions={actions} />
-      <MergePicker recipient={recipient} isVisible={isMerging} onClose={() => setIsMerging(false)} />
+      <MergePicker {...getSheetProps('merge')} />
+      <RecipientExportSheet {...getSheetProps('export')} />
+      <EraseSheet {...getSheetProps('erase')} erasure={erasure} openItemCount={openItemCount} />
     </>
   );
 }

@@ -21,11 +21,13 @@ import {AliasesSection} from '../components/AliasesSection';
 import {ArchiveButton, RestoreButton} from '../components/ArchiveButton';
 import {AwayRow} from '../components/away/AwayRow';
 import {DetailsSection} from '../components/DetailsSection';
+import {ErasureStatus} from '../components/erasure/ErasureStatus';
 import {ClosedItemsSection, OpenItemsSection} from '../components/ItemSections';
 import {ForwardAddressRow} from '../components/moved-out/ForwardAddressRow';
 import {DesignatorsSection, PickupPersonSection} from '../components/PickupPersonSection';
 import {RecipientMenu} from '../components/RecipientMenu';
 import {RosterLoadingState} from '../components/RosterLoadingState';
+import {useErasure} from '../hooks/useErasure';
 import {useOpenItemsQuery} from '../hooks/useRecipientItemsQuery';
 
 export function RecipientDetailScreen({navigation, route}: ScreenProps<'RecipientDetail'>) {
@@ -34,6 +36,7 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
   const recipient = useRecipient(recipientId);
   const openItemsQuery = useOpenItemsQuery(recipientId);
   const openItems = openItemsQuery.data;
+  const erasure = useErasure(recipientId);
   const mergedIntoId = recipient?.mergedIntoId;
 
   // Follows a record that has been merged, here or on another phone, to its successor.
@@ -48,6 +51,10 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
       </Screen>
     );
   }
+
+  const {erasedAt, isErasurePending} = recipient;
+  if (erasedAt !== null)
+    return <ErasureStatus erasedAt={erasedAt} isErasurePending={isErasurePending} erasure={erasure} />;
 
   const details = formatRecipientDetails(recipient);
   const canRecordPickup = openItems?.some(item => isActionAllowed(item.status, 'pick_up'));
@@ -64,7 +71,7 @@ export function RecipientDetailScreen({navigation, route}: ScreenProps<'Recipien
             label={t('recipients.detail.edit')}
             onPress={() => navigation.navigate('RecipientForm', {recipientId})}
           />
-          <RecipientMenu recipient={recipient} />
+          <RecipientMenu recipient={recipient} erasure={erasure} openItemCount={openItems?.length ?? 0} />
         </>
       }
       footer={

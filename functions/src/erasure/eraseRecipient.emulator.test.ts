@@ -1,0 +1,196 @@
+import {openPage} from '@postnook/dev/testing/pageClient';
+import {createPagesMailroom} from '@postnook/dev/testing/pagesMailroom';
+import {PERSONAL_TEXT_PATTERN, createPersonMailroom} from '@postnook/dev/testing/personMailroom';
+import {searchDatabase} from '@postnook/dev/testing/searchDatabase';
+import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {range} from 'es-toolkit';
+import {describe, expect, test} from 'vitest';
+import {getAnalytics} from '../analytics/getAnalytics';
+import {addRecipient} from '../recipients/addRecipient';
+import {restoreRecipient} from '../recipients/restoreRecipient';
+import {getMonthlyCounts} from '../reports/getMonthlyCounts';
+import {continueErasure, resumeErasures} from './continueErasure';
+import {eraseRecipient} from './eraseRecipient';
+import {LOOKUP_PAGE_SIZE} from './erasureSteps';
+import {startErasure} from './startErasure';
+
+async function erasePerson({call, admin, dependencies}, {id: recipientId, name}, confirmedName = name) {
+  await call(eraseRecipient, {recipientId, confirmedName}, admin);
+  await continueErasure(dependencies, recipientId, Infinity);
+}
+
+function readCounts({call, admin}) {
+  return Promise.all([
+    call(getAnalytics, {period: 7, mailroomId: null}, admin),
+    call(getMonthlyCounts, {month: '2027-01', mailroomId: null}, admin),
+  ]);
+}
+
+test('leaves no trace of the person in any collection, and keeps the counts and what is another’s', async () => {
+  const mailroom = await createPersonMailroom();
+  const {zelda, leo, photoKeys, leoPhotoKey, leoItemId} = mailroom;
+  const {firestore} = mailroom.dependencies.database;
+  const pattern = new RegExp([PERSONAL_TEXT_PATTERN.source, ...photoKeys].join('|'), 'i');
+  const collectionNames = new Set((await searchDatabase(firestore, pattern)).map(match => match.split('/')[0]));
+  const counts = await readCounts(mailroom);
+
+  await erasePerson(mailroom, zelda);
+
+  expect([...collectionNames].sort()).toEqual([
+    'actionRequests',
+    'itemEvents',
+    'items',
+    'media',
+    'outbox',
+    'pickupProofs',
+    'recipients',
+    'staffAlerts',
+  ]);
+  expect(await searchDatabase(firestore, pattern)).toEqual([]);
+  expect(await searchDatabase(firestore, new RegExp(zelda.id))).not.toContainEqual(
+    expect.stringMatching(/^(outbox|pickupCodes|erasures)/),
+  );
+  expect(await readCounts(mailroom)).toEqual(counts);
+  expect(await mailroom.getRecipient(leo.id)).toMatchObject({
+    name: 'Leo Park',
+    designatedPickupId: null,
+    deskNote: 'Ask [erased] first',
+  });
+  expect(await mailroom.getItem(leoItemId)).toMatchObject({
+    recipientNameRaw: 'LEO PARK',
+    photoKey: leoPhotoKey,
+    notes: '[erased] rang',
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    ['an item that waits', ({id}) => ({recipientId: id, status: 'held'})],
+    ['an outbound item', ({id}) => ({recipientId: id, direction: 'outbound'})],
+    ['an unmatched item with their name', () => ({recipientNameRaw: 'RUIZ, ANA'})],
+  ])('refuses while %s is open', async (_name, buildFields) => {
+    const mailroom = await createTestMailroom();
+    const ana = await mailroom.addRecipient();
+    await mailroom.addItem(buildFields(ana));
+
+    await expect(erasePerson(mailroom, ana)).rejects.toMatchObject({code: 'items_open'});
+    expect(await mailroom.getRecipient(ana.id)).toMatchObject({name: 'Ana Ruiz', erasedAt: null});
+  });
+
+  test.each(['Ana', ''])('refuses the confirmation "%s"', async confirmedName => {
+    const mailroom = await createTestMailroom();
+
+    await expect(erasePerson(mailroom, await mailroom.addRecipient(), confirmedName)).rejects.toMatchObject({
+      code: 'name_mismatch',
+    });
+  });
+});
+
+describe('other people', () => {
+  test.each(['Ana Ruiz', 'Ana Ruiz-Torres'])('leaves the item of another recipient named %s', async name => {
+    const mailroom = await createTestMailroom();
+    const ana = await mailroom.addRecipient();
+    const namesake = await mailroom.addRecipient({name});
+    const fields = {recipientId: namesake.id, status: 'returned', recipientNameRaw: name, notes: `${name} rang`};
+    const item = await mailroom.addItem(fields);
+
+    await erasePerson(mailroom, ana);
+
+    expect(await mailroom.getItem(item.id)).toMatchObject(fields);
+  });
+
+  test('keeps a shared proof until the last of its items is erased', async () => {
+    const mailroom = await createTestMailroom();
+    const senders = [await mailroom.addRecipient(), await mailroom.addRecipient({name: 'Leo Park'})];
+    const [pickupProofId, evidenceKey] = [mailroom.orgId, await mailroom.addPhoto()];
+    const items = await Promise.all(
+      senders.map(({id}) => mailroom.addItem({recipientId: id, status: 'sent', pickupProofId})),
+    );
+    await mailroom.addPickupProof({
+      id: pickupProofId,
+      collectedById: null,
+      evidenceKey,
+      itemIds: items.map(({id}) => id),
+    });
+
+    await erasePerson(mailroom, senders[0]);
+    expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([{evidenceKey}]);
+
+    await erasePerson(mailroom, senders[1]);
+    expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([{evidenceKey: null}]);
+  });
+
+  test('an unmatched item keeps its label, and no longer suggests the person', async () => {
+    const mailroom = await createTestMailroom();
+    const ana = await mailroom.addRecipient();
+    const item = await mailroom.addItem({
+      recipientNameRaw: 'Ana Rees',
+      suggestions: [{recipientId: ana.id, score: 0.6}],
+    });
+
+    await erasePerson(mailroom, ana);
+
+    expect(await mailroom.getItem(item.id)).toMatchObject({recipientNameRaw: 'Ana Rees', suggestions: []});
+  });
+});
+
+test('a removed item does not leave its batch’s count a second time', async () => {
+  const mailroom = await createTestMailroom();
+  const ana = await mailroom.addRecipient();
+  const {id: batchId} = await mailroom.addBatch({itemCount: 3});
+  await mailroom.addItem({recipientId: ana.id, status: 'voided', batchId});
+
+  await erasePerson(mailroom, ana);
+
+  expect(await mailroom.listDocuments('batches')).toMatchObject([{itemCount: 3}]);
+});
+
+test('the scheduled job finishes an erasure that its phone abandoned', async () => {
+  const mailroom = await createTestMailroom();
+  const {dependencies, orgId, clock} = mailroom;
+  const {id: recipientId, name} = await mailroom.addRecipient();
+  await Promise.all(
+    range(LOOKUP_PAGE_SIZE + 1).map(() => mailroom.addItem({recipientId, status: 'returned', notes: 'Fragile'})),
+  );
+  await startErasure(dependencies, orgId, {recipientId, confirmedName: name});
+  expect(await continueErasure(dependencies, recipientId, 0)).toMatchObject({isComplete: false});
+
+  clock.advance(15 * MINUTE_MS);
+  await resumeErasures(dependencies);
+
+  expect(await searchDatabase(dependencies.database.firestore, /Fragile|Ana Ruiz/)).toEqual([]);
+  expect(await mailroom.getRecipient(recipientId)).toMatchObject({isErasurePending: false});
+});
+
+describe('afterwards', () => {
+  async function createErasedMailroom() {
+    const mailroom = await createPagesMailroom({status: 'returned'});
+    const url = await mailroom.createRecipientUrl('items');
+    await erasePerson(mailroom, mailroom.recipient);
+    return {...mailroom, url, recipientId: mailroom.recipient.id};
+  }
+
+  test('a repeated call reports completion without the name', async () => {
+    const {call, admin, recipientId} = await createErasedMailroom();
+
+    expect(await call(eraseRecipient, {recipientId, confirmedName: ''}, admin)).toEqual({
+      isComplete: true,
+      completedPercent: 100,
+    });
+  });
+
+  test('a link in an old e-mail has ended', async () => {
+    const {url} = await createErasedMailroom();
+
+    expect((await openPage(url)).html).toContain('This link no longer works');
+  });
+
+  test('the record cannot be restored, or filled again by a late retry of its creation', async () => {
+    const {call, admin, recipientId} = await createErasedMailroom();
+    const fields = {name: 'Ana Ruiz', email: 'ana@example.com', unit: null, businessName: null};
+
+    await expect(call(restoreRecipient, {recipientId}, admin)).rejects.toMatchObject({code: 'not_found'});
+    await expect(call(addRecipient, {recipientId, fields}, admin)).rejects.toMatchObject({code: 'not_found'});
+  });
+});

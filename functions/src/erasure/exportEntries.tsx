@@ -1,0 +1,152 @@
+import type {ExportEntry} from '@postnook/domain/erasure/callables';
+import {
+  EVENT_PARAMETER_RULES,
+  ITEM_RULES,
+  PROOF_RULES,
+  REQUEST_RULES,
+  listMedia,
+  type FieldRules,
+} from '@postnook/domain/erasure/fieldRules';
+import {isAddressedTo, type Subject} from '@postnook/domain/erasure/subject';
+import type {Item} from '@postnook/domain/items/item';
+import type {ItemEvent} from '@postnook/domain/items/itemEvent';
+import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
+import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
+import {sortBy} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import {renderToStaticMarkup} from 'react-dom/server';
+import {formatItemTitle} from '../mail/format';
+import {getReadableDocuments} from '../shared/collection';
+import {getOwnedDocument} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
+import {Details, Timeline, formatCodeAsWords, formatTime, listPersonalRows, type DetailRow} from './exportComponents';
+
+interface ExportContext {
+  dependencies: Dependencies;
+  orgId: string;
+  timeZone: string;
+  subject: Subject;
+}
+
+function loadFigures<Document>({dependencies, orgId}: ExportContext, document: Document, rules: FieldRules<Document>) {
+  return Promise.all(
+    listMedia(document, rules).map(async ({key, label}) => {
+      const media = await dependencies.mediaStore.getMedia(orgId, key);
+      if (!media) return null;
+      return (
+        <figure key={key}>
+          <img src={`data:${media.mime};base64,${media.bytes.toString('base64')}`} alt={label ?? ''} loading="lazy" />
+          <figcaption>
+            <small>{label}</small>
+          </figcaption>
+        </figure>
+      );
+    }),
+  );
+}
+
+function Entry({title, rows, children}: {title: string; rows: DetailRow[]; children: ReactNode}) {
+  return (
+    <article>
+      <h3>{title}</h3>
+      <Details rows={rows} />
+      {children}
+    </article>
+  );
+}
+
+/** The events before the last change of recipient are about someone else, so they show only their kind. */
+function describeEvents(events: ItemEvent[], timeZone: string) {
+  const sortedEvents = sortBy(events, ['at', 'sequence']);
+  const ownIndex = sortedEvents
+    .map(({kind}) => kind === 'change_recipient' || kind === 'clear_recipient')
+    .lastIndexOf(true);
+  return sortedEvents.map(({at, kind, actorName, parameters}, index) => {
+    const values = listPersonalRows(parameters, EVENT_PARAMETER_RULES, timeZone).map(([, value]) => value);
+    const details = index < ownIndex ? [] : [...values, parameters.location, parameters.holdDate, `by ${actorName}`];
+    return {at, text: [formatCodeAsWords(kind), ...details].filter(Boolean).join(' · ')};
+  });
+}
+
+function listProofRows(proof: PickupProof, timeZone: string): DetailRow[] {
+  return [
+    ...listPersonalRows(proof, PROOF_RULES, timeZone),
+    ['Handed over', `${formatTime(proof.at, timeZone)}, by ${proof.staffName}`],
+    ['Proof', formatCodeAsWords(proof.method)],
+  ];
+}
+
+async function buildItemEntry(context: ExportContext, item: Item): Promise<ReactNode> {
+  const {dependencies, orgId, timeZone} = context;
+  const {itemEvents, pickupProofs} = dependencies.database;
+  const [eventSnapshots, proofSnapshot, figures] = await Promise.all([
+    buildQuery(itemEvents, orgId).where('itemId', '==', item.id).get(),
+    item.pickupProofId ? pickupProofs.doc(item.pickupProofId).get() : null,
+    loadFigures(context, item, ITEM_RULES),
+  ]);
+  const proof = proofSnapshot?.data();
+  const rows: DetailRow[] = [
+    [item.direction === 'inbound' ? 'Arrived' : 'Left for sending', formatTime(item.receivedAt, timeZone)],
+    ['Status', formatCodeAsWords(item.status)],
+    ['Shelf', item.location],
+    ...listPersonalRows(item, ITEM_RULES, timeZone),
+    ...(proof ? listProofRows(proof, timeZone) : []),
+  ];
+  return (
+    <Entry title={formatItemTitle(item)} rows={rows}>
+      <Timeline lines={describeEvents(getReadableDocuments(eventSnapshots.docs), timeZone)} timeZone={timeZone} />
+      {figures}
+      {proof && (await loadFigures(context, proof, PROOF_RULES))}
+    </Entry>
+  );
+}
+
+async function buildPickupEntry(context: ExportContext, proof: PickupProof): Promise<ReactNode> {
+  const rows: DetailRow[] = [['Packages', String(proof.itemIds.length)], ...listProofRows(proof, context.timeZone)];
+  return (
+    <Entry title="Collected for someone else" rows={rows}>
+      {await loadFigures(context, proof, PROOF_RULES)}
+    </Entry>
+  );
+}
+
+async function buildRequestEntry(context: ExportContext, request: ActionRequest): Promise<ReactNode> {
+  const {timeZone} = context;
+  const rows: DetailRow[] = [
+    ['Asked', formatTime(request.createdAt, timeZone)],
+    ['Status', formatCodeAsWords(request.status)],
+    ['Answered', formatTime(request.resolvedAt, timeZone)],
+    ['Answered by', request.resolvedByName],
+    ...listPersonalRows(request, REQUEST_RULES, timeZone),
+  ];
+  return (
+    <Entry title={`Request: ${REQUEST_TYPE_LABELS[request.type]}`} rows={rows}>
+      {await loadFigures(context, request, REQUEST_RULES)}
+    </Entry>
+  );
+}
+
+/** Returns `null` for a document that is not the subject's, such as an item that was reassigned during the export. */
+async function buildEntry(context: ExportContext, {kind, id}: ExportEntry): Promise<ReactNode> {
+  const {dependencies, orgId, subject} = context;
+  const {items, pickupProofs, actionRequests} = dependencies.database;
+  switch (kind) {
+    case 'item': {
+      const item = getOwnedDocument(await items.doc(id).get(), orgId);
+      return isAddressedTo(item, subject) ? buildItemEntry(context, item) : null;
+    }
+    case 'pickup': {
+      const proof = getOwnedDocument(await pickupProofs.doc(id).get(), orgId);
+      return subject.recordIds.includes(proof.collectedById ?? '') ? buildPickupEntry(context, proof) : null;
+    }
+    case 'request': {
+      const request = getOwnedDocument(await actionRequests.doc(id).get(), orgId);
+      return subject.recordIds.includes(request.recipientId) ? buildRequestEntry(context, request) : null;
+    }
+  }
+}
+
+export async function renderEntry(context: ExportContext, entry: ExportEntry): Promise<string> {
+  return renderToStaticMarkup(await buildEntry(context, entry));
+}
