@@ -55,6 +55,7 @@ const SERVER_DIRECTORIES = [
   'intake',
   'notifications',
   'clearOut',
+  'transfers',
   'pages',
   'erasure',
   'analytics',

@@ -120,6 +120,11 @@ export const CALLABLE_ROWS: CallableRow[] = [
       step: {action: 'discard', includesUnreachable: false},
     }),
   ],
+  [
+    'transferItems',
+    STAFF,
+    (ids, newId) => ({changeId: newId, itemIds: [ids.itemId], step: {action: 'send', mailroomId: ids.annexId}}),
+  ],
   ['logItemAgain (new id)', STAFF, ({closedItemId}, newId) => ({itemId: newId, closedItemId})],
   ['logItemAgain (used id)', STAFF, ({itemId, closedItemId}) => ({itemId, closedItemId})],
 

@@ -21,6 +21,7 @@ import {fetchChangedRecipients, watchChangedRecipients} from '@app/repositories/
 import {watchStaffUsers} from '@app/repositories/staff';
 import type {LiveSource, Scope} from '@app/firebase/documents';
 import {watchShelfChecks, watchShelfItems} from '@app/repositories/shelves';
+import {watchTransfers} from '@app/repositories/transfers';
 import type {RecordedClient} from '../testing/recordedBackend';
 import {waitForValue} from '../testing/waitForValue';
 
@@ -66,6 +67,8 @@ export async function runAppWorkload({scope, staffUser}: RecordedClient): Promis
       watchExpectedItems(scope, 'recipient', {mailroomId, maxCount: 1}),
     ]),
     watchFailedEmails(scope, 1),
+    watchTransfers(scope, FIRST_MAILROOM_ID, 'incoming', 1),
+    watchTransfers(scope, FIRST_MAILROOM_ID, 'outgoing', 1),
     watchNewestEvent(scope),
     watchItemsByToken(scope, ['token']),
     watchShelfChecks(scope, FIRST_MAILROOM_ID),

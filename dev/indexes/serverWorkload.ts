@@ -40,6 +40,7 @@ import {issuePickupCode} from '@postnook/functions/pickups/pickupCodes';
 import {sendMonthlyReports} from '@postnook/functions/reports/sendMonthlyReports';
 import {createPageUrl} from '@postnook/functions/shared/pageLinks';
 import type {Fixtures} from '../testing/fixtures';
+import {IN_TRANSIT_TO_NORTH} from '../testing/mailrooms';
 import {openPage} from '../testing/pageClient';
 import type {RecordedClient} from '../testing/recordedBackend';
 import type {TestServer} from '../testing/testServer';
@@ -120,6 +121,8 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(getHomeCountsCallable, {mailroomId: FIRST_MAILROOM_ID});
   await call(saveMailroomCallable, {mailroomId: 'annex', changes: {name: 'Annex'}});
   await call(closeMailroomCallable, {mailroomId: 'annex'});
+  await fixtures.addItem(IN_TRANSIT_TO_NORTH);
+  await call(getHomeCountsCallable, {mailroomId: IN_TRANSIT_TO_NORTH.mailroomId});
   for (const mailroomId of [null, FIRST_MAILROOM_ID]) await call(getAnalyticsCallable, {period: 7, mailroomId});
   await call(exportItemsCallable, {period: 7, mailroomId: null, format: 'csv'});
   await call(getMonthlyCountsCallable, {month: '2026-03', mailroomId: null});

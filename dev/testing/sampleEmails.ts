@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import {createBackendControls} from './backendControls';
 import {sendEmail} from './emails';
 import {drawLetterPage} from './letterPage';
+import {FRONT_DESK} from './mailrooms';
 import type {ReceivedEmail} from './smtpInbox';
 import type {TestServer} from './testServer';
 
@@ -22,6 +23,7 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   const logo = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
   const {staff, admin, organisation} = await mailroom.addMailroom({
     brandColor: '#14634F',
+    mailrooms: [FRONT_DESK],
     logoUrl: `data:image/png;base64,${logo.toString('base64')}`,
   });
   const emailsByName = new Map<string, ReceivedEmail>();
@@ -81,6 +83,7 @@ export async function sendSampleEmails(server: TestServer): Promise<Map<string, 
   });
   keepNewestEmail('final-notice');
   for (const id of itemIds) await mailroom.setDocument(`items/${id}`, {finalNotice: null});
+  await sendContent('transfer-arrived', {kind: 'transfer_arrived', recipientId, itemIds: [itemId]});
   await sendContent('new-code', {kind: 'new_code', recipientId});
   await mailroom.updateOrganisation({offeredServices: ['forward', 'snap_send']});
   await sendContent('new-code-two-services', {kind: 'new_code', recipientId});

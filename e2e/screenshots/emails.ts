@@ -4,7 +4,7 @@ import type {ReceivedEmail} from '@postnook/dev/testing/smtpInbox';
 import type {Scenario} from '../support/scenario';
 
 /** Returns the HTML part with each `cid:` image as a data URL, as a mail client would resolve it. */
-function getHtmlWithImages({html, attachments}: ReceivedEmail): string {
+export function getHtmlWithImages({html, attachments}: ReceivedEmail): string {
   return attachments.reduce(
     (markup, {cid, contentType, content}) =>
       markup.replaceAll(`cid:${cid}"`, `data:${contentType};base64,${content.toString('base64')}"`),

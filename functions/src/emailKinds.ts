@@ -16,6 +16,7 @@ import {monthlyReportEmail} from './reports/monthlyReportEmail';
 import {requestResolvedEmail} from './requests/requestResolvedEmail';
 import {invitationEmail} from './staff/invitationEmail';
 import {supportRequestEmail} from './support/supportRequestEmail';
+import {transferArrivedEmail} from './transfers/transferArrivedEmail';
 
 export const EMAIL_KINDS: EmailKind[] = [
   arrivalEmail,
@@ -40,4 +41,5 @@ export const EMAIL_KINDS: EmailKind[] = [
   requestResolvedEmail,
   signInCodeEmail,
   supportRequestEmail,
+  transferArrivedEmail,
 ];

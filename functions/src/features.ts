@@ -23,6 +23,7 @@ import type {Feature} from './shared/handler';
 import {shelvesFeature} from './shelves';
 import {staffFeature} from './staff';
 import {supportFeature} from './support';
+import {transfersFeature} from './transfers';
 
 const FEATURES: Feature[] = [
   analyticsFeature,
@@ -49,6 +50,7 @@ const FEATURES: Feature[] = [
   shelvesFeature,
   staffFeature,
   supportFeature,
+  transfersFeature,
 ];
 
 export const CALLABLE_HANDLERS = FEATURES.flatMap(feature => feature.callables ?? []);

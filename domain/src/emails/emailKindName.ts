@@ -8,6 +8,7 @@ export const emailKindNameSchema = z.enum([
   'new_code',
   'hold_ended',
   'hold_changed',
+  'transfer_arrived',
   'item_closed',
   'item_reassigned',
   'request_resolved',
@@ -28,9 +29,16 @@ export const emailKindNameSchema = z.enum([
 
 export type EmailKindName = z.infer<typeof emailKindNameSchema>;
 
+const COLLECTION_EMAIL_KINDS: EmailKindName[] = [
+  'arrival',
+  'reminder',
+  'final_notice',
+  'new_code',
+  'hold_ended',
+  'transfer_arrived',
+];
+
 /** Each of these carries a pickup code that covers all the recipient's items, so any one replaces the others. */
 export function isCollectionEmail(kind: EmailKindName): boolean {
-  return (
-    kind === 'arrival' || kind === 'reminder' || kind === 'final_notice' || kind === 'new_code' || kind === 'hold_ended'
-  );
+  return COLLECTION_EMAIL_KINDS.includes(kind);
 }

@@ -129,6 +129,7 @@ export const EVENT_RULES: FieldRules<ItemEvent> = {
 
 export const EVENT_PARAMETER_RULES: FieldRules<EventParameters> = {
   personName: eraseValue('Person'),
+  mailroomName: KEPT,
   location: KEPT,
   forwardAddress: eraseValue('Forwarded to'),
   holdDate: KEPT,

@@ -4,14 +4,18 @@ import {idSchema} from '../shared/fields';
 
 export const TREND_DAY_COUNT = 7;
 
+export const NO_TRANSFERS = {incoming: 0, outgoing: 0, unannounced: 0};
+
 const homeCountsSchema = z.object({
   awaitingNotification: z.number(),
-  /** Those of `awaitingNotification` whose batch is no longer in review. */
+  /** Those of `awaitingNotification` whose batch is no longer in review, and that are not in transit. */
   readyToNotify: z.number(),
   /** Those of `readyToNotify` whose recipient has no e-mail address, which Notify all leaves out. */
   inPerson: z.number().default(0),
   /** The flagged copies among the rest of `readyToNotify`, which it leaves out too. */
   duplicateItemIds: z.array(z.string()).default([]),
+  /** The items in transit to and from the mailroom. `unannounced` counts those of `awaitingNotification` among them. */
+  transfers: z.object({incoming: z.number(), outgoing: z.number(), unannounced: z.number()}).default(NO_TRANSFERS),
   awaitingPickup: z.number(),
   held: z.number(),
   unmatched: z.number(),

@@ -3,7 +3,8 @@ import type {Item} from './item';
 import {isActionAllowed, isClosedStatus, type ItemAction} from './status';
 
 /** What staff can do to an item: a status action, or one of the commands that leave the status as it is. */
-export type ItemCommand = Exclude<ItemAction, 'clear_recipient'> | 'resend' | 'move' | 'log_again' | 'send_record';
+export type ItemCommand =
+  Exclude<ItemAction, 'clear_recipient'> | 'resend' | 'move' | 'transfer' | 'log_again' | 'send_record';
 
 /** In the order of Item detail's buttons: the first command that an item allows is its main one. */
 const COMMANDS: ItemCommand[] = [
@@ -19,6 +20,7 @@ const COMMANDS: ItemCommand[] = [
   'move',
   'change_recipient',
   'send_record',
+  'transfer',
   'forward',
   'return_to_sender',
   'discard',
@@ -27,18 +29,24 @@ const COMMANDS: ItemCommand[] = [
 
 const EMAIL_COMMANDS: ItemCommand[] = ['notify', 'resend', 'send_record'];
 
+/** These need the package at hand, or invite its recipient to collect it. */
+const SHELVED_ITEM_COMMANDS: ItemCommand[] = ['notify', 'tell_in_person', 'resend', 'pick_up', 'move', 'transfer'];
+
 export function isCommandAllowed(item: Item, command: ItemCommand): boolean {
-  const {status, emailFailure} = item;
+  const {status, direction, emailFailure, transfer} = item;
+  if (transfer && SHELVED_ITEM_COMMANDS.includes(command)) return false;
   switch (command) {
     case 'resend':
       // After a failure, Resend repeats the failed e-mail instead.
       return (status === 'awaiting_pickup' || status === 'held') && !emailFailure;
     case 'move':
       return !isClosedStatus(status);
+    case 'transfer':
+      return direction === 'inbound' && !isClosedStatus(status);
     case 'log_again':
       return isClosedStatus(status);
     case 'send_record':
-      return item.direction === 'inbound' && item.recipientId !== null && status !== 'voided';
+      return direction === 'inbound' && item.recipientId !== null && status !== 'voided';
     default:
       return isActionAllowed(status, command);
   }
@@ -54,6 +62,7 @@ function isCommandOffered({status}: Item, command: ItemCommand, recipient: Addre
   return true;
 }
 
-export function getItemCommands(item: Item, recipient?: Addressee): ItemCommand[] {
-  return COMMANDS.filter(command => isCommandAllowed(item, command) && isCommandOffered(item, command, recipient));
+export function getItemCommands(item: Item, recipient?: Addressee, hasSeveralMailrooms = false): ItemCommand[] {
+  const commands = hasSeveralMailrooms ? COMMANDS : COMMANDS.filter(command => command !== 'transfer');
+  return commands.filter(command => isCommandAllowed(item, command) && isCommandOffered(item, command, recipient));
 }

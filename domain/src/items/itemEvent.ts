@@ -15,6 +15,9 @@ const ANNOTATION_KINDS = [
   'shelf_renamed',
   'missing',
   'found',
+  'transfer_sent',
+  'transfer_received',
+  'transfer_undone',
   'duplicate_found',
   'duplicate_kept',
   'address_missing',
@@ -40,6 +43,8 @@ export type ItemEventKind = z.infer<typeof itemEventKindSchema>;
 const eventParametersSchema = z.object({
   /** The recipient or the collector, as named at the time. */
   personName: z.string().nullish(),
+  /** As named at the time. */
+  mailroomName: z.string().nullish(),
   location: z.string().nullish(),
   forwardAddress: z.string().nullish(),
   /** The last day of a hold, as `yyyy-MM-dd` in the organisation's time zone. */

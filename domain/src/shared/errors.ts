@@ -23,6 +23,7 @@ export const errorCodeSchema = z.enum([
   'too_many_mailrooms',
   'too_many_shelves',
   'last_mailroom',
+  'mailroom_closed',
   'mailroom_not_empty',
   'migration_pending',
   // Media

@@ -1,4 +1,4 @@
-import {TREND_DAY_COUNT, getHomeCountsCallable} from '@postnook/domain/home/callables';
+import {NO_TRANSFERS, TREND_DAY_COUNT, getHomeCountsCallable} from '@postnook/domain/home/callables';
 import type {StatusFilter} from '@postnook/domain/items/itemFilter';
 import {addCalendarDays, getCalendarDate, getDayRange} from '@postnook/domain/shared/time';
 import {allKeyed} from 'es-toolkit';
@@ -17,6 +17,17 @@ async function findReadyDuplicateIds(database: Database, orgId: string, readyIte
   return [...(await findDuplicateIds(database, orgId, newItems))];
 }
 
+async function countTransfers(database: Database, orgId: string, mailroomId: string) {
+  const items = buildQuery(database.items, orgId);
+  const incomingItems = items.where('transfer.toMailroomId', '==', mailroomId);
+  const [incoming, outgoing] = await Promise.all([
+    countItems(incomingItems),
+    countItems(items.where('transfer.fromMailroomId', '==', mailroomId)),
+  ]);
+  const unannounced = incoming > 0 ? await countItems(incomingItems.where('status', '==', 'awaiting_notification')) : 0;
+  return {incoming, outgoing, unannounced};
+}
+
 export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({database, getTime}, {orgId}, request) => {
   const {timeZone, staleDays} = await getOrganisation(database, orgId);
   const now = getTime();
@@ -33,6 +44,7 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
     readyToNotify: countItems(readyItems),
     inPerson: countItems(readyItems.where('isInPerson', '==', true)),
     duplicateItemIds: findReadyDuplicateIds(database, orgId, readyItems),
+    transfers: request.mailroomId ? countTransfers(database, orgId, request.mailroomId) : NO_TRANSFERS,
     awaitingPickup: countListed('awaiting_pickup'),
     held: countListed('held'),
     unmatched: countListed('unmatched'),

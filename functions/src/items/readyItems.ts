@@ -10,9 +10,11 @@ import {writeItemChanges} from './itemWriter';
 
 /** Returns the query for the items that Home's Notify all counts and announces. */
 export function buildReadyItemsQuery(database: Database, orgId: string, mailroomId?: string | null) {
-  return buildQuery(database.items, orgId, mailroomId)
+  const query = buildQuery(database.items, orgId, mailroomId)
     .where('status', '==', 'awaiting_notification')
     .where('inReview', '==', false);
+  // Only an organisation with several mailrooms has transfers, and all of its stored items have the field.
+  return mailroomId ? query.where('transfer', '==', null) : query;
 }
 
 /** Returns the change that brings the `isInPerson` of an unannounced item up to date, or none. */

@@ -1,6 +1,7 @@
 import {closeMailroomCallable, reopenMailroomCallable} from '@postnook/domain/mailrooms/callables';
 import {applyMailroomFields, listOpenMailrooms} from '@postnook/domain/mailrooms/mailroom';
 import {AppError} from '@postnook/domain/shared/errors';
+import {sumBy} from 'es-toolkit';
 import type {Database} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {buildQuery} from '../shared/query';
@@ -16,7 +17,10 @@ function setMailroomClosed(database: Database, orgId: string, mailroomId: string
 
 async function assertMailroomEmpty(database: Database, orgId: string, mailroomId: string): Promise<void> {
   const openItems = buildQuery(database.items, orgId, mailroomId).where('closedAt', '==', null);
-  const {count} = (await openItems.count().get()).data();
+  // An undo returns these to the mailroom.
+  const sentItems = buildQuery(database.items, orgId).where('transfer.fromMailroomId', '==', mailroomId);
+  const snapshots = await Promise.all([openItems.count().get(), sentItems.count().get()]);
+  const count = sumBy(snapshots, snapshot => snapshot.data().count);
   if (count > 0) throw new AppError('mailroom_not_empty', `Mailroom ${mailroomId} has ${count} open items`, {count});
 }
 

@@ -66,7 +66,7 @@ function enqueueEmails(
   return database.firestore.runTransaction(async transaction => {
     const items = await readItems(dependencies, transaction, caller.orgId, itemIds);
     const awaitingItems = items.filter(item => item.status === 'awaiting_notification');
-    const newItems = awaitingItems.filter(item => !item.pendingEmailId);
+    const newItems = awaitingItems.filter(item => !item.pendingEmailId && !item.transfer);
     const duplicateIds = await findDuplicateIds(database, caller.orgId, skipsDuplicates ? newItems : []);
     const itemsByRecipientId = groupByRecipient(newItems.filter(item => !duplicateIds.has(item.id)));
     const recipients = await readRecipients(dependencies, transaction, caller.orgId, [...itemsByRecipientId.keys()]);

@@ -24,10 +24,10 @@ function isDaytime(time: number, timeZone: string): boolean {
   return hour >= DAYTIME_START_HOUR && hour < DAYTIME_END_HOUR;
 }
 
-/** A reminder waits while the recipient has only just been told, or is waiting for the answer to a request. */
-function needsReminder({status, remindedAt, notifiedAt, openRequestId}: Item, now: number): boolean {
+/** A reminder waits while the recipient has only just been told, a request is open, or the item is in transit. */
+function needsReminder({status, remindedAt, notifiedAt, openRequestId, transfer}: Item, now: number): boolean {
   const isRecentlyNotified = notifiedAt !== null && notifiedAt > now - DAY_MS;
-  return status === 'awaiting_pickup' && remindedAt === null && !isRecentlyNotified && !openRequestId;
+  return status === 'awaiting_pickup' && remindedAt === null && !isRecentlyNotified && !openRequestId && !transfer;
 }
 
 async function findStaleItems({database}: Dependencies, {id: orgId, staleDays}: Organisation, now: number) {

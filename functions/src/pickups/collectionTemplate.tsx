@@ -14,7 +14,7 @@ import {CollectionNotice, type ListedItem} from '../mail/components/CollectionNo
 import {loadDamageReport} from '../mail/components/DamageReport';
 import {MAX_LISTED_ITEM_COUNT, loadItemSummary} from '../mail/components/ItemSummary';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
-import {formatCode, formatDate, formatDateTime} from '../mail/format';
+import {formatCode, formatDate, formatDateTime, formatList} from '../mail/format';
 import {createQrCodeImage} from '../mail/images';
 import {createPageUrl} from '../shared/pageLinks';
 import {issuePickupCode} from './pickupCodes';
@@ -192,6 +192,16 @@ export function draftHoldEndedEmail(context: DraftContext, content: Content, ite
     subject: `The hold on ${items.length === 1 ? `your ${getItemNoun(items)}` : `${items.length} of your ${getItemNoun(items)}s`} has ended`,
     template: 'Hi {firstName}, your hold has ended. You have {packages} to collect at {organisation}.',
     listTitle: 'No longer on hold',
+  }));
+}
+
+export function draftTransferArrivedEmail(context: DraftContext, content: Content, items: Item[]) {
+  const noun = getItemNoun(items);
+  const names = formatList(groupByMailroom(context.organisation, items).map(({mailroom}) => mailroom.name));
+  return draftCollectionEmail(context, content, items, () => ({
+    subject: `${items.length === 1 ? `Your ${noun} is` : `${items.length} of your ${noun}s are`} now at ${names}`,
+    template: `Hi {firstName}, we’ve moved ${formatItemCount(items)} to another mailroom. You have {packages} to collect at {organisation}.`,
+    listTitle: 'Just moved',
   }));
 }
 

@@ -46,6 +46,7 @@ export const queryKeys = {
     inPerson: (maxCount: number) => ['inPersonItems', maxCount] as const,
     byToken: (tokens: string[]) => ['itemsByToken', tokens] as const,
     byShelf: (mailroomId: string | null, shelf: string) => ['shelfItems', mailroomId, shelf] as const,
+    inTransit: (mailroomId: string, direction: string) => ['transfers', mailroomId, direction] as const,
     outboundDrafts: ['outboundDrafts'] as const,
     openByRecipient: (recipientId: string) => ['recipientItems', recipientId, 'open'] as const,
     closedByRecipient: (recipientId: string, openItemIds: string[]) =>

@@ -18,6 +18,7 @@ import {settingsAdminScreens, settingsScreens} from '@app/features/settings/rout
 import {shelvesScreens} from '@app/features/shelves/routes';
 import {staffScreens} from '@app/features/staff/routes';
 import {supportScreens} from '@app/features/support/routes';
+import {transfersScreens} from '@app/features/transfers/routes';
 import {useMembership} from '@app/hooks/contexts';
 import {useCaptureRecovery} from '@app/hooks/useCaptureRecovery';
 import {useSession} from '@app/hooks/useSession';
@@ -39,6 +40,7 @@ const MEMBER_SCREENS: ScreenMap = {
   ...pickupScreens,
   ...requestsScreens,
   ...searchScreens,
+  ...transfersScreens,
   ...settingsScreens,
   ...shelvesScreens,
   ...supportScreens,

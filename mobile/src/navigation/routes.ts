@@ -18,6 +18,7 @@ import type {SettingsRoutes} from '@app/features/settings/routes';
 import type {ShelvesRoutes} from '@app/features/shelves/routes';
 import type {StaffRoutes} from '@app/features/staff/routes';
 import type {SupportRoutes} from '@app/features/support/routes';
+import type {TransfersRoutes} from '@app/features/transfers/routes';
 
 export type TabRoutes = {
   Home: undefined;
@@ -42,7 +43,8 @@ export type RootRoutes = {Tabs: NavigatorScreenParams<TabRoutes> | undefined} & 
   SettingsRoutes &
   ShelvesRoutes &
   StaffRoutes &
-  SupportRoutes;
+  SupportRoutes &
+  TransfersRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

@@ -7,6 +7,7 @@ export function watchInPersonItems(scope: Scope, maxCount: number) {
   const query = buildQuery(
     scope,
     'items',
+    ...(scope.mailroomId ? [where('transfer', '==', null)] : []),
     where('status', '==', 'awaiting_notification'),
     where('inReview', '==', false),
     where('isInPerson', '==', true),

@@ -46,6 +46,7 @@ const CONTENT_BY_SUBJECT: Record<AppQueryKey[0], CollectionName | z.ZodType | nu
   shelfItems: 'items',
   staffList: 'staffUsers',
   staffUser: 'staffUsers',
+  transfers: 'items',
 };
 
 /** Migrates each document in `data`, which can be a document, a list or pages of lists. */

@@ -3,6 +3,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {isArrivalScan} from '@postnook/domain/transfers/transferChange';
 import type {Capture, CaptureEdits} from '@app/store/captureQueueStore';
 
 export type EntryState =
@@ -80,7 +81,8 @@ export function getBatchEntries(
     entriesById.set(id, {
       id,
       takenAt,
-      packageNumber: getOpenPackageNumber(item),
+      // The box of a package from another mailroom already has its number.
+      packageNumber: getOpenPackageNumber(original && isArrivalScan(item, original) ? original : item),
       details: {...item, ...capture?.edits},
       capture,
       item,

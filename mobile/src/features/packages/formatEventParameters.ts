@@ -12,6 +12,7 @@ export function formatEventParameters(parameters: EventParameters): string {
   const {personName, location, forwardAddress, holdDate, requestType, pageCount, reason, serverReply} = parameters;
   return joinParts(
     personName,
+    parameters.mailroomName,
     location,
     forwardAddress,
     holdDate && i18n.t('packages.history.holdUntil', {date: formatEventDate(holdDate)}),

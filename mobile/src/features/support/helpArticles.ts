@@ -10,6 +10,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Rows3 from 'lucide-react-native/icons/rows-3';
+import Route from 'lucide-react-native/icons/route';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -40,6 +41,7 @@ export const HELP_ARTICLES: HelpArticle[] = [
   {id: 'offline', icon: CloudOff, tone: 'neutral'},
   {id: 'mailrooms', icon: Warehouse, tone: 'indigo'},
   {id: 'reports', icon: FileChartColumn, tone: 'accent'},
+  {id: 'transfers', icon: Route, tone: 'warning'},
   {id: 'roster', icon: FileSpreadsheet, tone: 'success'},
   {id: 'erasure', icon: Eraser, tone: 'danger'},
 ];

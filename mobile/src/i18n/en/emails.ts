@@ -6,6 +6,7 @@ export const emails = {
     new_code: 'New pickup code',
     hold_ended: 'End of a hold',
     hold_changed: 'New date of a hold',
+    transfer_arrived: 'Change of mailroom',
     item_closed: 'Package update',
     item_reassigned: 'Wrong recipient notice',
     request_resolved: 'Answer to a request',

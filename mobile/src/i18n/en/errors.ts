@@ -18,6 +18,7 @@ export const errors = {
   mailroom_name_in_use: 'You already have a mailroom called {{name}}. Choose another name.',
   too_many_mailrooms: 'An organisation can have {{count}} mailrooms. Rename and reopen a closed one instead.',
   too_many_shelves: 'A mailroom can have {{count}} shelves. Remove some first.',
+  mailroom_closed: '{{name}} has been closed. Choose another mailroom.',
   last_mailroom: 'Your organisation needs at least one open mailroom.',
   mailroom_not_empty: 'This mailroom still has open packages ({{count}}). Move them or close them first.',
   migration_pending: 'Postnook is still upgrading your records. Try again later, or contact support.',

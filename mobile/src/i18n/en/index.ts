@@ -24,6 +24,7 @@ import {settings} from './settings';
 import {shelves} from './shelves';
 import {staff} from './staff';
 import {support} from './support';
+import {transfers} from './transfers';
 import {update} from './update';
 
 export const en = {
@@ -53,5 +54,6 @@ export const en = {
   shelves,
   staff,
   support,
+  transfers,
   update,
 };

@@ -164,6 +164,17 @@ export const support = {
       ],
       tip: 'A past month follows later corrections, such as a package given to another person. Keep the file that you billed from.',
     },
+    transfers: {
+      title: 'Moving a package to another mailroom',
+      summary: 'Send it, mark it as arrived, or undo',
+      steps: [
+        'Open the package, tap More, then Move to another mailroom. Until it arrives, nobody can hand it over.',
+        'At the other desk, open In transit on Home. Tap Arrived, or tap Scan arrivals and point at each barcode.',
+        'The recipient then gets an e-mail with the new directions and opening hours.',
+        'Sent the wrong one? Tap Undo under In transit, and it goes back to its shelf.',
+      ],
+      tip: 'When someone has packages at two desks, hand over what you have. Their code works once at each.',
+    },
     roster: {
       title: 'Importing recipients',
       summary: 'For admins: your list from a spreadsheet',

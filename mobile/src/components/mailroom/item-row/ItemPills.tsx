@@ -7,6 +7,7 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MailX from 'lucide-react-native/icons/mail-x';
 import PackageX from 'lucide-react-native/icons/package-x';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Route from 'lucide-react-native/icons/route';
 import Send from 'lucide-react-native/icons/send';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
@@ -20,6 +21,7 @@ export function getItemFlags(item: Item) {
   const isExpired = isClosedStatus(status) ? undefined : item.finalNotice?.isExpired;
   const flags = [
     {isSet: item.isMissing, labelKey: 'shelves.missing.pill', tone: 'danger', icon: SearchX},
+    {isSet: Boolean(item.transfer), labelKey: 'transfers.title', tone: 'warning', icon: Route},
     {isSet: perishable && !isClosedStatus(status), labelKey: 'common.perishable', tone: 'danger', icon: Snowflake},
     {isSet: isDamaged, labelKey: 'common.damaged', tone: 'warning', icon: PackageX},
     {isSet: isLetter, labelKey: 'common.letter', tone: 'neutral', icon: Mail},

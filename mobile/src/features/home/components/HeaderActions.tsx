@@ -20,7 +20,7 @@ export function HeaderActions({counts}: {counts: HomeCounts | undefined}) {
   const mailroomId = useMailroomFilter();
   const notifyAll = useNotifyAllMutation();
   const readyCount = counts ? counts.readyToNotify - counts.inPerson - counts.duplicateItemIds.length : 0;
-  const inReviewCount = counts ? counts.awaitingNotification - counts.readyToNotify : 0;
+  const inReviewCount = counts ? counts.awaitingNotification - counts.readyToNotify - counts.transfers.unannounced : 0;
 
   return (
     <>

@@ -19,6 +19,7 @@ import {QuickActions} from '../components/QuickActions';
 import {SetupChecklist} from '../components/SetupChecklist';
 import {TellInPersonList} from '../components/TellInPersonList';
 import {TodayCard} from '../components/TodayCard';
+import {TransferSummary} from '../components/TransferSummary';
 import {UnfinishedBatches} from '../components/UnfinishedBatches';
 import {useHomeQueries} from '../hooks/useHomeQueries';
 import {useStyles} from './HomeScreen.styles';
@@ -58,6 +59,7 @@ export function HomeScreen() {
             <QuickActions />
           </Column>
           {counts && counts.inPerson > 0 && <TellInPersonList itemCount={counts.inPerson} />}
+          {counts && <TransferSummary counts={counts.transfers} />}
           {batches.length > 0 && <UnfinishedBatches batches={batches} />}
           {countsQuery.error ? (
             <ErrorState error={countsQuery.error} onRetry={countsQuery.retry} isCompact={isShortWindow} />

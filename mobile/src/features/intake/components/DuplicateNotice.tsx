@@ -2,6 +2,7 @@ import {keepDuplicateCallable} from '@postnook/domain/intake/callables';
 import {findOriginalItem} from '@postnook/domain/intake/duplicates';
 import type {Item} from '@postnook/domain/items/item';
 import {isActionAllowed} from '@postnook/domain/items/status';
+import {isArrivalScan} from '@postnook/domain/transfers/transferChange';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {Row} from '@app/components/primitives/layout';
 import {Notice} from '@app/components/primitives/notice';
+import {ArrivalScanNotice} from '@app/features/transfers/components/ArrivalScanNotice';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {space} from '@app/theme/tokens';
 import {useDuplicateCandidates} from '../hooks/useDuplicateCandidates';
@@ -23,6 +25,7 @@ export function DuplicateNotice({item, original}: {item: Item; original: Item}) 
   const keepDuplicate = useCallableMutation(keepDuplicateCallable);
   const isHeldBack = item.status === 'unmatched' || item.status === 'awaiting_notification';
   const originalScreenName = original.status === 'draft' ? 'OutboundReview' : 'ItemDetail';
+  if (isArrivalScan(item, original)) return <ArrivalScanNotice copy={item} original={original} />;
 
   return (
     <Notice

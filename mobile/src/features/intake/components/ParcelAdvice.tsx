@@ -1,11 +1,13 @@
 import {findPerishableSender} from '@postnook/domain/intake/perishableSenders';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {findMovedOutAddressee, getAwayUntil} from '@postnook/domain/recipients/recipientStatus';
+import {isArrivalScan} from '@postnook/domain/transfers/transferChange';
 import type {LucideIcon} from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import Layers from 'lucide-react-native/icons/layers';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Plane from 'lucide-react-native/icons/plane';
+import Route from 'lucide-react-native/icons/route';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -75,15 +77,17 @@ export function ParcelAdvice({recipient, ...props}: ParcelAdviceProps & {recipie
   const now = useNow();
   const {timeZone} = useMembership().organisation;
   const {recipientsById} = useRoster();
-  const {item, state} = props.entry;
+  const {item, original, state} = props.entry;
   const {perishable, isDamaged, damageNote} = props.details;
   const perishableSender = item && perishable && findPerishableSender(item);
   const movedOutAddressee = item && findMovedOutAddressee(item, recipientsById);
   const awayUntil = recipient && getAwayUntil(recipient, now);
+  const isArrival = item && original && isArrivalScan(item, original);
   const doubt = state === 'unmatched' && !movedOutAddressee && item?.matchDoubt;
   return (
     <>
-      {state === 'duplicate' && <AdviceLine icon={Copy} text={t('intake.card.duplicate')} isWarning />}
+      {isArrival && <AdviceLine icon={Route} text={t('transfers.rescan.advice')} isWarning />}
+      {state === 'duplicate' && !isArrival && <AdviceLine icon={Copy} text={t('intake.card.duplicate')} isWarning />}
       {movedOutAddressee && <AdviceLine icon={UserX} text={t('intake.card.archived')} isWarning />}
       {awayUntil ? (
         <AdviceLine icon={Plane} text={t('intake.advice.away', {date: formatDate(awayUntil, timeZone)})} isWarning />

@@ -1,5 +1,6 @@
 import type {Item} from '@postnook/domain/items/item';
 import {getItemCommands, type ItemCommand} from '@postnook/domain/items/itemCommands';
+import {hasSeveralMailrooms} from '@postnook/domain/mailrooms/mailroom';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,6 +9,7 @@ import {IconTile} from '@app/components/primitives/icon-tile';
 import {Row} from '@app/components/primitives/layout';
 import {ListRow} from '@app/components/primitives/list-row';
 import {Sheet} from '@app/components/primitives/sheet';
+import {useMembership} from '@app/hooks/contexts';
 import {useRecipient} from '@app/hooks/useRoster';
 import type {ItemCommands} from '../hooks/useItemCommands';
 import {useStyles} from './ButtonRow.styles';
@@ -15,14 +17,19 @@ import {COMMAND_ICONS} from './commandIcons';
 
 const DESTRUCTIVE_COMMANDS: ItemCommand[] = ['return_to_sender', 'discard', 'remove'];
 /** On a small phone, these labels are too long to share the row with two other buttons. */
-const WIDE_COMMANDS: ItemCommand[] = ['tell_in_person', 'release', 'move'];
+const WIDE_COMMANDS: ItemCommand[] = ['tell_in_person', 'release', 'move', 'transfer'];
 
 /** The commands that the item allows: the main one, one or two beside More, and the rest in a sheet. */
 export function CommandBar({item, commands}: {item: Item; commands: ItemCommands}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {pendingCommand, runCommand} = commands;
-  const [mainCommand, ...otherCommands] = getItemCommands(item, useRecipient(item.recipientId));
+  const {organisation} = useMembership();
+  const [mainCommand, ...otherCommands] = getItemCommands(
+    item,
+    useRecipient(item.recipientId),
+    hasSeveralMailrooms(organisation),
+  );
   const hasWideCommand = otherCommands.slice(0, 2).some(command => WIDE_COMMANDS.includes(command));
   const rowCommands = otherCommands.slice(0, hasWideCommand ? 1 : 2);
   const sheetCommands = otherCommands.slice(rowCommands.length);

@@ -10,6 +10,7 @@ import {RecipientPickerSheet} from '@app/components/mailroom/recipient-picker';
 import {Sheet} from '@app/components/primitives/sheet';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import {useMovedOutAddressee} from '@app/features/recipients/hooks/useRecipientStatus';
+import {TransferSheet} from '@app/features/transfers/components/TransferSheet';
 import {useLiveForm} from '@app/hooks/useLiveForm';
 import type {ItemCommands} from '../hooks/useItemCommands';
 import {ChangeRecipientSheets} from './ChangeRecipientSheets';
@@ -85,6 +86,7 @@ export function CommandSheets({item, commands}: {item: Item; commands: ItemComma
         value={item.location}
         onChange={location => location !== item.location && applyChange({action: 'move', location})}
       />
+      <TransferSheet {...getSheetProps('transfer')} items={[item]} />
       <RecipientPickerSheet
         {...getSheetProps('set_recipient')}
         title={t('packages.commands.set_recipient')}

@@ -11,6 +11,7 @@ import {FinalNoticeBanner} from '@app/features/clear-out/components/FinalNoticeB
 import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNotice';
 import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
 import {MissingNotice} from '@app/features/shelves/components/MissingNotice';
+import {TransferNotice} from '@app/features/transfers/components/TransferNotice';
 import {useMembership} from '@app/hooks/contexts';
 import {useMailroomFilter, useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {useItemQuery} from '@app/hooks/useItemQuery';
@@ -96,6 +97,7 @@ export function ItemNotices({item}: {item: Item}) {
         <NewNumberNotice packageNumber={packageNumber} previousItemId={item.previousItemId} />
       )}
       {item.isMissing && <MissingNotice item={item} />}
+      {item.transfer && <TransferNotice transfer={item.transfer} />}
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
       {item.finalNotice && !item.closedAt && <FinalNoticeBanner finalNotice={item.finalNotice} />}
       {item.openRequestId && <OpenRequestNotice requestId={item.openRequestId} />}

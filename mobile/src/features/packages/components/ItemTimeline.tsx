@@ -7,11 +7,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailX from 'lucide-react-native/icons/mail-x';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -42,6 +44,9 @@ const EVENT_ICONS: Record<ItemEventKind, LucideIcon> = {
   duplicate_found: Copy,
   duplicate_kept: BadgeCheck,
   recipient_merged: BadgeCheck,
+  transfer_sent: COMMAND_ICONS.transfer,
+  transfer_received: MapPin,
+  transfer_undone: Undo2,
   moved: COMMAND_ICONS.move,
   shelf_renamed: Pencil,
   missing: SearchX,

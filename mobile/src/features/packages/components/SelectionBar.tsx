@@ -1,4 +1,5 @@
 import {isCommandAllowed, type ItemCommand} from '@postnook/domain/items/itemCommands';
+import {hasSeveralMailrooms} from '@postnook/domain/mailrooms/mailroom';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,13 +9,15 @@ import {Row} from '@app/components/primitives/layout';
 import {Notice} from '@app/components/primitives/notice';
 import {ShelfPickerSheet} from '@app/components/mailroom/shelf-picker';
 import {ProgressBar} from '@app/components/primitives/progress-bar';
+import {TransferSheet} from '@app/features/transfers/components/TransferSheet';
+import {useMembership} from '@app/hooks/contexts';
 import {useNotifyAllMutation} from '@app/hooks/useNotifyAllMutation';
 import {useChangeItemsMutation} from '@app/hooks/useChangeItemsMutation';
 import type {ItemSelection} from '../hooks/useItemSelection';
 import {useStyles} from './ButtonRow.styles';
 import {COMMAND_ICONS} from './commandIcons';
 
-const BULK_COMMANDS = ['notify', 'move', 'return_to_sender'] as const;
+const BULK_COMMANDS = ['notify', 'move', 'transfer', 'return_to_sender'] as const;
 type BulkCommand = (typeof BULK_COMMANDS)[number];
 
 /** The actions for several packages. Each applies to the selected ones that allow it. */
@@ -26,6 +29,8 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
   const notifyMutation = useNotifyAllMutation();
   const {changeItems, progress} = useChangeItemsMutation(selection.stop);
   const getItemsFor = (command: ItemCommand) => selection.selectedItems.filter(item => isCommandAllowed(item, command));
+  const {organisation} = useMembership();
+  const bulkCommands = BULK_COMMANDS.filter(command => command !== 'transfer' || hasSeveralMailrooms(organisation));
   const returnableItems = getItemsFor('return_to_sender');
   const requestCount = returnableItems.filter(item => item.openRequestId).length;
 
@@ -42,7 +47,7 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
 
   const buttons = (
     <Row gap="xs" wrap>
-      {BULK_COMMANDS.map(command => (
+      {bulkCommands.map(command => (
         <AppButton
           key={command}
           label={t(`packages.selection.${command}`)}
@@ -71,6 +76,12 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
         onClose={closeSheet}
         value={undefined}
         onChange={location => changeItems(getItemsFor('move'), {action: 'move', location})}
+      />
+      <TransferSheet
+        isVisible={openSheet === 'transfer'}
+        onClose={closeSheet}
+        items={getItemsFor('transfer')}
+        onMoved={selection.stop}
       />
       <ConfirmSheet
         isVisible={openSheet === 'return_to_sender'}

@@ -6,6 +6,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Route from 'lucide-react-native/icons/route';
 import Send from 'lucide-react-native/icons/send';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import {STATUS_APPEARANCE} from '@app/components/mailroom/status-pill';
@@ -20,6 +21,7 @@ export const COMMAND_ICONS: Record<ItemCommand, LucideIcon> = {
   hold: STATUS_APPEARANCE.held.icon,
   release: Play,
   move: ArrowRightLeft,
+  transfer: Route,
   forward: STATUS_APPEARANCE.forwarded.icon,
   discard: STATUS_APPEARANCE.discarded.icon,
   return_to_sender: STATUS_APPEARANCE.returned.icon,

@@ -12,6 +12,7 @@ import {Section} from '@app/components/primitives/section';
 import {Skeleton, SkeletonList} from '@app/components/primitives/skeleton';
 import {SuggestionRow} from '@app/components/mailroom/suggestion-row';
 import {AddresseeNotice} from '@app/features/recipients/components/AddresseeNotice';
+import {TransferCommandBar} from '@app/features/transfers/components/TransferCommandBar';
 import type {ScreenProps} from '@app/navigation/routes';
 import {radius} from '@app/theme/tokens';
 import {CommandBar} from '../components/CommandBar';
@@ -44,7 +45,13 @@ function ItemDetail({item, savedAt}: {item: Item; savedAt: number}) {
       title={t('packages.detail.title')}
       savedAt={savedAt}
       headerRight={!isClosedStatus(item.status) && editButton}
-      footer={!item.isErased && <CommandBar item={item} commands={commands} />}
+      footer={
+        item.transfer ? (
+          <TransferCommandBar item={item} />
+        ) : (
+          !item.isErased && <CommandBar item={item} commands={commands} />
+        )
+      }
     >
       <ItemNotices item={item} />
       <AddresseeNotice item={item} />

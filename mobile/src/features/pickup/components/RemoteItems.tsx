@@ -3,7 +3,7 @@ import {isItemWaiting} from '@postnook/domain/items/itemOutcome';
 import {groupByMailroom, type MailroomGroup} from '@postnook/domain/mailrooms/mailroomGroups';
 import {useNavigation} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Truck from 'lucide-react-native/icons/truck';
+import Route from 'lucide-react-native/icons/route';
 import {useTranslation} from 'react-i18next';
 import {ListCard} from '@app/components/primitives/card';
 import {IconTile} from '@app/components/primitives/icon-tile';
@@ -34,7 +34,7 @@ function GroupCard({group, recipientId}: {group: MailroomGroup; recipientId: str
   return (
     <ListCard>
       <ListRow
-        leading={<IconTile icon={isInTransit ? Truck : MapPin} tone={isInTransit ? 'warning' : 'info'} />}
+        leading={<IconTile icon={isInTransit ? Route : MapPin} tone={isInTransit ? 'warning' : 'info'} />}
         title={formatMailroomGroup(group)}
         subtitle={isInTransit ? null : joinLines(mailroom.directions, mailroom.openingHours)}
       />

@@ -1,0 +1,4 @@
+import type {Feature} from '../shared/handler';
+import {transferItems} from './transferItems';
+
+export const transfersFeature: Feature = {callables: [transferItems]};
