@@ -30,6 +30,7 @@ export async function seedBusinessMail({database, getTime}: Dependencies, recipi
       recipientId,
       recipientNameRaw: name,
       forwardAddress: isForwarded ? '18 Linden Row, Portland OR 97205' : null,
+      forwardTrackingNumber: isForwarded ? `HC${70412800 + index}` : null,
       createdBy: 'seed',
       receivedAt,
       closedAt,

@@ -8,7 +8,7 @@ import {DamageReport} from '../mail/components/DamageReport';
 import {Caption, DetailsPanel, Footnote, Paragraph, Title} from '../mail/components/elements';
 import {ForwardingDetails} from '../mail/components/ForwardingDetails';
 import {Photo} from '../mail/components/Photo';
-import {TEXT_STYLES} from '../mail/components/theme';
+import {COLORS, TEXT_STYLES} from '../mail/components/theme';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
 import {formatGreeting, formatItemTitle, formatList} from '../mail/format';
 import {getReadableDocuments} from '../shared/collection';
@@ -106,7 +106,7 @@ export async function draftItemRecordEmail(
           <Text key={index} style={{...TEXT_STYLES.caption, margin: '0 0 8px'}}>
             {formatTime(at)}
             <br />
-            <span style={TEXT_STYLES.body}>{text}</span>
+            <span style={{...TEXT_STYLES.body, color: COLORS.text}}>{text}</span>
           </Text>
         ))}
         {events.length === MAX_EVENT_COUNT && <Caption>Some early entries may be left out.</Caption>}

@@ -18,6 +18,7 @@ function describeEvent({kind, parameters: {requestType, holdDate}}: ItemEvent): 
     email_resent: 'We e-mailed you again',
     email_failed: 'An e-mail to you was delayed or refused',
     reminder_sent: 'We sent you a reminder',
+    final_notice_sent: 'We sent you a final notice',
     tell_in_person: 'We told you in person',
     hold: holdDate ? `Put on hold until ${formatDate(Date.parse(holdDate), 'UTC')}` : 'Put on hold',
     release: 'The hold ended',

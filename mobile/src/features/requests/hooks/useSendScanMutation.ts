@@ -1,4 +1,5 @@
 import {putScanPageCallable, resolveRequestCallable} from '@postnook/domain/requests/callables';
+import {hasErrorCode} from '@postnook/domain/shared/errors';
 import {useMutation} from '@tanstack/react-query';
 import {fromByteArray} from 'base64-js';
 import {chunk} from 'es-toolkit/array';
@@ -24,6 +25,10 @@ export function useSendScanMutation(requestId: string, pages: ScanPage[]) {
       for (const group of chunk(missingPages, UPLOAD_CONCURRENCY)) await Promise.all(group.map(uploadPage));
       const resultPhotoKeys = pages.map(page => page.key);
       await backend.call(resolveRequestCallable, {requestId, resolution: {action: 'complete', resultPhotoKeys}});
+    },
+    onError(error) {
+      // An upload expires unless a request claims it.
+      if (hasErrorCode(error, 'not_found')) setUploadedKeys([]);
     },
   });
   return {...mutation, uploadedCount: pages.length - missingPages.length};
