@@ -46,6 +46,11 @@ const captureReports: Scenario = async ({createMailroom, openApp, capture}) => {
   await mailroom.addItemsInBatch(buildItems(getMonthRange(getMonth(-2), timeZone).start, recipientIds));
 
   const page = await openApp(mailroom.admin);
+  async function chooseMonth(offset: number) {
+    await press(page, /^Month, /);
+    await press(page, formatMonth(getMonth(offset)), 'radio');
+  }
+
   await press(page, 'Analytics', 'tab');
   await press(page, 'Month', 'tab');
   await press(page, /^Month, /);
@@ -73,12 +78,31 @@ const captureReports: Scenario = async ({createMailroom, openApp, capture}) => {
   await capture(page, 'report-export');
   await press(page, 'Close');
 
+  await press(page, 'Mailroom, North Hall');
+  await press(page, 'All mailrooms', 'radio');
+  const heldRequest = page.waitForRequest('**/getMonthlyCounts');
+  await page.route('**/getMonthlyCounts', () => undefined);
+  await chooseMonth(-4);
+  await heldRequest;
+  await capture(page, 'report-loading');
+  await page.unroute('**/getMonthlyCounts');
+
+  await mailroom.addItem({recipientId: recipientIds[0]});
+  await chooseMonth(0);
+  await waitForText(page, 'So far');
+  await capture(page, 'report-current-month');
+
+  await page.context().setOffline(true);
+  await chooseMonth(-2);
+  await waitForText(page, 'This could not be loaded');
+  await capture(page, 'report-offline');
+  await page.context().setOffline(false);
+
   await mailroom.setDocument(`staffUsers/${mailroom.admin.id}`, {nextReportMonth: getMonth(-2)});
   await mailroom.setSmtpReplyCode(550);
   await mailroom.runMonthlyReportJob();
   await mailroom.setSmtpReplyCode(250);
-  await press(page, /^Month, /);
-  await press(page, formatMonth(getMonth(-3)), 'radio');
+  await chooseMonth(-3);
   await waitForText(page, 'Monthly report not delivered');
   await waitForText(page, `No packages in ${formatMonth(getMonth(-3))}`);
   await capture(page, 'report-empty-and-failed-email');
