@@ -16,6 +16,7 @@ article, section { display: flex; flex-direction: column; gap: 12px; }
 article { padding: 16px; border: 1px solid var(--border); border-radius: 16px; }
 h3 { font-size: 1rem; }
 dl { grid-template-columns: minmax(0, 2fr) minmax(0, 3fr); gap: 8px 12px; }
+@media (max-width: 480px) { dl { display: block; } dd + dt { margin-top: 8px; } }
 ol { padding: 0; }
 ol li { flex-flow: row wrap; align-items: baseline; gap: 0 12px; padding: 4px 0; border: 0; font-size: .9375rem; }
 ol small { min-width: 8rem; }

@@ -50,7 +50,7 @@ export function ItemRow({item, now, caption, showsMailroom, onPress, onLongPress
   const mailroomLabel = useMailroomLabel(item.mailroomId);
   const mailroomName = showsMailroom ? mailroomLabel : undefined;
   const source = joinParts(
-    recipient?.archived && t('common.movedOut'),
+    recipient?.archived && !item.isErased && t('common.movedOut'),
     item.direction === 'outbound' && t('packages.directions.outbound'),
     item.carrier,
     item.retailer !== item.carrier && item.retailer,

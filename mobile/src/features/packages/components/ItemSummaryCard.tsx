@@ -48,7 +48,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
     recipient?.building,
     unit && t('common.unit', {unit}),
     recipient?.businessName,
-    recipient?.archived && t('common.movedOut'),
+    recipient?.archived && !item.isErased && t('common.movedOut'),
   );
   const fields = [
     ...LABEL_FIELDS.map(field => ({label: t(`common.fields.${field}`), value: formatField(item, field)})),
