@@ -23,9 +23,11 @@ export const mailroomDetailsSchema = z.object({
   openingHours: createOptionalTextSchema(MAX_DESCRIPTION_LENGTH),
 });
 
+const changedShelvesSchema = z.array(shelfNameSchema).max(MAX_SHELF_COUNT);
+
 /** An edit names only what it changes, so that two admins' edits of one mailroom both hold. */
 export const mailroomChangesSchema = mailroomDetailsSchema
-  .extend({addedShelves: shelvesSchema, removedShelves: shelvesSchema})
+  .extend({addedShelves: changedShelvesSchema, removedShelves: changedShelvesSchema})
   .partial();
 
 export type MailroomChanges = z.output<typeof mailroomChangesSchema>;
