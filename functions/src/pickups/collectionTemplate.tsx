@@ -25,6 +25,7 @@ interface Content {
 
 interface Wording {
   subject: string;
+  heading?: string;
   /** Its `{packages}` counts everything that waits. */
   template: string;
   /** Says which of the waiting items the e-mail is about. It shows only when there are others. */
@@ -108,7 +109,7 @@ async function draftCollectionEmail(
   const waitingItems = [...items, ...otherItems];
   const collectionPoints = listCollectionPoints(organisation, waitingItems);
   const listedItems = await loadListedItems(context, recipient, items, collectionPoints.length > 1);
-  const {subject, template, listTitle} = getWording(waitingItems);
+  const {subject, heading, template, listTitle} = getWording(waitingItems);
   // Issued after the reads, so that a failed read leaves no code behind.
   const {
     id: codeId,
@@ -134,6 +135,7 @@ async function draftCollectionEmail(
     ],
     body: (
       <CollectionNotice
+        heading={heading}
         openingText={fillTemplate(
           template,
           getTemplateValues(getDisplayName(recipient), formatItemCount(waitingItems), organisation.name),
@@ -182,7 +184,8 @@ export async function draftFinalNoticeEmail(
   const pronoun = items.length === 1 ? 'it' : 'them';
   return draftCollectionEmail(context, content, items, () => ({
     subject: `Final notice: ${request}`,
-    template: `Hi {firstName}, this is a final notice from {organisation}. Please ${request}. After that day we may return, forward or discard ${pronoun}.`,
+    heading: 'Final notice',
+    template: `Hi {firstName}, please come to {organisation} and ${request}. After that day we may return, forward or discard ${pronoun}.`,
     listTitle: `Collect by ${date}`,
   }));
 }

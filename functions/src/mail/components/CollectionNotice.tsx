@@ -6,7 +6,17 @@ import type {CollectionPoint} from '../collectionPoints';
 import {formatCode} from '../format';
 import {getImageSource, type InlineImage} from '../images';
 import {CollectionPoints} from './CollectionPoints';
-import {Caption, Divider, MultilineText, OutlineButton, Panel, Paragraph, PrimaryButton, TextLink} from './elements';
+import {
+  Caption,
+  Divider,
+  MultilineText,
+  OutlineButton,
+  Panel,
+  Paragraph,
+  PrimaryButton,
+  TextLink,
+  Title,
+} from './elements';
 import {ItemSummary, type ItemSummaryData} from './ItemSummary';
 import {TEXT_STYLES} from './theme';
 
@@ -23,6 +33,7 @@ export interface ListedItem {
 }
 
 interface CollectionNoticeProps {
+  heading?: string;
   openingText: string;
   collectionPoints: CollectionPoint[];
   code: string;
@@ -60,6 +71,7 @@ export function CollectionNotice(props: CollectionNoticeProps) {
   const {openingText, code, qrCode, validUntil, listedItems, listTitle, totalCount, pickupPersonName, urls} = props;
   return (
     <>
+      {props.heading && <Title>{props.heading}</Title>}
       <Paragraph>
         <MultilineText text={openingText} />
       </Paragraph>

@@ -20,16 +20,16 @@ export function useParcelText(item: Item) {
   const sender = useRecipient(item.recipientId);
   const senderName = sender ? getDisplayName(sender) : item.senderName;
   const title = item.recipientNameRaw ?? item.destinationAddress ?? t('outbound.waiting.noDestination');
+  const origin = senderName && t('outbound.waiting.from', {name: senderName});
   const details = joinParts(
-    senderName && t('outbound.waiting.from', {name: senderName}),
     item.trackingNumber && formatTrackingSuffix(item.trackingNumber, TRACKING_SUFFIX_LENGTH),
     formatTimeAgo(item.receivedAt),
   );
-  return {title, details, label: joinParts(title, details, formatPackageBadge(null, item.location))};
+  return {title, origin, details, label: joinParts(title, origin, details, formatPackageBadge(null, item.location))};
 }
 
 export function ParcelSummary({item}: {item: Item}) {
-  const {title, details} = useParcelText(item);
+  const {title, origin, details} = useParcelText(item);
   return (
     <Column fill>
       <ItemHeading
@@ -38,6 +38,7 @@ export function ParcelSummary({item}: {item: Item}) {
         packageNumber={null}
         shelf={item.location}
       >
+        {origin ? <AppText variant="label">{origin}</AppText> : null}
         <AppText variant="label" color="textSecondary">
           {details}
         </AppText>

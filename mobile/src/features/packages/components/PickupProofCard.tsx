@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
+import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
 import {Avatar} from '@app/components/primitives/avatar';
 import {Card} from '@app/components/primitives/card';
+import {IconTile} from '@app/components/primitives/icon-tile';
 import {Column, Row} from '@app/components/primitives/layout';
 import {MediaImage} from '@app/components/mailroom/media-image';
 import {Touchable} from '@app/components/primitives/touchable';
@@ -23,7 +25,7 @@ function ProofDetails({proof}: {proof: PickupProof}) {
   return (
     <>
       <Row gap="sm">
-        <Avatar name={proof.collectedByName} />
+        {proof.collectedById ? <Avatar name={proof.collectedByName} /> : <IconTile icon={Truck} tone="info" />}
         <Column fill>
           <AppText weight="bold">{t('packages.proof.collectedBy', {name: proof.collectedByName})}</AppText>
           <AppText variant="label">{t(`packages.proof.methods.${method}`)}</AppText>
