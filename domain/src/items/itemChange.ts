@@ -106,13 +106,13 @@ export function applyItemChange(item: Item, change: ItemChange, now: number): It
   const {kind, actor, fields} = change;
   // A receipt, an answer or a record is sent after its item has closed.
   if (kind !== 'email_failed' && kind !== 'record_sent') assertItemOpen(item);
+  if ((kind === 'pick_up' || kind === 'found') && item.transfer) {
+    throw new AppError('item_in_transit', `Item ${item.id} is in transit to mailroom ${item.mailroomId}`);
+  }
   if (!isItemAction(kind)) return applyFields(item, change);
 
   if (!isActionAllowed(item.status, kind)) {
     throw new AppError('status_conflict', `Action ${kind} is not allowed for item ${item.id} in status ${item.status}`);
-  }
-  if (kind === 'pick_up' && item.transfer) {
-    throw new AppError('item_in_transit', `Item ${item.id} is in transit to mailroom ${item.mailroomId}`);
   }
   const status = getTargetStatus(kind);
   const closingFields = isClosedStatus(status) ? getClosingFields(item, actor, now) : {};

@@ -16,6 +16,10 @@ test('the first list starts selected, and a tap deselects one item', () => {
   expect(getSelectedIds(rows)).toEqual(['a', 'c']);
 });
 
+test('a missing item starts unselected', () => {
+  expect(getSelectedIds(createRows([ITEMS[0], {...ITEMS[1], isMissing: true}]))).toEqual(['a']);
+});
+
 test('a new list selects nothing, and deselects only the items that it lacks', () => {
   const lists = fc.subarray(ITEMS);
   const property = fc.property(lists, fc.array(lists), (firstList, laterLists) => {

@@ -75,7 +75,8 @@ export function doesCodeCover(codeHolderId: string, collector: Collector, addres
   return addressees.every(addressee => getCodeHolderIds(collector, addressee).includes(codeHolderId));
 }
 
-/** A colleague's held item stays held, and an item that nobody has been told of is included only on request. */
+/** A colleague's held item stays held. A missing item, or one that nobody has been told of, needs a tap. */
 export function isSelectedByDefault(item: Item, collectorId: string): boolean {
+  if (item.isMissing) return false;
   return item.status === 'awaiting_pickup' || (item.status === 'held' && item.recipientId === collectorId);
 }

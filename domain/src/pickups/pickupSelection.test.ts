@@ -23,6 +23,12 @@ test('an item that is notified during the pickup stays unselected', () => {
   expect(getSelectedIds(receiveItems(selection, [createItem('a'), createItem('b')]))).toEqual(['a']);
 });
 
+test('a missing item is not selected by default', () => {
+  const selection = startPickup([createItem('a'), createItem('b', 'awaiting_pickup', {isMissing: true})]);
+
+  expect(getSelectedIds(selection)).toEqual(['a']);
+});
+
 test('a pickup that starts from an item selects only that item', () => {
   expect(getSelectedIds(startPickup([createItem('a'), createItem('b')], {itemId: 'b'}))).toEqual(['b']);
 });

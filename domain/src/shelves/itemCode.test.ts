@@ -36,6 +36,7 @@ test.each([
   ['is recorded on another shelf', [{location: 'C2'}], 'other_shelf'],
   ['has no shelf', [{location: null}], 'other_shelf'],
   ['is on the same shelf name of another mailroom', [{location: 'A3', mailroomId: 'north'}], 'other_mailroom'],
+  ['was sent here and not marked as arrived', [{transfer: {fromMailroomId: 'north'}}], 'in_transit'],
   ['was collected before the scan', [{location: 'A3', status: 'picked_up', closedAt: 999}], 'closed'],
   ['was collected and logged again', [{status: 'picked_up', closedAt: 999}, {location: 'C2'}], 'other_shelf'],
   ['was removed from the log', [{status: 'voided', closedAt: 999}], 'unknown'],

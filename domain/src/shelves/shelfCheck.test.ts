@@ -110,6 +110,12 @@ test.each([
   expect(ACTIONS[action](buildShelfItem({isMissing: true})).isMissing).toBe(expected);
 });
 
+test('an item in transit cannot be found on a shelf before it is received', () => {
+  const item = buildShelfItem({location: null, transfer: {fromMailroomId: 'north'}});
+
+  expect(() => changeItem(item, 'found', {location: 'A3'})).toThrow(expect.objectContaining({code: 'item_in_transit'}));
+});
+
 test('a code ticks the item that has it', () => {
   const items = [buildShelfItem({packageNumber: 418})];
 

@@ -7,7 +7,8 @@ import {isOnShelf, type ShelfReference} from './shelfCheck';
 
 /** A package that a check found on a shelf on which it is not recorded. `pending` has not been looked up yet. */
 export type UnexpectedItem = {code: ItemCode} & (
-  {reason: 'other_shelf' | 'other_mailroom' | 'closed'; item: Item} | {reason: 'unknown' | 'pending'; item: null}
+  | {reason: 'other_shelf' | 'other_mailroom' | 'in_transit' | 'closed'; item: Item}
+  | {reason: 'unknown' | 'pending'; item: null}
 );
 
 /**
@@ -23,9 +24,15 @@ export function findUnexpectedItem(
   if (items.some(item => isOnShelf(item, reference))) return null;
 
   const openItems = items.filter(item => !isClosedStatus(item.status));
-  const localItem = openItems.find(item => item.mailroomId === reference.mailroomId);
-  if (localItem) return {code, reason: 'other_shelf', item: localItem};
-  if (openItems[0]) return {code, reason: 'other_mailroom', item: openItems[0]};
+  const openItem = openItems.find(item => item.mailroomId === reference.mailroomId) ?? openItems[0];
+  if (openItem?.transfer) return {code, reason: 'in_transit', item: openItem};
+  if (openItem) {
+    return {
+      code,
+      reason: openItem.mailroomId === reference.mailroomId ? 'other_shelf' : 'other_mailroom',
+      item: openItem,
+    };
+  }
 
   const closedItem = maxBy(items, item => item.closedAt ?? 0);
   if (!closedItem) return {code, reason: 'unknown', item: null};

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createMailroom, fillIn, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
 import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
+import {FRONT_DESK, NORTH_HALL} from '@postnook/dev/testing/mailrooms';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 const SHELVES = {shelves: ['A3', 'C2']};
@@ -87,9 +88,10 @@ test('a check survives a restart, a colleague’s changes and a lost response', 
 });
 
 test('scanning ticks a package, and one tap corrects each that is here by mistake', async () => {
-  const mailroom = await createMailroom(SHELVES);
+  const mailroom = await createMailroom({mailrooms: [{...FRONT_DESK, ...SHELVES}, NORTH_HALL]});
   await addPackages(mailroom, {
     Ana: {trackingNumber: 'TBA310568030811'},
+    Dee: {trackingNumber: 'TBA310568030815', mailroomId: NORTH_HALL.id},
     Ben: {trackingNumber: 'TBA310568030812', location: 'C2'},
     Cy: {trackingNumber: 'TBA310568030813', location: 'C2', status: 'picked_up', closedAt: Date.now() - 1000},
   });
@@ -99,18 +101,23 @@ test('scanning ticks a package, and one tap corrects each that is here by mistak
   await screen.findByTestId('camera');
   await screen.findByLabelText('0 of 1 found');
 
-  ['TBA310568030811', '42043201', 'TBA310568030814', 'TBA310568030813', 'TBA310568030812'].forEach(scanBarcode);
+  ['TBA310568030811', '42043201', 'TBA310568030815', 'TBA310568030814', 'TBA310568030813', 'TBA310568030812'].forEach(
+    scanBarcode,
+  );
   await screen.findByText('Recorded on C2');
   await press('Keep here: Ben');
   await screen.findByLabelText('2 of 2 found');
   await press('Done');
   await press('Log again: Cy');
   await screen.findByLabelText('3 of 3 found');
+  await screen.findByText('Recorded at North Hall');
+  await press('Keep here: Dee');
+  await screen.findByLabelText('4 of 4 found');
   await screen.findByText('Not on record');
   await press(/^Dismiss Barcode/);
   await press('Finish · all found');
 
-  expect(await screen.findByText('All 3 packages are there.')).toBeOnTheScreen();
+  expect(await screen.findByText('All 4 packages are there.')).toBeOnTheScreen();
 });
 
 test('a missing package needs attention until it is found', async () => {

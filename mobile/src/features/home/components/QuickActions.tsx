@@ -16,7 +16,7 @@ export function QuickActions() {
     variant: 'secondary',
     size: 'compact',
     iconColor: 'accentText',
-    style: useStyles().action,
+    style: useStyles().quickAction,
   } as const;
   return (
     <Row gap="xs" wrap>

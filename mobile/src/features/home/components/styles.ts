@@ -18,6 +18,7 @@ export const useStyles = createStylesHook(({colors}) => ({
   tile: {flexGrow: 1, flexBasis: 0, gap: 0, paddingHorizontal: space.xs},
   halfWidthTile: {flexBasis: '45%', paddingHorizontal: space.sm},
   action: {flexGrow: 1, minWidth: '45%'},
+  quickAction: {flexGrow: 1, minWidth: '28%', paddingHorizontal: space.xs},
   total: {flexGrow: 1},
   today: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.md},
   trend: {height: TREND_HEIGHT, gap: 5},

@@ -22,6 +22,7 @@ export function useParcelText(item: Item) {
   const title = item.recipientNameRaw ?? item.destinationAddress ?? t('outbound.waiting.noDestination');
   const origin = senderName && t('outbound.waiting.from', {name: senderName});
   const details = joinParts(
+    item.isMissing && t('shelves.missing.pill'),
     item.trackingNumber && formatTrackingSuffix(item.trackingNumber, TRACKING_SUFFIX_LENGTH),
     formatTimeAgo(item.receivedAt),
   );

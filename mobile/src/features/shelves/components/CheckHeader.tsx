@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import Hash from 'lucide-react-native/icons/hash';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import {useState} from 'react';
@@ -19,6 +19,8 @@ export function CheckHeader({check}: {check: ActiveCheck}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {hasPackageNumbers} = useMembership().organisation;
+  // The sheet would cover the camera that its "Scan it in" opens.
+  const isFocused = useIsFocused();
   const [isNumberSheetOpen, setIsNumberSheetOpen] = useState(false);
   const buttonProps = {
     variant: 'secondary',
@@ -55,7 +57,11 @@ export function CheckHeader({check}: {check: ActiveCheck}) {
           />
         )}
       </Row>
-      <NumberSheet check={check} isVisible={isNumberSheetOpen} onClose={() => setIsNumberSheetOpen(false)} />
+      <NumberSheet
+        check={check}
+        isVisible={isNumberSheetOpen && isFocused}
+        onClose={() => setIsNumberSheetOpen(false)}
+      />
     </Column>
   );
 }

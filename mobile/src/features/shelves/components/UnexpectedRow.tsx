@@ -68,17 +68,25 @@ function RecordedRow({check, unexpected: {code, reason, item}}: RecordedRowProps
   const {t} = useTranslation();
   const {organisation} = useMembership();
   const {mutate, isPending} = useKeepHereMutation(check, code);
+  const mailroom = findMailroom(organisation, item.mailroomId)?.name ?? '';
   const reasonTexts = {
     other_shelf: item.location
       ? t('shelves.unexpected.otherShelf', {shelf: item.location})
       : t('shelves.unexpected.noShelf'),
-    other_mailroom: t('shelves.unexpected.otherMailroom', {
-      mailroom: findMailroom(organisation, item.mailroomId)?.name ?? '',
-    }),
+    other_mailroom: t('shelves.unexpected.otherMailroom', {mailroom}),
+    in_transit: t('shelves.unexpected.inTransit', {mailroom}),
     closed: t('shelves.unexpected.closed', {
       status: t(`common.status.${item.status}`),
       time: formatTimeAgo(item.closedAt ?? item.receivedAt),
     }),
+  };
+  // Only an inbound item can change its mailroom.
+  const canKeep = reason !== 'other_mailroom' || item.direction === 'inbound';
+  const keepAction = {
+    label: t(reason === 'closed' ? 'packages.commands.log_again' : 'shelves.unexpected.keep'),
+    isLoading: isPending,
+    requiresConnection: true,
+    onPress: () => mutate({itemId: item.id, reason}),
   };
 
   return (
@@ -86,16 +94,7 @@ function RecordedRow({check, unexpected: {code, reason, item}}: RecordedRowProps
       picture={<Thumbnail item={item} size={44} />}
       name={useItemTitle(item).name}
       reasonText={reasonTexts[reason]}
-      action={
-        reason === 'other_mailroom'
-          ? null
-          : {
-              label: t(reason === 'closed' ? 'packages.commands.log_again' : 'shelves.unexpected.keep'),
-              isLoading: isPending,
-              requiresConnection: true,
-              onPress: () => mutate({id: item.id, status: item.status}),
-            }
-      }
+      action={canKeep ? keepAction : null}
       onDismiss={() => check.removeCode(code)}
     />
   );
