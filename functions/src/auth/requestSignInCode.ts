@@ -3,6 +3,7 @@ import {DAY_MS, MINUTE_MS} from '@postnook/domain/shared/time';
 import {enqueueEmailOnce} from '../outbox/enqueueEmail';
 import {defineHandler} from '../shared/handler';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
+import {padResponseTime} from '../shared/responseTime';
 import {findCodeSignInAccount} from './findCodeSignInAccount';
 import {signInCodeEmail} from './signInCodeEmail';
 
@@ -16,6 +17,7 @@ export const requestSignInCode = defineHandler(
     await consumeRateLimit(dependencies, BURST_LIMIT, email, emailId);
     await consumeRateLimit(dependencies, DAILY_LIMIT, email, emailId);
 
+    const startedAt = dependencies.getTime();
     const account = await findCodeSignInAccount(dependencies, email);
     if (account) {
       await enqueueEmailOnce(dependencies, {
@@ -24,6 +26,7 @@ export const requestSignInCode = defineHandler(
         content: signInCodeEmail.buildContent({uid: account.uid}),
       });
     }
+    await padResponseTime(dependencies, startedAt);
     return {};
   },
 );

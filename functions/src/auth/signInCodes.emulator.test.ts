@@ -5,7 +5,7 @@ import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {decodeJwt} from 'jose';
 import {randomUUID} from 'node:crypto';
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {resolveEmailFailure} from '../notifications/resolveEmailFailure';
 import {grantSupport} from './grantSupport';
 import {requestSignInCode} from './requestSignInCode';
@@ -51,10 +51,12 @@ test('records the first sign-in as joinedAt', async () => {
   const {addStaffUser, clock, dependencies, receiveCode, verifyCode} = await setUpSignIn();
   const invitee = await addStaffUser({joinedAt: null});
   clock.setTime(1_800_000_000_000);
+  const code = await receiveCode(invitee.email);
+  clock.setTime(1_800_000_060_000);
 
-  await verifyCode(invitee.email, await receiveCode(invitee.email));
+  await verifyCode(invitee.email, code);
 
-  expect((await dependencies.database.staffUsers.doc(invitee.id).get()).data().joinedAt).toBe(1_800_000_000_000);
+  expect((await dependencies.database.staffUsers.doc(invitee.id).get()).data().joinedAt).toBe(1_800_000_060_000);
 });
 
 test('ignores letter case and surrounding spaces in the address', async () => {
@@ -203,6 +205,29 @@ test('gives an unknown address the usual replies and no e-mail', async () => {
   await expect(requestCode(email)).resolves.toEqual({});
   await expect(verifyCode(email, '123456')).rejects.toMatchObject(WRONG_CODE_ERROR);
   expect(inbox.emails).toEqual([]);
+});
+
+describe.each([
+  ['a member', ({staff}) => staff.email],
+  ['an unknown address', createUniqueEmail],
+])('for %s', (_description, getEmail) => {
+  test('a request for a code takes two seconds', async () => {
+    const signIn = await setUpSignIn();
+    signIn.clock.setTime(1_800_000_000_000);
+
+    await signIn.requestCode(getEmail(signIn));
+
+    expect(signIn.clock.getTime()).toBe(1_800_000_002_000);
+  });
+
+  test('a wrong code takes two seconds', async () => {
+    const signIn = await setUpSignIn();
+    signIn.clock.setTime(1_800_000_000_000);
+
+    await signIn.enterWrongCodes(getEmail(signIn), '123456', 1);
+
+    expect(signIn.clock.getTime()).toBe(1_800_000_002_000);
+  });
 });
 
 test('sends no code to an address that a member gave their account without the server', async () => {

@@ -1,11 +1,12 @@
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {emailSchema} from '@postnook/domain/shared/fields';
-import {HOUR_MS, SECOND_MS} from '@postnook/domain/shared/time';
+import {HOUR_MS} from '@postnook/domain/shared/time';
 import {replaceEmail} from '../../outbox/replaceEmail';
 import {getOwnedDocument, type Database} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
 import {createPageUrl} from '../../shared/pageLinks';
 import {buildQuery} from '../../shared/query';
+import {padResponseTime} from '../../shared/responseTime';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
 import {withRateLimit, type PageRateLimit} from '../withRateLimit';
@@ -18,9 +19,6 @@ import {
 } from './pickupPersonPages';
 
 const PICKUP_PERSON_LIMIT: PageRateLimit = {name: 'pickup-person', maxCount: 5, windowMs: HOUR_MS};
-
-/** Longer than enqueueing an e-mail takes, so that the response time does not tell a known address from an unknown one. */
-const MIN_RESPONSE_TIME_MS = 2 * SECOND_MS;
 
 /** An archived pickup person cannot collect, so the page treats the recipient as having none. */
 async function readCurrentPerson(database: Database, {orgId, designatedPickupId}: Recipient) {
@@ -37,7 +35,7 @@ async function findActiveRecipient(database: Database, orgId: string, email: str
 
 /** Only mails a confirmation link to the recipient, because anyone with a forwarded e-mail can open this page. */
 export async function handlePickupPersonLink(dependencies: Dependencies, pageRequest: PageRequest): Promise<Page> {
-  const {database, sleep} = dependencies;
+  const {database} = dependencies;
   const {token, recipient, form} = pageRequest;
   const currentPerson = await readCurrentPerson(database, recipient);
   const guestUrl = await createPageUrl(dependencies, recipient, {page: 'guest'}, token.expiresAt);
@@ -67,8 +65,10 @@ export async function handlePickupPersonLink(dependencies: Dependencies, pageReq
   }
 
   return withRateLimit(dependencies, PICKUP_PERSON_LIMIT, pageRequest, async () => {
+    const startedAt = dependencies.getTime();
     const person = await findActiveRecipient(database, recipient.orgId, email);
-    await Promise.all([person && sendConfirmation(person.id), sleep(MIN_RESPONSE_TIME_MS)]);
+    if (person) await sendConfirmation(person.id);
+    await padResponseTime(dependencies, startedAt);
     return CHECK_INBOX_PAGE;
   });
 }
