@@ -1,9 +1,10 @@
 import type {Feature} from '../shared/handler';
 import {getSessionStatus} from './getSessionStatus';
 import {requestSignInCode} from './requestSignInCode';
-import {revokeEarlierSessions} from './revokeEarlierSessions';
+import {copyRecentRevocationsJob, revokeEarlierSessions} from './revokeEarlierSessions';
 import {verifySignInCode} from './verifySignInCode';
 
 export const authFeature: Feature = {
   callables: [requestSignInCode, verifySignInCode, getSessionStatus, revokeEarlierSessions],
+  scheduledJobs: [copyRecentRevocationsJob],
 };

@@ -1,8 +1,9 @@
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
+import {HOUR_MS} from '@postnook/domain/shared/time';
 import {expect, test} from 'vitest';
 import {getHomeCounts} from '../analytics/getHomeCounts';
 import {getSessionStatus} from './getSessionStatus';
-import {revokeEarlierSessions} from './revokeEarlierSessions';
+import {copyRecentRevocationsJob, revokeEarlierSessions} from './revokeEarlierSessions';
 
 /** Changes the staff member's password, and returns the identities of a sign-in before and after the change. */
 async function changePassword({dependencies, staff, orgId}) {
@@ -32,6 +33,25 @@ test.each([
 
   expect(await getSessionStatus.run(mailroom.dependencies, identities[identityName], {})).toEqual({status});
 });
+
+test.each([
+  [-1, 'revoked'],
+  [0, 'active'],
+])(
+  'after a password change outside the app, the job makes a sign-in at %i seconds %s',
+  async (offsetSeconds, status) => {
+    const {dependencies, clock, staff, orgId} = await createTestMailroom();
+    const account = await dependencies.auth.updateUser(staff.id, {password: 'three blue parcels'});
+    const changedAt = Date.parse(account.tokensValidAfterTime);
+    // The Auth emulator is shared, and this time leaves out the accounts that earlier tests created.
+    clock.setTime(changedAt + HOUR_MS - 1);
+
+    await copyRecentRevocationsJob.run(dependencies);
+
+    const identity = {uid: staff.id, orgId, auth_time: changedAt / 1000 + offsetSeconds};
+    expect(await getSessionStatus.run(dependencies, identity, {})).toEqual({status});
+  },
+);
 
 test('a deactivated member without claims has the status deactivated', async () => {
   const {dependencies, addStaffUser} = await createTestMailroom();
