@@ -58,6 +58,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withNotificationIcon',
+    './plugins/withoutDocumentsBackup',
     'expo-secure-store',
     'expo-font',
     'expo-image',

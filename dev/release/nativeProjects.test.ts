@@ -28,6 +28,10 @@ test('the iOS app uses the scene life cycle', async () => {
   expect(await readProjectFile('ios/Postnook/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
 });
 
+test('the iOS app excludes its document directory from backups', async () => {
+  expect(await readProjectFile('ios/Postnook/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
+});
+
 test('the iOS app explains the permissions that it uses, and no others', async () => {
   const plist = await readProjectFile('ios/Postnook/Info.plist');
 
