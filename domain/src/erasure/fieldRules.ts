@@ -79,6 +79,7 @@ export const ITEM_RULES: FieldRules<Item> = {
   matchDoubt: KEPT,
   recipientVersion: KEPT,
   packageNumber: KEPT,
+  replacedPackageNumber: KEPT,
   mailroomId: KEPT,
   location: KEPT,
   transfer: KEPT,

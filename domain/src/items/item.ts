@@ -72,6 +72,8 @@ export const itemSchema = documentSchema.extend({
 
   /** The number on the box, unique among open items. `null` for an outbound item, and while numbers are off. */
   packageNumber: z.number().nullable(),
+  /** The number that the phone showed for the box, when it was no longer available at upload. */
+  replacedPackageNumber: z.number().nullable(),
   mailroomId: z.string(),
   /** Set while the item is in transit. `mailroomId` is then already its destination. */
   transfer: transferSchema.nullable(),
@@ -156,6 +158,7 @@ export function buildItem(input: ItemInput): Item {
     matchDoubt: null,
     recipientVersion: 0,
     packageNumber: null,
+    replacedPackageNumber: null,
     mailroomId: FIRST_MAILROOM_ID,
     transfer: null,
     location: null,

@@ -15,7 +15,7 @@ import {itemForwardTrackingNumber, offeredServices, requestForwardTrackingNumber
 import type {Migration} from './migration';
 import {readyItemFlags} from './readyItemFlags';
 import {recipientDetails} from './recipientDetails';
-import {itemPackageNumbers, packageNumberSetting} from './packageNumbers';
+import {itemPackageNumbers, packageNumberSetting, replacedPackageNumbers} from './packageNumbers';
 import {outboundSentItems} from './outboundSentItems';
 import {photoFraming} from './photoFraming';
 import {recipientStatus} from './recipientStatus';
@@ -61,4 +61,5 @@ export const MIGRATIONS: Migration[] = [
   finalNotices,
   recipientErasure,
   itemErasure,
+  replacedPackageNumbers,
 ];

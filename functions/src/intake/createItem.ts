@@ -29,13 +29,14 @@ export async function createItem(
   }
   const organisation = await readOrganisation(dependencies.database, transaction, item.orgId);
   const packageNumber = await assignPackageNumber(dependencies, transaction, item, leasedNumber);
+  const replacedPackageNumber = leasedNumber && leasedNumber.number !== packageNumber ? leasedNumber.number : null;
   ensureMailroomOpen(dependencies.database, transaction, organisation, item.mailroomId);
   if (batch) transaction.update(batches.doc(batch.id), {itemCount: batch.itemCount + 1, open: true});
   const location = resolveShelf(organisation, item.mailroomId, item.location);
   return writeItemChanges(
     dependencies,
     transaction,
-    {...item, location, packageNumber, inReview: batch !== null},
+    {...item, location, packageNumber, replacedPackageNumber, inReview: batch !== null},
     ...changes,
   );
 }

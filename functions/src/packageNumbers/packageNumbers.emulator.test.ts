@@ -91,7 +91,10 @@ describe('a scanned package', () => {
     const {leaseNumbers, uploadPhoto} = await setUp();
     await leaseNumbers('first', 3);
 
-    expect((await uploadPhoto({number: 2, leaseId: 'first'})).packageNumber).toBe(2);
+    expect(await uploadPhoto({number: 2, leaseId: 'first'})).toMatchObject({
+      packageNumber: 2,
+      replacedPackageNumber: null,
+    });
   });
 
   test.each([
@@ -103,6 +106,18 @@ describe('a scanned package', () => {
     await leaseNumbers('first', 3);
 
     expect((await uploadPhoto(leasedNumber)).packageNumber).toBe(4);
+  });
+
+  test('whose lease has expired and been reused records the number that is on its box', async () => {
+    const {leaseNumbers, uploadPhoto, clock} = await setUp();
+    await leaseNumbers('first', 1);
+    clock.advance(90 * DAY_MS);
+    await leaseNumbers('second', 1);
+
+    expect(await uploadPhoto({number: 1, leaseId: 'first'})).toMatchObject({
+      packageNumber: 2,
+      replacedPackageNumber: 1,
+    });
   });
 
   test('with the number of an open package gets another', async () => {

@@ -42,6 +42,24 @@ test('a photo taken offline shows a number at once, and its item keeps it', asyn
   await waitForScannedItem(mailroom, {packageNumber: 1});
 });
 
+test('Review says which number to write when the one on the box was reused while the photo waited', async () => {
+  const mailroom = await createMailroom();
+  const device = await launchApp(mailroom);
+  await waitFor(() =>
+    expect(device.services.storage.values.get(`packageNumbers:${mailroom.organisation.id}`)).toContain('leasedAt'),
+  );
+  await press('Scan packages');
+  await device.setOnline(false);
+  await press('Take photo');
+  await screen.findByLabelText('Write 1 on the box');
+
+  await mailroom.setDocument(`packageNumbers/${mailroom.organisation.id}_1`, {leaseId: 'another-phone'});
+  await device.setOnline(true);
+  await press(/^Done/);
+
+  expect(await screen.findByText('Its old number, 1, is now in use. Cross it out.')).toBeOnTheScreen();
+});
+
 test("one tap puts a parcel on the shelf of the person's others", async () => {
   const prepare = (mailroom, ana) =>
     mailroom.addItemsInBatch(Array(2).fill({recipientId: ana.id, status: 'awaiting_pickup', location: 'B1'}));

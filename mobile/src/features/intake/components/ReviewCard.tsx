@@ -15,6 +15,7 @@ import {AddresseeNotice} from '@app/features/recipients/components/AddresseeNoti
 import {useRecipient} from '@app/hooks/useRoster';
 import type {BatchEntry} from '../batchEntries';
 import {DuplicateNotice} from './DuplicateNotice';
+import {NewNumberNotice} from './NewNumberNotice';
 import {AliasButton, RecipientChoices} from './RecipientChoices';
 import {useStyles} from './ReviewCard.styles';
 import {ReviewSummary} from './ReviewSummary';
@@ -50,6 +51,7 @@ export function ReviewCard({entry, item, isResolvedHere, onResolve}: ReviewCardP
         </Pressable>
       )}
 
+      {item.replacedPackageNumber !== null && <NewNumberNotice item={item} oldNumber={item.replacedPackageNumber} />}
       <DeskNote recipient={recipient} />
       {original && <DuplicateNotice item={item} original={original} />}
       {state !== 'archived' && <AddresseeNotice item={item} />}

@@ -1,15 +1,14 @@
-import {getOpenPackageNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {Item} from '@postnook/domain/items/item';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Inbox from 'lucide-react-native/icons/inbox';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
 import {Notice, NoticeButton} from '@app/components/primitives/notice';
 import {FinalNoticeBanner} from '@app/features/clear-out/components/FinalNoticeBanner';
 import {EmailFailureNotice} from '@app/features/emails/components/EmailFailureNotice';
 import {LiveDuplicateNotice} from '@app/features/intake/components/DuplicateNotice';
+import {NewNumberNotice} from '@app/features/intake/components/NewNumberNotice';
 import {MissingNotice} from '@app/features/shelves/components/MissingNotice';
 import {TransferNotice} from '@app/features/transfers/components/TransferNotice';
 import {useMembership} from '@app/hooks/contexts';
@@ -72,30 +71,18 @@ function LinkedItemNotice({link, itemId}: {link: 'previous' | 'copy'; itemId: st
 }
 
 /** A package that is logged again keeps its number unless another package has taken it. */
-function NewNumberNotice({packageNumber, previousItemId}: {packageNumber: number; previousItemId: string}) {
-  const {t} = useTranslation();
+function LoggedAgainNumberNotice({item, previousItemId}: {item: Item; previousItemId: string}) {
   const {data: previousItem} = useItemQuery(previousItemId);
-  if (!previousItem || previousItem.packageNumber === packageNumber) return null;
-  const oldNumber = previousItem.packageNumber;
-  return (
-    <Notice
-      tone="warning"
-      icon={PenLine}
-      title={t('packages.newNumber.title', {number: packageNumber})}
-      message={oldNumber === null ? null : t('packages.newNumber.message', {number: oldNumber})}
-    />
-  );
+  return previousItem ? <NewNumberNotice item={item} oldNumber={previousItem.packageNumber} /> : null;
 }
 
 /** What needs staff before anything else on Item detail. */
 export function ItemNotices({item}: {item: Item}) {
   const copy = useNewestCopy(item);
-  const packageNumber = getOpenPackageNumber(item);
   return (
     <>
-      {item.previousItemId && packageNumber !== null && (
-        <NewNumberNotice packageNumber={packageNumber} previousItemId={item.previousItemId} />
-      )}
+      {item.previousItemId && <LoggedAgainNumberNotice item={item} previousItemId={item.previousItemId} />}
+      {item.replacedPackageNumber !== null && <NewNumberNotice item={item} oldNumber={item.replacedPackageNumber} />}
       {item.isMissing && <MissingNotice item={item} />}
       {item.transfer && <TransferNotice transfer={item.transfer} />}
       {item.emailFailure && <EmailFailureNotice item={item} failure={item.emailFailure} />}
