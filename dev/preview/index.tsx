@@ -20,15 +20,16 @@ import type {PreviewSettings} from './previewSettings';
 const settings: PreviewSettings = window.previewSettings ?? {};
 const firebase = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence);
 connectToEmulators(firebase, location.hostname, settings.functionsPort ?? PORTS.functions);
-const cacheFiles = createBrowserFileStore('cache');
+const imageFiles = createBrowserFileStore('images');
 
 const services: Services = {
   firebase,
-  mediaStore: createFirestoreMediaStore(firebase, cacheFiles),
+  mediaStore: createFirestoreMediaStore(firebase, imageFiles),
   storage: AsyncStorage,
   secureStorage: AsyncStorage,
   captureFiles: createBrowserFileStore('captures'),
-  cacheFiles,
+  cacheFiles: createBrowserFileStore('cache'),
+  imageFiles,
   connectivity: browserConnectivity,
   biometrics: Object.assign(new FakeBiometrics(), settings.biometrics),
   localAlerts: createToastAlerts(),

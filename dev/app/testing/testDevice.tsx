@@ -29,7 +29,7 @@ function TestSignaturePad({onChange}: SignaturePadProps) {
 export function createTestDevice({projectId, functionsPort}: RemoteMailroom) {
   const firebase = createFirebaseClient({...EMULATOR_FIREBASE_OPTIONS, projectId}, inMemoryPersistence, randomUUID());
   connectToEmulators(firebase, LOOPBACK_HOST, functionsPort);
-  const cacheFiles = new MemoryFileStore();
+  const imageFiles = new MemoryFileStore();
 
   /** Set the first two to what the user will pick; the others record what the app did. */
   const state = {
@@ -43,11 +43,12 @@ export function createTestDevice({projectId, functionsPort}: RemoteMailroom) {
 
   const services = {
     firebase,
-    mediaStore: new FakeMediaStore(createFirestoreMediaStore(firebase, cacheFiles)),
+    mediaStore: new FakeMediaStore(createFirestoreMediaStore(firebase, imageFiles)),
     storage: new MemoryStorage(),
     secureStorage: new MemoryStorage(),
     captureFiles: new MemoryFileStore(),
-    cacheFiles,
+    cacheFiles: new MemoryFileStore(),
+    imageFiles,
     connectivity: new FakeConnectivity(),
     biometrics: new FakeBiometrics(),
     localAlerts: new FakeLocalAlerts(),

@@ -9,7 +9,7 @@ export type ImageMimeType = (typeof IMAGE_MIME_TYPES)[number];
 /** The app's access to photos and signatures. */
 export interface MediaStore {
   put(key: string, bytes: Uint8Array, mime: ImageMimeType): Promise<void>;
-  /** Returns a URI that an image component can show. A copy that was cached for another `revision` is not used. */
+  /** Downloads the image, and returns a URI that an image component can show. Each `revision` has a URI of its own. */
   url(key: string, revision?: string): Promise<string>;
 }
 

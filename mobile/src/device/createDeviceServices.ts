@@ -46,17 +46,18 @@ export function createDeviceServices(config: AppConfig): Omit<Services, 'localAl
   const reportError = startCrashReports(config.sentryDsn);
   const cacheDirectory = new Directory(Paths.cache, 'account');
   const cacheFiles = createFileStore(cacheDirectory);
-  // Sign-out deletes `cacheDirectory`, and this one with it.
   const imageDirectory = new Directory(cacheDirectory, 'images');
+  const imageFiles = createFileStore(imageDirectory);
   scheduleImageExpiry(imageDirectory, reportError);
 
   return {
     firebase,
-    mediaStore: createFirestoreMediaStore(firebase, createFileStore(imageDirectory)),
+    mediaStore: createFirestoreMediaStore(firebase, imageFiles),
     storage: AsyncStorage,
     secureStorage,
     captureFiles: createFileStore(new Directory(Paths.document, 'captures')),
     cacheFiles,
+    imageFiles,
     connectivity: createConnectivity(),
     biometrics,
     photos: createPhotos(deleteTemporaryFile),

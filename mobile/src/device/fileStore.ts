@@ -29,7 +29,8 @@ export function createFileStore(directory: Directory): FileStore {
       return file.exists ? file.uri : null;
     },
     async listFileNames() {
-      return directory.exists ? directory.list().map(({name}) => name) : [];
+      const entries = directory.exists ? directory.list() : [];
+      return entries.filter(entry => entry instanceof File).map(({name}) => name);
     },
     async deleteFile(name) {
       const file = new File(directory, name);

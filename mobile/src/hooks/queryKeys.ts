@@ -53,6 +53,7 @@ export const queryKeys = {
       ['recipientItems', recipientId, 'closed', openItemIds] as const,
   },
   media: {
+    allStoredUris: ['mediaUri'] as const,
     storedUri: (mediaKey: string | null | undefined, revision?: string) => ['mediaUri', mediaKey, revision] as const,
     captureUri: (captureId: string | null | undefined) => ['captureUri', captureId] as const,
   },

@@ -1,8 +1,12 @@
 import {hasErrorCode} from '@postnook/domain/shared/errors';
-import {MINUTE_MS} from '@postnook/domain/shared/time';
+import {MINUTE_MS, SECOND_MS} from '@postnook/domain/shared/time';
 import {skipToken, useQuery} from '@tanstack/react-query';
-import {useServices} from './contexts';
+import {getImageFileName} from '@app/repositories/firestoreMediaStore';
+import {useRuntime, useServices} from './contexts';
 import {queryKeys} from './queryKeys';
+
+/** Enough for an image of `MAX_MEDIA_BYTES` at 200 kbit/s. */
+const DOWNLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 
 const FILE_QUERY_OPTIONS = {
   networkMode: 'offlineFirst',
@@ -13,10 +17,16 @@ const FILE_QUERY_OPTIONS = {
 
 /** The URI of a stored image. One that the device has seen before is found offline too. */
 export function useMediaUriQuery(key: string | null, revision?: string) {
-  const {mediaStore} = useServices();
+  const {backend, services} = useRuntime();
+
+  async function loadImageUri(mediaKey: string): Promise<string> {
+    const cachedUri = await services.imageFiles.getFileUri(getImageFileName(mediaKey, revision));
+    return cachedUri ?? backend.runWithTimeout(() => services.mediaStore.url(mediaKey, revision), DOWNLOAD_TIMEOUT_MS);
+  }
+
   return useQuery({
     queryKey: queryKeys.media.storedUri(key, revision),
-    queryFn: key ? () => mediaStore.url(key, revision) : skipToken,
+    queryFn: key ? () => loadImageUri(key) : skipToken,
     retry: (failureCount, error) => failureCount < 3 && !hasErrorCode(error, 'not_found'),
     ...FILE_QUERY_OPTIONS,
   });

@@ -5,9 +5,16 @@ import {MembershipContext, useRuntime} from '@app/hooks/contexts';
 import {queryKeys} from '@app/hooks/queryKeys';
 import {useIsServerResponding} from '@app/hooks/useConnection';
 import {useLiveQuery} from '@app/hooks/useLiveQuery';
+import {useRetentionPurge} from '@app/hooks/useRetentionPurge';
 import {watchConnectionProbe, watchOrganisation, watchStaffUser} from '@app/repositories/membership';
 
 const ESSENTIAL = {meta: {isEssential: true}};
+
+/** A component of its own, so that its timer renders nothing else again. */
+function RetentionPurge() {
+  useRetentionPurge();
+  return null;
+}
 
 /** Renders its children once the staff member and their organisation are known, from the device or the server. */
 export function MembershipProvider({uid, children}: PropsWithChildren<{uid: string}>) {
@@ -32,7 +39,14 @@ export function MembershipProvider({uid, children}: PropsWithChildren<{uid: stri
   const numberedOrgId = organisation?.hasPackageNumbers ? organisation.id : null;
   useEffect(() => (numberedOrgId ? packageNumbers.start(numberedOrgId) : undefined), [packageNumbers, numberedOrgId]);
 
-  if (membership) return <MembershipContext value={membership}>{children}</MembershipContext>;
+  if (membership) {
+    return (
+      <MembershipContext value={membership}>
+        <RetentionPurge />
+        {children}
+      </MembershipContext>
+    );
+  }
   return (
     <LaunchState
       error={isRestoring ? null : (staffUserQuery.error ?? organisationQuery.error)}

@@ -11,20 +11,21 @@ import type {FileStore} from '@app/services/services';
 
 const mediaDocumentSchema = z.object({bytes: z.custom<Bytes>(value => value instanceof Bytes)});
 
-/** Uploads through the `putMedia` callable, and keeps each downloaded image in `cacheFiles`. */
-export function createFirestoreMediaStore({firestore, functions}: FirebaseClient, cacheFiles: FileStore): MediaStore {
+export function getImageFileName(key: string, revision?: string): string {
+  return revision ? `${key}_${revision}` : key;
+}
+
+/** Uploads through the `putMedia` callable, and downloads into `imageFiles`. */
+export function createFirestoreMediaStore({firestore, functions}: FirebaseClient, imageFiles: FileStore): MediaStore {
   return {
     async put(key, bytes, mime) {
       await callFunction(functions, putMediaCallable, {key, base64: fromByteArray(bytes), mime});
     },
 
     async url(key, revision) {
-      const fileName = revision ? `${key}_${revision}` : key;
-      const cachedUri = await cacheFiles.getFileUri(fileName);
-      if (cachedUri) return cachedUri;
       const document = await fetchDocument(doc(firestore, 'media', key), mediaDocumentSchema);
       if (!document) throw new AppError('not_found', `Media ${key} does not exist`);
-      return cacheFiles.writeFile(fileName, document.bytes.toUint8Array());
+      return imageFiles.writeFile(getImageFileName(key, revision), document.bytes.toUint8Array());
     },
   };
 }

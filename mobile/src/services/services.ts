@@ -94,8 +94,10 @@ export interface Services {
   secureStorage: KeyValueStorage;
   /** Queued photos. They outlast sign-out, and the system never deletes them. */
   captureFiles: FileStore;
-  /** Downloaded images and the roster. Sign-out deletes them. */
+  /** The roster and shared exports. Sign-out deletes them. */
   cacheFiles: FileStore;
+  /** The images that `mediaStore` has downloaded. Sign-out deletes them. */
+  imageFiles: FileStore;
   connectivity: Connectivity;
   biometrics: Biometrics;
   localAlerts: LocalAlerts;

@@ -23,6 +23,7 @@ function createTestSession() {
     secureStorage: new MemoryStorage(),
     storage: new MemoryStorage(),
     cacheFiles: new MemoryFileStore(),
+    imageFiles: new MemoryFileStore(),
     localAlerts: new FakeLocalAlerts(),
   };
   return {sessionStore, sessionService: createSessionService(services, sessionStore)};

@@ -17,7 +17,7 @@ const FORMAT_VERSION = 1;
 const storedAccountSchema = z.object({version: z.literal(FORMAT_VERSION), account: accountSchema});
 
 export function createSessionService(services: Services, sessionStore: SessionStore) {
-  const {firebase, secureStorage, storage, cacheFiles, localAlerts, reportError} = services;
+  const {firebase, secureStorage, storage, cacheFiles, imageFiles, localAlerts, reportError} = services;
   const authentication = createAuthentication(firebase.auth);
   let pendingSignInCount = 0;
   let pendingVerification: Promise<void> | undefined;
@@ -58,6 +58,7 @@ export function createSessionService(services: Services, sessionStore: SessionSt
       authentication.signOut(),
       storage.removeItem(QUERY_CACHE_KEY),
       cacheFiles.deleteAllFiles(),
+      imageFiles.deleteAllFiles(),
       localAlerts.clearAlerts(),
     ]);
     for (const result of results) {

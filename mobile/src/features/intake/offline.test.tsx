@@ -102,10 +102,12 @@ test("another organisation's user neither sees nor uploads the waiting photos", 
 
 test('sign-out deletes the saved lists, photos and roster', async () => {
   const {device} = await captureTwoPhotosOffline();
+  await device.services.imageFiles.writeFile('photo', new Uint8Array(1));
 
   await signOutKeepingCaptures();
 
   await waitFor(() => expect(device.services.cacheFiles.files.size).toBe(0));
+  expect(device.services.imageFiles.files.size).toBe(0);
   expect([...device.services.storage.values.keys()]).not.toContain('queryCache');
 });
 

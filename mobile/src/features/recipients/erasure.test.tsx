@@ -22,8 +22,10 @@ async function openMenuAction(mailroom, name) {
   return device;
 }
 
-function readDeviceText({services: {storage, cacheFiles}}) {
-  const files = [...cacheFiles.files].map(([name, bytes]) => name + Buffer.from(bytes).toString('latin1'));
+function readDeviceText({services: {storage, cacheFiles, imageFiles}}) {
+  const files = [...cacheFiles.files, ...imageFiles.files].map(
+    ([name, bytes]) => name + Buffer.from(bytes).toString('latin1'),
+  );
   return [...storage.values.values(), ...files].join();
 }
 
