@@ -60,6 +60,8 @@ export const recordPickupCallable = defineCallable({
   request: pickupPartiesSchema.extend({
     proofId: idSchema,
     itemIds: createIdListSchema(MAX_PICKUP_ITEM_COUNT),
+    /** Items of the same people that wait in other mailrooms. A code stays valid there. */
+    remoteItemIds: z.array(idSchema).max(MAX_PICKUP_ITEM_COUNT).default([]),
     proof: proofInputSchema,
   }),
   /** The stored proof. For a repeated `proofId` it is the first call's, whatever this call asked for. */

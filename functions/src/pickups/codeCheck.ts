@@ -1,7 +1,9 @@
+import type {Item} from '@postnook/domain/items/item';
 import type {CodeCheck} from '@postnook/domain/pickups/callables';
 import {addWrongEntry, getCodeLockState, type CodeLock} from '@postnook/domain/pickups/codeLock';
 import {getCodeHolderIds, getCodeHolders} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {uniq} from 'es-toolkit';
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {findAnnouncedItems} from '../items/waitingItems';
@@ -59,8 +61,7 @@ export async function checkPickupCode(
   for (const holder of getCodeHolders(parties.collector, parties.recipient)) {
     const storedCode = (await transaction.get(getPickupCodeReference(dependencies, holder.id, code))).data();
     if (!storedCode) continue;
-    const isSpentHere = storedCode.spentMailroomIds.some(id => mailroomIds.includes(id));
-    const result = isSpentHere ? 'spent' : await readCodeStatus(dependencies, transaction, holder, storedCode);
+    const result = await readCodeStatus(dependencies, transaction, holder, storedCode, mailroomIds);
     return {result, holderId: holder.id, lock};
   }
 
@@ -76,25 +77,27 @@ export async function checkPickupCode(
 }
 
 /**
- * Marks an accepted code as used, and clears its holder's wrong entries. While the holder has items in other mailrooms,
- * it stays valid there, so that they need no e-mail on the way.
+ * Marks an accepted code as used, and clears its holder's wrong entries. Where the holder's items or `coveredItems`
+ * wait in other mailrooms at its first use, it stays valid, so that nobody needs an e-mail on the way there.
  */
 export async function spendPickupCode(
   dependencies: Dependencies,
   transaction: Transaction,
   holder: Pick<Recipient, 'id' | 'orgId'>,
   {code, mailroomIds}: CodeUse,
+  coveredItems: Item[],
 ): Promise<void> {
-  const items = await findAnnouncedItems(dependencies.database, holder.orgId, holder.id);
-  const remoteItemIds = items.filter(item => !mailroomIds.includes(item.mailroomId)).map(item => item.id);
-  transaction.update(
-    getPickupCodeReference(dependencies, holder.id, code),
-    remoteItemIds.length === 0
-      ? {spentAt: dependencies.getTime()}
-      : {
-          spentMailroomIds: FieldValue.arrayUnion(...mailroomIds),
-          otherItemIds: FieldValue.arrayUnion(...remoteItemIds),
-        },
-  );
+  const reference = getPickupCodeReference(dependencies, holder.id, code);
+  const spentMailroomIds = FieldValue.arrayUnion(...mailroomIds);
+  if ((await transaction.get(reference)).data()?.spentMailroomIds.length) {
+    transaction.update(reference, {spentMailroomIds});
+  } else {
+    const items = [...(await findAnnouncedItems(dependencies.database, holder.orgId, holder.id)), ...coveredItems];
+    const remoteItemIds = uniq(items.filter(item => !mailroomIds.includes(item.mailroomId)).map(item => item.id));
+    transaction.update(
+      reference,
+      remoteItemIds.length > 0 ? {remoteItemIds, spentMailroomIds} : {spentAt: dependencies.getTime()},
+    );
+  }
   transaction.delete(getLockReference(dependencies, holder.id));
 }

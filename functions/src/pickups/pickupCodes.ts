@@ -1,7 +1,9 @@
+import type {Item} from '@postnook/domain/items/item';
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {PICKUP_CODE_LENGTH, PICKUP_CODE_LIFETIME_MS} from '@postnook/domain/pickups/pickupCode';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {DAY_MS} from '@postnook/domain/shared/time';
+import {difference, isSubset} from 'es-toolkit';
 import type {Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {getAddressHash} from '../shared/addressHash';
@@ -9,6 +11,7 @@ import {computeHmac, type IssuedCode} from '../shared/codes';
 import {deleteAtSchema, getCollection, getReadableDocuments} from '../shared/collection';
 import type {Config} from '../shared/config';
 import type {Dependencies} from '../shared/dependencies';
+import {buildQuery} from '../shared/query';
 
 /** A code is kept this long after it expires, so that entering it is reported as expired instead of wrong. */
 const EXPIRED_CODE_RETENTION_MS = 30 * DAY_MS;
@@ -20,12 +23,14 @@ const storedCodeSchema = z.object({
   addressHash: z.string(),
   /** The items that the code's e-mail is about. */
   itemIds: z.array(z.string()),
-  /** The holder's other items that were waiting when the code was issued, or used in another mailroom. */
+  /** The holder's other items that were waiting when the code was issued. */
   otherItemIds: z.array(z.string()).default([]),
   expiresAt: z.number(),
-  /** When it was used with nothing left in another mailroom. */
+  /** When it was used with nothing waiting in another mailroom. */
   spentAt: z.number().nullable(),
-  /** The mailrooms in which it was used before that. */
+  /** The items that waited in other mailrooms at its first use. It works once more in each mailroom that holds one. */
+  remoteItemIds: z.array(z.string()).default([]),
+  /** The mailrooms in which it has been used, when there were `remoteItemIds`. */
   spentMailroomIds: z.array(z.string()).default([]),
   deleteAt: deleteAtSchema,
 });
@@ -48,29 +53,61 @@ export function getPickupCodeReference(dependencies: Dependencies, recipientId: 
   return getPickupCodes(dependencies).doc(computeHmac(dependencies.config, 'pickup_code', recipientId, code));
 }
 
+async function readOpenItems({database}: Dependencies, transaction: Transaction, itemIds: string[]): Promise<Item[]> {
+  if (itemIds.length === 0) return [];
+  const items = getReadableDocuments(await transaction.getAll(...itemIds.map(id => database.items.doc(id))));
+  return items.filter(item => !isClosedStatus(item.status));
+}
+
 /** Returns those of `itemIds` that are open and still belong to `recipientId`. */
 export async function readOpenItemIds(
-  {database}: Dependencies,
+  dependencies: Dependencies,
   transaction: Transaction,
   recipientId: string,
   itemIds: string[],
 ): Promise<string[]> {
-  if (itemIds.length === 0) return [];
-  const items = getReadableDocuments(await transaction.getAll(...itemIds.map(id => database.items.doc(id))));
-  return items.filter(item => item.recipientId === recipientId && !isClosedStatus(item.status)).map(item => item.id);
+  const items = await readOpenItems(dependencies, transaction, itemIds);
+  return items.filter(item => item.recipientId === recipientId).map(item => item.id);
 }
 
+/** Whether a code that has been used once still works in each of `mailroomIds`. */
+async function isValidAfterUse(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  {remoteItemIds, spentMailroomIds}: StoredCode,
+  mailroomIds: string[],
+): Promise<boolean> {
+  const remoteItems = await readOpenItems(dependencies, transaction, remoteItemIds);
+  const validMailroomIds = difference(
+    remoteItems.map(item => item.mailroomId),
+    spentMailroomIds,
+  );
+  return validMailroomIds.length > 0 && isSubset(validMailroomIds, mailroomIds);
+}
+
+/** `mailroomIds` is where the code is shown. It is empty when only one mailroom is open. */
 export async function readCodeStatus(
   dependencies: Dependencies,
   transaction: Transaction,
   holder: Recipient,
-  {spentAt, expiresAt, addressHash, itemIds, otherItemIds}: StoredCode,
+  storedCode: StoredCode,
+  mailroomIds: string[],
 ): Promise<'accepted' | 'expired' | 'spent'> {
   const {config, getTime} = dependencies;
+  const {spentAt, spentMailroomIds, expiresAt, addressHash, itemIds, otherItemIds} = storedCode;
   if (spentAt !== null) return 'spent';
   if (expiresAt <= getTime() || addressHash !== getAddressHash(config, holder)) return 'expired';
+  if (spentMailroomIds.length > 0) {
+    return (await isValidAfterUse(dependencies, transaction, storedCode, mailroomIds)) ? 'accepted' : 'spent';
+  }
   const openItemIds = await readOpenItemIds(dependencies, transaction, holder.id, [...itemIds, ...otherItemIds]);
   return openItemIds.length > 0 ? 'accepted' : 'expired';
+}
+
+/** Whether an e-mail or a page has issued a code to `recipientId` at or after `time`. */
+export async function hasCodeIssuedSince(dependencies: Dependencies, orgId: string, recipientId: string, time: number) {
+  const {docs} = await buildQuery(getPickupCodes(dependencies), orgId).where('recipientId', '==', recipientId).get();
+  return getReadableDocuments(docs).some(({expiresAt}) => expiresAt - PICKUP_CODE_LIFETIME_MS >= time);
 }
 
 /** The digits are unpredictable without the signing secret, and a retry can compute them again although none is stored. */
@@ -104,13 +141,14 @@ export function issuePickupCode(
           otherItemIds,
           expiresAt,
           spentAt: null,
+          remoteItemIds: [],
           spentMailroomIds: [],
           deleteAt,
         });
         return {id: reference.id, code, expiresAt, revokeCode: async () => void (await reference.delete())};
       }
       const isUnused = storedCode.spentMailroomIds.length === 0;
-      if (isUnused && (await readCodeStatus(dependencies, transaction, recipient, storedCode)) === 'accepted') {
+      if (isUnused && (await readCodeStatus(dependencies, transaction, recipient, storedCode, [])) === 'accepted') {
         // An earlier attempt may have delivered this code, so a later attempt's failure must not revoke it.
         return {id: reference.id, code, expiresAt: storedCode.expiresAt, revokeCode: async () => {}};
       }

@@ -1,7 +1,9 @@
+import {groupByRecipient} from '@postnook/domain/items/groupByRecipient';
 import type {Item} from '@postnook/domain/items/item';
 import {assertItemOpen} from '@postnook/domain/items/itemChange';
+import {isItemWaiting} from '@postnook/domain/items/itemOutcome';
 import {recordPickupCallable, type CodeCheck} from '@postnook/domain/pickups/callables';
-import {doesCodeCover} from '@postnook/domain/pickups/eligibility';
+import {doesCodeCover, type Collector} from '@postnook/domain/pickups/eligibility';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {AppError} from '@postnook/domain/shared/errors';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
@@ -10,6 +12,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import type {z} from 'zod';
 import {readItems} from '../items/itemWriter';
 import {requireMedia} from '../media/requireMedia';
+import {readRecipients} from '../recipients/recipientWriter';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {StaffCaller} from '../shared/caller';
 import {findOwnedDocument, readOwnedDocuments} from '../shared/database';
@@ -31,11 +34,28 @@ function getAddresseeId(item: Item): string {
   throw new AppError('status_conflict', `Item ${item.id} in status ${item.status} has no addressee`);
 }
 
+/** Returns those of `itemIds` that wait for collection, and that the code of `holderId` releases to `collector`. */
+async function readCoveredItems(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  {holderId, collector}: {holderId: string; collector: Collector},
+  itemIds: string[],
+): Promise<Item[]> {
+  if (itemIds.length === 0) return [];
+  const {orgId} = collector.person;
+  const items = await readItems(dependencies, transaction, orgId, itemIds);
+  const itemsByRecipientId = groupByRecipient(items.filter(isItemWaiting));
+  const addressees = await readRecipients(dependencies, transaction, orgId, [...itemsByRecipientId.keys()]);
+  return addressees
+    .filter(addressee => doesCodeCover(holderId, collector, [addressee]))
+    .flatMap(({id}) => itemsByRecipientId.get(id) ?? []);
+}
+
 async function applyPickup(
   dependencies: Dependencies,
   transaction: Transaction,
   caller: StaffCaller,
-  {proofId, itemIds, proof: proofInput, ...partyIds}: PickupRequest,
+  {proofId, itemIds, remoteItemIds, proof: proofInput, ...partyIds}: PickupRequest,
 ): Promise<PickupResult> {
   const {orgId} = caller;
   const storedProof = findOwnedDocument(await transaction.get(dependencies.database.pickupProofs.doc(proofId)), orgId);
@@ -52,13 +72,16 @@ async function applyPickup(
   const expectedPickups = await readExpectedPickups(dependencies, transaction, addresseeIds);
 
   if (proofInput.method === 'code') {
-    const check = await checkPickupCode(dependencies, transaction, parties, {code: proofInput.code, mailroomIds});
+    const codeUse = {code: proofInput.code, mailroomIds};
+    const check = await checkPickupCode(dependencies, transaction, parties, codeUse);
     if (check.result !== 'accepted') return {refusedCode: check};
     const {holderId} = check;
-    if (!doesCodeCover(holderId, parties.collector, addressees)) {
+    const {collector} = parties;
+    if (!doesCodeCover(holderId, collector, addressees)) {
       throw new AppError('collector_not_allowed', `The code of recipient ${holderId} does not cover every item`);
     }
-    await spendPickupCode(dependencies, transaction, {id: holderId, orgId}, {code: proofInput.code, mailroomIds});
+    const coveredItems = await readCoveredItems(dependencies, transaction, {holderId, collector}, remoteItemIds);
+    await spendPickupCode(dependencies, transaction, {id: holderId, orgId}, codeUse, coveredItems);
     // The outbox cancels this e-mail unless the holder still has an item to collect.
     const content = newCodeEmail.buildContent({recipientId: holderId});
     enqueueEmail(dependencies, transaction, {id: `next-code-${proofId}`, orgId, content});

@@ -127,7 +127,7 @@ describe('I’m on my way', () => {
 
 describe('a code that is used at the front desk', () => {
   async function useCodeAtFrontDesk() {
-    const mailroom = await setUpMailroom();
+    const mailroom = await setUpMailroom({mailrooms: [FRONT_DESK, NORTH_HALL, {...NORTH_HALL, id: 'south'}]});
     const northItem = await mailroom.addWaitingItem({mailroomId: NORTH_HALL.id});
     const localItem = await mailroom.addWaitingItem({});
     const proof = {method: 'code', code: parsePickupCode(await mailroom.receiveEmail())};
@@ -149,6 +149,45 @@ describe('a code that is used at the front desk', () => {
 
     expect(await verifyCode(proof.code, 'main')).toBe('spent');
     await expect(collectItem(localItem, proof)).rejects.toMatchObject({code: 'pickup_code_expired'});
+  });
+
+  test('is spent in a mailroom where nothing waited at that time', async () => {
+    const {collectItem, addWaitingItem, northItem, proof} = await useCodeAtFrontDesk();
+    const southItem = await addWaitingItem({mailroomId: 'south'});
+
+    await collectItem(northItem, proof);
+
+    await expect(collectItem(southItem, proof)).rejects.toMatchObject({code: 'pickup_code_expired'});
+  });
+
+  test('is spent in the other mailroom once the package there is collected with another proof', async () => {
+    const {collectItem, addWaitingItem, verifyCode, northItem, proof} = await useCodeAtFrontDesk();
+    await collectItem(northItem, {method: 'attestation'});
+
+    await addWaitingItem({mailroomId: 'north'});
+
+    expect(await verifyCode(proof.code, 'north')).toBe('spent');
+  });
+
+  test.each([
+    ['Acme', 'accepted'],
+    ['Globex', 'spent'],
+  ])('for Acme is, where a package for %s waits, %s', async (businessName, expectedResult) => {
+    const mailroom = await setUpMailroom();
+    const {addRecipient, addWaitingItem, call, item, recipient} = mailroom;
+    const {id: collectorId} = await addRecipient({name: 'Leo Park'});
+    await mailroom.setDocument(`recipients/${recipient.id}`, {businessName: 'Acme', designatedPickupId: collectorId});
+    const otherRecipient = await addRecipient({name: 'Ben Okafor', businessName});
+    const northItem = await addWaitingItem({recipientId: otherRecipient.id, mailroomId: 'north'});
+    const code = parsePickupCode(await mailroom.receiveEmail());
+    const parties = {recipientId: recipient.id, collectorId};
+
+    const pickup = {proofId: randomUUID(), itemIds: [item.id], remoteItemIds: [northItem.id]};
+    await call(recordPickup, {...parties, ...pickup, proof: {method: 'code', code}});
+
+    expect(await call(verifyPickupCode, {...parties, code, mailroomId: 'north'})).toMatchObject({
+      result: expectedResult,
+    });
   });
 
   test('works in the other mailroom for a package that its e-mail did not list', async () => {

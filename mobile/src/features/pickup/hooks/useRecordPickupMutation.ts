@@ -1,5 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
-import {recordPickupCallable, type ProofInput} from '@postnook/domain/pickups/callables';
+import {MAX_PICKUP_ITEM_COUNT, recordPickupCallable, type ProofInput} from '@postnook/domain/pickups/callables';
 import type {Collector} from '@postnook/domain/pickups/eligibility';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {useMutation} from '@tanstack/react-query';
@@ -61,12 +61,13 @@ export function useRecordPickupMutation(recipientId: string) {
     isIdle,
     isPending,
   } = useMutation({
-    mutationFn: async ({collector, items, proof}: SubmittedPickup) =>
+    mutationFn: async ({collector, items, remoteItems, proof}: SubmittedPickup) =>
       backend.call(recordPickupCallable, {
         proofId,
         recipientId,
         collectorId: collector.person.id,
         itemIds: items.map(item => item.id),
+        remoteItemIds: remoteItems.slice(0, MAX_PICKUP_ITEM_COUNT).map(item => item.id),
         proof: await uploadEvidence(proof),
       }),
     onMutate: attempt => setAttempts(previous => [...previous, attempt]),
