@@ -27,6 +27,7 @@ import {
   renameShelfCallable,
 } from '@postnook/domain/shelves/callables';
 import {updateStaffCallable} from '@postnook/domain/staff/callables';
+import {transferItemsCallable} from '@postnook/domain/transfers/callables';
 import {expireFinalNotices} from '@postnook/functions/clearOut/expireFinalNotices';
 import {continueErasure, resumeErasures} from '@postnook/functions/erasure/continueErasure';
 import {removeExpiredGuests} from '@postnook/functions/guests/removeExpiredGuests';
@@ -121,8 +122,9 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(getHomeCountsCallable, {mailroomId: FIRST_MAILROOM_ID});
   await call(saveMailroomCallable, {mailroomId: 'annex', changes: {name: 'Annex'}});
   await call(closeMailroomCallable, {mailroomId: 'annex'});
-  await fixtures.addItem(IN_TRANSIT_TO_NORTH);
+  const sentItem = await fixtures.addItem({...IN_TRANSIT_TO_NORTH, status: 'awaiting_pickup', recipientId});
   await call(getHomeCountsCallable, {mailroomId: IN_TRANSIT_TO_NORTH.mailroomId});
+  await call(transferItemsCallable, {changeId: 'undo', itemIds: [sentItem.id], step: {action: 'undo'}});
   for (const mailroomId of [null, FIRST_MAILROOM_ID]) await call(getAnalyticsCallable, {period: 7, mailroomId});
   await call(exportItemsCallable, {period: 7, mailroomId: null, format: 'csv'});
   await call(getMonthlyCountsCallable, {month: '2026-03', mailroomId: null});

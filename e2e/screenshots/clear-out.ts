@@ -45,6 +45,9 @@ const captureClearOut: Scenario = async tools => {
   await press(page, 'Clear out');
   await waitForText(page, 'Last day to collect');
   await capture(page, 'clear-out-notice');
+  await press(page, /Last day to collect/);
+  await capture(page, 'clear-out-date');
+  await press(page, 'Close');
   await press(page, /^Final notice,/);
   await capture(page, 'clear-out-list', '403');
   await press(page, 'Send 6 final notices');

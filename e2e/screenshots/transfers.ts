@@ -87,6 +87,16 @@ const captureTransfers: Scenario = async ({
   await waitForText(page, 'Move to which mailroom?');
   await capture(page, 'transfers-sheet');
 
+  const listPage = await openApp(staff);
+  await press(listPage, 'Packages', 'tab');
+  await press(listPage, 'Select packages');
+  await press(listPage, 'Select all');
+  await waitForText(listPage, /^[1-9] selected/);
+  await capture(listPage, 'transfers-selection');
+  await press(listPage, 'Other mailroom');
+  await waitForText(listPage, 'Move to which mailroom?');
+  await capture(listPage, 'transfers-selection-sheet');
+
   const pickupPage = await openApp(staff);
   await press(pickupPage, 'Pickup');
   await press(pickupPage, 'Find the person');
@@ -105,6 +115,11 @@ const captureTransfers: Scenario = async ({
   await press(pickupPage, /^Ana Ruiz/);
   await waitForText(pickupPage, 'Nothing to collect here');
   await capture(pickupPage, 'transfers-pickup-elsewhere');
+  await press(pickupPage, /^DHL/);
+  await press(pickupPage, 'More');
+  await press(pickupPage, 'Move to another mailroom');
+  await waitForText(pickupPage, 'It is already here');
+  await capture(pickupPage, 'transfers-sheet-here');
 };
 
 export default captureTransfers;

@@ -30,6 +30,10 @@ export function assertItemOpen(item: Item): void {
   }
 }
 
+export function assertNotInTransit({id, mailroomId, transfer}: Item): void {
+  if (transfer) throw new AppError('item_in_transit', `Item ${id} is in transit to mailroom ${mailroomId}`);
+}
+
 /** The sender of an outbound item is e-mailed when it is marked sent. */
 export function assertSenderChosen(item: Item): void {
   assertItemOpen(item);
@@ -95,6 +99,7 @@ function getClosingFields(item: Item, actor: Actor, now: number): Partial<Item> 
 /** A move does not end `isMissing`, because a whole list can be moved without each item being in hand. */
 function applyFields(item: Item, {kind, fields}: ItemChange): Item {
   const changedItem = {...item, ...fields};
+  if (changedItem.location !== null) assertNotInTransit(changedItem);
   if (kind === 'missing') return {...changedItem, isMissing: true};
   if (kind === 'found') return markSeen({...changedItem, isMissing: false});
   const isMoved = changedItem.location !== item.location || changedItem.mailroomId !== item.mailroomId;
@@ -106,9 +111,7 @@ export function applyItemChange(item: Item, change: ItemChange, now: number): It
   const {kind, actor, fields} = change;
   // A receipt, an answer or a record is sent after its item has closed.
   if (kind !== 'email_failed' && kind !== 'record_sent') assertItemOpen(item);
-  if ((kind === 'pick_up' || kind === 'found') && item.transfer) {
-    throw new AppError('item_in_transit', `Item ${item.id} is in transit to mailroom ${item.mailroomId}`);
-  }
+  if (kind === 'pick_up' || kind === 'found') assertNotInTransit(item);
   if (!isItemAction(kind)) return applyFields(item, change);
 
   if (!isActionAllowed(item.status, kind)) {

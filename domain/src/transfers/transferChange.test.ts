@@ -6,12 +6,12 @@ import {buildMailroom} from '../mailrooms/mailroom';
 import {getTransferChange, hasItemArrived} from './transferChange';
 
 const mailrooms = ['main', 'north', 'south', 'old'].map(id => buildMailroom({id, isClosed: id === 'old'}));
-const CONTEXT = {organisation: {mailrooms}, actor: {id: 'jo', name: 'Jo'}, now: 1};
+const CONTEXT = {organisation: {mailrooms, shelfRenames: []}, actor: {id: 'jo', name: 'Jo'}, now: 1};
 const ITEM = buildItem({id: 'a', direction: 'inbound', status: 'held', location: 'A1', packageNumber: 7});
 const SEND = {action: 'send', mailroomId: 'north'};
 
-function applyStep(item, step) {
-  const change = getTransferChange(item, step, CONTEXT);
+function applyStep(item, step, context = {}) {
+  const change = getTransferChange(item, step, {...CONTEXT, ...context});
   return change ? applyItemChange(item, change, CONTEXT.now) : item;
 }
 
@@ -21,6 +21,33 @@ test('an undo returns the item to its mailroom and shelf', () => {
     location: 'A1',
     transfer: null,
   });
+});
+
+test('an undo follows a rename of the shelf', () => {
+  const organisation = {
+    mailrooms: [buildMailroom({shelves: ['B1']})],
+    shelfRenames: [{mailroomId: 'main', oldName: 'A1', newName: 'B1'}],
+  };
+
+  expect(applyStep(applyStep(ITEM, SEND), {action: 'undo'}, {organisation}).location).toBe('B1');
+});
+
+test.each(['moved', 'edited', 'found'])('the change %s cannot shelve an item in transit', kind => {
+  const change = {kind, actor: CONTEXT.actor, fields: {location: 'A2'}};
+
+  expect(() => applyItemChange(applyStep(ITEM, SEND), change, 1)).toThrow(
+    expect.objectContaining({code: 'item_in_transit'}),
+  );
+});
+
+test.each([
+  [5, {collectBy: 5}],
+  [15, null],
+  [25, {collectBy: 25}],
+])('a transit from time 10 to 20 leaves a final notice for time %i as %j', (collectBy, expectedNotice) => {
+  const sentItem = applyStep({...ITEM, finalNotice: {collectBy}}, SEND, {now: 10});
+
+  expect(applyStep(sentItem, {action: 'receive', mailroomId: 'north'}, {now: 20}).finalNotice).toEqual(expectedNotice);
 });
 
 test.each([

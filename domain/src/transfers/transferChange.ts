@@ -1,14 +1,15 @@
-import type {Item} from '../items/item';
-import {assertItemOpen, type ItemChange} from '../items/itemChange';
+import type {FinalNotice, Item} from '../items/item';
+import {assertItemOpen, assertNotInTransit, type ItemChange} from '../items/itemChange';
 import type {Actor} from '../items/itemEvent';
 import {isActionAllowed} from '../items/status';
 import {getMailroom} from '../mailrooms/mailroom';
 import type {Organisation} from '../organisations/organisation';
 import {AppError} from '../shared/errors';
+import {resolveShelf} from '../shelves/shelfNames';
 import type {TransferStep} from './callables';
 
 interface TransferContext {
-  organisation: Pick<Organisation, 'mailrooms'>;
+  organisation: Pick<Organisation, 'mailrooms' | 'shelfRenames'>;
   actor: Actor;
   now: number;
 }
@@ -17,7 +18,7 @@ type Move = Pick<ItemChange, 'kind'> & Pick<Item, 'mailroomId' | 'location' | 't
 
 function getSendMove(item: Item, toMailroomId: string, sentAt: number): Move | null {
   if (item.mailroomId === toMailroomId) return null;
-  if (item.transfer) throw new AppError('item_in_transit', `Item ${item.id} is in transit to ${item.mailroomId}`);
+  assertNotInTransit(item);
   const transfer = {fromMailroomId: item.mailroomId, fromLocation: item.location, toMailroomId, sentAt};
   return {kind: 'transfer_sent', mailroomId: toMailroomId, location: null, transfer};
 }
@@ -41,6 +42,12 @@ function getMove(item: Item, step: TransferStep, now: number): Move | null {
   }
 }
 
+/** A notice ends when its date passes in transit, because the recipient could not collect on the last day. */
+function getFinalNotice({finalNotice, transfer}: Item, now: number): FinalNotice | null {
+  if (!finalNotice || !transfer) return finalNotice;
+  return transfer.sentAt <= finalNotice.collectBy && finalNotice.collectBy < now ? null : finalNotice;
+}
+
 /** Returns the change that `step` makes to `item`, or `null` when a colleague has already done the same. */
 export function getTransferChange(
   item: Item,
@@ -53,11 +60,13 @@ export function getTransferChange(
   const move = getMove(item, step, now);
   if (!move) return null;
 
-  const {kind, ...fields} = move;
-  const {id, name, isClosed} = getMailroom(organisation, move.mailroomId);
+  const {kind, mailroomId, transfer} = move;
+  const {id, name, isClosed} = getMailroom(organisation, mailroomId);
   if (isClosed) throw new AppError('mailroom_closed', `Mailroom ${id} is closed`, {name});
-  // Its batch stays in the mailroom that scanned it.
-  return {kind, actor, fields: {...fields, inReview: false}, parameters: {mailroomName: name, location: move.location}};
+  const location = resolveShelf(organisation, mailroomId, move.location);
+  // `inReview` ends because the item's batch stays in the mailroom that scanned it.
+  const fields = {mailroomId, location, transfer, finalNotice: getFinalNotice(item, now), inReview: false};
+  return {kind, actor, fields, parameters: {mailroomName: name, location}};
 }
 
 /** Whether the item now waits in another mailroom than the one that its recipient last heard of. */

@@ -67,6 +67,18 @@ test.each([
   expect(mailroom.inbox.emails).toEqual([]);
 });
 
+test('the reminder of a missing item waits until it is found', async () => {
+  const mailroom = await setUpMailroom();
+  const {item} = await addDelivery(mailroom, {...STALE_FIELDS, isMissing: true});
+  await mailroom.runJob();
+  expect(mailroom.inbox.emails).toEqual([]);
+
+  await mailroom.setDocument(`items/${item.id}`, {isMissing: false});
+  await mailroom.runJob();
+
+  expect(mailroom.inbox.emails).toHaveLength(1);
+});
+
 test('a refused reminder shows on the item', async () => {
   const mailroom = await setUpMailroom();
   const {item} = await addDelivery(mailroom, STALE_FIELDS);

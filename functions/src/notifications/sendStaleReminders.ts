@@ -24,10 +24,12 @@ function isDaytime(time: number, timeZone: string): boolean {
   return hour >= DAYTIME_START_HOUR && hour < DAYTIME_END_HOUR;
 }
 
-/** A reminder waits while the recipient has only just been told, a request is open, or the item is in transit. */
-function needsReminder({status, remindedAt, notifiedAt, openRequestId, transfer}: Item, now: number): boolean {
+/** A reminder waits while the recipient has only just been told, a request is open, or the item is not at hand. */
+function needsReminder(item: Item, now: number): boolean {
+  const {status, remindedAt, notifiedAt, openRequestId, transfer, isMissing} = item;
+  const isAtHand = !transfer && !isMissing;
   const isRecentlyNotified = notifiedAt !== null && notifiedAt > now - DAY_MS;
-  return status === 'awaiting_pickup' && remindedAt === null && !isRecentlyNotified && !openRequestId && !transfer;
+  return status === 'awaiting_pickup' && remindedAt === null && !isRecentlyNotified && !openRequestId && isAtHand;
 }
 
 async function findStaleItems({database}: Dependencies, {id: orgId, staleDays}: Organisation, now: number) {

@@ -203,7 +203,7 @@ export function draftTransferArrivedEmail(context: DraftContext, content: Conten
   const names = formatList(groupByMailroom(context.organisation, items).map(({mailroom}) => mailroom.name));
   return draftCollectionEmail(context, content, items, () => ({
     subject: `${items.length === 1 ? `Your ${noun} is` : `${items.length} of your ${noun}s are`} now at ${names}`,
-    template: `Hi {firstName}, we’ve moved ${formatItemCount(items)} to another mailroom. You have {packages} to collect at {organisation}.`,
+    template: `Hi {firstName}, we’ve moved ${formatItemCount(items)} between our mailrooms. You have {packages} to collect at {organisation}.`,
     listTitle: 'Just moved',
   }));
 }

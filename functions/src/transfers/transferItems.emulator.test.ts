@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {addDelivery, getEventKinds, runRetryJob} from '@postnook/dev/testing/emails';
+import {addDelivery, getEventKinds, runRetryJob, sendEmail} from '@postnook/dev/testing/emails';
 import {TWO_MAILROOMS} from '@postnook/dev/testing/mailrooms';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {buildActionRequest} from '@postnook/domain/requests/actionRequest';
+import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {expect, test} from 'vitest';
 import {getHomeCounts} from '../analytics/getHomeCounts';
 import {closeMailroom} from '../mailrooms/closeMailroom';
@@ -79,6 +80,28 @@ test('a late repeat of the sending does not reverse its undo', async () => {
 
   expect(await getItem(item.id)).toMatchObject({mailroomId: 'main', location: 'A1', transfer: null});
   expect(getSubjects()).toEqual([]);
+});
+
+test('an undo tells a recipient whose e-mail said that the item is in transit', async () => {
+  const mailroom = await sendItem();
+  await sendEmail(mailroom, {kind: 'new_code', recipientId: mailroom.recipient.id});
+
+  await mailroom.applyStep(UNDO);
+
+  expect(mailroom.getSubjects()).toEqual(['Your new pickup code', 'Your package is now at Front desk']);
+});
+
+test.each([
+  ['awaiting_pickup', 4, []],
+  ['awaiting_pickup', 6, ['Your package is now at Front desk']],
+  ['awaiting_notification', 6, []],
+])('the undo of an item in status %s after %i minutes sends %j', async (status, minuteCount, expectedSubjects) => {
+  const {applyStep, clock, getSubjects} = await sendItem({status});
+  clock.advance(minuteCount * MINUTE_MS);
+
+  await applyStep(UNDO);
+
+  expect(getSubjects()).toEqual(expectedSubjects);
 });
 
 test('a second staff member who marks the arrival sends no second e-mail', async () => {

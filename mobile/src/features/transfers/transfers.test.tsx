@@ -34,6 +34,40 @@ test('a package is sent to another mailroom, and the move is undone', async () =
   expect(await mailroom.getItem(item.id)).toMatchObject({mailroomId: 'main', location: 'A1'});
 });
 
+test('a selection is sent to another mailroom, except for an outbound package', async () => {
+  const {mailroom, addWaitingItem} = await setUpMailroom({});
+  await addWaitingItem({});
+  const outboundItem = await mailroom.addItem({direction: 'outbound'});
+  await launchApp(mailroom);
+  await press('Packages', 'tab');
+  await press('Select packages');
+  await press('Select all');
+  await screen.findByText('3 selected');
+
+  await press('Other mailroom');
+  await press(/^North Hall/);
+
+  await screen.findByText('2 packages on their way to North Hall');
+  expect(await mailroom.getItem(outboundItem.id)).toMatchObject({mailroomId: 'main'});
+});
+
+test('a missing package of another mailroom is recorded as here, and staff tell a recipient without e-mail', async () => {
+  const mailroom = await createMailroom(TWO_MAILROOMS);
+  const {id: recipientId} = await mailroom.addRecipient({name: 'Edith Vane', email: null});
+  const fields = {status: 'awaiting_pickup', carrier: 'DHL', mailroomId: 'north', isMissing: true};
+  const item = await mailroom.addItem({...fields, recipientId});
+  await launchApp(mailroom);
+  await openPickup('Edith Vane');
+  await press(/^DHL/);
+  await press('More');
+  await press('Move to another mailroom');
+
+  await press(/^It is already here/);
+
+  await screen.findByText('No e-mail for Edith Vane. Please tell them yourself.');
+  expect(await mailroom.getItem(item.id)).toMatchObject({mailroomId: 'main', transfer: null, isMissing: false});
+});
+
 test('one tap marks the arrival and tells the recipient once, although its response is lost', async () => {
   const {mailroom} = await setUpMailroom(IN_TRANSIT_TO_NORTH);
   await launchApp(mailroom, mailroom.staff, 'north');

@@ -19,6 +19,7 @@ export const transfers = {
     title: 'On its way to {{mailroom}}',
     message: 'Sent from {{mailroom}}, {{time}}. It cannot be handed over yet.',
   },
+  tellInPerson: 'No e-mail for {{names}}. Please tell them yourself.',
   markArrived: 'Mark as arrived',
   arrived: 'Arrived',
   arrivedName: 'Mark the package for {{name}} as arrived',

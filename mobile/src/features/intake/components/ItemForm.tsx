@@ -123,11 +123,13 @@ function StorageCard({form: {control, setValue}, item}: ItemFormProps) {
   return (
     <>
       <ListCard>
-        <ListRow
-          leading={<IconTile icon={MapPin} tone="accent" />}
-          title={location ? t('common.shelfName', {shelf: location}) : t('intake.scan.chooseShelf')}
-          onPress={() => setIsPickerVisible(true)}
-        />
+        {!item.transfer && (
+          <ListRow
+            leading={<IconTile icon={MapPin} tone="accent" />}
+            title={location ? t('common.shelfName', {shelf: location}) : t('intake.scan.chooseShelf')}
+            onPress={() => setIsPickerVisible(true)}
+          />
+        )}
         <ToggleRow
           leading={<IconTile icon={Snowflake} tone="info" />}
           title={t('common.perishable')}
