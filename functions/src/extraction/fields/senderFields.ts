@@ -1,8 +1,7 @@
 import type {LabelField, LabelFields} from '@postnook/domain/labels/labelFields';
 import type {TextBlock} from '../layout/addressBlocks';
-import {countDigits} from '../patterns/addressLines';
 import {splitAtCaptions} from '../patterns/captions';
-import {classifyName, repairPersonName, splitAtCommonWords, splitNames} from '../patterns/names';
+import {splitAtCommonWords, splitNames} from '../patterns/names';
 import {findRetailer, inferRetailer} from '../patterns/retailers';
 import {formatAddress, splitAddress} from './addressParts';
 
@@ -22,18 +21,12 @@ export function readSenderFields(block: TextBlock): LabelFields {
   const names = nameLines.flatMap(({text, confidence}) =>
     splitAtCaptions(text)
       .flatMap(part => (findRetailer(part.text) ? part.text : splitNames(part.text)))
-      .filter(name => splitAtCommonWords(name).length > 0 && !/\b(dept|department)/i.test(name))
-      .map(name => ({name, confidence, kind: classifyName(name)})),
+      .filter(name => splitAtCommonWords(name).length > 0)
+      .map(value => ({value, confidence})),
   );
-  const sender = names.find(({name}) => findRetailer(name)) ?? names[0];
-  const isPerson = sender?.kind === 'person' && !findRetailer(sender.name) && countDigits(sender.name) < 2;
-
   return {
-    senderName: sender && {
-      value: isPerson ? repairPersonName(sender.name) : sender.name,
-      confidence: sender.confidence,
-    },
+    senderName: names.find(({value}) => findRetailer(value)) ?? names[0],
     senderAddress: formatAddress(postalLines),
-    retailer: readRetailer(names.map(({name}) => name)),
+    retailer: readRetailer(names.map(({value}) => value)),
   };
 }

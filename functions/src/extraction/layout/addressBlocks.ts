@@ -1,8 +1,8 @@
-import {percentile} from 'es-toolkit';
 import {
   isCountryLine,
   isLocalityLine,
   isPhoneLine,
+  isPostalLine,
   isReferenceLine,
   isShippingData,
   isStreetLine,
@@ -13,13 +13,12 @@ import {splitAtCaptions, type BlockRole} from '../patterns/captions';
 import {isKnownFullName} from '../patterns/lexicon';
 import {findDesignatedUnit} from '../patterns/units';
 import {attachCaptions, type CaptionedLine} from './captionedLines';
-import {isAlignedAcrossGap, isNeighbor, MAX_SPACING_ABOVE_LOCALITY} from './paragraphs';
-import {findAdjacentLine, getLineSpacing, getVerticalDistance, type TextLine} from './textLine';
+import {isAlignedAcrossGap, isNeighbor} from './paragraphs';
+import {findAdjacentLine, getLineSpacing, type TextLine} from './textLine';
 
 const MIN_LINE_CONFIDENCE = 0.15;
 /** In line heights, for a name that differs from its street in size or indent. */
 const MAX_SPACING_BELOW_NAME = 2.6;
-const MIN_PARAGRAPH_GAP_RATIO = 1.5;
 
 /** An address, or any other paragraph. */
 export interface TextBlock {
@@ -36,10 +35,7 @@ const namesContact = ({nameRole, text}: CaptionedLine) =>
   ['attention', 'contact', 'name'].includes(nameRole ?? splitAtCaptions(text)[0]?.role ?? '');
 
 /** Tells whether a line is of a kind that follows the name in an address. */
-function isBelowName({text}: TextLine): boolean {
-  if (splitAddressLine(text).length > 1) return /^\d/.test(text);
-  return isStreetLine(text) || isLocalityLine(text) || findDesignatedUnit(text)?.remainder === '';
-}
+const isBelowName = ({text}: TextLine) => isPostalLine(text) || findDesignatedUnit(text)?.remainder === '';
 
 /** Tells whether `lines` end an address. Near the top, what looks like a town may be a name with a number. */
 function isComplete(lines: TextLine[]): boolean {
@@ -62,21 +58,9 @@ function continuesBlock(block: CaptionedLine[], bottom: CaptionedLine, line: Cap
   }
   // An address may have empty lines below its name and below its street.
   if (isNear || (isKnownFullName(bottom.text) && isAlignedAcrossGap(bottom, line))) return true;
-  if (isLocalityLine(line.text) && isNeighbor(bottom, line, MAX_SPACING_ABOVE_LOCALITY)) return true;
   const isInRange = isAlignedAcrossGap(bottom, line) || getLineSpacing(bottom, line) <= MAX_SPACING_BELOW_NAME;
   const isTown = isStreetLine(bottom.text) && next !== undefined && isLocalityLine(next.text) && isNeighbor(line, next);
   return isInRange && (isBelowName(line) || isPhoneLine(line.text) || isTown);
-}
-
-/** Splits off the text above an address's name, when the gap there is clearly wider than those inside the address. */
-function splitAtWideGap(lines: CaptionedLine[]): CaptionedLine[][] {
-  const gaps = lines.map((line, index) => getVerticalDistance(lines[index - 1] ?? line, line));
-  const nameIndex = lines.findLastIndex((line, index) => {
-    const isWide = (gaps[index] ?? 0) > MIN_PARAGRAPH_GAP_RATIO * percentile(gaps.slice(index + 1), 50);
-    const isName = isWide && !isBelowName(line) && !isPhoneLine(line.text) && hasStreet(lines.slice(index, -1));
-    return isName && !getRole(lines.slice(0, index)) && !isKnownFullName(lines[index - 1]?.text ?? '');
-  });
-  return nameIndex > 0 ? [lines.slice(0, nameIndex), lines.slice(nameIndex)] : [lines];
 }
 
 /** Returns the address that has `paragraph` as its contact in a column to the right, as on DHL's labels. */
@@ -99,7 +83,7 @@ export function findTextBlocks(textLines: TextLine[]): TextBlock[] {
   const lines = attachCaptions(textLines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE))
     .filter(({text}) => isReferenceLine(text) || !isShippingData(text))
     .sort((first, second) => first.y - second.y);
-  const columns: CaptionedLine[][] = [];
+  const paragraphs: CaptionedLine[][] = [];
   for (const line of lines) {
     // A stray piece of a letter must not hide the line that lies beyond it.
     const above = findAdjacentLine(
@@ -107,15 +91,14 @@ export function findTextBlocks(textLines: TextLine[]): TextBlock[] {
       lines.filter(other => other.height > line.height / 2.5),
       -1,
     );
-    const column = above && columns.find(other => other.includes(above));
-    if (
-      column &&
-      continuesBlock(column.slice(0, column.indexOf(above) + 1), above, line, findAdjacentLine(line, lines, 1))
-    )
-      column.push(line);
-    else columns.push([line]);
+    const paragraph = above && paragraphs.find(other => other.includes(above));
+    const next = findAdjacentLine(line, lines, 1);
+    if (paragraph && continuesBlock(paragraph.slice(0, paragraph.indexOf(above) + 1), above, line, next)) {
+      paragraph.push(line);
+    } else {
+      paragraphs.push([line]);
+    }
   }
-  const paragraphs = columns.flatMap(splitAtWideGap);
   const addresses = paragraphs.map(paragraph => findAddressBeside(paragraph, paragraphs));
   return paragraphs
     .filter((_paragraph, index) => !addresses[index])

@@ -2,7 +2,7 @@ import type {LabelEvidence, NameSpan} from '@postnook/domain/labels/nameSpan';
 import {percentile} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
 import type {LabelScan} from '../labelScan';
-import {compactText, isPostalLine, isStreetLine, parseUsLocality} from '../patterns/addressLines';
+import {isPostalLine, parseUsLocality} from '../patterns/addressLines';
 import {CAPTION_EVIDENCE} from '../patterns/captions';
 import {restoreDigits} from '../patterns/confusions';
 import {isKnownFullName} from '../patterns/lexicon';
@@ -96,12 +96,6 @@ function mayBeReturnAddress(block: TextBlock, others: NamedBlock[], context: Lab
   return linesBelow.length >= 2 && isTopLeft && getTextHeight(block) <= 1.1 * getTextHeight({lines});
 }
 
-/** A carrier's own sticker repeats the street of `address`, with no name. */
-function isSortingSticker(block: NamedBlock, address: TextBlock): boolean {
-  const getStreet = ({lines}: TextBlock) => compactText(lines.find(({text}) => isStreetLine(text))?.text ?? '');
-  return !hasName(block) && getStreet(block) === getStreet(address);
-}
-
 /** Tells the role of an address with no caption from the `others` on the label. */
 function classifyAddress(block: NamedBlock, others: NamedBlock[], context: LabelContext): AddressEvidence {
   const zipCodeDistance = getZipCodeDistance(block, context);
@@ -110,7 +104,6 @@ function classifyAddress(block: NamedBlock, others: NamedBlock[], context: Label
   const competitors = addresses.filter(
     other =>
       other.addressPartCount >= block.addressPartCount &&
-      !isSortingSticker(other, block) &&
       !(getZipCodeDistance(other, context) >= MIN_ZIP_CODE_DISTANCE),
   );
   if (competitors.length > 0) {

@@ -1,11 +1,10 @@
-import {isDetachedAddressPart, parseUsLocality} from '../patterns/addressLines';
+import {parseUsLocality} from '../patterns/addressLines';
 import {splitAtCaptions} from '../patterns/captions';
 import {isNeighbor} from './paragraphs';
 import {findAdjacentLine, getHeightRatio, getWidth, isInSameRow, type TextLine} from './textLine';
 
 /** In line heights. */
 const MAX_WORD_GAP = 0.8;
-const MAX_ADDRESS_PART_GAP = 4;
 const MAX_HEIGHT_RATIO = 1.5;
 
 function isContinuation(line: TextLine, fragment: TextLine): boolean {
@@ -13,7 +12,7 @@ function isContinuation(line: TextLine, fragment: TextLine): boolean {
   const isHeading = splitAtCaptions(line.text).every(({text}) => !text);
   if (isHeading || splitAtCaptions(fragment.text)[0]?.role) return false;
   const gap = (fragment.left - line.right) / Math.max(line.height, fragment.height);
-  return gap > -1.5 && gap < (isDetachedAddressPart(fragment.text) ? MAX_ADDRESS_PART_GAP : MAX_WORD_GAP);
+  return gap > -1.5 && gap < MAX_WORD_GAP;
 }
 
 function appendFragment(line: TextLine, fragment: TextLine): TextLine {

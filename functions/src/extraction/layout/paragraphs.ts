@@ -10,7 +10,7 @@ import {
 
 /** Line spacings, in line heights. Some carriers leave the unused lines of an address empty. */
 const MAX_SPACING = 1.9;
-export const MAX_SPACING_ABOVE_LOCALITY = 4.5;
+const MAX_SPACING_ABOVE_LOCALITY = 4.5;
 const MAX_HEIGHT_RATIO = 1.7;
 const MIN_LONG_ASPECT_RATIO = 3.5;
 const MAX_SHORT_ASPECT_RATIO = 5;

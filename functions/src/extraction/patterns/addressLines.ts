@@ -1,5 +1,4 @@
 /** Recognises the kinds of line in a postal address. OCR loses spaces and confuses O with 0, so the patterns allow both. */
-import {distance} from 'fastest-levenshtein';
 
 const US_STATES =
   'AL AK AZ AR CA CO CT DE DC FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR ' +
@@ -47,7 +46,6 @@ const COUNTRY_NAMES = (
   'SWITZERLAND SWEDEN NORWAY DENMARK FINLAND POLAND CZECHREPUBLIC GREECE TURKEY ISRAEL INDIA PAKISTAN CHINA HONGKONG ' +
   'TAIWAN JAPAN KOREA SOUTHKOREA SINGAPORE VIETNAM THAILAND PHILIPPINES AUSTRALIA NEWZEALAND MEXICO BRAZIL SOUTHAFRICA'
 ).split(' ');
-const MIN_FUZZY_COUNTRY_LENGTH = 8;
 
 const PHONE_NUMBER = /^((TEL|PH|PHONE|MOBILE|CONTACT)[.: ]*)?\+?[\d ().-]{9,}(( ?X| ?EXT\.?) ?\d+)?$/i;
 const TRAILING_DATA =
@@ -115,10 +113,7 @@ export function isCanadianLocality(text: string): boolean {
   return CANADIAN_LOCALITY.test(compactText(text));
 }
 
-export function isCountryLine(text: string): boolean {
-  const compact = compactText(text);
-  return COUNTRY_NAMES.some(name => distance(name, compact) <= (name.length >= MIN_FUZZY_COUNTRY_LENGTH ? 1 : 0));
-}
+export const isCountryLine = (text: string) => COUNTRY_NAMES.includes(compactText(text));
 
 export function isPhoneLine(text: string): boolean {
   return PHONE_NUMBER.test(text) && countDigits(text) >= 7;
@@ -137,9 +132,4 @@ export function isReferenceLine(text: string): boolean {
 /** Tells whether `text` is a carrier's or shipper's data, which is never a name or a postal line. */
 export function isShippingData(text: string): boolean {
   return isReferenceLine(text) || SHIPPING_DATA.test(text);
-}
-
-/** Tells whether `text` is a state, a ZIP code or a unit, which labels often set well apart from the rest of its line. */
-export function isDetachedAddressPart(text: string): boolean {
-  return new RegExp(`^((${STATE})|((${STATE}),? ?)?\\d{5}(-\\d{4})?|(#|APT\\.?) ?\\w{1,5})$`, 'i').test(text);
 }

@@ -74,11 +74,11 @@ const isCommonWord = (word: string) =>
 /** Returns `phrase` for a department, a notice or a sentence. Words that are also surnames ("Co", "Bank") decide nothing. */
 export function classifyName(name: string): NameKind {
   const words = splitWords(name);
-  if (/\b(dept|department)/i.test(name) || words.every(isCommonWord)) return 'phrase';
-  if (DEPARTMENT_WORDS.has(words.at(-1) ?? '')) return 'phrase';
+  if (words.every(isCommonWord) || DEPARTMENT_WORDS.has(words.at(-1) ?? '') || /\b(dept|department)/i.test(name))
+    return 'phrase';
   if (containsWord(words, ORGANISATION_WORDS) || /&|\.com\b| (co\.|[bn]\.v\.?|s\.[al]\.?)$|(llc|ltd|gmbh)$/i.test(name))
     return 'organisation';
-  return words.some(isCommonWord) || containsWord(words, DEPARTMENT_WORDS) ? 'phrase' : 'person';
+  return words.some(isCommonWord) ? 'phrase' : 'person';
 }
 
 /** Takes off a "TO" or "SHIP" that lost the space before the name. "Tobias" and "Shipley" stay. */
@@ -161,7 +161,7 @@ export function listNameParts(name: string, isInAddress: boolean): NamePart[] {
     windowed(words, length).flatMap((part, index) => {
       const [before, after] = [words.slice(0, index), words.slice(index + length)];
       if (words.length === length || part.some(isCommonWord)) return [];
-      const followsName = before.some(word => word.length > 2 || continuesName(word) || /^of$/i.test(word));
+      const followsName = before.some(word => word.length > 2 || continuesName(word));
       const isBusiness = isInAddress && before.length >= 2 && hasOrdinaryWords(before.join(' '));
       const followsOrganisation =
         (isBusiness || isOrganisationWord(before.at(-1) ?? '')) && !/^of$/i.test(before.at(-1) ?? '');
