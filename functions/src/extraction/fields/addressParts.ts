@@ -34,7 +34,10 @@ function findStreetIndex(lines: TextLine[]): number {
       (isStreetLine(text) || (/\d/.test(text) && !findDesignatedUnit(text))),
   );
   if (streetIndex >= 0) return streetIndex;
-  return localityIndex < 0 ? lines.length : Math.max(Math.min(localityIndex, 1), localityIndex - 1);
+  if (localityIndex < 0) return lines.length;
+  // A postcode on a line of its own has the town and the county above it.
+  const placeLineCount = /\p{L}{3}/u.test(lines[localityIndex]?.text ?? '') ? 1 : 2;
+  return Math.max(Math.min(localityIndex, 1), localityIndex - placeLineCount);
 }
 
 export function splitAddress(blockLines: CaptionedLine[]): AddressParts {

@@ -114,6 +114,11 @@ function classifyAddress(block: NamedBlock, others: NamedBlock[], context: Label
       competitors.every(other => !hasKind(other, 'person') && hasKind(other, 'organisation'));
     return isOnlyPerson ? 'destinationAddress' : 'unclearAddress';
   }
+  // A retailer is the sender of most parcels, but the destination of a return.
+  const isReturn = others.some(
+    other => !other.role && isSender(other) && compareLayout(other, block) >= MIN_LAYOUT_MARGIN,
+  );
+  if (isReturn && zipCodeDistance !== 0) return 'unclearAddress';
   const hasSender = others.some(isSender) || addresses.some(other => compareLayout(block, other) > 0);
   const isClear = hasSender || zipCodeDistance === 0 || !mayBeReturnAddress(block, others, context);
   return isClear ? 'destinationAddress' : 'unclearAddress';

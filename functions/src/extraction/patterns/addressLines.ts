@@ -1,4 +1,5 @@
 /** Recognises the kinds of line in a postal address. OCR loses spaces and confuses O with 0, so the patterns allow both. */
+import {distance} from 'fastest-levenshtein';
 
 const US_STATES =
   'AL AK AZ AR CA CO CT DE DC FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY NC ND OH OK OR ' +
@@ -46,6 +47,7 @@ const COUNTRY_NAMES = (
   'SWITZERLAND SWEDEN NORWAY DENMARK FINLAND POLAND CZECHREPUBLIC GREECE TURKEY ISRAEL INDIA PAKISTAN CHINA HONGKONG ' +
   'TAIWAN JAPAN KOREA SOUTHKOREA SINGAPORE VIETNAM THAILAND PHILIPPINES AUSTRALIA NEWZEALAND MEXICO BRAZIL SOUTHAFRICA'
 ).split(' ');
+const MIN_FUZZY_COUNTRY_LENGTH = 8;
 
 const PHONE_NUMBER = /^((TEL|PH|PHONE|MOBILE|CONTACT)[.: ]*)?\+?[\d ().-]{9,}(( ?X| ?EXT\.?) ?\d+)?$/i;
 const TRAILING_DATA =
@@ -113,7 +115,10 @@ export function isCanadianLocality(text: string): boolean {
   return CANADIAN_LOCALITY.test(compactText(text));
 }
 
-export const isCountryLine = (text: string) => COUNTRY_NAMES.includes(compactText(text));
+export function isCountryLine(text: string): boolean {
+  const compact = compactText(text);
+  return COUNTRY_NAMES.some(name => distance(name, compact) <= (name.length >= MIN_FUZZY_COUNTRY_LENGTH ? 1 : 0));
+}
 
 export function isPhoneLine(text: string): boolean {
   return PHONE_NUMBER.test(text) && countDigits(text) >= 7;
