@@ -168,4 +168,16 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/**/*.test.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name="toBeNull"][object.arguments.0.callee.property.name=/^queryBy/]',
+          message: 'Use not.toBeOnTheScreen(). A failing toBeNull() formats a React fiber, which takes seconds.',
+        },
+      ],
+    },
+  },
 );

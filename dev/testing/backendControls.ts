@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {Item} from '@postnook/domain/items/item';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {CALLABLE_HANDLERS} from '@postnook/functions/features';
+import {saveExpectedPickup} from '@postnook/functions/pickups/expectedPickups';
 import {sendMonthlyReports} from '@postnook/functions/reports/sendMonthlyReports';
 import {getOrganisation} from '@postnook/functions/shared/database';
 import type {FakeExtraction} from '../FakeLabelExtractor';
@@ -19,6 +21,8 @@ export function createBackendControls(
   return {
     ...createFixtures(dependencies, orgId),
     addItemsInBatch: (items: Partial<Item>[]) => addItemsInBatch(dependencies, orgId, items),
+    addExpectedPickup: (recipient: Recipient, items: Item[], createdAt: number) =>
+      saveExpectedPickup(dependencies, recipient, items, createdAt),
 
     /** Creates an account with TEST_PASSWORD and no organisation, and returns its address. */
     async addAccount(claims: object = {}): Promise<{email: string}> {

@@ -1,13 +1,18 @@
 import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launchApp';
 import {attestAndConfirm} from '@postnook/dev/app/testing/pickupSteps';
-import {HOUR_MS, MINUTE_MS} from '@postnook/domain/shared/time';
+import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {screen, waitFor} from '@testing-library/react-native';
 
 async function addExpectedPerson(mailroom, name, elapsedMs = 0) {
-  const {id, orgId} = await mailroom.addRecipient({name});
-  await mailroom.addItem({status: 'awaiting_pickup', recipientId: id, packageNumber: 402, location: 'B2'});
+  const recipient = await mailroom.addRecipient({name});
+  const item = await mailroom.addItem({
+    status: 'awaiting_pickup',
+    recipientId: recipient.id,
+    packageNumber: 402,
+    location: 'B2',
+  });
   const createdAt = Date.now() - elapsedMs;
-  await mailroom.setDocument(`expectedPickups/${id}`, {id, orgId, createdAt, expiresAt: createdAt + HOUR_MS});
+  await mailroom.addExpectedPickup(recipient, [item], createdAt);
 }
 
 test('someone who sets off appears with the number and shelf of their package', async () => {
@@ -22,13 +27,14 @@ test('someone who sets off appears with the number and shelf of their package', 
 
 test('an entry that is over an hour old is not shown', async () => {
   const mailroom = await createMailroom();
+  await mailroom.setServerTime(Date.now() - 50 * MINUTE_MS);
   await addExpectedPerson(mailroom, 'Ana Ruiz', 61 * MINUTE_MS);
   await addExpectedPerson(mailroom, 'Leo Park', 50 * MINUTE_MS);
 
   await launchApp(mailroom);
 
   await screen.findByText('Leo Park');
-  expect(screen.queryByText('Ana Ruiz')).toBeNull();
+  expect(screen.queryByText('Ana Ruiz')).not.toBeOnTheScreen();
 });
 
 test('a row opens the pickup, which ends the entry', async () => {
@@ -39,7 +45,7 @@ test('a row opens the pickup, which ends the entry', async () => {
 
   await attestAndConfirm(1);
 
-  await waitFor(() => expect(screen.queryByText('On their way', {includeHiddenElements: true})).toBeNull());
+  await waitFor(() => expect(screen.queryByText('On their way', {includeHiddenElements: true})).not.toBeOnTheScreen());
 });
 
 test('Show everyone reveals the people who set off before the newest three', async () => {
@@ -48,7 +54,7 @@ test('Show everyone reveals the people who set off before the newest three', asy
   await Promise.all(names.map((name, index) => addExpectedPerson(mailroom, name, index * MINUTE_MS)));
   await launchApp(mailroom);
   await screen.findByText('Eli Stone');
-  expect(screen.queryByText('Ana Ruiz')).toBeNull();
+  expect(screen.queryByText('Ana Ruiz')).not.toBeOnTheScreen();
 
   await press('Show everyone');
 

@@ -47,7 +47,7 @@ test('a long list shows whole people first, and the rest on a tap', async () => 
   }
   await launchApp(mailroom);
   await screen.findByText('Ada Vane');
-  expect(screen.queryByText('Bo Vane')).toBeNull();
+  expect(screen.queryByText('Bo Vane')).not.toBeOnTheScreen();
 
   await press('Show all 6 packages');
 

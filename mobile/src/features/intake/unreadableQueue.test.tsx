@@ -38,6 +38,6 @@ test("a photo of another organisation's unreadable queue stays on the phone, and
 
   await screen.findByText('Needs attention');
 
-  expect(screen.queryByText('1 photo could not be uploaded')).toBeNull();
+  expect(screen.queryByText('1 photo could not be uploaded')).not.toBeOnTheScreen();
   expect([...captureFiles.files.keys()]).toEqual([id]);
 });

@@ -37,18 +37,18 @@ test('Packages counts each shelf and lists the chosen one', async () => {
 
   expect(await screen.findByText('Not checked yet')).toBeOnTheScreen();
   expect(await screen.findByText('Cy')).toBeOnTheScreen();
-  expect(screen.queryByText('Ana')).toBeNull();
+  expect(screen.queryByText('Ana')).not.toBeOnTheScreen();
 });
 
 test('a desk without shelves has no shelf controls', async () => {
   await launchApp(await createMailroom());
   await screen.findByRole('button', {name: 'Outbound'});
-  expect(screen.queryByRole('button', {name: 'Shelves'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Shelves'})).not.toBeOnTheScreen();
 
   await press('Packages', 'tab');
 
   await screen.findByText('No packages waiting');
-  expect(screen.queryByRole('button', {name: 'Any shelf'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Any shelf'})).not.toBeOnTheScreen();
 });
 
 test('a check survives a restart, a colleague’s changes and a lost response', async () => {
@@ -158,7 +158,7 @@ test('a rename survives a lost response, and the camera follows it', async () =>
   await press('Rename shelf');
 
   await screen.findByRole('button', {name: /^Cage, 2 packages/});
-  await waitFor(() => expect(screen.queryByRole('button', {name: /^A3, /})).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', {name: /^A3, /})).not.toBeOnTheScreen());
   await press('Back');
   await press('Scan packages');
   expect(await screen.findByRole('button', {name: /^Shelf Cage/})).toBeOnTheScreen();

@@ -27,7 +27,7 @@ test('a package is sent to another mailroom, and the move is undone', async () =
 
   await press(/^North Hall/);
   await screen.findByText(/^Sent from Front desk/);
-  expect(screen.queryByRole('button', {name: 'Record pickup'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Record pickup'})).not.toBeOnTheScreen();
   await press('Undo move');
 
   await screen.findByRole('button', {name: 'Record pickup'});
