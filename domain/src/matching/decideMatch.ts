@@ -56,9 +56,10 @@ function findIdentityDoubt(mention: Mention, lookups: SpanLookup[]): MatchDoubt 
   const {span, recipient, labelUnit} = mention;
   const lookup = lookups.find(other => other.span === span);
   const others = lookup?.candidates.filter(other => other.recipient.id !== recipient.id) ?? [];
-  // Senders keep old units, so another unit alone casts no doubt on an exact name.
+  // Staff have said whom a saved spelling means, and a sender who keeps a spelling also keeps an old unit.
+  const isSavedSpelling = mention.matchedName.kind === 'alias' && mention.nameScore === 1;
   const isUnitContradicted =
-    (!isLowConfidence(labelUnit?.confidence) && mention.nameScore < 1) || others.some(isNamedInUnit);
+    (!isLowConfidence(labelUnit?.confidence) && !isSavedSpelling) || others.some(isNamedInUnit);
 
   if (mention.evidence.includes('partOfLongerName')) return 'partial_name';
   if (others.some(reachesThreshold)) return mention.isBusiness ? 'shared_business' : 'namesakes';
