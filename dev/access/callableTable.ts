@@ -247,6 +247,7 @@ export const CALLABLE_ROWS: CallableRow[] = [
 
 /** Cloud Scheduler's service account alone can invoke these, and they take no input. */
 export const SCHEDULED_JOB_NAMES = [
+  'compactLedger',
   'copyRecentRevocations',
   'deleteExpiredPhotos',
   'expireFinalNotices',

@@ -38,6 +38,7 @@ import {releaseEndedHolds} from '@postnook/functions/notifications/releaseEndedH
 import {sendStaleReminders} from '@postnook/functions/notifications/sendStaleReminders';
 import {deleteExpiredPhotos} from '@postnook/functions/organisations/deleteExpiredPhotos';
 import {issuePickupCode} from '@postnook/functions/pickups/pickupCodes';
+import {compactLedger} from '@postnook/functions/ledger/compactLedger';
 import {sendMonthlyReports} from '@postnook/functions/reports/sendMonthlyReports';
 import {createPageUrl} from '@postnook/functions/shared/pageLinks';
 import type {Fixtures} from '../testing/fixtures';
@@ -161,6 +162,7 @@ async function runScheduledJobs({server: {dependencies, clock}, fixtures, organi
   clock.setTime(MIDDAY_IN_NEW_YORK);
   await fixtures.addItem({status: 'discarded', closedAt: 1, photoKey: 'expired-photo'});
   await sendStaleReminders(dependencies, organisation);
+  await compactLedger(dependencies.database.firestore, organisation.id);
   await sendMonthlyReports(dependencies, organisation);
   await expireFinalNotices(dependencies, organisation);
   await releaseEndedHolds(dependencies, organisation);

@@ -24,7 +24,7 @@ export function addItemIndexFields(item: Item) {
 /** Stores `item` with its index fields, and posts what has changed since it was read. Returns the stored form. */
 export function storeItem(database: Database, writer: DocumentWriter, item: Item): Item {
   const storedItem = addItemIndexFields(item);
-  writer.set(database.items.doc(item.id), storedItem, {});
+  writer.set(database.items.doc(item.id), storedItem);
   postToLedger(database.firestore, writer, item, storedItem);
   return storedItem;
 }

@@ -1,26 +1,16 @@
-import {createHash} from 'node:crypto';
 import {decodeEntries, encodeEntries, listRequestEntries, type LedgerEntry} from '@postnook/domain/ledger/ledgerEntry';
 import type {ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {DAY_MS, type TimeRange} from '@postnook/domain/shared/time';
-import {range} from 'es-toolkit';
-import {
-  FieldValue,
-  type DocumentData,
-  type DocumentReference,
-  type Firestore,
-  type SetOptions,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import {range, sortBy} from 'es-toolkit';
+import type {DocumentData, DocumentReference, Firestore, Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {getCollection} from '../shared/collection';
 import {buildQuery} from '../shared/query';
 
 // The ledger repeats what the reports count in a few documents a week, so that a report need not read each item.
-// Both constants determine the stored pages, so a change needs a migration.
 
+/** It determines the stored pages, so a change needs a migration. */
 const WEEK_MS = 7 * DAY_MS;
-/** Spreads a week's writes, and keeps a page under Firestore's 1 MiB up to about 25,000 items a week. */
-const SHARD_COUNT = 8;
 
 const ledgerPageSchema = z.object({
   orgId: z.string(),
@@ -28,6 +18,8 @@ const ledgerPageSchema = z.object({
   week: z.number(),
   /** The encoded entries of this week, by the id of their item or request. */
   entries: z.record(z.string(), z.string()),
+  /** A pending page holds one id, and overrides that id in the week's other pages until `compactLedger` merges it. */
+  isPending: z.boolean().default(false),
 });
 
 /** An item or a request. An item stores `ledgerEntries`, which is then what the ledger holds of it. */
@@ -39,10 +31,10 @@ interface LedgerSource {
 
 /** A transaction or a batch. */
 export interface DocumentWriter {
-  set(reference: DocumentReference, data: DocumentData, options: SetOptions): unknown;
+  set(reference: DocumentReference, data: DocumentData): unknown;
 }
 
-function getLedgerPages(firestore: Firestore) {
+export function getLedgerPages(firestore: Firestore) {
   return getCollection(firestore, 'ledgerPages', ledgerPageSchema);
 }
 
@@ -50,18 +42,13 @@ function getWeek(time: number): number {
   return Math.floor(time / WEEK_MS);
 }
 
-function getShard(sourceId: string): number {
-  return createHash('sha256').update(sourceId).digest().readUInt8() % SHARD_COUNT;
-}
-
-function encodeWeek(entries: LedgerEntry[], week: number): string | null {
-  const weekEntries = entries.filter(({at}) => getWeek(at) === week);
-  return weekEntries.length > 0 ? encodeEntries(weekEntries) : null;
+function encodeWeek(entries: LedgerEntry[], week: number): string {
+  return encodeEntries(entries.filter(({at}) => getWeek(at) === week));
 }
 
 /**
- * Updates the ledger for a document that `writer` changes from `previous` to `current`. It writes only the weeks that
- * differ, and reads nothing, so concurrent transactions cannot deadlock on a page.
+ * Updates the ledger for a document that `writer` changes from `previous` to `current`. It writes a pending page for
+ * each week that differs. No other source writes that page, so the change cannot wait for a lock or find a page full.
  */
 export function postToLedger(
   firestore: Firestore,
@@ -76,8 +63,8 @@ export function postToLedger(
   for (const week of new Set([...previousEntries, ...currentEntries].map(({at}) => getWeek(at)))) {
     const json = encodeWeek(currentEntries, week);
     if (json === encodeWeek(previousEntries, week)) continue;
-    const reference = getLedgerPages(firestore).doc(`${orgId}_${week}_${getShard(id)}`);
-    writer.set(reference, {orgId, week, entries: {[id]: json ?? FieldValue.delete()}}, {merge: true});
+    const reference = getLedgerPages(firestore).doc(`${orgId}_${week}_${id}`);
+    writer.set(reference, {orgId, week, entries: {[id]: json}, isPending: true});
   }
 }
 
@@ -103,7 +90,14 @@ export async function readLedgerEntries(
   const weeks = range(getWeek(start), getWeek(end - 1) + 1);
   const query = buildQuery(getLedgerPages(firestore), orgId).where('week', 'in', weeks);
   const {docs} = await (transaction?.get(query) ?? query.get());
-  return docs
-    .flatMap(snapshot => Object.values(snapshot.data().entries).flatMap(decodeEntries))
+  const pages = sortBy(
+    docs.map(snapshot => snapshot.data()),
+    [page => Number(page.isPending)],
+  );
+  const jsonByKey = new Map(
+    pages.flatMap(({week, entries}) => Object.entries(entries).map(([id, json]) => [`${week}_${id}`, json])),
+  );
+  return [...jsonByKey.values()]
+    .flatMap(decodeEntries)
     .filter(entry => entry.at >= start && entry.at < end && (mailroomId === null || entry.mailroomId === mailroomId));
 }

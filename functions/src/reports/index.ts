@@ -1,4 +1,5 @@
 import type {Feature} from '../shared/handler';
+import {compactLedgerJob} from './compactLedgerJob';
 import {exportMonthlyReport} from './exportMonthlyReport';
 import {getMonthlyCounts} from './getMonthlyCounts';
 import {sendMonthlyReportsJob} from './sendMonthlyReports';
@@ -6,5 +7,5 @@ import {setReportSubscription} from './setReportSubscription';
 
 export const reportsFeature: Feature = {
   callables: [getMonthlyCounts, exportMonthlyReport, setReportSubscription],
-  scheduledJobs: [sendMonthlyReportsJob],
+  scheduledJobs: [compactLedgerJob, sendMonthlyReportsJob],
 };
