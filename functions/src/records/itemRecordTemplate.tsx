@@ -46,6 +46,18 @@ async function findProof({dependencies}: DraftContext, {pickupProofId, orgId}: I
     : null;
 }
 
+/** Whether staff have logged `item` again, which they do when it was closed by mistake or has come back. */
+async function hasCopy({dependencies}: DraftContext, {id, orgId}: Item): Promise<boolean> {
+  const {docs} = await buildQuery(dependencies.database.items, orgId).where('previousItemId', '==', id).get();
+  return getReadableDocuments(docs).some(({status}) => status !== 'voided');
+}
+
+function describeOutcome({status, isMissing}: Item, isLoggedAgain: boolean): string {
+  if (isLoggedAgain) return 'This entry was closed, and we have since logged it again under a new one.';
+  if (isMissing) return 'It has not been collected, and we could not find it when we last checked its shelf.';
+  return OUTCOMES[status] ?? 'It has not been collected yet.';
+}
+
 function SectionTitle({children}: {children: string}) {
   return <Text style={{...TEXT_STYLES.title, margin: '8px 0'}}>{children}</Text>;
 }
@@ -57,17 +69,19 @@ export async function draftItemRecordEmail(
   [item]: Item[],
 ): Promise<Draft | null> {
   if (!item?.recipientId) return null;
-  const [recipient, events, proof] = await Promise.all([
+  const [recipient, events, proof, isLoggedAgain] = await Promise.all([
     getRecipient(context, item.recipientId),
     readNewestEvents(context, item),
     findProof(context, item),
+    hasCopy(context, item),
   ]);
   const {label, evidence, damage, expiredNames} = await loadRecordPhotos(context, item, proof, events);
-  const history = [{at: item.receivedAt, text: 'Arrived'}, ...buildRecordHistory(events)];
+  const arrival = {at: item.receivedAt, text: item.previousItemId ? 'Logged again' : 'Arrived'};
+  const history = [arrival, ...buildRecordHistory(events)];
   const formatTime = (time: number) => formatInTimeZone(time, context.organisation.timeZone, 'EEE d MMM yyyy, H:mm');
   const noun = getItemNoun([item]);
   const subject = `The record of your ${noun}`;
-  const outcome = OUTCOMES[item.status] ?? 'It has not been collected yet.';
+  const outcome = describeOutcome(item, isLoggedAgain);
   const greeting = formatGreeting(recipient, `here is what we have on record for this ${noun}. ${outcome}`);
 
   return {

@@ -29,6 +29,13 @@ test('gives a hold’s last day', () => {
   expect(entry.text).toBe('Put on hold until Sun 17 Jan 2027');
 });
 
+test('names the mailrooms of a move, and not the shelf', () => {
+  const parameters = {mailroomName: 'North Hall', location: 'N1'};
+  const events = [buildEvent('transfer_sent', 1, {parameters}), buildEvent('transfer_received', 2, {parameters})];
+
+  expect(buildRecordHistory(events).map(({text}) => text)).toEqual(['Sent to North Hall', 'Arrived at North Hall']);
+});
+
 test('quotes no name or typed text of any sequence of events', () => {
   const textNames = ['personName', 'location', 'forwardAddress', 'reason', 'serverReply'];
   const fields = {actorName: 'PRIVATE', parameters: Object.fromEntries(textNames.map(name => [name, 'PRIVATE']))};

@@ -11,8 +11,9 @@ export interface HistoryEntry {
 }
 
 /** Returns `null` for an event that is for staff only, which a new kind is until it is listed here. */
-function describeEvent({kind, parameters: {requestType, holdDate}}: ItemEvent): string | null {
+function describeEvent({kind, parameters: {requestType, holdDate, mailroomName}}: ItemEvent): string | null {
   const request = requestType ? `${REQUEST_TYPE_LABELS[requestType]} request` : 'request';
+  const mailroom = mailroomName ?? 'another mailroom';
   const texts: Partial<Record<ItemEventKind, string>> = {
     notify: 'We e-mailed you',
     email_resent: 'We e-mailed you again',
@@ -27,6 +28,9 @@ function describeEvent({kind, parameters: {requestType, holdDate}}: ItemEvent): 
     request_completed: `We completed your ${request}`,
     request_declined: `We declined your ${request}`,
     request_cancelled: `We cancelled your ${request}`,
+    transfer_sent: `Sent to ${mailroom}`,
+    transfer_received: `Arrived at ${mailroom}`,
+    transfer_undone: `The move was cancelled, and it stayed at ${mailroom}`,
     pick_up: 'Handed over',
     forward: 'Forwarded',
     discard: 'Discarded',
@@ -37,7 +41,7 @@ function describeEvent({kind, parameters: {requestType, holdDate}}: ItemEvent): 
 
 /**
  * Returns what the item's current recipient may see of `events`, oldest first: those since the item became theirs. It
- * quotes no name and no typed text.
+ * quotes no person's name and no text that was typed about the item.
  */
 export function buildRecordHistory(events: ItemEvent[]): HistoryEntry[] {
   const ownEvents = takeRightWhile(

@@ -105,6 +105,26 @@ test('does not call a photo deleted that was never taken', async () => {
   expect(getRecords()[0].text).not.toMatch(/photo/i);
 });
 
+test.each([
+  ['awaiting_pickup', 'we have since logged it again'],
+  ['voided', 'It was collected.'],
+])('a collected item whose copy is %s says "%s"', async (status, expectedText) => {
+  const {addItem, sendRecord, getRecords, itemId} = await createDelivery({status: 'picked_up'});
+  await addItem({status, previousItemId: itemId});
+
+  await sendRecord();
+
+  expect(getRecords()[0].text).toContain(expectedText);
+});
+
+test('says that a shelf check did not find the item', async () => {
+  const {sendRecord, getRecords} = await createDelivery({isMissing: true});
+
+  await sendRecord();
+
+  expect(getRecords()[0].text).toContain('we could not find it');
+});
+
 test('a repeated call sends nothing more', async () => {
   const {sendRecord, getRecords} = await createDelivery();
   const emailId = randomUUID();
