@@ -54,6 +54,11 @@ const captureMailServices: Scenario = async ({
   await waitForText(page, 'Page 4');
   await press(page, 'Done');
   await capture(page, 'scan-pages');
+  await page.reload();
+  await press(page, /^Requests/, 'tab');
+  await press(page, 'Complete Snap and send for Leo Park');
+  await waitForText(page, 'Your pages from earlier');
+  await capture(page, 'scan-restored');
   await press(page, 'Enlarge page 2');
   await capture(page, 'scan-page-enlarged');
   await press(page, 'Back');

@@ -10,6 +10,7 @@ import {createCaptureQueue} from './captureQueue';
 import {createLibraryImport} from './libraryImport';
 import {createPackageNumberStock} from './packageNumberStock';
 import {createPhotoRecovery} from './photoRecovery';
+import {createScanDrafts} from './scanDrafts';
 import type {Services} from './services';
 import {createSessionService} from './sessionService';
 
@@ -27,8 +28,10 @@ export function createRuntime(services: Services) {
   const packageNumbers = createPackageNumberStock({storage, connectionStore, backend, createId});
   const recoverPhotos = createPhotoRecovery({queueStore, captureFiles});
   const importPhotos = createLibraryImport({storage: services.storage, photos: services.photos, captureQueue});
+  const scanDrafts = createScanDrafts(services);
 
   queueStore.loading.catch(services.reportError);
+  void scanDrafts.deleteExpiredDrafts(Date.now());
   reportUnreadableDocuments(services.firebase.firestore, services.reportError);
 
   function reconnect(): void {
@@ -61,6 +64,7 @@ export function createRuntime(services: Services) {
     packageNumbers,
     recoverPhotos,
     importPhotos,
+    scanDrafts,
     reconnect,
     start,
   };

@@ -76,6 +76,7 @@ export const requests = {
     pageCount_other: '{{count}} pages',
     summary: '{{name}} gets these as one PDF. Tap a page to check that it can be read.',
     empty: 'No pages yet',
+    restored: 'Your pages from earlier have not been sent yet.',
     page: 'Page {{number}}',
     enlarge: 'Enlarge page {{number}}',
     moveUp: 'Move page {{number}} up',

@@ -9,10 +9,12 @@ interface UnsavedChangesGuardProps {
   isSaved?: boolean;
   /** For changes that are not typed text. */
   wording?: Record<'title' | 'message' | 'discard' | 'keep', string>;
+  /** For changes that are also stored outside the screen. */
+  onDiscard?: () => void;
 }
 
 /** Asks before a back button or gesture drops what the user typed. */
-export function UnsavedChangesGuard({isDirty, isSaved = false, wording}: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({isDirty, isSaved = false, wording, onDiscard}: UnsavedChangesGuardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -34,6 +36,7 @@ export function UnsavedChangesGuard({isDirty, isSaved = false, wording}: Unsaved
       isDestructive
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard?.();
         if (blockedAction) navigation.dispatch(blockedAction);
       }}
     />

@@ -1,28 +1,36 @@
 import {fromByteArray} from 'base64-js';
-import {useState} from 'react';
-import {useServices} from '@app/hooks/contexts';
+import {useEffect, useState} from 'react';
+import {useRuntime, useServices} from '@app/hooks/contexts';
+import type {DraftPage} from '@app/services/scanDrafts';
 
-export interface ScanPage {
-  /** The media key. A retake gets a new one, because a key's bytes are written once. */
-  key: string;
-  jpegBytes: Uint8Array;
+export interface ScanPage extends DraftPage {
   uri: string;
 }
 
-/** The pages of one scan, in order. They are held in memory only, so an opened letter leaves no file on the phone. */
-export function useScanPages() {
-  const {createId} = useServices();
-  const [pages, setPages] = useState<ScanPage[]>([]);
+function buildScanPage(page: DraftPage): ScanPage {
+  return {...page, uri: `data:image/jpeg;base64,${fromByteArray(page.jpegBytes)}`};
+}
 
-  function createPage(jpegBytes: Uint8Array): ScanPage {
-    return {key: createId(), jpegBytes, uri: `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`};
-  }
+/** The unsent pages that this phone had for the request when the caller mounted; `undefined` while they load. */
+export function useDraftPages(requestId: string): DraftPage[] | undefined {
+  const {scanDrafts} = useRuntime();
+  const [pages, setPages] = useState<DraftPage[]>();
+  useEffect(() => {
+    void scanDrafts.loadPages(requestId).then(setPages);
+  }, [scanDrafts, requestId]);
+  return pages;
+}
+
+/** The pages of one scan, in order. */
+export function useScanPages(initialPages: DraftPage[]) {
+  const {createId} = useServices();
+  const [pages, setPages] = useState(() => initialPages.map(buildScanPage));
 
   return {
     pages,
     /** Replaces the page at `index`, or appends one when `index` is the page count. */
     setPage(index: number, jpegBytes: Uint8Array): void {
-      const page = createPage(jpegBytes);
+      const page = buildScanPage({key: createId(), jpegBytes});
       setPages(current => [...current.slice(0, index), page, ...current.slice(index + 1)]);
     },
     removePage: (page: ScanPage) => setPages(current => current.filter(other => other !== page)),

@@ -1,6 +1,6 @@
-import {createMailroom, fillIn, launchApp, press, testCamera} from '@postnook/dev/app/testing/launchApp';
+import {createMailroom, fillIn, launchApp, press, startApp, testCamera} from '@postnook/dev/app/testing/launchApp';
 import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 
 /** Opens the Requests tab, with one item whose arrival e-mail Ana Ruiz has received. */
@@ -161,6 +161,47 @@ test('Snap and send keeps its pages through a failed upload and a lost response,
   await press('Send 2 pages');
 
   await screen.findByText('Scan saved');
+  expect((await getEmails()).slice(1)).toMatchObject([{text: expect.stringContaining('PDF has 2 pages')}]);
+});
+
+const listDraftFileNames = ({services}) =>
+  [...services.cacheFiles.files.keys()].filter(name => name.startsWith('scan.'));
+
+test('Snap and send keeps its pages through a relaunch, until they are sent', async () => {
+  const {device} = await openScanPages(['001.jpg', '002.jpg']);
+  startApp(device);
+  await press(/^Requests/, 'tab');
+  await press('Complete Snap and send for Ana Ruiz');
+
+  await press('Send 2 pages');
+
+  await screen.findByText('Scan saved');
+  await waitFor(() => expect(listDraftFileNames(device)).toEqual([]));
+});
+
+test('Snap and send deletes the pages that staff discard', async () => {
+  const {device} = await openScanPages(['001.jpg']);
+  await press('Back');
+
+  await press('Discard pages');
+
+  await waitFor(() => expect(listDraftFileNames(device)).toEqual([]));
+});
+
+test('a scan that the mail server rejected is resent from its package', async () => {
+  const {setSmtpReplyCode, getEmails} = await openScanPages(['001.jpg', '002.jpg']);
+  await setSmtpReplyCode(550);
+  await press('Send 2 pages');
+  await screen.findByText('Scan saved');
+  await press('Home', 'tab');
+  await press(/^1 package with a failed e-mail/);
+  await press(/Ana Ruiz.*E-mail failed/);
+  await screen.findByText('Answer to a request not delivered');
+  await setSmtpReplyCode(250);
+
+  await press('Resend');
+
+  await screen.findByText('Sending the e-mail again');
   expect((await getEmails()).slice(1)).toMatchObject([{text: expect.stringContaining('PDF has 2 pages')}]);
 });
 

@@ -13,8 +13,10 @@ import {EmptyState} from '@app/components/primitives/empty-state';
 import {Notice} from '@app/components/primitives/notice';
 import {UnsavedChangesGuard} from '@app/components/primitives/unsaved-changes-guard';
 import {useActionRequestQuery} from '@app/features/packages/hooks/useItemDetailQueries';
+import {useRuntime} from '@app/hooks/contexts';
 import {useItemQuery} from '@app/hooks/useItemQuery';
 import type {ScreenProps} from '@app/navigation/routes';
+import type {DraftPage} from '@app/services/scanDrafts';
 import {playHaptic} from '@app/utils/haptics';
 import {showToast} from '@app/utils/toast';
 import {RequestedItem} from '../components/RequestedItem';
@@ -22,25 +24,30 @@ import {ScanFooter} from '../components/ScanFooter';
 import {ScanPageCamera} from '../components/ScanPageCamera';
 import {ScanPageCard} from '../components/ScanPageCard';
 import {useRequesterName} from '../hooks/useRequesterName';
-import {useScanPages} from '../hooks/useScanPages';
+import {useDraftPages, useScanPages} from '../hooks/useScanPages';
 import {useSendScanMutation} from '../hooks/useSendScanMutation';
 
-/** Completes a Snap and send request: photographs its pages, then lists them to check and send. */
-export function SnapAndSendScreen({route, navigation}: ScreenProps<'SnapAndSend'>) {
+function ScanEditor({route, navigation, draftPages}: ScreenProps<'SnapAndSend'> & {draftPages: DraftPage[]}) {
   const {t} = useTranslation();
+  const {scanDrafts} = useRuntime();
   const request = useActionRequestQuery(route.params.request.id).data ?? route.params.request;
   const item = useItemQuery(request.itemId).data;
   const name = useRequesterName(request);
-  const {pages, setPage, removePage, movePage} = useScanPages();
+  const {pages, setPage, removePage, movePage} = useScanPages(draftPages);
   const sendMutation = useSendScanMutation(request.id, pages);
   // The page that the camera takes next, or `null` while the list shows.
-  const [cameraIndex, setCameraIndex] = useState<number | null>(0);
+  const [cameraIndex, setCameraIndex] = useState(draftPages.length > 0 ? null : 0);
 
   const pageKeys = pages.map(page => page.key);
   // After a lost response, the stored request shows that the pages were sent.
   const isSent = sendMutation.isSuccess || (pages.length > 0 && isEqual(request.resultPhotoKeys, pageKeys));
   const hasEnded = !isRequestUnresolved(request);
   const isEditable = !sendMutation.isPending && !hasEnded;
+
+  const isDraft = !isSent && !hasEnded;
+  useEffect(() => {
+    void scanDrafts.savePages(request.id, isDraft ? pages : []);
+  }, [scanDrafts, request.id, isDraft, pages]);
 
   const reportSuccess = useEffectEvent(() => {
     playHaptic('success');
@@ -73,6 +80,9 @@ export function SnapAndSendScreen({route, navigation}: ScreenProps<'SnapAndSend'
           <Card>
             <RequestedItem request={request} item={item} />
           </Card>
+          {draftPages.length > 0 && pages.length > 0 && !hasEnded && (
+            <Notice tone="info" icon={FileText} title={t('requests.scan.restored')} />
+          )}
           {pages.length === 0 && <EmptyState icon={FileText} isCompact title={t('requests.scan.empty')} />}
           {pages.length > 0 && !hasEnded && (
             <AppText variant="label" color="textSecondary">
@@ -107,8 +117,15 @@ export function SnapAndSendScreen({route, navigation}: ScreenProps<'SnapAndSend'
       <UnsavedChangesGuard
         isDirty={pages.length > 0 && !hasEnded}
         isSaved={isSent}
+        onDiscard={() => void scanDrafts.savePages(request.id, [])}
         wording={t('requests.scan.unsent', {returnObjects: true})}
       />
     </>
   );
+}
+
+/** Completes a Snap and send request: photographs its pages, then lists them to check and send. */
+export function SnapAndSendScreen(props: ScreenProps<'SnapAndSend'>) {
+  const draftPages = useDraftPages(props.route.params.request.id);
+  return draftPages ? <ScanEditor {...props} draftPages={draftPages} /> : null;
 }
