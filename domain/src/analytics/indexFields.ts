@@ -7,6 +7,9 @@ export function getMonthIndex(time: number): number {
 }
 
 /** Returns the stored fields that let the analytics queries use equality filters. */
-export function getAnalyticsIndexFields({direction, status, receivedAt}: Item) {
-  return {isReceived: direction === 'inbound' && status !== 'voided', receivedMonth: getMonthIndex(receivedAt)};
+export function getAnalyticsIndexFields({direction, status, isRepeatArrival, receivedAt}: Item) {
+  return {
+    isReceived: direction === 'inbound' && status !== 'voided' && !isRepeatArrival,
+    receivedMonth: getMonthIndex(receivedAt),
+  };
 }

@@ -96,6 +96,7 @@ export const ITEM_RULES: FieldRules<Item> = {
   mayHaveDuplicate: KEPT,
   keptTrackingNumber: eraseValue(null),
   previousItemId: KEPT,
+  isRepeatArrival: KEPT,
   pendingEmailId: KEPT,
   isNotificationUnconfirmed: KEPT,
   emailFailure: eraseValue(null),

@@ -100,6 +100,8 @@ export const itemSchema = documentSchema.extend({
   keptTrackingNumber: z.string().nullable(),
   /** The closed item that "Log again" created this one from. */
   previousItemId: z.string().nullable(),
+  /** True when an item that this one was created from already counts the arrival, so that it is not billed twice. */
+  isRepeatArrival: z.boolean(),
 
   /** The outbox entry that is announcing the item; it keeps a second "Notify all" from sending again. */
   pendingEmailId: z.string().nullable(),
@@ -175,6 +177,7 @@ export function buildItem(input: ItemInput): Item {
     mayHaveDuplicate: false,
     keptTrackingNumber: null,
     previousItemId: null,
+    isRepeatArrival: false,
     pendingEmailId: null,
     isNotificationUnconfirmed: false,
     emailFailure: null,

@@ -39,10 +39,10 @@ export function isArrival({kind}: LedgerEntry): boolean {
 
 /** Returns the arrival of `item` and its pickup or forward, under its current recipient and mailroom. */
 export function listItemEntries(item: Item): LedgerEntry[] {
-  if (!getAnalyticsIndexFields(item).isReceived) return [];
   const {status, isLetter, receivedAt, closedAt, mailroomId, recipientId} = item;
   const buildEntry = (kind: LedgerKind, at: number) => ({kind, at, count: 1, mailroomId, recipientId});
-  const entries = [buildEntry(isLetter ? 'letter' : 'parcel', receivedAt)];
+  const entries: LedgerEntry[] = [];
+  if (getAnalyticsIndexFields(item).isReceived) entries.push(buildEntry(isLetter ? 'letter' : 'parcel', receivedAt));
   if (closedAt !== null && status === 'forwarded') entries.push(buildEntry('forward', closedAt));
   if (closedAt !== null && status === 'picked_up') entries.push(buildEntry('pickup', closedAt));
   return entries;

@@ -19,6 +19,7 @@ import {itemPackageNumbers, packageNumberSetting, replacedPackageNumbers} from '
 import {outboundSentItems} from './outboundSentItems';
 import {photoFraming} from './photoFraming';
 import {recipientStatus} from './recipientStatus';
+import {repeatArrivals} from './repeatArrivals';
 import {reportSubscription} from './reportSubscription';
 import {sessionRevocation} from './sessionRevocation';
 import {itemShelfChecks, shelfRenames} from './shelfChecks';
@@ -62,4 +63,5 @@ export const MIGRATIONS: Migration[] = [
   recipientErasure,
   itemErasure,
   replacedPackageNumbers,
+  repeatArrivals,
 ];

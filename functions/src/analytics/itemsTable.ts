@@ -78,5 +78,6 @@ export function getItemColumns(organisation: Organisation, format: ExportFormat)
     Type: ({item}) => (item.isLetter ? 'Letter' : 'Parcel'),
     'Forward tracking number': ({item}) => formatTrackingNumber(item.forwardTrackingNumber, format),
     'Recipient ID': ({recipient}) => recipient?.externalId,
+    'Already counted': ({item}) => (item.isRepeatArrival ? 'Yes' : null),
   };
 }

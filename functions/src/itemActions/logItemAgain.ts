@@ -56,6 +56,7 @@ function buildCopy(
     orgId: closedItem.orgId,
     direction: closedItem.direction,
     previousItemId: closedItem.id,
+    isRepeatArrival: closedItem.isRepeatArrival || closedItem.status !== 'voided',
     photoFraming: closedItem.photoFraming,
     carrier: closedItem.carrier,
     trackingNumber: closedItem.trackingNumber,

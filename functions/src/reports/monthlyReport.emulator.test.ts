@@ -10,6 +10,7 @@ import {exportItems} from '../analytics/exportItems';
 import {getAnalytics} from '../analytics/getAnalytics';
 import {updateItem} from '../intake/updateItem';
 import {changeItems} from '../itemActions/changeItems';
+import {logItemAgain} from '../itemActions/logItemAgain';
 import {mergeRecipients} from '../merge/mergeRecipients';
 import {resolveRequest} from '../requests/resolveRequest';
 import {exportMonthlyReport} from './exportMonthlyReport';
@@ -112,6 +113,30 @@ test('counts an arrival and its forward each in its own local month', async () =
 
   const reports = [await getReport('2026-03'), await getReport('2026-04')];
   expect(reports.map(report => report.totals)).toEqual([buildCounts({parcels: 1}), buildCounts({forwards: 1})]);
+});
+
+test.each([[['return_to_sender']], [['remove']], [['return_to_sender', 'remove']], [['remove', 'return_to_sender']]])(
+  'counts one arrival for an item that is logged again after each of %j',
+  async actions => {
+    const {addItem, admin, ana, call, changeItem, getReport} = await createReportMailroom();
+    let {id} = await addItem({recipientId: ana.id, status: 'awaiting_notification'});
+
+    for (const action of actions) {
+      await changeItem({id}, {action});
+      ({itemId: id} = await call(logItemAgain, {itemId: randomUUID(), closedItemId: id}));
+    }
+
+    const {receivedCount} = await call(getAnalytics, {period: '2026-03', mailroomId: null}, admin);
+    expect([(await getReport()).totals.parcels, receivedCount]).toEqual([1, 1]);
+  },
+);
+
+test('counts the forward of an item that was logged again', async () => {
+  const {addWaitingItem, ana, forwardItem, getReport} = await createReportMailroom();
+
+  await forwardItem(await addWaitingItem(ana, {isRepeatArrival: true}));
+
+  expect((await getReport()).totals).toEqual(buildCounts({forwards: 1}));
 });
 
 test('follows a change of time zone', async () => {
