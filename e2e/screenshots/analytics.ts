@@ -74,6 +74,15 @@ const captureAnalytics: Scenario = async ({backend, createMailroom, openApp, cap
   await press(filledPage, 'Export');
   await waitForText(filledPage, 'Export for Excel');
   await capture(filledPage, 'analytics-export');
+
+  const nextCursor = {startedAt: 0, lastItemId: 'item', completedCount: 18_000, totalCount: 52_340, hasHeader: true};
+  await filledPage.route('**/exportItems', async route => {
+    if (route.request().postDataJSON().data.cursor) return;
+    await route.fulfill({json: {result: {file: null, nextCursor}}});
+  });
+  await press(filledPage, 'Export as CSV');
+  await waitForText(filledPage, '18,000 of 52,340 packages');
+  await capture(filledPage, 'analytics-export-progress');
 };
 
 export default captureAnalytics;

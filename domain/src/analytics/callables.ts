@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
-import {idSchema} from '../shared/fields';
+import {idSchema, timeSchema} from '../shared/fields';
 import {EXPORT_TIMEOUT_MS, exportFormatSchema, exportResponseSchema} from './exportFile';
 import {periodSchema} from './period';
 
@@ -37,10 +37,23 @@ export const getAnalyticsCallable = defineCallable({
   timeoutMs: 60_000,
 });
 
+/** The position of an unfinished CSV export. */
+const exportCursorSchema = z.object({
+  /** Fixes the period, which midnight would otherwise move between two parts. */
+  startedAt: timeSchema,
+  lastItemId: idSchema,
+  /** The progress, in items of the whole organisation. */
+  completedCount: z.number(),
+  totalCount: z.number(),
+  hasHeader: z.boolean(),
+});
+export type ExportCursor = z.infer<typeof exportCursorSchema>;
+
+/** A workbook comes whole. A CSV file comes in parts to be concatenated, until `nextCursor` is `null`. */
 export const exportItemsCallable = defineCallable({
   name: 'exportItems',
   access: 'admin',
-  request: analyticsRequestSchema.extend({format: exportFormatSchema}),
-  response: exportResponseSchema,
+  request: analyticsRequestSchema.extend({format: exportFormatSchema, cursor: exportCursorSchema.nullish()}),
+  response: exportResponseSchema.extend({nextCursor: exportCursorSchema.nullable()}),
   timeoutMs: EXPORT_TIMEOUT_MS,
 });

@@ -144,11 +144,42 @@ test('returns no file for a period without items', async () => {
   expect(await exportFile()).toBeNull();
 });
 
-test('rejects a period with more items than the limit', async () => {
+test('rejects a workbook with more items than the limit', async () => {
   const {dependencies, orgId, exportFile} = await createExportMailroom();
   await addItemsInBatch(dependencies, orgId, Array(3).fill({receivedAt: RECEIVED_AT}));
 
-  await expect(exportFile({}, createExportItems({maxRowCount: 2}))).rejects.toMatchObject({code: 'export_too_large'});
+  await expect(exportFile({}, createExportItems({maxWorkbookRowCount: 2}))).rejects.toMatchObject({
+    code: 'export_too_large',
+  });
+});
+
+test('the parts of a CSV file past that limit make one file, even across midnight', async () => {
+  const {dependencies, orgId, call, admin, clock} = await createExportMailroom();
+  await addItemsInBatch(dependencies, orgId, [
+    ...Array(2).fill({status: 'voided', receivedAt: Date.parse('2026-03-04T12:00:00Z')}),
+    ...Array(3).fill({receivedAt: Date.parse('2026-03-04T13:00:00Z')}),
+  ]);
+  const handler = createExportItems({maxWorkbookRowCount: 2, pageSize: 2});
+
+  let text = '';
+  let cursor = null;
+  do {
+    const {file, nextCursor} = await call(handler, {period: 7, mailroomId: null, format: 'csv', cursor}, admin);
+    text += Buffer.from(file?.base64 ?? '', 'base64');
+    cursor = nextCursor;
+    clock.setTime(Date.parse('2026-03-11T04:00:00Z'));
+  } while (cursor);
+
+  const {data} = Papa.parse(text, {header: true, skipEmptyLines: true});
+  expect(data.map(row => row.Received)).toEqual(Array(3).fill('2026-03-04 08:00'));
+});
+
+test("rejects a cursor on another organisation's item", async () => {
+  const {exportFile} = await createExportMailroom();
+  const {id: lastItemId} = await (await createTestMailroom()).addItem();
+  const cursor = {startedAt: RECEIVED_AT, lastItemId, completedCount: 1, totalCount: 2, hasHeader: true};
+
+  await expect(exportFile({format: 'csv', cursor})).rejects.toMatchObject({code: 'not_found'});
 });
 
 test.each([

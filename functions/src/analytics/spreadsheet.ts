@@ -1,6 +1,7 @@
 import type {ExportFormat} from '@postnook/domain/analytics/exportFile';
 import type {Mailroom} from '@postnook/domain/mailrooms/mailroom';
 import {splitWords} from '@postnook/domain/text/normalize';
+import {Mutex} from 'es-toolkit';
 import Papa from 'papaparse';
 import type {Cell as WorkbookCell} from 'write-excel-file/node';
 
@@ -29,6 +30,9 @@ const DATE_FORMAT = 'yyyy-mm-dd hh:mm';
 const COLUMN_PADDING = 4;
 const MAX_COLUMN_WIDTH = 40;
 
+/** A large workbook takes half of the function's memory, so an instance writes one at a time. */
+const workbookMutex = new Mutex();
+
 export function buildRows<Source>(columns: Columns<Source>, sources: Source[]): Cell[][] {
   const cellGetters = Object.values(columns);
   return sources.map(source => cellGetters.map(getCell => getCell(source)));
@@ -44,10 +48,18 @@ function formatCsvCell(cell: Cell) {
   return cell instanceof Date ? cell.toISOString().slice(0, DATE_FORMAT.length).replace('T', ' ') : cell;
 }
 
+function formatCsvLines(rows: Cell[][]): string {
+  const lines = rows.map(row => row.map(formatCsvCell));
+  return Papa.unparse(lines, {escapeFormulae: FORMULA_PATTERN, newline: LINE_ENDING}) + LINE_ENDING;
+}
+
 function writeCsv({titles, rows}: Table): Buffer {
-  const lines = [titles, ...rows.map(row => row.map(formatCsvCell))];
-  const text = Papa.unparse(lines, {escapeFormulae: FORMULA_PATTERN, newline: LINE_ENDING});
-  return Buffer.from(BYTE_ORDER_MARK + text + LINE_ENDING);
+  return Buffer.from(BYTE_ORDER_MARK + formatCsvLines([titles, ...rows]));
+}
+
+/** Returns the bytes that append the table's rows to a CSV file. */
+export function writeCsvContinuation({rows}: Table): Buffer {
+  return Buffer.from(formatCsvLines(rows));
 }
 
 function getColumnWidth({titles, rows}: Table, columnIndex: number): number {
@@ -82,5 +94,7 @@ async function writeWorkbook(tables: Table[]): Promise<Buffer> {
 
 /** A workbook has a sheet for each table. A CSV file holds the first table only. */
 export async function writeSpreadsheet(format: ExportFormat, ...tables: [Table, ...Table[]]): Promise<Buffer> {
-  return format === 'xlsx' ? writeWorkbook(tables) : writeCsv(tables[0]);
+  if (format === 'csv') return writeCsv(tables[0]);
+  await workbookMutex.acquire();
+  return writeWorkbook(tables).finally(() => workbookMutex.release());
 }

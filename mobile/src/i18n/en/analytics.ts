@@ -52,6 +52,8 @@ export const analytics = {
     xlsx: 'Export for Excel',
     csv: 'Export as CSV',
     preparing: 'Preparing the file…',
+    progress: '{{completedCount, number}} of {{totalCount, number}} packages',
+    durationHint: 'Thousands of packages can take a minute.',
     empty: 'There are no packages in this period to export',
   },
 } as const;

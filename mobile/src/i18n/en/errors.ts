@@ -26,7 +26,8 @@ export const errors = {
   image_too_large: 'That image is too large. Use one under 900 KB and 1,600 pixels a side.',
   storage_full: 'This phone could not save the photo. Free up some storage and take it again.',
   capture_unreadable: 'Its shelf and batch were lost. Retry adds it as an incoming package.',
-  export_too_large: 'An export holds {{count, number}} packages at most. Choose a shorter period.',
+  export_too_large:
+    'An Excel file holds {{count, number}} packages at most. Export as CSV, or choose a shorter period.',
   report_incomplete: 'Older packages are still being counted after an update. Try again later, or contact support.',
   batch_full: 'A batch holds 50 packages. Finish this one and start another.',
   item_closed: '{{name}} has already closed this package.',

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
 import {AppText} from '@app/components/primitives/app-text';
 import {IconButton} from '@app/components/primitives/icon-button';
+import {ProgressBar} from '@app/components/primitives/progress-bar';
 import {Sheet} from '@app/components/primitives/sheet';
 import {useExportMutation, type FetchExport} from '../hooks/useExportMutation';
 import {useMailroomOptions} from '../hooks/useMailroomOptions';
@@ -18,7 +19,7 @@ interface ExportProps {
 
 function FormatButtons({fetchExport, onDone}: Pick<ExportProps, 'fetchExport'> & {onDone: () => void}) {
   const {t} = useTranslation();
-  const {mutate, isPending, variables: pendingFormat} = useExportMutation(fetchExport);
+  const {mutate, isPending, variables: pendingFormat, progress} = useExportMutation(fetchExport);
 
   function getButtonProps(format: ExportFormat) {
     const isLoading = isPending && pendingFormat === format;
@@ -33,6 +34,12 @@ function FormatButtons({fetchExport, onDone}: Pick<ExportProps, 'fetchExport'> &
 
   return (
     <>
+      {progress && <ProgressBar {...progress} label={t('analytics.export.progress', progress)} />}
+      {isPending && pendingFormat === 'xlsx' && (
+        <AppText variant="label" color="textSecondary" align="center">
+          {t('analytics.export.durationHint')}
+        </AppText>
+      )}
       <AppButton {...getButtonProps('xlsx')} icon={Share} />
       <AppButton {...getButtonProps('csv')} variant="secondary" />
     </>

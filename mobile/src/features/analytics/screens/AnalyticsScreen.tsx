@@ -78,7 +78,9 @@ export function AnalyticsScreen() {
           }
           message={t('analytics.export.message')}
           mailroomId={mailroomId}
-          fetchExport={(backend, format) => backend.call(exportItemsCallable, {period, mailroomId, format})}
+          fetchExport={(backend, format, cursor) =>
+            backend.call(exportItemsCallable, {period, mailroomId, format, cursor})
+          }
         />
       }
     >
