@@ -20,6 +20,7 @@ const alertMessageSchema = z.discriminatedUnion('code', [
   }),
   z.object({code: z.enum(['email_failed', 'email_delayed', 'mail_outage']), parameters: emailParametersSchema}),
   z.object({code: z.literal('more_emails_failed'), parameters: z.object({})}),
+  z.object({code: z.literal('mailroom_reopened'), parameters: z.object({mailroomName: z.string()})}),
   /** An alert that was stored as sentences, before alerts had codes. */
   z.object({code: z.literal('text'), parameters: z.object({title: z.string(), body: z.string()})}),
 ]);

@@ -6,7 +6,7 @@ import {readRecipient} from '../recipients/recipientWriter';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {runQueuedTransaction} from '../shared/queuedTransaction';
-import {createItem} from './createItem';
+import {alertIfReopened, createItem} from './createItem';
 import {markPossibleDuplicates} from '../items/duplicateItems';
 import {buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
@@ -26,7 +26,7 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
     ...details,
   });
 
-  const addedItem = await runQueuedTransaction(database, orgId, async transaction => {
+  const creation = await runQueuedTransaction(database, orgId, async transaction => {
     if (findOwnedDocument(await transaction.get(database.items.doc(id)), orgId)) return null;
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const {fields, changes} = recipient
@@ -36,6 +36,7 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
     return createItem(dependencies, transaction, item, null, addedChange, ...changes);
   });
   await markPossibleDuplicates(dependencies, orgId, item.trackingNumber);
-  if (!addedItem) return {isCreated: false, isAliasSaved: false};
-  return {isCreated: true, isAliasSaved: saveAlias && (await rememberSpelling(dependencies, addedItem))};
+  if (!creation) return {isCreated: false, isAliasSaved: false};
+  await alertIfReopened(dependencies, creation);
+  return {isCreated: true, isAliasSaved: saveAlias && (await rememberSpelling(dependencies, creation.item))};
 });

@@ -1,15 +1,23 @@
 import {MAX_BATCH_SIZE} from '@postnook/domain/intake/batch';
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
+import type {Mailroom} from '@postnook/domain/mailrooms/mailroom';
 import type {LeasedNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {AppError} from '@postnook/domain/shared/errors';
 import {resolveShelf} from '@postnook/domain/shelves/shelfNames';
 import type {Transaction} from 'firebase-admin/firestore';
+import {alertStaff} from '../alerts/alertStaff';
 import {writeItemChanges} from '../items/itemWriter';
 import {ensureMailroomOpen, readOrganisation} from '../mailrooms/mailroomWriter';
 import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+
+interface ItemCreation {
+  item: Item;
+  /** The item's mailroom, when that was closed until now. */
+  reopenedMailroom: Mailroom | null;
+}
 
 /**
  * Writes a new item with its number, and counts it in its batch. A late upload reopens a finished batch, so that it
@@ -21,7 +29,7 @@ export async function createItem(
   item: Item,
   leasedNumber: LeasedNumber | null,
   ...changes: ItemChange[]
-): Promise<Item> {
+): Promise<ItemCreation> {
   const {batches} = dependencies.database;
   const batch = item.batchId ? getOwnedDocument(await transaction.get(batches.doc(item.batchId)), item.orgId) : null;
   if (batch && batch.itemCount >= MAX_BATCH_SIZE) {
@@ -30,13 +38,24 @@ export async function createItem(
   const organisation = await readOrganisation(dependencies.database, transaction, item.orgId);
   const packageNumber = await assignPackageNumber(dependencies, transaction, item, leasedNumber);
   const replacedPackageNumber = leasedNumber && leasedNumber.number !== packageNumber ? leasedNumber.number : null;
-  ensureMailroomOpen(dependencies.database, transaction, organisation, item.mailroomId);
+  const reopenedMailroom = ensureMailroomOpen(dependencies.database, transaction, organisation, item.mailroomId);
   if (batch) transaction.update(batches.doc(batch.id), {itemCount: batch.itemCount + 1, open: true});
   const location = resolveShelf(organisation, item.mailroomId, item.location);
-  return writeItemChanges(
+  const createdItem = writeItemChanges(
     dependencies,
     transaction,
     {...item, location, packageNumber, replacedPackageNumber, inReview: batch !== null},
     ...changes,
   );
+  return {item: createdItem, reopenedMailroom};
+}
+
+/** Runs after the transaction of `createItem` has committed. */
+export async function alertIfReopened(
+  dependencies: Dependencies,
+  {item, reopenedMailroom}: ItemCreation,
+): Promise<void> {
+  if (!reopenedMailroom) return;
+  const parameters = {mailroomName: reopenedMailroom.name};
+  await alertStaff(dependencies, item.orgId, {code: 'mailroom_reopened', parameters, itemId: item.id});
 }

@@ -9,7 +9,7 @@ import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {runQueuedTransaction} from '../shared/queuedTransaction';
-import {createItem} from './createItem';
+import {alertIfReopened, createItem} from './createItem';
 import {getPhotographer} from './photographer';
 import {isAwaitingExtraction, saveExtractionResult} from './saveExtractionResult';
 
@@ -54,16 +54,18 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
     receivedAt: Math.min(takenAt, getTime()),
   });
 
-  const item = await runQueuedTransaction(database, orgId, async transaction => {
+  const creation = await runQueuedTransaction(database, orgId, async transaction => {
     const storedItem = findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
-    if (storedItem) return storedItem;
-    const createdItem = await createItem(dependencies, transaction, newItem, leasedNumber, {
+    if (storedItem) return {item: storedItem, reopenedMailroom: null};
+    const newCreation = await createItem(dependencies, transaction, newItem, leasedNumber, {
       kind: 'scanned',
       actor: photographer,
     });
     mediaStore.claimMedia(transaction, itemId);
-    return createdItem;
+    return newCreation;
   });
+  await alertIfReopened(dependencies, creation);
+  const {item} = creation;
   if (!isAwaitingExtraction(item)) return {};
 
   const reading = await readLabel(dependencies, itemId, photo.bytes);

@@ -23,15 +23,17 @@ export function updateMailrooms(
 
 /**
  * Reopens the mailroom if it is closed, for a transaction that creates an item there, such as a photo that waited
- * offline. `organisation` comes from `readOrganisation`.
+ * offline. `organisation` comes from `readOrganisation`. Returns the mailroom if it was closed.
  */
 export function ensureMailroomOpen(
   database: Database,
   transaction: Transaction,
   organisation: Organisation,
   mailroomId: string,
-): void {
-  if (!getMailroom(organisation, mailroomId).isClosed) return;
+): Mailroom | null {
+  const mailroom = getMailroom(organisation, mailroomId);
+  if (!mailroom.isClosed) return null;
   const mailrooms = applyMailroomFields(organisation, mailroomId, {isClosed: false});
   transaction.update(database.organisations.doc(organisation.id), {mailrooms});
+  return mailroom;
 }

@@ -107,6 +107,18 @@ test('a photo from a mailroom that has since closed is logged there, and reopens
   expect(await listClosedIds()).toEqual([]);
 });
 
+test('an item that reopens its mailroom alerts each staff member once', async () => {
+  const {call, push} = await createOrganisation(NORTH_HALL_CLOSED);
+  const request = {batchId: null, mailroomId: 'north', details: {}, recipientId: null};
+  const itemId = randomUUID();
+
+  await call(addItem, {...request, itemId});
+  await call(addItem, {...request, itemId: randomUUID()});
+
+  const alert = {title: 'mailroom_reopened', body: {mailroomName: 'North Hall'}, itemId};
+  expect(push.messages).toMatchObject([alert, alert]);
+});
+
 test('refuses an item for a mailroom that does not exist', async () => {
   const {call} = await createOrganisation(TWO_MAILROOMS);
   const request = {itemId: randomUUID(), batchId: null, mailroomId: 'east', details: {}, recipientId: null};

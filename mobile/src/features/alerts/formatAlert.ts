@@ -30,6 +30,8 @@ export function formatAlert({code, parameters}: AlertMessage): {title: string; b
       return {title: t('alerts.outage'), body: joinSentences([t('alerts.outageBody')], parameters.serverReply)};
     case 'more_emails_failed':
       return {title: t('alerts.moreFailed'), body: t('alerts.moreFailedBody')};
+    case 'mailroom_reopened':
+      return {title: t('alerts.reopened', {mailroom: parameters.mailroomName}), body: t('alerts.reopenedBody')};
     case 'text':
       return parameters;
   }

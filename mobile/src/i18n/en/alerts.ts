@@ -11,4 +11,6 @@ export const alerts = {
   failedBody: 'Resend it, or tell the person yourself.',
   moreFailed: 'More e-mails were not delivered',
   moreFailedBody: 'They are all under Needs attention on Home.',
+  reopened: '{{mailroom}} is open again',
+  reopenedBody: 'A package was logged there after it closed. Move the package, and an admin can close it again.',
 } as const;
