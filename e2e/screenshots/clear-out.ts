@@ -76,7 +76,7 @@ const captureClearOut: Scenario = async tools => {
   await press(page, 'Clear out');
   await press(page, 'Return', 'tab');
   await capture(page, 'clear-out-return');
-  await press(page, 'Also 1 with no warning', 'switch');
+  await press(page, 'Include 1 with no warning', 'switch');
   await press(page, 'Return 4 packages');
   await waitForText(page, 'Yes, return');
   await capture(page, 'clear-out-return-confirmation');

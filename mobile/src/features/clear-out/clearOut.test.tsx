@@ -67,6 +67,6 @@ test('a package whose notice was refused is discarded only with the switch for u
 
   await screen.findByText('Final notice not delivered');
   expect(screen.getByRole('button', {name: 'No package can be included'})).toBeDisabled();
-  fireEvent(screen.getByLabelText('Also 1 with no warning'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Include 1 with no warning'), 'valueChange', true);
   expect(screen.getByRole('button', {name: 'Discard 1 package'})).toBeEnabled();
 });

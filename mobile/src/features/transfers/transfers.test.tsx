@@ -86,7 +86,7 @@ test('scanning the barcode marks the arrival on the chosen shelf', async () => {
   const {mailroom} = await setUpMailroom(IN_TRANSIT_TO_NORTH);
   await launchApp(mailroom, mailroom.staff, 'north');
   await press(/^1 coming here/);
-  await press(/^Arrivals go on/);
+  await press(/^Shelf for arrivals/);
   await press('Shelf N1');
   await press('Scan arrivals');
 

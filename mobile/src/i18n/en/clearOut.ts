@@ -16,8 +16,8 @@ export const clearOut = {
     forward: 'Packages that are past their final date go to the forwarding address of someone who has moved out.',
   },
   finalDate: 'Last day to collect',
-  unreachable_one: 'Also {{count}} with no warning',
-  unreachable_other: 'Also {{count, number}} with no warning',
+  unreachable_one: 'Include {{count}} with no warning',
+  unreachable_other: 'Include {{count, number}} with no warning',
   unreachableHint: 'Unmatched, no e-mail, or the notice failed',
   included: {
     send_notice: 'Final notice',

@@ -17,7 +17,7 @@ export const transfers = {
   },
   notice: {
     title: 'On its way to {{mailroom}}',
-    message: 'Sent from {{mailroom}}, {{time}}. It cannot be handed over yet.',
+    message: 'Sent from {{mailroom}} {{time}}. It cannot be handed over yet.',
   },
   tellInPerson: 'No e-mail for {{names}}. Please tell them yourself.',
   markArrived: 'Mark as arrived',
@@ -28,7 +28,7 @@ export const transfers = {
   undoName: 'Undo the move of the package for {{name}}',
   incoming: {title: 'Coming here', from: 'From {{mailroom}}'},
   outgoing: {title: 'Sent from here', to: 'To {{mailroom}}'},
-  shelf: {title: 'Arrivals go on', none: 'No shelf'},
+  shelf: {title: 'Shelf for arrivals', none: 'No shelf'},
   limitReached: 'These are the first {{count}}. More show as these arrive.',
   empty: {
     title: 'Nothing is in transit',

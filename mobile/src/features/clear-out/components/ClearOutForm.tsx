@@ -12,6 +12,7 @@ import {ToggleRow} from '@app/components/primitives/list-row';
 import {Section} from '@app/components/primitives/section';
 import {SegmentedControl} from '@app/components/primitives/segmented-control';
 import {useCalendarDates} from '@app/features/packages/hooks/useCalendarDates';
+import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import {useNow} from '@app/hooks/useNow';
 import {useRoster} from '@app/hooks/useRoster';
 import {FinalDateRow} from './FinalDateRow';
@@ -31,6 +32,7 @@ interface ClearOutFormProps {
 export function ClearOutForm({items, initialAction, savedAt, onConfirm}: ClearOutFormProps) {
   const {t} = useTranslation();
   const now = useNow();
+  const mailroomLabel = useMailroomLabel();
   const {today} = useCalendarDates();
   const {recipientsById} = useRoster();
   const [action, setAction] = useState(initialAction);
@@ -58,7 +60,7 @@ export function ClearOutForm({items, initialAction, savedAt, onConfirm}: ClearOu
   );
 
   return (
-    <Screen title={t('clearOut.title')} savedAt={savedAt} footer={footer}>
+    <Screen title={t('clearOut.title')} subtitle={mailroomLabel} savedAt={savedAt} footer={footer}>
       <Section title={t('clearOut.scope', {count: items.length})}>
         <SegmentedControl
           options={ACTIONS.map(value => ({value, label: t(`clearOut.actions.${value}`)}))}

@@ -8,6 +8,7 @@ import {AppText} from '@app/components/primitives/app-text';
 import {Column} from '@app/components/primitives/layout';
 import {Touchable} from '@app/components/primitives/touchable';
 import {useRecipient} from '@app/hooks/useRoster';
+import {useIsNarrowWindow} from '@app/theme/useIsNarrowWindow';
 import {formatTimeAgo, formatTrackingSuffix, joinParts} from '@app/utils/format';
 import {formatPackageBadge} from '@app/utils/formatPackageBadge';
 import {useStyles} from './styles';
@@ -31,10 +32,11 @@ export function useParcelText(item: Item) {
 
 export function ParcelSummary({item}: {item: Item}) {
   const {title, origin, details} = useParcelText(item);
+  const isNarrow = useIsNarrowWindow();
   return (
     <Column fill>
       <ItemHeading
-        picture={<Thumbnail item={item} size={48} />}
+        picture={!isNarrow && <Thumbnail item={item} size={48} />}
         title={title}
         packageNumber={null}
         shelf={item.location}

@@ -11,6 +11,7 @@ import {EmptyState, ErrorState} from '@app/components/primitives/empty-state';
 import {Screen} from '@app/components/mailroom/screen';
 import {Section} from '@app/components/primitives/section';
 import {SkeletonList} from '@app/components/primitives/skeleton';
+import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
 import type {ScreenProps} from '@app/navigation/routes';
 import {joinParts} from '@app/utils/format';
 import {ParcelRow} from '../components/ParcelSummary';
@@ -45,6 +46,7 @@ function CarrierSection({carrier, items}: CarrierGroup) {
 
 export function WaitingParcelsScreen({navigation}: ScreenProps<'WaitingParcels'>) {
   const {t} = useTranslation();
+  const mailroomLabel = useMailroomLabel();
   const {data: drafts, error, retry, refresh, updatedAt} = useDraftsQuery();
 
   function renderContent() {
@@ -79,7 +81,7 @@ export function WaitingParcelsScreen({navigation}: ScreenProps<'WaitingParcels'>
   }
 
   return (
-    <Screen title={t('common.status.draft')} savedAt={updatedAt} onRefresh={refresh}>
+    <Screen title={t('common.status.draft')} subtitle={mailroomLabel} savedAt={updatedAt} onRefresh={refresh}>
       {renderContent()}
       {drafts?.length === MAX_DRAFT_COUNT && (
         <AppButton

@@ -54,7 +54,7 @@ export function SelectionBar({selection}: {selection: ItemSelection}) {
           icon={COMMAND_ICONS[command]}
           variant={command === 'notify' ? 'primary' : 'secondary'}
           size="compact"
-          style={styles.button}
+          style={[styles.button, bulkCommands.includes('transfer') && styles.halfRowButton]}
           requiresConnection
           disabled={
             getItemsFor(command).length === 0 ||

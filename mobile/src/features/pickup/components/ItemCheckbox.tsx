@@ -1,6 +1,7 @@
 import {isClosedStatus} from '@postnook/domain/items/status';
 import {getRowChange, type PickupRow} from '@postnook/domain/pickups/pickupSelection';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStatusLabel} from '@app/components/mailroom/status-pill';
@@ -59,6 +60,7 @@ export function ItemCheckbox({row, recipientId, isChecked, onToggle}: ItemCheckb
     useStatusLabel(item),
     formatPackageBadge(item.packageNumber, item.location),
     item.isMissing && t('shelves.missing.pill'),
+    item.isDamaged && t('common.damaged'),
     item.openRequestId && t('packages.openRequest'),
     item.notes,
   );
@@ -75,6 +77,16 @@ export function ItemCheckbox({row, recipientId, isChecked, onToggle}: ItemCheckb
         <CheckboxMark isChecked={isChecked} />
         <ItemSummary item={item} recipientId={recipientId} isStatusHidden={!isCollectable} />
       </Touchable>
+      {item.isMissing && isCollectable && (
+        <View style={styles.rowNotice}>
+          <Notice
+            tone="danger"
+            icon={SearchX}
+            title={t('shelves.missing.pill')}
+            message={t('shelves.missing.pickupHint')}
+          />
+        </View>
+      )}
       <RowChangeNotice row={row} />
     </View>
   );

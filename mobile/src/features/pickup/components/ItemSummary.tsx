@@ -3,7 +3,7 @@ import {getAddresseeName} from '@postnook/domain/recipients/displayName';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
 import Bell from 'lucide-react-native/icons/bell';
 import Inbox from 'lucide-react-native/icons/inbox';
-import SearchX from 'lucide-react-native/icons/search-x';
+import PackageX from 'lucide-react-native/icons/package-x';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
@@ -12,7 +12,6 @@ import {Column, Row} from '@app/components/primitives/layout';
 import {Thumbnail} from '@app/components/mailroom/media-image';
 import {Pill} from '@app/components/primitives/pill';
 import {StatusPill} from '@app/components/mailroom/status-pill';
-import {Notice} from '@app/components/primitives/notice';
 import {useActionRequestQuery} from '@app/features/packages/hooks/useItemDetailQueries';
 import {useRecipient} from '@app/hooks/useRoster';
 import {useFontScale} from '@app/theme/useFontScale';
@@ -73,24 +72,17 @@ export function ItemSummary({item, recipientId, isStatusHidden = false}: ItemSum
           {details}
         </AppText>
       </ItemHeading>
-      {item.isMissing && !isStatusHidden && (
-        <Notice
-          tone="danger"
-          icon={SearchX}
-          title={t('shelves.missing.pill')}
-          message={t('shelves.missing.pickupHint')}
-        />
-      )}
       {item.notes ? (
         <AppText variant="label" weight="medium">
           {t('pickup.item.note', {note: item.notes})}
         </AppText>
       ) : null}
-      {(isHeld || isNotNotified || item.perishable || requestId !== null) && (
+      {(isHeld || isNotNotified || item.perishable || item.isDamaged || requestId !== null) && (
         <Row wrap gap="xxs">
           {isHeld && <StatusPill item={item} />}
           {isNotNotified && <Pill tone="warning" icon={Bell} label={t('pickup.item.notNotified')} />}
           {item.perishable && <Pill tone="danger" icon={Snowflake} label={t('common.perishable')} />}
+          {item.isDamaged && <Pill tone="warning" icon={PackageX} label={t('common.damaged')} />}
           {requestId !== null && <OpenRequestPill requestId={requestId} />}
         </Row>
       )}

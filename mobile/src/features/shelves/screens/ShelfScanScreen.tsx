@@ -4,6 +4,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CameraScreen} from '@app/components/mailroom/camera-screen';
 import {AppButton} from '@app/components/primitives/app-button';
+import {Column} from '@app/components/primitives/layout';
 import {useBarcodeScanner} from '@app/hooks/useBarcodeScanner';
 import type {ScreenProps} from '@app/navigation/routes';
 import {playHaptic} from '@app/utils/haptics';
@@ -47,8 +48,10 @@ export function ShelfScanScreen({route, navigation}: ScreenProps<'ShelfScan'>) {
       }
       {...scannerProps}
     >
-      {check && <CheckProgress check={check} />}
-      <AppButton label={t('common.done')} onPress={navigation.goBack} />
+      <Column gap="md">
+        {check && <CheckProgress check={check} />}
+        <AppButton label={t('common.done')} onPress={navigation.goBack} />
+      </Column>
     </CameraScreen>
   );
 }

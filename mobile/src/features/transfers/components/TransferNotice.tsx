@@ -2,13 +2,13 @@ import type {Transfer} from '@postnook/domain/items/item';
 import Route from 'lucide-react-native/icons/route';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '@app/components/primitives/notice';
-import {useMembership} from '@app/hooks/contexts';
 import {useMailroomLabel} from '@app/hooks/useCurrentMailroom';
-import {formatDayAndTime} from '@app/utils/format';
+import {useNow} from '@app/hooks/useNow';
+import {formatTimeAgo} from '@app/utils/format';
 
 export function TransferNotice({transfer: {fromMailroomId, toMailroomId, sentAt}}: {transfer: Transfer}) {
   const {t} = useTranslation();
-  const time = formatDayAndTime(sentAt, useMembership().organisation.timeZone);
+  const time = formatTimeAgo(sentAt, useNow());
   const origin = useMailroomLabel(fromMailroomId) ?? '';
   const destination = useMailroomLabel(toMailroomId) ?? '';
   return (
