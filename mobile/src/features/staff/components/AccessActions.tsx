@@ -1,27 +1,29 @@
-import {resendInvitationCallable, updateStaffCallable} from '@postnook/domain/staff/callables';
+import {
+  resendInvitationCallable,
+  updateStaffCallable,
+  withdrawInvitationCallable,
+} from '@postnook/domain/staff/callables';
 import {getStaffStatus} from '@postnook/domain/staff/staffStatus';
 import type {StaffUser} from '@postnook/domain/staff/staffUser';
+import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
-import {ConfirmSheet} from '@app/components/primitives/confirm-sheet';
+import {ConfirmButton} from '@app/components/primitives/confirm-button';
 import {useRuntime} from '@app/hooks/contexts';
 import {useCallableMutation} from '@app/hooks/useCallableMutation';
 import {useIdempotentMutation} from '@app/hooks/useIdempotentMutation';
 import {showToast} from '@app/utils/toast';
 import {showInvitationToast} from '../showInvitationToast';
-import {WithdrawInvitationButton} from './WithdrawInvitationButton';
 
 /** Resend, withdraw, deactivate or reactivate, as the member's status allows. */
 export function AccessActions({staffUser}: {staffUser: StaffUser}) {
   const {t} = useTranslation();
   const {backend} = useRuntime();
-  const {id: staffId, displayName: name} = staffUser;
+  const {id: staffId, displayName: name, email} = staffUser;
   const status = getStaffStatus(staffUser);
-  const [isConfirming, setIsConfirming] = useState(false);
 
   const resendMutation = useIdempotentMutation({
     mutationFn: (id: string, emailId) => backend.call(resendInvitationCallable, {staffId: id, emailId}),
@@ -30,8 +32,8 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
   const updateMutation = useCallableMutation(updateStaffCallable, {
     onSuccess: (_response, {active}) =>
       showToast('success', t(active ? 'staff.member.reactivated' : 'staff.member.deactivated', {name})),
-    onSettled: () => setIsConfirming(false),
   });
+  const withdrawMutation = useCallableMutation(withdrawInvitationCallable);
 
   return (
     <>
@@ -53,27 +55,28 @@ export function AccessActions({staffUser}: {staffUser: StaffUser}) {
           onPress={() => updateMutation.mutate({staffId, active: true})}
         />
       )}
-      {staffUser.joinedAt === null && <WithdrawInvitationButton staffUser={staffUser} />}
-      {status === 'active' && (
-        <AppButton
-          label={t('staff.member.deactivate')}
-          icon={UserX}
-          variant="dangerLink"
-          requiresConnection
-          onPress={() => setIsConfirming(true)}
+      {staffUser.joinedAt === null && (
+        <ConfirmButton
+          label={t('staff.invitation.withdraw')}
+          icon={MailX}
+          title={t('staff.invitation.withdrawTitle', {name})}
+          message={t('staff.invitation.withdrawMessage', {email})}
+          confirmLabel={t('staff.invitation.withdrawConfirm')}
+          isLoading={withdrawMutation.isPending}
+          onConfirm={closeSheet => withdrawMutation.mutate({staffId}, {onSettled: closeSheet})}
         />
       )}
-      <ConfirmSheet
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('staff.member.deactivateTitle', {name})}
-        message={t('staff.member.deactivateMessage')}
-        confirmLabel={t('staff.member.deactivateConfirm')}
-        isDestructive
-        requiresConnection
-        isLoading={updateMutation.isPending}
-        onConfirm={() => updateMutation.mutate({staffId, active: false})}
-      />
+      {status === 'active' && (
+        <ConfirmButton
+          label={t('staff.member.deactivate')}
+          icon={UserX}
+          title={t('staff.member.deactivateTitle', {name})}
+          message={t('staff.member.deactivateMessage')}
+          confirmLabel={t('staff.member.deactivateConfirm')}
+          isLoading={updateMutation.isPending}
+          onConfirm={closeSheet => updateMutation.mutate({staffId, active: false}, {onSettled: closeSheet})}
+        />
+      )}
     </>
   );
 }
