@@ -18,7 +18,7 @@ export const readRosterCallable = defineCallable({
   timeoutMs: BULK_TIMEOUT_MS,
 });
 
-/** Adds or updates recipients. Rows that are close in e-mail order cost the fewest reads. */
+/** Adds or updates recipients. Rows whose new addresses and external ids are close in order cost the fewest reads. */
 export const importRecipientsCallable = defineCallable({
   name: 'importRecipients',
   access: 'admin',

@@ -1,4 +1,6 @@
+import {sortBy} from 'es-toolkit/array';
 import {z} from 'zod';
+import {MAX_RECIPIENT_BATCH_SIZE} from '../recipients/callables';
 import type {Recipient} from '../recipients/recipient';
 import {RECIPIENT_FIELD_SCHEMAS} from '../recipients/recipientFields';
 import {isOnRoster} from '../recipients/recipientStatus';
@@ -56,8 +58,19 @@ function buildImportedRow({stored, updated}: PlannedChange, recipientId: string)
 }
 
 /**
- * Returns the plan as rows for `importRecipients`. Those that pass an address or an id to another come first, so that
- * they share a batch. The others are in e-mail order, which costs the server the fewest reads.
+ * The server checks a batch's new addresses and external ids by reading the range of each. One order cannot keep both
+ * ranges short, so more new ids than fit a batch are saved in a second pass, in their own order.
+ */
+function orderByKeys(rows: ImportedRow[]): ImportedRow[] {
+  const rowsByEmail = sortBy(rows, [row => row.email ?? '']);
+  const idRows = rows.filter(row => row.externalId !== null);
+  if (idRows.length <= MAX_RECIPIENT_BATCH_SIZE) return rowsByEmail;
+  return [...rowsByEmail.map(row => ({...row, externalId: null})), ...sortBy(idRows, ['externalId'])];
+}
+
+/**
+ * Returns the plan as rows for `importRecipients`, in which a recipient can occur twice. Those that pass an address or
+ * an id to another come first, so that they share a batch.
  */
 export function listImportedRows({additions, updates}: ImportPlan, importId: string): ImportedRow[] {
   const changes = [...updates, ...additions];
@@ -72,8 +85,7 @@ export function listImportedRows({additions, updates}: ImportPlan, importId: str
   const buildRow = (change: PlannedChange) =>
     buildImportedRow(change, change.stored?.id ?? `${importId}-${change.ownRow?.rowNumber}`);
   const otherRows = changes.filter(change => !isTransfer(change)).map(buildRow);
-  otherRows.sort((left, right) => ((left.email ?? '') < (right.email ?? '') ? -1 : 1));
-  return [...changes.filter(isTransfer).map(buildRow), ...otherRows];
+  return [...changes.filter(isTransfer).map(buildRow), ...orderByKeys(otherRows)];
 }
 
 /**

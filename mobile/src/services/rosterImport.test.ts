@@ -23,6 +23,20 @@ test('imports in batches of 500 in e-mail order, then archives, then matches', a
   ]);
 });
 
+test('saves more new external ids than fit a batch in their own order, and counts each person once', async () => {
+  const idRows = rows.map(row => ({...row, externalId: `S${1000 + row.rowNumber}`}));
+  const call = jest.fn().mockResolvedValue(RESPONSE);
+  const onProgress = jest.fn();
+  const plan = planImport({rows: idRows, skippedRows: []}, []);
+
+  const result = await createImportJob({call}, {...REQUEST, plan, archivedIds: []}).run(onProgress);
+
+  const sentIds = call.mock.calls.flatMap(([, request]) => request.rows ?? []).map(row => row.externalId);
+  expect(sentIds).toEqual([...idRows.map(() => null), ...idRows.map(row => row.externalId)]);
+  expect(result).toMatchObject({addedCount: 501, updatedCount: 0});
+  expect(onProgress).toHaveBeenLastCalledWith(501);
+});
+
 test('archives nobody after a batch fails', async () => {
   const call = jest.fn().mockResolvedValueOnce(RESPONSE).mockRejectedValueOnce(new Error('timeout'));
 

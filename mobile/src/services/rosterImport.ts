@@ -27,41 +27,48 @@ export function createImportJob(backend: Pick<Backend, 'call'>, {importId, plan,
   const rows = listImportedRows(plan, importId);
   const pendingRowBatches = chunk(rows, MAX_RECIPIENT_BATCH_SIZE);
   const pendingIdBatches = chunk(archivedIds, MAX_RECIPIENT_BATCH_SIZE);
-  const rejectedRows: ImportedRow[] = [];
-  let savedCount = 0;
+  const rejectedNamesById = new Map<ImportedRow['recipientId'], string>();
+  const totalCount = plan.additions.length + plan.updates.length + archivedIds.length;
+  let sentCount = 0;
+
+  /** Counts people, although a large import sends each in two rows. */
+  function getSavedCount(): number {
+    return Math.floor((sentCount * totalCount) / (rows.length + archivedIds.length));
+  }
 
   /** Counts from the plan: a batch whose response was lost writes nothing when it is sent again. */
   function buildResult(matchedCount: number): ImportResult {
-    const rejectedIds = new Set(rejectedRows.map(row => row.recipientId));
-    const updatedCount = plan.updates.filter(({stored}) => !rejectedIds.has(stored.id)).length;
+    const updatedCount = plan.updates.filter(({stored}) => !rejectedNamesById.has(stored.id)).length;
     return {
-      addedCount: rows.length - rejectedRows.length - updatedCount,
+      addedCount: plan.additions.length + plan.updates.length - rejectedNamesById.size - updatedCount,
       updatedCount,
-      skippedCount: plan.skippedRows.length + rejectedRows.length,
+      skippedCount: plan.skippedRows.length + rejectedNamesById.size,
       archivedCount: archivedIds.length,
       matchedCount,
-      rejectedNames: rejectedRows.map(row => row.name),
+      rejectedNames: [...rejectedNamesById.values()],
     };
   }
 
   async function run(onProgress: (savedCount: number) => void): Promise<ImportResult> {
     for (const batch of [...pendingRowBatches]) {
       const {rejectedIndexes} = await backend.call(importRecipientsCallable, {rows: batch});
-      rejectedRows.push(...rejectedIndexes.flatMap(index => batch[index] ?? []));
+      for (const row of rejectedIndexes.flatMap(index => batch[index] ?? [])) {
+        rejectedNamesById.set(row.recipientId, row.name);
+      }
       pendingRowBatches.shift();
-      savedCount += batch.length;
-      onProgress(savedCount);
+      sentCount += batch.length;
+      onProgress(getSavedCount());
     }
     for (const recipientIds of [...pendingIdBatches]) {
       await backend.call(archiveRecipientsCallable, {recipientIds});
       pendingIdBatches.shift();
-      savedCount += recipientIds.length;
-      onProgress(savedCount);
+      sentCount += recipientIds.length;
+      onProgress(getSavedCount());
     }
     return buildResult((await backend.call(finishImportCallable, {})).matchedCount);
   }
 
-  return {totalCount: rows.length + archivedIds.length, run};
+  return {totalCount, run};
 }
 
 export type ImportJob = ReturnType<typeof createImportJob>;
