@@ -43,6 +43,7 @@ import {sendMonthlyReports} from '@postnook/functions/reports/sendMonthlyReports
 import {createPageUrl} from '@postnook/functions/shared/pageLinks';
 import type {Fixtures} from '../testing/fixtures';
 import {IN_TRANSIT_TO_NORTH} from '../testing/mailrooms';
+import {markDataMigrated} from '../testing/markDataMigrated';
 import {openPage} from '../testing/pageClient';
 import type {RecordedClient} from '../testing/recordedBackend';
 import type {TestServer} from '../testing/testServer';
@@ -154,6 +155,7 @@ async function runErasure({server: {dependencies}, fixtures, client: {call}}: Wo
   await fixtures.addItem({recipientId, status: 'returned'});
   const {entries} = await call(startRecipientExportCallable, {recipientId});
   await call(renderExportEntriesCallable, {recipientId, entries});
+  await markDataMigrated(dependencies);
   await call(eraseRecipientCallable, {recipientId, confirmedName: name});
   await continueErasure(dependencies, recipientId, Infinity);
 }

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Item} from '@postnook/domain/items/item';
 import {createFieldSpans} from '@postnook/domain/labels/nameSpan';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
+import {SECOND_MS} from '@postnook/domain/shared/time';
 import {designateGuest} from '@postnook/functions/guests/designateGuest';
 import {updateItem} from '@postnook/functions/intake/updateItem';
 import {changeItems} from '@postnook/functions/itemActions/changeItems';
@@ -54,6 +55,7 @@ export async function createPersonMailroom() {
   async function deliverItem({id: recipientId}: Recipient, fields: Partial<Item> = {}): Promise<string> {
     const {id: itemId} = await addItem({carrier: 'UPS', ...fields});
     await call(updateItem, {itemId, recipientId});
+    mailroom.clock.advance(SECOND_MS);
     await call(notifyAll, {scope: 'ready'});
     return itemId;
   }
@@ -123,5 +125,5 @@ export async function createPersonMailroom() {
   const label = {recipientNameRaw: 'QUARTZ, ZELDA', nameSpans, photoKey: await addPersonalPhoto()};
   await addItem({...label, status: 'forwarded', forwardAddress: '9 Wisteria Lane', closedAt: 1});
 
-  return {...mailroom, zelda: {...zelda, ...fields}, leo, photoKeys, leoPhotoKey, ownItemId, leoItemId};
+  return {...mailroom, zelda: {...zelda, ...fields}, leo, guestId, photoKeys, leoPhotoKey, ownItemId, leoItemId};
 }

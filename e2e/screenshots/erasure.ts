@@ -14,6 +14,12 @@ const captureErasure: Scenario = async ({backend, createMailroom, openApp, openD
   const ana = await addRecipient({email: 'ana.ruiz@example.com', unit: '4B', householdNames: ['Marta Ruiz']});
   const label = {carrier: 'UPS', trackingNumber: '1Z999AA10123456784', recipientNameRaw: 'ANA RUIZ', location: 'B2'};
   const item = await addItem({...label, recipientId: ana.id, status: 'awaiting_pickup', photoKey: await addPhoto()});
+  await callAs(admin.id, 'designateGuest', {
+    recipientId: ana.id,
+    guestId: randomUUID(),
+    name: 'Rosa Vega',
+    endDate: null,
+  });
   const linkUrl = await createPageUrl(dependencies, ana, {page: 'items'});
 
   const page = await openApp(admin);
@@ -24,9 +30,22 @@ const captureErasure: Scenario = async ({backend, createMailroom, openApp, openD
   await capture(page, 'recipient-with-menu');
   await press(page, 'More options');
   await capture(page, 'recipient-menu');
+  await press(page, /^Erase a housemate or guest/);
+  await capture(page, 'erase-dependant');
+  await press(page, /^Marta Ruiz/);
+  await fillIn(page, 'Type Marta Ruiz to confirm', 'Marta');
+  await capture(page, 'erase-dependant-confirm');
+  await press(page, 'Cancel');
+  await press(page, 'More options');
   await press(page, /^Erase this person/);
   await capture(page, 'erase-open-packages');
   await press(page, 'Back to their packages');
+
+  await press(page, 'Record pickup');
+  await press(page, 'More options');
+  await capture(page, 'pickup-menu');
+  await press(page, 'Close');
+  await press(page, 'Back');
 
   const parties = {recipientId: ana.id, collectorId: ana.id};
   await callAs(admin.id, 'recordPickup', {
@@ -71,7 +90,7 @@ const captureErasure: Scenario = async ({backend, createMailroom, openApp, openD
   await press(page, /^Status/);
   await press(page, 'Any status');
   await press(page, /^Erased person/);
-  await waitForText(page, 'This person was erased');
+  await waitForText(page, 'Personal details were erased');
   await capture(page, 'package-erased');
 
   await documentPage.goto(linkUrl);

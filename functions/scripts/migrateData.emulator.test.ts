@@ -4,7 +4,7 @@ import {readReleasedDocuments} from '@postnook/dev/upgrade/releasedData';
 import {DATA_VERSION} from '@postnook/domain/migrations/dataVersion';
 import {getFirestore} from 'firebase-admin/firestore';
 import {expect, test} from 'vitest';
-import {readDataVersion} from '../src/migrations/dataVersion';
+import {readDataVersion} from '../src/shared/dataVersion';
 
 function runMigration(...options) {
   return spawnSync('npm', ['run', '--silent', 'data:migrate', '--', ...options], {encoding: 'utf8'});

@@ -12,7 +12,12 @@ const TIMEOUT_MS = 2 * MINUTE_MS;
 export const eraseRecipientCallable = defineCallable({
   name: 'eraseRecipient',
   access: 'admin',
-  request: z.object({recipientId: idSchema, confirmedName: z.string().max(2 * MAX_NAME_LENGTH)}),
+  request: z.object({
+    recipientId: idSchema,
+    confirmedName: z.string().max(2 * MAX_NAME_LENGTH),
+    /** Erases only the member `confirmedName` of this recipient's household. `recipientId` is then a new id. */
+    householdId: idSchema.nullish(),
+  }),
   response: z.object({isComplete: z.boolean(), completedPercent: z.number()}),
   timeoutMs: TIMEOUT_MS,
 });

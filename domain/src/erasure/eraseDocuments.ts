@@ -1,6 +1,7 @@
+import {sortBy} from 'es-toolkit/array';
 import {omit, pick} from 'es-toolkit/object';
 import {buildItem, type Item} from '../items/item';
-import type {ItemEvent} from '../items/itemEvent';
+import {isAssignmentEvent, type ItemEvent} from '../items/itemEvent';
 import {isClosedStatus} from '../items/status';
 import type {PickupProof} from '../pickups/pickupProof';
 import {buildRecipient, type Recipient} from '../recipients/recipient';
@@ -15,7 +16,7 @@ import {
   type FieldRules,
 } from './fieldRules';
 import {createRedactor} from './redact';
-import {excludeNamesakes, hasSubjectName, type Subject} from './subject';
+import {excludeShared, excludeSingleWordNames, hasSubjectName, type Subject} from './subject';
 
 // An `erase` function is for a document of the subject's own, and a `redact` function for one of someone else's.
 
@@ -58,7 +59,7 @@ export function redactRecord(record: Recipient, subject: Subject): Recipient {
   return {
     ...record,
     designatedPickupId: subject.recordIds.includes(designatedPickupId ?? '') ? null : designatedPickupId,
-    deskNote: createRedactor(excludeNamesakes(subject, [record])).redactValue(deskNote),
+    deskNote: createRedactor(excludeShared(subject, record)).redactValue(deskNote),
   };
 }
 
@@ -71,9 +72,10 @@ export function redactItem(item: Item, subject: Subject): Item {
   // Staff still need the label of an open item to find out whose it is.
   if (!item.recipientId && !isClosedStatus(item.status)) return {...item, suggestions};
 
-  const isOnLabel = createRedactor(subject).isMentioned(pick(item, LABEL_FIELDS));
+  const searchedSubject = excludeSingleWordNames(subject);
+  const isOnLabel = createRedactor(searchedSubject).isMentioned(pick(item, LABEL_FIELDS));
   const labelFields = isOnLabel ? pick(buildEmptyItem(item), LABEL_FIELDS) : {};
-  return {...redactFields(item, ITEM_RULES, subject), ...labelFields, suggestions};
+  return {...redactFields(item, ITEM_RULES, searchedSubject), ...labelFields, suggestions};
 }
 
 function getActorName({actorId, actorName}: ItemEvent, subject: Subject): string {
@@ -119,9 +121,10 @@ export function eraseProof(proof: PickupProof, {recordIds}: Subject): PickupProo
 }
 
 /** Returns the names that an item's history gives its recipient, who may have been renamed since. */
-export function listRecordedNames(item: Item, events: ItemEvent[], {recordIds}: Subject): string[] {
-  const assignments = events.filter(({kind, parameters}) => kind !== 'pick_up' && parameters.personName);
-  const lastAssignment = assignments.sort((left, right) => left.at - right.at || left.sequence - right.sequence).at(-1);
+export function listRecordedNames(item: Item, events: ItemEvent[], {recordIds, householdId}: Subject): string[] {
+  // The history of a member's item can name the household's recipient, who is not erased.
+  if (householdId) return [];
+  const lastAssignment = sortBy(events.filter(isAssignmentEvent), ['at', 'sequence']).at(-1);
   const names = [
     item.recipientId && lastAssignment?.parameters.personName,
     item.householdName,

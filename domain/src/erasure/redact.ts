@@ -14,7 +14,7 @@ interface Token {
 /** A possessive ending is not part of its word, and any other apostrophe is. */
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['’`](?![sS]\b)[\p{L}\p{M}\p{N}]+)*/gu;
 
-function listTokens(text: string): Token[] {
+export function listTokens(text: string): Token[] {
   return [...text.matchAll(WORD_PATTERN)].map(({0: match, index}) => ({
     word: splitWords(match).join(''),
     start: index,

@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit/array';
+import {difference, uniq} from 'es-toolkit/array';
 import {z} from 'zod';
 import type {Item} from '../items/item';
 import {AUTO_MATCH_THRESHOLD} from '../matching/scoreRecipient';
@@ -17,6 +17,8 @@ export const subjectSchema = z.object({
   names: z.array(z.string()),
   /** E-mail addresses, phone numbers and IDs. */
   contacts: z.array(z.string()),
+  /** Set for a member of a household who is erased alone. Their items are assigned to this recipient. */
+  householdId: z.string().optional(),
 });
 
 export type Subject = z.infer<typeof subjectSchema>;
@@ -25,12 +27,15 @@ function listNames(recipient: Recipient): string[] {
   return [recipient.name, getDisplayName(recipient), ...recipient.aliases, ...recipient.householdNames];
 }
 
+function listContacts({email, phone, externalId}: Recipient): string[] {
+  return [email, phone, externalId].filter(contact => contact !== null);
+}
+
 export function buildSubject(records: Recipient[]): Subject {
-  const contacts = records.flatMap(({email, phone, externalId}) => [email ?? '', phone ?? '', externalId ?? '']);
   return {
     recordIds: records.map(record => record.id),
     names: uniq(records.flatMap(listNames)),
-    contacts: uniq(contacts.filter(contact => contact.length >= MIN_CONTACT_LENGTH)),
+    contacts: uniq(records.flatMap(listContacts).filter(contact => contact.length >= MIN_CONTACT_LENGTH)),
   };
 }
 
@@ -52,20 +57,42 @@ export function hasSubjectName({names}: Subject, text: string | null | undefined
   return names.some(name => areNamesEqual(name, text) || hasSameWords(name));
 }
 
-/** Returns `subject` without the names that one of `others` also has, whole or as part of a longer one. */
-export function excludeNamesakes(subject: Subject, others: Recipient[]): Subject {
-  const otherNames = others.filter(({id}) => !subject.recordIds.includes(id)).flatMap(listNames);
+/** Returns `subject` without the contacts and names that `other` also has, whole or as part of a longer name. */
+export function excludeShared(subject: Subject, other: Recipient | undefined): Subject {
+  if (!other || subject.recordIds.includes(other.id)) return subject;
+  const otherNames = [...listNames(other), other.businessName ?? ''];
   const isShared = (name: string) =>
     otherNames.some(otherName => getNameWords(name).every(word => getNameWords(otherName).includes(word)));
-  return {...subject, names: subject.names.filter(name => !isShared(name))};
+  return {
+    ...subject,
+    names: subject.names.filter(name => !isShared(name)),
+    contacts: difference(subject.contacts, listContacts(other)),
+  };
+}
+
+/** Returns `subject` without its names of one Latin word, because "Chase" or "Ross" is also a sender's name. */
+export function excludeSingleWordNames(subject: Subject): Subject {
+  return {...subject, names: subject.names.filter(name => !/^[a-z]+$/.test(splitWords(name).join(' ')))};
+}
+
+/** Returns the item's recipient, or else those whom its label matches best. Namesakes match equally. */
+export function listAddresseeIds({recipientId, suggestions}: Item): string[] {
+  if (recipientId) return [recipientId];
+  const minScore = Math.max(AUTO_MATCH_THRESHOLD, ...suggestions.map(({score}) => score));
+  return suggestions.filter(({score}) => score >= minScore).map(suggestion => suggestion.recipientId);
 }
 
 /** Returns whether `item` is assigned to the subject, or is assigned to nobody and its label names them. */
 export function isAddressedTo(item: Item, subject: Subject): boolean {
-  if (item.recipientId) return subject.recordIds.includes(item.recipientId);
-  const [suggestion] = item.suggestions;
-  if (suggestion && suggestion.score >= AUTO_MATCH_THRESHOLD) return subject.recordIds.includes(suggestion.recipientId);
+  if (item.recipientId === subject.householdId) return hasSubjectName(subject, item.householdName);
+  const addresseeIds = listAddresseeIds(item);
+  if (addresseeIds.length > 0) return addresseeIds.some(id => subject.recordIds.includes(id));
   return hasSubjectName(subject, item.direction === 'inbound' ? item.recipientNameRaw : item.senderName);
+}
+
+/** Returns false also for an unmatched item that could be a namesake's, which an export must not disclose. */
+export function isAddressedOnlyTo(item: Item, subject: Subject): boolean {
+  return isAddressedTo(item, subject) && listAddresseeIds(item).every(id => subject.recordIds.includes(id));
 }
 
 /** An admin confirms an erasure by typing either name, in any case and with or without accents. */

@@ -74,6 +74,13 @@ export const itemEventSchema = documentSchema.extend({
 
 export type ItemEvent = z.infer<typeof itemEventSchema>;
 
+/** Returns whether `event` says whose the item is. A pickup or a courier's handover names its collector instead. */
+export function isAssignmentEvent({kind, parameters}: ItemEvent): boolean {
+  // The choice of an outbound item's sender is recorded as an edit.
+  if (kind === 'edited') return Boolean(parameters.personName);
+  return kind === 'set_recipient' || kind === 'change_recipient' || kind === 'clear_recipient';
+}
+
 /** A staff member, a recipient or the server. */
 export interface Actor {
   id: string;

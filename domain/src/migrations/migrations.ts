@@ -2,7 +2,7 @@ import {alertCodes} from './alertCodes';
 import {awaySetBy} from './awaySetBy';
 import {designatedBy} from './designatedBy';
 import {itemEmailFailures, outboxTriggerFields} from './emailFailures';
-import {itemErasure, recipientErasure} from './erasure';
+import {itemErasure, itemTextWords, recipientErasure} from './erasure';
 import {eventParameters} from './eventParameters';
 import {finalNotices} from './finalNotices';
 import {householdName} from './householdName';
@@ -64,4 +64,5 @@ export const MIGRATIONS: Migration[] = [
   itemErasure,
   replacedPackageNumbers,
   repeatArrivals,
+  itemTextWords,
 ];

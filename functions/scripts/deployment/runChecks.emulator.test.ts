@@ -5,7 +5,7 @@ import {startTestBackend} from '@postnook/dev/testing/testBackend';
 import {DATA_VERSION} from '@postnook/domain/migrations/dataVersion';
 import {getFirestore} from 'firebase-admin/firestore';
 import {expect, onTestFinished, test} from 'vitest';
-import {getDataVersionReference} from '../../src/migrations/dataVersion';
+import {getDataVersionReference} from '../../src/shared/dataVersion';
 import {createDatabase} from '../../src/shared/database';
 import {runChecks} from './runChecks';
 

@@ -8,7 +8,7 @@ import {attemptAsync} from 'es-toolkit';
 import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {getCheckPermitReference} from '../../src/deployment/checkDeployment';
-import {readDataVersion} from '../../src/migrations/dataVersion';
+import {readDataVersion} from '../../src/shared/dataVersion';
 import {INVALID_LINK_PAGE} from '../../src/pages/noticePages';
 
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -1,6 +1,8 @@
+import {DATA_VERSION} from '@postnook/domain/migrations/dataVersion';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {sum} from 'es-toolkit';
 import {FieldPath} from 'firebase-admin/firestore';
+import {readDataVersion} from '../shared/dataVersion';
 import {readRecipient, writeRecipient} from '../recipients/recipientWriter';
 import {getReadableDocuments} from '../shared/collection';
 import type {Dependencies} from '../shared/dependencies';
@@ -44,8 +46,8 @@ function savePosition(
   });
 }
 
-async function eraseNextPage(dependencies: Dependencies, job: ErasureJob): Promise<void> {
-  const steps = listErasureSteps({dependencies, orgId: job.orgId, jobId: job.id, subject: job.subject});
+async function eraseNextPage(dependencies: Dependencies, job: ErasureJob, isMigrated: boolean): Promise<void> {
+  const steps = listErasureSteps({dependencies, orgId: job.orgId, jobId: job.id, subject: job.subject}, isMigrated);
   // A step that this release lacks makes the job start again, which is safe.
   const storedIndex = steps.findIndex(({name}) => name === job.stepName);
   const [step, nextStep] = steps.slice(Math.max(storedIndex, 0));
@@ -68,9 +70,10 @@ export async function continueErasure(dependencies: Dependencies, recipientId: s
   const deadline = getTime() + durationMs;
   const readJob = async () => (await getErasureJobs(database).doc(recipientId).get()).data();
 
+  const {migratedVersion} = await readDataVersion(database.firestore);
   let job = await readJob();
   while (job) {
-    await eraseNextPage(dependencies, job);
+    await eraseNextPage(dependencies, job, migratedVersion >= DATA_VERSION);
     job = await readJob();
     if (job && getTime() >= deadline) {
       const completedPercent = Math.floor((100 * job.completedPageCount) / (job.totalPageCount ?? Infinity));

@@ -9,7 +9,7 @@ import {
   redactRequest,
 } from '@postnook/domain/erasure/eraseDocuments';
 import {ITEM_RULES, PROOF_RULES, REQUEST_RULES, listMedia, type FieldRules} from '@postnook/domain/erasure/fieldRules';
-import {excludeNamesakes, isAddressedTo} from '@postnook/domain/erasure/subject';
+import {excludeShared, isAddressedTo, listAddresseeIds, type Subject} from '@postnook/domain/erasure/subject';
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemEvent} from '@postnook/domain/items/itemEvent';
 import {isClosedStatus} from '@postnook/domain/items/status';
@@ -63,12 +63,18 @@ function writeItemRecord(context: ErasureContext, transaction: Transaction, befo
   releaseMedia(context, transaction, REQUEST_RULES, [before.requests, after.requests]);
 }
 
-/** Returns the record of someone else's item without the subject. A name that its own recipient has stays. */
+/** Returns the subject without the names and contacts that the addressee of `item` also has. */
+export async function excludeAddressee({dependencies, subject}: ErasureContext, item: Item): Promise<Subject> {
+  const [addresseeId] = listAddresseeIds(item);
+  if (!addresseeId) return subject;
+  return excludeShared(subject, (await dependencies.database.recipients.doc(addresseeId).get()).data());
+}
+
+/** Returns the record of someone else's item without the subject. */
 async function redactItemRecord(context: ErasureContext, {item, events, requests}: ItemRecord): Promise<ItemRecord> {
-  const {recipients, pickupProofs} = context.dependencies.database;
-  const owner = item.recipientId ? (await recipients.doc(item.recipientId).get()).data() : undefined;
+  const {pickupProofs} = context.dependencies.database;
   const proof = item.pickupProofId ? (await pickupProofs.doc(item.pickupProofId).get()).data() : undefined;
-  const subject = excludeNamesakes(context.subject, owner ? [owner] : []);
+  const subject = await excludeAddressee(context, item);
   return {
     item: redactItem(item, subject),
     events: redactEvents(events, subject, subject.recordIds.includes(proof?.collectedById ?? '')),

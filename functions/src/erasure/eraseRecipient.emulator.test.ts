@@ -1,12 +1,17 @@
 import {openPage} from '@postnook/dev/testing/pageClient';
 import {createPagesMailroom} from '@postnook/dev/testing/pagesMailroom';
+import {markDataMigrated} from '@postnook/dev/testing/markDataMigrated';
 import {PERSONAL_TEXT_PATTERN, createPersonMailroom} from '@postnook/dev/testing/personMailroom';
 import {searchDatabase} from '@postnook/dev/testing/searchDatabase';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {MINUTE_MS} from '@postnook/domain/shared/time';
 import {range} from 'es-toolkit';
+import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {getAnalytics} from '../analytics/getAnalytics';
+import {updateItem} from '../intake/updateItem';
+import {changeItems} from '../itemActions/changeItems';
+import {recordCourierHandover} from '../itemActions/recordCourierHandover';
 import {addRecipient} from '../recipients/addRecipient';
 import {restoreRecipient} from '../recipients/restoreRecipient';
 import {getMonthlyCounts} from '../reports/getMonthlyCounts';
@@ -16,6 +21,7 @@ import {LOOKUP_PAGE_SIZE} from './erasureSteps';
 import {startErasure} from './startErasure';
 
 async function erasePerson({call, admin, dependencies}, {id: recipientId, name}, confirmedName = name) {
+  await markDataMigrated(dependencies);
   await call(eraseRecipient, {recipientId, confirmedName}, admin);
   await continueErasure(dependencies, recipientId, Infinity);
 }
@@ -64,6 +70,55 @@ test('leaves no trace of the person in any collection, and keeps the counts and 
   });
 });
 
+test('erases a guest alone, and keeps their host', async () => {
+  const mailroom = await createPersonMailroom();
+  const {zelda, guestId, ownItemId} = mailroom;
+
+  await erasePerson(mailroom, {id: guestId, name: 'Yolanda Vega'});
+
+  expect(await searchDatabase(mailroom.dependencies.database.firestore, /yolanda/i)).toEqual([]);
+  expect(await mailroom.getRecipient(zelda.id)).toMatchObject({name: 'Zelda Quartz', erasedAt: null});
+  expect(await mailroom.getItem(ownItemId)).toMatchObject({notes: 'Smells of wisteria', isErased: false});
+});
+
+describe('a member of a household', () => {
+  function eraseMember({call, admin}, {id: householdId}, confirmedName, recipientId = randomUUID()) {
+    return call(eraseRecipient, {recipientId, householdId, confirmedName}, admin);
+  }
+
+  test('is erased alone, with their items', async () => {
+    const mailroom = await createPersonMailroom();
+    const {zelda, dependencies} = mailroom;
+    await markDataMigrated(dependencies);
+    const counts = await readCounts(mailroom);
+    const waitingItem = {recipientId: zelda.id, status: 'held', recipientNameRaw: 'ZELDA QUARTZ', receivedAt: 1};
+    const {id: waitingItemId} = await mailroom.addItem(waitingItem);
+
+    await eraseMember(mailroom, zelda, 'xerxes quartz');
+
+    expect(await searchDatabase(dependencies.database.firestore, /xerxes|1Z9QQ|Smells of/i)).toEqual([]);
+    expect(await mailroom.getRecipient(zelda.id)).toMatchObject({name: 'Zelda Quartz', erasedAt: null});
+    expect(await mailroom.getItem(waitingItemId)).toMatchObject(waitingItem);
+    expect(await mailroom.getItem(mailroom.leoItemId)).toMatchObject({notes: 'Zelda Quartz rang'});
+    expect((await readCounts(mailroom))[1]).toEqual(counts[1]);
+  });
+
+  test('is not erased while their item waits', async () => {
+    const mailroom = await createTestMailroom();
+    const ana = await mailroom.addRecipient({householdNames: ['Marta Ruiz']});
+    await mailroom.addItem({recipientId: ana.id, householdName: 'Marta Ruiz', status: 'held'});
+
+    await expect(eraseMember(mailroom, ana, 'Marta Ruiz')).rejects.toMatchObject({code: 'items_open'});
+  });
+
+  test('does not replace the record whose id the request has', async () => {
+    const mailroom = await createTestMailroom();
+    const ana = await mailroom.addRecipient({householdNames: ['Marta Ruiz']});
+
+    await expect(eraseMember(mailroom, ana, 'Marta Ruiz', ana.id)).rejects.toMatchObject({code: 'invalid_request'});
+  });
+});
+
 describe('refusals', () => {
   test.each([
     ['an item that waits', ({id}) => ({recipientId: id, status: 'held'})],
@@ -98,6 +153,61 @@ describe('other people', () => {
     await erasePerson(mailroom, ana);
 
     expect(await mailroom.getItem(item.id)).toMatchObject(fields);
+  });
+
+  test.each([
+    ['a sender with the one-word name of a housemate', {senderName: 'CHASE', retailer: 'Chase'}],
+    ['a phone number that its own recipient shares', {notes: 'Call 555 0100 first'}],
+  ])('leaves %s on an item', async (_name, fields) => {
+    const mailroom = await createTestMailroom();
+    const ana = await mailroom.addRecipient({householdNames: ['Chase'], phone: '555 0100'});
+    const leo = await mailroom.addRecipient({name: 'Leo Park', phone: '555 0100'});
+    const item = await mailroom.addItem({...fields, recipientId: leo.id, status: 'returned'});
+
+    await erasePerson(mailroom, ana);
+
+    expect(await mailroom.getItem(item.id)).toMatchObject(fields);
+  });
+
+  test('leaves the label of an unmatched item that was forwarded to a namesake', async () => {
+    const mailroom = await createTestMailroom();
+    const [ana, namesake] = [await mailroom.addRecipient(), await mailroom.addRecipient({archived: true})];
+    const suggestions = [{recipientId: namesake.id, score: 1}];
+    const item = await mailroom.addItem({status: 'forwarded', recipientNameRaw: 'ANA RUIZ', suggestions});
+
+    await erasePerson(mailroom, ana);
+
+    expect(await mailroom.getItem(item.id)).toMatchObject({recipientNameRaw: 'ANA RUIZ'});
+  });
+
+  test('does not take the name of the courier who collected their parcel for theirs', async () => {
+    const mailroom = await createTestMailroom();
+    const {addItem, addPhoto, call} = mailroom;
+    const [ana, leo] = [await mailroom.addRecipient(), await mailroom.addRecipient({name: 'Leo Park'})];
+    const parcel = await addItem({direction: 'outbound'});
+    await call(updateItem, {itemId: parcel.id, recipientId: ana.id});
+    const proof = {method: 'signature', evidenceKey: await addPhoto()};
+    await call(recordCourierHandover, {proofId: randomUUID(), itemIds: [parcel.id], courierName: 'Royal Mail', proof});
+    const item = await addItem({recipientId: leo.id, status: 'returned', notes: 'Royal Mail left it outside'});
+
+    await erasePerson(mailroom, ana);
+
+    expect(await mailroom.getItem(item.id)).toMatchObject({notes: 'Royal Mail left it outside'});
+  });
+
+  test('keeps a delayed e-mail to a namesake, and its alerts', async () => {
+    const mailroom = await createTestMailroom();
+    const {dependencies, inbox, call, listDocuments} = mailroom;
+    dependencies.pushGateway = mailroom.production.pushGateway;
+    const [ana, namesake] = [await mailroom.addRecipient(), await mailroom.addRecipient()];
+    const {id} = await mailroom.addItem({direction: 'outbound', recipientId: namesake.id});
+    inbox.setReplyPolicy(() => 451);
+    await call(changeItems, {changeId: id, itemIds: [id], change: {action: 'mark_sent'}});
+
+    await erasePerson(mailroom, ana);
+
+    expect(await listDocuments('outbox')).toMatchObject([{status: 'pending', failure: {willRetry: true}}]);
+    expect(await listDocuments('staffAlerts')).toHaveLength(2);
   });
 
   test('keeps a shared proof until the last of its items is erased', async () => {

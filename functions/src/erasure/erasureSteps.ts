@@ -1,6 +1,8 @@
 import {redactRecord} from '@postnook/domain/erasure/eraseDocuments';
 import {ITEM_RULES, REQUEST_RULES, listPersonalFields} from '@postnook/domain/erasure/fieldRules';
 import {createRedactor, listStrings} from '@postnook/domain/erasure/redact';
+import type {Subject} from '@postnook/domain/erasure/subject';
+import {listLookupWords} from '@postnook/domain/erasure/textWords';
 import type {CollectionName} from '@postnook/domain/shared/collections';
 import {chunk} from 'es-toolkit';
 import type {CollectionReference, DocumentData, Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
@@ -8,6 +10,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {readRecipient, writeRecipient} from '../recipients/recipientWriter';
 import {MAX_IN_VALUE_COUNT, buildQuery} from '../shared/query';
 import {eraseCollections, eraseFromItems} from './eraseItems';
+import {eraseAlert, eraseFailedEmail} from './eraseMessages';
 import type {ErasureContext} from './erasureJob';
 
 /** For a query whose every document needs a transaction. */
@@ -26,12 +29,36 @@ export interface ErasureStep {
 }
 
 type EraseDocuments = ErasureStep['eraseDocuments'];
+type DocumentPredicate = (document: DocumentData) => boolean;
+
+function eraseEach(eraseDocument: (snapshot: QueryDocumentSnapshot) => Promise<unknown>): EraseDocuments {
+  return snapshots => Promise.all(snapshots.map(eraseDocument));
+}
+
+/** Limits a scan of the items to those whose `textWords` can refer to `subject`. */
+function filterByWords(step: ErasureStep, subject: Subject): ErasureStep[] {
+  return chunk(listLookupWords(subject), MAX_IN_VALUE_COUNT).map((words, index) => ({
+    ...step,
+    name: `${step.name}.textWords.${index}`,
+    query: step.query.where('textWords', 'array-contains-any', words),
+  }));
+}
 
 /** The steps read documents as they are stored, so that they also find those that no migration has rewritten. */
 function createStepFactory({dependencies, orgId}: ErasureContext, collectionName: CollectionName) {
   const collection: CollectionReference = dependencies.database.firestore.collection(collectionName);
   const query = buildQuery(collection, orgId);
+
+  /** Reads every document, to find text that has no index. */
+  const scan = (fields: string[], isMatch: DocumentPredicate, eraseMatches: EraseDocuments): ErasureStep => ({
+    name: collectionName,
+    query: query.select(...fields),
+    pageSize: SCAN_PAGE_SIZE,
+    eraseDocuments: snapshots => eraseMatches(snapshots.filter(snapshot => isMatch(snapshot.data()))),
+  });
+
   return {
+    scan,
     lookUp: (field: string, values: string[], eraseDocuments: EraseDocuments): ErasureStep[] =>
       chunk(values, MAX_IN_VALUE_COUNT).map((chunkValues, index) => ({
         name: `${collectionName}.${field}.${index}`,
@@ -39,18 +66,6 @@ function createStepFactory({dependencies, orgId}: ErasureContext, collectionName
         pageSize: LOOKUP_PAGE_SIZE,
         eraseDocuments,
       })),
-
-    /** Finds text, which no index does. */
-    scan: (
-      fields: string[],
-      isMatch: (document: DocumentData) => boolean,
-      eraseMatches: EraseDocuments,
-    ): ErasureStep => ({
-      name: collectionName,
-      query: query.select(...fields),
-      pageSize: SCAN_PAGE_SIZE,
-      eraseDocuments: snapshots => eraseMatches(snapshots.filter(snapshot => isMatch(snapshot.data()))),
-    }),
   };
 }
 
@@ -62,15 +77,20 @@ async function redactRecipient({dependencies, orgId, subject}: ErasureContext, r
   });
 }
 
-/** Returns every step in order. Those that add earlier names to the subject precede those that search for names. */
-export function listErasureSteps(context: ErasureContext): ErasureStep[] {
+/**
+ * Returns every step in order. Those that add earlier names to the subject precede those that search for names.
+ * `isMigrated` is false until `npm run data:migrate` has given every item its `textWords`.
+ */
+export function listErasureSteps(context: ErasureContext, isMigrated: boolean): ErasureStep[] {
   const {recordIds, names} = context.subject;
   const {isMentioned, redactValue} = createRedactor(context.subject);
   const hasRecordId = (value: unknown) => listStrings(value).some(text => recordIds.includes(text));
   const refersToSubject = (document: DocumentData) => hasRecordId(document) || isMentioned(document);
-  // An e-mail to a namesake must still be sent, so names decide only where its content names no recipient.
-  const isSubjectsEmail = ({content, failure}: DocumentData) =>
-    hasRecordId(content) || (!content.recipientId && isMentioned(failure));
+  // `content.name` is that of a guest.
+  const isSubjectsEmail = ({content}: DocumentData) => hasRecordId(content) || isMentioned(content.name);
+  // An e-mail to a namesake must still be sent, so its failure decides only where its content names no recipient.
+  const mayBeSubjectsEmail = (email: DocumentData) =>
+    isSubjectsEmail(email) || (!email.content.recipientId && isMentioned(email.failure));
 
   const eraseItems: EraseDocuments = snapshots =>
     eraseFromItems(
@@ -87,11 +107,13 @@ export function listErasureSteps(context: ErasureContext): ErasureStep[] {
       context,
       snapshots.map(snapshot => ({id: snapshot.id, itemIds: snapshot.get('itemIds')})),
     );
-  const deleteDocuments: EraseDocuments = snapshots => Promise.all(snapshots.map(({ref}) => ref.delete()));
-  const redactDocuments: EraseDocuments = snapshots =>
-    Promise.all(snapshots.map(snapshot => snapshot.ref.update(redactValue(snapshot.data()))));
-  const redactRecipients: EraseDocuments = snapshots =>
-    Promise.all(snapshots.map(({id}) => redactRecipient(context, id)));
+  const deleteDocuments = eraseEach(({ref}) => ref.delete());
+  const redactDocuments = eraseEach(snapshot => snapshot.ref.update(redactValue(snapshot.data())));
+  const redactRecipients = eraseEach(({id}) => redactRecipient(context, id));
+  const eraseAlerts = eraseEach(snapshot => eraseAlert(context, snapshot));
+  const eraseEmails = eraseEach(snapshot =>
+    isSubjectsEmail(snapshot.data()) ? snapshot.ref.delete() : eraseFailedEmail(context, snapshot),
+  );
 
   // A new collection does not compile until it has steps, or `null` with the reason why it needs none.
   const stepsByCollection: Record<
@@ -100,10 +122,11 @@ export function listErasureSteps(context: ErasureContext): ErasureStep[] {
   > = {
     pickupCodes: ({lookUp}) => lookUp('recipientId', recordIds, deleteDocuments),
     pickupProofs: ({lookUp}) => lookUp('collectedById', recordIds, eraseProofs),
-    items: ({lookUp, scan}) => [
-      ...lookUp('recipientId', recordIds, eraseItems),
-      scan(listPersonalFields(ITEM_RULES), refersToSubject, eraseItems),
-    ],
+    items({lookUp, scan}) {
+      const textScan = scan(listPersonalFields(ITEM_RULES), refersToSubject, eraseItems);
+      const textSteps = isMigrated ? filterByWords(textScan, context.subject) : [textScan];
+      return [...lookUp('recipientId', recordIds, eraseItems), ...textSteps];
+    },
     itemEvents: ({lookUp}) => [
       ...lookUp('actorId', recordIds, eraseParentItems),
       ...lookUp('parameters.personName', names, eraseParentItems),
@@ -113,8 +136,8 @@ export function listErasureSteps(context: ErasureContext): ErasureStep[] {
     actionRequests: ({scan}) => [
       scan(['itemId', 'recipientId', ...listPersonalFields(REQUEST_RULES)], refersToSubject, eraseParentItems),
     ],
-    outbox: ({scan}) => [scan(['content', 'failure'], isSubjectsEmail, deleteDocuments)],
-    staffAlerts: ({scan}) => [scan(['parameters', 'title', 'body'], isMentioned, deleteDocuments)],
+    outbox: ({scan}) => [scan(['content', 'failure'], mayBeSubjectsEmail, eraseEmails)],
+    staffAlerts: ({scan}) => [scan(['itemId', 'parameters', 'title', 'body'], isMentioned, eraseAlerts)],
     supportRequests: ({scan}) => [scan(['subject', 'message'], isMentioned, redactDocuments)],
     recipients: ({scan}) => [scan(['designatedPickupId', 'deskNote'], refersToSubject, redactRecipients)],
 

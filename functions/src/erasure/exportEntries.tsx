@@ -7,9 +7,9 @@ import {
   listMedia,
   type FieldRules,
 } from '@postnook/domain/erasure/fieldRules';
-import {isAddressedTo, type Subject} from '@postnook/domain/erasure/subject';
+import {isAddressedOnlyTo, type Subject} from '@postnook/domain/erasure/subject';
 import type {Item} from '@postnook/domain/items/item';
-import type {ItemEvent} from '@postnook/domain/items/itemEvent';
+import {isAssignmentEvent, type ItemEvent} from '@postnook/domain/items/itemEvent';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {sortBy} from 'es-toolkit';
@@ -56,12 +56,10 @@ function Entry({title, rows, children}: {title: string; rows: DetailRow[]; child
   );
 }
 
-/** The events before the last change of recipient are about someone else, so they show only their kind. */
+/** The events before the last assignment can be about someone else, so they show only their kind. */
 function describeEvents(events: ItemEvent[], timeZone: string) {
   const sortedEvents = sortBy(events, ['at', 'sequence']);
-  const ownIndex = sortedEvents
-    .map(({kind}) => kind === 'change_recipient' || kind === 'clear_recipient')
-    .lastIndexOf(true);
+  const ownIndex = sortedEvents.map(isAssignmentEvent).lastIndexOf(true);
   return sortedEvents.map(({at, kind, actorName, parameters}, index) => {
     const values = listPersonalRows(parameters, EVENT_PARAMETER_RULES, timeZone).map(([, value]) => value);
     const details = index < ownIndex ? [] : [...values, parameters.location, parameters.holdDate, `by ${actorName}`];
@@ -134,7 +132,7 @@ async function buildEntry(context: ExportContext, {kind, id}: ExportEntry): Prom
   switch (kind) {
     case 'item': {
       const item = getOwnedDocument(await items.doc(id).get(), orgId);
-      return isAddressedTo(item, subject) ? buildItemEntry(context, item) : null;
+      return isAddressedOnlyTo(item, subject) ? buildItemEntry(context, item) : null;
     }
     case 'pickup': {
       const proof = getOwnedDocument(await pickupProofs.doc(id).get(), orgId);

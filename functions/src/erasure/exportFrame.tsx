@@ -68,7 +68,7 @@ function ExportDocument({organisation, person, emails, entryCount, now}: FramePr
         <header>{organisation.name}</header>
         <main>
           <h1>{title}</h1>
-          <p>{`Exported on ${formatTime(now, timeZone)}. Times are those of ${timeZone.replaceAll('_', ' ')}.`}</p>
+          <p>{`Exported on ${formatTime(now, timeZone)}. Time zone: ${timeZone.replaceAll('_', ' ')}.`}</p>
           <Details rows={[...listRecordRows(recipient, timeZone), ...pickupRows]} />
           {records
             .filter(record => record.id !== recipient.id)

@@ -1,6 +1,9 @@
 import {createPersonMailroom} from '@postnook/dev/testing/personMailroom';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {expect, test} from 'vitest';
+import {designateGuest} from '../guests/designateGuest';
+import {updateItem} from '../intake/updateItem';
+import {enqueueDesignationEmails} from '../pickups/pickupPersonEmails';
 import {renderExportEntries, startRecipientExport} from './exportRecipient';
 
 async function exportPerson({call, admin}, {id: recipientId}) {
@@ -39,6 +42,40 @@ test('has the details, history and images of the person, and not another’s ite
   // The label of the item that became Leo's is his.
   expect(html.match(/<img src="data:image/g)).toHaveLength(mailroom.photoKeys.length - 1);
   expect(html).not.toContain('LEO PARK');
+});
+
+test('leaves out an unmatched item that could be a namesake’s, or that names their guest', async () => {
+  const mailroom = await createTestMailroom();
+  const {addRecipient, addItem, call, admin} = mailroom;
+  const [ana, namesake] = [await addRecipient(), await addRecipient()];
+  await call(designateGuest, {recipientId: ana.id, guestId: 'guest-rosa', name: 'Rosa Vega', endDate: null}, admin);
+  const suggestions = [ana, namesake].map(({id}) => ({recipientId: id, score: 1}));
+  await addItem({recipientNameRaw: 'ANA RUIZ', suggestions});
+  await addItem({recipientNameRaw: 'ROSA VEGA'});
+
+  expect(await call(startRecipientExport, {recipientId: ana.id}, admin)).toMatchObject({entries: []});
+});
+
+test('does not name the earlier sender of an outbound item', async () => {
+  const mailroom = await createTestMailroom();
+  const [ana, leo] = [await mailroom.addRecipient(), await mailroom.addRecipient({name: 'Leo Park'})];
+  const {id: itemId} = await mailroom.addItem({direction: 'outbound'});
+  await mailroom.call(updateItem, {itemId, recipientId: leo.id});
+  mailroom.clock.advance(1000);
+  await mailroom.call(updateItem, {itemId, recipientId: ana.id});
+
+  expect(await exportPerson(mailroom, ana)).not.toContain('Leo Park');
+});
+
+test('lists the e-mail to the person, and not the one to their pickup person', async () => {
+  const mailroom = await createTestMailroom();
+  const {dependencies, addRecipient} = mailroom;
+  const [ana, leo] = [await addRecipient(), await addRecipient({name: 'Leo Park'})];
+  await dependencies.database.firestore.runTransaction(async transaction =>
+    enqueueDesignationEmails(dependencies, transaction, ana, leo.id),
+  );
+
+  expect((await exportPerson(mailroom, ana)).match(/Pickup person changed/g)).toHaveLength(1);
 });
 
 test('escapes the text that people typed', async () => {

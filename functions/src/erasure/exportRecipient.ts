@@ -3,7 +3,7 @@ import {
   startRecipientExportCallable,
   type ExportEntry,
 } from '@postnook/domain/erasure/callables';
-import {buildSubject, isAddressedTo, type Subject} from '@postnook/domain/erasure/subject';
+import {buildSubject, isAddressedOnlyTo, type Subject} from '@postnook/domain/erasure/subject';
 import {AppError} from '@postnook/domain/shared/errors';
 import {chunk, sortBy} from 'es-toolkit';
 import type {Query} from 'firebase-admin/firestore';
@@ -30,7 +30,9 @@ function readPerson(dependencies: Dependencies, orgId: string, recipientId: stri
         designatedPickupId ? readRecipient(dependencies, transaction, orgId, designatedPickupId) : null,
         readRecipientsByField(dependencies, transaction, orgId, 'designatedPickupId', recipientId),
       ]);
-      return {recipient, records, pickupPerson, designators};
+      // A label that names one of their guests is not theirs to see.
+      const {names} = buildSubject(records.filter(record => !record.isGuest));
+      return {recipient, records, pickupPerson, designators, subject: {...buildSubject(records), names}};
     },
     {readOnly: true},
   );
@@ -53,7 +55,7 @@ async function listEntries({database}: Dependencies, orgId: string, subject: Sub
     findByRecordId(buildQuery(database.actionRequests, orgId), 'recipientId', subject),
   ]);
   const items = [...assignedItems, ...getReadableDocuments(unassignedItems.docs)].filter(item =>
-    isAddressedTo(item, subject),
+    isAddressedOnlyTo(item, subject),
   );
   const ownProofIds = new Set(items.map(item => item.pickupProofId));
   const entries = [
@@ -64,6 +66,12 @@ async function listEntries({database}: Dependencies, orgId: string, subject: Sub
   return sortBy(entries, [entry => -entry.at]).map(({kind, id}) => ({kind, id}));
 }
 
+/** Leaves out an e-mail about the subject to their pickup person, whose address its failure would show. */
+async function listEmails({database}: Dependencies, orgId: string, subject: Subject) {
+  const emails = await findByRecordId(buildQuery(getOutbox(database), orgId), 'content.recipientId', subject);
+  return emails.filter(({content: {addresseeId, recipientId}}) => (addresseeId ?? recipientId) === recipientId);
+}
+
 // The templates are imported on first use, because React would otherwise slow the cold start of every function.
 
 export const startRecipientExport = defineHandler(
@@ -71,12 +79,12 @@ export const startRecipientExport = defineHandler(
   async (dependencies, {orgId}, {recipientId}) => {
     const {database, getTime} = dependencies;
     const person = await readPerson(dependencies, orgId, recipientId);
-    const subject = buildSubject(person.records);
+    const {subject} = person;
     const [{renderExportFrame}, organisation, entries, emails] = await Promise.all([
       import('./exportFrame'),
       getOrganisation(database, orgId),
       listEntries(dependencies, orgId, subject),
-      findByRecordId(buildQuery(getOutbox(database), orgId), 'content.recipientId', subject),
+      listEmails(dependencies, orgId, subject),
     ]);
     return {...renderExportFrame({organisation, person, emails, entryCount: entries.length, now: getTime()}), entries};
   },
@@ -85,12 +93,12 @@ export const startRecipientExport = defineHandler(
 export const renderExportEntries = defineHandler(
   renderExportEntriesCallable,
   async (dependencies, {orgId}, {recipientId, entries}) => {
-    const [{renderEntry}, {timeZone}, {records}] = await Promise.all([
+    const [{renderEntry}, {timeZone}, {subject}] = await Promise.all([
       import('./exportEntries'),
       getOrganisation(dependencies.database, orgId),
       readPerson(dependencies, orgId, recipientId),
     ]);
-    const context = {dependencies, orgId, timeZone, subject: buildSubject(records)};
+    const context = {dependencies, orgId, timeZone, subject};
 
     let html = '';
     let renderedCount = 0;

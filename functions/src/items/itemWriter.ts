@@ -1,4 +1,5 @@
 import {getAnalyticsIndexFields} from '@postnook/domain/analytics/indexFields';
+import {getTextWords} from '@postnook/domain/erasure/textWords';
 import type {Item} from '@postnook/domain/items/item';
 import {applyItemChange, type ItemChange} from '@postnook/domain/items/itemChange';
 import {getSearchTokens} from '@postnook/domain/items/searchTokens';
@@ -17,6 +18,7 @@ export function addItemIndexFields(item: Item) {
     ...item,
     ...getAnalyticsIndexFields(item),
     searchTokens: getSearchTokens(item),
+    textWords: getTextWords(item),
     ledgerEntries: encodeEntries(listItemEntries(item)),
   };
 }

@@ -4,7 +4,7 @@ import {DATA_VERSION} from '@postnook/domain/migrations/dataVersion';
 import {buildRecipient} from '@postnook/domain/recipients/recipient';
 import {getFirestore} from 'firebase-admin/firestore';
 import {expect, test} from 'vitest';
-import {readDataVersion} from './dataVersion';
+import {readDataVersion} from '../shared/dataVersion';
 import {migrateData} from './migrateData';
 
 const OLD_EVENT = {kind: 'moved', detail: 'B2'};

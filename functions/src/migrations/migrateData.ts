@@ -3,7 +3,7 @@ import {COLLECTION_NAMES, type CollectionName} from '@postnook/domain/shared/col
 import type {Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {getCollection} from '../shared/collection';
-import {getDataVersionReference, readDataVersion} from './dataVersion';
+import {getDataVersionReference, readDataVersion} from '../shared/dataVersion';
 import {INDEXED_COLLECTIONS, migratePage} from './migratePage';
 
 /** Where an unfinished run continues: after the document `cursor` of `collection`. */

@@ -20,6 +20,16 @@ export const erasure = {
     openItemsHint: 'Hand over, forward or return everything first. Then they can be erased.',
     back: 'Back to their packages',
   },
+  dependant: {
+    action: 'Erase a housemate or guest',
+    hint: 'Only that one person',
+    title: 'Who should be erased?',
+    memberMessage:
+      'Their name, and the labels, notes and photos of their packages, are deleted here and on every phone. {{name}} stays. This can’t be undone.',
+    guestMessage:
+      'Their name, photos and signatures are deleted here and on every phone. {{name}} stays. This can’t be undone.',
+    done: '{{name}} was erased',
+  },
   status: {
     running: 'Erasing…',
     runningHint: 'You can leave this screen or close the app. It finishes by itself.',
@@ -33,7 +43,7 @@ export const erasure = {
       'Their packages are still counted, without a name. Take them off your own list too, or the next import adds them again.',
   },
   item: {
-    title: 'This person was erased',
-    message: 'Their details and photos are gone. The package is still counted.',
+    title: 'Personal details were erased',
+    message: 'The label, notes and photos are gone. The package is still counted.',
   },
 } as const;

@@ -192,6 +192,7 @@ export const support = {
         'In Settings, open Recipients, open the person and tap More options.',
         'Export their data gives one file with everything held about them. Read it, then send it to them.',
         'To erase them, first hand over, forward or return their open packages. Then tap Erase this person and type their name.',
+        'Erase a housemate or guest removes only that one person.',
         'Take them off the list that you import, or the next import adds them again.',
       ],
       tip: 'Erasing can’t be undone. Analytics and monthly reports keep their counts, and other phones delete their copies when they are next online.',

@@ -2,16 +2,19 @@ import type {Recipient} from '@postnook/domain/recipients/recipient';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Merge from 'lucide-react-native/icons/merge';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {MenuAction} from '@app/components/primitives/header-menu';
+import {useDependants} from '../hooks/useDependants';
 import type {Erasure} from '../hooks/useErasure';
+import {EraseDependantSheets} from './erasure/EraseDependantSheets';
 import {EraseSheet} from './erasure/EraseSheet';
 import {RecipientExportSheet} from './erasure/RecipientExportSheet';
 import {MergePicker} from './merge/MergePicker';
 import {PersonMenu} from './PersonMenu';
 
-type SheetName = 'merge' | 'export' | 'erase';
+type SheetName = 'merge' | 'export' | 'eraseDependant' | 'erase';
 
 interface RecipientMenuProps {
   recipient: Recipient;
@@ -28,6 +31,14 @@ export function RecipientMenu({recipient, erasure, openItemCount}: RecipientMenu
     isVisible: openSheet === name,
     onClose: () => setOpenSheet(null),
   });
+  const dependants = useDependants(recipient);
+  const eraseDependantAction: MenuAction = {
+    icon: UserMinus,
+    title: t('erasure.dependant.action'),
+    subtitle: t('erasure.dependant.hint'),
+    isDestructive: true,
+    onPress: () => setOpenSheet('eraseDependant'),
+  };
   const actions: MenuAction[] = [
     {
       icon: Merge,
@@ -41,6 +52,7 @@ export function RecipientMenu({recipient, erasure, openItemCount}: RecipientMenu
       subtitle: t('erasure.export.hint'),
       onPress: () => setOpenSheet('export'),
     },
+    ...(dependants.length > 0 ? [eraseDependantAction] : []),
     {
       icon: Eraser,
       title: t('erasure.erase.action'),
@@ -55,7 +67,13 @@ export function RecipientMenu({recipient, erasure, openItemCount}: RecipientMenu
       <PersonMenu recipient={recipient} otherActions={actions} />
       <MergePicker {...getSheetProps('merge')} />
       <RecipientExportSheet {...getSheetProps('export')} />
-      <EraseSheet {...getSheetProps('erase')} erasure={erasure} openItemCount={openItemCount} />
+      <EraseDependantSheets {...getSheetProps('eraseDependant')} dependants={dependants} />
+      <EraseSheet
+        {...getSheetProps('erase')}
+        message={t('erasure.erase.message')}
+        erasure={erasure}
+        openItemCount={openItemCount}
+      />
     </>
   );
 }

@@ -19,11 +19,13 @@ import type {Erasure} from '../../hooks/useErasure';
 
 interface EraseFormProps {
   recipient: Recipient;
+  /** Says what is erased. */
+  message: string;
   erasure: Erasure;
   onClose: () => void;
 }
 
-function EraseForm({recipient, erasure, onClose}: EraseFormProps) {
+function EraseForm({recipient, message, erasure, onClose}: EraseFormProps) {
   const {t} = useTranslation();
   const schema = z.object({
     confirmedName: z.string().refine(name => isNameConfirmed(recipient, name), t('errors.name_mismatch')),
@@ -34,7 +36,7 @@ function EraseForm({recipient, erasure, onClose}: EraseFormProps) {
 
   return (
     <>
-      <AppText color="textSecondary">{t('erasure.erase.message')}</AppText>
+      <AppText color="textSecondary">{message}</AppText>
       {householdNames.length > 0 && (
         <Notice tone="warning" icon={Users} title={t('erasure.erase.household')} message={householdNames.join(', ')} />
       )}
@@ -62,10 +64,10 @@ function EraseForm({recipient, erasure, onClose}: EraseFormProps) {
 
 interface EraseSheetProps extends EraseFormProps {
   isVisible: boolean;
-  openItemCount: number;
+  openItemCount?: number;
 }
 
-export function EraseSheet({recipient, erasure, openItemCount, isVisible, onClose}: EraseSheetProps) {
+export function EraseSheet({recipient, message, erasure, openItemCount = 0, isVisible, onClose}: EraseSheetProps) {
   const {t} = useTranslation();
 
   function closeSheet(): void {
@@ -90,7 +92,7 @@ export function EraseSheet({recipient, erasure, openItemCount, isVisible, onClos
           <AppButton variant="secondary" label={t('erasure.erase.back')} onPress={closeSheet} />
         </>
       ) : (
-        <EraseForm recipient={recipient} erasure={erasure} onClose={closeSheet} />
+        <EraseForm recipient={recipient} message={message} erasure={erasure} onClose={closeSheet} />
       )}
     </Sheet>
   );

@@ -5,7 +5,7 @@ import {
   type DataVersion,
 } from '@postnook/domain/migrations/dataVersion';
 import type {Firestore} from 'firebase-admin/firestore';
-import {getCollection} from '../shared/collection';
+import {getCollection} from './collection';
 
 export function getDataVersionReference(firestore: Firestore) {
   return getCollection(firestore, 'deployment', dataVersionSchema).doc(DATA_VERSION_DOCUMENT_ID);
