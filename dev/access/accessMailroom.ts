@@ -32,7 +32,13 @@ async function getAuthorizationHeaders(email: string) {
 }
 
 const getAnnexId = (orgId: string) => `annex-${orgId}`;
-const buildMailrooms = (orgId: string) => [buildMailroom(), buildMailroom({id: getAnnexId(orgId), name: 'Annex'})];
+/** No row moves an item there, so it can be closed. */
+const getEmptyMailroomId = (orgId: string) => `empty-${orgId}`;
+const buildMailrooms = (orgId: string) => [
+  buildMailroom(),
+  buildMailroom({id: getAnnexId(orgId), name: 'Annex'}),
+  buildMailroom({id: getEmptyMailroomId(orgId), name: 'Lodge'}),
+];
 
 /** Stores a new document for each reference. An item's carrier is `orgId`, which makes a leaked item recognisable. */
 export async function addReferences(dependencies: Dependencies, orgId: string): Promise<References> {
@@ -96,6 +102,7 @@ export async function addReferences(dependencies: Dependencies, orgId: string): 
   return {
     ...ids,
     annexId: getAnnexId(orgId),
+    emptyMailroomId: getEmptyMailroomId(orgId),
     draftItemId,
     recipientEmail,
     inviteeId: invitee.id,

@@ -236,8 +236,8 @@ export const CALLABLE_ROWS: CallableRow[] = [
   ],
   // Every organisation's first mailroom has this id.
   ['saveMailroom', ADMIN_OF_ANY_ORGANISATION, () => ({mailroomId: 'main', changes: {addedShelves: ['A1']}})],
-  ['closeMailroom', ADMIN, ids => ({mailroomId: ids.annexId})],
-  ['reopenMailroom', ADMIN, ids => ({mailroomId: ids.annexId})],
+  ['closeMailroom', ADMIN, ids => ({mailroomId: ids.emptyMailroomId})],
+  ['reopenMailroom', ADMIN, ids => ({mailroomId: ids.emptyMailroomId})],
   ['getAnalytics', ADMIN_OF_ANY_ORGANISATION, () => ({period: 7, mailroomId: null})],
   ['exportItems', ADMIN_OF_ANY_ORGANISATION, () => ({period: '2027-01', mailroomId: null, format: 'csv'})],
   ['getMonthlyCounts', ADMIN_OF_ANY_ORGANISATION, () => ({month: '2020-01', mailroomId: null})],

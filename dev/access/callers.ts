@@ -27,6 +27,7 @@ export interface References {
   draftItemId: string;
   /** An empty mailroom beside the first. */
   annexId: string;
+  emptyMailroomId: string;
   /** An uploaded photo that has no item yet. */
   photoKey: string;
   proofId: string;
