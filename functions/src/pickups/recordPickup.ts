@@ -12,7 +12,6 @@ import type {Transaction} from 'firebase-admin/firestore';
 import type {z} from 'zod';
 import {readItems} from '../items/itemWriter';
 import {requireMedia} from '../media/requireMedia';
-import {readRecipients} from '../recipients/recipientWriter';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {StaffCaller} from '../shared/caller';
 import {findOwnedDocument, readOwnedDocuments} from '../shared/database';
@@ -45,7 +44,8 @@ async function readCoveredItems(
   const {orgId} = collector.person;
   const items = await readItems(dependencies, transaction, orgId, itemIds);
   const itemsByRecipientId = groupByRecipient(items.filter(isItemWaiting));
-  const addressees = await readRecipients(dependencies, transaction, orgId, [...itemsByRecipientId.keys()]);
+  const addresseeIds = [...itemsByRecipientId.keys()];
+  const addressees = await readOwnedDocuments(transaction, dependencies.database.recipients, orgId, addresseeIds);
   return addressees
     .filter(addressee => doesCodeCover(holderId, collector, [addressee]))
     .flatMap(({id}) => itemsByRecipientId.get(id) ?? []);
