@@ -9,13 +9,14 @@ import {
 } from '@postnook/domain/erasure/fieldRules';
 import {isAddressedOnlyTo, type Subject} from '@postnook/domain/erasure/subject';
 import type {Item} from '@postnook/domain/items/item';
-import {isAssignmentEvent, type ItemEvent} from '@postnook/domain/items/itemEvent';
+import {isAssignmentEvent, type ItemEvent, type ItemEventKind} from '@postnook/domain/items/itemEvent';
 import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {sortBy} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {renderToStaticMarkup} from 'react-dom/server';
 import {formatItemTitle} from '../mail/format';
+import {describeEvent} from '../records/recordHistory';
 import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -28,6 +29,15 @@ interface ExportContext {
   timeZone: string;
   subject: Subject;
 }
+
+/** The titles of the events that a package's record leaves out, and whose kinds do not read as a title. */
+const STAFF_EVENT_TITLES: Partial<Record<ItemEventKind, string>> = {
+  set_recipient: 'Matched to a recipient',
+  change_recipient: 'Recipient changed',
+  clear_recipient: 'Match undone',
+  mark_sent: 'Sent',
+  remove: 'Removed',
+};
 
 function loadFigures<Document>({dependencies, orgId}: ExportContext, document: Document, rules: FieldRules<Document>) {
   return Promise.all(
@@ -60,10 +70,13 @@ function Entry({title, rows, children}: {title: string; rows: DetailRow[]; child
 function describeEvents(events: ItemEvent[], timeZone: string) {
   const sortedEvents = sortBy(events, ['at', 'sequence']);
   const ownIndex = sortedEvents.map(isAssignmentEvent).lastIndexOf(true);
-  return sortedEvents.map(({at, kind, actorName, parameters}, index) => {
+  return sortedEvents.map((event, index) => {
+    const {at, kind, actorName, parameters} = event;
+    const staffTitle = STAFF_EVENT_TITLES[kind] ?? formatCodeAsWords(kind);
+    if (index < ownIndex) return {at, text: staffTitle};
     const values = listPersonalRows(parameters, EVENT_PARAMETER_RULES, timeZone).map(([, value]) => value);
-    const details = index < ownIndex ? [] : [...values, parameters.location, parameters.holdDate, `by ${actorName}`];
-    return {at, text: [formatCodeAsWords(kind), ...details].filter(Boolean).join(' · ')};
+    const parts = [describeEvent(event) ?? staffTitle, ...values, parameters.location, `by ${actorName}`];
+    return {at, text: parts.filter(Boolean).join(' · ')};
   });
 }
 
@@ -110,8 +123,11 @@ async function buildPickupEntry(context: ExportContext, proof: PickupProof): Pro
 }
 
 async function buildRequestEntry(context: ExportContext, request: ActionRequest): Promise<ReactNode> {
-  const {timeZone} = context;
+  const {dependencies, timeZone, subject} = context;
+  const item = (await dependencies.database.items.doc(request.itemId).get()).data();
+  const isOwnItem = item && isAddressedOnlyTo(item, subject);
   const rows: DetailRow[] = [
+    ['Package', isOwnItem && `${formatItemTitle(item)}, arrived ${formatTime(item.receivedAt, timeZone)}`],
     ['Asked', formatTime(request.createdAt, timeZone)],
     ['Status', formatCodeAsWords(request.status)],
     ['Answered', formatTime(request.resolvedAt, timeZone)],

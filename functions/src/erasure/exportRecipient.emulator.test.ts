@@ -35,7 +35,9 @@ test('has the details, history and images of the person, and not another’s ite
     'QUARTZ, ZELDA',
     'Collected for someone else',
     'Request: Forward',
-    'Pick up · Zelda Zinnia · by Jo Marsh',
+    'UPS, arrived 11 Jan 2027',
+    'Matched to a recipient · Zelda Zinnia',
+    'Handed over · Zelda Zinnia · by Jo Marsh',
     'Arrival · sent',
   ];
   expect(expectedTexts.filter(text => !html.includes(text))).toEqual([]);

@@ -11,7 +11,7 @@ export interface HistoryEntry {
 }
 
 /** Returns `null` for an event that is for staff only, which a new kind is until it is listed here. */
-function describeEvent({kind, parameters: {requestType, holdDate, mailroomName}}: ItemEvent): string | null {
+export function describeEvent({kind, parameters: {requestType, holdDate, mailroomName}}: ItemEvent): string | null {
   const request = requestType ? `${REQUEST_TYPE_LABELS[requestType]} request` : 'request';
   const mailroom = mailroomName ?? 'another mailroom';
   const texts: Partial<Record<ItemEventKind, string>> = {
