@@ -12,6 +12,7 @@ import {SEED_LOGINS, SEED_ORG_ID} from './logins';
 import {seedOutboundItems} from './outboundItems';
 import {buildRecipients} from './recipients';
 import {seedShelfChecks} from './shelfChecks';
+import {seedTransfer} from './transfers';
 import {seedUncollectedItems} from './uncollectedItems';
 
 const SAMPLE_SHELVES = ['A1', 'A2', 'A3', 'A4', 'B1', 'B2', 'B3', 'C1', 'C2', 'Fridge'];
@@ -71,6 +72,7 @@ export async function seedDevData(dependencies: Dependencies) {
     name: 'Newtown Works',
     senderName: 'Newtown Works',
     replyToEmail: SEED_LOGINS.newAdmin.email,
+    createdAt: dependencies.getTime(),
   });
   await newtown.addStaffUser({email: SEED_LOGINS.newAdmin.email, displayName: 'Sam Okoye', role: 'admin'});
 
@@ -78,6 +80,7 @@ export async function seedDevData(dependencies: Dependencies) {
   await dependencies.auth.createUser({email, password});
 
   const plain = await seedMailroom(dependencies, organisation, staffUsers, {recipientCount: 300, dayCount: 90});
+  await seedTransfer(dependencies, staffUsers[1], NORTH_HALL.id);
   await seedShelfChecks(dependencies, organisation, staffUsers[1]);
   const detailed = await seedDetailedRecipients(harlow, dependencies.getTime());
   const outboundItems = await seedOutboundItems(harlow, plain.recipients, dependencies.getTime());
