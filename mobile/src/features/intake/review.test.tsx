@@ -27,3 +27,16 @@ test('a label that is still being read does not hold back the others', async () 
   await screen.findByText('1 person notified');
   expect(await mailroom.getEmails()).toMatchObject([{address: 'ana@example.com'}]);
 });
+
+test('Notify all does not count a person without an e-mail address', async () => {
+  const mailroom = await createMailroom();
+  await mailroom.addRecipient({name: 'Ana Ruiz', email: 'ana@example.com'});
+  await mailroom.addRecipient({name: 'Ida Olsen', email: null});
+  await launchApp(mailroom);
+  await scanLabels(mailroom, buildLabel('Ana Ruiz'), buildLabel('Ida Olsen'));
+
+  await press('Done');
+
+  expect(await screen.findByText('1 person has no e-mail, and will be listed on Home')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Notify all · 1 person'})).toBeOnTheScreen();
+});

@@ -71,6 +71,8 @@ export const intake = {
     waitingForConnection: 'Waiting for a connection',
     notifying: 'Sending e-mails…',
     finish: 'Finish review',
+    inPersonStay_one: '{{count}} person has no e-mail, and will be listed on Home',
+    inPersonStay_other: '{{count}} people have no e-mail, and will be listed on Home',
     unmatchedStay_one: '{{count}} unmatched package stays in Packages',
     unmatchedStay_other: '{{count}} unmatched packages stay in Packages',
     duplicatesSkipped_one: '{{count}} possible duplicate is left out',

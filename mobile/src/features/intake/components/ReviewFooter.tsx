@@ -1,4 +1,5 @@
 import {finishBatchCallable} from '@postnook/domain/intake/callables';
+import type {Item} from '@postnook/domain/items/item';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Send from 'lucide-react-native/icons/send';
@@ -16,6 +17,10 @@ interface ReviewFooterProps {
   onFinish: () => void;
 }
 
+function countRecipients(items: Item[]): number {
+  return new Set(items.map(item => item.recipientId)).size;
+}
+
 export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
@@ -26,9 +31,9 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   const duplicateCount = entries.filter(
     ({item, original}) => original && item?.status === 'awaiting_notification',
   ).length;
-  const recipientCount = new Set(
-    items.filter(item => item.status === 'awaiting_notification').map(item => item.recipientId),
-  ).size;
+  const readyItems = items.filter(item => item.status === 'awaiting_notification');
+  const recipientCount = countRecipients(readyItems.filter(item => !item.isInPerson));
+  const inPersonCount = countRecipients(readyItems.filter(item => item.isInPerson));
   const uploadingEntries = entries.filter(({capture}) => capture && getCaptureState(capture, isOnline) !== 'refused');
   const unreadCount = uploadingEntries.filter(({state}) => state === 'reading' || state === 'waiting').length;
   // The e-mail must not leave before the marks and photos that it is to show.
@@ -36,6 +41,7 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   const unmatchedCount = entries.filter(({item, state}) => item?.status === 'unmatched' && state !== 'reading').length;
   const captions = [
     isOnline && recipientCount > 0 && unreadCount > 0 && t('intake.review.unreadStay', {count: unreadCount}),
+    inPersonCount > 0 && t('intake.review.inPersonStay', {count: inPersonCount}),
     duplicateCount > 0 && t('intake.review.duplicatesSkipped', {count: duplicateCount}),
     unmatchedCount > 0 && t('intake.review.unmatchedStay', {count: unmatchedCount}),
   ].filter(caption => caption !== false);
