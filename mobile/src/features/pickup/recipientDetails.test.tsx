@@ -23,6 +23,12 @@ test('an unknown card is refused', async () => {
   expect(await screen.findByText('That is not a pickup code or a known ID card')).toBeOnTheScreen();
 });
 
+test("a parcel's barcode is ignored", async () => {
+  await scanCard('1Z999AA10123456784');
+
+  expect(screen.queryByText('That is not a pickup code or a known ID card')).not.toBeOnTheScreen();
+});
+
 test("a merged record's QR code opens the record that replaced it", async () => {
   const mailroom = await createMailroom();
   const kept = await mailroom.addRecipient({name: 'Ana Ruiz'});

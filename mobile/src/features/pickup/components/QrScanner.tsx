@@ -1,4 +1,6 @@
 import {parseQrPayload, type QrPayload} from '@postnook/domain/pickups/qrPayload';
+import {isRoutingOrProductCode} from '@postnook/domain/tracking/barcodePayloads';
+import {findCertainTrackingNumbers} from '@postnook/domain/tracking/findTrackingNumbers';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,6 +21,10 @@ interface QrScannerProps {
   /** Lets the scanner read ID cards too. Returns whether `text` is a known ID, which ends the scan. */
   acceptIdCard?: (text: string) => boolean;
   onClose: () => void;
+}
+
+function isParcelBarcode(text: string): boolean {
+  return findCertainTrackingNumbers(text).length > 0 || isRoutingOrProductCode(text);
 }
 
 export function QrScanner({
@@ -49,6 +55,8 @@ export function QrScanner({
       hasScannedRef.current = true;
       return;
     }
+    // The parcels on the counter pass through the camera's view, which is not an error.
+    if (!payload && isParcelBarcode(text)) return;
     const message = payload ? refusalMessage : t(acceptIdCard ? 'people.unknownCard' : 'pickup.scanner.notPickupCode');
     if (message !== errorMessage) playHaptic('failure');
     setErrorMessage(message);
