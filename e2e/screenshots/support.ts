@@ -5,7 +5,7 @@ import type {Scenario} from '../support/scenario';
 const captureSupport: Scenario = async ({openApp, capture}) => {
   const page = await openApp(null);
   await press(page, 'Contact support');
-  await waitForText(page, 'Help articles');
+  await waitForText(page, 'At the desk');
   await capture(page, 'support-articles');
 
   await press(page, /^Scanning a delivery/);

@@ -26,22 +26,47 @@ export interface HelpArticle {
   tone: Tone;
 }
 
-export const HELP_ARTICLES: HelpArticle[] = [
-  {id: 'signIn', icon: KeyRound, tone: 'accent'},
-  {id: 'scanning', icon: ScanLine, tone: 'info'},
-  {id: 'matching', icon: UserSearch, tone: 'danger'},
-  {id: 'pickup', icon: PackageCheck, tone: 'success'},
-  {id: 'outbound', icon: Truck, tone: 'info'},
-  {id: 'shelves', icon: Rows3, tone: 'info'},
-  {id: 'clearOut', icon: BrushCleaning, tone: 'warning'},
-  {id: 'people', icon: Users, tone: 'accent'},
-  {id: 'requests', icon: Inbox, tone: 'indigo'},
-  {id: 'record', icon: FileText, tone: 'info'},
-  {id: 'email', icon: MailWarning, tone: 'warning'},
-  {id: 'offline', icon: CloudOff, tone: 'neutral'},
-  {id: 'mailrooms', icon: Warehouse, tone: 'indigo'},
-  {id: 'reports', icon: FileChartColumn, tone: 'accent'},
-  {id: 'transfers', icon: Route, tone: 'warning'},
-  {id: 'roster', icon: FileSpreadsheet, tone: 'success'},
-  {id: 'erasure', icon: Eraser, tone: 'danger'},
+interface HelpSection {
+  id: keyof typeof support.sections;
+  articles: HelpArticle[];
+}
+
+export const HELP_SECTIONS: HelpSection[] = [
+  {
+    id: 'problems',
+    articles: [
+      {id: 'signIn', icon: KeyRound, tone: 'accent'},
+      {id: 'email', icon: MailWarning, tone: 'warning'},
+      {id: 'record', icon: FileText, tone: 'info'},
+      {id: 'offline', icon: CloudOff, tone: 'neutral'},
+    ],
+  },
+  {
+    id: 'desk',
+    articles: [
+      {id: 'scanning', icon: ScanLine, tone: 'info'},
+      {id: 'matching', icon: UserSearch, tone: 'danger'},
+      {id: 'pickup', icon: PackageCheck, tone: 'success'},
+      {id: 'requests', icon: Inbox, tone: 'indigo'},
+      {id: 'outbound', icon: Truck, tone: 'info'},
+      {id: 'people', icon: Users, tone: 'accent'},
+    ],
+  },
+  {
+    id: 'shelves',
+    articles: [
+      {id: 'shelves', icon: Rows3, tone: 'info'},
+      {id: 'clearOut', icon: BrushCleaning, tone: 'warning'},
+      {id: 'transfers', icon: Route, tone: 'warning'},
+    ],
+  },
+  {
+    id: 'admin',
+    articles: [
+      {id: 'roster', icon: FileSpreadsheet, tone: 'success'},
+      {id: 'mailrooms', icon: Warehouse, tone: 'indigo'},
+      {id: 'reports', icon: FileChartColumn, tone: 'accent'},
+      {id: 'erasure', icon: Eraser, tone: 'danger'},
+    ],
+  },
 ];

@@ -1,7 +1,12 @@
 export const support = {
   title: 'Help and support',
-  articlesTitle: 'Help articles',
-  offlineNote: 'These work without a connection.',
+  sections: {
+    problems: 'When something goes wrong',
+    desk: 'At the desk',
+    shelves: 'Shelves and storage',
+    admin: 'For admins',
+  },
+  offlineNote: 'These articles work without a connection.',
   articleTitle: 'Help',
   tipTitle: 'Good to know',
   stillStuck: 'Still stuck? Contact support',
@@ -43,7 +48,7 @@ export const support = {
       steps: [
         'Tap Scan and choose the shelf. It stays set until you change it.',
         'Hold one label in the frame. Auto takes the photo of a tracking barcode, and the shutter takes any other. A batch holds 50.',
-        'Read the card over the camera, and tap Letter, Perishable or Damaged while you still hold the package.',
+        'Read the card over the camera, and write its number on the box. Tap Letter, Perishable or Damaged while you still hold the package.',
         'Tap Done and check the cards that need you. Highlighted details were hard to read.',
         'Tap Notify all. Each person gets one e-mail for all their packages.',
       ],
@@ -75,7 +80,7 @@ export const support = {
       title: 'Handing over packages',
       summary: 'Codes, proof and collecting for others',
       steps: [
-        'Tap Pickup on Home. Scan the QR code in their e-mail, or find them by name.',
+        'Tap Pickup on Home. Scan the QR code in their e-mail or their ID card, or find them by name.',
         'Tick the packages they are taking, and choose who is collecting: the recipient or their designated pickup person.',
         'Take the proof: their code, a photo, a signature or your own confirmation. Then hand the packages over. The phone goes back to the scanner.',
       ],
@@ -156,7 +161,7 @@ export const support = {
     },
     reports: {
       title: 'Reports and exports',
-      summary: 'For admins: monthly counts and Excel files',
+      summary: 'Monthly counts and Excel files',
       steps: [
         'Open Analytics, then Monthly report. It counts parcels, letters, scanned pages and forwards for each person and business.',
         'Tap the export button at the top for an Excel or CSV file. On Analytics, the same button lists every package of the period.',
@@ -177,7 +182,7 @@ export const support = {
     },
     roster: {
       title: 'Importing recipients',
-      summary: 'For admins: your list from a spreadsheet',
+      summary: 'Your list from a spreadsheet',
       steps: [
         'Save your list as an Excel or CSV file with a name and an e-mail for each person. Units, buildings and IDs help tell people apart.',
         'In Settings, open Recipients and import the file.',
@@ -187,7 +192,7 @@ export const support = {
     },
     erasure: {
       title: 'Exporting or erasing a person',
-      summary: 'For admins: when someone asks for their data',
+      summary: 'When someone asks for their data',
       steps: [
         'In Settings, open Recipients, open the person and tap More options.',
         'Export their data gives one file with everything held about them. Read it, then send it to them.',

@@ -8,7 +8,7 @@ import {ListRow} from '@app/components/primitives/list-row';
 import {Screen} from '@app/components/mailroom/screen';
 import {Section} from '@app/components/primitives/section';
 import type {ScreenProps} from '@app/navigation/routes';
-import {HELP_ARTICLES} from '../helpArticles';
+import {HELP_SECTIONS} from '../helpArticles';
 
 export function SupportScreen({navigation}: ScreenProps<'Support'>) {
   const {t} = useTranslation();
@@ -23,22 +23,24 @@ export function SupportScreen({navigation}: ScreenProps<'Support'>) {
         />
       }
     >
-      <Section title={t('support.articlesTitle')}>
-        <ListCard>
-          {HELP_ARTICLES.map(({id, icon, tone}) => (
-            <ListRow
-              key={id}
-              leading={<IconTile icon={icon} tone={tone} />}
-              title={t(`support.articles.${id}.title`)}
-              subtitle={t(`support.articles.${id}.summary`)}
-              onPress={() => navigation.navigate('HelpArticle', {articleId: id})}
-            />
-          ))}
-        </ListCard>
-        <AppText variant="label" color="textSecondary" align="center">
-          {t('support.offlineNote')}
-        </AppText>
-      </Section>
+      {HELP_SECTIONS.map(section => (
+        <Section key={section.id} title={t(`support.sections.${section.id}`)}>
+          <ListCard>
+            {section.articles.map(({id, icon, tone}) => (
+              <ListRow
+                key={id}
+                leading={<IconTile icon={icon} tone={tone} />}
+                title={t(`support.articles.${id}.title`)}
+                subtitle={t(`support.articles.${id}.summary`)}
+                onPress={() => navigation.navigate('HelpArticle', {articleId: id})}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      ))}
+      <AppText variant="label" color="textSecondary" align="center">
+        {t('support.offlineNote')}
+      </AppText>
     </Screen>
   );
 }
