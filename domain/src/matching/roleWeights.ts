@@ -38,7 +38,7 @@ const ROLE_WEIGHTS: Record<RoleEvidence, number> = {
   laterName: -2,
   /** "Rosa Parks" in "Rosa Parks School", or "Paul Smith" in "John Paul Smith". */
   partOfLongerName: -3,
-  /** English words with no given name, as in "Blue Heron". It weighs only on a name that the roster does not have. */
+  /** English words that are not all names, as in "Sunrise Yoga". It weighs only on a name that the roster does not have. */
   ordinaryWords: -6,
   /** Where the address has its town, district or estate. */
   placeName: -13,

@@ -221,21 +221,20 @@ describe('a recipient in another role', () => {
   });
 });
 
-describe("an address below a shop's, in the same print", () => {
-  const paragraphs = [
-    buildParagraph({left: 300, top: 300}, ['Quillex', '12 Maple St', 'Reno NV 89501']),
-    buildText(['Ana Ruiz', ...POSTAL_LINES]),
-  ];
+describe("an address below a shop's, in the same print on a label with a barcode", () => {
+  function matchBelowShop(nameLines) {
+    const shop = buildParagraph({left: 300, top: 300}, ['Quillex', '12 Maple St', 'Reno NV 89501']);
+    const scan = buildScan([shop, buildText([...nameLines, ...POSTAL_LINES])], ['D10011354453707']);
+    return matchInRoster(readLabel(scan).nameSpans, ROSTER);
+  }
 
-  test('is matched on a label with a barcode', async () => {
-    const {nameSpans} = readLabel(buildScan(paragraphs, ['D10011354453707']));
-
-    expect((await matchInRoster(nameSpans, ROSTER)).recipientId).toBe('Ana Ruiz');
+  test('is matched when it repeats the name', async () => {
+    expect((await matchBelowShop(['Ana Ruiz', 'Ana Ruiz'])).recipientId).toBe('Ana Ruiz');
   });
 
-  test('is only suggested without one', async () => {
-    expect(await matchParagraphs(paragraphs)).toMatchObject({
-      doubt: 'other_role',
+  test('is otherwise only suggested', async () => {
+    expect(await matchBelowShop(['Ana Ruiz'])).toMatchObject({
+      recipientId: null,
       suggestions: [{recipientId: 'Ana Ruiz'}],
     });
   });

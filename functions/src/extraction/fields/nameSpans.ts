@@ -7,7 +7,7 @@ import type {CaptionedLine} from '../layout/captionedLines';
 import {isCountryLine, isPostalLine, isStreetLine, parseUsLocality} from '../patterns/addressLines';
 import {CAPTION_EVIDENCE, splitAtCaptions, type CaptionRole} from '../patterns/captions';
 import {findNamedCarrier} from '../patterns/carriers';
-import {hasOrdinaryWords, isKnownName, startsWithGivenName} from '../patterns/lexicon';
+import {hasOrdinaryWords, isKnownFullName, isKnownName, startsWithGivenName} from '../patterns/lexicon';
 import {
   classifyName,
   listNameParts,
@@ -27,7 +27,7 @@ const MIN_NOTE_CONFIDENCE = 0.4;
 const CAPITALISED_WORDS = /^(\p{Lu}\p{Ll}{2,}( |$))+$/u;
 
 /** A span with only the evidence that its own block gives. */
-export type BlockSpan = Omit<NameSpan, 'blockIndex' | 'units'>;
+type BlockSpan = Omit<NameSpan, 'blockIndex' | 'units'>;
 
 interface LineName {
   text: string;
@@ -72,7 +72,9 @@ function getSpanKind(name: LineName, names: LineName[], isAddressed: boolean): N
   if (isBuilding && laterPeople.length > 0) return 'organisation';
   const words = splitWords(text);
   if (words.length === 1) {
-    const isWholeLine = !/\d/.test(removeUnits(line.text)) && classifyName(line.text) !== 'phrase';
+    // "Gift Banda" and "Imani Sales" are worded as phrases, but could be people.
+    const isPhrase = classifyName(line.text) === 'phrase' && !isKnownFullName(line.text);
+    const isWholeLine = !/\d/.test(removeUnits(line.text)) && !isPhrase;
     const isGivenName = startsWithGivenName(text) || precedesCareOf || line.text === `${text},`;
     const isName = isAddressed ? isWholeLine || isGivenName : isWholeLine && isGivenName;
     // Three letters are more often a company's or a depot's initials.
@@ -125,10 +127,9 @@ export function listBlockSpans(block: TextBlock): BlockSpan[] {
 
     const {confidence} = line;
     const parts = classifyName(text) === 'phrase' ? [] : listNameParts(text, isAddressed);
+    const isCaptioned = role !== null || (block.addressPartCount === 0 && block.role !== null);
     const wording: LabelEvidence[] =
-      kind === 'person' && !(role ?? (block.addressPartCount === 0 ? block.role : null)) && hasOrdinaryWords(text)
-        ? ['ordinaryWords']
-        : [];
+      kind === 'person' && !isCaptioned && hasOrdinaryWords(text) ? ['ordinaryWords'] : [];
     return [
       {text, confidence, alternatives: listAlternatives(name), kind, evidence: [...evidence, ...wording]},
       ...parts.map(({text: partText, isContinued}): BlockSpan => {

@@ -27,6 +27,15 @@ describe('Leo Park is not matched', () => {
     'MARY LANE|LEO PARK',
     'AUTUMN BROWN|LEO PARK',
     'BROWN, HUNTER|LEO PARK',
+    'ROSE HILL|LEO PARK',
+    'GRACE PARK|LEO PARK',
+    'WILL YOUNG|LEO PARK',
+    'STORM BAKER|LEO PARK',
+    'STORM BAKER|C/O LEO PARK',
+    'STORM BAKER LEO PARK',
+    'PROMISE OKORO|LEO PARK',
+    'GIFT BANDA|LEO PARK',
+    'IMANI SALES|LEO PARK',
     'BIN TAN|LEO PARK',
     'J BAKER|LEO PARK',
     'ZHANERKE BAKER|LEO PARK',
@@ -83,16 +92,20 @@ describe('Leo Park is not matched', () => {
     expect(await findRecipientId([sender, buildText(350, 650, 34, lines)])).toBeNull();
   });
 
-  describe.each(['IMANI COLE', 'LUMEN LABS'])('as an uncaptioned sender below the address of %s', addressee => {
-    test.each([
-      ['in the same print', buildText(200, 900, 30, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
-      ['in smaller print', buildText(200, 900, 24, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
-      ['further left', buildText(100, 900, 30, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
-      ['on one line', buildText(300, 1400, 28, 'Leo Park, 12 Maple St, Reno NV 89501')],
-    ])('%s', async (_description, sender) => {
-      expect(await findRecipientId([buildText(200, 300, 30, `${addressee}|${POSTAL}`), sender])).toBeNull();
-    });
-  });
+  describe.each(['IMANI COLE', 'LUMEN LABS', 'ZAPPOS RETURNS'])(
+    'as an uncaptioned sender below the address of %s',
+    addressee => {
+      test.each([
+        ['in the same print', buildText(200, 900, 30, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+        ['in smaller print', buildText(200, 900, 24, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+        ['in larger print', buildText(200, 900, 38, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+        ['further left', buildText(100, 900, 30, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+        ['on one line', buildText(300, 1400, 28, 'Leo Park, 12 Maple St, Reno NV 89501')],
+      ])('%s', async (_description, sender) => {
+        expect(await findRecipientId([buildText(200, 300, 30, `${addressee}|${POSTAL}`), sender])).toBeNull();
+      });
+    },
+  );
 
   test.each([
     ['a name with no street', [buildText(100, 150, 26, 'LEO PARK'), buildText(350, 650, 34, 'Zhanerke Nurlanova')]],
@@ -125,6 +138,17 @@ describe('Leo Park is not matched', () => {
       [
         buildText(100, 150, 30, 'Penerima: Imani Cole|Jl. Melati No. 4|Jakarta 12110'),
         buildText(100, 500, 30, 'Pengirim: Leo Park|Jl. Mawar No. 9|Bandung 40111'),
+      ],
+    ],
+    [
+      "an indent and smaller print below a person's address",
+      [buildText(200, 300, 30, `IMANI COLE|${POSTAL}`), buildText(400, 900, 26, 'LEO PARK|12 MAPLE ST|RENO NV 89501')],
+    ],
+    [
+      'an address with no town above',
+      [
+        buildText(200, 300, 30, 'IMANI COLE|900 LARKSPUR CIR'),
+        buildText(200, 900, 30, 'LEO PARK|12 MAPLE ST|RENO NV 89501'),
       ],
     ],
     [

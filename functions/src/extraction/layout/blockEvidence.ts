@@ -21,8 +21,10 @@ const MIN_LABEL_LINE_COUNT = 10;
 const MAX_SMALL_PRINT_RATIO = 0.7;
 /** In line heights. */
 const MIN_INDENT = 3;
-/** Measured heights of one print differ by less. */
-const MIN_LARGER_PRINT_RATIO = 1.1;
+/** The least ratio of two measured heights of one print. */
+const MIN_SAME_PRINT_RATIO = 0.9;
+const MIN_LARGER_PRINT_RATIO = 1.3;
+const MAX_MISREAD_LETTER_COUNT = 2;
 
 /** `expectsSender` is false for a carrier whose labels often have no return address. */
 export type LabelContext = LabelScan & {expectsSender: boolean};
@@ -64,18 +66,19 @@ function compareLayout(block: TextBlock, other: TextBlock): number {
   return 1.5 * Math.sign(top.y - otherTop.y + (top.left - otherTop.left) / 2) + sizeScore;
 }
 
-/** Tells whether `block` lies below `other` with neither an indent nor larger print. A footer's indent means nothing. */
-function isOnlyLower(block: TextBlock, other: NamedBlock, {barcodes}: LabelContext): boolean {
-  const [[top], [otherTop]] = [block.lines, other.lines];
+/** Tells whether `block` lies below `other` and is not laid out as the destination of an envelope or a shop's label. */
+function isOnlyLower(block: TextBlock, other: NamedBlock): boolean {
+  const [[top, second], [otherTop]] = [block.lines, other.lines];
   if (!top || !otherTop || top.groupIndex !== otherTop.groupIndex || top.y < otherTop.y) return false;
-  if (other.addressPartCount < block.addressPartCount) return false;
-  const isFooter = block.lines.every(line => line.strips === top.strips);
-  const isIndented = !isFooter && top.left - otherTop.left > top.height;
-  // A shop's carrier label often has both addresses in one print.
-  const isFromShop =
-    barcodes.length > 0 && !isFooter && !other.spans.some(({kind, text}) => kind === 'person' && text.includes(' '));
-  const minRatio = isFromShop ? 1 / MIN_LARGER_PRINT_RATIO : MIN_LARGER_PRINT_RATIO;
-  return !isIndented && getTextHeight(block) < minRatio * getTextHeight(other);
+  const isBelowPerson = !isSender(other) && other.spans.some(({kind, text}) => kind === 'person' && text.includes(' '));
+  if (other.addressPartCount < block.addressPartCount && !isBelowPerson) return false;
+  if (!second || block.lines.every(line => line.strips === top.strips)) return true;
+  const isIndented = top.left - otherTop.left > top.height;
+  const heightRatio = getTextHeight(block) / getTextHeight(other);
+  if (isBelowPerson) return !isIndented || heightRatio < MIN_SAME_PRINT_RATIO;
+  // Shops fill a label's company and contact fields with the customer's name.
+  const hasRepeatedName = distance(top.text, second.text) <= MAX_MISREAD_LETTER_COUNT;
+  return !isIndented && !hasRepeatedName && heightRatio < MIN_LARGER_PRINT_RATIO;
 }
 
 /** The only whole address may be the sender's, with the addressee's short or torn off. */
@@ -171,9 +174,9 @@ export function listBlockEvidence(blocks: NamedBlock[], context: LabelContext): 
       evidence.push(addressRole);
       if (!destinations.includes(block)) return evidence;
       if (getCenterDistance(block, context) > minCenterDistance + MIN_CENTER_MARGIN) evidence.push('offCenter');
-      const isConfirmed = block.role !== null || getZipCodeDistance(block, context) === 0 || blocks.some(isSender);
-      if (!isConfirmed && returnAddresses.some(other => isOnlyLower(block, other, context)))
-        evidence.push('positionOnly');
+      const isConfirmed =
+        block.role !== null || getZipCodeDistance(block, context) === 0 || blocks.some(({role}) => role === 'sender');
+      if (!isConfirmed && returnAddresses.some(other => isOnlyLower(block, other))) evidence.push('positionOnly');
       return evidence;
     }
     if (block.role && !isSmallPrint(block)) return evidence;

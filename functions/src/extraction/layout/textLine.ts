@@ -61,7 +61,7 @@ export function isInSameRow(first: TextLine, second: TextLine): boolean {
 }
 
 /** Tells whether two lines could belong to one paragraph: left-aligned, indented as in handwriting, or centred. */
-export function isInSameColumn(first: TextLine, second: TextLine): boolean {
+function isInSameColumn(first: TextLine, second: TextLine): boolean {
   if (first.groupIndex !== second.groupIndex) return false;
   const height = Math.max(first.height, second.height);
   const overlap = Math.min(first.right, second.right) - Math.max(first.left, second.left);

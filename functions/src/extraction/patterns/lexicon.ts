@@ -72,14 +72,10 @@ function isEnglishWord(word: string): boolean {
   return word.length > 2 && englishWords.has(word);
 }
 
-/** Tells whether `text` is worded as businesses are and people are not: "Horizon", "Blue Heron", "Quillex Plumbing". */
+/** Tells whether `text` is English words, one of which is no known name: "Sunrise Yoga", but not "Storm Baker". */
 export function hasOrdinaryWords(text: string): boolean {
   const words = splitWords(text);
-  if (words.some(isGivenName)) return false;
-  const otherWordCount = words.filter(word => !isEnglishWord(word)).length;
-  if (words.some(word => word.length > 3 && isEnglishWord(word) && !isKnownName(word))) return otherWordCount <= 1;
-  // Short words are names in other languages: "Bin Tan".
-  return otherWordCount === 0 && words.length >= 2 && words.some(word => word.length > 4);
+  return words.every(isEnglishWord) && !words.some(isGivenName) && !words.every(isKnownName);
 }
 
 /** Returns the natural logarithm of how much likelier `word` is in an address than arbitrary characters are. */
