@@ -10,10 +10,8 @@ const REFRESH_INTERVAL_MS = 2 * SECOND_MS;
  */
 export function startListenerRefresh(getFirestore: () => Firestore): void {
   function refreshListeners(): void {
-    const firestore = getFirestore();
-    const batch = firestore.batch();
-    for (const name of COLLECTION_NAMES) batch.delete(firestore.doc(`${name}/nonexistent`));
-    batch.commit().catch(console.error);
+    // One commit to several collections would deadlock with a transaction that queries two of them.
+    for (const name of COLLECTION_NAMES) getFirestore().doc(`${name}/nonexistent`).delete().catch(console.error);
   }
 
   setInterval(refreshListeners, REFRESH_INTERVAL_MS).unref();
