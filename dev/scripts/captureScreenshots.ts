@@ -6,7 +6,7 @@ import {PORTS} from '../config';
 import {startTestBackend} from '../testing/testBackend';
 import {SetupError, isListening, requireFreePorts} from './lib/prerequisites';
 import {runScript} from './lib/processes';
-import {startEmulators, startExpo} from './lib/services';
+import {clearFirestore, startEmulators, startExpo} from './lib/services';
 
 const SCENARIO_DIRECTORY = path.resolve('e2e/screenshots');
 
@@ -38,6 +38,8 @@ runScript(async () => {
     }
     await Promise.all(browser.contexts().map(context => context.close()));
     await backend.reset();
+    // The emulator scans whole collections, so one scenario's documents would slow the next.
+    await clearFirestore();
   }
   await browser.close();
   if (failedNames.length > 0) throw new SetupError(`Failed: ${failedNames.join(', ')}. See screenshots/failed-*.png.`);
