@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {getDisplayName} from './displayName';
+import {findAddressedBusiness, getDisplayName} from './displayName';
 
 test.each([
   ['Samantha Lee', null, 'Samantha Lee'],
@@ -12,3 +12,18 @@ test.each([
 ])('shows %s with the preferred name %s as %s', (name, preferredName, expectedName) => {
   expect(getDisplayName({name, preferredName})).toBe(expectedName);
 });
+
+test.each([
+  [null, 'LUMEN LABS INC', 'Lumen Labs', 'Lumen Labs'],
+  ['LUMEN LABS', null, 'Lumen Labs', 'Lumen Labs'],
+  ['ANA RUIZ', 'LUMEN LABS', 'Lumen Labs', 'Lumen Labs'],
+  [null, 'ACME', 'Lumen Labs', 'ACME'],
+  ['ANA RUIZ', 'HARLOW COMMONS', 'Lumen Labs', null],
+  ['ANA RUIZ', null, 'Lumen Labs', null],
+  [null, null, null, null],
+])(
+  'a label for %s at %s, to a member of %s, is for the business %s',
+  (recipientNameRaw, businessNameRaw, businessName, expected) => {
+    expect(findAddressedBusiness({recipientNameRaw, businessNameRaw}, {businessName})).toBe(expected);
+  },
+);

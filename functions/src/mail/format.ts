@@ -41,8 +41,8 @@ export function formatArrivalDate({receivedAt}: Item, timeZone: string): string 
   return `Arrived ${formatInTimeZone(receivedAt, timeZone, 'd MMM')}`;
 }
 
-export function formatItemDetail(item: Item, timeZone: string): string {
-  const {householdName} = item;
+export function formatItemDetail(item: Item, timeZone: string, businessName: string | null = null): string {
+  const addressee = item.householdName ?? businessName;
   // The inbound number of a forwarded item would read as that of its onward journey.
   const trackingNumber = item.status === 'forwarded' ? null : item.trackingNumber;
   const tracking = trackingNumber && `Tracking …${[...trackingNumber].slice(-TRACKING_SUFFIX_LENGTH).join('')}`;
@@ -50,7 +50,7 @@ export function formatItemDetail(item: Item, timeZone: string): string {
     item.finalNotice &&
     !item.closedAt &&
     `Collect by ${formatInTimeZone(item.finalNotice.collectBy, timeZone, 'd MMM')}`;
-  return [householdName && `For ${householdName}`, tracking, formatArrivalDate(item, timeZone), deadline]
+  return [addressee && `For ${addressee}`, tracking, formatArrivalDate(item, timeZone), deadline]
     .filter(Boolean)
     .join(' · ');
 }

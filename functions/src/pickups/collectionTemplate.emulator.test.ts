@@ -19,6 +19,17 @@ test('an arrival says what is new and what waits in all', async () => {
   expect(text).toContain('Hi Ana, you have 3 packages ready to collect');
 });
 
+test('an arrival for a business names it in the subject and on the item', async () => {
+  const mailroom = await createPagesMailroom({status: 'awaiting_notification', businessNameRaw: 'LUMEN LABS INC'});
+  await mailroom.setDocument(`recipients/${mailroom.recipient.id}`, {businessName: 'Lumen Labs'});
+
+  await mailroom.call(notifyAll, {scope: 'ready'});
+
+  expect(mailroom.inbox.emails).toMatchObject([
+    {subject: 'You have 1 package waiting from UPS for Lumen Labs', text: expect.stringContaining('For Lumen Labs')},
+  ]);
+});
+
 test('a letter is called a letter', async () => {
   const mailroom = await createPagesMailroom({status: 'awaiting_notification', isLetter: true});
 

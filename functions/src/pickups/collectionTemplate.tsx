@@ -2,7 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {groupByMailroom} from '@postnook/domain/mailrooms/mailroomGroups';
 import {fillTemplate, formatItemCount, getItemNoun, getTemplateValues} from '@postnook/domain/notifications/template';
 import {listOfferedServices} from '@postnook/domain/organisations/organisation';
-import {getDisplayName} from '@postnook/domain/recipients/displayName';
+import {findAddressedBusiness, getDisplayName} from '@postnook/domain/recipients/displayName';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {getAwayUntil} from '@postnook/domain/recipients/recipientStatus';
 import {REQUEST_TYPE_LABELS} from '@postnook/domain/requests/actionRequest';
@@ -35,7 +35,7 @@ interface Wording {
 async function loadListedItem(context: DraftContext, recipient: Recipient, item: Item): Promise<ListedItem> {
   const {id: itemId, recipientVersion, perishable} = item;
   const [summary, damage, actions] = await Promise.all([
-    loadItemSummary(context, item),
+    loadItemSummary(context, item, findAddressedBusiness(item, recipient)),
     loadDamageReport(context, item),
     Promise.all(
       listOfferedServices(context.organisation).map(async type => ({
@@ -91,7 +91,7 @@ async function draftCollectionEmail(
   context: DraftContext,
   {recipientId}: Content,
   items: Item[],
-  getWording: (waitingItems: Item[]) => Wording,
+  getWording: (waitingItems: Item[], recipient: Recipient) => Wording,
 ): Promise<Draft | null> {
   const {dependencies, organisation, entry} = context;
   if (items.length === 0) return null;
@@ -104,12 +104,12 @@ async function draftCollectionEmail(
     createRecipientUrls(context, recipient),
     recipient.designatedPickupId ? getRecipient(context, recipient.designatedPickupId) : null,
   ]);
-  const otherItems = differenceBy(announcedItems, items, item => item.id);
+  const otherItems = differenceBy(announcedItems, items, item => item.id).filter(item => !item.isMissing);
   const otherItemIds = otherItems.map(item => item.id);
   const waitingItems = [...items, ...otherItems];
   const collectionPoints = listCollectionPoints(organisation, waitingItems);
   const listedItems = await loadListedItems(context, recipient, items, collectionPoints.length > 1);
-  const {subject, heading, template, listTitle} = getWording(waitingItems);
+  const {subject, heading, template, listTitle} = getWording(waitingItems, recipient);
   // Issued after the reads, so that a failed read leaves no code behind.
   const {
     id: codeId,
@@ -157,8 +157,8 @@ async function draftCollectionEmail(
 
 export function draftArrivalEmail(context: DraftContext, content: Content, items: Item[]) {
   const isNew = items.every(item => item.status === 'awaiting_notification');
-  return draftCollectionEmail(context, content, items, waitingItems => ({
-    subject: formatArrivalSubject(items, waitingItems.length),
+  return draftCollectionEmail(context, content, items, (waitingItems, recipient) => ({
+    subject: formatArrivalSubject(items, waitingItems.length, recipient),
     template: context.organisation.templateText,
     listTitle: isNew ? formatItemCount(items, 'new') : undefined,
   }));

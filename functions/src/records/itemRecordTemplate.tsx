@@ -2,6 +2,7 @@ import type {Item} from '@postnook/domain/items/item';
 import {getItemNoun} from '@postnook/domain/notifications/template';
 import type {ItemStatus} from '@postnook/domain/items/status';
 import type {PickupProof, ProofMethod} from '@postnook/domain/pickups/pickupProof';
+import {findAddressedBusiness} from '@postnook/domain/recipients/displayName';
 import {formatInTimeZone} from 'date-fns-tz';
 import {Section, Text} from 'react-email';
 import {DamageReport} from '../mail/components/DamageReport';
@@ -62,7 +63,7 @@ function SectionTitle({children}: {children: string}) {
   return <Text style={{...TEXT_STYLES.title, margin: '8px 0'}}>{children}</Text>;
 }
 
-/** It names each field that it shows, so that `notes`, the shelf and the name that was read from the label stay out. */
+/** It names each field that it shows, so that `notes`, the shelf and the person's name on the label stay out. */
 export async function draftItemRecordEmail(
   context: DraftContext,
   _content: unknown,
@@ -96,7 +97,7 @@ export async function draftItemRecordEmail(
         <DetailsPanel
           details={[
             ['Delivery', formatItemTitle(item)],
-            ['Addressed to', item.householdName],
+            ['Addressed to', item.householdName ?? findAddressedBusiness(item, recipient)],
             ['Tracking number on arrival', item.trackingNumber],
           ]}
         />

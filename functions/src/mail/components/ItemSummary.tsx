@@ -21,10 +21,14 @@ export interface ItemSummaryData {
   damage?: DamageReportData | null;
 }
 
-export async function loadItemSummary(context: DraftContext, item: Item): Promise<ItemSummaryData> {
+export async function loadItemSummary(
+  context: DraftContext,
+  item: Item,
+  businessName?: string | null,
+): Promise<ItemSummaryData> {
   return {
     title: formatItemTitle(item),
-    detail: formatItemDetail(item, context.organisation.timeZone),
+    detail: formatItemDetail(item, context.organisation.timeZone, businessName),
     thumbnail: await findThumbnail(context, item),
   };
 }
