@@ -120,6 +120,7 @@ async function runAdministration({fixtures, client: {call, staffUser}}: Workload
   await call(countOpenItemsCallable, {});
   await call(updateStaffCallable, {staffId: (await fixtures.addStaffUser({role: 'admin'})).id, active: false});
   await call(requestSignInCodeCallable, {emailId: randomUUID(), email: staffUser.email});
+  await fixtures.addItem({status: 'awaiting_notification', recipientId, isMissing: true});
   await call(getHomeCountsCallable, {});
   await call(getHomeCountsCallable, {mailroomId: FIRST_MAILROOM_ID});
   await call(saveMailroomCallable, {mailroomId: 'annex', changes: {name: 'Annex'}});

@@ -10,9 +10,11 @@ const homeCountsSchema = z.object({
   awaitingNotification: z.number(),
   /** Those of `awaitingNotification` whose batch is no longer in review, and that are not in transit. */
   readyToNotify: z.number(),
-  /** Those of `readyToNotify` whose recipient has no e-mail address, which Notify all leaves out. */
+  /** Those of `readyToNotify` that are missing, which Notify all leaves out. */
+  readyMissing: z.number().default(0),
+  /** Those of the rest whose recipient has no e-mail address, which it leaves out too. */
   inPerson: z.number().default(0),
-  /** The flagged copies among the rest of `readyToNotify`, which it leaves out too. */
+  /** The flagged copies among what then remains, which it also leaves out. */
   duplicateItemIds: z.array(z.string()).default([]),
   /** The items in transit to and from the mailroom. `unannounced` counts those of `awaitingNotification` among them. */
   transfers: z.object({incoming: z.number(), outgoing: z.number(), unannounced: z.number()}).default(NO_TRANSFERS),

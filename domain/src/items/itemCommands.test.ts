@@ -45,3 +45,11 @@ test.each([
 
   expect(getItemCommands(item, {email}).includes('send_record')).toBe(expected);
 });
+
+test.each([
+  ['awaiting_notification', 'notify'],
+  ['awaiting_notification', 'tell_in_person'],
+  ['awaiting_pickup', 'resend'],
+])('a missing item in status %s does not offer %s', (status, command) => {
+  expect(getItemCommands({status, emailFailure: null, isMissing: true})).not.toContain(command);
+});

@@ -29,12 +29,16 @@ const COMMANDS: ItemCommand[] = [
 
 const EMAIL_COMMANDS: ItemCommand[] = ['notify', 'resend', 'send_record'];
 
-/** These need the package at hand, or invite its recipient to collect it. */
-const SHELVED_ITEM_COMMANDS: ItemCommand[] = ['notify', 'tell_in_person', 'resend', 'pick_up', 'move', 'transfer'];
+/** These invite the recipient to collect the package. */
+const ANNOUNCEMENT_COMMANDS: ItemCommand[] = ['notify', 'tell_in_person', 'resend'];
+
+/** These need the package to be in its mailroom. */
+const SHELVED_ITEM_COMMANDS: ItemCommand[] = [...ANNOUNCEMENT_COMMANDS, 'pick_up', 'move', 'transfer'];
 
 export function isCommandAllowed(item: Item, command: ItemCommand): boolean {
-  const {status, direction, emailFailure, transfer} = item;
+  const {status, direction, emailFailure, transfer, isMissing} = item;
   if (transfer && SHELVED_ITEM_COMMANDS.includes(command)) return false;
+  if (isMissing && ANNOUNCEMENT_COMMANDS.includes(command)) return false;
   switch (command) {
     case 'resend':
       // After a failure, Resend repeats the failed e-mail instead.

@@ -6,7 +6,7 @@ import {createIdListSchema, idSchema} from '../shared/fields';
 /** The most items that one e-mail, or one transaction that enqueues e-mails, covers. */
 export const MAX_NOTIFY_ITEM_COUNT = 200;
 
-/** Enqueues one e-mail for each recipient, and returns without waiting for the mail server. */
+/** Enqueues one e-mail for each recipient, and returns without waiting for the mail server. It skips missing items. */
 export const notifyAllCallable = defineCallable({
   name: 'notifyAll',
   access: 'staff',

@@ -36,6 +36,7 @@ export const errorCodeSchema = z.enum([
   'item_closed',
   'status_conflict',
   'item_in_transit',
+  'item_missing',
   'recipient_archived',
   'recipient_required',
   'shelf_exists',

@@ -102,3 +102,12 @@ describe('inPerson', () => {
     expect(await getCounts()).toMatchObject({inPerson: 1});
   });
 });
+
+test('a missing ready item counts as readyMissing only', async () => {
+  const {addReadyItem, getCounts} = await setUpMailroom();
+  await addReadyItem({trackingNumber: 'TBA1', receivedAt: 1});
+  await addReadyItem({isMissing: true, trackingNumber: 'TBA1', mayHaveDuplicate: true});
+  await addReadyItem({isMissing: true, isInPerson: true});
+
+  expect(await getCounts()).toMatchObject({readyToNotify: 3, readyMissing: 2, inPerson: 0, duplicateItemIds: []});
+});

@@ -13,7 +13,9 @@ import {countItems, countListedItems, countPickedUpItems, countReceivedItems, ty
 /** Returns the ready items that Notify all leaves out as copies. It reads only those that share a tracking number. */
 async function findReadyDuplicateIds(database: Database, orgId: string, readyItems: ItemQuery): Promise<string[]> {
   const {docs} = await readyItems.where('mayHaveDuplicate', '==', true).get();
-  const newItems = getReadableDocuments(docs).filter(item => !item.pendingEmailId && !item.isInPerson);
+  const newItems = getReadableDocuments(docs).filter(
+    item => !item.pendingEmailId && !item.isInPerson && !item.isMissing,
+  );
   return [...(await findDuplicateIds(database, orgId, newItems))];
 }
 
@@ -38,11 +40,14 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
   const items = buildQuery(database.items, orgId, request.mailroomId);
   const countListed = (status: StatusFilter) => countListedItems(items, status, {now, staleDays, timeZone});
   const readyItems = buildReadyItemsQuery(database, orgId, request.mailroomId);
+  const missing = countListed('missing');
 
   return allKeyed({
     awaitingNotification: countListed('awaiting_notification'),
     readyToNotify: countItems(readyItems),
-    inPerson: countItems(readyItems.where('isInPerson', '==', true)),
+    // The ready query cannot filter by `isMissing`, which an item lacks until it is migrated.
+    readyMissing: missing.then(count => (count > 0 ? countItems(readyItems.where('isMissing', '==', true)) : 0)),
+    inPerson: countItems(readyItems.where('isInPerson', '==', true).where('isMissing', '==', false)),
     duplicateItemIds: findReadyDuplicateIds(database, orgId, readyItems),
     transfers: request.mailroomId ? countTransfers(database, orgId, request.mailroomId) : NO_TRANSFERS,
     awaitingPickup: countListed('awaiting_pickup'),
@@ -51,7 +56,7 @@ export const getHomeCounts = defineHandler(getHomeCountsCallable, async ({databa
     stale: countListed('stale'),
     emailFailed: countListed('email_failed'),
     perishable: countListed('perishable'),
-    missing: countListed('missing'),
+    missing,
     pastFinalDate: countListed('past_final_date'),
     waitingForCourier: countListed('draft'),
     pickedUpToday: countPickedUpItems(items, getDayRange(today, timeZone)),

@@ -29,7 +29,7 @@ export async function draftAwaySetEmail(
   if (recipient.awayUntil !== awayUntil || recipient.archived) return null;
 
   const items = await findAnnouncedItems(dependencies.database, organisation.id, recipientId);
-  const perishableItems = items.filter(item => item.perishable);
+  const perishableItems = items.filter(item => item.perishable && !item.isMissing);
   const endDate = formatDate(awayUntil, organisation.timeZone);
   const greeting = formatGreeting(recipient, `we’ll hold your packages, and any new ones, until ${endDate}.`);
   return {

@@ -53,7 +53,10 @@ function getFailureUpdate(item: Item, failure: EmailFailure): ItemUpdate {
   };
 }
 
-/** Returns the topic of a kind of e-mail that is about items, open or closed. Its documents come oldest first. */
+/**
+ * Returns the topic of a kind of e-mail that is about items, open or closed. Its documents come oldest first. An e-mail
+ * that invites collection is drafted without the items that are missing at that attempt.
+ */
 export function defineItemTopic<Content>(definition: ItemTopicDefinition<Content>): EmailTopic<Content, Item> {
   const {findItemIds, isItemCovered = () => true, getSentEventKind, reservesItems = false} = definition;
 
@@ -100,6 +103,7 @@ export function defineItemTopic<Content>(definition: ItemTopicDefinition<Content
       );
       return items
         .filter(item => isItemCovered(item, content, entry.id))
+        .filter(item => !(item.isMissing && isCollectionEmail(entry.content.kind)))
         .sort((first, second) => first.receivedAt - second.receivedAt);
     },
 

@@ -1,4 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
+import {MAX_NOTIFY_ITEM_COUNT} from '@postnook/domain/notifications/callables';
 import {COLLECTABLE_STATUSES} from '@postnook/domain/pickups/eligibility';
 import {getReadableDocuments} from '../shared/collection';
 import type {Database} from '../shared/database';
@@ -21,8 +22,10 @@ export function buildWaitingItemsQuery(database: Database, orgId: string | null,
   return buildItemsQuery(database, orgId, recipientId, ['awaiting_pickup', 'held']);
 }
 
-export async function hasWaitingItem(database: Database, orgId: string, recipientId: string): Promise<boolean> {
-  return !(await buildWaitingItemsQuery(database, orgId, recipientId).limit(1).get()).empty;
+/** Returns as many of the recipient's waiting items as one e-mail covers. */
+export async function findWaitingItems(database: Database, orgId: string | null, recipientId: string): Promise<Item[]> {
+  const {docs} = await buildWaitingItemsQuery(database, orgId, recipientId).limit(MAX_NOTIFY_ITEM_COUNT).get();
+  return getReadableDocuments(docs);
 }
 
 /** Returns the recipient's waiting items, and those whose arrival e-mail is in the outbox. */

@@ -1,8 +1,9 @@
 import {addItemsInBatch} from '@postnook/dev/testing/addItemsInBatch';
-import {addDeliveries, addDelivery} from '@postnook/dev/testing/emails';
+import {addDeliveries, addDelivery, runRetryJob} from '@postnook/dev/testing/emails';
 import {createTestMailroom} from '@postnook/dev/testing/testMailroom';
 import {randomUUID} from 'node:crypto';
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
+import {changeItems} from '../itemActions/changeItems';
 import {notifyAll} from './notifyAll';
 
 async function addBatch(mailroom) {
@@ -117,6 +118,61 @@ test('a tap during a backoff sends the waiting e-mail at once', async () => {
   await mailroom.call(notifyAll, {scope: 'ready'});
 
   expect(await mailroom.listDocuments('outbox')).toMatchObject([{status: 'sent', attemptCount: 2}]);
+});
+
+describe('a missing item', () => {
+  function markFound({call}, {id}) {
+    return call(changeItems, {changeId: randomUUID(), itemIds: [id], change: {action: 'found', location: 'A3'}});
+  }
+
+  test.each(['ready', 'batch', 'items'])('is left out of scope %s', async scope => {
+    const mailroom = await createTestMailroom();
+    const batchId = await addBatch(mailroom);
+    const {item} = await addDelivery(mailroom, {batchId, isMissing: true});
+
+    const response = await mailroom.call(notifyAll, {scope, batchId, itemIds: [item.id]});
+
+    expect([response.queuedCount, mailroom.inbox.emails]).toEqual([0, []]);
+  });
+
+  test('is not counted among what waits in all', async () => {
+    const mailroom = await createTestMailroom();
+    const {recipient} = await addDelivery(mailroom);
+    await mailroom.addItem({status: 'awaiting_pickup', recipientId: recipient.id, isMissing: true});
+
+    await mailroom.call(notifyAll, {scope: 'ready'});
+
+    expect(mailroom.inbox.emails).toMatchObject([{subject: 'You have 1 package waiting'}]);
+  });
+
+  test('is announced by the first call after it is found', async () => {
+    const mailroom = await createTestMailroom();
+    const {item} = await addDelivery(mailroom, {isMissing: true});
+    await mailroom.call(notifyAll, {scope: 'ready'});
+    await markFound(mailroom, item);
+
+    await mailroom.call(notifyAll, {scope: 'ready'});
+
+    expect(mailroom.inbox.emails).toHaveLength(1);
+  });
+
+  test('is dropped from a delayed e-mail, and awaits notification again', async () => {
+    const mailroom = await createTestMailroom();
+    const {item} = await addDelivery(mailroom);
+    mailroom.inbox.setReplyPolicy(() => 451);
+    await mailroom.call(notifyAll, {scope: 'ready'});
+    mailroom.inbox.setReplyPolicy(() => 250);
+    await mailroom.setDocument(`items/${item.id}`, {isMissing: true});
+
+    await runRetryJob(mailroom);
+
+    expect(mailroom.inbox.emails).toEqual([]);
+    expect(await mailroom.getItem(item.id)).toMatchObject({
+      status: 'awaiting_notification',
+      pendingEmailId: null,
+      emailFailure: null,
+    });
+  });
 });
 
 async function addRecipientWithItems(mailroom, itemCount, recipientFields = {}) {

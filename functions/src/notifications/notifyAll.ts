@@ -65,7 +65,7 @@ function enqueueEmails(
   const {database} = dependencies;
   return database.firestore.runTransaction(async transaction => {
     const items = await readItems(dependencies, transaction, caller.orgId, itemIds);
-    const awaitingItems = items.filter(item => item.status === 'awaiting_notification');
+    const awaitingItems = items.filter(item => item.status === 'awaiting_notification' && !item.isMissing);
     const newItems = awaitingItems.filter(item => !item.pendingEmailId && !item.transfer);
     const duplicateIds = await findDuplicateIds(database, caller.orgId, skipsDuplicates ? newItems : []);
     const itemsByRecipientId = groupByRecipient(newItems.filter(item => !duplicateIds.has(item.id)));

@@ -24,6 +24,19 @@ test.each([
   expect(await mailroom.getItem(item.id)).toMatchObject({status: expectedStatus});
 });
 
+test('a missing item stays held until it is found, so that its recipient hears of the release', async () => {
+  const mailroom = await setUpMailroom();
+  const {item} = await addDelivery(mailroom, {status: 'held', holdUntil: NOW, isMissing: true});
+  await mailroom.runJob();
+  expect(await mailroom.getItem(item.id)).toMatchObject({status: 'held'});
+  await mailroom.setDocument(`items/${item.id}`, {isMissing: false});
+
+  await mailroom.runJob();
+  await mailroom.waitForDeliveries();
+
+  expect(mailroom.inbox.emails).toMatchObject([{subject: 'The hold on your package has ended'}]);
+});
+
 test('two runs at once release an item once', async () => {
   const mailroom = await setUpMailroom();
   const {item} = await addDelivery(mailroom, {status: 'held', holdUntil: NOW});

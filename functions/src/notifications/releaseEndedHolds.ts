@@ -8,7 +8,10 @@ import {buildQuery} from '../shared/query';
 
 const PAGE_SIZE = 100;
 
-/** Returns the items whose hold has passed its end date to `awaiting_pickup`, and tells their recipients. */
+/**
+ * Returns the items whose hold has passed its end date to `awaiting_pickup`, and tells their recipients. A missing item
+ * stays held until it is found, because the e-mail would leave it out.
+ */
 export async function releaseEndedHolds(dependencies: Dependencies, {id: orgId}: Organisation): Promise<void> {
   const {database, getTime} = dependencies;
   const now = getTime();
@@ -23,6 +26,7 @@ export async function releaseEndedHolds(dependencies: Dependencies, {id: orgId}:
       const items = await readItems(dependencies, transaction, orgId, itemIds);
       const releasedItems = items
         .filter(({status, holdUntil}) => status === 'held' && holdUntil !== null && holdUntil <= now)
+        .filter(item => !item.isMissing)
         .map(before => ({
           before,
           after: writeItemChanges(dependencies, transaction, before, {kind: 'release', actor: SYSTEM_ACTOR}),

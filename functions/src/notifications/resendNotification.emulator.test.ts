@@ -25,6 +25,7 @@ test('a repeated call sends nothing more', async () => {
 
 test.each([
   [{status: 'picked_up'}, 'item_closed'],
+  [{status: 'awaiting_pickup', isMissing: true}, 'item_missing'],
   [{status: 'unmatched', recipientId: null}, 'recipient_required'],
   [{status: 'draft', direction: 'outbound'}, 'status_conflict'],
 ])('refuses an item with %j as %s', async (fields, expectedCode) => {

@@ -11,6 +11,7 @@ import {enqueueArrivalEmail} from './arrivalEmail';
 function requireRecipientId(item: Item): string {
   assertItemOpen(item);
   if (item.direction !== 'inbound') throw new AppError('status_conflict', `Item ${item.id} is not inbound`);
+  if (item.isMissing) throw new AppError('item_missing', `Item ${item.id} is flagged as missing`);
   if (!item.recipientId) throw new AppError('recipient_required', `Item ${item.id} has no recipientId`);
   return item.recipientId;
 }

@@ -1,4 +1,4 @@
-import {CircleCheckBig, CloudAlert, Link2Off, MailX, PackageOpen, Timer, UserRoundX} from 'lucide-react';
+import {CircleCheckBig, CloudAlert, Link2Off, MailX, PackageOpen, PackageSearch, Timer, UserRoundX} from 'lucide-react';
 import type {Page} from './page';
 
 export const INVALID_LINK_PAGE: Page = {
@@ -49,6 +49,19 @@ export const NO_ITEMS_PAGE: Page = {
   icon: PackageOpen,
   tone: 'success',
   content: <p>We’ll e-mail you when your next package arrives.</p>,
+};
+
+/** For a recipient all of whose items are missing. */
+export const MISSING_ITEMS_PAGE: Page = {
+  title: 'Please ask us before you come',
+  icon: PackageSearch,
+  tone: 'warning',
+  content: (
+    <p>
+      We could not find your delivery when we last checked its shelf, and we’re looking for it. Reply to our e-mail to
+      reach the desk.
+    </p>
+  ),
 };
 
 export const SERVER_ERROR_PAGE: Page = {

@@ -1,6 +1,6 @@
 import {sendPickupCodeCallable} from '@postnook/domain/pickups/callables';
 import {HOUR_MS} from '@postnook/domain/shared/time';
-import {hasWaitingItem} from '../items/waitingItems';
+import {findWaitingItems} from '../items/waitingItems';
 import {replaceEmail} from '../outbox/replaceEmail';
 import {getOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
@@ -14,7 +14,8 @@ export const sendPickupCode = defineHandler(
   sendPickupCodeCallable,
   async (dependencies, {orgId}, {emailId, recipientId}) => {
     getOwnedDocument(await dependencies.database.recipients.doc(recipientId).get(), orgId);
-    if (!(await hasWaitingItem(dependencies.database, orgId, recipientId))) return {isQueued: false};
+    const items = await findWaitingItems(dependencies.database, orgId, recipientId);
+    if (!items.some(item => !item.isMissing)) return {isQueued: false};
 
     await consumeRateLimit(dependencies, NEW_CODE_LIMIT, recipientId, emailId);
     const id = `new-code-${recipientId}-${emailId}`;

@@ -11,6 +11,7 @@ export function watchInPersonItems(scope: Scope, maxCount: number) {
     where('status', '==', 'awaiting_notification'),
     where('inReview', '==', false),
     where('isInPerson', '==', true),
+    where('isMissing', '==', false),
     orderBy('recipientId'),
     limit(maxCount),
   );

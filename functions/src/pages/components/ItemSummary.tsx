@@ -1,5 +1,5 @@
 import type {Item} from '@postnook/domain/items/item';
-import {Mail, Package, Pause, Truck} from 'lucide-react';
+import {Mail, Package, Pause, Search, Truck} from 'lucide-react';
 import {formatDate, formatItemDetail, formatItemTitle} from '../../mail/format';
 
 export interface ItemSummaryProps {
@@ -23,6 +23,12 @@ export function ItemSummary({item, thumbnailUrl, damagePhotoUrls, timeZone}: Ite
             {damagePhotoUrls.map((url, index) => (
               <img key={index} src={url} alt={`Damage photo ${index + 1}`} />
             ))}
+          </span>
+        )}
+        {item.isMissing && (
+          <span className="pill">
+            <Search />
+            We’re looking for it
           </span>
         )}
         {item.transfer && (

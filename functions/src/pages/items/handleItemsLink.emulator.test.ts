@@ -80,3 +80,9 @@ test('names the household member whom an item is for', async () => {
 
   expect((await openPage(await createRecipientUrl('items'))).text).toContain('For Marco Ruiz');
 });
+
+test('marks a missing item', async () => {
+  const {createRecipientUrl} = await createPagesMailroom({isMissing: true});
+
+  expect((await openPage(await createRecipientUrl('items'))).html).toContain('We’re looking for it');
+});

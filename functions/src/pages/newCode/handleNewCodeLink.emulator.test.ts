@@ -95,3 +95,9 @@ test.each([
   const [holdUrl] = getLinkUrls(mailroom.inbox.emails[0].html, 'Hold');
   expect((await openPage(holdUrl)).heading).toBe('Change how long we hold it?');
 });
+
+test('offers no code while the only item is missing', async () => {
+  const {createRecipientUrl} = await createPagesMailroom({isMissing: true});
+
+  expect((await openPage(await createRecipientUrl('new_code'))).heading).toBe('Please ask us before you come');
+});

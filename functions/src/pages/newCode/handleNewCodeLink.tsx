@@ -1,14 +1,14 @@
 import type {DeliveryState} from '@postnook/domain/emails/outboxEmail';
 import {HOUR_MS} from '@postnook/domain/shared/time';
 import {Clock, MailCheck, MailWarning, QrCode} from 'lucide-react';
-import {hasWaitingItem} from '../../items/waitingItems';
+import {findWaitingItems} from '../../items/waitingItems';
 import {replaceEmail} from '../../outbox/replaceEmail';
 import {waitForDelivery} from '../../outbox/waitForDelivery';
 import {newCodeEmail} from '../../pickups/newCodeEmail';
 import type {Dependencies} from '../../shared/dependencies';
 import {LINK_LIFETIME_DAYS} from '../../shared/pageLinks';
 import {Form} from '../components/Form';
-import {NO_ITEMS_PAGE} from '../noticePages';
+import {MISSING_ITEMS_PAGE, NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
 import {withRateLimit, type PageRateLimit} from '../withRateLimit';
@@ -82,7 +82,9 @@ export async function handleNewCodeLink(
   formPage = FORM_PAGE,
 ): Promise<Page> {
   const {token, recipient, form} = pageRequest;
-  if (!(await hasWaitingItem(dependencies.database, recipient.orgId, recipient.id))) return NO_ITEMS_PAGE;
+  const items = await findWaitingItems(dependencies.database, recipient.orgId, recipient.id);
+  if (items.length === 0) return NO_ITEMS_PAGE;
+  if (items.every(item => item.isMissing)) return MISSING_ITEMS_PAGE;
   if (!form) return formPage;
 
   return withRateLimit(dependencies, NEW_CODE_LIMIT, pageRequest, async () => {

@@ -138,3 +138,10 @@ test('counts letters apart from packages', async () => {
 
   expect((await pressButton()).text).toContain('collect your 1 package and 1 letter');
 });
+
+test('asks the recipient not to come while their only item is missing', async () => {
+  const {url, setDocument, item} = await setUpArrival();
+  await setDocument(`items/${item.id}`, {isMissing: true});
+
+  expect((await openPage(url)).heading).toBe('Please ask us before you come');
+});

@@ -8,6 +8,7 @@ import {getOwnedDocument} from '../../shared/database';
 import type {Dependencies} from '../../shared/dependencies';
 import type {LinkTo} from '../../shared/pageLinks';
 import {offerNewCode} from '../newCode/handleNewCodeLink';
+import {MISSING_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {getSubmissionId} from '../submission';
 import {withRateLimit, type PageRateLimit} from '../withRateLimit';
@@ -41,7 +42,9 @@ export async function handleOnMyWayLink(
   const {token, organisation, recipient, form} = pageRequest;
   const itemIds = await findOpenEmailItemIds(dependencies, link);
   if (itemIds.length === 0) return offerNewCode(dependencies, pageRequest, ITEMS_GONE_PAGE);
-  const items = await findAnnouncedItems(dependencies.database, recipient.orgId, recipient.id);
+  const announcedItems = await findAnnouncedItems(dependencies.database, recipient.orgId, recipient.id);
+  const items = announcedItems.filter(item => !item.isMissing);
+  if (announcedItems.length > 0 && items.length === 0) return MISSING_ITEMS_PAGE;
   if (items.length > 0 && items.every(item => item.transfer)) return buildInTransitPage(organisation, items);
   if (!form) return buildOnMyWayFormPage(organisation, items);
 

@@ -34,6 +34,7 @@ export const errors = {
   email_expired: 'This e-mail is too old to send again. Tell the person yourself, then dismiss it.',
   status_conflict: 'Someone else has just changed this package. Check it and try again.',
   item_in_transit: 'That package is on its way between mailrooms. Mark it as arrived first.',
+  item_missing: 'A shelf check did not find that package. Mark it as found first.',
   recipient_archived: 'That person has moved out. Choose someone else.',
   shelf_exists: 'There is already a shelf called {{name}}.',
   recipient_required: 'Choose a person first.',

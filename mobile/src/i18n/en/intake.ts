@@ -75,6 +75,8 @@ export const intake = {
     inPersonStay_other: '{{count}} people have no e-mail, and will be listed on Home',
     unmatchedStay_one: '{{count}} unmatched package stays in Packages',
     unmatchedStay_other: '{{count}} unmatched packages stay in Packages',
+    missingSkipped_one: '{{count}} missing package is left out until it is found',
+    missingSkipped_other: '{{count}} missing packages are left out until they are found',
     duplicatesSkipped_one: '{{count}} possible duplicate is left out',
     duplicatesSkipped_other: '{{count}} possible duplicates are left out',
     duplicateDecisionHint: 'Keep or remove before notifying',

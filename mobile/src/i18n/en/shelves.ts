@@ -103,7 +103,7 @@ export const shelves = {
   },
   missing: {
     pill: 'Missing',
-    message: 'A shelf check did not find it.',
+    message: 'A shelf check did not find it. Nobody is asked to collect it until it is found.',
     found: 'Found it',
     pickupHint: 'A shelf check did not find it. Make sure that you have it in hand.',
   },

@@ -19,7 +19,9 @@ export function HeaderActions({counts}: {counts: HomeCounts | undefined}) {
   const navigation = useNavigation();
   const mailroomId = useMailroomFilter();
   const notifyAll = useNotifyAllMutation();
-  const readyCount = counts ? counts.readyToNotify - counts.inPerson - counts.duplicateItemIds.length : 0;
+  const readyCount = counts
+    ? counts.readyToNotify - counts.readyMissing - counts.inPerson - counts.duplicateItemIds.length
+    : 0;
   const inReviewCount = counts ? counts.awaitingNotification - counts.readyToNotify - counts.transfers.unannounced : 0;
 
   return (

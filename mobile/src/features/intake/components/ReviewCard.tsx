@@ -12,6 +12,7 @@ import {AppButton} from '@app/components/primitives/app-button';
 import {Card} from '@app/components/primitives/card';
 import {Notice} from '@app/components/primitives/notice';
 import {AddresseeNotice} from '@app/features/recipients/components/AddresseeNotice';
+import {MissingNotice} from '@app/features/shelves/components/MissingNotice';
 import {useRecipient} from '@app/hooks/useRoster';
 import type {BatchEntry} from '../batchEntries';
 import {DuplicateNotice} from './DuplicateNotice';
@@ -52,6 +53,7 @@ export function ReviewCard({entry, item, isResolvedHere, onResolve}: ReviewCardP
       )}
 
       {item.replacedPackageNumber !== null && <NewNumberNotice item={item} oldNumber={item.replacedPackageNumber} />}
+      {item.isMissing && <MissingNotice item={item} />}
       <DeskNote recipient={recipient} />
       {original && <DuplicateNotice item={item} original={original} />}
       {state !== 'archived' && <AddresseeNotice item={item} />}

@@ -1,5 +1,6 @@
 import {finishBatchCallable} from '@postnook/domain/intake/callables';
 import type {Item} from '@postnook/domain/items/item';
+import {partition} from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Send from 'lucide-react-native/icons/send';
@@ -31,7 +32,8 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
   const duplicateCount = entries.filter(
     ({item, original}) => original && item?.status === 'awaiting_notification',
   ).length;
-  const readyItems = items.filter(item => item.status === 'awaiting_notification');
+  const unannouncedItems = items.filter(item => item.status === 'awaiting_notification');
+  const [missingItems, readyItems] = partition(unannouncedItems, item => item.isMissing);
   const recipientCount = countRecipients(readyItems.filter(item => !item.isInPerson));
   const inPersonCount = countRecipients(readyItems.filter(item => item.isInPerson));
   const uploadingEntries = entries.filter(({capture}) => capture && getCaptureState(capture, isOnline) !== 'refused');
@@ -43,6 +45,7 @@ export function ReviewFooter({batchId, entries, onFinish}: ReviewFooterProps) {
     isOnline && recipientCount > 0 && unreadCount > 0 && t('intake.review.unreadStay', {count: unreadCount}),
     inPersonCount > 0 && t('intake.review.inPersonStay', {count: inPersonCount}),
     duplicateCount > 0 && t('intake.review.duplicatesSkipped', {count: duplicateCount}),
+    missingItems.length > 0 && t('intake.review.missingSkipped', {count: missingItems.length}),
     unmatchedCount > 0 && t('intake.review.unmatchedStay', {count: unmatchedCount}),
   ].filter(caption => caption !== false);
 
