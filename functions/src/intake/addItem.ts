@@ -1,12 +1,13 @@
 import {addItemCallable} from '@postnook/domain/intake/callables';
 import {buildItem} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
+import {alertIfReopened} from '../mailrooms/mailroomWriter';
 import {matchItem, readMatchChanges} from '../matching/matchItem';
 import {readRecipient} from '../recipients/recipientWriter';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {runQueuedTransaction} from '../shared/queuedTransaction';
-import {alertIfReopened, createItem} from './createItem';
+import {createItem} from './createItem';
 import {markPossibleDuplicates} from '../items/duplicateItems';
 import {buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';

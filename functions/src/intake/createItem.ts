@@ -1,23 +1,15 @@
 import {MAX_BATCH_SIZE} from '@postnook/domain/intake/batch';
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemChange} from '@postnook/domain/items/itemChange';
-import type {Mailroom} from '@postnook/domain/mailrooms/mailroom';
 import type {LeasedNumber} from '@postnook/domain/packageNumbers/packageNumber';
 import {AppError} from '@postnook/domain/shared/errors';
 import {resolveShelf} from '@postnook/domain/shelves/shelfNames';
 import type {Transaction} from 'firebase-admin/firestore';
-import {alertStaff} from '../alerts/alertStaff';
 import {writeItemChanges} from '../items/itemWriter';
-import {ensureMailroomOpen, readOrganisation} from '../mailrooms/mailroomWriter';
+import {ensureMailroomOpen, readOrganisation, type ItemCreation} from '../mailrooms/mailroomWriter';
 import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
-
-interface ItemCreation {
-  item: Item;
-  /** The item's mailroom, when that was closed until now. */
-  reopenedMailroom: Mailroom | null;
-}
 
 /**
  * Writes a new item with its number, and counts it in its batch. A late upload reopens a finished batch, so that it
@@ -48,14 +40,4 @@ export async function createItem(
     ...changes,
   );
   return {item: createdItem, reopenedMailroom};
-}
-
-/** Runs after the transaction of `createItem` has committed. */
-export async function alertIfReopened(
-  dependencies: Dependencies,
-  {item, reopenedMailroom}: ItemCreation,
-): Promise<void> {
-  if (!reopenedMailroom) return;
-  const parameters = {mailroomName: reopenedMailroom.name};
-  await alertStaff(dependencies, item.orgId, {code: 'mailroom_reopened', parameters, itemId: item.id});
 }

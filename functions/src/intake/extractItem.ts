@@ -3,13 +3,14 @@ import {applyPhoneBarcodes} from '@postnook/domain/intake/phoneBarcodes';
 import {buildItem} from '@postnook/domain/items/item';
 import type {LabelReading} from '@postnook/domain/labels/labelReading';
 import {withTimeout} from '@postnook/domain/shared/timeout';
+import {alertIfReopened} from '../mailrooms/mailroomWriter';
 import {requireMedia} from '../media/requireMedia';
 import {saveFramedThumbnail} from '../media/saveFramedThumbnail';
 import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {runQueuedTransaction} from '../shared/queuedTransaction';
-import {alertIfReopened, createItem} from './createItem';
+import {createItem} from './createItem';
 import {getPhotographer} from './photographer';
 import {isAwaitingExtraction, saveExtractionResult} from './saveExtractionResult';
 

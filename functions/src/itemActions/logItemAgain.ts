@@ -10,7 +10,7 @@ import {resolveShelf} from '@postnook/domain/shelves/shelfNames';
 import type {Transaction} from 'firebase-admin/firestore';
 import {markPossibleDuplicates} from '../items/duplicateItems';
 import {writeItemChanges} from '../items/itemWriter';
-import {ensureMailroomOpen, readOrganisation} from '../mailrooms/mailroomWriter';
+import {alertIfReopened, ensureMailroomOpen, readOrganisation} from '../mailrooms/mailroomWriter';
 import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
 import type {StaffCaller} from '../shared/caller';
 import {findOwnedDocument, getOwnedDocument} from '../shared/database';
@@ -31,14 +31,14 @@ async function copyPhoto({mediaStore}: Dependencies, {orgId, photoKey}: Item, co
   return copyKey;
 }
 
-/** Returns the id of an open item that a colleague has already created from `closedItem`. */
-async function findOpenCopyId({database}: Dependencies, closedItem: Item): Promise<string | undefined> {
+/** Returns an open item that a colleague has already created from `closedItem`. */
+async function findOpenCopy({database}: Dependencies, closedItem: Item): Promise<Item | undefined> {
   const {docs} = await buildQuery(database.items, closedItem.orgId)
     .where('previousItemId', '==', closedItem.id)
     .where('status', 'in', OPEN_STATUSES)
     .limit(1)
     .get();
-  return docs[0]?.id;
+  return docs[0]?.data();
 }
 
 async function findActiveRecipient({database}: Dependencies, transaction: Transaction, {orgId, recipientId}: Item) {
@@ -105,10 +105,11 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
   }
 
   const {itemId, mailroomId} = request;
-  const response = await runExclusiveTransaction(database, caller.orgId, 'itemCopies', async transaction => {
-    if (findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId)) return {itemId};
-    const openCopyId = await findOpenCopyId(dependencies, closedItem);
-    if (openCopyId) return {itemId: openCopyId};
+  const creation = await runExclusiveTransaction(database, caller.orgId, 'itemCopies', async transaction => {
+    const storedCopy =
+      findOwnedDocument(await transaction.get(database.items.doc(itemId)), caller.orgId) ??
+      (await findOpenCopy(dependencies, closedItem));
+    if (storedCopy) return {item: storedCopy, reopenedMailroom: null};
 
     const recipient = await findActiveRecipient(dependencies, transaction, closedItem);
     // A media key is written once, so a retry of the transaction makes no second copy.
@@ -117,13 +118,14 @@ export const logItemAgain = defineHandler(logItemAgainCallable, async (dependenc
     const writtenNumber = closedItem.packageNumber === null ? null : {number: closedItem.packageNumber, leaseId: null};
     const organisation = await readOrganisation(database, transaction, caller.orgId);
     const packageNumber = await assignPackageNumber(dependencies, transaction, item, writtenNumber);
-    ensureMailroomOpen(database, transaction, organisation, mailroomId);
+    const reopenedMailroom = ensureMailroomOpen(database, transaction, organisation, mailroomId);
     if (photoKey) mediaStore.claimMedia(transaction, photoKey);
     const location = resolveShelf(organisation, mailroomId, item.location);
     const changes = buildChanges(closedItem, recipient, caller);
-    writeItemChanges(dependencies, transaction, {...item, location, packageNumber}, ...changes);
-    return {itemId};
+    const copy = writeItemChanges(dependencies, transaction, {...item, location, packageNumber}, ...changes);
+    return {item: copy, reopenedMailroom};
   });
+  await alertIfReopened(dependencies, creation);
   await markPossibleDuplicates(dependencies, caller.orgId, closedItem.trackingNumber);
-  return response;
+  return {itemId: creation.item.id};
 });

@@ -1,8 +1,17 @@
+import type {Item} from '@postnook/domain/items/item';
 import {applyMailroomFields, getMailroom, type Mailroom} from '@postnook/domain/mailrooms/mailroom';
 import type {Organisation} from '@postnook/domain/organisations/organisation';
 import type {Transaction} from 'firebase-admin/firestore';
+import {alertStaff} from '../alerts/alertStaff';
 import {getOwnedDocument, type Database} from '../shared/database';
+import type {Dependencies} from '../shared/dependencies';
 import {runQueuedTransaction} from '../shared/queuedTransaction';
+
+export interface ItemCreation {
+  item: Item;
+  /** The item's mailroom, when that was closed until now. */
+  reopenedMailroom: Mailroom | null;
+}
 
 /** Reads the organisation in `transaction`, so that no mailroom closes before the transaction ends. */
 export async function readOrganisation(database: Database, transaction: Transaction, orgId: string) {
@@ -23,7 +32,7 @@ export function updateMailrooms(
 
 /**
  * Reopens the mailroom if it is closed, for a transaction that creates an item there, such as a photo that waited
- * offline. `organisation` comes from `readOrganisation`. Returns the mailroom if it was closed.
+ * offline. `organisation` comes from `readOrganisation`. Returns the mailroom if it was closed, for `alertIfReopened`.
  */
 export function ensureMailroomOpen(
   database: Database,
@@ -36,4 +45,14 @@ export function ensureMailroomOpen(
   const mailrooms = applyMailroomFields(organisation, mailroomId, {isClosed: false});
   transaction.update(database.organisations.doc(organisation.id), {mailrooms});
   return mailroom;
+}
+
+/** Runs after the transaction that created the item has committed. */
+export async function alertIfReopened(
+  dependencies: Dependencies,
+  {item, reopenedMailroom}: ItemCreation,
+): Promise<void> {
+  if (!reopenedMailroom) return;
+  const parameters = {mailroomName: reopenedMailroom.name};
+  await alertStaff(dependencies, item.orgId, {code: 'mailroom_reopened', parameters, itemId: item.id});
 }

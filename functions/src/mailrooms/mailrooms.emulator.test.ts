@@ -119,6 +119,18 @@ test('an item that reopens its mailroom alerts each staff member once', async ()
   expect(push.messages).toMatchObject([alert, alert]);
 });
 
+test('a repeated Log again that reopens a mailroom alerts each staff member once', async () => {
+  const {call, addItem, push} = await createOrganisation(NORTH_HALL_CLOSED);
+  const {id: closedItemId} = await addItem({status: 'picked_up', closedAt: 1});
+  const request = {itemId: randomUUID(), closedItemId, mailroomId: 'north'};
+
+  await call(logItemAgain, request);
+  await call(logItemAgain, request);
+
+  const alert = {title: 'mailroom_reopened', body: {mailroomName: 'North Hall'}, itemId: request.itemId};
+  expect(push.messages).toMatchObject([alert, alert]);
+});
+
 test('refuses an item for a mailroom that does not exist', async () => {
   const {call} = await createOrganisation(TWO_MAILROOMS);
   const request = {itemId: randomUUID(), batchId: null, mailroomId: 'east', details: {}, recipientId: null};
