@@ -120,3 +120,11 @@ test('an item names its request exactly while the request is unresolved, after a
 
   fc.assert(property, {seed: 1});
 });
+
+test('the event of a declined request names its type and the reason', () => {
+  const {request} = resolveState(buildState('forward', 'held'), DECLINE);
+
+  expect(getResolutionChanges(request, ACTOR)).toMatchObject([
+    {kind: 'request_declined', parameters: {requestType: 'forward', reason: 'No room'}},
+  ]);
+});

@@ -110,7 +110,8 @@ function getCompletionChanges(request: ActionRequest, actor: Actor): ItemChange[
 export function getResolutionChanges(request: ActionRequest, actor: Actor): ItemChange[] {
   if (request.status === 'completed') return getCompletionChanges(request, actor);
   if (request.status === 'declined') {
-    return [{kind: 'request_declined', actor, fields: {openRequestId: null}, parameters: {reason: request.reason}}];
+    const parameters = {requestType: request.type, reason: request.reason};
+    return [{kind: 'request_declined', actor, fields: {openRequestId: null}, parameters}];
   }
   return [{kind: 'request_accepted', actor, parameters: {requestType: request.type}}];
 }

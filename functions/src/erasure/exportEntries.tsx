@@ -16,7 +16,7 @@ import {sortBy} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {renderToStaticMarkup} from 'react-dom/server';
 import {formatItemTitle} from '../mail/format';
-import {describeEvent} from '../records/recordHistory';
+import {addDeclinedRequestTypes, describeEvent} from '../records/recordHistory';
 import {getReadableDocuments} from '../shared/collection';
 import {getOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
@@ -68,7 +68,7 @@ function Entry({title, rows, children}: {title: string; rows: DetailRow[]; child
 
 /** The events before the last assignment can be about someone else, so they show only their kind. */
 function describeEvents(events: ItemEvent[], timeZone: string) {
-  const sortedEvents = sortBy(events, ['at', 'sequence']);
+  const sortedEvents = addDeclinedRequestTypes(sortBy(events, ['at', 'sequence']));
   const ownIndex = sortedEvents.map(isAssignmentEvent).lastIndexOf(true);
   return sortedEvents.map((event, index) => {
     const {at, kind, actorName, parameters} = event;

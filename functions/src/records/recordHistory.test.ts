@@ -29,6 +29,22 @@ test('gives a hold’s last day', () => {
   expect(entry.text).toBe('Put on hold until Sun 17 Jan 2027');
 });
 
+test('names the service of a declined request whose event does not store it', () => {
+  const events = [
+    buildEvent('request_opened', 1, {parameters: {requestType: 'hold'}}),
+    buildEvent('request_declined', 2),
+    buildEvent('request_opened', 3, {parameters: {requestType: 'forward'}}),
+    buildEvent('request_declined', 4),
+  ];
+
+  expect(buildRecordHistory(events).map(({text}) => text)).toEqual([
+    'We received your Hold request',
+    'We declined your Hold request',
+    'We received your Forward request',
+    'We declined your Forward request',
+  ]);
+});
+
 test('names the mailrooms of a move, and not the shelf', () => {
   const parameters = {mailroomName: 'North Hall', location: 'N1'};
   const events = [buildEvent('transfer_sent', 1, {parameters}), buildEvent('transfer_received', 2, {parameters})];

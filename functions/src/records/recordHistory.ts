@@ -39,6 +39,15 @@ export function describeEvent({kind, parameters: {requestType, holdDate, mailroo
   return texts[kind] ?? null;
 }
 
+/** Release 1.0.0 stored `request_declined` without `requestType`, which is that of the last request opened before it. */
+export function addDeclinedRequestTypes(sortedEvents: ItemEvent[]): ItemEvent[] {
+  return sortedEvents.map((event, index) => {
+    if (event.kind !== 'request_declined') return event;
+    const opening = sortedEvents.slice(0, index).findLast(({kind}) => kind === 'request_opened');
+    return {...event, parameters: {requestType: opening?.parameters.requestType, ...event.parameters}};
+  });
+}
+
 /**
  * Returns what the item's current recipient may see of `events`, oldest first: those since the item became theirs. It
  * quotes no person's name and no text that was typed about the item.
@@ -48,7 +57,7 @@ export function buildRecordHistory(events: ItemEvent[]): HistoryEntry[] {
     sortBy(events, ['at', 'sequence']),
     ({kind}) => !RECIPIENT_CHANGE_KINDS.includes(kind),
   );
-  return ownEvents.flatMap(event => {
+  return addDeclinedRequestTypes(ownEvents).flatMap(event => {
     const text = describeEvent(event);
     return text ? {at: event.at, text} : [];
   });

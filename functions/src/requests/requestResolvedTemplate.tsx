@@ -33,7 +33,7 @@ function getWording(request: ActionRequest, noun: string, timeZone: string, hasS
   if (status === 'declined') {
     return {
       subject: `Your ${REQUEST_TYPE_LABELS[type]} request was declined`,
-      sentence: `we could not do what you asked for this ${noun}.`,
+      sentence: `we had to decline your ${REQUEST_TYPE_LABELS[type]} request for this ${noun}.`,
     };
   }
   if (status === 'cancelled') {
