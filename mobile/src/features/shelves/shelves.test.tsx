@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {createMailroom, fillIn, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
 import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
 import {FRONT_DESK, NORTH_HALL} from '@postnook/dev/testing/mailrooms';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 const SHELVES = {shelves: ['A3', 'C2']};
 
@@ -85,6 +85,27 @@ test('a check survives a restart, a colleague’s changes and a lost response', 
   expect(events.filter(event => event.kind === 'missing')).toMatchObject([{itemId: missingItem.id}]);
   await press('Done');
   expect(await screen.findByRole('button', {name: /^A3, 4 packages\sChecked just now by Jo Marsh/})).toBeOnTheScreen();
+});
+
+test('a check takes ticks and scans offline, and finishes once the phone is online', async () => {
+  const mailroom = await createMailroom(SHELVES);
+  await addPackages(mailroom, {Ana: {}, Ben: {trackingNumber: 'TBA310568030812'}});
+  const device = await launchApp(mailroom);
+  await chooseShelfAction('Check this shelf');
+  await screen.findByLabelText('0 of 2 found');
+  await act(() => device.setOnline(false));
+
+  await press(/^Ana/, 'checkbox');
+  await press('Scan barcodes');
+  await screen.findByTestId('camera');
+  scanBarcode('TBA310568030812');
+  await press('Done');
+  await screen.findByRole('button', {name: 'Finish · all found', disabled: true});
+  await act(() => device.setOnline(true));
+  await screen.findByRole('button', {name: 'Finish · all found', disabled: false});
+  await press('Finish · all found');
+
+  expect(await screen.findByText('All 2 packages are there.')).toBeOnTheScreen();
 });
 
 test('scanning ticks a package, and one tap corrects each that is here by mistake', async () => {
