@@ -16,7 +16,7 @@ import {
   type FieldRules,
 } from './fieldRules';
 import {createRedactor} from './redact';
-import {excludeShared, excludeSingleWordNames, hasSubjectName, type Subject} from './subject';
+import {excludeShared, excludeSingleWordNames, hasSubjectName, isCollectedBy, type Subject} from './subject';
 
 // An `erase` function is for a document of the subject's own, and a `redact` function for one of someone else's.
 
@@ -114,8 +114,8 @@ export function redactRequest(request: ActionRequest, subject: Subject): ActionR
 }
 
 /** A collector who is someone else keeps their name. */
-export function eraseProof(proof: PickupProof, {recordIds}: Subject): PickupProof {
-  const collectedByName = recordIds.includes(proof.collectedById ?? '') ? ERASED_NAME : proof.collectedByName;
+export function eraseProof(proof: PickupProof, subject: Subject): PickupProof {
+  const collectedByName = isCollectedBy(proof, subject) ? ERASED_NAME : proof.collectedByName;
   const keptFields = pick(proof, ['id', 'orgId', 'itemIds', 'collectedById', 'staffId', 'staffName', 'method', 'at']);
   return resetFields(proof, PROOF_RULES, {...keptFields, collectedByName, evidenceKey: null});
 }

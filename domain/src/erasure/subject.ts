@@ -2,6 +2,7 @@ import {difference, uniq} from 'es-toolkit/array';
 import {z} from 'zod';
 import type {Item} from '../items/item';
 import {AUTO_MATCH_THRESHOLD} from '../matching/scoreRecipient';
+import type {PickupProof} from '../pickups/pickupProof';
 import {getDisplayName} from '../recipients/displayName';
 import {areNamesEqual} from '../recipients/household';
 import type {Recipient} from '../recipients/recipient';
@@ -100,4 +101,10 @@ export function isNameConfirmed(recipient: Recipient, typedName: string): boolea
   return (
     typedName.trim() !== '' && [recipient.name, getDisplayName(recipient)].some(name => areNamesEqual(name, typedName))
   );
+}
+
+/** A proof by a member of a household has their name, and the id of their recipient. */
+export function isCollectedBy({collectedById, collectedByName}: PickupProof, subject: Subject): boolean {
+  if (collectedById === subject.householdId) return subject.names.some(name => areNamesEqual(name, collectedByName));
+  return subject.recordIds.includes(collectedById ?? '');
 }

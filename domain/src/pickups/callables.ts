@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {defineCallable} from '../shared/callable';
-import {createIdListSchema, idSchema} from '../shared/fields';
+import {MAX_NAME_LENGTH, createIdListSchema, idSchema} from '../shared/fields';
 import {codeLockStateSchema} from './codeLock';
 import {pickupCodeSchema} from './pickupCode';
 import {pickupProofSchema} from './pickupProof';
@@ -58,6 +58,8 @@ export const recordPickupCallable = defineCallable({
   name: 'recordPickup',
   access: 'staff',
   request: pickupPartiesSchema.extend({
+    /** One of the collector's `householdNames`, when that member is at the desk in their place. */
+    householdName: z.string().max(MAX_NAME_LENGTH).nullable().default(null),
     proofId: idSchema,
     itemIds: createIdListSchema(MAX_PICKUP_ITEM_COUNT),
     /** Items of the same people that wait in other mailrooms. A code stays valid there. */

@@ -3,6 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {buildRecipient} from '../recipients/recipient';
 import {
   buildCollector,
+  buildHouseholdCollector,
   canCollectForBusiness,
   doesCodeCover,
   getCodeHolderIds,
@@ -33,6 +34,14 @@ describe('getCollectorRole', () => {
     ['an archived addressee', {...ana, archived: true}, ana, 'recipient'],
   ])('gives the role of %s', (_description, person, addressee, expectedRole) => {
     expect(getCollectorRole(buildCollector(person, roster), addressee)).toBe(expectedRole);
+  });
+
+  test.each([
+    ['their own recipient', {...leo, householdNames: ['Mia']}, 'household'],
+    ['their recipient, after they left the household', leo, null],
+    ['someone who designated their recipient', {...ana, householdNames: ['Mia']}, null],
+  ])('gives the role of a member of a household who collects for %s', (_description, addressee, expectedRole) => {
+    expect(getCollectorRole(buildHouseholdCollector(leo, 'Mia'), addressee)).toBe(expectedRole);
   });
 
   test.each([null, '', '  ', '-'])('groups nobody under the business name %j', businessName => {

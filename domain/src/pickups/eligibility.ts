@@ -1,14 +1,17 @@
 import type {Item} from '../items/item';
+import {getAddresseeName} from '../recipients/displayName';
 import {getBusinessKey, type Recipient} from '../recipients/recipient';
 
 /** The statuses that a pickup can close. An item that awaits notification is first marked "Told in person". */
 export const COLLECTABLE_STATUSES = ['awaiting_pickup', 'held', 'awaiting_notification'] as const;
 
 /** Why a person may collect an addressee's items. */
-type CollectorRole = 'recipient' | 'designated' | 'business';
+type CollectorRole = 'recipient' | 'household' | 'designated' | 'business';
 
 export interface Collector {
   person: Recipient;
+  /** The member of `person`'s household who is at the desk, or `null` for `person`. They collect only `person`'s items. */
+  householdName: string | null;
   /** The recipients whose designated pickup person is `person`. */
   designators: Recipient[];
 }
@@ -19,7 +22,20 @@ export function isSameBusiness(first: Recipient, second: Recipient): boolean {
 }
 
 export function buildCollector(person: Recipient, roster: Recipient[]): Collector {
-  return {person, designators: roster.filter(recipient => recipient.designatedPickupId === person.id)};
+  return {
+    person,
+    householdName: null,
+    designators: roster.filter(recipient => recipient.designatedPickupId === person.id),
+  };
+}
+
+export function buildHouseholdCollector(person: Recipient, householdName: string): Collector {
+  return {person, householdName, designators: []};
+}
+
+/** Returns the name that screens show for `collector`. */
+export function getCollectorName(collector: Collector): string {
+  return getAddresseeName(collector, collector.person);
 }
 
 /** Returns the designators through whom `collector` may collect for the whole of `addressee`'s business. */
@@ -34,13 +50,16 @@ export function canCollectForBusiness(collector: Collector, addressee: Recipient
 
 /** Returns `null` when `collector` may not collect for `addressee`. An archived person collects only their own items. */
 export function getCollectorRole(collector: Collector, addressee: Recipient): CollectorRole | null {
-  const {person} = collector;
+  const {person, householdName} = collector;
+  if (householdName !== null) {
+    return person.id === addressee.id && addressee.householdNames.includes(householdName) ? 'household' : null;
+  }
   if (person.id === addressee.id) return 'recipient';
   if (person.id === addressee.designatedPickupId && !person.archived) return 'designated';
   return canCollectForBusiness(collector, addressee) ? 'business' : null;
 }
 
-/** Returns everyone in `roster` who may collect for `addressee`: the addressee first, then their designated person. */
+/** Returns everyone who may collect for `addressee`: the addressee, their household, and then the people of `roster`. */
 export function listCollectors(addressee: Recipient, roster: Recipient[]): (Collector & {role: CollectorRole})[] {
   const colleagues = roster.filter(recipient => recipient.designatedPickupId && isSameBusiness(recipient, addressee));
   const candidateIds = new Set([
@@ -48,10 +67,15 @@ export function listCollectors(addressee: Recipient, roster: Recipient[]): (Coll
     addressee.designatedPickupId,
     ...colleagues.map(colleague => colleague.designatedPickupId),
   ]);
-  return [...candidateIds].flatMap(candidateId => {
+  const candidates = [...candidateIds].flatMap(candidateId => {
     const person = roster.find(recipient => recipient.id === candidateId);
     if (!person) return [];
-    const collector = buildCollector(person, roster);
+    return [
+      buildCollector(person, roster),
+      ...person.householdNames.map(name => buildHouseholdCollector(person, name)),
+    ];
+  });
+  return candidates.flatMap(collector => {
     const role = getCollectorRole(collector, addressee);
     return role ? [{...collector, role}] : [];
   });

@@ -23,6 +23,25 @@ test('an item that is notified during the pickup stays unselected', () => {
   expect(getSelectedIds(receiveItems(selection, [createItem('a'), createItem('b')]))).toEqual(['a']);
 });
 
+describe('the initial householdName', () => {
+  const householdNames = ['Marta', 'Tom'];
+  const createItems = names => names.map((householdName, index) => createItem(`${index}`, 'held', {householdName}));
+
+  test.each([
+    [['Marta', 'Marta'], 'Marta'],
+    [['Marta', null], null],
+    [['Marta', 'Tom'], null],
+    [['A former member'], null],
+    [[], null],
+  ])('for items that are for %j is %s', (names, expectedName) => {
+    expect(startPickup(createItems(names), {householdNames}).householdName).toBe(expectedName);
+  });
+
+  test('is that of the member whom staff looked up', () => {
+    expect(startPickup(createItems(['Marta']), {householdNames, householdName: 'Tom'}).householdName).toBe('Tom');
+  });
+});
+
 test('a missing item is not selected by default', () => {
   const selection = startPickup([createItem('a'), createItem('b', 'awaiting_pickup', {isMissing: true})]);
 

@@ -1,3 +1,5 @@
+import {uniq} from 'es-toolkit/array';
+import {pick} from 'es-toolkit/object';
 import type {Item} from '../items/item';
 import {isSelectedByDefault} from './eligibility';
 
@@ -14,6 +16,8 @@ export interface PickupRow {
 /** Who collects which items. Only a staff member's tap selects an item or changes the collector. */
 export interface PickupSelection {
   collectorId: string;
+  /** The member of the collector's household who is at the desk in their place. */
+  householdName: string | null;
   isBusinessPickup: boolean;
   ownRows: PickupRow[];
   /** `null` until the colleagues' items of a business pickup have loaded. */
@@ -22,7 +26,7 @@ export interface PickupSelection {
 
 export type PickupEvent =
   | {type: 'toggle_item'; itemId: string}
-  | {type: 'choose_collector'; collectorId: string}
+  | {type: 'choose_collector'; collectorId: string; householdName: string | null}
   | {type: 'choose_business'; isBusinessPickup: boolean}
   | {type: 'receive_own_items'; items: Item[]}
   | {type: 'receive_colleague_items'; items: Item[]};
@@ -51,11 +55,20 @@ interface PickupStart extends Pick<PickupSelection, 'collectorId' | 'isBusinessP
   ownItems: Item[];
   /** Selects only this item, in place of the defaults. */
   itemId?: string;
+  /** The members of the household who may collect. */
+  householdNames?: string[];
+  /** The member whose name staff looked up. */
+  householdName?: string | null;
 }
 
-export function createPickupSelection({ownItems, itemId, ...choices}: PickupStart): PickupSelection {
+/** Unless staff looked up a member of the household, one is the collector only when every selected item is for them. */
+export function createPickupSelection(start: PickupStart): PickupSelection {
+  const {ownItems, itemId, householdNames = [], householdName, ...choices} = start;
   const ownRows = createRows(ownItems).map(row => (itemId ? {...row, selectionOverride: row.item.id === itemId} : row));
-  return {...choices, ownRows, colleagueRows: null};
+  const selection = {...choices, householdName: null, ownRows, colleagueRows: null};
+  const names = householdName ? [householdName] : uniq(getSelectedItems(selection).map(item => item.householdName));
+  const member = names.length === 1 ? householdNames.find(name => name === names[0]) : undefined;
+  return {...selection, householdName: member ?? null};
 }
 
 export function listRows({ownRows, colleagueRows}: PickupSelection): PickupRow[] {
@@ -90,9 +103,12 @@ export function reducePickupSelection(selection: PickupSelection, event: PickupE
           : row;
       return {...selection, ownRows: ownRows.map(toggleRow), colleagueRows: colleagueRows?.map(toggleRow) ?? null};
     }
-    case 'choose_collector':
-      if (event.collectorId === collectorId) return selection;
-      return {...selection, collectorId: event.collectorId, isBusinessPickup: false, colleagueRows: null};
+    case 'choose_collector': {
+      const collector = pick(event, ['collectorId', 'householdName']);
+      if (collector.collectorId === collectorId && collector.householdName === selection.householdName)
+        return selection;
+      return {...selection, ...collector, isBusinessPickup: false, colleagueRows: null};
+    }
     case 'choose_business':
       return {...selection, isBusinessPickup: event.isBusinessPickup, colleagueRows: null};
     case 'receive_own_items':

@@ -9,7 +9,13 @@ import {
   redactRequest,
 } from '@postnook/domain/erasure/eraseDocuments';
 import {ITEM_RULES, PROOF_RULES, REQUEST_RULES, listMedia, type FieldRules} from '@postnook/domain/erasure/fieldRules';
-import {excludeShared, isAddressedTo, listAddresseeIds, type Subject} from '@postnook/domain/erasure/subject';
+import {
+  excludeShared,
+  isAddressedTo,
+  isCollectedBy,
+  listAddresseeIds,
+  type Subject,
+} from '@postnook/domain/erasure/subject';
 import type {Item} from '@postnook/domain/items/item';
 import type {ItemEvent} from '@postnook/domain/items/itemEvent';
 import {isClosedStatus} from '@postnook/domain/items/status';
@@ -77,7 +83,7 @@ async function redactItemRecord(context: ErasureContext, {item, events, requests
   const subject = await excludeAddressee(context, item);
   return {
     item: redactItem(item, subject),
-    events: redactEvents(events, subject, subject.recordIds.includes(proof?.collectedById ?? '')),
+    events: redactEvents(events, subject, proof !== undefined && isCollectedBy(proof, context.subject)),
     requests: requests.map(request => redactRequest(request, subject)),
   };
 }
@@ -123,8 +129,7 @@ export async function eraseFromProof(context: ErasureContext, proofId: string): 
   const {firestore, items, pickupProofs} = dependencies.database;
   await firestore.runTransaction(async transaction => {
     const proof = getOwnedDocument(await transaction.get(pickupProofs.doc(proofId)), orgId);
-    const isCollector = subject.recordIds.includes(proof.collectedById ?? '');
-    if (!isCollector) {
+    if (!isCollectedBy(proof, subject)) {
       const snapshots = await firestore.getAll(...proof.itemIds.map(id => items.doc(id)), {fieldMask: ['isErased']});
       if (!snapshots.every(snapshot => snapshot.get('isErased'))) return;
     }
@@ -143,11 +148,12 @@ export async function eraseFromItems(context: ErasureContext, itemIds: string[])
   await pMap(proofIds, proofId => eraseFromProof(context, proofId), {concurrency: CONCURRENCY});
 }
 
-/** Erases the proofs that the subject gave, and their name from the history of what they collected. */
+/** Erases those of `proofs` that the subject gave, and their name from the history of what they collected. */
 export async function eraseCollections(context: ErasureContext, proofs: {id: string; itemIds: string[]}[]) {
-  await pMap(proofs, ({id}) => eraseFromProof(context, id), {concurrency: CONCURRENCY});
+  // The items come first, because only the name in a proof shows that a member of a household gave it.
   await eraseFromItems(
     context,
     proofs.flatMap(proof => proof.itemIds),
   );
+  await pMap(proofs, ({id}) => eraseFromProof(context, id), {concurrency: CONCURRENCY});
 }

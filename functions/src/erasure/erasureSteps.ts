@@ -4,7 +4,7 @@ import {createRedactor, listStrings} from '@postnook/domain/erasure/redact';
 import type {Subject} from '@postnook/domain/erasure/subject';
 import {listLookupWords} from '@postnook/domain/erasure/textWords';
 import type {CollectionName} from '@postnook/domain/shared/collections';
-import {chunk} from 'es-toolkit';
+import {chunk, compact} from 'es-toolkit';
 import type {CollectionReference, DocumentData, Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
 import {readRecipient, writeRecipient} from '../recipients/recipientWriter';
@@ -82,7 +82,7 @@ async function redactRecipient({dependencies, orgId, subject}: ErasureContext, r
  * `isMigrated` is false until `npm run data:migrate` has given every item its `textWords`.
  */
 export function listErasureSteps(context: ErasureContext, isMigrated: boolean): ErasureStep[] {
-  const {recordIds, names} = context.subject;
+  const {recordIds, names, householdId} = context.subject;
   const {isMentioned, redactValue} = createRedactor(context.subject);
   const hasRecordId = (value: unknown) => listStrings(value).some(text => recordIds.includes(text));
   const refersToSubject = (document: DocumentData) => hasRecordId(document) || isMentioned(document);
@@ -121,7 +121,7 @@ export function listErasureSteps(context: ErasureContext, isMigrated: boolean): 
     ((steps: ReturnType<typeof createStepFactory>) => ErasureStep[]) | null
   > = {
     pickupCodes: ({lookUp}) => lookUp('recipientId', recordIds, deleteDocuments),
-    pickupProofs: ({lookUp}) => lookUp('collectedById', recordIds, eraseProofs),
+    pickupProofs: ({lookUp}) => lookUp('collectedById', compact([...recordIds, householdId]), eraseProofs),
     items({lookUp, scan}) {
       const textScan = scan(listPersonalFields(ITEM_RULES), refersToSubject, eraseItems);
       const textSteps = isMigrated ? filterByWords(textScan, context.subject) : [textScan];

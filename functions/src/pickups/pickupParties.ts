@@ -1,5 +1,5 @@
 import type {PickupPartyIds} from '@postnook/domain/pickups/callables';
-import {getCollectorRole, type Collector} from '@postnook/domain/pickups/eligibility';
+import {buildHouseholdCollector, getCollectorRole, type Collector} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {isGuestExpired} from '@postnook/domain/recipients/recipientStatus';
 import {AppError} from '@postnook/domain/shared/errors';
@@ -37,7 +37,7 @@ export async function readPickupParties(
   {database, getTime}: Dependencies,
   transaction: Transaction,
   orgId: string,
-  {recipientId, collectorId}: PickupPartyIds,
+  {recipientId, collectorId, householdName = null}: PickupPartyIds & {householdName?: string | null},
 ): Promise<PickupParties> {
   const recipient = getOwnedDocument(await transaction.get(database.recipients.doc(recipientId)), orgId);
   const person = getOwnedDocument(await transaction.get(database.recipients.doc(collectorId)), orgId);
@@ -46,7 +46,8 @@ export async function readPickupParties(
   }
   const designators = recipient.businessName ? await fetchDesignators(database, person) : [];
 
-  const collector = {person, designators};
+  const collector =
+    householdName === null ? {person, householdName, designators} : buildHouseholdCollector(person, householdName);
   assertCanCollect(collector, recipient);
   return {recipient, collector};
 }

@@ -1,16 +1,21 @@
 import type {Item} from '@postnook/domain/items/item';
 import {formatItemCount} from '@postnook/domain/notifications/template';
-import type {PickupProof} from '@postnook/domain/pickups/pickupProof';
+import {isCollectedInPerson, type PickupProof} from '@postnook/domain/pickups/pickupProof';
+import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {Caption, DetailsPanel, Paragraph, Title} from '../mail/components/elements';
 import {ItemList, loadItemSummaries} from '../mail/components/ItemList';
 import {getRecipient, type Draft, type DraftContext} from '../mail/draft';
 import {formatDateTime, formatGreeting} from '../mail/format';
 import {getOwnedDocument} from '../shared/database';
 
-function getWording(proof: PickupProof, recipientId: string, items: Item[]) {
+function getWording(proof: PickupProof, recipient: Recipient, items: Item[]) {
   const packages = formatItemCount(items);
-  if (proof.collectedById === recipientId) {
+  if (isCollectedInPerson(proof, recipient)) {
     return {title: 'Your pickup receipt', subject: `You collected ${packages}`, sentence: `you collected ${packages}.`};
+  }
+  if (proof.collectedById === recipient.id) {
+    const subject = `${proof.collectedByName} collected ${packages}`;
+    return {title: 'Your household’s pickup receipt', subject, sentence: `${subject}.`};
   }
   const subject = `${proof.collectedByName} collected ${packages} for you`;
   return {title: 'Collected for you', subject, sentence: `${subject}.`};
@@ -26,7 +31,7 @@ export async function draftPickupReceiptEmail(
   const recipient = await getRecipient(context, recipientId);
   const proof = getOwnedDocument(await database.pickupProofs.doc(proofId).get(), organisation.id);
   const summaries = await loadItemSummaries(context, items);
-  const {title, subject, sentence} = getWording(proof, recipientId, items);
+  const {title, subject, sentence} = getWording(proof, recipient, items);
   const collectedAt = formatDateTime(proof.at, organisation.timeZone);
 
   return {

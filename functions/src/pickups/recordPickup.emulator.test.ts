@@ -7,12 +7,15 @@ import {describe, expect, test} from 'vitest';
 import {issuePickupCode} from './pickupCodes';
 import {recordPickup} from './recordPickup';
 
-/** Ana has two items and has designated Leo. `businessName` also makes Ben, who has one item, her colleague. */
+/**
+ * Ana has two items, lives with Marta and has designated Leo. `businessName` also makes Ben, who has one item, her
+ * colleague.
+ */
 async function setUpPickup({businessName = null} = {}) {
   const mailroom = await createTestMailroom();
   const {addRecipient, addItem, dependencies} = mailroom;
   const leo = await addRecipient({name: 'Leo Park'});
-  const ana = await addRecipient({designatedPickupId: leo.id, businessName});
+  const ana = await addRecipient({designatedPickupId: leo.id, businessName, householdNames: ['Marta Ruiz']});
   const ben = await addRecipient({name: 'Ben Okafor', businessName});
   const addItemFor = async (recipient, status = 'awaiting_pickup') =>
     (await addItem({status, recipientId: recipient.id})).id;
@@ -197,6 +200,15 @@ describe('a code', () => {
     expect(await pickUp({proof, itemIds: [secondId]})).toHaveProperty('itemIds.length', 1);
   });
 
+  test('is not replaced when only a missing item is left', async () => {
+    const {pickUp, issueCodeProof, setDocument, inbox, ana, firstId, secondId} = await setUpPickup();
+    await setDocument(`items/${secondId}`, {isMissing: true});
+
+    await pickUp({itemIds: [firstId], proof: await issueCodeProof(ana)});
+
+    expect(inbox.emails).toEqual([]);
+  });
+
   test('is not replaced when the recipient collects everything', async () => {
     const {pickUp, issueCodeProof, sendDueEmails, inbox, ana} = await setUpPickup();
 
@@ -221,6 +233,38 @@ test("a pickup with the recipient's own code mails nothing", async () => {
   await pickUp({proof: await issueCodeProof(ana)});
 
   expect(inbox.emails).toEqual([]);
+});
+
+describe('a pickup by a member of the household', () => {
+  test('stores their name in the proof', async () => {
+    const {pickUp, ana} = await setUpPickup();
+
+    const proof = await pickUp({householdName: 'Marta Ruiz'});
+
+    expect(proof).toMatchObject({collectedById: ana.id, collectedByName: 'Marta Ruiz'});
+  });
+
+  test('mails a receipt that names them', async () => {
+    const {pickUp, inbox, ana} = await setUpPickup();
+
+    await pickUp({householdName: 'Marta Ruiz'});
+
+    expect(inbox.emails).toMatchObject([{address: ana.email, subject: 'Marta Ruiz collected 2 packages'}]);
+  });
+
+  test("accepts the recipient's code", async () => {
+    const {pickUp, issueCodeProof, ana} = await setUpPickup();
+
+    const proof = await pickUp({householdName: 'Marta Ruiz', proof: await issueCodeProof(ana)});
+
+    expect(proof).toMatchObject({method: 'code', collectedByName: 'Marta Ruiz'});
+  });
+
+  test('is rejected for a householdName that the recipient does not have', async () => {
+    const {pickUp} = await setUpPickup();
+
+    await expect(pickUp({householdName: 'Eve Stone'})).rejects.toMatchObject({code: 'collector_not_allowed'});
+  });
 });
 
 describe('a business pickup', () => {

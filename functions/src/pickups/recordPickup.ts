@@ -92,7 +92,7 @@ async function applyPickup(
     orgId,
     itemIds,
     collectedById: parties.collector.person.id,
-    collectedByName: parties.collector.person.name,
+    collectedByName: parties.collector.householdName ?? parties.collector.person.name,
     method: proofInput.method,
     evidenceKey: 'evidenceKey' in proofInput ? proofInput.evidenceKey : null,
     staffId: caller.id,

@@ -64,12 +64,16 @@ test('shows the desk note', async () => {
   expect(await screen.findByText('Carry heavy parcels up')).toBeOnTheScreen();
 });
 
-test('names the member of the household whom a package is for', async () => {
+test('records the member of the household who collects their package', async () => {
   const {mailroom, ana} = await createPickupMailroom({householdNames: ['Marta Ruiz']});
   await mailroom.addItem({recipientId: ana.id, status: 'awaiting_pickup', householdName: 'Marta Ruiz'});
   await launchApp(mailroom);
-
   await openPickup('Ana Ruiz');
+  await screen.findByText('For Marta Ruiz');
 
-  expect(await screen.findByText('For Marta Ruiz')).toBeOnTheScreen();
+  await press('Marta Ruiz, Household', 'radio');
+  await attestAndConfirm(3);
+
+  await screen.findByText(/^3 packages picked up/);
+  expect(await mailroom.listDocuments('pickupProofs')).toMatchObject([{collectedByName: 'Marta Ruiz'}]);
 });

@@ -7,6 +7,8 @@ export interface PickupParams {
   recipientId: string;
   /** Preselects another person as the collector. */
   collectorId?: string;
+  /** Preselects this member of the recipient's household as the collector. */
+  householdName?: string | null;
   /** Preselects only this item. */
   itemId?: string;
   /** From a scanned QR code. */

@@ -53,6 +53,7 @@ export const pickup = {
   collector: {
     title: 'Who is collecting?',
     recipient: 'Recipient',
+    household: 'Household',
     designated: 'Designated pickup person',
     business: 'Collects for {{business}}',
     alsoCollectsFor: '{{name}} also collects for',
@@ -75,7 +76,7 @@ export const pickup = {
     sending: 'Sending {{name}} a new code',
     sendingHint: 'If it does not arrive, use another proof.',
     nothingToSend: 'No code was sent',
-    nothingToSendHint: '{{name}} has not been notified of a package yet. Use another proof.',
+    nothingToSendHint: '{{name}} has not been notified of a package yet, or it is missing. Use another proof.',
     locked: 'Code entry is locked',
     lockedMessage: 'There were {{count}} wrong tries. You can still use a photo, a signature or an attestation.',
     lockedFor: 'Locked for {{duration}}',

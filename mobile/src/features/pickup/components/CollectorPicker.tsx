@@ -1,4 +1,4 @@
-import {getDisplayName} from '@postnook/domain/recipients/displayName';
+import {getCollectorName} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
@@ -33,27 +33,29 @@ export function CollectorPicker({recipient, selection}: {recipient: Recipient; s
   if (selection.collector.role && selection.collectors.length === 1) return null;
   return (
     <Section title={t('pickup.collector.title')}>
-      {!selection.collector.role && <IneligibleCollectorNotice name={getDisplayName(selection.collector.person)} />}
+      {!selection.collector.role && <IneligibleCollectorNotice name={getCollectorName(selection.collector)} />}
       <Row wrap gap="xs" align="stretch" role="radiogroup">
-        {selection.collectors.map(({person, role}) => {
-          const isChecked = person.id === selection.collector.person.id;
+        {selection.collectors.map(collector => {
+          const {person, householdName, role} = collector;
+          const name = getCollectorName(collector);
+          const isChecked = collector === selection.collector;
           const roleText =
             formatGuest(person) ?? t(`pickup.collector.${role}`, {business: recipient.businessName ?? ''});
           return (
             <Touchable
-              key={person.id}
+              key={`${person.id}:${householdName}`}
               role="radio"
               aria-checked={isChecked}
-              label={`${getDisplayName(person)}, ${roleText}`}
-              onPress={() => selection.dispatch({type: 'choose_collector', collectorId: person.id})}
+              label={`${name}, ${roleText}`}
+              onPress={() => selection.dispatch({type: 'choose_collector', collectorId: person.id, householdName})}
               style={[
                 styles.collector,
                 {flexBasis},
-                getDisplayName(person).length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidthCollector,
+                name.length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidthCollector,
                 isChecked && styles.checkedCollector,
               ]}
             >
-              <NameText>{getDisplayName(person)}</NameText>
+              <NameText>{name}</NameText>
               <AppText variant="caption" color="textSecondary">
                 {roleText}
               </AppText>

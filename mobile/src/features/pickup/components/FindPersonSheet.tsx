@@ -38,7 +38,7 @@ function WaitingFirstResults({recipients, ...rowProps}: RecipientResultsProps) {
 interface FindPersonSheetProps {
   isVisible: boolean;
   onClose: () => void;
-  onSelect: (recipient: Recipient) => void;
+  onSelect: (recipient: Recipient, householdName: string | null) => void;
 }
 
 export function FindPersonSheet(props: FindPersonSheetProps) {

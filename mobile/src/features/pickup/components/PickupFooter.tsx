@@ -1,5 +1,5 @@
 import {MAX_PICKUP_ITEM_COUNT} from '@postnook/domain/pickups/callables';
-import {getDisplayName} from '@postnook/domain/recipients/displayName';
+import {getCollectorName} from '@postnook/domain/pickups/eligibility';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '@app/components/primitives/app-button';
@@ -35,7 +35,7 @@ export function PickupFooter({selection, draft, isPending, onConfirm}: PickupFoo
   const disabledReason = getDisabledReason();
   const isAttestation = !disabledReason && draft.method === 'attestation';
   const label = isAttestation
-    ? t('pickup.attestation.statement', {name: getDisplayName(collector.person)})
+    ? t('pickup.attestation.statement', {name: getCollectorName(collector)})
     : t('pickup.confirm', {count});
 
   return (

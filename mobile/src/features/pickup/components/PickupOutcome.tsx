@@ -1,4 +1,5 @@
 import {buildCollector} from '@postnook/domain/pickups/eligibility';
+import {isCollectedInPerson} from '@postnook/domain/pickups/pickupProof';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
@@ -28,7 +29,10 @@ export function PickupOutcome({recipient, pickup, params}: PickupOutcomeProps) {
   const {recipientsById} = useRoster();
   const {collectedById, method} = pickup.proof;
   const person = recipientsById.get(collectedById ?? '');
-  const collector = person && buildCollector(person, [...recipientsById.values()]);
+  const collector =
+    person && isCollectedInPerson(pickup.proof, person)
+      ? buildCollector(person, [...recipientsById.values()])
+      : undefined;
   const collectsForOthers = collector !== undefined && listOtherDesignators(collector, recipient.id).length > 0;
   const [returnsToScanner] = useState(params.isFromScanner && !pickup.isEarlierAttempt && !collectsForOthers);
 

@@ -1,4 +1,4 @@
-import {getDisplayName} from '@postnook/domain/recipients/displayName';
+import {getCollectorName} from '@postnook/domain/pickups/eligibility';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
@@ -21,7 +21,7 @@ export function ProofSection({recipient, selection: {collector, selectedItems}, 
   const {t} = useTranslation();
   const {staffUser} = useMembership();
   const {method} = draft;
-  const collectorName = getDisplayName(collector.person);
+  const collectorName = getCollectorName(collector);
   const options = draft.methods.map(value => ({value, label: t(`pickup.proof.${value}`)}));
 
   return (

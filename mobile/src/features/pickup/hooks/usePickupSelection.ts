@@ -5,6 +5,7 @@ import {
   canCollectForBusiness,
   isSameBusiness,
   listCollectors,
+  type Collector,
 } from '@postnook/domain/pickups/eligibility';
 import {
   createPickupSelection,
@@ -34,13 +35,16 @@ function usePickupPeople(recipient: Recipient) {
     const colleagues = collectors.some(candidate => canCollectForBusiness(candidate, recipient))
       ? roster.filter(person => person.id !== recipient.id && isSameBusiness(person, recipient))
       : [];
-    const findCollector = (personId: string) => collectors.find(({person}) => person.id === personId);
     return {
       collectors,
       colleagues,
       /** A person who may no longer collect stays the collector until staff choose another. */
-      getCollector: (personId: string) =>
-        findCollector(personId) ?? {...buildCollector(recipientsById.get(personId) ?? recipient, []), role: null},
+      getCollector: (personId: string, householdName: string | null) =>
+        collectors.find(collector => collector.person.id === personId && collector.householdName === householdName) ?? {
+          ...buildCollector(recipientsById.get(personId) ?? recipient, []),
+          householdName,
+          role: null,
+        },
     };
   }, [recipient, recipientsById]);
 }
@@ -60,19 +64,21 @@ export function usePickupSelection(
 ) {
   const {collectors, colleagues, getCollector} = usePickupPeople(recipient);
   const [ownItems, remoteOwnItems] = useLocalItems(recipientItems);
-  const offersBusiness = (personId: string) =>
-    colleagues.length > 0 && canCollectForBusiness(getCollector(personId), recipient);
+  const offersBusiness = (collector: Collector) => colleagues.length > 0 && canCollectForBusiness(collector, recipient);
 
-  const [selection, dispatch] = useReducer(reducePickupSelection, params, ({collectorId, itemId}) =>
+  const [selection, dispatch] = useReducer(reducePickupSelection, params, ({collectorId, householdName, itemId}) =>
     createPickupSelection({
       collectorId: collectorId ?? recipient.id,
-      isBusinessPickup: collectorId !== undefined && offersBusiness(collectorId),
+      isBusinessPickup: collectorId !== undefined && offersBusiness(getCollector(collectorId, null)),
+      householdNames: collectorId === undefined ? recipient.householdNames : [],
+      householdName,
       ownItems,
       itemId,
     }),
   );
-  const {collectorId, isBusinessPickup} = selection;
-  const isBusinessOffered = offersBusiness(collectorId);
+  const {isBusinessPickup} = selection;
+  const collector = getCollector(selection.collectorId, selection.householdName);
+  const isBusinessOffered = offersBusiness(collector);
 
   const colleagueIds = colleagues.map(colleague => colleague.id);
   const colleagueItemsQuery = useServerQuery(
@@ -95,7 +101,7 @@ export function usePickupSelection(
   return {
     dispatch,
     collectors,
-    collector: getCollector(collectorId),
+    collector,
     isBusinessOffered,
     isBusinessPickup,
     isWaitingForColleagues: isBusinessPickup && selection.colleagueRows === null,

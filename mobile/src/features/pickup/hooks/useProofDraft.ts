@@ -35,18 +35,19 @@ export function useProofDraft(
 ) {
   const {services, preferencesStore} = useRuntime();
   const collectorId = collector.person.id;
+  const collectorKey = JSON.stringify([collectorId, collector.householdName]);
   const codeEntry = useCodeEntry({recipientId, collectorId}, initialCode);
   const {lastProofMethod = 'code'} = preferencesStore.getState();
   const [chosenMethod, setMethod] = useState<ProofMethod>(initialCode ? 'code' : lastProofMethod);
   // A code is sent by e-mail.
   const methods = proofMethodSchema.options.filter(option => option !== 'code' || email !== null);
   const method = methods.includes(chosenMethod) ? chosenMethod : 'photo';
-  const [evidenceByCollectorId, setEvidenceByCollectorId] = useState<Record<string, EvidenceByMethod>>({});
+  const [evidenceByCollector, setEvidenceByCollector] = useState<Record<string, EvidenceByMethod>>({});
 
   const {check, code} = codeEntry;
   const isCodeSufficient = check?.result === 'accepted' && doesCodeCover(check.holderId, collector, addressees);
   const itemIds = selectedItems.map(item => item.id);
-  const {photo, signature} = evidenceByCollectorId[collectorId] ?? {};
+  const {photo, signature} = evidenceByCollector[collectorKey] ?? {};
   const isSignedFor = (itemId: string) => signature?.itemIds.includes(itemId);
   const evidenceByMethod: EvidenceByMethod = {photo, signature: itemIds.every(isSignedFor) ? signature : undefined};
   const isScannedCode = method === 'code' && code === initialCode;
@@ -61,9 +62,9 @@ export function useProofDraft(
   function setEvidence(evidenceMethod: EvidenceMethod, base64: string): void {
     const mime = EVIDENCE_MIME_TYPES[evidenceMethod];
     const evidence = {method: evidenceMethod, key: services.createId(), base64, mime, itemIds};
-    setEvidenceByCollectorId(previous => ({
+    setEvidenceByCollector(previous => ({
       ...previous,
-      [collectorId]: {...previous[collectorId], [evidenceMethod]: evidence},
+      [collectorKey]: {...previous[collectorKey], [evidenceMethod]: evidence},
     }));
   }
 
@@ -74,7 +75,7 @@ export function useProofDraft(
     codeEntry,
     isCodeSufficient,
     evidenceByMethod,
-    hasEvidence: Object.keys(evidenceByCollectorId).length > 0,
+    hasEvidence: Object.keys(evidenceByCollector).length > 0,
     setEvidence,
     /** False while the scanned code is being checked, and for as long as it is proof enough. */
     needsInput: !isScannedCode || (hasCodeResult && !isCodeSufficient),

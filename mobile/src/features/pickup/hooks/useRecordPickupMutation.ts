@@ -38,6 +38,7 @@ function describeRecordedPickup(proof: PickupProof, attempts: SubmittedPickup[])
     remoteItems: lastAttempt?.remoteItems ?? [],
     isEarlierAttempt:
       lastAttempt?.collector.person.id !== proof.collectedById ||
+      (lastAttempt.collector.householdName ?? lastAttempt.collector.person.name) !== proof.collectedByName ||
       lastAttempt.proof.method !== proof.method ||
       lastAttempt.items.map(item => item.id).join() !== proof.itemIds.join(),
   };
@@ -66,6 +67,7 @@ export function useRecordPickupMutation(recipientId: string) {
         proofId,
         recipientId,
         collectorId: collector.person.id,
+        householdName: collector.householdName,
         itemIds: items.map(item => item.id),
         remoteItemIds: remoteItems.slice(0, MAX_PICKUP_ITEM_COUNT).map(item => item.id),
         proof: await uploadEvidence(proof),

@@ -54,7 +54,9 @@ export function PickupStartScreen({navigation, route}: ScreenProps<'PickupStart'
       <FindPersonSheet
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
-        onSelect={({id}) => navigation.replace('Pickup', {recipientId: id, isFromScanner: true})}
+        onSelect={({id}, householdName) =>
+          navigation.replace('Pickup', {recipientId: id, householdName, isFromScanner: true})
+        }
       />
     </>
   );
