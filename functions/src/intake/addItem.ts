@@ -7,7 +7,7 @@ import {readRecipient} from '../recipients/recipientWriter';
 import {findOwnedDocument} from '../shared/database';
 import {defineHandler} from '../shared/handler';
 import {runQueuedTransaction} from '../shared/queuedTransaction';
-import {createItem} from './createItem';
+import {createItem, listContendedDocuments} from './createItem';
 import {markPossibleDuplicates} from '../items/duplicateItems';
 import {buildRecipientChange} from './recipientChange';
 import {rememberSpelling} from './rememberSpelling';
@@ -27,7 +27,8 @@ export const addItem = defineHandler(addItemCallable, async (dependencies, calle
     ...details,
   });
 
-  const creation = await runQueuedTransaction(database, orgId, async transaction => {
+  const contendedDocuments = listContendedDocuments(database, item, null);
+  const creation = await runQueuedTransaction(database, contendedDocuments, async transaction => {
     if (findOwnedDocument(await transaction.get(database.items.doc(id)), orgId)) return null;
     const recipient = recipientId ? await readRecipient(dependencies, transaction, orgId, recipientId) : null;
     const {fields, changes} = recipient

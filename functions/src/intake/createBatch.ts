@@ -11,7 +11,7 @@ export const createBatch = defineHandler(
     const {id: staffId, name: staffName} = await getPhotographer(database, caller, takenBy);
     const reference = database.batches.doc(batchId);
 
-    await runQueuedTransaction(database, orgId, async transaction => {
+    await runQueuedTransaction(database, [reference], async transaction => {
       if (findOwnedDocument(await transaction.get(reference), orgId)) return;
       transaction.create(reference, {
         id: batchId,

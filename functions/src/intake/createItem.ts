@@ -8,8 +8,19 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {writeItemChanges} from '../items/itemWriter';
 import {ensureMailroomOpen, readOrganisation, type ItemCreation} from '../mailrooms/mailroomWriter';
 import {assignPackageNumber} from '../packageNumbers/assignPackageNumber';
-import {getOwnedDocument} from '../shared/database';
+import {getCounterReference} from '../packageNumbers/numberPool';
+import {getOwnedDocument, type Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
+
+/** Returns what the transaction of `createItem` reads and then writes. A leased number does not need the counter. */
+export function listContendedDocuments(database: Database, item: Item, leasedNumber: LeasedNumber | null) {
+  const {id, orgId, batchId, direction} = item;
+  return [
+    database.items.doc(id),
+    ...(batchId ? [database.batches.doc(batchId)] : []),
+    ...(direction === 'inbound' && !leasedNumber ? [getCounterReference(database, orgId)] : []),
+  ];
+}
 
 /**
  * Writes a new item with its number, and counts it in its batch. A late upload reopens a finished batch, so that it

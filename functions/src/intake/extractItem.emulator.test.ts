@@ -107,6 +107,16 @@ test('a repeated call adds no second item or event', async () => {
   expect((await listDocuments('itemEvents')).map(event => event.kind).sort()).toEqual(['label_read', 'scanned']);
 });
 
+test('concurrent uploads of one tracking number are all marked as possible duplicates', async () => {
+  const mailroom = await createTestMailroom();
+  const scans = await Promise.all(Array.from({length: 6}, () => prepareScan({}, mailroom)));
+  interruptReading(mailroom.dependencies, async () => {});
+
+  await Promise.all(scans.map(({request}) => mailroom.call(extractItem, request)));
+
+  expect(await mailroom.listDocuments('items')).toMatchObject(Array(6).fill({mayHaveDuplicate: true}));
+});
+
 test('a repeated call finishes an unfinished extraction', async () => {
   const {call, extractor, request, addItem, getScannedItem} = await prepareScan();
   await addItem({id: request.itemId, photoKey: request.itemId, extractionStatus: 'pending'});

@@ -10,7 +10,7 @@ import {findOwnedDocument} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {defineHandler} from '../shared/handler';
 import {runQueuedTransaction} from '../shared/queuedTransaction';
-import {createItem} from './createItem';
+import {createItem, listContendedDocuments} from './createItem';
 import {getPhotographer} from './photographer';
 import {isAwaitingExtraction, saveExtractionResult} from './saveExtractionResult';
 
@@ -55,7 +55,8 @@ export const extractItem = defineHandler(extractItemCallable, async (dependencie
     receivedAt: Math.min(takenAt, getTime()),
   });
 
-  const creation = await runQueuedTransaction(database, orgId, async transaction => {
+  const contendedDocuments = listContendedDocuments(database, newItem, leasedNumber);
+  const creation = await runQueuedTransaction(database, contendedDocuments, async transaction => {
     const storedItem = findOwnedDocument(await transaction.get(database.items.doc(itemId)), orgId);
     if (storedItem) return {item: storedItem, reopenedMailroom: null};
     const newCreation = await createItem(dependencies, transaction, newItem, leasedNumber, {

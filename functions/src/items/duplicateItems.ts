@@ -8,6 +8,7 @@ import {getReadableDocuments} from '../shared/collection';
 import type {Database} from '../shared/database';
 import type {Dependencies} from '../shared/dependencies';
 import {buildQuery} from '../shared/query';
+import {runQueuedTransaction} from '../shared/queuedTransaction';
 
 function buildOpenItemsQuery(database: Database, orgId: string, trackingNumbers: string[]) {
   return buildQuery(database.items, orgId).where('closedAt', '==', null).where('trackingNumber', 'in', trackingNumbers);
@@ -38,7 +39,8 @@ export async function markPossibleDuplicates(
   const {docs} = await buildOpenItemsQuery(database, orgId, [trackingNumber]).get();
   if (docs.length < 2) return;
   for (const {id} of getReadableDocuments(docs).filter(item => !item.mayHaveDuplicate)) {
-    await database.firestore.runTransaction(async transaction => {
+    // The concurrent uploads of one number each find the same unmarked items.
+    await runQueuedTransaction(database, [database.items.doc(id)], async transaction => {
       const item = await readItem(dependencies, transaction, orgId, id);
       if (isClosedStatus(item.status) || item.mayHaveDuplicate) return;
       writeItemChanges(dependencies, transaction, item, {

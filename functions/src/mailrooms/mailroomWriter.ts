@@ -24,9 +24,10 @@ export function updateMailrooms(
   orgId: string,
   getMailrooms: (organisation: Organisation) => Mailroom[],
 ): Promise<void> {
-  return runQueuedTransaction(database, orgId, async transaction => {
+  const reference = database.organisations.doc(orgId);
+  return runQueuedTransaction(database, [reference], async transaction => {
     const mailrooms = getMailrooms(await readOrganisation(database, transaction, orgId));
-    transaction.update(database.organisations.doc(orgId), {mailrooms});
+    transaction.update(reference, {mailrooms});
   });
 }
 

@@ -33,9 +33,10 @@ export const leasePackageNumbers = defineHandler(
     if (!(await getOrganisation(database, orgId)).hasPackageNumbers) return {numbers: []};
 
     const holder = {leaseId, availableAt: getTime() + LEASE_EXPIRY_MS};
-    return runQueuedTransaction(database, orgId, async transaction => {
+    const counterReference = getCounterReference(database, orgId);
+    return runQueuedTransaction(database, [counterReference], async transaction => {
       // The counter's lock keeps a concurrent repeat from allocating between the query and the commit.
-      await transaction.get(getCounterReference(database, orgId));
+      await transaction.get(counterReference);
       const {docs} = await buildQuery(getNumberStates(database), orgId).where('leaseId', '==', leaseId).get();
       const candidates = getReadableDocuments(docs).map(state => state.number);
       const states = await readNumberStates(database, transaction, orgId, candidates);

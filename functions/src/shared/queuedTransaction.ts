@@ -1,25 +1,27 @@
-import {memoize} from 'es-toolkit/function';
-import {Mutex} from 'es-toolkit/promise';
-import type {Transaction} from 'firebase-admin/firestore';
+import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import type {Database} from './database';
 
-const getMutex = memoize((_orgId: string) => new Mutex());
+const lastTransactionsByPath = new Map<string, Promise<unknown>>();
 
 /**
- * Runs a transaction after the queued ones of `orgId` in this instance. Uploads and leases arrive together, and each
- * reads and then writes the same batch or counter, so two at once deadlock until Firestore aborts one. Across
- * instances, Firestore's locks alone keep them correct.
+ * Runs a transaction after this instance's earlier ones that name any of `contendedDocuments`. Two that read and then
+ * write the same batch or counter at once deadlock until Firestore aborts one. The queue only saves that wait:
+ * Firestore's locks alone keep them correct, as they must across instances.
  */
 export async function runQueuedTransaction<Result>(
   {firestore}: Database,
-  orgId: string,
+  contendedDocuments: Pick<DocumentReference, 'path'>[],
   updateDocuments: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const mutex = getMutex(orgId);
-  await mutex.acquire();
+  const paths = contendedDocuments.map(({path}) => path);
+  const earlierTransactions = paths.map(path => lastTransactionsByPath.get(path));
+  const result = Promise.allSettled(earlierTransactions).then(() => firestore.runTransaction(updateDocuments));
+  for (const path of paths) lastTransactionsByPath.set(path, result);
   try {
-    return await firestore.runTransaction(updateDocuments);
+    return await result;
   } finally {
-    mutex.release();
+    for (const path of paths) {
+      if (lastTransactionsByPath.get(path) === result) lastTransactionsByPath.delete(path);
+    }
   }
 }
