@@ -45,6 +45,22 @@ const captureEmailDelivery: Scenario = async ({backend, createMailroom, openApp,
   await waitForText(page, 'Arrival e-mail not delivered');
   await capture(page, 'item-arrival-failed');
 
+  const {id: recipientId} = await mailroom.addRecipient({name: 'Mia Chen', email: 'mia.chen@example.com'});
+  const {id: itemId} = await mailroom.addItem({
+    status: 'awaiting_notification',
+    isNotificationUnconfirmed: true,
+    recipientId,
+    carrier: 'DHL',
+  });
+  inbox.setReplyPolicy(() => 550);
+  await callAs(admin.id, 'changeItems', {changeId: randomUUID(), itemIds: [itemId], change: {action: 'remove'}});
+  await press(page, 'Back');
+  await waitForText(page, 'Mia Chen');
+  await capture(page, 'packages-email-failed');
+  await press(page, /^Mia Chen/);
+  await waitForText(page, 'Package update not delivered');
+  await capture(page, 'item-removed-email-failed');
+
   const signedOutPage = await openApp(null);
   await press(signedOutPage, 'Contact support');
   await press(signedOutPage, 'Write to support');

@@ -11,6 +11,8 @@ const captureUnreadableQueue: Scenario = async ({createMailroom, openApp, captur
 
   await press(page, '1 photo could not be uploaded');
   await waitForText(page, /^Its shelf and batch were lost/);
+  await capture(page, 'upload-queue-unreadable-toast');
+  await page.getByText('Some waiting photos lost their details').waitFor({state: 'hidden'});
   await capture(page, 'upload-queue-unreadable');
 };
 

@@ -4,6 +4,7 @@ import {getItemConditions} from './itemConditions';
 test.each([
   [['held', 'draft', 'sent'], 'inbound', [['status', 'in', ['held']]]],
   [['held', 'draft', 'sent'], 'outbound', [['status', 'in', ['draft', 'sent']]]],
+  [['sent', 'voided'], 'inbound', [['status', 'in', ['voided']]]],
   [['held'], 'outbound', [['status', 'in', ['none']]]],
   [
     ['voided'],

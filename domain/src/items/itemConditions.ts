@@ -8,10 +8,13 @@ const OUTBOUND_STATUSES: ItemStatus[] = ['draft', 'sent'];
 /** Stands for an empty list of statuses, which Firestore refuses. */
 const NO_STATUS = 'none';
 
-/** Every status but `voided` implies a direction, so filtering by status saves each other filter a second index. */
+/**
+ * Every status but `voided` implies a direction, so filtering by status saves each other filter a second index. Only
+ * the filter for failed e-mails lists `voided` with other statuses, and only an inbound voided item can have one.
+ */
 function getStatusConditions({statuses, direction}: ItemCriteria): Condition[] {
   if (!direction) return [['status', 'in', statuses]];
-  if (statuses.includes('voided'))
+  if (statuses.every(status => status === 'voided'))
     return [
       ['status', 'in', statuses],
       ['direction', '==', direction],

@@ -69,7 +69,7 @@ function getStatusCriteria(status: StatusFilter, {now, staleDays}: FilterContext
     case 'stale':
       return {statuses: ['awaiting_pickup'], receivedBefore: now - staleDays * DAY_MS};
     case 'email_failed':
-      return {statuses: [...OPEN_INBOUND_STATUSES, ...LISTED_CLOSED_STATUSES], hasEmailFailure: true};
+      return {statuses: [...OPEN_INBOUND_STATUSES, ...CLOSED_STATUSES], hasEmailFailure: true};
     case 'perishable':
       return {statuses: OPEN_INBOUND_STATUSES, perishable: true, receivedBefore: now - DAY_MS};
     case 'missing':

@@ -4,6 +4,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
 import {defineItemTopic} from '../items/itemTopic';
+import {resolveMergedRecipient} from '../items/mergedRecipient';
 import {defineEmailKind} from '../outbox/emailKind';
 import {enqueueEmail} from '../outbox/enqueueEmail';
 import type {Dependencies} from '../shared/dependencies';
@@ -21,6 +22,7 @@ export const itemClosedEmail = defineEmailKind({
   name: 'item_closed',
   sender: 'organisation',
   contentSchema,
+  resolveContent: resolveMergedRecipient,
   topic: defineItemTopic<OutcomeContent>({findItemIds: (_dependencies, {itemIds}) => itemIds}),
   loadTemplate: async () => (await import('./outcomeTemplates')).draftItemClosedEmail,
 });
@@ -30,6 +32,7 @@ export const itemReassignedEmail = defineEmailKind({
   name: 'item_reassigned',
   sender: 'organisation',
   contentSchema,
+  resolveContent: resolveMergedRecipient,
   loadTemplate: async () => (await import('./outcomeTemplates')).draftItemReassignedEmail,
 });
 
@@ -48,6 +51,7 @@ export const holdChangedEmail = defineEmailKind({
   name: 'hold_changed',
   sender: 'organisation',
   contentSchema,
+  resolveContent: resolveMergedRecipient,
   topic: defineItemTopic<OutcomeContent>({
     findItemIds: (_dependencies, {itemIds}) => itemIds,
     isItemCovered: (item, {recipientId}) => item.status === 'held' && item.recipientId === recipientId,

@@ -103,9 +103,7 @@ export async function draftItemReassignedEmail(context: DraftContext, content: O
     getRecipient(context, content.recipientId),
     Promise.all(content.itemIds.map(id => dependencies.database.items.doc(id).get())),
   ]);
-  // A merged record and the kept one are the same person.
-  const currentRecipientId = recipient.mergedIntoId ?? recipient.id;
-  const items = getReadableDocuments(snapshots).filter(item => item.recipientId !== currentRecipientId);
+  const items = getReadableDocuments(snapshots).filter(item => item.recipientId !== recipient.id);
   if (items.length === 0) return null;
   const isSingle = items.length === 1;
   const noun = getItemNoun(items);

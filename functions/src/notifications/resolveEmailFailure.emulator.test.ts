@@ -5,6 +5,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {getHomeCounts} from '../analytics/getHomeCounts';
 import {changeItems} from '../itemActions/changeItems';
+import {mergeRecipients} from '../merge/mergeRecipients';
 import {recordPickup} from '../pickups/recordPickup';
 import {updateRecipient} from '../recipients/updateRecipient';
 import {notifyAll} from './notifyAll';
@@ -64,7 +65,14 @@ async function markSent(mailroom) {
   return item;
 }
 
+async function removeAnnouncedItem(mailroom) {
+  const {item} = await addDelivery(mailroom, {isNotificationUnconfirmed: true});
+  await mailroom.call(changeItems, {changeId: randomUUID(), itemIds: [item.id], change: {action: 'remove'}});
+  return item;
+}
+
 describe.each([
+  ['item_closed', removeAnnouncedItem, 'Your package has been taken off our list'],
   ['request_resolved', forwardOnRequest, 'Your package has been forwarded'],
   ['pickup_receipt', collectForRecipient, 'Leo Park collected 1 package for you'],
   ['outbound_sent', markSent, 'Your package has been sent'],
@@ -87,6 +95,17 @@ describe.each([
 
     expect(mailroom.inbox.emails).toMatchObject([{subject}]);
     expect(await mailroom.getItem(item.id)).toMatchObject({emailFailure: null});
+  });
+
+  test('is resent to the kept record after a merge', async () => {
+    const mailroom = await createTestMailroom();
+    const item = await runWithReply(mailroom, 550, () => closeItem(mailroom));
+    const kept = await mailroom.addRecipient({email: 'kept@example.com'});
+    await mailroom.call(mergeRecipients, {keptId: kept.id, mergedId: item.recipientId}, mailroom.admin);
+
+    await mailroom.call(resolveEmailFailure, await getFailureRequest(mailroom, item, 'resend'));
+
+    expect(mailroom.inbox.emails).toMatchObject([{address: 'kept@example.com', subject}]);
   });
 });
 

@@ -49,6 +49,8 @@ type EmailDefinition<Content, Document> = {
   name: EmailKindName;
   /** What the e-mail is about, as ids. Pending entries outlive a release, so a change needs a migration. */
   contentSchema: z.ZodType<Content>;
+  /** Replaces the ids of the stored content that have changed since, before the topic and the template get it. */
+  resolveContent?: (dependencies: Dependencies, content: NoInfer<Content>) => Promise<NoInfer<Content>>;
   /** Without a topic, a failure is listed by itself under Needs attention. */
   topic?: EmailTopic<NoInfer<Content>, Document>;
   /** A failure this long after the e-mail was queued is final. The default is a day. */
@@ -81,6 +83,7 @@ export function defineEmailKind<Content extends object, Document extends {id: st
   definition: EmailDefinition<Content, Document>,
 ): EmailKind & {buildContent(content: Content): EmailContent} {
   const {name, contentSchema, topic, retryPeriodMs = DAY_MS} = definition;
+  const {resolveContent = async (_dependencies, content) => content} = definition;
 
   async function runTemplate(context: PostnookDraftContext, content: Content, documents: Document[]) {
     if (definition.sender === 'postnook') {
@@ -100,7 +103,7 @@ export function defineEmailKind<Content extends object, Document extends {id: st
     buildContent: content => ({...content, kind: name}),
 
     async draftEmail(dependencies, entry) {
-      const content = contentSchema.parse(entry.content);
+      const content = await resolveContent(dependencies, contentSchema.parse(entry.content));
       const documents = (await topic?.findDocuments(dependencies, entry, content)) ?? [];
       const {draft, sender} = await runTemplate({dependencies, entry}, content, documents);
       return draft && hasAddress(draft) ? {draft, sender, documentIds: documents.map(document => document.id)} : null;
@@ -109,7 +112,14 @@ export function defineEmailKind<Content extends object, Document extends {id: st
     async recordOutcome(dependencies, transaction, entry, outcome) {
       // Invalid content fails the attempt as `internal`, and that failure must still be recorded on the entry.
       const content = contentSchema.safeParse(entry.content).data;
-      return topic && content ? topic.recordOutcome(dependencies, transaction, entry, content, outcome) : null;
+      if (!topic || !content) return null;
+      return topic.recordOutcome(
+        dependencies,
+        transaction,
+        entry,
+        await resolveContent(dependencies, content),
+        outcome,
+      );
     },
   };
 }

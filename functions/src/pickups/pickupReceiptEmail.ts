@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {defineItemTopic} from '../items/itemTopic';
+import {resolveMergedRecipient} from '../items/mergedRecipient';
 import {defineEmailKind} from '../outbox/emailKind';
 
 const contentSchema = z.object({recipientId: z.string(), proofId: z.string()});
@@ -9,6 +10,7 @@ export const pickupReceiptEmail = defineEmailKind({
   name: 'pickup_receipt',
   sender: 'organisation',
   contentSchema,
+  resolveContent: resolveMergedRecipient,
   topic: defineItemTopic<z.infer<typeof contentSchema>>({
     findItemIds: async ({database}, {proofId}) =>
       (await database.pickupProofs.doc(proofId).get()).data()?.itemIds ?? [],

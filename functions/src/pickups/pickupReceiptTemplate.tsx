@@ -25,7 +25,8 @@ export async function draftPickupReceiptEmail(
   context: DraftContext,
   {recipientId, proofId}: {recipientId: string; proofId: string},
   items: Item[],
-): Promise<Draft> {
+): Promise<Draft | null> {
+  if (items.length === 0) return null;
   const {dependencies, organisation} = context;
   const {database} = dependencies;
   const recipient = await getRecipient(context, recipientId);

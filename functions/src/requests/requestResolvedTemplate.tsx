@@ -3,6 +3,7 @@ import {isClosedStatus} from '@postnook/domain/items/status';
 import {getItemNoun} from '@postnook/domain/notifications/template';
 import {REQUEST_TYPE_LABELS, type ActionRequest} from '@postnook/domain/requests/actionRequest';
 import {Section} from 'react-email';
+import {resolveMergedRecipient} from '../items/mergedRecipient';
 import {listCollectionPoints} from '../mail/collectionPoints';
 import {CollectionPoints} from '../mail/components/CollectionPoints';
 import {DetailsPanel, Paragraph, PrimaryButton, Title} from '../mail/components/elements';
@@ -64,7 +65,8 @@ export async function draftRequestResolvedEmail(
   [item]: Item[],
 ): Promise<Draft | null> {
   const {dependencies, organisation} = context;
-  const request = getOwnedDocument(await dependencies.database.actionRequests.doc(requestId).get(), organisation.id);
+  const snapshot = await dependencies.database.actionRequests.doc(requestId).get();
+  const request = await resolveMergedRecipient(dependencies, getOwnedDocument(snapshot, organisation.id));
   // Staff have since found that the item is someone else's, so its photos must not go to the earlier recipient.
   if (item?.recipientId !== request.recipientId) return null;
 

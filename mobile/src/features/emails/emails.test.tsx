@@ -1,4 +1,5 @@
 import {createMailroom, fillIn, launchApp, press} from '@postnook/dev/app/testing/launchApp';
+import {loseNextResponse} from '@postnook/dev/app/testing/loseNextResponse';
 import {createUniqueEmail} from '@postnook/dev/testing/accounts';
 import {screen} from '@testing-library/react-native';
 
@@ -72,11 +73,12 @@ test('a refused outbound confirmation is resent from its closed package', async 
   expect(await mailroom.getEmails()).toMatchObject([{address: sender.email, subject: 'Your package has been sent'}]);
 });
 
-test('a refused invitation is resent from Needs attention', async () => {
+test('a refused invitation is resent from Needs attention, also when the response is lost', async () => {
   const mailroom = await createMailroom();
   const {email} = await failInvitation(mailroom);
   await launchApp(mailroom);
   await press(/^1 e-mail not delivered/);
+  loseNextResponse('resolveEmailFailure');
 
   await press('Resend');
 
