@@ -3,6 +3,7 @@ import type {UnexpectedItem} from '@postnook/domain/shelves/unexpectedItems';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {PullToRefresh} from '@app/components/mailroom/pull-to-refresh';
 import {AppText} from '@app/components/primitives/app-text';
 import {space} from '@app/theme/tokens';
 import type {ActiveCheck} from '../hooks/useShelfCheck';
@@ -28,7 +29,7 @@ function buildSection(heading: string, rows: RowContent[]): ListEntry[] {
   return rows.length > 0 ? [{type: 'heading', key: heading}, ...entries] : [];
 }
 
-export function CheckList({check}: {check: ActiveCheck}) {
+export function CheckList({check, onRefresh}: {check: ActiveCheck; onRefresh: () => Promise<unknown>}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const buildItemRows = (items: Item[]) => items.map(item => ({type: 'item', item}) as const);
@@ -60,6 +61,7 @@ export function CheckList({check}: {check: ActiveCheck}) {
         )
       }
       ListHeaderComponent={<CheckHeader check={check} />}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={CONTENT_POSITION}
     />

@@ -58,7 +58,7 @@ export function ShelfCheckScreen({route}: ScreenProps<'ShelfCheck'>) {
       savedAt={query.updatedAt}
       footer={<FinishButton check={check} onFinished={setFinalCounts} />}
     >
-      <CheckList check={check} />
+      <CheckList check={check} onRefresh={query.refresh} />
       <ConfirmSheet
         isVisible={isRestarting}
         onClose={() => setIsRestarting(false)}
