@@ -124,7 +124,7 @@ async function eraseFromItem(context: ErasureContext, itemId: string): Promise<I
 }
 
 /** Erases a proof that the subject gave, or whose items are all erased. Anyone else's item keeps its proof. */
-export async function eraseFromProof(context: ErasureContext, proofId: string): Promise<void> {
+async function eraseFromProof(context: ErasureContext, proofId: string): Promise<void> {
   const {dependencies, orgId, subject} = context;
   const {firestore, items, pickupProofs} = dependencies.database;
   await firestore.runTransaction(async transaction => {

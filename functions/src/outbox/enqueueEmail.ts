@@ -12,7 +12,7 @@ export interface Email extends Pick<OutboxEntry, 'orgId' | 'content'> {
   groupIds?: string[];
 }
 
-export function buildOutboxEntry(dependencies: Dependencies, email: Email): OutboxEntry {
+function buildOutboxEntry(dependencies: Dependencies, email: Email): OutboxEntry {
   const {id, orgId, content, actor = SYSTEM_ACTOR, groupIds = []} = email;
   const now = dependencies.getTime();
   return {

@@ -39,7 +39,7 @@ export function useLiveQuery<Data>(
   }
 
   const subscribe = useEffectEvent(() =>
-    backend.watch(
+    backend.subscribeToSource(
       getSource(scope),
       value => {
         queryClient.setQueryData<Data>(queryKey, () => value);

@@ -33,7 +33,7 @@ afterEach(() => jest.useRealTimers());
 test('an auth error is retried once while the session holds', async () => {
   const {backend} = createTestBackend();
 
-  const result = await backend.run(jest.fn().mockRejectedValueOnce(AUTH_ERROR).mockResolvedValue('data'));
+  const result = await backend.runRequest(jest.fn().mockRejectedValueOnce(AUTH_ERROR).mockResolvedValue('data'));
 
   expect(result).toBe('data');
 });
@@ -43,7 +43,7 @@ test('an auth error is not retried once the check has ended the session', async 
   sessionService.verifySession.mockImplementation(async () => sessionStore.setState({session: null}));
   const sendRequest = jest.fn().mockRejectedValue(AUTH_ERROR);
 
-  await expect(backend.run(sendRequest)).rejects.toBe(AUTH_ERROR);
+  await expect(backend.runRequest(sendRequest)).rejects.toBe(AUTH_ERROR);
   expect(sendRequest).toHaveBeenCalledTimes(1);
 });
 
@@ -52,14 +52,14 @@ test('offline, a request fails without being sent', async () => {
   connectionStore.setState({isConnected: false});
   const sendRequest = jest.fn();
 
-  await expect(backend.run(sendRequest)).rejects.toMatchObject({code: 'offline'});
+  await expect(backend.runRequest(sendRequest)).rejects.toMatchObject({code: 'offline'});
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
 test('a listener with no value after 10 seconds marks the server as not responding', () => {
   jest.useFakeTimers();
   const {backend, connectionStore} = createTestBackend();
-  backend.watch(() => () => {}, jest.fn(), jest.fn());
+  backend.subscribeToSource(() => () => {}, jest.fn(), jest.fn());
 
   jest.advanceTimersByTime(10_000);
 
@@ -70,7 +70,7 @@ test("a callable's response does not mark the server as responding", async () =>
   const {backend, connectionStore} = createTestBackend();
   connectionStore.setState({isServerResponding: false});
 
-  await backend.run(async () => 'data');
+  await backend.runRequest(async () => 'data');
 
   expect(connectionStore.getState().isServerResponding).toBe(false);
 });
@@ -79,7 +79,7 @@ test('a failed listener starts again after 5 seconds', () => {
   jest.useFakeTimers();
   const {source, listeners} = createTestSource();
   const onValue = jest.fn();
-  createTestBackend().backend.watch(source, onValue, jest.fn());
+  createTestBackend().backend.subscribeToSource(source, onValue, jest.fn());
   listeners[0].onError(new AppError('unknown', 'Internal error'));
 
   jest.advanceTimersByTime(5000);
@@ -93,7 +93,7 @@ test("a listener's next auth error repeats a session check that got no answer", 
   const {backend, sessionService} = createTestBackend();
   const {source, listeners} = createTestSource();
   sessionService.verifySession.mockRejectedValueOnce(new AppError('offline', 'No network'));
-  backend.watch(source, jest.fn(), jest.fn());
+  backend.subscribeToSource(source, jest.fn(), jest.fn());
   listeners[0].onError(AUTH_ERROR);
   await jest.advanceTimersByTimeAsync(5000);
 
@@ -105,7 +105,7 @@ test("a listener's next auth error repeats a session check that got no answer", 
 test('a failed listener does not start again once it is unsubscribed', () => {
   jest.useFakeTimers();
   const {source, listeners} = createTestSource();
-  const unsubscribe = createTestBackend().backend.watch(source, jest.fn(), jest.fn());
+  const unsubscribe = createTestBackend().backend.subscribeToSource(source, jest.fn(), jest.fn());
   listeners[0].onError(new AppError('unknown', 'Internal error'));
 
   unsubscribe();

@@ -53,7 +53,7 @@ export function createBackend({
   }
 
   /** Runs a request that has a timeout of its own. After an auth error it tries once more, if the session holds. */
-  async function run<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
+  async function runRequest<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
     const uid = getSessionUid();
     try {
       return await runOnce(sendRequest);
@@ -69,7 +69,7 @@ export function createBackend({
    * Subscribes to `source`. It reports a `timeout` when the first value is late, and keeps listening. Firestore ends a
    * listener at its first error, so it subscribes again after one.
    */
-  function watch<Value>(
+  function subscribeToSource<Value>(
     source: LiveSource<Value>,
     onValue: (value: Value) => void,
     onError: (error: AppError) => void,
@@ -115,13 +115,13 @@ export function createBackend({
   }
 
   return {
-    run,
-    watch,
+    runRequest,
+    subscribeToSource,
     /** Runs a Firestore request, which the SDK would otherwise wait for without a limit. */
     runWithTimeout: <Value>(sendRequest: () => Promise<Value>, timeoutMs = readTimeoutMs) =>
-      run(() => withTimeout(sendRequest(), timeoutMs)),
+      runRequest(() => withTimeout(sendRequest(), timeoutMs)),
     call: <Contract extends Callable>(contract: Contract, request: CallableRequest<Contract>) =>
-      run(() => callFunction(firebase.functions, contract, request)),
+      runRequest(() => callFunction(firebase.functions, contract, request)),
   };
 }
 

@@ -22,7 +22,7 @@ function createQueue({
   const reportError = jest.fn();
   const queueStore = createCaptureQueueStore(storage, reportError);
   const backend = {
-    run: sendRequest => sendRequest(),
+    runRequest: sendRequest => sendRequest(),
     call({name}, request) {
       if (name !== 'createBatch') calls.push(`${name} ${request.itemId ?? request.itemIds}`);
       return respond(name, request);

@@ -35,7 +35,7 @@ interface CaptureQueueDependencies {
   connectionStore: ConnectionStore;
   captureFiles: FileStore;
   mediaStore: MediaStore;
-  backend: Pick<Backend, 'call' | 'run'>;
+  backend: Pick<Backend, 'call' | 'runRequest'>;
   /** The delay before the first retry; it doubles with each further failure. */
   retryDelayMs?: number;
 }
@@ -96,7 +96,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
       createdBatchIds.add(batchId);
     }
     assertSessionActive(capture);
-    await backend.run(() => mediaStore.put(id, bytes, 'image/jpeg'));
+    await backend.runRequest(() => mediaStore.put(id, bytes, 'image/jpeg'));
     assertSessionActive(capture);
     await backend.call(extractItemCallable, {
       itemId: id,
@@ -115,7 +115,7 @@ export function createCaptureQueue(dependencies: CaptureQueueDependencies) {
   async function sendEdits(itemId: string, {damagePhotoKeys, ...details}: CaptureEdits): Promise<void> {
     for (const key of damagePhotoKeys ?? []) {
       const bytes = await captureFiles.readFile(key);
-      if (bytes) await backend.run(() => mediaStore.put(key, bytes, 'image/jpeg'));
+      if (bytes) await backend.runRequest(() => mediaStore.put(key, bytes, 'image/jpeg'));
     }
     await backend.call(updateItemCallable, {itemId, details, damagePhotoKeys});
   }

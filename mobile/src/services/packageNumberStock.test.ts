@@ -26,7 +26,7 @@ function createPhone() {
       getTime: () => clock.now,
     });
     stop = stock.start(orgId);
-    await stock.refill();
+    await stock.refillStock();
     return stock;
   }
 
@@ -70,7 +70,7 @@ test('leases more when fewer than 30 are left', async () => {
   const stock = await phone.launch();
 
   await takeNumbers(stock, 16);
-  await stock.refill();
+  await stock.refillStock();
 
   expect(phone.getRequests().map(request => request.count)).toEqual([45, 16]);
 });

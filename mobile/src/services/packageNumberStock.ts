@@ -87,7 +87,7 @@ export function createPackageNumberStock(dependencies: PackageNumberStockDepende
   }
 
   /** Leases numbers if the stock is low. It never rejects, because the next refill repeats a failed one. */
-  async function refill(): Promise<void> {
+  async function refillStock(): Promise<void> {
     if (!activeOrgId || !connectionStore.getState().isConnected) return;
     runningRefill ??= leaseNumbers(activeOrgId)
       .catch(() => undefined)
@@ -96,14 +96,14 @@ export function createPackageNumberStock(dependencies: PackageNumberStockDepende
   }
 
   return {
-    refill,
+    refillStock,
 
     /** Keeps numbers of `orgId` in stock until the returned function is called. */
     start(orgId: string): () => void {
       activeOrgId = orgId;
-      const timer = setInterval(() => void refill(), REFILL_INTERVAL_MS);
-      const unsubscribe = connectionStore.subscribe(() => void refill());
-      void refill();
+      const timer = setInterval(() => void refillStock(), REFILL_INTERVAL_MS);
+      const unsubscribe = connectionStore.subscribe(() => void refillStock());
+      void refillStock();
       return () => {
         activeOrgId = null;
         clearInterval(timer);
@@ -123,7 +123,7 @@ export function createPackageNumberStock(dependencies: PackageNumberStockDepende
         const numbers = stock.numbers.filter(otherEntry => otherEntry !== entry);
         return {stock: {...stock, numbers}, result: {number: entry.number, leaseId: entry.leaseId}};
       }).catch(() => null);
-      void refill();
+      void refillStock();
       return leasedNumber;
     },
   };

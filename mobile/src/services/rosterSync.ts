@@ -39,7 +39,7 @@ interface RosterState {
 
 interface RosterSyncDependencies {
   scope: Scope;
-  backend: Pick<Backend, 'runWithTimeout' | 'watch'>;
+  backend: Pick<Backend, 'runWithTimeout' | 'subscribeToSource'>;
   /** A university's roster exceeds what Android's AsyncStorage can hold, so it is a file. */
   cacheFiles: FileStore;
   reportError(error: unknown): void;
@@ -121,7 +121,7 @@ export function createRosterSync({
         const changes = await fetchChanges();
         if (!isActive) return;
         applyChanges(changes);
-        cancelSync = backend.watch(
+        cancelSync = backend.subscribeToSource(
           watchChangedRecipients(scope, cursor),
           recipients => applyChanges({recipients, readAt: getTime()}),
           error => store.setState({error}),

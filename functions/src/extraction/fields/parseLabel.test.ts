@@ -94,9 +94,9 @@ test('a notice on a bag that starts with "TO" is not an address', () => {
   expect(parseValues([buildParagraph({left: 300, top: 600}, ADDRESSEE), notice]).recipientNameRaw).toBe('Ana Ruiz');
 });
 
-test('a speck between two lines does not split the address', () => {
-  const speck = buildParagraph({left: 310, top: 619, height: 8}, ['a']);
-  expect(parseValues([buildParagraph({left: 300, top: 600}, ADDRESSEE), speck]).recipientNameRaw).toBe('Ana Ruiz');
+test('a noise line between two lines does not split the address', () => {
+  const noiseLine = buildParagraph({left: 310, top: 619, height: 8}, ['a']);
+  expect(parseValues([buildParagraph({left: 300, top: 600}, ADDRESSEE), noiseLine]).recipientNameRaw).toBe('Ana Ruiz');
 });
 
 test('the brand on a reused box is not the retailer', () => {

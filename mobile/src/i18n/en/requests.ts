@@ -68,7 +68,7 @@ export const requests = {
   scan: {
     title: 'Snap and send',
     cameraHint: 'Fill the frame with one page, and keep other people’s mail out',
-    emptyTray: 'Take one photo of each page, up to {{max}}.',
+    emptyList: 'Take one photo of each page, up to {{max}}.',
     progress: '{{count}} of {{max}} pages',
     shortProgress: '{{count}} of {{max}}',
     limit: 'One e-mail holds {{max}} pages. For more, they can ask again.',

@@ -24,7 +24,9 @@ export function useCodeRequestMutation() {
 
 export function useCodeSignInMutation(email: string) {
   const {backend, sessionService} = useRuntime();
-  return useMutation({mutationFn: (code: string) => backend.run(() => sessionService.signInWithCode(email, code))});
+  return useMutation({
+    mutationFn: (code: string) => backend.runRequest(() => sessionService.signInWithCode(email, code)),
+  });
 }
 
 export function useSetPasswordMutation(email: string) {
@@ -41,7 +43,7 @@ export function useOrganisationCheckMutation() {
   const {backend, sessionService, sessionStore} = useRuntime();
   return useMutation({
     async mutationFn() {
-      await backend.run(sessionService.refreshSession);
+      await backend.runRequest(sessionService.refreshSession);
       return Boolean(sessionStore.getState().session?.orgId);
     },
   });

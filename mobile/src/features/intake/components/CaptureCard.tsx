@@ -21,7 +21,7 @@ import {formatTimeAgo, joinParts} from '@app/utils/format';
 import {showErrorToast} from '@app/utils/toast';
 import {CARD_THUMBNAIL_SIZE, useStyles} from './ReviewCard.styles';
 
-function getRefusalMessage(code: ErrorCode): string {
+function getNonRetryableErrorMessage(code: ErrorCode): string {
   if (code === 'not_found') return i18n.t('intake.card.missingPhoto');
   if (code === 'batch_full') return i18n.t('intake.card.batchFull');
   return getErrorMessage(new AppError(code, 'The server refused a capture'));
@@ -29,7 +29,7 @@ function getRefusalMessage(code: ErrorCode): string {
 
 function getStatusText({refusalCode, failureCode}: Capture, isOnline: boolean) {
   if (refusalCode) {
-    return {title: i18n.t('intake.card.refused'), message: getRefusalMessage(refusalCode), hasFailed: true};
+    return {title: i18n.t('intake.card.refused'), message: getNonRetryableErrorMessage(refusalCode), hasFailed: true};
   }
   if (failureCode && isOnline) {
     const hintKey = failureCode === 'timeout' ? 'intake.card.timeoutHint' : 'intake.card.failingHint';

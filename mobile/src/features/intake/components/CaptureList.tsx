@@ -30,13 +30,20 @@ const BADGES = {
   refused: {icon: X, color: 'errorOnDark'},
 } as const;
 
-interface ShotProps extends Pick<BatchEntry, 'id' | 'state' | 'packageNumber' | 'item'> {
+interface CaptureThumbnailProps extends Pick<BatchEntry, 'id' | 'state' | 'packageNumber' | 'item'> {
   number: number;
   onSelect: (id: string) => void;
 }
 
 /** Memoized, because every step of one photo's upload rebuilds all of the batch's entries. */
-const Shot = memo(function Shot({id, state, packageNumber, item, number, onSelect}: ShotProps) {
+const CaptureThumbnail = memo(function CaptureThumbnail({
+  id,
+  state,
+  packageNumber,
+  item,
+  number,
+  onSelect,
+}: CaptureThumbnailProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -80,7 +87,7 @@ export function CaptureList({entries, onSelect}: CaptureListProps) {
     <Row role="group" aria-label={label} style={styles.tray}>
       {entries.length === 0 ? (
         <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {t('intake.scan.emptyTray')}
+          {t('intake.scan.emptyList')}
         </AppText>
       ) : (
         <FlatList
@@ -88,7 +95,7 @@ export function CaptureList({entries, onSelect}: CaptureListProps) {
           data={[...entries].reverse()}
           keyExtractor={entry => entry.id}
           renderItem={({item: {id, state, packageNumber, item}, index}) => (
-            <Shot
+            <CaptureThumbnail
               id={id}
               state={state}
               packageNumber={packageNumber}

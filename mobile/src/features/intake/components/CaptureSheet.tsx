@@ -43,8 +43,8 @@ export function CaptureSheet({entries, selectedId, onClose, onRemoved}: CaptureS
         joinParts(item && recipient ? getAddresseeName(item, recipient) : item?.recipientNameRaw, item?.carrier) ||
         t(`intake.state.${state}`)
       }
-      confirmLabel={t('intake.scan.removeShot')}
-      cancelLabel={t('intake.scan.keepShot')}
+      confirmLabel={t('intake.scan.removeCapture')}
+      cancelLabel={t('intake.scan.keepCapture')}
       isDestructive
       isLoading={removeEntry.isPending}
       requiresConnection={!entry.capture}

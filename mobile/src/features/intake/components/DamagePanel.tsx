@@ -75,7 +75,7 @@ export function DamagePanel({entry, details, isShooting, onShoot, onEdit, onWrit
         ))}
         {damagePhotoKeys.length === 0 && (
           <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {t('intake.damage.emptyTray', {max: MAX_DAMAGE_PHOTO_COUNT})}
+            {t('intake.damage.emptyList', {max: MAX_DAMAGE_PHOTO_COUNT})}
           </AppText>
         )}
       </Row>

@@ -40,15 +40,17 @@ export function ReviewCard({entry, item, isResolvedHere, onResolve}: ReviewCardP
   const {state, original} = entry;
   const openItem = () =>
     navigation.navigate(isClosedStatus(item.status) ? 'ItemDetail' : 'ItemEdit', {itemId: item.id});
-  const doubtfulNames = CARD_FIELD_NAMES.filter(name => item[name] && isLowConfidence(item.fieldConfidence[name]));
+  const lowConfidenceFieldNames = CARD_FIELD_NAMES.filter(
+    name => item[name] && isLowConfidence(item.fieldConfidence[name]),
+  );
 
   return (
     <Card style={[styles.card, state !== 'matched' && state !== 'reading' && styles.attention]}>
-      <ReviewSummary entry={entry} item={item} omittedFieldNames={doubtfulNames} onPress={openItem} />
-      {doubtfulNames.length > 0 && (
+      <ReviewSummary entry={entry} item={item} omittedFieldNames={lowConfidenceFieldNames} onPress={openItem} />
+      {lowConfidenceFieldNames.length > 0 && (
         // Screen readers read the fields one by one, and open the item from the summary above.
         <Pressable accessible={false} tabIndex={-1} onPress={openItem}>
-          <LabelFieldGrid item={item} fieldNames={doubtfulNames} />
+          <LabelFieldGrid item={item} fieldNames={lowConfidenceFieldNames} />
         </Pressable>
       )}
 

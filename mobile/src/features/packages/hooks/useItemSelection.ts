@@ -60,10 +60,14 @@ export function useItemSelection(list: ItemList | undefined, criteria: ItemCrite
   const fullCriteria = fullList?.criteria;
   useEffect(() => {
     if (!fullCriteria) return;
-    return backend.watch(watchMatchingItems(scope, fullCriteria, MAX_SELECTED_ITEM_COUNT + 1), receiveItems, error => {
-      showErrorToast(error);
-      stop();
-    });
+    return backend.subscribeToSource(
+      watchMatchingItems(scope, fullCriteria, MAX_SELECTED_ITEM_COUNT + 1),
+      receiveItems,
+      error => {
+        showErrorToast(error);
+        stop();
+      },
+    );
   }, [backend, scope, fullCriteria, stop]);
 
   function selectAll(): void {

@@ -66,7 +66,7 @@ export function CodeProof({recipient, collector, entry, isSufficient}: CodeProof
           <QrScanner
             title={t('pickup.scanner.title')}
             isRecipientAccepted={recipientId => getCodeHolderIds(collector, recipient).includes(recipientId)}
-            refusalMessage={t('pickup.scanner.otherPerson')}
+            rejectedRecipientMessage={t('pickup.scanner.otherPerson')}
             onScan={({code}) => {
               setIsScanning(false);
               entry.changeCode(code);

@@ -14,7 +14,7 @@ interface QrScannerProps {
   title: string;
   isRecipientAccepted: (recipientId: string) => boolean;
   /** Shows for a pickup code whose recipient is not accepted. */
-  refusalMessage: string;
+  rejectedRecipientMessage: string;
   ignoredCode?: string;
   /** Called once, for the first accepted code. */
   onScan: (payload: QrPayload) => void;
@@ -30,7 +30,7 @@ function isParcelBarcode(text: string): boolean {
 export function QrScanner({
   title,
   isRecipientAccepted,
-  refusalMessage,
+  rejectedRecipientMessage,
   ignoredCode,
   onScan,
   acceptIdCard,
@@ -57,7 +57,9 @@ export function QrScanner({
     }
     // The parcels on the counter pass through the camera's view, which is not an error.
     if (!payload && isParcelBarcode(text)) return;
-    const message = payload ? refusalMessage : t(acceptIdCard ? 'people.unknownCard' : 'pickup.scanner.notPickupCode');
+    const message = payload
+      ? rejectedRecipientMessage
+      : t(acceptIdCard ? 'people.unknownCard' : 'pickup.scanner.notPickupCode');
     if (message !== errorMessage) playHaptic('failure');
     setErrorMessage(message);
   }

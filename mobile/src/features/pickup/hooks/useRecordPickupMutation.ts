@@ -6,9 +6,7 @@ import {useMutation} from '@tanstack/react-query';
 import {toByteArray} from 'base64-js';
 import {useState} from 'react';
 import {useRuntime} from '@app/hooks/contexts';
-import {queryKeys} from '@app/hooks/queryKeys';
-import {useLiveQuery} from '@app/hooks/useLiveQuery';
-import {watchPickupProof} from '@app/repositories/itemHistory';
+import {useNewProof} from '@app/hooks/useNewProof';
 import {playHaptic} from '@app/utils/haptics';
 import {showErrorToast} from '@app/utils/toast';
 import type {CompleteProof} from './useProofDraft';
@@ -44,22 +42,21 @@ function describeRecordedPickup(proof: PickupProof, attempts: SubmittedPickup[])
   };
 }
 
-/** Records one pickup. Every attempt has the same proof id, so a retry after a timeout cannot make a second proof. */
+/** Records one pickup, however many attempts that takes. */
 export function useRecordPickupMutation(recipientId: string) {
   const {backend, services} = useRuntime();
-  const [proofId] = useState(() => services.createId());
+  const {proofId, storedProof, markAttempted} = useNewProof();
   const [attempts, setAttempts] = useState<SubmittedPickup[]>([]);
 
   async function uploadEvidence(proof: CompleteProof): Promise<ProofInput> {
     if (!('base64' in proof)) return proof;
-    await backend.run(() => services.mediaStore.put(proof.key, toByteArray(proof.base64), proof.mime));
+    await backend.runRequest(() => services.mediaStore.put(proof.key, toByteArray(proof.base64), proof.mime));
     return {method: proof.method, evidenceKey: proof.key};
   }
 
   const {
     mutate,
     data: returnedProof,
-    isIdle,
     isPending,
   } = useMutation({
     mutationFn: async ({collector, items, remoteItems, proof}: SubmittedPickup) =>
@@ -72,22 +69,15 @@ export function useRecordPickupMutation(recipientId: string) {
         remoteItemIds: remoteItems.slice(0, MAX_PICKUP_ITEM_COUNT).map(item => item.id),
         proof: await uploadEvidence(proof),
       }),
-    onMutate: attempt => setAttempts(previous => [...previous, attempt]),
+    onMutate(attempt) {
+      markAttempted();
+      setAttempts(previous => [...previous, attempt]);
+    },
     onError(error) {
       playHaptic('failure');
       showErrorToast(error);
     },
   });
-
-  // The proof also exists when the response is lost.
-  const {data: storedProof} = useLiveQuery(
-    queryKeys.pickups.proof(proofId),
-    scope => watchPickupProof(scope, proofId),
-    {
-      enabled: !isIdle,
-      meta: {isPersisted: false},
-    },
-  );
 
   const recordedProof = returnedProof ?? storedProof;
   return {

@@ -34,7 +34,7 @@ export function PickupStartScreen({navigation, route}: ScreenProps<'PickupStart'
         title={t('pickup.title')}
         isRecipientAccepted={recipientId => !isLoaded || recipientsById.has(recipientId)}
         ignoredCode={ignoredCode}
-        refusalMessage={t('pickup.scanner.unknownPerson')}
+        rejectedRecipientMessage={t('pickup.scanner.unknownPerson')}
         onScan={payload => navigation.replace('Pickup', {...payload, isFromScanner: true})}
         acceptIdCard={cardHolders.length > 0 ? acceptIdCard : undefined}
         onClose={() => navigation.goBack()}

@@ -40,7 +40,7 @@ export function ScanPageCamera({pages, index, onCapture, onClose}: ScanPageCamer
       <Row accessible aria-label={progress} style={styles.tray}>
         {pages.length === 0 ? (
           <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {t('requests.scan.emptyTray', {max: MAX_SCAN_PAGE_COUNT})}
+            {t('requests.scan.emptyList', {max: MAX_SCAN_PAGE_COUNT})}
           </AppText>
         ) : (
           <FlatList

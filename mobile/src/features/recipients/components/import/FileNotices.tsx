@@ -5,7 +5,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@app/components/primitives/app-text';
 import {Notice} from '@app/components/primitives/notice';
-import {formatList} from './formatList';
+import {formatTruncatedList} from './formatTruncatedList';
 import {hasAccent} from './previewEntries';
 
 const MAX_ACCENTED_NAME_COUNT = 4;
@@ -20,7 +20,7 @@ export function FileNotices({roster}: {roster: ParsedRoster}) {
         <Notice tone="warning" icon={Languages} title={t('encodingTitle')} message={t('encodingMessage')}>
           {accentedNames.length > 0 && (
             <AppText variant="label" weight="bold" tone="warning">
-              {formatList(accentedNames, MAX_ACCENTED_NAME_COUNT)}
+              {formatTruncatedList(accentedNames, MAX_ACCENTED_NAME_COUNT)}
             </AppText>
           )}
         </Notice>

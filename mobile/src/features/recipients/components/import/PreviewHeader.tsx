@@ -8,7 +8,7 @@ import {ToggleRow} from '@app/components/primitives/list-row';
 import type {ImportPreview} from '../../hooks/useImportPreview';
 import {CountTile} from './CountTile';
 import {FileNotices} from './FileNotices';
-import {formatList} from './formatList';
+import {formatTruncatedList} from './formatTruncatedList';
 import type {PreviewGroupName} from './previewEntries';
 import {useStyles} from './PreviewStep.styles';
 
@@ -66,7 +66,7 @@ export function PreviewHeader({roster, preview, groupNames, groupName, onSelectG
           )}
           {unusedHeaders.length > 0 && (
             <AppText variant="label" color="textSecondary">
-              {t('preview.unusedColumns', {headers: formatList(unusedHeaders, MAX_UNUSED_COLUMN_COUNT)})}
+              {t('preview.unusedColumns', {headers: formatTruncatedList(unusedHeaders, MAX_UNUSED_COLUMN_COUNT)})}
             </AppText>
           )}
         </Column>

@@ -8,7 +8,7 @@ import {Screen} from '@app/components/mailroom/screen';
 import {SuccessHeader} from '@app/components/primitives/success-header';
 import type {ImportResult} from '@app/services/rosterImport';
 import {CountTile} from './CountTile';
-import {formatList} from './formatList';
+import {formatTruncatedList} from './formatTruncatedList';
 
 const MAX_REJECTED_NAME_COUNT = 10;
 
@@ -31,7 +31,7 @@ export function ResultStep({result, onDone}: ResultStepProps) {
           icon={TriangleAlert}
           title={t('rosterImport.result.rejected', {count: result.rejectedNames.length})}
           message={t('rosterImport.result.rejectedHint', {
-            names: formatList(result.rejectedNames, MAX_REJECTED_NAME_COUNT),
+            names: formatTruncatedList(result.rejectedNames, MAX_REJECTED_NAME_COUNT),
           })}
         />
       )}

@@ -7,6 +7,7 @@ import type {ParsedRoster, SkippedRow} from '@postnook/domain/rosterImport/roste
 import {difference, partition} from 'es-toolkit/array';
 import {i18n} from '@app/i18n';
 import {formatRecipientDetails, joinParts} from '@app/utils/format';
+import {joinLines} from '@app/utils/formatRecipient';
 
 export type PreviewGroupName = 'additions' | 'updates' | 'skippedRows' | 'archivals';
 
@@ -26,10 +27,6 @@ const t = i18n.getFixedT(null, null, 'rosterImport');
 
 export function hasAccent(name: string): boolean {
   return /\P{ASCII}/u.test(name);
-}
-
-function joinLines(...lines: (string | false | null)[]): string {
-  return lines.filter(Boolean).join('\n');
 }
 
 function describeAddition(recipient: Recipient, householdNames: string[]): string {
