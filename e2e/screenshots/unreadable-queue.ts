@@ -12,7 +12,8 @@ const captureUnreadableQueue: Scenario = async ({createMailroom, openApp, captur
   await press(page, '1 photo could not be uploaded');
   await waitForText(page, /^Its shelf and batch were lost/);
   await capture(page, 'upload-queue-unreadable-toast');
-  await page.getByText('Some waiting photos lost their details').waitFor({state: 'hidden'});
+  // A toast stays in the page after it has slid out of view.
+  await page.locator('[aria-hidden=true]', {hasText: 'Some waiting photos lost their details'}).waitFor();
   await capture(page, 'upload-queue-unreadable');
 };
 
