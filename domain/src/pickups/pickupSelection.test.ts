@@ -37,8 +37,8 @@ describe('the initial householdName', () => {
     expect(startPickup(createItems(names), {householdNames}).householdName).toBe(expectedName);
   });
 
-  test('is that of the member whom staff looked up', () => {
-    expect(startPickup(createItems(['Marta']), {householdNames, householdName: 'Tom'}).householdName).toBe('Tom');
+  test.each(['Tom', null])('is %s when staff looked that person up', householdName => {
+    expect(startPickup(createItems(['Marta']), {householdNames, householdName}).householdName).toBe(householdName);
   });
 });
 

@@ -57,16 +57,17 @@ interface PickupStart extends Pick<PickupSelection, 'collectorId' | 'isBusinessP
   itemId?: string;
   /** The members of the household who may collect. */
   householdNames?: string[];
-  /** The member whose name staff looked up. */
+  /** Whom staff looked up: a member, or `null` for the recipient. Absent when the pickup started another way. */
   householdName?: string | null;
 }
 
-/** Unless staff looked up a member of the household, one is the collector only when every selected item is for them. */
+/** Unless staff looked someone up, a member of the household is the collector when every selected item is for them. */
 export function createPickupSelection(start: PickupStart): PickupSelection {
   const {ownItems, itemId, householdNames = [], householdName, ...choices} = start;
   const ownRows = createRows(ownItems).map(row => (itemId ? {...row, selectionOverride: row.item.id === itemId} : row));
   const selection = {...choices, householdName: null, ownRows, colleagueRows: null};
-  const names = householdName ? [householdName] : uniq(getSelectedItems(selection).map(item => item.householdName));
+  const names =
+    householdName !== undefined ? [householdName] : uniq(getSelectedItems(selection).map(item => item.householdName));
   const member = names.length === 1 ? householdNames.find(name => name === names[0]) : undefined;
   return {...selection, householdName: member ?? null};
 }

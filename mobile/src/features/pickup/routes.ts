@@ -7,7 +7,7 @@ export interface PickupParams {
   recipientId: string;
   /** Preselects another person as the collector. */
   collectorId?: string;
-  /** Preselects this member of the recipient's household as the collector. */
+  /** Preselects the collector within the household: a member, or `null` for the recipient. */
   householdName?: string | null;
   /** Preselects only this item. */
   itemId?: string;

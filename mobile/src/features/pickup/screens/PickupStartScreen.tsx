@@ -24,7 +24,7 @@ export function PickupStartScreen({navigation, route}: ScreenProps<'PickupStart'
 
   function acceptIdCard(text: string): boolean {
     const holder = findByExternalId(cardHolders, text);
-    if (holder) navigation.replace('Pickup', {recipientId: holder.id, isFromScanner: true});
+    if (holder) navigation.replace('Pickup', {recipientId: holder.id, householdName: null, isFromScanner: true});
     return holder !== undefined;
   }
 
