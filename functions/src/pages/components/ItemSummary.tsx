@@ -28,7 +28,7 @@ export function ItemSummary({item, thumbnailUrl, damagePhotoUrls, timeZone}: Ite
         {item.isMissing && (
           <span className="pill">
             <Search />
-            We’re looking for it
+            Not found yet
           </span>
         )}
         {item.transfer && (

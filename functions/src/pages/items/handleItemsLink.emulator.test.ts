@@ -81,8 +81,15 @@ test('names the household member whom an item is for', async () => {
   expect((await openPage(await createRecipientUrl('items'))).text).toContain('For Marco Ruiz');
 });
 
-test('marks a missing item', async () => {
+test('marks a missing item among others', async () => {
+  const {createRecipientUrl, addItem, recipient} = await createPagesMailroom();
+  await addItem({status: 'awaiting_pickup', recipientId: recipient.id, isMissing: true});
+
+  expect((await openPage(await createRecipientUrl('items'))).text).toContain('Not found yet');
+});
+
+test('asks the recipient not to come while their only item is missing', async () => {
   const {createRecipientUrl} = await createPagesMailroom({isMissing: true});
 
-  expect((await openPage(await createRecipientUrl('items'))).html).toContain('We’re looking for it');
+  expect((await openPage(await createRecipientUrl('items'))).heading).toBe('Please ask us before you come');
 });

@@ -12,7 +12,7 @@ import type {Dependencies} from '../../shared/dependencies';
 import {createPageUrl} from '../../shared/pageLinks';
 import {CollectionPoints} from '../components/CollectionPoints';
 import {ItemSummary} from '../components/ItemSummary';
-import {NO_ITEMS_PAGE} from '../noticePages';
+import {MISSING_ITEMS_PAGE, NO_ITEMS_PAGE} from '../noticePages';
 import type {Page, PageRequest} from '../page';
 import {readItemSummary} from './readItemSummary';
 
@@ -95,6 +95,8 @@ export async function handleItemsLink(dependencies: Dependencies, pageRequest: P
   if (itemCount === 0) return NO_ITEMS_PAGE;
 
   const items = getReadableDocuments(docs.slice(0, PAGE_SIZE));
+  if (items.filter(item => item.isMissing).length === itemCount) return MISSING_ITEMS_PAGE;
+
   const groups = groupByMailroom(pageRequest.organisation, items);
   const lastItem = docs.length > PAGE_SIZE ? items.at(-1) : undefined;
   const newCodeUrl = await createPageUrl(dependencies, recipient, {page: 'new_code'}, token.expiresAt);

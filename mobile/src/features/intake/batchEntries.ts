@@ -30,8 +30,8 @@ const UNMARKED = {isLetter: false, perishable: false, isDamaged: false, damageNo
 
 const ATTENTION_STATES: EntryState[] = ['refused', 'unreadable', 'unmatched', 'duplicate', 'archived'];
 
-export function needsAttention({state}: BatchEntry): boolean {
-  return ATTENTION_STATES.includes(state);
+export function needsAttention({state, item}: BatchEntry): boolean {
+  return ATTENTION_STATES.includes(state) || item?.isMissing === true;
 }
 
 export function getCaptureState({refusalCode, failureCode}: Capture, isOnline: boolean): EntryState {

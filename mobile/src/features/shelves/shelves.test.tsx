@@ -159,6 +159,25 @@ test('a missing package needs attention until it is found', async () => {
   expect(await mailroom.getItem(item.id)).toMatchObject({isMissing: false, location: 'C2'});
 });
 
+test('Review and Home offer to notify a missing package only once it is found', async () => {
+  const mailroom = await createMailroom(SHELVES);
+  const {id: recipientId} = await mailroom.addRecipient();
+  const {id: batchId} = await mailroom.addBatch({staffId: mailroom.staff.id, itemCount: 1});
+  const fields = {recipientId, status: 'awaiting_notification', location: 'A3', isMissing: true};
+  await mailroom.addItem(fields);
+  await mailroom.addItem({...fields, batchId, inReview: true});
+  await launchApp(mailroom);
+  await screen.findByRole('button', {name: /^2 missing/});
+  expect(screen.queryByRole('button', {name: 'Notify all'})).not.toBeOnTheScreen();
+
+  await press(/^Resume batch/);
+  await screen.findByText('1 missing package is left out until it is found');
+  await press('Found it');
+  await press('Shelf C2');
+
+  expect(await screen.findByRole('button', {name: 'Notify all · 1 person'})).toBeOnTheScreen();
+});
+
 test('a rename survives a lost response, and the camera follows it', async () => {
   const mailroom = await createMailroom(SHELVES);
   await addPackages(mailroom, {Ana: {}, Ben: {}});

@@ -40,7 +40,7 @@ export function BatchReviewScreen({navigation, route}: ScreenProps<'BatchReview'
 
   const isListedFirst = (entry: BatchEntry) => needsAttention(entry) || resolvedIds.includes(entry.id);
   const firstEntries = entries.filter(isListedFirst);
-  const readyEntries = entries.filter(({state}) => state === 'matched');
+  const readyEntries = entries.filter(entry => entry.state === 'matched' && !needsAttention(entry));
   const lists = {
     all: [...firstEntries, ...entries.filter(entry => !isListedFirst(entry))],
     attention: firstEntries,
