@@ -180,4 +180,13 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/src/features/**/*.test.tsx'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {object: 'jest', property: 'mock', message: 'Screen tests share their modules. Add it to nativeMocks.tsx.'},
+      ],
+    },
+  },
 );

@@ -26,7 +26,7 @@ export default defineConfig({
           name: 'unit',
           isolate: false,
           include: ['{domain,functions,dev,bench}/**/*.test.{ts,tsx}'],
-          exclude: ['**/node_modules/**', EMULATOR_TEST_PATTERN],
+          exclude: ['**/node_modules/**', 'dev/app/**', EMULATOR_TEST_PATTERN],
         },
       },
       {

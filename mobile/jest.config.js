@@ -4,7 +4,7 @@ module.exports = {
   preset: 'jest-expo/ios',
   rootDir: '..',
   roots: ['<rootDir>/mobile', '<rootDir>/dev/app'],
-  testMatch: ['<rootDir>/mobile/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/{mobile,dev/app}/**/*.test.{ts,tsx}'],
   testEnvironment: '<rootDir>/dev/app/testing/jest/environment.js',
   resolver: '<rootDir>/dev/app/testing/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/dev/app/testing/jest/nativeMocks.tsx', '<rootDir>/dev/app/testing/jest/setUp.ts'],
@@ -17,13 +17,17 @@ module.exports = {
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      {presets: ['babel-preset-expo'], caller: {name: 'metro', bundler: 'metro', platform: 'ios'}},
+      {
+        presets: [['babel-preset-expo', {worklets: false, reanimated: false}]],
+        caller: {name: 'metro', bundler: 'metro', platform: 'ios'},
+      },
     ],
   },
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('.pnpm|', '.pnpm|@notifee|@shopify|@marceloterreiro|gifted-charts-core|standard-navigation|'),
   ),
+  clearMocks: true,
+  restoreMocks: true,
   testTimeout: 120_000,
   maxWorkers: 2,
-  workerIdleMemoryLimit: '1500MB',
 };

@@ -5,10 +5,14 @@ import {startTestBackend} from './testBackend';
 /** Runs the test backend for a Jest test file, with its controls over HTTP, until the parent process ends. */
 async function serveBackend(): Promise<void> {
   const backend = await startTestBackend();
-  startListenerRefresh(() => backend.getServer().dependencies.database.firestore);
+  const refreshTimer = startListenerRefresh(() => backend.getServer().dependencies.database.firestore);
 
   backend.app.post('/controls/:orgId/:name', async ({params, body}, response) => {
-    if (params.name === 'reset') await backend.reset(...body);
+    if (params.name === 'reset') {
+      // Restarts the interval, because most tests end before it does.
+      refreshTimer.refresh();
+      await backend.reset(...body);
+    }
     const controls = createBackendControls(backend.getServer(), params.orgId);
     const control = Reflect.get(controls, params.name);
     response.json({result: params.name === 'reset' ? Object.keys(controls) : await control(...body)});

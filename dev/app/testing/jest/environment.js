@@ -23,15 +23,18 @@ function startBackendProcess() {
 /** Keeps working network APIs, which the Expo preset replaces with stubs, so that tests can reach the emulators. */
 module.exports = class EmulatorEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
-  timers = [];
+  timers = new Set();
 
   async setup() {
     await super.setup();
     this.global.networkGlobals = {fetch, Headers, Request, Response, AbortController, AbortSignal, XMLHttpRequest};
     this.global.getBackendPort = () => (backendPort ??= startBackendProcess());
-    this.global.setTimeout = (...parameters) => {
-      const timer = setTimeout(...parameters);
-      this.timers.push(timer);
+    this.global.setTimeout = (callback, delayMs, ...parameters) => {
+      const timer = setTimeout(() => {
+        this.timers.delete(timer);
+        callback(...parameters);
+      }, delayMs);
+      this.timers.add(timer);
       return timer;
     };
   }

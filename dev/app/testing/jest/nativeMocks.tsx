@@ -10,6 +10,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 jest.mock('expo-camera', () => jest.requireActual('./cameraMock'));
 jest.mock('expo-font', () => ({useFonts: () => [true, null]}));
+jest.mock('expo-linking', () => ({openURL: jest.fn(async () => true)}));
 jest.mock('expo-image', () => ({Image: jest.requireActual('react-native').Image}));
 
 // Jest has no layout engine, so FlashList is told that it has a phone's size.

@@ -2,8 +2,6 @@ import {createMailroom, launchApp, press} from '@postnook/dev/app/testing/launch
 import {screen, waitFor} from '@testing-library/react-native';
 import {openURL} from 'expo-linking';
 
-jest.mock('expo-linking', () => ({openURL: jest.fn(async () => true)}));
-
 async function launchWithPackage() {
   const mailroom = await createMailroom();
   const {id: recipientId} = await mailroom.addRecipient({name: 'Ida Olsen', email: null, phone: '(555) 010-0123 x12'});

@@ -8,8 +8,6 @@ const USPS = '420432019400111899223197428490';
 const AMAZON = 'TBA310568030814';
 const ROUTING_CODE = '42043201';
 
-afterEach(() => jest.restoreAllMocks());
-
 async function openCamera(...extractions) {
   const mailroom = await createMailroom();
   await mailroom.enqueueExtractions(...extractions);

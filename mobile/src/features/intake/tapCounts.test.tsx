@@ -2,8 +2,6 @@ import {buildLabel, holdBarcodes, scanLabels} from '@postnook/dev/app/testing/in
 import {createMailroom, launchApp, press, startApp} from '@postnook/dev/app/testing/launchApp';
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
-afterEach(() => jest.restoreAllMocks());
-
 /** Returns a function that tells how many controls have been pressed since this call. */
 function countTaps() {
   const pressSpy = jest.spyOn(userEvent, 'press');

@@ -7,8 +7,6 @@ import {screen, userEvent} from '@testing-library/react-native';
 
 const SCANNER_HINT = 'Point at the QR code in their e-mail';
 
-afterEach(() => jest.restoreAllMocks());
-
 /** Returns a function that counts the taps made since this call. */
 function startCountingTaps() {
   const pressSpy = jest.spyOn(userEvent, 'press');

@@ -2,8 +2,6 @@ import {createMailroom, launchApp, press, testCamera} from '@postnook/dev/app/te
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a shutter tap during a capture takes its own photo', async () => {
   await launchApp(await createMailroom());
   await press('Scan packages');

@@ -9,8 +9,6 @@ import {beforeAuthStateChanged} from 'firebase/auth';
 import {AccessibilityInfo} from 'react-native';
 import {createCaptureQueueStore} from '@app/store/captureQueueStore';
 
-jest.mock('expo-linking', () => ({openURL: jest.fn(async () => true)}));
-
 const HOME_TAB = ['tab', {name: 'Home'}];
 const realSetTimeout = globalThis.setTimeout;
 

@@ -37,8 +37,6 @@ function changeAppState(appState, time) {
   dateSpy.mockRestore();
 }
 
-beforeEach(() => AppState.addEventListener.mockClear());
-
 test('acceptance check 11: with the toggle on, a relaunch asks for biometrics and 3 failures show the sign-in', async () => {
   const {device, biometrics} = await launchWithToggleOn();
   biometrics.results = ['failure', 'failure', 'failure'];

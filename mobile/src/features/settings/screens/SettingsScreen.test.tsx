@@ -3,8 +3,6 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {openURL} from 'expo-linking';
 import {createCaptureQueueStore} from '@app/store/captureQueueStore';
 
-jest.mock('expo-linking', () => ({openURL: jest.fn()}));
-
 async function openSettings() {
   const mailroom = await createMailroom();
   const device = await launchApp(mailroom, mailroom.staff);
@@ -68,7 +66,7 @@ test('signing out with a waiting photo needs a confirmation that names it', asyn
 });
 
 test("the privacy policy's address is shown when no browser opens it", async () => {
-  openURL.mockRejectedValue(new Error('No activity handles the URL'));
+  openURL.mockRejectedValueOnce(new Error('No activity handles the URL'));
   await openSettings();
 
   await press('Privacy policy');

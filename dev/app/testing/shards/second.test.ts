@@ -1,0 +1,3 @@
+import {registerShard} from './registerShard';
+
+registerShard(1);
