@@ -6,8 +6,8 @@ import {SEED_LOGINS} from '../seed/logins';
 import {SetupError} from './lib/prerequisites';
 import {runCommand, runScript} from './lib/processes';
 
-const PLATFORMS = ['ios', 'android'];
-const MAX_BUNDLE_BYTES = 11_000_000;
+const OUTPUT_DIRECTORY = path.resolve('mobile/dist');
+const MAX_BYTECODE_BYTES = 11_000_000;
 const DEV_ONLY_STRINGS = [
   PROJECT_ID,
   SEED_LOGINS.admin.email,
@@ -19,39 +19,44 @@ const DEV_ONLY_STRINGS = [
 
 // Hermes's compiler ships no build for Linux on Arm.
 const IS_HERMES_MISSING = process.platform === 'linux' && process.arch === 'arm64';
-const PRODUCTION_OPTIONS = [
-  ...PLATFORMS.flatMap(platform => ['--platform', platform]),
-  // A release build also writes source maps, which moves Hermes's debug information out of the bundle.
-  '--source-maps',
-  ...(IS_HERMES_MISSING ? ['--no-bytecode'] : []),
-];
-/** The dev entry adds only platform-neutral stand-ins to the app, so one plain bundle shows that it resolves. */
-const DEV_OPTIONS = ['--platform', 'android', '--no-bytecode', '--no-minify'];
 
-async function exportEntry(projectDirectory: string, options: string[]): Promise<string> {
-  const outputDirectory = path.resolve(projectDirectory, 'dist');
-  await runCommand(['expo', 'export', ...options, '--output-dir', outputDirectory], {
-    cwd: projectDirectory,
-    env: PLACEHOLDER_APP_SETTINGS,
-  });
-  return outputDirectory;
+/** Runs in `mobile/` for every entry, because Metro shares its cache only within one project. */
+function runExpo(...parameters: string[]): Promise<void> {
+  return runCommand(['expo', ...parameters], {cwd: 'mobile', env: PLACEHOLDER_APP_SETTINGS});
 }
 
-async function checkProductionBundles(outputDirectory: string): Promise<void> {
-  for (const platform of PLATFORMS) {
-    const directory = path.join(outputDirectory, '_expo/static/js', platform);
-    const fileNames = (await readdir(directory)).filter(name => !name.endsWith('.map'));
-    const bundle = Buffer.concat(await Promise.all(fileNames.map(name => readFile(path.join(directory, name)))));
-    console.log(`Production bundle for ${platform}: ${(bundle.length / 1e6).toFixed(2)} MB`);
-    if (bundle.length > MAX_BUNDLE_BYTES)
-      throw new SetupError(`The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes.`);
-    if (!bundle.includes('sentry-dbid-')) throw new SetupError(`The ${platform} bundle has no Sentry debug id.`);
-    const devString = DEV_ONLY_STRINGS.find(text => bundle.includes(text));
-    if (devString) throw new SetupError(`The ${platform} bundle contains "${devString}", which belongs to dev/.`);
-  }
+/** Returns the production bundle as Hermes bytecode. */
+async function exportIosBundle(): Promise<Buffer> {
+  // A release build also writes source maps, which moves Hermes's debug information out of the bundle.
+  const options = ['--source-maps', ...(IS_HERMES_MISSING ? ['--no-bytecode'] : [])];
+  await runExpo('export', '--platform', 'ios', '--output-dir', OUTPUT_DIRECTORY, ...options);
+  const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js/ios');
+  const fileNames = (await readdir(directory)).filter(name => !name.endsWith('.map'));
+  return Buffer.concat(await Promise.all(fileNames.map(name => readFile(path.join(directory, name)))));
+}
+
+/** Returns the JavaScript that Gradle would pass to Hermes. */
+async function exportAndroidBundle(entryPath: string, fileName: string): Promise<Buffer> {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, fileName);
+  const options = ['--entry-file', path.resolve(entryPath), '--bundle-output', bundlePath];
+  await runExpo('export:embed', '--platform', 'android', '--dev', 'false', '--minify', 'false', ...options);
+  return readFile(bundlePath);
+}
+
+function checkProductionBundle(platform: string, bundle: Buffer): void {
+  if (!bundle.includes('sentry-dbid-')) throw new SetupError(`The ${platform} bundle has no Sentry debug id.`);
+  const devString = DEV_ONLY_STRINGS.find(text => bundle.includes(text));
+  if (devString) throw new SetupError(`The ${platform} bundle contains "${devString}", which belongs to dev/.`);
 }
 
 runScript(async () => {
-  await checkProductionBundles(await exportEntry('mobile', PRODUCTION_OPTIONS));
-  await exportEntry('dev/phone', DEV_OPTIONS);
+  const iosBundle = await exportIosBundle();
+  console.log(`Production bundle for iOS: ${(iosBundle.length / 1e6).toFixed(2)} MB`);
+  if (iosBundle.length > MAX_BYTECODE_BYTES)
+    throw new SetupError(`The iOS bundle exceeds ${MAX_BYTECODE_BYTES} bytes.`);
+  checkProductionBundle('iOS', iosBundle);
+
+  checkProductionBundle('Android', await exportAndroidBundle('mobile/index.ts', 'android.js'));
+  // The dev entry adds only platform-neutral stand-ins to the app, so one bundle shows that it resolves.
+  await exportAndroidBundle('dev/phone/index.ts', 'android-dev.js');
 });
