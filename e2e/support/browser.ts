@@ -42,15 +42,22 @@ export interface PreviewOptions extends PreviewSettings {
   /** The app's default is on, which would photograph the camera's default label as soon as Scan opens. */
   isAutoCaptureOn?: boolean;
   mailroomIdByOrgId?: Record<string, string>;
+  deviceScaleFactor?: number;
 }
 
 /** Opens the preview in a new browser profile at phone size. */
 export async function openPreview(
   browser: Browser,
-  {isCameraPermitted = true, isAutoCaptureOn = false, mailroomIdByOrgId = {}, ...settings}: PreviewOptions,
+  {
+    isCameraPermitted = true,
+    isAutoCaptureOn = false,
+    mailroomIdByOrgId = {},
+    deviceScaleFactor,
+    ...settings
+  }: PreviewOptions,
 ): Promise<Page> {
   const context = await browser.newContext({
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     hasTouch: true,
     reducedMotion: 'reduce',
     permissions: isCameraPermitted ? ['camera'] : [],

@@ -25,7 +25,13 @@ export function createScenarioTools(browser: Browser, backend: TestBackend) {
     openApp(user: {email: string; orgId?: string} | null, options: PreviewOptions = {}): Promise<Page> {
       const login = user ? {email: user.email, password: TEST_PASSWORD} : undefined;
       const mailroomIdByOrgId = user?.orgId ? {[user.orgId]: FIRST_MAILROOM_ID} : {};
-      return openPreview(browser, {functionsPort: backend.port, login, mailroomIdByOrgId, ...options});
+      return openPreview(browser, {
+        functionsPort: backend.port,
+        login,
+        mailroomIdByOrgId,
+        deviceScaleFactor: 2,
+        ...options,
+      });
     },
 
     /** Opens a blank page for recipient pages and e-mails, which must work without JavaScript. */

@@ -10,6 +10,12 @@ import {startService} from './processes';
 /** The Firebase CLI's project directory. It lies under the repository, so the functions find its node_modules. */
 const EMULATOR_DIRECTORY = '.cache/emulators';
 
+const FUNCTIONS_EMULATOR_ENVIRONMENT = {
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // Firestore gets few requests in such a run, so Java's optimising compiler would use more CPU time than it saves.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1',
+};
+
 export const EMULATOR_PORTS = [PORTS.auth, PORTS.firestore, PORTS.firestoreWebSocket, PORTS.hub, PORTS.logging];
 
 /** Writes the functions' settings where the Functions emulator reads them. */
@@ -76,7 +82,7 @@ export async function startEmulators({functionsDirectory, bindHost = LOOPBACK_HO
       `auth,firestore${functionsDirectory ? ',functions' : ''}`,
     ],
     cwd: projectDirectory,
-    env: {FUNCTIONS_DISCOVERY_TIMEOUT: '120'},
+    env: functionsDirectory ? FUNCTIONS_EMULATOR_ENVIRONMENT : {},
     isReady: async logPath => (await readFile(logPath, 'utf8')).includes('All emulators ready'),
   });
 }
