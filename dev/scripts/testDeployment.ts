@@ -44,7 +44,7 @@ async function installBuild(): Promise<string> {
     recursive: true,
     filter: source => !path.basename(source).startsWith('.env'),
   });
-  await runCommand(['npm', 'install', '--no-audit', '--no-fund'], {cwd: functionsDirectory});
+  await runCommand(['npm', 'ci', '--no-audit', '--no-fund'], {cwd: functionsDirectory});
   return functionsDirectory;
 }
 
