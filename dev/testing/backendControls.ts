@@ -52,8 +52,8 @@ export function createBackendControls(
         html: html || '',
       }));
     },
-    /** Retries the organisation's delayed e-mails, as the scheduled function would. */
-    runRetryJob: () => waitForDeliveries().then(() => runRetryJob({dependencies, clock, orgId})),
+    /** Retries the delayed e-mails, as the scheduled function would. */
+    runRetryJob: () => waitForDeliveries().then(() => runRetryJob({dependencies, clock})),
     async runMonthlyReportJob(): Promise<void> {
       await sendMonthlyReports(dependencies, await getOrganisation(dependencies.database, orgId));
       await waitForDeliveries();

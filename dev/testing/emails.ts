@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Item} from '@postnook/domain/items/item';
 import type {Recipient} from '@postnook/domain/recipients/recipient';
 import {enqueueEmailOnce} from '@postnook/functions/outbox/enqueueEmail';
-import {MAX_RETRY_DELAY_MS, getOutbox, type EmailContent} from '@postnook/functions/outbox/outboxEntry';
+import {MAX_RETRY_DELAY_MS, type EmailContent} from '@postnook/functions/outbox/outboxEntry';
 import {retryDueEmails} from '@postnook/functions/outbox/retryDueEmails';
 import type {TestMailroom} from './testMailroom';
 
@@ -32,13 +32,13 @@ export async function sendEmail(
   return id;
 }
 
-/** Advances the clock, by default past any backoff, and runs the retry job on the mailroom's own e-mails. */
+/** Advances the clock, by default past any backoff, and runs the retry job. */
 export function runRetryJob(
-  {dependencies, clock, orgId}: Pick<TestMailroom, 'dependencies' | 'clock' | 'orgId'>,
+  {dependencies, clock}: Pick<TestMailroom, 'dependencies' | 'clock'>,
   delayMs = MAX_RETRY_DELAY_MS,
 ): Promise<void> {
   clock.advance(delayMs);
-  return retryDueEmails(dependencies, getOutbox(dependencies.database).where('orgId', '==', orgId));
+  return retryDueEmails(dependencies);
 }
 
 /** Returns the alerts that the mailroom's staff member received. */

@@ -1,5 +1,4 @@
 import {MINUTE_MS} from '@postnook/domain/shared/time';
-import type {Query} from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/paging';
@@ -12,12 +11,9 @@ const DELIVERY_CONCURRENCY = 10;
 /** No attempt starts later than this into a run, so that the function's timeout does not interrupt a send. */
 export const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;
 
-/** Attempts those of `entries` whose backoff or lease has ended, longest overdue first. */
-export async function retryDueEmails(
-  dependencies: Dependencies,
-  entries: Query<OutboxEntry> = getOutbox(dependencies.database),
-): Promise<void> {
-  const {getTime, logger} = dependencies;
+/** Attempts the entries whose backoff or lease has ended, longest overdue first. */
+export async function retryDueEmails(dependencies: Dependencies): Promise<void> {
+  const {database, getTime, logger} = dependencies;
   const startedAt = getTime();
   const isTimedOut = () => getTime() - startedAt >= MAX_RUN_DURATION_MS;
 
@@ -30,7 +26,8 @@ export async function retryDueEmails(
     }
   }
 
-  for await (const page of readPages(entries.where('dueAt', '<=', startedAt).orderBy('dueAt'), PAGE_SIZE)) {
+  const dueEntries = getOutbox(database).where('dueAt', '<=', startedAt).orderBy('dueAt');
+  for await (const page of readPages(dueEntries, PAGE_SIZE)) {
     await pMap(page, retryEmail, {concurrency: DELIVERY_CONCURRENCY});
     if (isTimedOut()) return;
   }
