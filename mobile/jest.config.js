@@ -17,6 +17,7 @@ module.exports = {
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
+      // Worklets are mocked, so their Babel plugin would only slow the transform.
       {
         presets: [['babel-preset-expo', {worklets: false, reanimated: false}]],
         caller: {name: 'metro', bundler: 'metro', platform: 'ios'},

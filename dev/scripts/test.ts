@@ -1,19 +1,29 @@
 import {runCommand, runScript} from './lib/processes';
 import {startEmulators} from './lib/services';
 
-const SHARD_PATH_PATTERN = 'dev/app/testing/shards/';
-const SCREEN_TEST_PATH_PATTERN = 'mobile/src/features/.*tsx$';
+const SHARD_PATH_PATTERN = '/dev/app/testing/shards/';
+const SCREEN_TEST_PATH_PATTERN = '/mobile/src/features/.*tsx$';
 
 const runVitest = (project: string) => runCommand(['vitest', 'run', '--project', project]);
-const runJest = (...options: string[]) => runCommand(['jest', '--config', 'mobile/jest.config.js', ...options]);
+const runJest = (pathPattern: string, ...options: string[]) =>
+  runCommand(['jest', '--config', 'mobile/jest.config.js', pathPattern, ...options]);
+
+/** Rejects only after every run has ended, so that a failure leaves no other runner's workers behind. */
+async function waitForRuns(...runs: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(runs);
+  await Promise.all(runs);
+}
 
 async function runAppTests(): Promise<void> {
-  // One process fills Jest's transform cache first. Two would each transform the whole app.
-  await runJest('--runInBand', '--testPathIgnorePatterns', SHARD_PATH_PATTERN, SCREEN_TEST_PATH_PATTERN);
+  // One process fills the transform cache for both shards. --testPathIgnorePatterns would change the cache's keys.
+  await runJest(`^(?!.*(${SHARD_PATH_PATTERN}|${SCREEN_TEST_PATH_PATTERN}))`, '--runInBand');
   await runJest(SHARD_PATH_PATTERN);
 }
 
 runScript(async () => {
-  await Promise.all([runVitest('unit'), startEmulators().then(() => runVitest('isolated'))]);
-  await Promise.all([runVitest('emulator'), runAppTests()]);
+  await waitForRuns(
+    runVitest('unit'),
+    startEmulators().then(() => runVitest('isolated')),
+  );
+  await waitForRuns(runVitest('emulator'), runAppTests());
 });

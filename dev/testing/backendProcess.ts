@@ -9,7 +9,7 @@ async function serveBackend(): Promise<void> {
 
   backend.app.post('/controls/:orgId/:name', async ({params, body}, response) => {
     if (params.name === 'reset') {
-      // Restarts the interval, because most tests end before it does.
+      // Restarting the interval with each test spares a short test the refresh's commits.
       refreshTimer.refresh();
       await backend.reset(...body);
     }

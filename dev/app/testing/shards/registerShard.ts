@@ -1,4 +1,3 @@
-import {statSync} from 'node:fs';
 import path from 'node:path';
 import {globSync} from 'tinyglobby';
 // Loaded outside any `describe`, so that its hooks apply to every file of the shard.
@@ -11,9 +10,7 @@ const SHARD_COUNT = 2;
  * takes longer to load and warm up than most files take to run.
  */
 export function registerShard(shardIndex: number): void {
-  const testPaths = globSync('mobile/src/features/**/*.test.tsx')
-    .sort()
-    .sort((first, second) => statSync(second).size - statSync(first).size);
+  const testPaths = globSync('mobile/src/features/**/*.test.tsx').sort();
   for (const testPath of testPaths.filter((_, index) => index % SHARD_COUNT === shardIndex)) {
     describe(testPath, () => void jest.requireActual(path.resolve(testPath)));
   }

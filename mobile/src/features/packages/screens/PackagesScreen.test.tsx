@@ -141,8 +141,6 @@ describe('Select all on a list of several pages', () => {
     return mailroom;
   }
 
-  afterEach(() => jest.restoreAllMocks());
-
   test('moves every package in the filter', async () => {
     const mailroom = await selectAllItems();
 
