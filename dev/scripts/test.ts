@@ -14,16 +14,15 @@ async function waitForRuns(...runs: Promise<void>[]): Promise<void> {
   await Promise.all(runs);
 }
 
-async function runAppTests(): Promise<void> {
-  // One process fills the transform cache for both shards. --testPathIgnorePatterns would change the cache's keys.
-  await runJest(`^(?!.*(${SHARD_PATH_PATTERN}|${SCREEN_TEST_PATH_PATTERN}))`, '--runInBand');
-  await runJest(SHARD_PATH_PATTERN);
-}
-
 runScript(async () => {
   await waitForRuns(
     runVitest('unit'),
     startEmulators().then(() => runVitest('isolated')),
   );
-  await waitForRuns(runVitest('emulator'), runAppTests());
+  await waitForRuns(
+    runVitest('emulator'),
+    // One process fills the transform cache for both shards. --testPathIgnorePatterns would change the cache's keys.
+    runJest(`^(?!.*(${SHARD_PATH_PATTERN}|${SCREEN_TEST_PATH_PATTERN}))`, '--runInBand'),
+  );
+  await runJest(SHARD_PATH_PATTERN);
 });
